@@ -1,0 +1,36 @@
+import { openShareSheet } from './browserShare'
+import { safeFileName } from './fileName'
+import type { ClearExportFiles, SaveToFolder, ShareFile, WriteExportFile } from './types'
+
+const cache = new Map<string, { file: File; url: string }>()
+
+function forget(name: string): void {
+  const entry = cache.get(name)
+  if (entry) URL.revokeObjectURL(entry.url)
+  cache.delete(name)
+}
+
+export const writeExportFile: WriteExportFile = async (requestedName, mimeType, fill) => {
+  const name = safeFileName(requestedName)
+  forget(name)
+  // A blob for each piece keeps the text out of the script's heap.
+  const pieces: Blob[] = []
+  await fill((text) => pieces.push(new Blob([text])))
+  const file = new File(pieces, name, { type: mimeType })
+  cache.set(name, { file, url: URL.createObjectURL(file) })
+  return { name, mimeType }
+}
+
+export const shareFile: ShareFile = async ({ name }, dialogTitle) => {
+  const entry = cache.get(name)
+  return entry && (await openShareSheet({ files: [entry.file], title: dialogTitle })) ? 'opened' : 'unavailable'
+}
+
+export const saveToFolder: SaveToFolder = async ({ name }) => {
+  const entry = cache.get(name)
+  if (!entry) throw new Error(`${name} is no longer in the cache`)
+  Object.assign(document.createElement('a'), { href: entry.url, download: name }).click()
+  return 'saved'
+}
+
+export const clearExportFiles: ClearExportFiles = async () => [...cache.keys()].forEach(forget)

@@ -1,0 +1,21 @@
+import { writeExportFile } from './exportFiles.web'
+import { withExtension } from './fileName'
+import type { MakePdf, PrintDocument } from './types'
+
+export const REPEATS_TABLE_HEADERS: boolean = true
+
+/** A script cannot make a browser write a PDF, so the file is the page itself, which prints to the same sheets. */
+export const makePdf: MakePdf = (html, name) =>
+  writeExportFile(withExtension(name, '.html'), 'text/html', async (append) => append(html))
+
+export const printDocument: PrintDocument = async (html) => {
+  const frame = Object.assign(document.createElement('iframe'), { srcdoc: html, hidden: true })
+  // As on Android, the page runs no script.
+  frame.sandbox.add('allow-same-origin', 'allow-modals')
+  await new Promise((resolve) => {
+    frame.addEventListener('load', resolve)
+    document.body.append(frame)
+  })
+  frame.contentWindow?.addEventListener('afterprint', () => frame.remove())
+  frame.contentWindow?.print()
+}

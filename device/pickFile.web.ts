@@ -1,0 +1,16 @@
+import { getDocumentAsync } from 'expo-document-picker'
+
+import type { PickFile } from './types'
+
+export const pickFile: PickFile = async () => {
+  // With `base64` left on, the picker reads the whole file before its size can be checked.
+  const { assets } = await getDocumentAsync({ type: '*/*', base64: false })
+  if (!assets?.[0]?.file) return null
+
+  const { file, uri } = assets[0]
+  return {
+    size: file.size,
+    readText: async () => new TextDecoder().decode(await file.arrayBuffer()),
+    discard: () => URL.revokeObjectURL(uri),
+  }
+}

@@ -1,0 +1,8 @@
+import { openShareSheet } from './browserShare'
+import type { ShareText } from './types'
+
+export const shareText: ShareText = async (message) => {
+  if (await openShareSheet({ text: message })) return 'opened'
+  await navigator.clipboard.writeText(message)
+  return 'copied'
+}
