@@ -1,3 +1,5 @@
 import fc from 'fast-check'
 
+import './phone/install'
+
 fc.configureGlobal({ seed: 20250710 })
