@@ -82,3 +82,10 @@ test('iOS neither shows the database in Files nor asks for any access', () => {
   expect(info).toContain('Khet Bahi')
   expect(info).not.toMatch(/UIFileSharingEnabled|LSSupportsOpeningDocumentsInPlace|UsageDescription/)
 })
+
+test("Android's theme breaks lines as React Native measures them", () => {
+  const styles = readFileSync(path.join(project, 'android/app/src/main/res/values/styles.xml'), 'utf8')
+
+  expect(styles).toContain('<item name="android:textViewStyle">@style/WholeLabel</item>')
+  expect(styles).toMatch(/<style name="WholeLabel".*\s+<item name="android:useBoundsForWidth".*>false</)
+})
