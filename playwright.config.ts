@@ -1,0 +1,15 @@
+import { defineConfig } from '@playwright/test'
+
+import { launchOptions, PHONE } from '@/tests/browser/support/chromium'
+
+export default defineConfig({
+  testDir: 'tests/browser',
+  testMatch: '*.spec.ts',
+  outputDir: 'out/browser-tests',
+  reporter: 'list',
+  forbidOnly: Boolean(process.env.CI),
+  workers: process.env.CI ? 2 : 1,
+  timeout: 180_000,
+  expect: { timeout: 15_000 },
+  use: { ...PHONE, launchOptions: launchOptions(), screenshot: 'only-on-failure' },
+})
