@@ -1,0 +1,58 @@
+import type { Page } from '@playwright/test'
+import axe from 'axe-core'
+
+import { COVERED_SCREEN } from '@/tests/browser/support/app'
+import { SCREEN } from '@/tests/browser/support/chromium'
+
+import { hiddenHeight, layoutFaults, scaleText, settle } from './in-page'
+
+/** A paged list has no end to reach. */
+const TALLEST = 2_400
+
+export interface Capture {
+  screen: string
+  /** The whole length of a screen that scrolls. */
+  whole?: string
+  findings: string[]
+}
+
+async function accessFaults(page: Page): Promise<string[]> {
+  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source)
+  return page.evaluate(async (exclude) => {
+    const inPage = (window as unknown as { axe: typeof axe }).axe
+    const { violations } = await inPage.run({ exclude }, { resultTypes: ['violations'], elementRef: true })
+    return violations
+      .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+      .flatMap(({ id, nodes }) =>
+        nodes.map(({ element, any, all, none }) => {
+          const name = element?.ariaLabel ?? element?.textContent
+          const reason = [...any, ...all, ...none][0]?.message.replace(/, font size.*/, ')')
+          return `axe ${id}: <${element?.role ?? element?.localName}> "${name?.slice(0, 50)}". ${reason}`
+        }),
+      )
+  }, COVERED_SCREEN)
+}
+
+/** Writes PATH.png and, if the screen scrolls, PATH-whole.png. */
+export async function capture(page: Page, path: string, textScale: number): Promise<Capture> {
+  await page.evaluate(settle)
+  await page.evaluate(scaleText, textScale)
+  await page.evaluate(settle)
+  const screen = `${path}.png`
+  await page.screenshot({ path: screen })
+  const layout = await page.evaluate(layoutFaults, { coveredScreen: COVERED_SCREEN, width: SCREEN.width })
+  const findings = [...layout, ...(await accessFaults(page))]
+
+  const hidden = await page.evaluate(hiddenHeight)
+  const whole = hidden > 1 ? `${path}-whole.png` : undefined
+  if (whole) {
+    await page.setViewportSize({ ...SCREEN, height: Math.min(SCREEN.height + hidden, TALLEST) })
+    await page.evaluate(settle)
+    // A list has drawn more rows by now.
+    await page.evaluate(scaleText, textScale)
+    await page.screenshot({ path: whole })
+    await page.setViewportSize(SCREEN)
+  }
+  await page.evaluate(scaleText, 1)
+  return { screen, whole, findings }
+}

@@ -1,0 +1,113 @@
+// npm run screenshots -- [--only FEATURE,…] [--language en,hi,mr] [--book empty,full] [--scale 100,150]
+import { rmSync } from 'node:fs'
+import { join } from 'node:path'
+import { parseArgs } from 'node:util'
+
+import { type Browser, chromium } from '@playwright/test'
+import groupBy from 'lodash/groupBy'
+
+import { chosen, loadFeatures, messageOf, runCommand } from '@/scripts/command-line'
+import { App, type Language, LANGUAGE_NAMES, TODAY } from '@/tests/browser/support/app'
+import { launchOptions, PHONE } from '@/tests/browser/support/chromium'
+import { serveBuild } from '@/tests/browser/support/server'
+import { generateBook } from '@/tests/support/generateBook'
+
+import { type Capture, capture } from './capture'
+import { drawSheets } from './contact-sheets'
+import type { Feature } from './walk'
+
+const FOLDER = join('out', 'gallery')
+const BOOKS = { empty: undefined, full: generateBook({ size: 'small', seed: 1, today: TODAY }) }
+
+interface Visit {
+  feature: Feature
+  language: Language
+  book: keyof typeof BOOKS
+  scales: string[]
+}
+
+interface Shot extends Capture {
+  name: string
+  /** Language, book and text size, such as mr-full-150. */
+  variant: string
+}
+
+async function visit(
+  browser: Browser,
+  url: string,
+  { feature, language, book, scales }: Visit,
+): Promise<{ shots: Shot[]; problems: string[] }> {
+  const label = `${feature.name}-${language}-${book}`
+  console.error(`${label}…`)
+  const context = await browser.newContext(PHONE)
+  const app = new App(context, url)
+  const shots: Shot[] = []
+  const shot = async (screen: string): Promise<void> => {
+    for (const scale of scales) {
+      const name = `${feature.name}-${screen}`
+      const variant = `${language}-${book}-${scale}`
+      shots.push({ name, variant, ...(await capture(app.page, join(FOLDER, variant, name), Number(scale) / 100)) })
+    }
+  }
+  try {
+    await (feature.startsAtFirstRun ? app.launch() : app.open({ language, book: BOOKS[book] }))
+    app.language = language
+    await feature.default({ app, book: BOOKS[book], shot })
+  } catch (error) {
+    app.problems.push(messageOf(error))
+    await app.page.screenshot({ path: join(FOLDER, 'failed', `${label}.png`) })
+  }
+  await context.close()
+  return { shots, problems: app.problems.map((problem) => `${label}: ${problem}`) }
+}
+
+/** Each finding once, with the variants that have it. */
+function findingsIn(shots: Shot[]): string[] {
+  const all = shots.flatMap(({ name, variant, findings }) =>
+    [...new Set(findings)].map((finding) => ({ finding: `${name}: ${finding}`, variant })),
+  )
+  return Object.entries(groupBy(all, 'finding')).map(
+    ([finding, places]) => `${finding} (${places.map(({ variant }) => variant).join(', ')})`,
+  )
+}
+
+runCommand(async () => {
+  const list = { type: 'string' } as const
+  const { values } = parseArgs({ options: { only: list, language: list, book: list, scale: list } })
+  const features = loadFeatures<Feature>('tests/gallery', values.only)
+  const languages = chosen('language', values.language, Object.keys(LANGUAGE_NAMES) as Language[])
+  const books = chosen('book', values.book, ['empty', 'full'])
+  const scales = chosen('scale', values.scale, ['100', '150'])
+  const visits = languages.flatMap((language) =>
+    books.flatMap((book) => features.map((feature): Visit => ({ feature, language, book, scales }))),
+  )
+
+  rmSync(FOLDER, { recursive: true, force: true })
+  const browser = await chromium.launch(launchOptions())
+  const site = await serveBuild()
+  try {
+    const results = []
+    for (const each of visits) results.push(await visit(browser, site.url, each))
+    const shots = results.flatMap((result) => result.shots)
+    for (const [variant, set] of Object.entries(groupBy(shots, 'variant'))) {
+      const path = join(FOLDER, 'sheets', variant)
+      await drawSheets(
+        browser,
+        set.map(({ screen }) => screen),
+        2,
+        path,
+      )
+      await drawSheets(
+        browser,
+        set.flatMap(({ whole }) => whole ?? []),
+        1,
+        `${path}-whole`,
+      )
+    }
+    console.log(`${shots.length} screenshots are in ${FOLDER}, and contact sheets in ${join(FOLDER, 'sheets')}.`)
+    return [...findingsIn(shots), ...results.flatMap(({ problems }) => problems)]
+  } finally {
+    site.close()
+    await browser.close()
+  }
+})

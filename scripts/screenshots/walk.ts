@@ -1,0 +1,18 @@
+import type { App } from '@/tests/browser/support/app'
+import type { Backup } from '@/tests/support/generateBook'
+
+/** What the default export of a file in tests/gallery/ is given. It starts on Home, on an install of its own. */
+export interface Walk {
+  app: App
+  /** The small generated book, or undefined on the walk through an empty app. */
+  book: Backup | undefined
+  /** Photographs and checks the screen at each text size, and leaves it as it was. */
+  shot: (name: string) => Promise<void>
+}
+
+export interface Feature {
+  name: string
+  default: (walk: Walk) => Promise<void>
+  /** A file exports this as true to start on the first-run screen, with nothing restored. */
+  startsAtFirstRun?: boolean
+}
