@@ -1,0 +1,18 @@
+/** One crore rupees. */
+export const MAX_AMOUNT_PAISE = 1_000_000_000
+export const MAX_QUANTITY = 10_000_000
+export const MAX_NAME_LENGTH = 40
+export const MAX_NOTE_LENGTH = 500
+export const MAX_PHONE_LENGTH = 20
+/** No typed number is longer than this, so longer text is refused unread. */
+export const MAX_NUMBER_LENGTH = 60
+/** The longest text that a backup may hold in one field. */
+export const MAX_STORED_TEXT_LENGTH = 10_000
+
+export const FIRST_YEAR = 1950
+export const LAST_YEAR = 2199
+
+export const MAX_BACKUP_BYTES = 100 * 1024 * 1024
+
+export const UNDO_MS = 5000
+export const PAGE_SIZE = 50

@@ -1,0 +1,30 @@
+import { inTransaction, type Driver } from '@/db/driver'
+import { DAY_COUNTS } from '@/db/migrations/001-dayCounts'
+import { RECORDS } from '@/db/migrations/001-records'
+
+/** Append only: a database's `user_version` is how many of these it has been through. */
+const MIGRATIONS: readonly string[] = [RECORDS + DAY_COUNTS]
+
+/** The database was written by a later version of the app, and is left untouched. */
+export class NewerDatabaseError extends Error {}
+
+// FULL makes a confirmed save survive a flat battery. The cache size is a ceiling, reached only by a large restore.
+const CONNECTION = `
+  PRAGMA journal_mode = WAL;
+  PRAGMA synchronous = FULL;
+  PRAGMA foreign_keys = ON;
+  PRAGMA temp_store = MEMORY;
+  PRAGMA cache_size = -65536;`
+
+/** Sets up a connection and brings its database up to date. Says whether the database is a new one. */
+export async function migrate(driver: Driver): Promise<{ isNew: boolean }> {
+  const [row] = await driver.all<{ user_version: number }>('PRAGMA user_version')
+  const version = row?.user_version ?? 0
+  if (version > MIGRATIONS.length) throw new NewerDatabaseError(`Database version ${version}`)
+
+  await driver.exec(CONNECTION)
+  for (const [index, sql] of MIGRATIONS.entries()) {
+    if (index >= version) await inTransaction(driver, () => driver.exec(`${sql} PRAGMA user_version = ${index + 1};`))
+  }
+  return { isNew: version === 0 }
+}

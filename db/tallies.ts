@@ -1,0 +1,130 @@
+import type { SqlValue } from '@/db/driver'
+import type { Reader } from '@/db/reader'
+import { IN_LIST } from '@/db/repository'
+import type { Movement } from '@/domain/accounts'
+import type { Category, Species } from '@/domain/choices'
+import type { Day } from '@/domain/days'
+import type { Paise } from '@/domain/money'
+import type { Period } from '@/domain/periods'
+import type { KindSum } from '@/domain/totals'
+import type { DayTally } from '@/domain/wages'
+
+// The named counts and sums that figures are made from. They add integers only: the domain does the pricing.
+
+/** Which rows to count. Each given field narrows them; a list matches any of its values. */
+export interface Among {
+  period?: Period
+  workerId?: string
+  farmId?: string | null
+  cropCycleId?: string | readonly string[]
+  animalId?: string
+  kind?: string
+  scope?: string
+  category?: string
+}
+
+export function whereAmong({ period, ...columns }: Among): { where: string; values: SqlValue[] } {
+  const terms = period ? ['date BETWEEN ? AND ?'] : []
+  const values: SqlValue[] = period ? [period.from, period.to] : []
+  for (const [column, wanted] of Object.entries(columns)) {
+    if (wanted === undefined || wanted === null) continue
+    const isList = typeof wanted !== 'string'
+    terms.push(isList ? `${column} ${IN_LIST}` : `${column} = ?`)
+    values.push(isList ? JSON.stringify(wanted) : wanted)
+  }
+  return { where: `WHERE ${terms.join(' AND ') || 'true'}`, values }
+}
+
+/** What a tally can be split by, and the type that each split adds to its rows. */
+interface Splits {
+  workerId: string
+  categoryId: string
+  cropCycleId: string
+  category: Category
+  species: Species
+  /** `YYYY-MM` */
+  month: string
+}
+
+function splitBy(splits: readonly (keyof Splits)[]): { columns: string; groups: string } {
+  return {
+    columns: splits.map((split) => (split === 'month' ? 'substr(date, 1, 7) AS month, ' : `${split}, `)).join(''),
+    groups: splits.map((split) => `${split}, `).join(''),
+  }
+}
+
+/** Days worked, in groups that are priced alike. */
+export function tallyDays<Split extends 'categoryId' | 'cropCycleId' | 'month' = never>(
+  db: Reader,
+  among: Among,
+  splits: readonly Split[] = [],
+): Promise<(DayTally & Pick<Splits, Split>)[]> {
+  const { where, values } = whereAmong(among)
+  const { columns, groups } = splitBy(splits)
+  return db.all(
+    `SELECT ${columns} workerId, rateEnd AS date, status, ratePaise, count(*) AS count
+     FROM workedDays ${where} GROUP BY ${groups} workerId, rateEnd, status, ratePaise`,
+    values,
+  )
+}
+
+/** Everyone's days through `day`: the running counts, less the days that are dated later. */
+export function tallyAllDaysThrough(db: Reader, day: Day): Promise<DayTally[]> {
+  return db.all(
+    `SELECT workerId, rateEnd AS date, status, nullif(ownPaise, 0) AS ratePaise, count FROM dayCounts
+     UNION ALL
+     SELECT workerId, rateEnd, status, ratePaise, -count(*) FROM workedDays
+     WHERE date > ? GROUP BY +workerId, rateEnd, status, ratePaise`,
+    [day],
+  )
+}
+
+/** Payments, and adjustments by kind. */
+export function tallyWorkerMoney<Split extends 'workerId' | 'month' = never>(
+  db: Reader,
+  among: Pick<Among, 'period' | 'workerId'>,
+  splits: readonly Split[] = [],
+): Promise<(Movement & Pick<Splits, Split>)[]> {
+  const { where, values } = whereAmong(among)
+  const { columns, groups } = splitBy(splits)
+  const paymentGroups = splits.length > 0 ? `GROUP BY ${splits.join(', ')}` : ''
+  return db.all(
+    `SELECT ${columns} 'payment' AS kind, coalesce(sum(amountPaise), 0) AS amountPaise
+     FROM workerPayments ${where} ${paymentGroups}
+     UNION ALL
+     SELECT ${columns} kind, sum(amountPaise) FROM workerAdjustments ${where} GROUP BY ${groups} kind`,
+    [...values, ...values],
+  )
+}
+
+/** Piece work, overtime and bonuses. */
+export function tallyExtras<Split extends 'categoryId' | 'cropCycleId' | 'month' = never>(
+  db: Reader,
+  among: Among,
+  splits: readonly Split[] = [],
+): Promise<({ amountPaise: Paise } & { [Name in Split]: Splits[Name] | null })[]> {
+  return sumsByKind(db, 'workerAdjustments', { ...among, kind: 'extra' }, splits)
+}
+
+/** Income and expense entries. */
+export function tallyEntries<Split extends 'category' | 'species' | 'cropCycleId' | 'month' = never>(
+  db: Reader,
+  among: Among,
+  splits: readonly Split[] = [],
+): Promise<(KindSum & Pick<Splits, Split>)[]> {
+  return sumsByKind(db, 'transactions', among, splits)
+}
+
+function sumsByKind<Row>(
+  db: Reader,
+  table: 'transactions' | 'workerAdjustments',
+  among: Among,
+  splits: readonly (keyof Splits)[],
+): Promise<Row[]> {
+  const { where, values } = whereAmong(among)
+  const { columns, groups } = splitBy(splits)
+  return db.all(
+    `SELECT ${columns} kind, sum(amountPaise) AS amountPaise FROM ${table} ${where} GROUP BY ${groups} kind`,
+    values,
+  )
+}

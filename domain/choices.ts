@@ -1,0 +1,90 @@
+export const LANGUAGES = ['en', 'hi', 'mr'] as const
+export type Language = (typeof LANGUAGES)[number]
+
+export const AREA_UNITS = ['acre', 'hectare', 'guntha', 'bigha'] as const
+export type AreaUnit = (typeof AREA_UNITS)[number]
+
+export const SEASONS = ['kharif', 'rabi', 'zaid', 'perennial'] as const
+export type Season = (typeof SEASONS)[number]
+
+export const YIELD_UNITS = ['kg', 'quintal', 'tonne', 'count'] as const
+export type YieldUnit = (typeof YIELD_UNITS)[number]
+
+/** Offered for an entry's or piece work's quantity. A record may hold any other text as its unit. */
+export const QUANTITY_UNITS = ['kg', 'quintal', 'tonne', 'litre', 'bag', 'hour', 'acre', 'count'] as const
+export type QuantityUnit = (typeof QUANTITY_UNITS)[number]
+
+export const CROP_STATUSES = ['planned', 'growing', 'harvested', 'closed'] as const
+export type CropStatus = (typeof CROP_STATUSES)[number]
+
+export const TRANSACTION_KINDS = ['expense', 'income'] as const
+export type TransactionKind = (typeof TRANSACTION_KINDS)[number]
+
+export const SCOPES = ['crop', 'livestock', 'general'] as const
+export type Scope = (typeof SCOPES)[number]
+
+export const CATEGORIES = [
+  'seed',
+  'fertilizer',
+  'pesticide',
+  'machinery',
+  'labour',
+  'irrigation',
+  'cropSale',
+  'milk',
+  'manure',
+  'animalSale',
+  'feed',
+  'vet',
+  'transport',
+  'animalPurchase',
+  'other',
+] as const
+export type Category = (typeof CATEGORIES)[number]
+
+const CROP_CATEGORIES = {
+  expense: ['seed', 'fertilizer', 'pesticide', 'machinery', 'labour', 'irrigation', 'other'],
+  income: ['cropSale', 'other'],
+} as const
+
+const LIVESTOCK_CATEGORIES = {
+  expense: ['feed', 'vet', 'transport', 'animalPurchase', 'other'],
+  income: ['milk', 'manure', 'animalSale'],
+} as const
+
+export function categoriesFor(scope: Scope, kind: TransactionKind): readonly Category[] {
+  return (scope === 'livestock' ? LIVESTOCK_CATEGORIES : CROP_CATEGORIES)[kind]
+}
+
+export const SPECIES = ['cow', 'buffalo', 'poultry', 'goat', 'sheep', 'pig'] as const
+export type Species = (typeof SPECIES)[number]
+
+export const SEXES = ['female', 'male', 'mixed', 'unknown'] as const
+export type Sex = (typeof SEXES)[number]
+
+export const ANIMAL_STATUSES = ['active', 'sold', 'dead'] as const
+export type AnimalStatus = (typeof ANIMAL_STATUSES)[number]
+
+export const WORKER_KINDS = ['daily', 'annual', 'contract'] as const
+export type WorkerKind = (typeof WORKER_KINDS)[number]
+
+export const ATTENDANCE_STATUSES = ['present', 'half', 'absent'] as const
+export type AttendanceStatus = (typeof ATTENDANCE_STATUSES)[number]
+
+export const PAYMENT_MODES = ['cash', 'gpay', 'phonepe', 'paytm'] as const
+export type PaymentMode = (typeof PAYMENT_MODES)[number]
+
+export const ADJUSTMENT_KINDS = ['extra', 'deduction', 'repayment', 'openingDue', 'openingAdvance'] as const
+export type AdjustmentKind = (typeof ADJUSTMENT_KINDS)[number]
+
+/** By id, with the stored name that marks each as not renamed, and so as following the language. */
+export const SEEDED_WORK = {
+  harvesting: 'Harvesting',
+  sowing: 'Sowing',
+  spraying: 'Spraying',
+  weeding: 'Weeding',
+} as const
+
+export function isOneOf<Choice extends string>(choices: readonly Choice[], value: unknown): value is Choice {
+  return choices.includes(value as Choice)
+}

@@ -1,0 +1,33 @@
+import sortBy from 'lodash/sortBy'
+
+import type { Season } from '@/domain/choices'
+import { paise, type Paise } from '@/domain/money'
+import type { CropCycle, Place } from '@/domain/records'
+
+// The order in which the seasons of one year start.
+const SEASON_ORDER: readonly Season[] = ['perennial', 'zaid', 'kharif', 'rabi']
+
+export function latestFirst(cycles: readonly CropCycle[]): CropCycle[] {
+  return sortBy(cycles, [
+    (cycle) => cycle.year,
+    (cycle) => SEASON_ORDER.indexOf(cycle.season),
+    (cycle) => cycle.sowingDate ?? '',
+  ]).reverse()
+}
+
+/** A farm's latest cycle that is growing or harvested, else its latest. */
+export function currentCrop(cycles: readonly CropCycle[], farmId: string): CropCycle | null {
+  const own = latestFirst(cycles.filter((cycle) => cycle.farmId === farmId))
+  return own.find(({ status }) => status === 'growing' || status === 'harvested') ?? own[0] ?? null
+}
+
+/** Choosing a farm chooses its current crop. */
+export function placeOnFarm(cycles: readonly CropCycle[], farmId: string): Place {
+  return { farmId, cropCycleId: currentCrop(cycles, farmId)?.id ?? null }
+}
+
+/** Rounded to the paisa; null when the yield is missing or nothing. */
+export function costPerUnit(expensePaise: Paise, harvest: number | null): Paise | null {
+  const cost = harvest ? Math.round((expensePaise * 1000) / (harvest * 1000)) : NaN
+  return Number.isSafeInteger(cost) ? paise(cost) : null
+}

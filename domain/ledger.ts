@@ -1,0 +1,135 @@
+import sortBy from 'lodash/sortBy'
+
+import { accountOf, type Account, type Movement, type MovementKind } from '@/domain/accounts'
+import { PAYMENT_MODES, type PaymentMode } from '@/domain/choices'
+import { addDays, countDays, type Day } from '@/domain/days'
+import { labourByWork, type WorkTotal } from '@/domain/labour'
+import { paise, sumPaise, type Paise } from '@/domain/money'
+import { holds, splitByMonth, type Period } from '@/domain/periods'
+import type { Attendance, Worker, WorkerAdjustment, WorkerPayment } from '@/domain/records'
+import { currentRate, dayPay, rateOn, rateSpans, salaryThrough, type RateSpan } from '@/domain/wages'
+
+/** What a line stands for. A salary line with a rate of 0 is time away. */
+export type LineSource =
+  | { type: 'day'; day: Attendance; ratePaise: Paise }
+  | { type: 'salary'; span: RateSpan; days: number }
+  | { type: 'contract' }
+  | { type: 'payment'; payment: WorkerPayment }
+  | { type: 'adjustment'; adjustment: WorkerAdjustment }
+
+type Entry = LineSource & Movement & { key: string; date: Day; createdAt?: string | null }
+
+export type LedgerLine = Entry & {
+  /** What the line adds to the balance: below zero for a payment or deduction. */
+  changePaise: Paise
+  balancePaise: Paise
+}
+
+/** One worker's records that are dated within a period, and the balance before it. */
+export interface LedgerFacts {
+  worker: Worker
+  broughtForwardPaise: Paise
+  attendance: readonly Attendance[]
+  payments: readonly WorkerPayment[]
+  adjustments: readonly WorkerAdjustment[]
+}
+
+export interface WorkerLedger {
+  worker: Worker
+  period: Period
+  broughtForwardPaise: Paise
+  /** Oldest first. Absent days are left out. */
+  lines: LedgerLine[]
+  /** The period's own movements, without what was brought forward. */
+  movement: Account
+  closingPaise: Paise
+  byWork: WorkTotal[]
+  byMode: { mode: PaymentMode; paidPaise: Paise }[]
+}
+
+// Within a day, earnings come before payments.
+const ORDER_IN_DAY: readonly MovementKind[] = [
+  'openingDue',
+  'openingAdvance',
+  'work',
+  'extra',
+  'deduction',
+  'payment',
+  'repayment',
+]
+
+/** Each line is a step in the once-rounded sum, so any split into months or periods adds up to it. */
+function salaryEntries(worker: Worker, period: Period): Entry[] {
+  return rateSpans(worker, period)
+    .flatMap((span) => (span.ratePaise === 0 ? [span] : splitByMonth(span).map((month) => ({ ...span, ...month }))))
+    .map((span) => ({
+      type: 'salary',
+      kind: 'work',
+      key: `salary:${span.from}`,
+      date: span.to,
+      span,
+      days: countDays(span.from, span.to),
+      amountPaise: paise(salaryThrough(worker, span.to) - salaryThrough(worker, addDays(span.from, -1))),
+    }))
+}
+
+function fixedPayEntries(worker: Worker, period: Period): Entry[] {
+  if (worker.kind === 'annual') return salaryEntries(worker, period)
+  if (worker.kind === 'daily' || !holds(period, worker.startDate)) return []
+  return [{ type: 'contract', kind: 'work', key: 'contract', date: worker.startDate, amountPaise: currentRate(worker) }]
+}
+
+function dayEntry(worker: Worker, day: Attendance): Entry {
+  const ratePaise = day.ratePaise ?? rateOn(worker, day.date)
+  const amountPaise = dayPay(worker, day)
+  return { type: 'day', kind: 'work', key: `day:${day.id}`, date: day.date, day, ratePaise, amountPaise }
+}
+
+function paymentEntry(payment: WorkerPayment): Entry {
+  const { id, date, amountPaise, createdAt } = payment
+  return { type: 'payment', kind: 'payment', key: `payment:${id}`, date, createdAt, payment, amountPaise }
+}
+
+function adjustmentEntry(adjustment: WorkerAdjustment): Entry {
+  const { id, kind, date, amountPaise, createdAt } = adjustment
+  return { type: 'adjustment', kind, key: `adjustment:${id}`, date, createdAt, adjustment, amountPaise }
+}
+
+/** `period` must not run past today, or salary not yet earned would show. */
+export function workerLedger(facts: LedgerFacts, period: Period): WorkerLedger {
+  const { worker, broughtForwardPaise, payments } = facts
+  const worked = facts.attendance.filter((day) => day.status !== 'absent')
+  const entries = sortBy(
+    [
+      ...fixedPayEntries(worker, period),
+      ...worked.map((day) => dayEntry(worker, day)),
+      ...payments.map(paymentEntry),
+      ...facts.adjustments.map(adjustmentEntry),
+    ],
+    (entry) => `${entry.date} ${ORDER_IN_DAY.indexOf(entry.kind)} ${entry.createdAt ?? ''} ${entry.key}`,
+  )
+
+  let balancePaise = broughtForwardPaise
+  const lines = entries.map((entry) => {
+    const changePaise = accountOf([entry]).balancePaise
+    balancePaise = paise(balancePaise + changePaise)
+    return { ...entry, changePaise, balancePaise }
+  })
+
+  return {
+    worker,
+    period,
+    broughtForwardPaise,
+    lines,
+    movement: accountOf(entries),
+    closingPaise: balancePaise,
+    byWork: labourByWork(
+      [worker],
+      worked.map((day) => ({ ...day, count: 1 })),
+    ),
+    byMode: PAYMENT_MODES.map((mode) => ({
+      mode,
+      paidPaise: sumPaise(payments, (payment) => (payment.mode === mode ? payment.amountPaise : 0)),
+    })).filter(({ paidPaise }) => paidPaise > 0),
+  }
+}

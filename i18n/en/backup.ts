@@ -1,0 +1,28 @@
+export const backup = {
+  restore: 'Restore a backup',
+  restored: 'The backup is restored',
+  tables: {
+    farms: 'Farms',
+    cropCycles: 'Crops',
+    animals: 'Animals',
+    transactions: 'Income and expense entries',
+    workers: 'Workers',
+    workCategories: 'Work categories',
+    attendance: 'Attendance',
+    workerPayments: 'Payments',
+    workerAdjustments: 'Extras and deductions',
+  },
+  faults: {
+    tooLarge: 'The file is larger than 100 MB.',
+    unreadable: 'The file could not be read.',
+    cutShort: 'The file is cut short or damaged.',
+    notOurs: 'This file is not a Khet Bahi backup.',
+    newer: 'This backup is from a newer version of the app. Update the app first.',
+    badSettings: 'The settings in this backup are missing or damaged.',
+    missingTable: 'A part of the backup is missing: {{table}}.',
+    badValue: '{{table}}, row {{row}}: the value of “{{field}}” is not valid.',
+    danglingReference: '{{table}}, row {{row}}: “{{field}}” names a record that is not in the backup.',
+    repeatedId: '{{table}}, row {{row}}: the same id appears twice.',
+    repeatedDay: '{{table}}, row {{row}}: one worker is marked twice on the same day.',
+  },
+}

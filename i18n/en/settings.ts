@@ -1,0 +1,3 @@
+export const settings = {
+  chooseLanguage: 'Choose your language',
+}

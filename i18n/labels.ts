@@ -1,0 +1,65 @@
+import { AREA_UNITS, isOneOf, QUANTITY_UNITS, SEEDED_WORK } from '@/domain/choices'
+import { formatQuantity } from '@/domain/numbers'
+import type { Animal, CropCycle, Farm, Link, Place, WorkCategory } from '@/domain/records'
+import { seasonLabel } from '@/i18n/dates'
+import type { Translate } from '@/i18n/translator'
+
+/** Sets labels side by side, leaving out the missing ones. It is for lists of facts, never for a sentence. */
+export function joined(...labels: (string | null | undefined | false)[]): string {
+  return labels.filter(Boolean).join(' · ')
+}
+
+/** A seeded category follows the language until it is renamed. */
+export function workLabel(t: Translate, { id, name }: WorkCategory): string {
+  const seededId = id as keyof typeof SEEDED_WORK
+  return SEEDED_WORK[seededId] === name ? t(`seededWork.${seededId}`) : name
+}
+
+export function unitLabel(t: Translate, unit: string): string {
+  return isOneOf([...QUANTITY_UNITS, ...AREA_UNITS], unit) ? t(`units.${unit}`) : unit
+}
+
+/** 42 kg */
+export function quantityLabel(t: Translate, quantity: number, unit: string | null): string {
+  return unit ? `${formatQuantity(quantity)} ${unitLabel(t, unit)}` : formatQuantity(quantity)
+}
+
+/** 3.5 days */
+export function daysLabel(t: Translate, days: number): string {
+  return t('common.days', { count: days, days: formatQuantity(days) })
+}
+
+/** Soybean · Kharif 2025 */
+export const cropLabel = (t: Translate, cycle: CropCycle): string => joined(cycle.crop, seasonLabel(t, cycle))
+
+export const animalLabel = (t: Translate, animal: Animal): string =>
+  joined(animal.name, animal.tag) || t(`species.${animal.species}`)
+
+/** The records that others name by id. */
+export interface Directory {
+  farms: readonly Farm[]
+  cropCycles: readonly CropCycle[]
+  animals: readonly Animal[]
+  workCategories: readonly WorkCategory[]
+}
+
+function find<Row extends { id: string }>(rows: readonly Row[], id: string | null): Row | undefined {
+  return id === null ? undefined : rows.find((row) => row.id === id)
+}
+
+/** North plot · Soybean; empty for no place. */
+export function placeLabel(directory: Directory, { farmId, cropCycleId }: Place): string {
+  return joined(find(directory.farms, farmId)?.name, find(directory.cropCycles, cropCycleId)?.crop)
+}
+
+/** An entry's place, animal or species; empty for none. */
+export function linkLabel(t: Translate, directory: Directory, link: Link): string {
+  const animal = find(directory.animals, link.animalId)
+  if (animal) return animalLabel(t, animal)
+  return link.species ? t(`species.${link.species}`) : placeLabel(directory, link)
+}
+
+export function workLabelOf(t: Translate, directory: Directory, categoryId: string | null): string {
+  const category = find(directory.workCategories, categoryId)
+  return category ? workLabel(t, category) : ''
+}

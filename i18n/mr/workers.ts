@@ -1,0 +1,3 @@
+import type { workers as english } from '@/i18n/en/workers'
+
+export const workers: typeof english = {}

@@ -1,0 +1,56 @@
+import type { Reader } from '@/db/reader'
+import { tallyDays, tallyEntries, tallyExtras, tallyWorkerMoney } from '@/db/tallies'
+import { accountOf } from '@/domain/accounts'
+import { SPECIES, type Species } from '@/domain/choices'
+import { labourByWork, labourPricer, type WorkTotal } from '@/domain/labour'
+import { sumPaise, type Paise } from '@/domain/money'
+import { ALL_TIME, type Period } from '@/domain/periods'
+import { totalsOf, type Totals } from '@/domain/totals'
+
+/** The whole book counts wages when they are paid; one farm counts the labour used on it. */
+export async function readWages(db: Reader, period: Period, farmId: string | null): Promise<Paise> {
+  if (farmId === null) return accountOf(await tallyWorkerMoney(db, { period })).paidPaise
+  const [workers, days, extras] = await Promise.all([
+    db.list('workers'),
+    tallyDays(db, { period, farmId }),
+    tallyExtras(db, { period, farmId }),
+  ])
+  const extrasPaise = sumPaise(extras, (extra) => extra.amountPaise)
+  return labourPricer(workers, period)({ days, extrasPaise, isHere: (contract) => contract.farmId === farmId })
+}
+
+/** A period's figures for the whole book, or for one farm. */
+export async function readTotals(db: Reader, period: Period, farmId: string | null = null): Promise<Totals> {
+  const [sums, wagesPaise] = await Promise.all([tallyEntries(db, { period, farmId }), readWages(db, period, farmId)])
+  return totalsOf(sums, wagesPaise)
+}
+
+/** Each crop's own result, from all its entries and labour, whatever their dates. */
+export async function readCropTotals(db: Reader, cycleIds: readonly string[]): Promise<Map<string, Totals>> {
+  const among = { cropCycleId: cycleIds }
+  const [workers, sums, days, extras] = await Promise.all([
+    db.list('workers'),
+    tallyEntries(db, among, ['cropCycleId']),
+    tallyDays(db, among, ['cropCycleId']),
+    tallyExtras(db, among, ['cropCycleId']),
+  ])
+  const labourUsed = labourPricer(workers, ALL_TIME)
+  return new Map(
+    cycleIds.map((id) => {
+      const isHere = (row: { cropCycleId: string | null }): boolean => row.cropCycleId === id
+      const extrasPaise = sumPaise(extras.filter(isHere), (extra) => extra.amountPaise)
+      return [id, totalsOf(sums.filter(isHere), labourUsed({ days: days.filter(isHere), extrasPaise, isHere }))]
+    }),
+  )
+}
+
+export async function readLivestockTotals(db: Reader, period: Period): Promise<Record<Species | 'all', Totals>> {
+  const sums = await tallyEntries(db, { period, scope: 'livestock' }, ['species'])
+  const bySpecies = SPECIES.map((species) => [species, totalsOf(sums.filter((sum) => sum.species === species))])
+  return { all: totalsOf(sums), ...Object.fromEntries(bySpecies) }
+}
+
+export async function readLabourByWork(db: Reader, period: Period, farmId: string | null = null): Promise<WorkTotal[]> {
+  const [workers, days] = await Promise.all([db.list('workers'), tallyDays(db, { period, farmId }, ['categoryId'])])
+  return labourByWork(workers, days)
+}
