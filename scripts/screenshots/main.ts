@@ -6,8 +6,9 @@ import { parseArgs } from 'node:util'
 import { type Browser, chromium } from '@playwright/test'
 import groupBy from 'lodash/groupBy'
 
+import { type Language, LANGUAGES } from '@/domain/choices'
 import { chosen, loadFeatures, messageOf, runCommand } from '@/scripts/command-line'
-import { App, type Language, LANGUAGE_NAMES, TODAY } from '@/tests/browser/support/app'
+import { App, TODAY } from '@/tests/browser/support/app'
 import { launchOptions, PHONE } from '@/tests/browser/support/chromium'
 import { serveBuild } from '@/tests/browser/support/server'
 import { generateBook } from '@/tests/support/generateBook'
@@ -75,7 +76,7 @@ runCommand(async () => {
   const list = { type: 'string' } as const
   const { values } = parseArgs({ options: { only: list, language: list, book: list, scale: list } })
   const features = loadFeatures<Feature>('tests/gallery', values.only)
-  const languages = chosen('language', values.language, Object.keys(LANGUAGE_NAMES) as Language[])
+  const languages = chosen('language', values.language, LANGUAGES)
   const books = chosen('book', values.book, ['empty', 'full'])
   const scales = chosen('scale', values.scale, ['100', '150'])
   const visits = languages.flatMap((language) =>

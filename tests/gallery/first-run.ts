@@ -1,5 +1,5 @@
+import { LANGUAGE_NAMES } from '@/i18n/translator'
 import type { Walk } from '@/scripts/screenshots/walk'
-import { LANGUAGE_NAMES } from '@/tests/browser/support/app'
 
 export const startsAtFirstRun = true
 

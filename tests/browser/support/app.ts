@@ -4,10 +4,12 @@ import { join } from 'node:path'
 
 import type { BrowserContext, Locator, Page } from '@playwright/test'
 
+import type { Language } from '@/domain/choices'
+import { LANGUAGE_NAMES, type Translate, translator } from '@/i18n/translator'
+
 import { installClock, setClock } from './clock'
 import { firstReachable } from './reach'
 
-export type Language = 'en' | 'hi' | 'mr'
 export type Name = string | RegExp
 
 export interface OpenOptions {
@@ -19,7 +21,6 @@ export interface OpenOptions {
 }
 
 export const TODAY = '2025-07-10'
-export const LANGUAGE_NAMES: Record<Language, string> = { en: 'English', hi: 'हिन्दी', mr: 'मराठी' }
 /** React Navigation keeps the other tabs drawn, behind the current one. */
 export const COVERED_SCREEN = '[style*="z-index: -1"] > [aria-hidden="true"]'
 
@@ -50,6 +51,11 @@ export class App {
       const address = request.url()
       if (!address.startsWith(url) && !/^(blob|data):/.test(address)) this.problems.push(`Request: ${address}`)
     })
+  }
+
+  /** Text in the app's current language. */
+  get t(): Translate {
+    return translator(this.language)
   }
 
   /** Starts a new install and goes through first run to Home. */
