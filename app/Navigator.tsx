@@ -1,0 +1,74 @@
+import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs'
+import { DefaultTheme, NavigationContainer, useNavigation } from '@react-navigation/native'
+import { createNativeStackNavigator } from '@react-navigation/native-stack'
+import type { ReactElement, ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { attendanceScreens } from '@/app/attendance/screens'
+import { farmsScreens, farmsTab } from '@/app/farms/screens'
+import { HomeScreen } from '@/app/home/HomeScreen'
+import { ledgerScreens } from '@/app/ledger/screens'
+import { livestockScreens, livestockTab } from '@/app/livestock/screens'
+import { moneyScreens } from '@/app/money/screens'
+import { reportsScreens, reportsTab } from '@/app/reports/screens'
+import type { Screens, TabScreens } from '@/app/routes'
+import { settingsScreens } from '@/app/settings/screens'
+import { workersScreens, workersTab } from '@/app/workers/screens'
+import { Dock } from '@/components/navigation/Dock'
+import { ErrorBoundary } from '@/components/Trouble'
+import { colors } from '@/constants/tokens'
+
+const TABS: TabScreens = { Home: () => HomeScreen, ...farmsTab, ...livestockTab, ...workersTab, ...reportsTab }
+
+// Forms and detail screens lie in one stack above the tabs, which is how they hide the dock.
+const SCREENS: Screens = {
+  Tabs: () => TabNavigator,
+  ...moneyScreens,
+  ...farmsScreens,
+  ...livestockScreens,
+  ...workersScreens,
+  ...ledgerScreens,
+  ...attendanceScreens,
+  ...reportsScreens,
+  ...settingsScreens,
+}
+
+const Tabs = createBottomTabNavigator()
+const Stack = createNativeStackNavigator()
+
+const OPTIONS = { headerShown: false }
+const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page } }
+
+/** However a screen breaks, the way back and the way to a backup stay open. */
+function Guarded({ children }: { children: ReactNode }): ReactElement {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const back = { label: t('common.back'), onPress: () => navigation.goBack() }
+  const settings = { label: t('common.settings'), onPress: () => navigation.navigate('Settings') }
+  return <ErrorBoundary actions={navigation.canGoBack() ? [back, settings] : [settings]}>{children}</ErrorBoundary>
+}
+
+const guard = ({ children }: { children: ReactNode }): ReactElement => <Guarded>{children}</Guarded>
+const dock = (props: BottomTabBarProps): ReactElement => <Dock {...props} />
+
+function TabNavigator(): ReactElement {
+  return (
+    <Tabs.Navigator screenOptions={OPTIONS} screenLayout={guard} tabBar={dock}>
+      {Object.entries(TABS).map(([name, screen]) => (
+        <Tabs.Screen key={name} name={name} getComponent={screen} />
+      ))}
+    </Tabs.Navigator>
+  )
+}
+
+export function Navigator(): ReactElement {
+  return (
+    <NavigationContainer theme={THEME} documentTitle={{ enabled: false }}>
+      <Stack.Navigator screenOptions={OPTIONS} screenLayout={guard}>
+        {Object.entries(SCREENS).map(([name, screen]) => (
+          <Stack.Screen key={name} name={name} getComponent={screen as never} />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  )
+}

@@ -1,0 +1,31 @@
+import { Platform } from 'react-native'
+import { create } from 'zustand'
+
+import { loadFonts, scriptOf } from '@/components/ui/fonts'
+import { readLanguageChoice, writeLanguageChoice } from '@/device/languageChoice'
+import { isOneOf, LANGUAGES, type Language } from '@/domain/choices'
+import { i18n } from '@/i18n/translator'
+import { showToast } from '@/store/toasts'
+
+/** `unchosen` is the first run. */
+export const useLanguageStage = create<'loading' | 'unchosen' | 'chosen'>(() => 'loading')
+
+async function switchTo(language: Language): Promise<void> {
+  await loadFonts(scriptOf(language))
+  await i18n.changeLanguage(language)
+  if (Platform.OS === 'web') document.documentElement.lang = language
+}
+
+export async function loadLanguage(): Promise<void> {
+  const stored = await readLanguageChoice().catch(() => null)
+  const chosen = isOneOf(LANGUAGES, stored)
+  // The first-run screen shows all three languages.
+  await Promise.all([switchTo(chosen ? stored : 'en'), chosen || loadFonts('devanagari')])
+  useLanguageStage.setState(chosen ? 'chosen' : 'unchosen')
+}
+
+export async function chooseLanguage(language: Language): Promise<void> {
+  await switchTo(language)
+  await writeLanguageChoice(language).catch(() => showToast({ text: i18n.t('common.writeFailed'), bad: true }))
+  useLanguageStage.setState('chosen')
+}

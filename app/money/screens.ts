@@ -1,0 +1,3 @@
+import type { Screens } from '@/app/routes'
+
+export const moneyScreens: Screens = {}

@@ -1,0 +1,5 @@
+import type { Screens, TabScreens } from '@/app/routes'
+
+export const reportsTab: TabScreens = {}
+
+export const reportsScreens: Screens = {}

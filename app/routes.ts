@@ -1,0 +1,61 @@
+import type { NavigatorScreenParams } from '@react-navigation/native'
+import type { NativeStackScreenProps } from '@react-navigation/native-stack'
+import type { ComponentType } from 'react'
+
+import type { TabName } from '@/components/navigation/Dock'
+import type { AdjustmentKind, Category, TransactionKind } from '@/domain/choices'
+import type { Day } from '@/domain/days'
+import type { NamedPeriod } from '@/domain/periods'
+import type { Link } from '@/domain/records'
+
+export type TabRoutes = Record<TabName, undefined>
+
+/** Every screen above the tabs, with what it is opened with. A form's `id` is the record to correct. */
+export type Routes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined
+
+  EntryForm: { id: string } | { kind: TransactionKind; link?: Link; category?: Category }
+  Entries: undefined
+
+  Farm: { id: string }
+  FarmForm: { id: string } | undefined
+  CropForm: { id: string } | { farmId: string }
+  Compare: { farmId?: string; cropCycleId?: string } | undefined
+
+  Animal: { id: string }
+  AnimalForm: { id: string } | undefined
+  LivestockResult: undefined
+
+  WorkerForm: { id: string } | undefined
+  PayDay: undefined
+
+  Ledger: { workerId: string }
+  PaymentForm: { workerId: string; id?: string }
+  AdjustmentForm: { workerId: string; id?: string; kind?: AdjustmentKind }
+
+  Attendance: { date: Day } | undefined
+  DayForm: { workerId: string; date: Day }
+  MonthSheet: undefined
+  WorkCategories: undefined
+
+  Statement: { workerId?: string; period?: NamedPeriod } | undefined
+  FinancialReport: undefined
+  LabourByWork: undefined
+
+  Settings: undefined
+  Backup: undefined
+}
+
+export type RouteProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>
+
+/** A folder's screens. Each is a function, so that a screen's code runs only when it is first opened. */
+export type Screens = { [Name in keyof Routes]?: () => ComponentType<RouteProps<Name>> }
+
+export type TabScreens = { [Name in TabName]?: () => ComponentType }
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- how React Navigation takes an app's routes
+    interface RootParamList extends Routes {}
+  }
+}

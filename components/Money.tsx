@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+
+import { Txt } from '@/components/ui/Txt'
+import type { TextVariant, Tone } from '@/constants/tokens'
+import { standingOf, type Standing } from '@/domain/accounts'
+import { formatMoney, paise, type Paise } from '@/domain/money'
+
+interface MoneyProps {
+  amount: Paise
+  /** `signed` colours a gain green and a loss red. */
+  tone?: Tone | 'signed'
+  variant?: TextVariant
+  testID?: string
+}
+
+export function Money({ amount, tone, variant = 'amount', testID }: MoneyProps): ReactElement {
+  const ink = tone === 'signed' ? (amount < 0 ? 'red' : 'green') : tone
+  return (
+    <Txt variant={variant} ink={ink} align="right" testID={testID}>
+      {formatMoney(amount)}
+    </Txt>
+  )
+}
+
+export const STANDING_TONES: Record<Standing, Tone> = { due: 'amber', settled: 'green', advance: 'blue' }
+
+/** A worker's balance in words and colour, and so without a minus sign. */
+export function Balance({ balance, testID }: { balance: Paise; testID?: string }): ReactElement {
+  const { t } = useTranslation()
+  const standing = standingOf(balance)
+  const tone = STANDING_TONES[standing]
+  return (
+    <View testID={testID}>
+      {standing !== 'settled' && <Money amount={paise(Math.abs(balance))} tone={tone} />}
+      <Txt variant="small" ink={tone} align="right">
+        {t(`standings.${standing}`)}
+      </Txt>
+    </View>
+  )
+}

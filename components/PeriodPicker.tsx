@@ -1,0 +1,72 @@
+import { useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { DayField } from '@/components/forms/DayField'
+import { Field } from '@/components/forms/Field'
+import { Stepper } from '@/components/Stepper'
+import { Columns, Stack } from '@/components/ui/Layout'
+import { pick } from '@/components/ui/pick'
+import { Selector } from '@/components/ui/Selector'
+import { earlierDay } from '@/domain/days'
+import { PERIOD_KINDS, periodAround, stepPeriod, type NamedPeriod, type Period } from '@/domain/periods'
+import { periodLabel, rangeLabel } from '@/i18n/dates'
+import { useToday } from '@/store/today'
+
+interface PeriodPickerProps {
+  value: NamedPeriod
+  /** Never given a period that ends before it starts. */
+  onChange: (period: NamedPeriod) => void
+}
+
+function CustomDates({ value, onChange }: PeriodPickerProps): ReactElement {
+  const { t } = useTranslation()
+  const [dates, setDates] = useState<Period>(value)
+  function change(next: Period): void {
+    setDates(next)
+    if (next.from <= next.to) onChange({ ...next, kind: 'custom' })
+  }
+  return (
+    <Field problem={dates.to < dates.from ? 'endBeforeStart' : undefined}>
+      <Columns least={170}>
+        <DayField label={t('periods.from')} value={dates.from} onChange={(from) => change({ ...dates, from })} />
+        <DayField label={t('periods.to')} value={dates.to} onChange={(to) => change({ ...dates, to })} />
+      </Columns>
+    </Field>
+  )
+}
+
+/** A month, season or year with arrows, any two dates, or all time. It always shows the dates that it means. */
+export function PeriodPicker({ value, onChange }: PeriodPickerProps): ReactElement {
+  const { t } = useTranslation()
+  const today = useToday()
+  const steps = value.kind !== 'custom' && value.kind !== 'all'
+
+  async function chooseKind(): Promise<void> {
+    const options = PERIOD_KINDS.map((kind) => ({
+      value: kind,
+      label: t(`periods.${kind}`),
+      chosen: kind === value.kind,
+    }))
+    const picked = await pick({ title: t('periods.label'), options })
+    if (picked && picked.value !== value.kind) onChange(periodAround(picked.value, earlierDay(value.to, today)))
+  }
+
+  const selector = (
+    <Selector
+      label={steps ? rangeLabel(t, value) : t('periods.label')}
+      value={periodLabel(t, value)}
+      testID="period"
+      onPress={chooseKind}
+    />
+  )
+  return steps ? (
+    <Stepper atLatest={value.to >= today} onStep={(step) => onChange(stepPeriod(value, step))}>
+      {selector}
+    </Stepper>
+  ) : (
+    <Stack gap="sm">
+      {selector}
+      {value.kind === 'custom' && <CustomDates value={value} onChange={onChange} />}
+    </Stack>
+  )
+}

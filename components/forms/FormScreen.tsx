@@ -1,0 +1,79 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native'
+import type { ReactElement, ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { confirm } from '@/components/ui/ask'
+import { Button } from '@/components/ui/Button'
+import { EmptyState } from '@/components/ui/EmptyState'
+import { Notice } from '@/components/ui/Notice'
+import { Screen, type ScreenProps } from '@/components/ui/Screen'
+import { Txt } from '@/components/ui/Txt'
+import type { Accent } from '@/constants/tokens'
+import type { FormState } from '@/hooks/useForm'
+import type { Translate } from '@/i18n/translator'
+
+export function confirmLeaving(t: Translate): Promise<boolean> {
+  return confirm({
+    title: t('form.leaveTitle'),
+    message: t('form.leaveMessage'),
+    label: t('form.leave'),
+    cancelLabel: t('form.stay'),
+    danger: true,
+  })
+}
+
+/** Says that the form holds an earlier draft. `FormScreen` shows it, unless the form scrolls by itself. */
+export function DraftNotice({ form }: { form: FormState }): ReactElement | null {
+  const { t } = useTranslation()
+  if (!form.fromDraft) return null
+  const actions = [{ label: t('form.startAfresh'), onPress: form.startAfresh }]
+  return <Notice title={t('form.draftTitle')} message={t('form.draftMessage')} actions={actions} />
+}
+
+interface FormScreenProps extends Omit<ScreenProps, 'footer' | 'tab' | 'add'> {
+  form: FormState
+  onSave: () => void
+  saveLabel?: string
+  saveAccent?: Accent
+  /** Pinned above Save: a running total, say. */
+  summary?: ReactNode
+}
+
+/** A screen with Save pinned above the keyboard. It says what stops a save, and asks before unsaved typing is left. */
+export function FormScreen(props: FormScreenProps): ReactElement {
+  const { form, onSave, saveLabel, saveAccent, summary, children, ...screen } = props
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+
+  usePreventRemove(form.dirty, async ({ data }) => {
+    if (!form.isFinished()) {
+      if (!(await confirmLeaving(t))) return
+      form.abandon()
+    }
+    navigation.dispatch(data.action)
+  })
+
+  const footer = (
+    <>
+      {summary}
+      {form.complaint ? (
+        <Txt variant="label" ink="red" role="alert" testID="complaint">
+          {form.complaint}
+        </Txt>
+      ) : null}
+      <Button label={saveLabel ?? t('common.save')} accent={saveAccent} icon="check" testID="save" onPress={onSave} />
+    </>
+  )
+  return (
+    <Screen {...screen} footer={footer}>
+      {screen.scroll !== false && <DraftNotice form={form} />}
+      {children}
+    </Screen>
+  )
+}
+
+/** Stands in for a screen whose record is still loading (`undefined`) or is no longer there (`null`). */
+export function PendingScreen({ record, ...screen }: ScreenProps & { record: null | undefined }): ReactElement {
+  const { t } = useTranslation()
+  return <Screen {...screen}>{record === null && <EmptyState icon="info" title={t('common.gone')} />}</Screen>
+}

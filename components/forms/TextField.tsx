@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react'
+
+import { Field } from '@/components/forms/Field'
+import { TextBox, type TextBoxProps } from '@/components/ui/TextBox'
+import { Txt } from '@/components/ui/Txt'
+import { formatMoney, parseAmount } from '@/domain/money'
+import { formatQuantity, parseQuantity } from '@/domain/numbers'
+import type { FieldProps } from '@/hooks/useForm'
+
+export interface TextFieldProps
+  extends
+    Omit<FieldProps<string | null>, 'onChange'>,
+    Omit<TextBoxProps, 'aria-label' | 'value' | 'onChange' | 'wrong'> {
+  onChange: (text: string) => void
+  optional?: boolean
+  hint?: string
+}
+
+export function TextField({ label, value, onChange, problem, optional, hint, ...box }: TextFieldProps): ReactElement {
+  return (
+    <Field label={label} optional={optional} problem={problem} hint={hint}>
+      <TextBox {...box} aria-label={label} value={value ?? ''} onChangeText={onChange} wrong={problem !== undefined} />
+    </Field>
+  )
+}
+
+/** Never rewrites what is being typed: the number as it is understood shows beneath. */
+export function NumberField({ hint, ...field }: TextFieldProps): ReactElement {
+  const read = parseQuantity(field.value ?? '')
+  const understood = read.ok && String(read.value) !== field.value ? formatQuantity(read.value) : hint
+  return <TextField inputMode="decimal" selectTextOnFocus hint={understood} {...field} />
+}
+
+/** An offered amount is selected on focus, so that typing replaces it. `large` is a money form's own amount. */
+export function AmountField({ large, hint, ...field }: TextFieldProps & { large?: boolean }): ReactElement {
+  const read = parseAmount(field.value ?? '')
+  return (
+    <TextField
+      inputMode="decimal"
+      selectTextOnFocus
+      variant={large ? 'lead' : 'strong'}
+      before={
+        <Txt aria-hidden variant={large ? 'figure' : 'strong'} ink="secondary">
+          ₹
+        </Txt>
+      }
+      // A blank line holds the place, so that the chips below do not jump under the thumb at the first digit.
+      hint={read.ok ? formatMoney(read.paise) : (hint ?? (large ? '\u00a0' : undefined))}
+      {...field}
+    />
+  )
+}

@@ -1,0 +1,33 @@
+import type { IconName } from '@/components/ui/icons'
+import type { Tone } from '@/constants/tokens'
+import type { Category, PaymentMode } from '@/domain/choices'
+
+export interface Look {
+  icon: IconName
+  tone: Tone
+}
+
+export const CATEGORY_LOOKS: Record<Category, Look> = {
+  seed: { icon: 'sprout', tone: 'green' },
+  fertilizer: { icon: 'flask', tone: 'violet' },
+  pesticide: { icon: 'spray', tone: 'red' },
+  machinery: { icon: 'tractor', tone: 'terracotta' },
+  labour: { icon: 'workers', tone: 'blue' },
+  irrigation: { icon: 'water', tone: 'cyan' },
+  cropSale: { icon: 'wheat', tone: 'green' },
+  milk: { icon: 'milk', tone: 'blue' },
+  manure: { icon: 'manure', tone: 'terracotta' },
+  animalSale: { icon: 'tag', tone: 'green' },
+  feed: { icon: 'leaf', tone: 'green' },
+  vet: { icon: 'vet', tone: 'red' },
+  transport: { icon: 'truck', tone: 'amber' },
+  animalPurchase: { icon: 'cart', tone: 'violet' },
+  other: { icon: 'other', tone: 'slate' },
+}
+
+export const MODE_LOOKS: Record<PaymentMode, Look> = {
+  cash: { icon: 'cash', tone: 'green' },
+  gpay: { icon: 'mobile', tone: 'blue' },
+  phonepe: { icon: 'mobile', tone: 'violet' },
+  paytm: { icon: 'mobile', tone: 'cyan' },
+}

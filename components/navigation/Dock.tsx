@@ -1,0 +1,80 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs'
+import { LinearGradient } from 'expo-linear-gradient'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+
+import { Icon } from '@/components/ui/Icon'
+import type { IconName } from '@/components/ui/icons'
+import { Touch } from '@/components/ui/Touch'
+import { Txt } from '@/components/ui/Txt'
+import { colors, gradients, radii, shadows, sizes, space } from '@/constants/tokens'
+
+const TAB_ICONS = {
+  Home: 'home',
+  Farms: 'sprout',
+  Livestock: 'livestock',
+  Workers: 'workers',
+  Reports: 'reports',
+} satisfies Record<string, IconName>
+
+export type TabName = keyof typeof TAB_ICONS
+
+/** The floating capsule that holds the tabs. */
+export function Dock({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const { t } = useTranslation()
+  return (
+    <View role="tablist" style={[styles.dock, { bottom: insets.bottom + space.sm }]}>
+      {state.routes.map((route, index) => {
+        const name = route.name as TabName
+        const chosen = index === state.index
+        const icon = <Icon name={TAB_ICONS[name]} color={chosen ? colors.onDark : colors.secondary} />
+        return (
+          <Touch
+            key={route.key}
+            role="tab"
+            aria-selected={chosen}
+            aria-label={t(`tabs.${name}`)}
+            onPress={() => navigation.navigate(name)}
+            style={styles.slot}
+          >
+            {chosen ? (
+              <LinearGradient colors={gradients.green.button} style={styles.disc}>
+                {icon}
+              </LinearGradient>
+            ) : (
+              <View style={styles.disc}>{icon}</View>
+            )}
+            {/* Five words must share one line, so these alone stay close to their size when system text is large. */}
+            <Txt variant="small" ink={chosen ? 'green' : 'secondary'} align="center" maxFontSizeMultiplier={1.1}>
+              {t(`tabs.${name}`)}
+            </Txt>
+          </Touch>
+        )
+      })}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  dock: {
+    position: 'absolute',
+    left: space.sm,
+    right: space.sm,
+    minHeight: sizes.dock,
+    flexDirection: 'row',
+    paddingHorizontal: space.sm,
+    borderRadius: radii.sheet,
+    backgroundColor: colors.card,
+    boxShadow: shadows.floating,
+  },
+  slot: { flexGrow: 1, minWidth: '17%', justifyContent: 'center' },
+  disc: {
+    alignSelf: 'center',
+    width: sizes.dockDisc,
+    height: sizes.dockDisc,
+    borderRadius: radii.round,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+})

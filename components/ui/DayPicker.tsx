@@ -1,0 +1,56 @@
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker'
+import { useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Keyboard, Platform } from 'react-native'
+
+import { Button } from '@/components/ui/Button'
+import type { DayPickerProps } from '@/components/ui/dayPicking'
+import { Dialog } from '@/components/ui/Dialog'
+import { Selector } from '@/components/ui/Selector'
+import { dayAt, FIRST_DAY, noonOf, type Day } from '@/domain/days'
+import { present } from '@/store/overlays'
+
+const calendarOf = ({ day, latest }: DayPickerProps): { value: Date; minimumDate: Date; maximumDate: Date } => ({
+  value: noonOf(day),
+  minimumDate: noonOf(FIRST_DAY),
+  maximumDate: noonOf(latest),
+})
+
+function IosCalendar({ close, ...picker }: DayPickerProps & { close: (day: Day | null) => void }): ReactElement {
+  const { t, i18n } = useTranslation()
+  const [day, setDay] = useState(picker.day)
+  return (
+    <Dialog title={picker.face.label} onDismiss={() => close(null)}>
+      <DateTimePicker
+        {...calendarOf({ ...picker, day })}
+        display="spinner"
+        themeVariant="light"
+        locale={`${i18n.language}_IN@numbers=latn`}
+        onValueChange={(_, moment) => setDay(dayAt(moment))}
+      />
+      <Button label={t('common.ok')} onPress={() => close(day)} />
+      <Button label={t('common.cancel')} look="plain" onPress={() => close(null)} />
+    </Dialog>
+  )
+}
+
+export function DayPicker(picker: DayPickerProps): ReactElement {
+  const { t } = useTranslation()
+
+  async function open(): Promise<void> {
+    if (Platform.OS === 'android') {
+      Keyboard.dismiss()
+      DateTimePickerAndroid.open({
+        ...calendarOf(picker),
+        positiveButton: { label: t('common.ok') },
+        negativeButton: { label: t('common.cancel') },
+        onValueChange: (_, moment) => picker.onPick(dayAt(moment)),
+      })
+      return
+    }
+    const day = await present<Day>((close) => <IosCalendar {...picker} close={close} />)
+    if (day) picker.onPick(day)
+  }
+
+  return <Selector {...picker.face} onPress={open} />
+}

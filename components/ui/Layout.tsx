@@ -1,0 +1,48 @@
+import { Children, type ReactElement, type ReactNode } from 'react'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
+
+import { space } from '@/constants/tokens'
+
+interface LayoutProps {
+  gap?: keyof typeof space
+  children: ReactNode
+}
+
+/** One under another. */
+export function Stack({ gap = 'md', children }: LayoutProps): ReactElement {
+  return <View style={{ gap: space[gap] }}>{children}</View>
+}
+
+/** Side by side at their own widths, going on to a new line rather than being cut. */
+export function Wrap({ gap = 'sm', children }: LayoutProps): ReactElement {
+  return <View style={[styles.wrap, { gap: space[gap] }]}>{children}</View>
+}
+
+/** Equal columns of at least `least` wide, which go one under another when text is large. */
+export function Columns({ gap = 'sm', least = 130, children }: LayoutProps & { least?: number }): ReactElement {
+  const flexBasis = least * useWindowDimensions().fontScale
+  return (
+    <View style={[styles.columns, { gap: space[gap] }]}>
+      {Children.map(children, (child) => child && <View style={[styles.column, { flexBasis }]}>{child}</View>)}
+    </View>
+  )
+}
+
+/** Words at the left and a figure at the right, which drops to its own line when both do not fit. */
+export function Spread({ left, right }: { left: ReactNode; right: ReactNode }): ReactElement {
+  return (
+    <View style={styles.spread}>
+      <View style={styles.left}>{left}</View>
+      {right ? <View style={styles.right}>{right}</View> : null}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  wrap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  columns: { flexDirection: 'row', flexWrap: 'wrap' },
+  column: { flexGrow: 1 },
+  spread: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+  left: { flexGrow: 1000, flexBasis: '45%' },
+  right: { flexGrow: 1, maxWidth: '100%', alignItems: 'flex-end' },
+})

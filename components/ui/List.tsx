@@ -1,0 +1,35 @@
+import type { ReactElement, ReactNode } from 'react'
+import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native'
+
+import { contentStyle, useBottomRoom } from '@/components/ui/room'
+import { space } from '@/constants/tokens'
+
+interface ListProps<Item> extends FlatListProps<Item> {
+  /** Scrolls away above the rows. */
+  header?: ReactNode
+}
+
+const Gap = (): ReactElement => <View style={styles.gap} />
+
+/** A screen's virtualised list. Give the `Screen` `scroll={false}`. */
+export function List<Item>({ header, ...list }: ListProps<Item>): ReactElement {
+  return (
+    <FlatList
+      keyboardShouldPersistTaps="handled"
+      initialNumToRender={6}
+      maxToRenderPerBatch={6}
+      windowSize={5}
+      // On Android, clipping takes the focus from a text box in a row or in the header.
+      removeClippedSubviews={false}
+      ItemSeparatorComponent={Gap}
+      {...list}
+      ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
+      contentContainerStyle={[contentStyle, { paddingBottom: useBottomRoom() }]}
+    />
+  )
+}
+
+const styles = StyleSheet.create({
+  header: { gap: space.md, paddingBottom: space.md },
+  gap: { height: space.sm },
+})

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import type { IconName } from '@/components/ui/icons'
+import { pick } from '@/components/ui/pick'
+import type { PickerOption } from '@/components/ui/PickerSheet'
+import { Selector } from '@/components/ui/Selector'
+
+interface ListSelectorProps<Value> {
+  label: string
+  icon?: IconName
+  options: readonly PickerOption<Value>[]
+  value: Value
+  onChange: (value: Value) => void
+}
+
+/** A selector that opens a sheet of its options. */
+export function ListSelector<Value>({ label, icon, options, value, onChange }: ListSelectorProps<Value>): ReactElement {
+  const { t } = useTranslation()
+  async function choose(): Promise<void> {
+    const picked = await pick({
+      title: label,
+      options: options.map((one) => ({ ...one, chosen: one.value === value })),
+    })
+    if (picked) onChange(picked.value)
+  }
+  const shown = options.find((option) => option.value === value)?.label ?? t('common.choose')
+  return <Selector label={label} icon={icon} value={shown} onPress={choose} />
+}

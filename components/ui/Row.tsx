@@ -1,0 +1,105 @@
+import { Children, Fragment, type ReactElement, type ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { useAccent } from '@/components/ui/accent'
+import { Icon, IconSquare } from '@/components/ui/Icon'
+import type { IconName } from '@/components/ui/icons'
+import { Spread } from '@/components/ui/Layout'
+import { Touch, type TouchProps } from '@/components/ui/Touch'
+import { Txt } from '@/components/ui/Txt'
+import { colors, radii, shadows, sizes, space, type Tone } from '@/constants/tokens'
+
+export interface RowProps extends Pick<TouchProps, 'role' | 'aria-checked' | 'testID'> {
+  title: string
+  caption?: string | null
+  icon?: IconName
+  tone?: Tone
+  /** In place of the icon square: an avatar, say. */
+  leading?: ReactNode
+  /** At the right: an amount, a balance, a switch. Without it, a row that can be tapped shows a chevron. */
+  trailing?: ReactNode
+  onPress?: () => void
+  /** Inside a `RowGroup` or a sheet, where it needs no card of its own. */
+  flat?: boolean
+}
+
+export function Row({ title, caption, icon, tone, leading, trailing, onPress, flat, ...rest }: RowProps): ReactElement {
+  const accent = useAccent()
+  const style = [styles.row, !flat && styles.card]
+  const content = (
+    <>
+      {leading ?? (icon && <IconSquare name={icon} tone={tone ?? accent} />)}
+      <View style={styles.words}>
+        <Spread
+          left={
+            <>
+              <Txt variant="strong">{title}</Txt>
+              {caption ? <Txt variant="caption">{caption}</Txt> : null}
+            </>
+          }
+          right={trailing}
+        />
+      </View>
+      {onPress && trailing === undefined && <Icon name="next" color={colors.secondary} />}
+    </>
+  )
+  return onPress ? (
+    <Touch {...rest} onPress={onPress} style={style}>
+      {content}
+    </Touch>
+  ) : (
+    <View {...rest} style={style}>
+      {content}
+    </View>
+  )
+}
+
+/** One white card of flat rows, divided by hairlines. */
+export function RowGroup({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <View style={[styles.card, styles.group]}>
+      {Children.toArray(children).map((row, index) => (
+        <Fragment key={(row as ReactElement).key}>
+          {index > 0 && <View style={styles.hairline} />}
+          {row}
+        </Fragment>
+      ))}
+    </View>
+  )
+}
+
+/** A line of a summary: a label, and its figure at the right. */
+export function Fact({
+  label,
+  children,
+  testID,
+}: {
+  label: string
+  children: ReactNode
+  testID?: string
+}): ReactElement {
+  return (
+    <View accessible testID={testID}>
+      <Spread
+        left={<Txt ink="secondary">{label}</Txt>}
+        right={
+          typeof children === 'string' ? (
+            <Txt variant="strong" align="right">
+              {children}
+            </Txt>
+          ) : (
+            children
+          )
+        }
+      />
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.md },
+  card: { backgroundColor: colors.card, borderRadius: radii.row, boxShadow: shadows.row },
+  group: { borderRadius: radii.tile },
+  words: { flex: 1 },
+  hairline: { height: sizes.hairline, marginHorizontal: space.md, backgroundColor: colors.border },
+})

@@ -1,0 +1,135 @@
+import { useNavigation } from '@react-navigation/native'
+import type { ReactElement, ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ActivityIndicator, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import { AccentContext, useAccent } from '@/components/ui/accent'
+import { Button, IconButton, type Action } from '@/components/ui/Button'
+import type { IconName } from '@/components/ui/icons'
+import { BottomRoom, contentStyle, useBottomRoom } from '@/components/ui/room'
+import { Txt } from '@/components/ui/Txt'
+import { colors, radii, shadows, sizes, space, tones, type Accent } from '@/constants/tokens'
+
+export interface ScreenProps {
+  title: string
+  subtitle?: string
+  accent?: Accent
+  /** One of the five tabs: a large title, no back button, and room for the dock. */
+  tab?: boolean
+  /** Round buttons at the right of the title. */
+  actions?: readonly (Action & { icon: IconName })[]
+  /** Pinned at the foot, above the keyboard. */
+  footer?: ReactNode
+  /** A floating pill at the bottom right. */
+  add?: Action
+  /** False when the content scrolls by itself, as a `List` does. */
+  scroll?: boolean
+  testID?: string
+  /** Nothing yet shows as loading. */
+  children?: ReactNode
+}
+
+function Header({ title, subtitle, tab, actions }: ScreenProps): ReactElement {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  return (
+    <View style={styles.header}>
+      {!tab && <IconButton label={t('common.back')} icon="back" testID="back" onPress={() => navigation.goBack()} />}
+      <View style={styles.fill}>
+        <Txt variant={tab ? 'title' : 'heading'} role="heading">
+          {title}
+        </Txt>
+        {subtitle ? <Txt variant="caption">{subtitle}</Txt> : null}
+      </View>
+      {actions?.map((action) => (
+        <IconButton key={action.icon} {...action} />
+      ))}
+    </View>
+  )
+}
+
+function Body({ scroll = true, children }: ScreenProps): ReactNode {
+  const { t } = useTranslation()
+  const paddingBottom = useBottomRoom()
+  const { ink } = tones[useAccent()]
+  if (!children) return <ActivityIndicator aria-label={t('common.loading')} color={ink} style={styles.fill} />
+  if (!scroll) return <View style={styles.fill}>{children}</View>
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[contentStyle, styles.stack, { paddingBottom }]}
+    >
+      {children}
+    </ScrollView>
+  )
+}
+
+export function Screen(props: ScreenProps): ReactElement {
+  const { accent = 'green', tab, footer, add, testID } = props
+  const insets = useSafeAreaInsets()
+  const underContent = footer ? 0 : insets.bottom + (tab ? sizes.dock + space.sm : 0)
+  return (
+    <AccentContext value={accent}>
+      <BottomRoom value={underContent + space.lg + (add ? sizes.bigTouch + space.md : 0)}>
+        <View testID={testID} style={[styles.page, { paddingTop: insets.top }]}>
+          <View style={[styles.circle, { backgroundColor: tones[accent].wash }]} />
+          {/* Edge-to-edge Android no longer resizes for the keyboard. The offset cancels the footer's own inset. */}
+          <KeyboardAvoidingView
+            behavior="padding"
+            keyboardVerticalOffset={footer ? -insets.bottom : 0}
+            style={styles.fill}
+          >
+            <Header {...props} />
+            <Body {...props} />
+            {footer ? <View style={[styles.footer, { paddingBottom: insets.bottom + space.sm }]}>{footer}</View> : null}
+          </KeyboardAvoidingView>
+          {add && (
+            <View style={[styles.add, { bottom: underContent + space.md }]}>
+              <Button icon="plus" {...add} />
+            </View>
+          )}
+        </View>
+      </BottomRoom>
+    </AccentContext>
+  )
+}
+
+const CIRCLE = 260
+
+const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: colors.page, overflow: 'hidden' },
+  fill: { flex: 1 },
+  circle: {
+    position: 'absolute',
+    top: -CIRCLE / 2,
+    right: -CIRCLE / 3,
+    width: CIRCLE,
+    height: CIRCLE,
+    borderRadius: radii.round,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm + space.xxs,
+    minHeight: sizes.touch + space.lg,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.xs,
+  },
+  stack: { gap: space.md },
+  footer: {
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingTop: space.sm,
+    borderTopWidth: sizes.hairline,
+    borderTopColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  add: {
+    position: 'absolute',
+    right: space.lg,
+    maxWidth: '90%',
+    borderRadius: radii.button,
+    boxShadow: shadows.floating,
+  },
+})

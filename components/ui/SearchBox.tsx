@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { Icon } from '@/components/ui/Icon'
+import { TextBox } from '@/components/ui/TextBox'
+import { MAX_NAME_LENGTH } from '@/constants/limits'
+import { colors } from '@/constants/tokens'
+
+export function SearchBox({ value, onChange }: { value: string; onChange: (text: string) => void }): ReactElement {
+  const { t } = useTranslation()
+  return (
+    <TextBox
+      aria-label={t('common.search')}
+      placeholder={t('common.search')}
+      before={<Icon name="search" color={colors.secondary} />}
+      value={value}
+      onChangeText={onChange}
+      maxLength={MAX_NAME_LENGTH}
+      autoCorrect={false}
+      enterKeyHint="search"
+    />
+  )
+}

@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { useAccent } from '@/components/ui/accent'
+import { Icon } from '@/components/ui/Icon'
+import type { IconName } from '@/components/ui/icons'
+import { Touch } from '@/components/ui/Touch'
+import { Txt } from '@/components/ui/Txt'
+import { radii, sizes, space, tones } from '@/constants/tokens'
+
+export interface SelectorFaceProps {
+  label: string
+  value: string
+  icon?: IconName
+}
+
+/** The tinted look of a prefilled choice: its label over its value. */
+export function SelectorFace({ label, value, icon }: SelectorFaceProps): ReactElement {
+  const { ink, wash } = tones[useAccent()]
+  return (
+    <View style={[styles.face, { backgroundColor: wash }]}>
+      {icon && <Icon name={icon} color={ink} />}
+      <View style={styles.words}>
+        <Txt variant="small" ink="secondary">
+          {label}
+        </Txt>
+        <Txt variant="strong">{value}</Txt>
+      </View>
+      <Icon name="down" color={ink} size={sizes.iconSmall} />
+    </View>
+  )
+}
+
+/** Its accessible name is `label: value`. */
+export function Selector({
+  onPress,
+  testID,
+  ...face
+}: SelectorFaceProps & { onPress: () => void; testID?: string }): ReactElement {
+  return (
+    <Touch onPress={onPress} testID={testID} aria-label={`${face.label}: ${face.value}`} style={styles.touch}>
+      <SelectorFace {...face} />
+    </Touch>
+  )
+}
+
+const styles = StyleSheet.create({
+  touch: { flexGrow: 1 },
+  face: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    minHeight: sizes.bigTouch,
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+    borderRadius: radii.field,
+  },
+  words: { flex: 1 },
+})

@@ -1,0 +1,34 @@
+import ThemedInput from '@rneui/themed/dist/Input'
+import type { ReactElement } from 'react'
+import { StyleSheet, type TextInputProps } from 'react-native'
+
+import { useTextStyle } from '@/components/ui/fonts'
+import { sizes, space, tones, type TextVariant } from '@/constants/tokens'
+
+export interface TextBoxProps extends Omit<TextInputProps, 'style'> {
+  'aria-label': string
+  variant?: TextVariant
+  before?: ReactElement<object>
+  wrong?: boolean
+}
+
+/** The bare box that text is typed in. Forms use the fields in `components/forms`, which add a label and a message. */
+export function TextBox({ variant = 'body', before, wrong, ...input }: TextBoxProps): ReactElement {
+  // With a line height, a one-line input sets its text too low on iOS.
+  const { fontFamily, fontSize } = useTextStyle(variant)
+  return (
+    <ThemedInput
+      autoComplete="off"
+      {...input}
+      leftIcon={before}
+      inputStyle={[{ fontFamily, fontSize }, input.multiline && styles.lines, variant === 'lead' && styles.large]}
+      inputContainerStyle={wrong ? styles.wrong : undefined}
+    />
+  )
+}
+
+const styles = StyleSheet.create({
+  lines: { paddingVertical: space.md, textAlignVertical: 'top' },
+  large: { minHeight: sizes.bigTouch, paddingVertical: space.xs },
+  wrong: { borderColor: tones.red.ink, backgroundColor: tones.red.wash },
+})

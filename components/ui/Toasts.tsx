@@ -1,0 +1,87 @@
+import { useEffect, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { AccessibilityInfo, StyleSheet, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import Toast from 'react-native-toast-message'
+
+import { Icon } from '@/components/ui/Icon'
+import { Touch } from '@/components/ui/Touch'
+import { Txt } from '@/components/ui/Txt'
+import { colors, radii, shadows, sizes, space, tones } from '@/constants/tokens'
+import { dismissToast, useToasts, type ToastMessage } from '@/store/toasts'
+
+function Message({ toast }: { toast: ToastMessage }): ReactElement {
+  const { t } = useTranslation()
+  const { key, text, bad, undo } = toast
+  useEffect(() => AccessibilityInfo.announceForAccessibility(text), [text])
+  return (
+    <View testID="toast" style={[styles.toast, bad && styles.bad]}>
+      <View role="alert" style={styles.words}>
+        <Icon name={bad ? 'warning' : 'check'} color={bad ? colors.onDark : colors.lime} />
+        <Txt variant="label" ink="onDark" style={styles.text}>
+          {text}
+        </Txt>
+      </View>
+      {undo && (
+        <Touch style={styles.undo} onPress={() => dismissToast(key) && undo()}>
+          <Txt variant="amount" ink="lime">
+            {t('common.undo')}
+          </Txt>
+        </Touch>
+      )}
+    </View>
+  )
+}
+
+function Messages(): ReactElement {
+  return (
+    <View style={styles.messages}>
+      {useToasts().map((toast) => (
+        <Message key={toast.key} toast={toast} />
+      ))}
+    </View>
+  )
+}
+
+// The library shows one toast at a time. Ours holds a list, so that two quick deletes can both be undone.
+const LAYOUTS = { messages: () => <Messages /> }
+
+function ShownToasts(): ReactElement {
+  const bottomOffset = useSafeAreaInsets().bottom + sizes.dock + space.xl
+  useEffect(() => Toast.show({ type: 'messages' }), [])
+  return <Toast config={LAYOUTS} position="bottom" bottomOffset={bottomOffset} autoHide={false} swipeable={false} />
+}
+
+/** Above the dock and any pinned button. Taps pass through, except on Undo. */
+export function Toasts(): ReactElement | null {
+  return useToasts((toasts) => toasts.length > 0) ? <ShownToasts /> : null
+}
+
+const styles = StyleSheet.create({
+  messages: {
+    width: '100%',
+    maxWidth: sizes.maxWidth,
+    paddingHorizontal: space.lg,
+    gap: space.sm,
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radii.row,
+    backgroundColor: colors.toast,
+    boxShadow: shadows.floating,
+    pointerEvents: 'box-none',
+  },
+  bad: { backgroundColor: tones.red.ink },
+  words: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    padding: space.md,
+    pointerEvents: 'none',
+  },
+  text: { flex: 1 },
+  undo: { maxWidth: '45%', alignSelf: 'stretch', justifyContent: 'center', paddingHorizontal: space.lg },
+})

@@ -1,0 +1,8 @@
+import { createContext, useContext } from 'react'
+
+import type { Accent } from '@/constants/tokens'
+
+/** A screen's own colour, which its buttons, chips and selectors take. */
+export const AccentContext = createContext<Accent>('green')
+
+export const useAccent = (): Accent => useContext(AccentContext)

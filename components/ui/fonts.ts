@@ -1,0 +1,51 @@
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular'
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold'
+import { Inter_800ExtraBold } from '@expo-google-fonts/inter/800ExtraBold'
+import { Poppins_400Regular } from '@expo-google-fonts/poppins/400Regular'
+import { Poppins_600SemiBold } from '@expo-google-fonts/poppins/600SemiBold'
+import { Poppins_700Bold } from '@expo-google-fonts/poppins/700Bold'
+import { loadAsync } from 'expo-font'
+import { createContext, useContext } from 'react'
+import { Platform, StyleSheet, type TextStyle } from 'react-native'
+
+import { lineHeights, textStyles, type TextVariant, type Weight } from '@/constants/tokens'
+import type { Language } from '@/domain/choices'
+
+export type Script = keyof typeof lineHeights
+
+export const scriptOf = (language: Language): Script => (language === 'en' ? 'latin' : 'devanagari')
+
+// One family for each weight and no `fontWeight`: Android drops a loaded font when it is asked for bold.
+const FILES: Record<Script, Record<Weight, number>> = {
+  latin: { regular: Inter_400Regular, strong: Inter_600SemiBold, heavy: Inter_800ExtraBold },
+  devanagari: { regular: Poppins_400Regular, strong: Poppins_600SemiBold, heavy: Poppins_700Bold },
+}
+
+/** Never rejects: the system font serves if ours will not load. */
+export async function loadFonts(script: Script): Promise<void> {
+  const files = Object.entries(FILES[script]).map(([weight, file]) => [`${script}-${weight}`, file])
+  await loadAsync(Object.fromEntries(files)).catch(() => undefined)
+}
+
+// A phone falls back to its system font by itself, for letters that ours lack.
+const FALLBACK = Platform.OS === 'web' ? ', sans-serif' : ''
+
+function stylesFor(script: Script): Record<TextVariant, TextStyle> {
+  const variants = Object.entries(textStyles).map(([variant, { size, weight }]) => [
+    variant,
+    {
+      fontFamily: `${script}-${weight}${FALLBACK}`,
+      fontSize: size,
+      lineHeight: Math.round(size * lineHeights[script]),
+    },
+  ])
+  return StyleSheet.create(Object.fromEntries(variants))
+}
+
+const STYLES = { latin: stylesFor('latin'), devanagari: stylesFor('devanagari') }
+
+export const ScriptContext = createContext<Script>('latin')
+
+export function useTextStyle(variant: TextVariant): TextStyle {
+  return STYLES[useContext(ScriptContext)][variant]
+}

@@ -1,0 +1,140 @@
+import Archive from 'lucide-react-native/icons/archive'
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore'
+import ArrowLeft from 'lucide-react-native/icons/arrow-left'
+import Banknote from 'lucide-react-native/icons/banknote'
+import CalendarCheck from 'lucide-react-native/icons/calendar-check'
+import CalendarDays from 'lucide-react-native/icons/calendar-days'
+import ChartColumn from 'lucide-react-native/icons/chart-column'
+import Check from 'lucide-react-native/icons/check'
+import CheckCheck from 'lucide-react-native/icons/check-check'
+import ChevronDown from 'lucide-react-native/icons/chevron-down'
+import ChevronLeft from 'lucide-react-native/icons/chevron-left'
+import ChevronRight from 'lucide-react-native/icons/chevron-right'
+import Clock from 'lucide-react-native/icons/clock'
+import Delete from 'lucide-react-native/icons/delete'
+import Download from 'lucide-react-native/icons/download'
+import Droplets from 'lucide-react-native/icons/droplets'
+import Ellipsis from 'lucide-react-native/icons/ellipsis'
+import FileText from 'lucide-react-native/icons/file-text'
+import FlaskConical from 'lucide-react-native/icons/flask-conical'
+import FolderDown from 'lucide-react-native/icons/folder-down'
+import HandCoins from 'lucide-react-native/icons/hand-coins'
+import House from 'lucide-react-native/icons/house'
+import IndianRupee from 'lucide-react-native/icons/indian-rupee'
+import Info from 'lucide-react-native/icons/info'
+import LandPlot from 'lucide-react-native/icons/land-plot'
+import Languages from 'lucide-react-native/icons/languages'
+import Leaf from 'lucide-react-native/icons/leaf'
+import List from 'lucide-react-native/icons/list'
+import Lock from 'lucide-react-native/icons/lock'
+import MapPin from 'lucide-react-native/icons/map-pin'
+import MessageSquareText from 'lucide-react-native/icons/message-square-text'
+import Milk from 'lucide-react-native/icons/milk'
+import Minus from 'lucide-react-native/icons/minus'
+import NotebookPen from 'lucide-react-native/icons/notebook-pen'
+import PawPrint from 'lucide-react-native/icons/paw-print'
+import Pencil from 'lucide-react-native/icons/pencil'
+import Phone from 'lucide-react-native/icons/phone'
+import Plus from 'lucide-react-native/icons/plus'
+import Printer from 'lucide-react-native/icons/printer'
+import Recycle from 'lucide-react-native/icons/recycle'
+import Repeat from 'lucide-react-native/icons/repeat'
+import Scale from 'lucide-react-native/icons/scale'
+import Search from 'lucide-react-native/icons/search'
+import Settings from 'lucide-react-native/icons/settings'
+import Share2 from 'lucide-react-native/icons/share-2'
+import ShieldCheck from 'lucide-react-native/icons/shield-check'
+import ShoppingCart from 'lucide-react-native/icons/shopping-cart'
+import Shovel from 'lucide-react-native/icons/shovel'
+import Smartphone from 'lucide-react-native/icons/smartphone'
+import SprayCan from 'lucide-react-native/icons/spray-can'
+import Sprout from 'lucide-react-native/icons/sprout'
+import Stethoscope from 'lucide-react-native/icons/stethoscope'
+import Table from 'lucide-react-native/icons/table'
+import Tag from 'lucide-react-native/icons/tag'
+import Tractor from 'lucide-react-native/icons/tractor'
+import Trash from 'lucide-react-native/icons/trash'
+import TrendingDown from 'lucide-react-native/icons/trending-down'
+import TrendingUp from 'lucide-react-native/icons/trending-up'
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
+import Truck from 'lucide-react-native/icons/truck'
+import Undo2 from 'lucide-react-native/icons/undo-2'
+import Upload from 'lucide-react-native/icons/upload'
+import UserPlus from 'lucide-react-native/icons/user-plus'
+import Users from 'lucide-react-native/icons/users'
+import Wallet from 'lucide-react-native/icons/wallet'
+import Wheat from 'lucide-react-native/icons/wheat'
+import X from 'lucide-react-native/icons/x'
+
+/** Each is a function, so that an icon's module runs only when it is first drawn. */
+export const ICONS = {
+  addWorker: () => UserPlus,
+  archive: () => Archive,
+  attendance: () => CalendarCheck,
+  back: () => ArrowLeft,
+  backspace: () => Delete,
+  calendar: () => CalendarDays,
+  call: () => Phone,
+  cart: () => ShoppingCart,
+  cash: () => Banknote,
+  check: () => Check,
+  checkAll: () => CheckCheck,
+  clock: () => Clock,
+  close: () => X,
+  compare: () => Scale,
+  delete: () => Trash,
+  document: () => FileText,
+  down: () => ChevronDown,
+  download: () => Download,
+  edit: () => Pencil,
+  expense: () => TrendingDown,
+  farm: () => LandPlot,
+  flask: () => FlaskConical,
+  folder: () => FolderDown,
+  home: () => House,
+  income: () => TrendingUp,
+  info: () => Info,
+  language: () => Languages,
+  leaf: () => Leaf,
+  list: () => List,
+  livestock: () => PawPrint,
+  lock: () => Lock,
+  manure: () => Recycle,
+  message: () => MessageSquareText,
+  milk: () => Milk,
+  minus: () => Minus,
+  mobile: () => Smartphone,
+  next: () => ChevronRight,
+  notebook: () => NotebookPen,
+  other: () => Ellipsis,
+  payment: () => HandCoins,
+  place: () => MapPin,
+  plus: () => Plus,
+  previous: () => ChevronLeft,
+  print: () => Printer,
+  repeat: () => Repeat,
+  reports: () => ChartColumn,
+  rupee: () => IndianRupee,
+  search: () => Search,
+  settings: () => Settings,
+  share: () => Share2,
+  shield: () => ShieldCheck,
+  spray: () => SprayCan,
+  sprout: () => Sprout,
+  table: () => Table,
+  tag: () => Tag,
+  tractor: () => Tractor,
+  truck: () => Truck,
+  unarchive: () => ArchiveRestore,
+  undo: () => Undo2,
+  upload: () => Upload,
+  vet: () => Stethoscope,
+  wallet: () => Wallet,
+  warning: () => TriangleAlert,
+  water: () => Droplets,
+  wheat: () => Wheat,
+  work: () => Shovel,
+  workers: () => Users,
+}
+
+export type IconName = keyof typeof ICONS

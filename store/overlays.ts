@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react'
+import { Keyboard } from 'react-native'
+import { create } from 'zustand'
+
+interface Overlay {
+  key: number
+  content: ReactNode
+  dismiss: () => void
+}
+
+export const useOverlays = create<readonly Overlay[]>(() => [])
+
+let lastKey = 0
+
+/** Shows a dialog or sheet until it calls `close`. Resolves to what it closed with; Back closes it with null. */
+export function present<Result>(render: (close: (result: Result | null) => void) => ReactNode): Promise<Result | null> {
+  Keyboard.dismiss()
+  return new Promise((resolve) => {
+    const key = ++lastKey
+    function close(result: Result | null): void {
+      useOverlays.setState((overlays) => overlays.filter((overlay) => overlay.key !== key), true)
+      resolve(result)
+    }
+    useOverlays.setState((overlays) => [...overlays, { key, content: render(close), dismiss: () => close(null) }], true)
+  })
+}

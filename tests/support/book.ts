@@ -1,0 +1,51 @@
+import { createBook } from '@/db/book'
+import { inTransaction } from '@/db/driver'
+import { openMemoryDriver } from '@/db/memoryDriver'
+import { replaceRecords } from '@/db/replaceRecords'
+import { selectRecords } from '@/db/repository'
+import { TABLES, type Tables } from '@/domain/records'
+
+import { tablesOf } from './records'
+
+/** A database in memory that outlives the books opened on it, as a phone's file outlives the app. */
+export async function createDisk(file?: Uint8Array) {
+  const memory = await openMemoryDriver(file)
+  let fails: ((sql: string) => boolean) | null = null
+  const guarded = (call) => async (sql, values) => {
+    if (fails?.(sql)) throw new Error('database or disk is full')
+    return call(sql, values)
+  }
+  const driver = {
+    exec: guarded(memory.exec),
+    run: guarded(memory.run),
+    all: guarded(memory.all),
+    close: async () => {},
+  }
+
+  return {
+    memory,
+    openBook: () =>
+      createBook(
+        async () => driver,
+        () => new Date(),
+      ),
+    /** Statements for which `test` is true fail from now on; null mends the disk. */
+    failWhen: (test: typeof fails) => void (fails = test),
+    rows: (table) => selectRecords(memory, table, 'ORDER BY id'),
+    /** Every record, to compare before and after. */
+    async dump() {
+      return Object.fromEntries(
+        await Promise.all(TABLES.map(async (table) => [table, await this.rows(table)])),
+      ) as Tables
+    },
+  }
+}
+
+/** The real schema and queries on SQLite in memory, holding `records`. */
+export async function openTestBook(records?: Partial<Tables>) {
+  const disk = await createDisk()
+  const book = disk.openBook()
+  await book.open()
+  if (records) await book.overhaul((driver) => inTransaction(driver, () => replaceRecords(driver, tablesOf(records))))
+  return { book, disk }
+}

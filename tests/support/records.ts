@@ -1,0 +1,124 @@
+// Records with ordinary values, so that a test spells out only what it is about.
+import { SEEDED_WORK } from '@/domain/choices'
+import { paise } from '@/domain/money'
+import { NO_PLACE, TABLES, type Records, type Tables } from '@/domain/records'
+
+export const TODAY = '2025-07-10'
+const CREATED = '2025-06-01T06:00:00.000Z'
+
+export const rupees = (amount) => paise(Math.round(amount * 100))
+
+let lastId = 0
+const builder =
+  <Name extends keyof Records>(table: Name, usual) =>
+  (fields: Partial<Records[Name]> = {}): Records[Name] => ({ id: `${table}-${++lastId}`, ...usual, ...fields })
+
+export const aFarm = builder('farms', {
+  name: 'North plot',
+  area: 2,
+  areaUnit: 'acre',
+  note: null,
+  archived: false,
+  createdAt: CREATED,
+})
+
+export const aCrop = builder('cropCycles', {
+  crop: 'Soybean',
+  variety: null,
+  season: 'kharif',
+  year: 2025,
+  sowingDate: null,
+  expectedYield: null,
+  actualYield: null,
+  yieldUnit: 'quintal',
+  status: 'growing',
+})
+
+export const anAnimal = builder('animals', {
+  species: 'cow',
+  tag: null,
+  name: 'Gauri',
+  count: 1,
+  breed: null,
+  sex: 'female',
+  acquiredDate: null,
+  purchasePaise: null,
+  status: 'active',
+  statusDate: null,
+  notes: null,
+})
+
+export const anEntry = builder('transactions', {
+  kind: 'expense',
+  scope: 'general',
+  category: 'seed',
+  amountPaise: rupees(500),
+  date: TODAY,
+  ...NO_PLACE,
+  animalId: null,
+  species: null,
+  quantity: null,
+  unit: null,
+  note: null,
+  createdAt: CREATED,
+})
+
+export const aWorker = builder('workers', {
+  name: 'Sunita',
+  kind: 'daily',
+  dailyRatePaise: rupees(400),
+  salaryPaise: null,
+  earlierRates: [],
+  startDate: '2025-06-01',
+  endDate: null,
+  phone: null,
+  note: null,
+  ...NO_PLACE,
+  active: true,
+})
+
+export const aDay = builder('attendance', {
+  date: TODAY,
+  categoryId: 'weeding',
+  status: 'present',
+  ratePaise: null,
+  ...NO_PLACE,
+})
+
+export const aPayment = builder('workerPayments', {
+  amountPaise: rupees(100),
+  date: TODAY,
+  mode: 'cash',
+  isAdvance: false,
+  note: null,
+  createdAt: null,
+})
+
+export const anAdjustment = builder('workerAdjustments', {
+  kind: 'extra',
+  amountPaise: rupees(100),
+  date: TODAY,
+  quantity: null,
+  unit: null,
+  ratePaise: null,
+  note: null,
+  categoryId: null,
+  ...NO_PLACE,
+  createdAt: null,
+})
+
+/** A whole book: the given tables, the seeded work categories beside any given, and nothing else. */
+export function tablesOf(some: Partial<Tables> = {}): Tables {
+  const own = some.workCategories ?? []
+  const seeded = Object.entries(SEEDED_WORK)
+    .filter(([id]) => !own.some((category) => category.id === id))
+    .map(([id, name]) => ({ id, name, archived: false }))
+  const empty = Object.fromEntries(TABLES.map((table) => [table, []]))
+  return { ...empty, ...some, workCategories: [...seeded, ...own] } as Tables
+}
+
+/** The same as a backup file's content, which browser tests open the app with. */
+export function backupOf(some: Partial<Tables> = {}) {
+  const settings = { language: 'en', pinHash: null, lastBackupAt: null }
+  return { schemaVersion: 1, exportedAt: `${TODAY}T06:00:00.000Z`, ...tablesOf(some), settings }
+}
