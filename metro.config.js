@@ -10,4 +10,7 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 })
 
+// The benchmark reports each query under its function's name.
+config.transformer.minifierConfig.keep_fnames = true
+
 module.exports = config

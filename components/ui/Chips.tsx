@@ -88,14 +88,14 @@ export function Segments<Value>(props: ChoiceProps<Value> & { big?: boolean }): 
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs + space.xxs },
   chip: {
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: space.xs + space.xxs,
-    paddingHorizontal: space.md,
+    gap: space.xs,
+    paddingHorizontal: space.sm + space.xxs,
     borderRadius: radii.chip,
     borderWidth: sizes.hairline,
     borderColor: colors.border,

@@ -1,4 +1,5 @@
 import BottomSheet, { BottomSheetFlatList } from '@gorhom/bottom-sheet'
+import sumBy from 'lodash/sumBy'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native'
@@ -25,7 +26,7 @@ export interface Picker<Value> {
 }
 
 const SEARCH_FROM = 13
-const USUAL_ROW_HEIGHT = 72
+const TALL_ROW_HEIGHT = 74
 const HEADER_HEIGHT = 100
 const OPENING = { duration: 220 }
 
@@ -39,7 +40,8 @@ export function PickerSheet<Value>(
   const [search, setSearch] = useState('')
   const shown = options.filter(({ label, caption }) => nameMatches(`${label} ${caption ?? ''}`, search))
   // A sheet with a search box is at full height, where the keyboard cannot cover the box.
-  const needed = (HEADER_HEIGHT + options.length * USUAL_ROW_HEIGHT) * fontScale + bottom
+  const rowsHeight = sumBy(options, (option) => (option.caption || option.icon ? TALL_ROW_HEIGHT : sizes.bigTouch))
+  const needed = (HEADER_HEIGHT + rowsHeight) * fontScale + bottom
   const tick = <Icon name="check" color={tones.green.ink} />
 
   return (

@@ -97,7 +97,7 @@ export function Fact({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.md },
+  row: { minHeight: sizes.bigTouch, flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.md },
   card: { backgroundColor: colors.card, borderRadius: radii.row, boxShadow: shadows.row },
   group: { borderRadius: radii.tile },
   words: { flex: 1 },

@@ -114,7 +114,7 @@ const styles = StyleSheet.create({
     gap: space.sm + space.xxs,
     minHeight: sizes.touch + space.lg,
     paddingHorizontal: space.lg,
-    paddingVertical: space.xs,
+    paddingVertical: space.sm,
   },
   stack: { gap: space.md },
   footer: {

@@ -22,7 +22,8 @@ export function TextBox({ variant = 'body', before, wrong, ...input }: TextBoxPr
       {...input}
       leftIcon={before}
       inputStyle={[{ fontFamily, fontSize }, input.multiline && styles.lines, variant === 'lead' && styles.large]}
-      inputContainerStyle={wrong ? styles.wrong : undefined}
+      // An undefined style would replace the theme's own.
+      inputContainerStyle={[wrong && styles.wrong]}
     />
   )
 }
