@@ -1,6 +1,6 @@
 import type { IconName } from '@/components/ui/icons'
 import type { Tone } from '@/constants/tokens'
-import type { Category, PaymentMode } from '@/domain/choices'
+import type { Category, PaymentMode, Species } from '@/domain/choices'
 
 export interface Look {
   icon: IconName
@@ -30,4 +30,13 @@ export const MODE_LOOKS: Record<PaymentMode, Look> = {
   gpay: { icon: 'mobile', tone: 'blue' },
   phonepe: { icon: 'mobile', tone: 'violet' },
   paytm: { icon: 'mobile', tone: 'cyan' },
+}
+
+export const SPECIES_LOOKS: Record<Species, Look> = {
+  cow: { icon: 'cow', tone: 'terracotta' },
+  buffalo: { icon: 'buffalo', tone: 'terracotta' },
+  poultry: { icon: 'hen', tone: 'terracotta' },
+  goat: { icon: 'goat', tone: 'terracotta' },
+  sheep: { icon: 'sheep', tone: 'terracotta' },
+  pig: { icon: 'pig', tone: 'terracotta' },
 }

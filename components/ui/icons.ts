@@ -32,7 +32,6 @@ import MessageSquareText from 'lucide-react-native/icons/message-square-text'
 import Milk from 'lucide-react-native/icons/milk'
 import Minus from 'lucide-react-native/icons/minus'
 import NotebookPen from 'lucide-react-native/icons/notebook-pen'
-import PawPrint from 'lucide-react-native/icons/paw-print'
 import Pencil from 'lucide-react-native/icons/pencil'
 import Phone from 'lucide-react-native/icons/phone'
 import Plus from 'lucide-react-native/icons/plus'
@@ -66,6 +65,8 @@ import Wallet from 'lucide-react-native/icons/wallet'
 import Wheat from 'lucide-react-native/icons/wheat'
 import X from 'lucide-react-native/icons/x'
 
+import { Buffalo, Cow, Goat, Hen, Pig, Sheep } from '@/components/ui/animalIcons'
+
 /** Each is a function, so that an icon's module runs only when it is first drawn. */
 export const ICONS = {
   addWorker: () => UserPlus,
@@ -73,6 +74,7 @@ export const ICONS = {
   attendance: () => CalendarCheck,
   back: () => ArrowLeft,
   backspace: () => Delete,
+  buffalo: () => Buffalo,
   calendar: () => CalendarDays,
   call: () => Phone,
   cart: () => ShoppingCart,
@@ -82,6 +84,7 @@ export const ICONS = {
   clock: () => Clock,
   close: () => X,
   compare: () => Scale,
+  cow: () => Cow,
   delete: () => Trash,
   document: () => FileText,
   down: () => ChevronDown,
@@ -91,13 +94,15 @@ export const ICONS = {
   farm: () => LandPlot,
   flask: () => FlaskConical,
   folder: () => FolderDown,
+  goat: () => Goat,
+  hen: () => Hen,
   home: () => House,
   income: () => TrendingUp,
   info: () => Info,
   language: () => Languages,
   leaf: () => Leaf,
   list: () => List,
-  livestock: () => PawPrint,
+  livestock: () => Cow,
   lock: () => Lock,
   manure: () => Recycle,
   message: () => MessageSquareText,
@@ -108,6 +113,7 @@ export const ICONS = {
   notebook: () => NotebookPen,
   other: () => Ellipsis,
   payment: () => HandCoins,
+  pig: () => Pig,
   place: () => MapPin,
   plus: () => Plus,
   previous: () => ChevronLeft,
@@ -118,6 +124,7 @@ export const ICONS = {
   search: () => Search,
   settings: () => Settings,
   share: () => Share2,
+  sheep: () => Sheep,
   shield: () => ShieldCheck,
   spray: () => SprayCan,
   sprout: () => Sprout,
