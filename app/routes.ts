@@ -26,7 +26,7 @@ export type Routes = {
   AnimalForm: { id: string } | undefined
   LivestockResult: undefined
 
-  WorkerForm: { id: string } | undefined
+  WorkerForm: { id?: string; startDate?: Day } | undefined
   PayDay: undefined
 
   Ledger: { workerId: string }

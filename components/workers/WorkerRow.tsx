@@ -1,0 +1,50 @@
+import { memo, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { Avatar } from '@/components/Avatar'
+import { Balance } from '@/components/Money'
+import { Row, type RowProps } from '@/components/ui/Row'
+import type { WorkerAccount } from '@/domain/accounts'
+import type { Day } from '@/domain/days'
+import type { Worker } from '@/domain/records'
+import { hasLeft } from '@/domain/roster'
+import { joined } from '@/i18n/labels'
+import type { Translate } from '@/i18n/translator'
+import { workerCaption } from '@/i18n/workerLabels'
+import { useToday } from '@/store/today'
+
+/** How a worker looks in any list: avatar, pay, and the balance in words and colour. */
+export function workerRowParts(
+  t: Translate,
+  { worker, balancePaise }: WorkerAccount,
+  everyone: readonly Worker[],
+  today: Day,
+): Pick<RowProps, 'caption' | 'leading' | 'trailing'> {
+  const left = hasLeft(worker, today)
+  return {
+    caption: joined(left && t('workers.left'), workerCaption(t, worker, everyone)),
+    leading: <Avatar name={worker.name} faded={left} />,
+    trailing: <Balance balance={balancePaise} />,
+  }
+}
+
+interface WorkerRowProps {
+  account: WorkerAccount
+  /** All workers, to tell namesakes apart. */
+  everyone: readonly Worker[]
+  onOpen: (workerId: string) => void
+}
+
+export const WorkerRow = memo(function WorkerRow({ account, everyone, onOpen }: WorkerRowProps): ReactElement {
+  const { t } = useTranslation()
+  const today = useToday()
+  const { id, name } = account.worker
+  return (
+    <Row
+      {...workerRowParts(t, account, everyone, today)}
+      title={name}
+      testID={`worker-${id}`}
+      onPress={() => onOpen(id)}
+    />
+  )
+})

@@ -1,0 +1,37 @@
+import truncate from 'lodash/truncate'
+
+import { MAX_NAME_LENGTH } from '@/constants/limits'
+import type { WorkerKind } from '@/domain/choices'
+import { formatMoneyShort, type Paise } from '@/domain/money'
+import type { Worker } from '@/domain/records'
+import { workersNamed } from '@/domain/roster'
+import { currentRate } from '@/domain/wages'
+import { dayLabel } from '@/i18n/dates'
+import { joined } from '@/i18n/labels'
+import type { Translate } from '@/i18n/translator'
+
+/** ₹400 a day */
+export function rateLabel(t: Translate, kind: WorkerKind, rate: Paise): string {
+  return t(`workers.rateOf.${kind}`, { amount: formatMoneyShort(rate) })
+}
+
+/** The note, else the phone number, else the start date. */
+export function ownMark(t: Translate, { note, phone, startDate }: Worker): string {
+  if (note) return truncate(note.replace(/\s+/g, ' '), { length: MAX_NAME_LENGTH, omission: '…' })
+  return phone ?? t('workers.since', { date: dayLabel(t, startDate) })
+}
+
+/** What tells a worker from others of the same name; empty when there are none. `everyone` is in the order added. */
+export function namesakeMark(t: Translate, worker: Worker, everyone: readonly Worker[]): string {
+  const namesakes = workersNamed(everyone, worker.name)
+  if (namesakes.length < 2) return ''
+  const mark = ownMark(t, worker)
+  const alike = namesakes.filter((other) => ownMark(t, other) === mark)
+  const number = alike.findIndex(({ id }) => id === worker.id) + 1
+  return joined(mark, alike.length > 1 && t('workers.number', { number }))
+}
+
+/** ₹400 a day, and for a namesake what tells them apart. */
+export function workerCaption(t: Translate, worker: Worker, everyone: readonly Worker[]): string {
+  return joined(rateLabel(t, worker.kind, currentRate(worker)), namesakeMark(t, worker, everyone))
+}
