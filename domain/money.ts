@@ -1,4 +1,4 @@
-import { MAX_AMOUNT_PAISE } from '@/constants/limits'
+import { MAX_AMOUNT_PAISE, MAX_NUMBER_LENGTH } from '@/constants/limits'
 import { groupDigits, readScaled, tidyTyped, type NumberProblem } from '@/domain/numbers'
 
 export type Paise = number & { readonly unit: 'paise' }
@@ -26,7 +26,8 @@ const RUPEES_AFTER = new RegExp(
 
 /** Reads an amount as people type it. Whatever could mean two amounts is refused with its cause. */
 export function parseAmount(text: string): AmountResult {
-  const tidy = tidyTyped(text.slice(0, 200))
+  if (text.length > MAX_NUMBER_LENGTH) return { ok: false, problem: 'tooLarge' }
+  const tidy = tidyTyped(text)
   // Some write ₹.50 for fifty rupees, others for fifty paise.
   if (/^(₹ ?|[^\d.]+ )\.\d/.test(tidy)) return { ok: false, problem: 'unclearPoint' }
   const figure = tidy
