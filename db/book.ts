@@ -8,6 +8,9 @@ import { TABLES } from '@/domain/records'
 /** The changes to make, or a function that works them out inside the same transaction. */
 export type Plan = readonly Change[] | ((db: Reader) => Promise<readonly Change[]>)
 
+/** Told the records that changed: none when only a draft did, and null when any of them may have. */
+type Listener = (receipt: Receipt | null) => void
+
 /** The farmer's records: one connection, one queue, and one way to write. */
 export interface Book {
   /** Settles when the database is open and up to date. After a failure, calling it tries again. */
@@ -24,7 +27,7 @@ export interface Book {
   keepDraft(key: string, json: string | null): Promise<void>
   /** Rises with each write to the records or preferences. */
   revision(): number
-  subscribe(listener: () => void): () => void
+  subscribe(listener: Listener): () => void
 }
 
 interface Connection extends ReturnType<typeof createReader> {
@@ -41,7 +44,7 @@ async function readDrafts(driver: Driver): Promise<Map<string, string>> {
 
 export function createBook(openDriver: () => Promise<Driver>, now: () => Date): Book {
   const enqueue = createQueue()
-  const listeners = new Set<() => void>()
+  const listeners = new Set<Listener>()
   let connection: Promise<Connection> | null = null
   let failed = false
   let drafts = new Map<string, string>()
@@ -73,10 +76,10 @@ export function createBook(openDriver: () => Promise<Driver>, now: () => Date): 
     return enqueue(name, () => job(opened))
   }
 
-  function announce({ forget }: Connection, written: readonly Subject[]): void {
+  function announce({ forget }: Connection, written: readonly Subject[], receipt: Receipt | null): void {
     forget(written)
     revision += 1
-    for (const listener of listeners) listener()
+    for (const listener of listeners) listener(receipt)
   }
 
   async function write(opened: Connection, plan: Plan, draftKey?: string): Promise<Receipt> {
@@ -95,7 +98,7 @@ export function createBook(openDriver: () => Promise<Driver>, now: () => Date): 
       return changed
     })
     if (draftKey) drafts.delete(draftKey)
-    announce(opened, ['preferences', ...new Set(receipt.map(({ table }) => table))])
+    announce(opened, ['preferences', ...new Set(receipt.map(({ table }) => table))], receipt)
     return receipt
   }
 
@@ -121,7 +124,7 @@ export function createBook(openDriver: () => Promise<Driver>, now: () => Date): 
           return await work(opened.driver, opened.reader)
         } finally {
           drafts = await readDrafts(opened.driver).catch(() => new Map())
-          announce(opened, EVERYTHING)
+          announce(opened, EVERYTHING, null)
         }
       }),
     drafts: () => drafts,
@@ -134,6 +137,7 @@ export function createBook(openDriver: () => Promise<Driver>, now: () => Date): 
           await driver.run('INSERT OR REPLACE INTO drafts VALUES (?, ?)', [key, json])
           drafts.set(key, json)
         }
+        for (const listener of listeners) listener([])
       }),
     revision: () => revision,
     subscribe: (listener) => {
