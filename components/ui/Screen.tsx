@@ -14,6 +14,8 @@ import { colors, radii, shadows, sizes, space, tones, type Accent } from '@/cons
 export interface ScreenProps {
   title: string
   subtitle?: string
+  /** Stands in the title's place: a switch that says as much, say. */
+  titleControl?: ReactNode
   accent?: Accent
   /** One of the five tabs: a large title, no back button, and room for the dock. */
   tab?: boolean
@@ -30,16 +32,18 @@ export interface ScreenProps {
   children?: ReactNode
 }
 
-function Header({ title, subtitle, tab, actions }: ScreenProps): ReactElement {
+function Header({ title, subtitle, titleControl, tab, actions }: ScreenProps): ReactElement {
   const { t } = useTranslation()
   const navigation = useNavigation()
   return (
     <View style={styles.header}>
       {!tab && <IconButton label={t('common.back')} icon="back" testID="back" onPress={() => navigation.goBack()} />}
       <View style={styles.fill}>
-        <Txt variant={tab ? 'title' : 'heading'} role="heading">
-          {title}
-        </Txt>
+        {titleControl ?? (
+          <Txt variant={tab ? 'title' : 'heading'} role="heading">
+            {title}
+          </Txt>
+        )}
         {subtitle ? <Txt variant="caption">{subtitle}</Txt> : null}
       </View>
       {actions?.map((action) => (
