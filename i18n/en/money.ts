@@ -1,1 +1,19 @@
-export const money = {}
+export const money = {
+  emptyHint: 'Each expense and income that you save shows here.',
+  entry: 'Expense or income',
+  link: 'Farm or animal',
+  wholeSpecies: 'All animals of this kind',
+  linkGone: 'This farm, crop or animal is no longer there. Choose another.',
+  listedWorkerTitle: 'Is this someone on your worker list?',
+  listedWorkerMessage: 'Then record a payment instead, so that their balance goes down.',
+  payListedWorker: 'Pay a listed worker',
+  deleteTitle: 'Delete this entry?',
+  deleted: 'Deleted: {{entry}}',
+  allEntries: 'All entries',
+  entries_one: '{{shown}} entry',
+  entries_other: '{{shown}} entries',
+  filters: 'Filters',
+  allCategories: 'All categories',
+  showAll: 'Show all entries',
+  wagesElsewhere: 'Wages paid to listed workers are in their ledgers, not here.',
+}

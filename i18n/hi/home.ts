@@ -1,3 +1,22 @@
 import type { home as english } from '@/i18n/en/home'
 
-export const home: typeof english = {}
+export const home: typeof english = {
+  firstFarm: 'अपना पहला खेत जोड़ें',
+  firstFarmHint: 'हर फसल की कमाई देखें',
+  wagesInExpense: 'खर्च में दी गई मज़दूरी',
+  dues: 'मज़दूरों को देना बाकी',
+  advances: 'एडवांस बाकी: {{amount}}',
+  livestockNet: 'पशुओं से बचत',
+  recent: 'हाल की एंट्री',
+  noEntriesHint: 'पहली एंट्री के लिए ऊपर खर्च या आमदनी दबाएँ।',
+  draftTitle: 'अभी सेव नहीं हुआ: {{form}}',
+  draftOther: 'एक फ़ॉर्म',
+  continue: 'आगे भरें',
+  discard: 'मिटाएँ',
+  discardTitle: 'भरा हुआ मिटा दें?',
+  discardMessage: 'यह सेव नहीं हुआ था, और वापस नहीं आएगा।',
+  discarded: 'मिटा दिया',
+  wrongDateTitle: 'फ़ोन की तारीख गलत लग रही है',
+  wrongDateMessage:
+    'आपके हिसाब में {{latest}} तक की एंट्री है, पर फ़ोन में {{today}} है। बाकी सिर्फ़ फ़ोन की तारीख तक गिना जाता है, इसलिए फ़ोन की सेटिंग में तारीख देख लें।',
+}

@@ -1,3 +1,21 @@
 import type { money as english } from '@/i18n/en/money'
 
-export const money: typeof english = {}
+export const money: typeof english = {
+  emptyHint: 'सेव किया हर खर्च और आमदनी यहाँ दिखेगी।',
+  entry: 'खर्च या आमदनी',
+  link: 'खेत या पशु',
+  wholeSpecies: 'इस तरह के सभी पशु',
+  linkGone: 'यह खेत, फसल या पशु अब नहीं है। दूसरा चुनें।',
+  listedWorkerTitle: 'क्या यह नाम आपकी मज़दूरों की सूची में है?',
+  listedWorkerMessage: 'तो इसकी जगह भुगतान लिखें, ताकि उनका बाकी कम हो।',
+  payListedWorker: 'सूची के मज़दूर को भुगतान',
+  deleteTitle: 'यह एंट्री हटाएँ?',
+  deleted: 'हटाया: {{entry}}',
+  allEntries: 'सभी एंट्री',
+  entries_one: '{{shown}} एंट्री',
+  entries_other: '{{shown}} एंट्री',
+  filters: 'छाँटें',
+  allCategories: 'सब चीज़ें',
+  showAll: 'सभी एंट्री दिखाएँ',
+  wagesElsewhere: 'सूची के मज़दूरों को दी गई मज़दूरी यहाँ नहीं, उनके हिसाब में है।',
+}

@@ -1,3 +1,21 @@
 import type { money as english } from '@/i18n/en/money'
 
-export const money: typeof english = {}
+export const money: typeof english = {
+  emptyHint: 'सेव्ह केलेला प्रत्येक खर्च आणि उत्पन्न इथे दिसेल.',
+  entry: 'खर्च किंवा उत्पन्न',
+  link: 'शेत किंवा जनावर',
+  wholeSpecies: 'या प्रकारची सर्व जनावरे',
+  linkGone: 'हे शेत, पीक किंवा जनावर आता नाही. दुसरे निवडा.',
+  listedWorkerTitle: 'हे नाव तुमच्या मजुरांच्या यादीत आहे का?',
+  listedWorkerMessage: 'मग याऐवजी ‘पैसे दिले’ नोंदवा, म्हणजे त्यांची बाकी कमी होईल.',
+  payListedWorker: 'यादीतील मजुराला पैसे द्या',
+  deleteTitle: 'ही नोंद काढून टाकायची?',
+  deleted: 'काढून टाकले: {{entry}}',
+  allEntries: 'सर्व नोंदी',
+  entries_one: '{{shown}} नोंद',
+  entries_other: '{{shown}} नोंदी',
+  filters: 'निवडक पहा',
+  allCategories: 'सर्व प्रकार',
+  showAll: 'सर्व नोंदी दाखवा',
+  wagesElsewhere: 'यादीतील मजुरांना दिलेली मजुरी इथे नाही, त्यांच्या हिशोबात आहे.',
+}

@@ -1,0 +1,63 @@
+import { useMemo, type ReactElement, type ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+
+import { EntryRow } from '@/components/entries/EntryRow'
+import { EmptyState } from '@/components/ui/EmptyState'
+import { List } from '@/components/ui/List'
+import { Txt } from '@/components/ui/Txt'
+import { space } from '@/constants/tokens'
+import type { Day } from '@/domain/days'
+import { underDays, type EntryFilter } from '@/domain/entries'
+import type { Transaction } from '@/domain/records'
+import { useEntries } from '@/hooks/useEntries'
+import { useQuery } from '@/hooks/useQuery'
+import { nearDayLabel } from '@/i18n/dates'
+import { linkLabel } from '@/i18n/labels'
+import { readDirectory } from '@/services/directory'
+import { useToday } from '@/store/today'
+
+interface EntryListProps {
+  among: EntryFilter
+  /** Scrolls away above the rows. */
+  header?: ReactNode
+  /** In place of the usual "No entries". */
+  empty?: ReactElement
+}
+
+const keyOf = (item: Day | Transaction): string => (typeof item === 'string' ? `day ${item}` : `entry ${item.id}`)
+
+/** Entries under their days, newest first, loaded as they are scrolled to. Give the `Screen` `scroll={false}`. */
+export function EntryList({ among, header, empty }: EntryListProps): ReactElement {
+  const { t } = useTranslation()
+  const today = useToday()
+  const directory = useQuery(readDirectory)
+  const { entries, loadMore } = useEntries(among)
+  const items = useMemo(() => entries && underDays(entries), [entries])
+  const sharedLink = among.animalId !== undefined || among.cropCycleId !== undefined
+
+  function draw({ item }: { item: Day | Transaction }): ReactElement {
+    return typeof item === 'string' ? (
+      <Txt variant="label" ink="secondary" role="heading" style={styles.day}>
+        {nearDayLabel(t, item, today)}
+      </Txt>
+    ) : (
+      <EntryRow entry={item} context={directory && !sharedLink ? linkLabel(t, directory, item) : ''} />
+    )
+  }
+
+  const nothing = empty ?? <EmptyState icon="notebook" title={t('common.noEntries')} message={t('money.emptyHint')} />
+  return (
+    <List
+      testID="entries"
+      header={header}
+      data={directory && items}
+      keyExtractor={keyOf}
+      renderItem={draw}
+      ListEmptyComponent={directory && items ? nothing : null}
+      onEndReached={loadMore}
+    />
+  )
+}
+
+const styles = StyleSheet.create({ day: { paddingTop: space.xs, paddingHorizontal: space.xs } })

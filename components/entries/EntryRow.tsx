@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native'
+import isEqual from 'lodash/isEqual'
+import { memo, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { CATEGORY_LOOKS } from '@/components/looks'
+import { Row } from '@/components/ui/Row'
+import { Txt } from '@/components/ui/Txt'
+import { signedAmount } from '@/domain/entries'
+import { formatMoney } from '@/domain/money'
+import type { Transaction } from '@/domain/records'
+import { joined, quantityLabel } from '@/i18n/labels'
+
+interface EntryRowProps {
+  entry: Transaction
+  /** What the screen around it does not say already: its day, or its farm or animal. */
+  context: string
+}
+
+const NOTE_LETTERS = 60
+
+/** A long note is read in the entry itself. */
+function opening(note: string): string {
+  const letters = [...note.replace(/\s+/g, ' ')]
+  return letters.slice(0, NOTE_LETTERS).join('') + (letters.length > NOTE_LETTERS ? '…' : '')
+}
+
+/** Opens the entry. The sign says income or expense without the colour. */
+export const EntryRow = memo(function EntryRow({ entry, context }: EntryRowProps): ReactElement {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const { id, kind, category, quantity, unit, note } = entry
+  return (
+    <Row
+      {...CATEGORY_LOOKS[category]}
+      testID="entry"
+      title={t(`categories.${category}`)}
+      caption={joined(context, quantity !== null && quantityLabel(t, quantity, unit), note && opening(note))}
+      trailing={
+        <Txt variant="amount" ink={kind === 'income' ? 'green' : 'red'} align="right">
+          {(kind === 'income' ? '+' : '') + formatMoney(signedAmount(entry))}
+        </Txt>
+      }
+      onPress={() => navigation.navigate('EntryForm', { id })}
+    />
+  )
+}, isEqual)

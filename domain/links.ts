@@ -1,0 +1,46 @@
+import type { Species } from '@/domain/choices'
+import { NO_PLACE, type Animal, type CropCycle, type Farm, type Link, type Place } from '@/domain/records'
+
+export function placeLink({ farmId, cropCycleId }: Place): Link {
+  return { scope: farmId === null ? 'general' : 'crop', farmId, cropCycleId, animalId: null, species: null }
+}
+
+export const NO_LINK = placeLink(NO_PLACE)
+
+/** All the animals of one kind, as for feed that every cow shares. */
+export function speciesLink(species: Species): Link {
+  return { scope: 'livestock', ...NO_PLACE, animalId: null, species }
+}
+
+export function animalLink({ id, species }: Pick<Animal, 'id' | 'species'>): Link {
+  return { ...speciesLink(species), animalId: id }
+}
+
+/** An entry's link, without the rest of the entry. */
+export function linkOf({ scope, farmId, cropCycleId, animalId, species }: Link): Link {
+  return { scope, farmId, cropCycleId, animalId, species }
+}
+
+export interface Linkable {
+  farms: readonly Farm[]
+  cropCycles: readonly CropCycle[]
+  animals: readonly Animal[]
+}
+
+/** Whether all that the link names is still in the book, as the link describes it. */
+export function linkExists({ farmId, cropCycleId, animalId, species }: Link, records: Linkable): boolean {
+  return (
+    (farmId === null || records.farms.some(({ id }) => id === farmId)) &&
+    (cropCycleId === null || records.cropCycles.some((cycle) => cycle.id === cropCycleId && cycle.farmId === farmId)) &&
+    (animalId === null || records.animals.some((animal) => animal.id === animalId && animal.species === species))
+  )
+}
+
+/** Whether a new entry may start with the link: nothing in it is gone, archived, sold or dead. */
+export function linkInUse(link: Link, records: Linkable): boolean {
+  return (
+    linkExists(link, records) &&
+    !records.farms.some(({ id, archived }) => id === link.farmId && archived) &&
+    !records.animals.some(({ id, status }) => id === link.animalId && status !== 'active')
+  )
+}
