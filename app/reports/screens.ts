@@ -1,5 +1,7 @@
+import { LabourByWorkScreen } from '@/app/reports/LabourByWorkScreen'
+import { ReportsScreen } from '@/app/reports/ReportsScreen'
 import type { Screens, TabScreens } from '@/app/routes'
 
-export const reportsTab: TabScreens = {}
+export const reportsTab: TabScreens = { Reports: () => ReportsScreen }
 
-export const reportsScreens: Screens = {}
+export const reportsScreens: Screens = { LabourByWork: () => LabourByWorkScreen }

@@ -1,0 +1,63 @@
+import type { Reader } from '@/db/reader'
+import { tallyDays, tallyEntries, tallyWorkerMoney } from '@/db/tallies'
+import { accountOf } from '@/domain/accounts'
+import { addDays, earlierDay, type Day } from '@/domain/days'
+import type { Period } from '@/domain/periods'
+import { totalsOf, type Totals } from '@/domain/totals'
+import {
+  duesAtMonthEnds,
+  expenseShares,
+  moneyTrend,
+  monthEnds,
+  rankDues,
+  type ExpenseShare,
+  type MoneyTrend,
+  type MonthEndDues,
+  type RankedDues,
+} from '@/domain/trends'
+import { readAccounts } from '@/services/accounts'
+
+const WORKERS_CHARTED = 6
+
+export interface MoneyCharts {
+  totals: Totals
+  trend: MoneyTrend
+  shares: ExpenseShare[]
+}
+
+export async function readMoneyCharts(db: Reader, period: Period, today: Day): Promise<MoneyCharts> {
+  const [entries, byCategory, workerMoney] = await Promise.all([
+    tallyEntries(db, { period }, ['month']),
+    tallyEntries(db, { period }, ['category']),
+    tallyWorkerMoney(db, { period }, ['month']),
+  ])
+  const wagesPaise = accountOf(workerMoney).paidPaise
+  return {
+    totals: totalsOf(entries, wagesPaise),
+    trend: moneyTrend({ entries, workerMoney }, period, today),
+    shares: expenseShares(byCategory, wagesPaise),
+  }
+}
+
+export interface DuesCharts {
+  /** The period's last day, or today if that is earlier. */
+  day: Day
+  ranked: RankedDues
+  monthEnds: MonthEndDues[]
+}
+
+export async function readDuesCharts(db: Reader, period: Period, today: Day): Promise<DuesCharts> {
+  const day = earlierDay(period.to, today)
+  const ends = monthEnds(period, today)
+  const afterFirstEnd = { period: { from: addDays(ends[0] ?? day, 1), to: day } }
+  const [accounts, days, money] = await Promise.all([
+    readAccounts(db, day),
+    tallyDays(db, afterFirstEnd, ['month']),
+    tallyWorkerMoney(db, afterFirstEnd, ['workerId', 'month']),
+  ])
+  return {
+    day,
+    ranked: rankDues(accounts, WORKERS_CHARTED),
+    monthEnds: duesAtMonthEnds(accounts, { days, money }, ends),
+  }
+}
