@@ -5,6 +5,7 @@ import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { attendanceScreens } from '@/app/attendance/screens'
+import { documentsScreens } from '@/app/documents/screens'
 import { farmsScreens, farmsTab } from '@/app/farms/screens'
 import { HomeScreen } from '@/app/home/HomeScreen'
 import { ledgerScreens } from '@/app/ledger/screens'
@@ -30,6 +31,7 @@ const SCREENS: Screens = {
   ...ledgerScreens,
   ...attendanceScreens,
   ...reportsScreens,
+  ...documentsScreens,
   ...settingsScreens,
 }
 

@@ -13,6 +13,8 @@ export const FIRST_YEAR = 1950
 export const LAST_YEAR = 2199
 
 export const MAX_BACKUP_BYTES = 100 * 1024 * 1024
+/** About 150 pages. A phone lays a whole PDF out in memory. */
+export const MAX_PDF_ROWS = 5000
 
 export const UNDO_MS = 5000
 export const PAGE_SIZE = 50

@@ -1,0 +1,87 @@
+import type { ReactElement, ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+
+import { Button } from '@/components/ui/Button'
+import { Card } from '@/components/ui/Card'
+import { Stack } from '@/components/ui/Layout'
+import { Notice } from '@/components/ui/Notice'
+import { ProgressBar } from '@/components/ui/ProgressBar'
+import { Fact } from '@/components/ui/Row'
+import { Screen } from '@/components/ui/Screen'
+import { Shortcuts, type Shortcut } from '@/components/ui/Shortcuts'
+import { MAX_PDF_ROWS } from '@/constants/limits'
+import { sizes, type Accent } from '@/constants/tokens'
+import { formatQuantity } from '@/domain/numbers'
+import { usePaper } from '@/hooks/usePaper'
+import type { Figure } from '@/i18n/figures'
+import type { Reader } from '@/services/book'
+import { isTooLong, type WritePaper } from '@/services/papers'
+
+interface PaperScreenProps {
+  title: string
+  accent: Accent
+  /** What will go out. */
+  figures: readonly Figure[]
+  rows: number
+  write: WritePaper
+  /** The same as a text message, where there is one. */
+  readMessage?: (db: Reader) => Promise<string>
+  /** The choices that decide what the document holds. */
+  children: ReactNode
+}
+
+/** What every document's screen is: its choices, a summary, and the ways to send it. */
+export function PaperScreen(props: PaperScreenProps): ReactElement {
+  const { title, accent, figures, rows, write, readMessage, children } = props
+  const { t } = useTranslation()
+  const { progress, share, print, save, sendMessage } = usePaper(write)
+  const tooLong = isTooLong(rows)
+  const disabled = tooLong || progress !== null
+
+  const ways: Shortcut[] = [
+    { label: t('common.print'), icon: 'print', tone: 'slate', onPress: print, disabled },
+    { label: t('documents.saveToFolder'), icon: 'folder', tone: 'amber', onPress: save, disabled },
+  ]
+  if (readMessage) {
+    const onPress = (): void => sendMessage(readMessage)
+    ways.push({ label: t('documents.sendMessage'), icon: 'message', tone: 'green', onPress, disabled })
+  }
+
+  const footer =
+    progress === null ? (
+      <Button label={t('documents.sharePdf')} icon="share" onPress={share} disabled={tooLong} />
+    ) : (
+      <View style={styles.progress}>
+        <ProgressBar label={t('documents.making')} done={progress} />
+      </View>
+    )
+
+  return (
+    <Screen title={title} accent={accent} footer={footer}>
+      <Stack gap="sm">{children}</Stack>
+      {tooLong && (
+        <Notice
+          icon="warning"
+          title={t('documents.tooLong')}
+          message={t('documents.rowLimit', { rows: formatQuantity(rows), most: formatQuantity(MAX_PDF_ROWS) })}
+        />
+      )}
+      <Card testID="paper-summary">
+        <Stack gap="sm">
+          <Fact label={t('documents.entries')}>{rows > 0 ? formatQuantity(rows) : t('common.noEntries')}</Fact>
+          {figures.map(({ label, value }) => (
+            <Fact key={label} label={label}>
+              {value}
+            </Fact>
+          ))}
+        </Stack>
+      </Card>
+      <Shortcuts items={ways} />
+    </Screen>
+  )
+}
+
+const styles = StyleSheet.create({
+  progress: { minHeight: sizes.bigTouch, justifyContent: 'center' },
+})

@@ -1,0 +1,77 @@
+import { useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { PaperScreen } from '@/app/documents/PaperScreen'
+import type { RouteProps } from '@/app/routes'
+import { PeriodPicker } from '@/components/PeriodPicker'
+import { ListSelector } from '@/components/ui/ListSelector'
+import { Screen } from '@/components/ui/Screen'
+import { formatMoney } from '@/domain/money'
+import { sortByName } from '@/domain/names'
+import { formatQuantity } from '@/domain/numbers'
+import { useLanguage } from '@/hooks/useLanguage'
+import { useQuery } from '@/hooks/useQuery'
+import { statementFigures, type Figure } from '@/i18n/figures'
+import type { Translate } from '@/i18n/translator'
+import { workerCaption } from '@/i18n/workerLabels'
+import {
+  readStatementMessage,
+  readStatementPage,
+  statementWriter,
+  type StatementChoice,
+  type StatementOutline,
+} from '@/services/statements'
+import { useToday } from '@/store/today'
+
+function figuresOf(t: Translate, outline: StatementOutline): Figure[] {
+  if (outline.worker) return statementFigures(t, outline.summary)
+  return [
+    { label: t('tabs.Workers'), value: formatQuantity(outline.workers.length) },
+    { label: t('standings.due'), value: formatMoney(outline.dues.owedPaise) },
+    { label: t('standings.advance'), value: formatMoney(outline.dues.advancesPaise) },
+  ]
+}
+
+export function StatementScreen({ route: { params } }: RouteProps<'Statement'>): ReactElement {
+  const { t } = useTranslation()
+  const language = useLanguage()
+  const today = useToday()
+  const [choice, setChoice] = useState<StatementChoice>({
+    workerId: params?.workerId ?? null,
+    period: params?.period ?? null,
+  })
+  const page = useQuery(readStatementPage, choice, today)
+  const heading = { title: t('documents.statement'), accent: 'teal' } as const
+  if (!page) return <Screen {...heading} />
+
+  const { everyone, outline } = page
+  const period = choice.period ?? outline.period
+  const worker = everyone.find(({ id }) => id === choice.workerId)
+  const options = [
+    { value: null, label: t('documents.allWorkers'), caption: t('documents.ownPages') },
+    ...sortByName(everyone, ({ name }) => name).map((one) => ({
+      value: one.id,
+      label: one.name,
+      caption: workerCaption(t, one, everyone),
+    })),
+  ]
+
+  return (
+    <PaperScreen
+      {...heading}
+      figures={figuresOf(t, outline)}
+      rows={outline.rows}
+      write={statementWriter(choice)}
+      readMessage={worker && ((db) => readStatementMessage(db, worker, period, { language, today }))}
+    >
+      <ListSelector
+        label={t('documents.worker')}
+        icon="workers"
+        options={options}
+        value={choice.workerId}
+        onChange={(workerId) => setChoice({ ...choice, workerId })}
+      />
+      <PeriodPicker value={period} onChange={(chosen) => setChoice({ ...choice, period: chosen })} />
+    </PaperScreen>
+  )
+}

@@ -1,0 +1,89 @@
+import sortBy from 'lodash/sortBy'
+
+import type { Html } from '@/documents/html'
+import { paper, type Context, type Paper } from '@/documents/page'
+import { figures, letterhead, noEntries, periodWithDates, sideBySide } from '@/documents/parts'
+import { longTable, table, type Column, type TableRow } from '@/documents/table'
+import type { Category, TransactionKind } from '@/domain/choices'
+import { formatMoney } from '@/domain/money'
+import type { NamedPeriod } from '@/domain/periods'
+import type { Farm, Transaction } from '@/domain/records'
+import type { KindSum, Totals } from '@/domain/totals'
+import { dayLabel, periodLabel } from '@/i18n/dates'
+import { totalsFigures } from '@/i18n/figures'
+import { joined, linkLabel, quantityLabel } from '@/i18n/labels'
+
+export interface FinancialReport {
+  period: NamedPeriod
+  /** Null for the whole book. */
+  farm: Farm | null
+  totals: Totals
+  byCategory: readonly (KindSum & { category: Category })[]
+  /** From `entryRow`, oldest first. */
+  entryRows: readonly TableRow[]
+}
+
+export function entryRow({ t, directory }: Context, entry: Transaction): TableRow {
+  const { quantity, unit, note } = entry
+  const detail = joined(quantity !== null && quantityLabel(t, quantity, unit), linkLabel(t, directory, entry), note)
+  const amount = formatMoney(entry.amountPaise)
+  const amounts = entry.kind === 'income' ? [amount, ''] : ['', amount]
+  return { cells: [dayLabel(t, entry.date), { title: t(`categories.${entry.category}`), detail }, ...amounts] }
+}
+
+const wagesLabel = ({ t }: Context, { farm }: FinancialReport): string =>
+  t(farm ? 'common.labourUsed' : 'common.wagesPaid')
+
+function categoryTable(context: Context, report: FinancialReport, kind: TransactionKind): Html {
+  const { t } = context
+  const { incomePaise, expensePaise, wagesPaise } = report.totals
+  const sums = report.byCategory.filter((sum) => sum.kind === kind)
+  const wages = { cells: [wagesLabel(context, report), formatMoney(wagesPaise)] }
+  return table({
+    columns: [
+      { heading: t(`kinds.${kind}`), kind: 'words' },
+      { heading: t('common.amount'), kind: 'money' },
+    ],
+    rows: [
+      ...sortBy(sums, (sum) => -sum.amountPaise).map(({ category, amountPaise }) => ({
+        cells: [t(`categories.${category}`), formatMoney(amountPaise)],
+      })),
+      ...(kind === 'expense' ? [wages] : []),
+      { look: 'total', cells: [t('common.total'), formatMoney(kind === 'income' ? incomePaise : expensePaise)] },
+    ],
+  })
+}
+
+function entriesTable(context: Context, report: FinancialReport, title: string): Html {
+  const { t } = context
+  const { incomePaise, expensePaise, wagesPaise } = report.totals
+  const columns: Column[] = [
+    { heading: t('common.date'), kind: 'date' },
+    { heading: t('documents.details'), kind: 'words' },
+    { heading: t('kinds.income'), kind: 'money' },
+    { heading: t('kinds.expense'), kind: 'money' },
+  ]
+  // Wages are no entry, but the columns would not add up to the totals without them.
+  const rows: TableRow[] = [
+    ...report.entryRows,
+    { look: 'strong', cells: ['', wagesLabel(context, report), '', formatMoney(wagesPaise)] },
+    { look: 'total', cells: ['', t('common.total'), formatMoney(incomePaise), formatMoney(expensePaise)] },
+  ]
+  return longTable({ caption: joined(title, periodWithDates(t, report.period)), columns, rows }, context.repeatsHeaders)
+}
+
+export function financialPaper(context: Context, report: FinancialReport): Paper {
+  const { t } = context
+  const { period, totals } = report
+  const kind = t('documents.financialReport')
+  const title = report.farm?.name ?? t('common.allFarms')
+  const hasEntries = report.entryRows.length > 0
+  const section = [
+    letterhead(context, { kind, title, period }),
+    figures(totalsFigures(t, totals)),
+    (hasEntries || totals.wagesPaise !== 0) &&
+      sideBySide([categoryTable(context, report, 'income'), categoryTable(context, report, 'expense')]),
+    hasEntries ? entriesTable(context, report, title) : noEntries(t),
+  ]
+  return paper(context, [title, kind, periodLabel(t, period)], [section])
+}

@@ -1,0 +1,38 @@
+import { html, type Content } from '@/documents/html'
+import { STYLES } from '@/documents/styles'
+import type { Language } from '@/domain/choices'
+import type { Day } from '@/domain/days'
+import type { Directory } from '@/i18n/labels'
+import type { Translate } from '@/i18n/translator'
+
+/** What every template needs beside its own figures. */
+export interface Context {
+  t: Translate
+  language: Language
+  today: Day
+  directory: Directory
+  /** Whether whatever prints the page repeats a table's header by itself. */
+  repeatsHeaders: boolean
+}
+
+export interface Paper {
+  html: string
+  fileName: string
+}
+
+/** Each section starts a new page. `names` say what the document is, most telling first, and become its file name. */
+export function paper({ language }: Context, names: readonly string[], sections: readonly Content[]): Paper {
+  const title = names.join(' - ')
+  const page = html`<!doctype html>
+    <html lang="${language}">
+      <head>
+        <meta charset="utf-8" />
+        <title>${title}</title>
+        ${STYLES}
+      </head>
+      <body>
+        ${sections.map((section) => html`<section>${section}</section>`)}
+      </body>
+    </html>`
+  return { html: page.text, fileName: `${title}.pdf` }
+}

@@ -1,0 +1,30 @@
+// The figures that head a document, in the words that its screen, its PDF and its message all use.
+import type { LedgerSummary } from '@/domain/statements'
+import { formatMoney } from '@/domain/money'
+import type { Totals } from '@/domain/totals'
+import { balanceLabel } from '@/i18n/ledgerLines'
+import type { Translate } from '@/i18n/translator'
+
+export interface Figure {
+  label: string
+  value: string
+}
+
+export function statementFigures(t: Translate, summary: LedgerSummary): Figure[] {
+  const { openingPaise, earnedPaise, paidPaise } = summary.movement
+  return [
+    { label: t('common.broughtForward'), value: balanceLabel(t, summary.broughtForwardPaise) },
+    ...(openingPaise === 0 ? [] : [{ label: t('documents.fromNotebook'), value: balanceLabel(t, openingPaise) }]),
+    { label: t('common.earned'), value: formatMoney(earnedPaise) },
+    { label: t('common.paid'), value: formatMoney(paidPaise) },
+    { label: t('documents.closingBalance'), value: balanceLabel(t, summary.closingPaise) },
+  ]
+}
+
+export function totalsFigures(t: Translate, totals: Totals): Figure[] {
+  return [
+    { label: t('kinds.income'), value: formatMoney(totals.incomePaise) },
+    { label: t('kinds.expense'), value: formatMoney(totals.expensePaise) },
+    { label: t('common.net'), value: formatMoney(totals.netPaise) },
+  ]
+}

@@ -1,0 +1,102 @@
+import sumBy from 'lodash/sumBy'
+
+import { countLedgerRecords, lastLedgerDay } from '@/db/documents'
+import type { Reader } from '@/db/reader'
+import type { Html } from '@/documents/html'
+import { statementPaper, statementSection } from '@/documents/statement'
+import { statementMessage } from '@/documents/statementMessage'
+import { totalDues, type Dues } from '@/domain/accounts'
+import type { Language } from '@/domain/choices'
+import { addDays, earlierDay, FIRST_DAY, type Day } from '@/domain/days'
+import { sortByName } from '@/domain/names'
+import type { NamedPeriod } from '@/domain/periods'
+import type { Worker } from '@/domain/records'
+import { countFixedLines, latestSeason, summaryBetween, type LedgerSummary } from '@/domain/statements'
+import { translator } from '@/i18n/translator'
+import { byWorker, readAccount, readAccounts } from '@/services/accounts'
+import { readDirectory } from '@/services/directory'
+import { readLedger } from '@/services/ledger'
+import { isTooLong, readContext, type WritePaper } from '@/services/papers'
+
+export interface StatementChoice {
+  /** Null for all workers. */
+  workerId: string | null
+  /** Null for the latest season in which anything happened. */
+  period: NamedPeriod | null
+}
+
+/** What a statement will hold, worked out from counts and sums alone. */
+export type StatementOutline = {
+  period: NamedPeriod
+  /** Those who get pages, in order. */
+  workers: Worker[]
+  rows: number
+} & ({ worker: Worker; summary: LedgerSummary } | { worker: null; dues: Dues })
+
+const untilToday = (period: NamedPeriod, today: Day): NamedPeriod => ({ ...period, to: earlierDay(period.to, today) })
+
+/** All workers means those who have a line in the period or a balance at its end. */
+export async function readStatementOutline(db: Reader, choice: StatementChoice, today: Day): Promise<StatementOutline> {
+  const everyone = await db.list('workers')
+  const worker = everyone.find(({ id }) => id === choice.workerId) ?? null
+  if (choice.workerId !== null && !worker) throw new Error(`No worker ${choice.workerId}`)
+  const workerId = worker?.id
+  const period =
+    choice.period ??
+    latestSeason(
+      worker ? [worker] : everyone,
+      await lastLedgerDay(db, { workerId, period: { from: FIRST_DAY, to: today } }),
+      today,
+    )
+  const covered = untilToday(period, today)
+  const countsOf = byWorker(await countLedgerRecords(db, { workerId, period: covered }))
+  const rowsOf = (one: Worker): number => sumBy(countsOf(one), 'count') + countFixedLines(one, covered)
+
+  if (worker) {
+    const [before, after] = await Promise.all([
+      readAccount(db, worker, earlierDay(addDays(period.from, -1), today)),
+      readAccount(db, worker, covered.to),
+    ])
+    return { period, workers: [worker], rows: rowsOf(worker), worker, summary: summaryBetween(before, after) }
+  }
+  const accounts = await readAccounts(db, covered.to)
+  const listed = accounts.filter((account) => account.balancePaise !== 0 || rowsOf(account.worker) > 0)
+  const workers = sortByName(
+    listed.map((account) => account.worker),
+    ({ name }) => name,
+  )
+  return { period, workers, rows: sumBy(workers, rowsOf), worker, dues: totalDues(accounts) }
+}
+
+export async function readStatementPage(
+  db: Reader,
+  choice: StatementChoice,
+  today: Day,
+): Promise<{ everyone: readonly Worker[]; outline: StatementOutline }> {
+  return { everyone: await db.list('workers'), outline: await readStatementOutline(db, choice, today) }
+}
+
+export function statementWriter(choice: StatementChoice): WritePaper {
+  return async (db, job) => {
+    const { worker, workers, rows, period } = await readStatementOutline(db, choice, job.today)
+    if (isTooLong(rows)) return 'tooLong'
+    const context = await readContext(db, job)
+    const covered = untilToday(period, job.today)
+    const sections: Html[] = []
+    for (const one of workers) {
+      sections.push(statementSection(context, await readLedger(db, one, covered, job.today), covered))
+      job.onProgress(sections.length / workers.length)
+    }
+    return statementPaper(context, worker?.name ?? context.t('documents.allWorkers'), covered, sections)
+  }
+}
+
+export async function readStatementMessage(
+  db: Reader,
+  worker: Worker,
+  period: NamedPeriod,
+  { language, today }: { language: Language; today: Day },
+): Promise<string> {
+  const [directory, ledger] = await Promise.all([readDirectory(db), readLedger(db, worker, period, today)])
+  return statementMessage({ t: translator(language), directory }, ledger, untilToday(period, today))
+}
