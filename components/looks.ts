@@ -1,11 +1,13 @@
 import type { IconName } from '@/components/ui/icons'
 import type { Tone } from '@/constants/tokens'
-import type { Category, PaymentMode, Species } from '@/domain/choices'
+import type { Category, PaymentMode, Species, TransactionKind } from '@/domain/choices'
 
 export interface Look {
   icon: IconName
   tone: Tone
 }
+
+export const KIND_TONES: Record<TransactionKind, Tone> = { expense: 'red', income: 'green' }
 
 export const CATEGORY_LOOKS: Record<Category, Look> = {
   seed: { icon: 'sprout', tone: 'green' },

@@ -1,17 +1,48 @@
+import { selectEntries, selectLatestDay } from '@/db/entries'
 import type { Reader } from '@/db/reader'
 import { totalDues, type Dues } from '@/domain/accounts'
-import type { Day } from '@/domain/days'
-import type { Period } from '@/domain/periods'
+import { laterDay, type Day } from '@/domain/days'
+import type { Paise } from '@/domain/money'
+import { monthAround, type NamedPeriod } from '@/domain/periods'
+import type { Transaction } from '@/domain/records'
 import type { Totals } from '@/domain/totals'
+import type { Directory } from '@/i18n/labels'
 import { readAccounts } from '@/services/accounts'
-import { readTotals } from '@/services/totals'
+import { readDirectory } from '@/services/directory'
+import { readLivestockTotals, readTotals } from '@/services/totals'
+
+const RECENT_ENTRIES = 5
 
 export interface HomeFigures {
-  season: Totals
+  /** The season that `totals` are for. */
+  season: NamedPeriod
+  totals: Totals
   dues: Dues
+  /** This month's. */
+  livestockNetPaise: Paise
+  recent: readonly Transaction[]
+  directory: Directory
+  /** No form takes a day after today, so one in the book means that the phone's date has gone back. */
+  futureDay: Day | null
 }
 
-export async function readHome(db: Reader, season: Period, today: Day): Promise<HomeFigures> {
-  const [totals, accounts] = await Promise.all([readTotals(db, season), readAccounts(db, today)])
-  return { season: totals, dues: totalDues(accounts) }
+export async function readHome(db: Reader, season: NamedPeriod, today: Day): Promise<HomeFigures> {
+  const [totals, accounts, livestock, recent, directory, latestDay] = await Promise.all([
+    readTotals(db, season),
+    readAccounts(db, today),
+    readLivestockTotals(db, monthAround(today)),
+    selectEntries(db, {}, RECENT_ENTRIES),
+    readDirectory(db),
+    selectLatestDay(db),
+  ])
+  const latest = accounts.reduce((day, { worker }) => laterDay(day, worker.startDate), latestDay ?? today)
+  return {
+    season,
+    totals,
+    dues: totalDues(accounts),
+    livestockNetPaise: livestock.all.netPaise,
+    recent,
+    directory,
+    futureDay: latest > today ? latest : null,
+  }
 }

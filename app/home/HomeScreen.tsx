@@ -1,35 +1,94 @@
-import type { ReactElement } from 'react'
+import { useNavigation } from '@react-navigation/native'
+import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { Balance } from '@/components/Money'
-import { LeadCard, LeadFigure, LeadFigures } from '@/components/ui/Card'
+import { DraftNotices } from '@/app/home/DraftNotices'
+import { HomeTiles } from '@/app/home/HomeTiles'
+import { QuickAdds } from '@/app/home/QuickAdds'
+import { SeasonCard } from '@/app/home/SeasonCard'
+import { EntryRow } from '@/components/entries/EntryRow'
+import { EmptyState } from '@/components/ui/EmptyState'
+import { Heading } from '@/components/ui/Heading'
+import { Stack } from '@/components/ui/Layout'
+import { Notice } from '@/components/ui/Notice'
 import { Row } from '@/components/ui/Row'
 import { Screen } from '@/components/ui/Screen'
-import { formatMoney } from '@/domain/money'
-import { periodAround } from '@/domain/periods'
+import { periodAround, stepPeriod, type NamedPeriod } from '@/domain/periods'
 import { useQuery } from '@/hooks/useQuery'
-import { dayLabel } from '@/i18n/dates'
-import { readHome } from '@/services/home'
+import { dayLabel, nearDayLabel, weekdayLabel } from '@/i18n/dates'
+import { joined, linkLabel } from '@/i18n/labels'
+import { readHome, type HomeFigures } from '@/services/home'
 import { useToday } from '@/store/today'
+
+function RecentEntries({ recent, directory }: HomeFigures): ReactElement {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const today = useToday()
+  if (recent.length === 0) {
+    return <EmptyState icon="notebook" title={t('common.noEntries')} message={t('home.noEntriesHint')} />
+  }
+  return (
+    <Stack gap="sm">
+      <Heading
+        title={t('home.recent')}
+        link={{ label: t('common.seeAll'), onPress: () => navigation.navigate('Entries') }}
+      />
+      {recent.map((entry) => (
+        <EntryRow
+          key={entry.id}
+          entry={entry}
+          context={joined(nearDayLabel(t, entry.date, today), linkLabel(t, directory, entry))}
+        />
+      ))}
+    </Stack>
+  )
+}
 
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation()
+  const navigation = useNavigation()
   const today = useToday()
-  const home = useQuery(readHome, periodAround('season', today), today)
+  // Null follows today, also into a new season at midnight.
+  const [earlier, setEarlier] = useState<NamedPeriod | null>(null)
+  const season = earlier ?? periodAround('season', today)
+  const home = useQuery(readHome, season, today)
+
+  function step(by: -1 | 1): void {
+    const next = stepPeriod(season, by)
+    setEarlier(next.to < today ? next : null)
+  }
+
   return (
-    <Screen tab title={t('common.appName')} subtitle={dayLabel(t, today)}>
+    <Screen
+      tab
+      title={t('common.appName')}
+      subtitle={`${weekdayLabel(t, today)}, ${dayLabel(t, today)}`}
+      actions={[{ label: t('common.settings'), icon: 'settings', onPress: () => navigation.navigate('Settings') }]}
+    >
+      {home?.directory.farms.length === 0 && (
+        <Row
+          icon="sprout"
+          title={t('home.firstFarm')}
+          aria-label={t('home.firstFarm')}
+          caption={t('home.firstFarmHint')}
+          onPress={() => navigation.navigate('FarmForm')}
+        />
+      )}
+      <SeasonCard season={home?.season ?? season} totals={home?.totals} atLatest={!earlier} onStep={step} />
+      <QuickAdds />
       {home && (
         <>
-          <LeadCard testID="home-ready">
-            <LeadFigure label={t('common.net')} value={formatMoney(home.season.netPaise)} />
-            <LeadFigures
-              figures={[
-                { label: t('kinds.income'), value: formatMoney(home.season.incomePaise) },
-                { label: t('kinds.expense'), value: formatMoney(home.season.expensePaise) },
-              ]}
+          {home.futureDay && (
+            <Notice
+              tone="red"
+              icon="clock"
+              title={t('home.wrongDateTitle')}
+              message={t('home.wrongDateMessage', { latest: dayLabel(t, home.futureDay), today: dayLabel(t, today) })}
             />
-          </LeadCard>
-          <Row icon="workers" title={t('tabs.Workers')} trailing={<Balance balance={home.dues.owedPaise} />} />
+          )}
+          <DraftNotices />
+          <HomeTiles {...home.dues} livestockNetPaise={home.livestockNetPaise} />
+          <RecentEntries {...home} />
         </>
       )}
     </Screen>

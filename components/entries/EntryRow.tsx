@@ -3,7 +3,7 @@ import isEqual from 'lodash/isEqual'
 import { memo, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { CATEGORY_LOOKS } from '@/components/looks'
+import { CATEGORY_LOOKS, KIND_TONES } from '@/components/looks'
 import { Row } from '@/components/ui/Row'
 import { Txt } from '@/components/ui/Txt'
 import { signedAmount } from '@/domain/entries'
@@ -37,7 +37,7 @@ export const EntryRow = memo(function EntryRow({ entry, context }: EntryRowProps
       title={t(`categories.${category}`)}
       caption={joined(context, quantity !== null && quantityLabel(t, quantity, unit), note && opening(note))}
       trailing={
-        <Txt variant="amount" ink={kind === 'income' ? 'green' : 'red'} align="right">
+        <Txt variant="amount" ink={KIND_TONES[kind]} align="right">
           {(kind === 'income' ? '+' : '') + formatMoney(signedAmount(entry))}
         </Txt>
       }

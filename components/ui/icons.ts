@@ -16,6 +16,7 @@ import Download from 'lucide-react-native/icons/download'
 import Droplets from 'lucide-react-native/icons/droplets'
 import Ellipsis from 'lucide-react-native/icons/ellipsis'
 import FileText from 'lucide-react-native/icons/file-text'
+import Funnel from 'lucide-react-native/icons/funnel'
 import FlaskConical from 'lucide-react-native/icons/flask-conical'
 import FolderDown from 'lucide-react-native/icons/folder-down'
 import HandCoins from 'lucide-react-native/icons/hand-coins'
@@ -92,6 +93,7 @@ export const ICONS = {
   edit: () => Pencil,
   expense: () => TrendingDown,
   farm: () => LandPlot,
+  filter: () => Funnel,
   flask: () => FlaskConical,
   folder: () => FolderDown,
   goat: () => Goat,

@@ -13,7 +13,7 @@ import { showToast } from '@/store/toasts'
 import { currentDay } from '@/store/today'
 
 /** Asks who is being paid, those who are owed first, and opens the payment form. With no workers it offers to add one. */
-export function useChooseWorkerToPay(): () => void {
+export function useChooseWorkerToPay(openForm?: (workerId: string) => void): () => void {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const book = useBook()
@@ -36,7 +36,9 @@ export function useChooseWorkerToPay(): () => void {
         label: account.worker.name,
       }))
     const picked = await pick({ title: t('workers.whoToPay'), options })
-    if (picked) navigation.navigate('PaymentForm', { workerId: picked.value })
+    if (!picked) return
+    if (openForm) openForm(picked.value)
+    else navigation.navigate('PaymentForm', { workerId: picked.value })
   }
 
   return () => {

@@ -8,7 +8,6 @@ export const home = {
   recent: 'Recent entries',
   noEntriesHint: 'Tap Expense or Income above to write the first one.',
   draftTitle: 'Not saved yet: {{form}}',
-  draftOther: 'A form',
   continue: 'Continue',
   discard: 'Discard',
   discardTitle: 'Discard what was entered?',

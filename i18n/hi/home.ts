@@ -10,7 +10,6 @@ export const home: typeof english = {
   recent: 'हाल की एंट्री',
   noEntriesHint: 'पहली एंट्री के लिए ऊपर खर्च या आमदनी दबाएँ।',
   draftTitle: 'अभी सेव नहीं हुआ: {{form}}',
-  draftOther: 'एक फ़ॉर्म',
   continue: 'आगे भरें',
   discard: 'मिटाएँ',
   discardTitle: 'भरा हुआ मिटा दें?',

@@ -10,7 +10,6 @@ export const home: typeof english = {
   recent: 'अलीकडच्या नोंदी',
   noEntriesHint: 'पहिल्या नोंदीसाठी वर खर्च किंवा उत्पन्न दाबा.',
   draftTitle: 'अजून सेव्ह झाले नाही: {{form}}',
-  draftOther: 'एक फॉर्म',
   continue: 'पुढे भरा',
   discard: 'पुसून टाका',
   discardTitle: 'भरलेले पुसून टाकायचे?',

@@ -1,0 +1,68 @@
+import { CommonActions, useNavigation } from '@react-navigation/native'
+import { memo, useSyncExternalStore, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { confirm } from '@/components/ui/ask'
+import { Notice } from '@/components/ui/Notice'
+import { isOneOf, TRANSACTION_KINDS } from '@/domain/choices'
+import { formatMoney, parseAmount } from '@/domain/money'
+import { useAction, type Done } from '@/hooks/useAction'
+import { useBook } from '@/hooks/useBook'
+import type { DraftRoute } from '@/hooks/useDraft'
+import { joined } from '@/i18n/labels'
+import type { Translate } from '@/i18n/translator'
+import type { Book } from '@/services/book'
+
+/** The fields by which a farmer knows a draft again, in the forms that have them. */
+interface Glimpse {
+  kind?: unknown
+  amountPaise?: unknown
+}
+
+function formName(t: Translate, screen: string, { kind }: Glimpse): string {
+  if (isOneOf(TRANSACTION_KINDS, kind)) return t(`kinds.${kind}`)
+  if (screen === 'Attendance' || screen === 'DayForm') return t('common.attendance')
+  return screen === 'PaymentForm' || screen === 'PayDay' ? t('common.payment') : t('common.ledger')
+}
+
+function UnfinishedForm({ draftKey, json }: { draftKey: string; json: string }): ReactElement {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const run = useAction()
+  const [screen, params]: DraftRoute = JSON.parse(draftKey)
+  const values: Glimpse = JSON.parse(json)
+  const amount = parseAmount(typeof values.amountPaise === 'string' ? values.amountPaise : '')
+  const form = joined(formName(t, screen, values), amount.ok && formatMoney(amount.paise))
+
+  async function discard(book: Book): Promise<Done | null> {
+    const question = { title: t('home.discardTitle'), message: t('home.discardMessage'), label: t('home.discard') }
+    if (!(await confirm({ ...question, danger: true }))) return null
+    await book.keepDraft(draftKey, null)
+    return { message: t('home.discarded') }
+  }
+
+  return (
+    <Notice
+      testID="draft"
+      icon="edit"
+      title={t('home.draftTitle', { form })}
+      actions={[
+        {
+          label: t('home.continue'),
+          onPress: () => navigation.dispatch(CommonActions.navigate(screen, params ?? undefined)),
+        },
+        { label: t('home.discard'), onPress: () => run(discard) },
+      ]}
+    />
+  )
+}
+
+/** One notice for each form that was left half filled when the app was killed. */
+export const DraftNotices = memo(function DraftNotices(): ReactElement[] {
+  const book = useBook()
+  // As text, because the book changes its map in place.
+  const drafts: [string, string][] = JSON.parse(
+    useSyncExternalStore(book.subscribe, () => JSON.stringify([...book.drafts()])),
+  )
+  return drafts.map(([key, json]) => <UnfinishedForm key={key} draftKey={key} json={json} />)
+})

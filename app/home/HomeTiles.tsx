@@ -1,0 +1,90 @@
+import { useNavigation } from '@react-navigation/native'
+import { memo, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+
+import type { Look } from '@/components/looks'
+import { STANDING_TONES } from '@/components/Money'
+import { Icon } from '@/components/ui/Icon'
+import { Touch } from '@/components/ui/Touch'
+import { Txt } from '@/components/ui/Txt'
+import { colors, radii, shadows, sizes, space, tones, type Tone } from '@/constants/tokens'
+import { standingOf, type Dues } from '@/domain/accounts'
+import { formatMoneyShort, type Paise } from '@/domain/money'
+import { monthLabel } from '@/i18n/dates'
+import { useToday } from '@/store/today'
+
+interface TileProps extends Look {
+  label: string
+  amount: Paise
+  ink: Tone
+  caption: string
+  testID: string
+  onPress: () => void
+}
+
+function Tile({ label, icon, tone, amount, ink, caption, ...touch }: TileProps): ReactElement {
+  return (
+    <Touch {...touch} style={styles.tile}>
+      <View style={styles.label}>
+        <Icon name={icon} size={sizes.iconSmall} color={tones[tone].ink} />
+        <Txt variant="small" ink="heading" style={styles.words}>
+          {label}
+        </Txt>
+      </View>
+      <Txt variant="figure" ink={ink}>
+        {formatMoneyShort(amount)}
+      </Txt>
+      <Txt variant="small" ink="secondary">
+        {caption}
+      </Txt>
+    </Touch>
+  )
+}
+
+export const HomeTiles = memo(function HomeTiles(figures: Dues & { livestockNetPaise: Paise }): ReactElement {
+  const { owedPaise, advancesPaise, livestockNetPaise } = figures
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const today = useToday()
+  return (
+    <View style={styles.tiles}>
+      <Tile
+        testID="home-dues"
+        label={t('home.dues')}
+        icon="workers"
+        tone="teal"
+        amount={owedPaise}
+        ink={STANDING_TONES[standingOf(owedPaise)]}
+        caption={t('home.advances', { amount: formatMoneyShort(advancesPaise) })}
+        onPress={() => navigation.navigate('Tabs', { screen: 'Workers' })}
+      />
+      <Tile
+        testID="home-livestock"
+        label={t('home.livestockNet')}
+        icon="livestock"
+        tone="terracotta"
+        amount={livestockNetPaise}
+        ink={livestockNetPaise < 0 ? 'red' : 'green'}
+        caption={monthLabel(t, today)}
+        onPress={() => navigation.navigate('LivestockResult')}
+      />
+    </View>
+  )
+})
+
+const styles = StyleSheet.create({
+  // Each tile is as wide as its amount needs, and takes a line of its own rather than cut it.
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  tile: {
+    flexGrow: 1,
+    minWidth: '40%',
+    maxWidth: '100%',
+    padding: space.md,
+    borderRadius: radii.tile,
+    backgroundColor: colors.card,
+    boxShadow: shadows.row,
+  },
+  label: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  words: { flexShrink: 1 },
+})

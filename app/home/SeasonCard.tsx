@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { Stepper } from '@/components/Stepper'
+import { LeadCard, LeadFigure, LeadFigures } from '@/components/ui/Card'
+import { Spread, Stack } from '@/components/ui/Layout'
+import { Txt } from '@/components/ui/Txt'
+import { formatMoney } from '@/domain/money'
+import type { NamedPeriod } from '@/domain/periods'
+import type { Totals } from '@/domain/totals'
+import { periodLabel, rangeLabel } from '@/i18n/dates'
+
+interface SeasonCardProps {
+  season: NamedPeriod
+  /** Until they arrive, blank lines keep the card's height, so the quick-adds do not move under a thumb. */
+  totals: Totals | undefined
+  atLatest: boolean
+  onStep: (step: -1 | 1) => void
+}
+
+export function SeasonCard({ season, totals, atLatest, onStep }: SeasonCardProps): ReactElement {
+  const { t } = useTranslation()
+  const figure = (name: keyof Totals): string => (totals ? formatMoney(totals[name]) : '\u00a0')
+  return (
+    <LeadCard testID={totals && 'home-ready'}>
+      <Stepper onDark atLatest={atLatest} onStep={onStep}>
+        <Txt variant="strong" ink="onDark" align="center">
+          {periodLabel(t, season)}
+        </Txt>
+        <Txt variant="small" ink="onDarkSoft" align="center">
+          {rangeLabel(t, season)}
+        </Txt>
+      </Stepper>
+      <Stack gap="xs">
+        <LeadFigure label={t('common.net')} value={figure('netPaise')} testID="home-net" />
+        <LeadFigures
+          figures={[
+            { label: t('kinds.income'), value: figure('incomePaise'), testID: 'home-income' },
+            { label: t('kinds.expense'), value: figure('expensePaise'), testID: 'home-expense' },
+          ]}
+        />
+        <Spread
+          left={
+            <Txt variant="small" ink="onDarkSoft">
+              {t('home.wagesInExpense')}
+            </Txt>
+          }
+          right={
+            <Txt variant="label" ink="onDark" testID="home-wages">
+              {figure('wagesPaise')}
+            </Txt>
+          }
+        />
+      </Stack>
+    </LeadCard>
+  )
+}

@@ -1,0 +1,110 @@
+import { useDeferredValue, useEffect, useMemo, useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+
+import { EntryFilterFields } from '@/app/money/EntryFilterFields'
+import { EntryList } from '@/components/entries/EntryList'
+import { Money } from '@/components/Money'
+import { Card } from '@/components/ui/Card'
+import { Chip } from '@/components/ui/Chips'
+import { EmptyState } from '@/components/ui/EmptyState'
+import { Stack } from '@/components/ui/Layout'
+import { Fact } from '@/components/ui/Row'
+import { Screen } from '@/components/ui/Screen'
+import { SearchBox } from '@/components/ui/SearchBox'
+import { Txt } from '@/components/ui/Txt'
+import { space } from '@/constants/tokens'
+import type { EntryFilter } from '@/domain/entries'
+import { formatQuantity } from '@/domain/numbers'
+import { useQuery } from '@/hooks/useQuery'
+import { periodLabel } from '@/i18n/dates'
+import { searchTerms } from '@/i18n/entrySearch'
+import { joined } from '@/i18n/labels'
+import { readDirectory } from '@/services/directory'
+import { readEntryTotals, type EntryTotals } from '@/services/entryList'
+import { clearEntryFilters, useEntryFilters } from '@/store/entryFilters'
+
+function MatchTotals({ totals }: { totals: EntryTotals }): ReactElement {
+  const { t } = useTranslation()
+  return (
+    <Card>
+      <Stack gap="xxs">
+        <Fact label={t('kinds.income')} testID="entries-income">
+          <Money amount={totals.incomePaise} tone="green" />
+        </Fact>
+        <Fact label={t('kinds.expense')} testID="entries-expense">
+          <Money amount={totals.expensePaise} tone="red" />
+        </Fact>
+        <Fact label={t('common.net')} testID="entries-net">
+          <Money amount={totals.netPaise} tone="signed" />
+        </Fact>
+        <Txt variant="caption">{t('money.wagesElsewhere')}</Txt>
+      </Stack>
+    </Card>
+  )
+}
+
+export function EntriesScreen(): ReactElement {
+  const { t } = useTranslation()
+  const { search, period, kind, category, farmId } = useEntryFilters()
+  const [unfolded, setUnfolded] = useState(false)
+  const directory = useQuery(readDirectory)
+  const searched = useDeferredValue(search)
+  const terms = useMemo(() => (directory ? searchTerms(t, directory, searched) : []), [t, directory, searched])
+  const filter: EntryFilter = {
+    period: period.kind === 'all' ? undefined : period,
+    kind: kind ?? undefined,
+    category: category ?? undefined,
+    farmId: farmId ?? undefined,
+    search: terms,
+  }
+  const totals = useQuery(readEntryTotals, filter)
+
+  // A filter left on from an earlier visit would make new entries look lost.
+  useEffect(() => clearEntryFilters, [])
+
+  const narrowedTo = joined(
+    filter.period && periodLabel(t, period),
+    kind && t(`kinds.${kind}`),
+    category && t(`categories.${category}`),
+    directory?.farms.find(({ id }) => id === farmId)?.name,
+  )
+  const count = totals && t('money.entries', { count: totals.count, shown: formatQuantity(totals.count) })
+  const showAll = { label: t('money.showAll'), onPress: clearEntryFilters }
+
+  return (
+    <Screen title={t('money.allEntries')} subtitle={joined(count, narrowedTo) || '\u00a0'} scroll={false}>
+      <EntryList
+        among={filter}
+        header={
+          <>
+            <View style={styles.bar}>
+              <View style={styles.search}>
+                <SearchBox value={search} onChange={(text) => useEntryFilters.setState({ search: text })} />
+              </View>
+              <Chip
+                label={t('money.filters')}
+                icon="filter"
+                role="switch"
+                chosen={unfolded}
+                onPress={() => setUnfolded(!unfolded)}
+              />
+            </View>
+            {unfolded && <EntryFilterFields farms={directory?.farms ?? []} />}
+            {totals && totals.count > 0 && <MatchTotals totals={totals} />}
+          </>
+        }
+        empty={
+          narrowedTo || terms.length > 0 ? (
+            <EmptyState icon="search" title={t('common.noMatches')} action={showAll} />
+          ) : undefined
+        }
+      />
+    </Screen>
+  )
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', gap: space.sm },
+  search: { flex: 1 },
+})

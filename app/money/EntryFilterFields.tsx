@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { FarmFilter } from '@/components/FarmFilter'
+import { CATEGORY_LOOKS, KIND_TONES } from '@/components/looks'
+import { PeriodPicker } from '@/components/PeriodPicker'
+import { Card } from '@/components/ui/Card'
+import { Segments } from '@/components/ui/Chips'
+import { ListSelector } from '@/components/ui/ListSelector'
+import {
+  CATEGORIES,
+  categoriesFor,
+  SCOPES,
+  TRANSACTION_KINDS,
+  type Category,
+  type TransactionKind,
+} from '@/domain/choices'
+import type { Farm } from '@/domain/records'
+import { useEntryFilters } from '@/store/entryFilters'
+
+const fits = (category: Category, kind: TransactionKind | null): boolean =>
+  kind === null || SCOPES.some((scope) => categoriesFor(scope, kind).includes(category))
+
+export function EntryFilterFields({ farms }: { farms: readonly Farm[] }): ReactElement {
+  const { t } = useTranslation()
+  const { period, kind, category, farmId } = useEntryFilters()
+  const set = useEntryFilters.setState
+  const kinds = TRANSACTION_KINDS.map((one) => ({ value: one, label: t(`kinds.${one}`), tone: KIND_TONES[one] }))
+  const categories = CATEGORIES.filter((one) => fits(one, kind)).map((one) => ({
+    ...CATEGORY_LOOKS[one],
+    value: one,
+    label: t(`categories.${one}`),
+  }))
+  return (
+    <Card>
+      <Segments
+        label={t('money.entry')}
+        options={[{ value: null, label: t('common.all') }, ...kinds]}
+        value={kind}
+        onChange={(next) => set({ kind: next, category: category && fits(category, next) ? category : null })}
+      />
+      <PeriodPicker value={period} onChange={(next) => set({ period: next })} />
+      <ListSelector
+        label={t('common.category')}
+        icon="tag"
+        options={[{ value: null, label: t('money.allCategories'), icon: 'list', tone: 'slate' }, ...categories]}
+        value={category}
+        onChange={(next) => set({ category: next })}
+      />
+      {farms.length > 0 && <FarmFilter farms={farms} value={farmId} onChange={(next) => set({ farmId: next })} />}
+    </Card>
+  )
+}

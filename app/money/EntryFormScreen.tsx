@@ -1,0 +1,138 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import type { RouteProps } from '@/app/routes'
+import { LinkSelector } from '@/components/entries/LinkSelector'
+import { DayField } from '@/components/forms/DayField'
+import { ChoiceField } from '@/components/forms/Field'
+import { FormScreen, PendingScreen } from '@/components/forms/FormScreen'
+import { AmountField, NumberField, TextField } from '@/components/forms/TextField'
+import { CATEGORY_LOOKS, KIND_TONES } from '@/components/looks'
+import { confirmDelete } from '@/components/ui/ask'
+import { Card } from '@/components/ui/Card'
+import { Segments } from '@/components/ui/Chips'
+import { Notice } from '@/components/ui/Notice'
+import { useChooseWorkerToPay } from '@/components/workers/useChooseWorkerToPay'
+import { newId } from '@/device/crypto'
+import { categoriesFor, QUANTITY_UNITS, TRANSACTION_KINDS } from '@/domain/choices'
+import { dayAt } from '@/domain/days'
+import { blankValues, refit, valuesOf, type EntryValues } from '@/domain/entries'
+import { linkOf } from '@/domain/links'
+import { formatMoney } from '@/domain/money'
+import { parseTransaction } from '@/domain/parse/records'
+import type { Transaction } from '@/domain/records'
+import type { Done } from '@/hooks/useAction'
+import { useForm } from '@/hooks/useForm'
+import { useQueryOnce } from '@/hooks/useQuery'
+import { dayLabel } from '@/i18n/dates'
+import { joined, linkLabel, unitLabel } from '@/i18n/labels'
+import type { Book } from '@/services/book'
+import { deleteEntry, readEntryStart, saveEntry, type EntryStart } from '@/services/entries'
+
+interface EntryFormProps extends EntryStart, Pick<RouteProps<'EntryForm'>, 'navigation'> {
+  initial: () => EntryValues
+}
+
+function EntryForm({ directory, entry, initial, navigation }: EntryFormProps): ReactElement {
+  const { t } = useTranslation()
+  const form = useForm<EntryValues, Transaction>({
+    initial,
+    labels: {
+      amountPaise: t('common.amount'),
+      category: t('common.category'),
+      date: t('common.date'),
+      quantity: t('common.quantity'),
+      unit: t('common.unit'),
+      note: t('common.note'),
+    },
+    parse: parseTransaction,
+    keepDraft: true,
+  })
+  const { values } = form
+  const change = (some: Partial<EntryValues>): void => form.set((old) => refit(old, some))
+
+  // The payment takes this form's place, so that the same money cannot be saved as an expense too.
+  const payListedWorker = useChooseWorkerToPay((workerId) => {
+    form.abandon()
+    navigation.replace('PaymentForm', { workerId })
+  })
+
+  async function save(record: Transaction, book: Book): Promise<Done | { complaint: string }> {
+    return (await saveEntry(book, record, new Date())) ? {} : { complaint: t('money.linkGone') }
+  }
+
+  async function remove(stored: Transaction, book: Book): Promise<Done | null> {
+    const name = joined(t(`categories.${stored.category}`), formatMoney(stored.amountPaise))
+    const details = joined(name, dayLabel(t, stored.date), linkLabel(t, directory, stored))
+    if (!(await confirmDelete(t('money.deleteTitle'), details))) return null
+    return { message: t('money.deleted', { entry: name }), undo: await deleteEntry(book, stored.id) }
+  }
+
+  const kinds = TRANSACTION_KINDS.map((kind) => ({ value: kind, label: t(`kinds.${kind}`), tone: KIND_TONES[kind] }))
+  const categories = categoriesFor(values.scope, values.kind).map((category) => ({
+    ...CATEGORY_LOOKS[category],
+    value: category,
+    label: t(`categories.${category}`),
+  }))
+  // A restored entry may have a unit of its own.
+  const units = [...new Set([...QUANTITY_UNITS, ...(entry?.unit ? [entry.unit] : [])])]
+
+  return (
+    <FormScreen
+      form={form}
+      title={t(`kinds.${values.kind}`)}
+      titleControl={
+        <Segments label={t('money.entry')} options={kinds} value={values.kind} onChange={(kind) => change({ kind })} />
+      }
+      actions={
+        entry
+          ? [{ label: t('common.delete'), icon: 'delete', onPress: () => form.finish((book) => remove(entry, book)) }]
+          : []
+      }
+      onSave={() => form.submit(save)}
+    >
+      <Card>
+        <LinkSelector directory={directory} value={values} onChange={change} />
+        <AmountField large autoFocus={!entry} {...form.field('amountPaise')} />
+        <ChoiceField {...form.field('category')} options={categories} />
+        {values.category === 'labour' && !entry && (
+          <Notice
+            tone="blue"
+            title={t('money.listedWorkerTitle')}
+            message={t('money.listedWorkerMessage')}
+            actions={[{ label: t('money.payListedWorker'), onPress: payListedWorker }]}
+          />
+        )}
+        <DayField {...form.field('date')} />
+        <NumberField optional {...form.field('quantity')} />
+        {values.quantity !== '' && (
+          <ChoiceField
+            optional
+            {...form.field('unit')}
+            options={units.map((unit) => ({ value: unit, label: unitLabel(t, unit) }))}
+            onChange={(unit) => form.set({ unit: unit === values.unit ? null : unit })}
+          />
+        )}
+        <TextField optional multiline {...form.field('note')} />
+      </Card>
+    </FormScreen>
+  )
+}
+
+export function EntryFormScreen({ route: { params }, navigation }: RouteProps<'EntryForm'>): ReactElement {
+  const { t } = useTranslation()
+  const start = useQueryOnce(readEntryStart, 'id' in params ? params.id : null)
+  if (!start) return <PendingScreen title={t('money.entry')} record={undefined} />
+
+  const { entry, usualLink } = start
+  if (entry) return <EntryForm {...start} navigation={navigation} initial={() => valuesOf(entry)} />
+  if ('id' in params) return <PendingScreen title={t('money.entry')} record={null} />
+
+  const { kind, category = null, link = usualLink } = params
+  const blank = (): EntryValues =>
+    blankValues(
+      { id: newId(), kind, category, date: dayAt(new Date()), createdAt: new Date().toISOString() },
+      linkOf(link),
+    )
+  return <EntryForm {...start} navigation={navigation} initial={blank} />
+}
