@@ -20,10 +20,12 @@ import { BookContext } from '@/hooks/useBook'
 import { useLanguage } from '@/hooks/useLanguage'
 import { i18n } from '@/i18n/translator'
 import type { Book } from '@/services/book'
+import { useEdition } from '@/store/edition'
 import { watchToday } from '@/store/today'
 
 function Pages(): ReactElement | null {
   const stage = useLanguageStage()
+  const edition = useEdition()
   const script = scriptOf(useLanguage())
 
   useEffect(() => void loadLanguage(), [])
@@ -37,7 +39,7 @@ function Pages(): ReactElement | null {
     <ScriptContext value={script}>
       <ErrorBoundary>
         <BookGate>
-          <Overlays>{stage === 'unchosen' ? <FirstRunScreen /> : <Navigator />}</Overlays>
+          <Overlays>{stage === 'unchosen' ? <FirstRunScreen /> : <Navigator key={edition} />}</Overlays>
           <Toasts />
         </BookGate>
       </ErrorBoundary>

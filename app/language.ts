@@ -10,7 +10,8 @@ import { showToast } from '@/store/toasts'
 /** `unchosen` is the first run. */
 export const useLanguageStage = create<'loading' | 'unchosen' | 'chosen'>(() => 'loading')
 
-async function switchTo(language: Language): Promise<void> {
+/** Changes the words on screen without storing a choice. */
+export async function showLanguage(language: Language): Promise<void> {
   await loadFonts(scriptOf(language))
   await i18n.changeLanguage(language)
   if (Platform.OS === 'web') document.documentElement.lang = language
@@ -20,12 +21,12 @@ export async function loadLanguage(): Promise<void> {
   const stored = await readLanguageChoice().catch(() => null)
   const chosen = isOneOf(LANGUAGES, stored)
   // The first-run screen shows all three languages.
-  await Promise.all([switchTo(chosen ? stored : 'en'), chosen || loadFonts('devanagari')])
+  await Promise.all([showLanguage(chosen ? stored : 'en'), chosen || loadFonts('devanagari')])
   useLanguageStage.setState(chosen ? 'chosen' : 'unchosen')
 }
 
 export async function chooseLanguage(language: Language): Promise<void> {
-  await switchTo(language)
+  await showLanguage(language)
   await writeLanguageChoice(language).catch(() => showToast({ text: i18n.t('common.writeFailed'), bad: true }))
   useLanguageStage.setState('chosen')
 }

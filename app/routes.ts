@@ -44,6 +44,7 @@ export type Routes = {
 
   Settings: undefined
   Backup: undefined
+  Restore: { from: 'file' | 'safetyCopy' }
 }
 
 export type RouteProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>

@@ -2,7 +2,7 @@ import type { Driver, SqlValue } from '@/db/driver'
 import { PARSERS } from '@/domain/parse/records'
 import type { Records, Table } from '@/domain/records'
 
-const FLAG_COLUMNS: Partial<Record<Table, string>> = {
+export const FLAG_COLUMNS: Partial<Record<Table, string>> = {
   farms: 'archived',
   workCategories: 'archived',
   workers: 'active',

@@ -1,4 +1,4 @@
-import { isOneOf, LANGUAGES } from '@/domain/choices'
+import { isOneOf, LANGUAGES, type Language } from '@/domain/choices'
 import { moment, optional } from '@/domain/parse/fields'
 import { Refusal, type Source } from '@/domain/parse/parser'
 import { PARSERS } from '@/domain/parse/records'
@@ -8,6 +8,8 @@ export const BACKUP_VERSION = 1
 
 export interface Backup {
   exportedAt: Moment | null
+  /** Of the phone that made it. */
+  language: Language | null
   tables: Tables
 }
 
@@ -106,5 +108,6 @@ export function readBackup(text: string): BackupReading {
 
   const exportedAt = optional(moment)(file.exportedAt, FROM_BACKUP)
   const tables = Object.fromEntries(TABLES.map((table) => [table, file[table]])) as Tables
-  return { ok: true, backup: { exportedAt: exportedAt instanceof Refusal ? null : exportedAt, tables } }
+  const { language = null } = file.settings as { language?: Language | null }
+  return { ok: true, backup: { exportedAt: exportedAt instanceof Refusal ? null : exportedAt, language, tables } }
 }

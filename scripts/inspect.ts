@@ -63,7 +63,7 @@ async function inspect(): Promise<object> {
   if (!reading.ok) throw new Error(backupFaultMessage(t, reading.fault))
 
   const book = createBook(openMemoryDriver, () => new Date())
-  await restoreBackup(book, reading.backup)
+  await restoreBackup(book, reading.backup, { now: new Date() })
   return book.read((db) => readFigures(db, { from, to }, today))
 }
 

@@ -1,52 +1,129 @@
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView, StyleSheet } from 'react-native'
+import { StyleSheet } from 'react-native'
 
-import { chooseLanguage } from '@/app/language'
+import { isWorking, RestoreBody, RestoreButton } from '@/app/backup/RestoreSteps'
+import { useRestore, type Restore } from '@/app/backup/useRestore'
+import { chooseLanguage, showLanguage } from '@/app/language'
+import { AppMark } from '@/components/AppMark'
 import { Button } from '@/components/ui/Button'
+import { Segments } from '@/components/ui/Chips'
+import { ScriptContext, scriptOf } from '@/components/ui/fonts'
+import { Icon } from '@/components/ui/Icon'
+import { Stack } from '@/components/ui/Layout'
 import { Notice } from '@/components/ui/Notice'
+import { Page } from '@/components/ui/Page'
+import { Touch } from '@/components/ui/Touch'
 import { Txt } from '@/components/ui/Txt'
-import { space } from '@/constants/tokens'
-import { pickFile } from '@/device/pickFile'
-import type { BackupReading } from '@/domain/backup'
-import { LANGUAGES } from '@/domain/choices'
-import { useBook } from '@/hooks/useBook'
-import { backupFaultMessage } from '@/i18n/backupFaults'
-import { LANGUAGE_NAMES } from '@/i18n/translator'
-import { checkBackupFile, restoreBackup } from '@/services/restore'
+import { colors, radii, shadows, sizes, space, tones } from '@/constants/tokens'
+import { LANGUAGES, type Language } from '@/domain/choices'
+import { useLanguage } from '@/hooks/useLanguage'
+import { LANGUAGE_NAMES, translator } from '@/i18n/translator'
+
+const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }))
+
+/** No language is chosen yet, so the words are in all three: English, and the other two beneath. */
+function InEveryLanguage(props: { words: 'common.appName' | 'backup.restore'; large?: boolean }): ReactElement {
+  const [english, ...others] = LANGUAGES.map((language) => translator(language)(props.words))
+  return (
+    <>
+      <ScriptContext value="latin">
+        <Txt variant={props.large ? 'title' : 'strong'} ink={props.large ? 'heading' : 'green'} align="center">
+          {english}
+        </Txt>
+      </ScriptContext>
+      <ScriptContext value="devanagari">
+        <Txt variant={props.large ? 'strong' : 'label'} ink={props.large ? 'secondary' : 'green'} align="center">
+          {others.join('  ·  ')}
+        </Txt>
+      </ScriptContext>
+    </>
+  )
+}
+
+function LanguageButton({ language }: { language: Language }): ReactElement {
+  return (
+    <ScriptContext value={scriptOf(language)}>
+      <Touch aria-label={LANGUAGE_NAMES[language]} onPress={() => chooseLanguage(language)} style={styles.language}>
+        <Txt variant="figure" ink="heading" style={styles.name}>
+          {LANGUAGE_NAMES[language]}
+        </Txt>
+        <Icon name="next" color={tones.green.ink} size={sizes.iconLarge} />
+      </Touch>
+    </ScriptContext>
+  )
+}
+
+function FirstRestore({ restore }: { restore: Restore }): ReactElement {
+  const { t } = useTranslation()
+  const language = useLanguage()
+  const footer = !isWorking(restore) && (
+    <>
+      <RestoreButton restore={restore} />
+      <Button label={t('common.cancel')} look="plain" onPress={restore.cancel} />
+    </>
+  )
+  return (
+    <Page footer={footer}>
+      <Segments label={t('common.language')} options={LANGUAGE_OPTIONS} value={language} onChange={showLanguage} />
+      <Txt variant="heading" role="heading">
+        {t('backup.restore')}
+      </Txt>
+      <RestoreBody restore={restore} />
+    </Page>
+  )
+}
 
 export function FirstRunScreen(): ReactElement {
   const { t } = useTranslation()
-  const book = useBook()
-  const [reading, setReading] = useState<BackupReading | 'restored'>()
+  const [restored, setRestored] = useState(false)
+  const restore = useRestore('file', () => setRestored(true))
 
   async function check(): Promise<void> {
-    const file = await pickFile()
-    if (file) setReading(await checkBackupFile(file).finally(file.discard))
+    const language = (await restore.check())?.language
+    if (language) await showLanguage(language)
   }
 
+  if (restore.step.at !== 'start') return <FirstRestore restore={restore} />
   return (
-    <ScrollView contentContainerStyle={styles.content}>
-      <Txt variant="title">{t('settings.chooseLanguage')}</Txt>
-      {LANGUAGES.map((language) => (
-        <Button key={language} label={LANGUAGE_NAMES[language]} onPress={() => chooseLanguage(language)} />
-      ))}
-      <Button label={t('backup.restore')} look="plain" testID="restore-backup" onPress={check} />
-      {reading === 'restored' ? (
-        <Notice tone="green" title={t('backup.restored')} testID="restore-done" />
-      ) : reading?.ok ? (
-        <Button
-          label={t('common.ok')}
-          testID="restore-confirm"
-          onPress={() => restoreBackup(book, reading.backup).then(() => setReading('restored'))}
+    <Page>
+      <Stack gap="xxs">
+        <AppMark />
+        <InEveryLanguage words="common.appName" large />
+      </Stack>
+      {restored && (
+        <Notice
+          testID="restore-done"
+          tone="green"
+          icon="check"
+          title={t('backup.restored')}
+          message={t('settings.chooseLanguage')}
         />
-      ) : (
-        reading && <Notice tone="red" title={backupFaultMessage(t, reading.fault)} />
       )}
-    </ScrollView>
+      {LANGUAGES.map((language) => (
+        <LanguageButton key={language} language={language} />
+      ))}
+      {!restored && (
+        <Touch testID="restore-backup" onPress={check} style={styles.restore}>
+          <InEveryLanguage words="backup.restore" />
+        </Touch>
+      )}
+    </Page>
   )
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, justifyContent: 'center', padding: space.xl, gap: space.md },
+  language: {
+    minHeight: sizes.dock,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: space.xxl,
+    borderRadius: radii.card,
+    borderWidth: sizes.outline,
+    borderColor: tones.green.border,
+    backgroundColor: colors.card,
+    boxShadow: shadows.card,
+  },
+  name: { flex: 1 },
+  restore: { marginTop: space.md, padding: space.md, borderRadius: radii.button, backgroundColor: tones.green.wash },
 })

@@ -156,4 +156,7 @@ CREATE INDEX adjustmentsByKind ON workerAdjustments (kind, date, amountPaise);
 
 CREATE TABLE preferences (key TEXT PRIMARY KEY, json TEXT NOT NULL) STRICT;
 CREATE TABLE drafts (key TEXT PRIMARY KEY, json TEXT NOT NULL) STRICT;
+
+-- The text of a backup, in pieces, so that it opens as any backup does whatever later migrations change.
+CREATE TABLE safetyCopy (piece INTEGER PRIMARY KEY, text TEXT NOT NULL) STRICT;
 `

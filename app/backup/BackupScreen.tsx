@@ -1,0 +1,92 @@
+import { useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { confirm } from '@/components/ui/ask'
+import { Button } from '@/components/ui/Button'
+import { Card } from '@/components/ui/Card'
+import { Notice } from '@/components/ui/Notice'
+import { ProgressBar } from '@/components/ui/ProgressBar'
+import { Row } from '@/components/ui/Row'
+import { Screen } from '@/components/ui/Screen'
+import { Txt } from '@/components/ui/Txt'
+import { saveToFolder, shareFile, writeExportFile, type ExportFile } from '@/device/exportFiles'
+import { useAction, type Done } from '@/hooks/useAction'
+import { useLanguage } from '@/hooks/useLanguage'
+import { useQuery } from '@/hooks/useQuery'
+import { lastBackupLabel } from '@/i18n/backupLabels'
+import { countBackup, readBackupStatus, writeBackup } from '@/services/backup'
+import { deliverFile, type Delivery } from '@/services/deliverFile'
+import { useToday } from '@/store/today'
+
+export function BackupScreen(): ReactElement {
+  const { t } = useTranslation()
+  const language = useLanguage()
+  const today = useToday()
+  const status = useQuery(readBackupStatus, today)
+  const [progress, setProgress] = useState<number | null>(null)
+  const [failed, setFailed] = useState(false)
+  const run = useAction(() => setFailed(true))
+
+  // A phone cannot tell a file that was sent from a share sheet that was closed, so the farmer is asked.
+  async function outcomeOf(delivery: Delivery): Promise<Done | null> {
+    if (delivery !== 'opened') return delivery === 'saved' ? { message: t('backup.savedToFiles') } : null
+    const wasSent = await confirm({
+      title: t('backup.sentTitle'),
+      message: t('backup.sentMessage'),
+      label: t('backup.sent'),
+      cancelLabel: t('backup.notSent'),
+    })
+    return wasSent ? { message: t('backup.made') } : null
+  }
+
+  const send = (file: ExportFile): Promise<Delivery> =>
+    deliverFile({ shareFile, saveToFolder }, file, t('backup.title'))
+
+  function backUp(deliver: typeof send): void {
+    void run(async (book) => {
+      setFailed(false)
+      setProgress(0)
+      const writing = writeBackup(book, writeExportFile, { now: new Date(), language, onProgress: setProgress })
+      const snapshot = await writing.finally(() => setProgress(null))
+      const done = await outcomeOf(await deliver(snapshot.file))
+      if (done) await countBackup(book, snapshot)
+      return done
+    })
+  }
+
+  const footer =
+    progress === null ? (
+      <>
+        {failed && (
+          <Txt variant="label" ink="red" role="alert">
+            {t('backup.failed')}
+          </Txt>
+        )}
+        <Button label={t('backup.send')} icon="share" onPress={() => backUp(send)} />
+        <Button label={t('backup.saveToFolder')} icon="folder" look="soft" onPress={() => backUp(saveToFolder)} />
+      </>
+    ) : (
+      <ProgressBar label={t('backup.writing')} done={progress} />
+    )
+
+  return (
+    <Screen title={t('backup.title')} accent="teal" footer={footer}>
+      {status && (
+        <>
+          <Row
+            testID="backup-status"
+            icon={status.behind ? 'warning' : 'shield'}
+            tone={status.behind ? 'amber' : 'teal'}
+            title={lastBackupLabel(t, status, today)}
+            caption={status.behind ? t('backup.behind') : status.lastDay && t('backup.upToDate')}
+          />
+          <Card>
+            <Txt>{t('backup.why')}</Txt>
+            <Txt variant="caption">{t('backup.how')}</Txt>
+          </Card>
+          <Notice tone="slate" title={t('backup.notEncrypted')} />
+        </>
+      )}
+    </Screen>
+  )
+}

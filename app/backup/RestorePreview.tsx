@@ -1,0 +1,89 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+
+import type { Preview } from '@/app/backup/useRestore'
+import { Card } from '@/components/ui/Card'
+import { Notice } from '@/components/ui/Notice'
+import { Txt } from '@/components/ui/Txt'
+import { colors, sizes, space } from '@/constants/tokens'
+import { formatQuantity } from '@/domain/numbers'
+import { TABLES } from '@/domain/records'
+import { momentLabel } from '@/i18n/backupLabels'
+import { dayLabel } from '@/i18n/dates'
+import type { RestoreSource } from '@/services/restore'
+
+function Line({ label, cells, testID }: { label: string; cells: string[]; testID?: string }): ReactElement {
+  return (
+    <View accessible testID={testID} style={styles.line}>
+      <Txt variant="caption" style={styles.label}>
+        {label}
+      </Txt>
+      {cells.map((cell, index) => (
+        <Txt key={index} variant="label" align="right" style={styles.cell}>
+          {cell}
+        </Txt>
+      ))}
+    </View>
+  )
+}
+
+/** What the backup holds beside what it would replace, and what becomes of that. */
+export function RestorePreview({ preview, from }: { preview: Preview; from: RestoreSource }): ReactElement {
+  const { t } = useTranslation()
+  const { backup, contents, replaced } = preview
+  const { copy, earlierCopy } = replaced
+  const sides = copy === 'none' ? [contents] : [contents, replaced.contents]
+  const heads = [t(`backup.preview.${from}`), t('backup.preview.phone')].slice(0, sides.length)
+  const isOlder = (replaced.contents.lastDay ?? '') > (contents.lastDay ?? '')
+  const earlier = earlierCopy && { date: momentLabel(t, earlierCopy.takenAt) }
+  const fate =
+    earlier && from === 'file'
+      ? t(copy === 'kept' ? 'backup.preview.copyKept' : 'backup.preview.copyReplaced', earlier)
+      : t('backup.preview.copyTaken')
+
+  return (
+    <>
+      {copy !== 'none' && (
+        <Notice
+          icon="warning"
+          title={t(isOlder ? 'backup.preview.replacesNewer' : 'backup.preview.replaces')}
+          message={fate}
+        />
+      )}
+      <Card testID="restore-preview">
+        {backup.exportedAt && (
+          <Txt variant="strong">{t('backup.preview.made', { date: momentLabel(t, backup.exportedAt) })}</Txt>
+        )}
+        <View>
+          {sides.length > 1 && <Line label="" cells={heads} />}
+          <Line
+            label={t('backup.preview.lastDay')}
+            cells={sides.map(({ lastDay }) => (lastDay ? dayLabel(t, lastDay) : '—'))}
+          />
+          {TABLES.filter((table) => sides.some(({ rows }) => rows[table] > 0)).map((table) => (
+            <Line
+              key={table}
+              testID={`preview-${table}`}
+              label={t(`backup.tables.${table}`)}
+              cells={sides.map(({ rows }) => formatQuantity(rows[table]))}
+            />
+          ))}
+        </View>
+      </Card>
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingVertical: space.xs,
+    borderBottomWidth: sizes.hairline,
+    borderBottomColor: colors.track,
+  },
+  label: { flex: 4 },
+  cell: { flex: 3 },
+})

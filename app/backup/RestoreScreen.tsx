@@ -1,0 +1,34 @@
+import { usePreventRemove } from '@react-navigation/native'
+import { useEffect, useEffectEvent, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { isWorking, RestoreBody, RestoreButton } from '@/app/backup/RestoreSteps'
+import { useRestore } from '@/app/backup/useRestore'
+import type { RouteProps } from '@/app/routes'
+import { Screen } from '@/components/ui/Screen'
+import { showToast } from '@/store/toasts'
+
+export function RestoreScreen({ route }: RouteProps<'Restore'>): ReactElement {
+  const { from } = route.params
+  const { t } = useTranslation()
+  const restore = useRestore(from, () =>
+    showToast({ text: t(from === 'file' ? 'backup.restored' : 'backup.safetyCopyBack') }),
+  )
+  const check = useEffectEvent(restore.check)
+
+  useEffect(() => {
+    if (from === 'safetyCopy') void check()
+  }, [from])
+  // A form opened meanwhile would hold records that are about to go.
+  usePreventRemove(restore.step.at === 'restoring', () => undefined)
+
+  return (
+    <Screen
+      title={t(from === 'file' ? 'backup.restore' : 'backup.safetyCopy')}
+      accent="teal"
+      footer={!isWorking(restore) && <RestoreButton restore={restore} />}
+    >
+      <RestoreBody restore={restore} />
+    </Screen>
+  )
+}

@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { RestorePreview } from '@/app/backup/RestorePreview'
+import type { Restore } from '@/app/backup/useRestore'
+import { Button } from '@/components/ui/Button'
+import { Card } from '@/components/ui/Card'
+import { EmptyState } from '@/components/ui/EmptyState'
+import { Notice } from '@/components/ui/Notice'
+import { ProgressBar } from '@/components/ui/ProgressBar'
+import { Txt } from '@/components/ui/Txt'
+import { backupFaultMessage } from '@/i18n/backupFaults'
+
+/** Where a restore stands. The first run and Settings show the same, each in its own frame. */
+export function RestoreBody({ restore: { step, from } }: { restore: Restore }): ReactElement {
+  const { t } = useTranslation()
+  switch (step.at) {
+    case 'start':
+      return <EmptyState icon="download" title={t('backup.startTitle')} message={t('backup.startMessage')} />
+    case 'checking':
+      return <EmptyState icon="search" title={t('backup.checking')} />
+    case 'refused':
+      return (
+        <Notice
+          testID="restore-refused"
+          tone="red"
+          icon="warning"
+          title={backupFaultMessage(t, step.fault)}
+          message={t('backup.unchanged')}
+        />
+      )
+    case 'preview':
+      return <RestorePreview preview={step.preview} from={from} />
+    case 'restoring':
+      return (
+        <Card>
+          <ProgressBar label={t('backup.restoring')} done={step.done} />
+          <Txt variant="caption">{t('backup.keepOpen')}</Txt>
+        </Card>
+      )
+  }
+}
+
+export const isWorking = ({ step }: Restore): boolean => step.at === 'checking' || step.at === 'restoring'
+
+/** The next thing to tap, while no work is under way. */
+export function RestoreButton({ restore: { step, from, check, confirm } }: { restore: Restore }): ReactElement {
+  const { t } = useTranslation()
+  if (step.at !== 'preview') {
+    const label = t(from === 'file' ? 'backup.chooseFile' : 'common.retry')
+    return <Button label={label} icon="folder" testID="restore-backup" onPress={check} />
+  }
+  const replaces = step.preview.replaced.copy !== 'none'
+  return (
+    <>
+      {step.failed && (
+        <Txt variant="label" ink="red" role="alert">
+          {t('backup.restoreFailed')}
+        </Txt>
+      )}
+      <Button
+        label={t(replaces ? 'backup.replace' : 'backup.confirm')}
+        accent={replaces ? 'red' : undefined}
+        testID="restore-confirm"
+        onPress={confirm}
+      />
+    </>
+  )
+}

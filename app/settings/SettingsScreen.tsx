@@ -1,0 +1,95 @@
+import type { ReactElement, ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { chooseLanguage } from '@/app/language'
+import type { RouteProps } from '@/app/routes'
+import { Stack } from '@/components/ui/Layout'
+import { pick } from '@/components/ui/pick'
+import { Row, RowGroup } from '@/components/ui/Row'
+import { Screen } from '@/components/ui/Screen'
+import { Txt } from '@/components/ui/Txt'
+import { LANGUAGES } from '@/domain/choices'
+import { useLanguage } from '@/hooks/useLanguage'
+import { useQuery } from '@/hooks/useQuery'
+import { lastBackupLabel, momentLabel } from '@/i18n/backupLabels'
+import { LANGUAGE_NAMES } from '@/i18n/translator'
+import { readBackupStatus } from '@/services/backup'
+import { readSafetyCopy } from '@/services/restore'
+import { useToday } from '@/store/today'
+
+function Group({ title, children }: { title: string; children: ReactNode }): ReactElement {
+  return (
+    <Stack gap="sm">
+      <Txt variant="label" ink="teal" role="heading">
+        {title}
+      </Txt>
+      <RowGroup>{children}</RowGroup>
+    </Stack>
+  )
+}
+
+export function SettingsScreen({ navigation }: RouteProps<'Settings'>): ReactElement {
+  const { t } = useTranslation()
+  const language = useLanguage()
+  const today = useToday()
+  const status = useQuery(readBackupStatus, today)
+  const safetyCopy = useQuery(readSafetyCopy)
+
+  async function changeLanguage(): Promise<void> {
+    const options = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value], chosen: value === language }))
+    const picked = await pick({ title: t('settings.chooseLanguage'), options })
+    if (picked) await chooseLanguage(picked.value)
+  }
+
+  return (
+    <Screen title={t('common.settings')} accent="teal" testID="settings">
+      <Group title={t('settings.general')}>
+        <Row
+          flat
+          icon="language"
+          title={t('common.language')}
+          caption={LANGUAGE_NAMES[language]}
+          testID="settings-language"
+          onPress={changeLanguage}
+        />
+        <Row
+          flat
+          icon="work"
+          title={t('backup.tables.workCategories')}
+          onPress={() => navigation.navigate('WorkCategories')}
+        />
+      </Group>
+      <Group title={t('backup.title')}>
+        <Row
+          flat
+          icon="upload"
+          tone={status?.due ? 'amber' : undefined}
+          title={t('backup.make')}
+          caption={status && lastBackupLabel(t, status, today)}
+          testID="settings-backup"
+          onPress={() => navigation.navigate('Backup')}
+        />
+        <Row
+          flat
+          icon="download"
+          title={t('backup.restore')}
+          testID="settings-restore"
+          onPress={() => navigation.navigate('Restore', { from: 'file' })}
+        />
+        {safetyCopy && (
+          <Row
+            flat
+            icon="undo"
+            title={t('backup.safetyCopy')}
+            caption={t('backup.safetyCopyOf', { date: momentLabel(t, safetyCopy.takenAt) })}
+            testID="settings-safety-copy"
+            onPress={() => navigation.navigate('Restore', { from: 'safetyCopy' })}
+          />
+        )}
+      </Group>
+      <Txt variant="caption" align="center">
+        {t('settings.onThisPhone')}
+      </Txt>
+    </Screen>
+  )
+}

@@ -1,0 +1,47 @@
+import { writeBackupText } from '@/db/backupText'
+import type { Book } from '@/db/book'
+import { prefer } from '@/db/changes'
+import { selectContents } from '@/db/contents'
+import type { Reader } from '@/db/reader'
+import type { ExportFile, WriteExportFile } from '@/device/types'
+import type { Language } from '@/domain/choices'
+import { totalRows } from '@/domain/contents'
+import { dayAt, type Day } from '@/domain/days'
+import { backupStatus, type BackupStatus } from '@/domain/preferences'
+import type { Moment } from '@/domain/records'
+import { rowCounter, type OnProgress } from '@/services/progress'
+
+/** A backup in the export cache, which protects nothing until it has left the app. */
+export interface Snapshot {
+  file: ExportFile
+  takenAt: Moment
+  changeCount: number
+}
+
+export async function readBackupStatus(db: Reader, today: Day): Promise<BackupStatus> {
+  return backupStatus(await db.preferences(), today)
+}
+
+export function writeBackup(
+  book: Book,
+  writeFile: WriteExportFile,
+  { now, language, onProgress }: { now: Date; language: Language; onProgress?: OnProgress },
+): Promise<Snapshot> {
+  return book.read(async (db) => {
+    const takenAt = now.toISOString()
+    const { changeCount } = await db.preferences()
+    const count = rowCounter(totalRows(await selectContents(db)), onProgress)
+    const file = await writeFile(`khet-bahi-backup-${dayAt(now)}.json`, 'application/json', (append) =>
+      writeBackupText(db, { exportedAt: takenAt, language }, ({ text, rows }) => {
+        append(text)
+        count(rows)
+      }),
+    )
+    return { file, takenAt, changeCount }
+  }, 'writeBackup')
+}
+
+/** For a snapshot that is known to be saved or sent. What was entered after it still needs a backup. */
+export async function countBackup(book: Book, { takenAt, changeCount }: Snapshot): Promise<void> {
+  await book.commit([prefer({ lastBackupAt: takenAt, backedUpCount: changeCount })])
+}
