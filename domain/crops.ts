@@ -1,7 +1,9 @@
 import sortBy from 'lodash/sortBy'
+import uniqBy from 'lodash/uniqBy'
 
 import type { Season } from '@/domain/choices'
 import { paise, type Paise } from '@/domain/money'
+import { nameKey } from '@/domain/names'
 import type { CropCycle, Place } from '@/domain/records'
 
 // The order in which the seasons of one year start.
@@ -19,6 +21,14 @@ export function latestFirst(cycles: readonly CropCycle[]): CropCycle[] {
 export function currentCrop(cycles: readonly CropCycle[], farmId: string): CropCycle | null {
   const own = latestFirst(cycles.filter((cycle) => cycle.farmId === farmId))
   return own.find(({ status }) => status === 'growing' || status === 'harvested') ?? own[0] ?? null
+}
+
+/** Each crop once, as it was last spelt, the latest first. */
+export function cropNames(cycles: readonly CropCycle[]): string[] {
+  return uniqBy(
+    latestFirst(cycles).map(({ crop }) => crop),
+    nameKey,
+  )
 }
 
 /** Choosing a farm chooses its current crop. */

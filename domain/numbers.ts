@@ -95,3 +95,8 @@ export function formatQuantity(value: number): string {
   const decimals = fraction.replace(/0+$/, '')
   return groupDigits(whole) + (decimals === '' ? '' : `.${decimals}`)
 }
+
+/** A quantity as a form offers it for editing. */
+export function quantityText(value: number | null): string {
+  return value === null ? '' : formatQuantity(value).replace(/,/g, '')
+}

@@ -1,5 +1,13 @@
+import { CropFormScreen } from '@/app/farms/CropFormScreen'
+import { FarmFormScreen } from '@/app/farms/FarmFormScreen'
+import { FarmScreen } from '@/app/farms/FarmScreen'
+import { FarmsScreen } from '@/app/farms/FarmsScreen'
 import type { Screens, TabScreens } from '@/app/routes'
 
-export const farmsTab: TabScreens = {}
+export const farmsTab: TabScreens = { Farms: () => FarmsScreen }
 
-export const farmsScreens: Screens = {}
+export const farmsScreens: Screens = {
+  Farm: () => FarmScreen,
+  FarmForm: () => FarmFormScreen,
+  CropForm: () => CropFormScreen,
+}

@@ -1,0 +1,136 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import type { RouteProps } from '@/app/routes'
+import { askToDelete, explain } from '@/components/askToDelete'
+import { DayField } from '@/components/forms/DayField'
+import { ChoiceField } from '@/components/forms/Field'
+import { FormScreen, PendingScreen } from '@/components/forms/FormScreen'
+import { NumberField, TextField } from '@/components/forms/TextField'
+import { Button } from '@/components/ui/Button'
+import { Card } from '@/components/ui/Card'
+import { Chips } from '@/components/ui/Chips'
+import { newId } from '@/device/crypto'
+import { CROP_STATUSES, SEASONS, YIELD_UNITS } from '@/domain/choices'
+import type { Day } from '@/domain/days'
+import { nameKey, nameMatches } from '@/domain/names'
+import { parseCount, quantityText } from '@/domain/numbers'
+import type { FormValues } from '@/domain/parse/parser'
+import { parseCropCycle } from '@/domain/parse/records'
+import { seasonAt } from '@/domain/periods'
+import type { CropCycle } from '@/domain/records'
+import { useForm, type FieldProps } from '@/hooks/useForm'
+import { useQueryOnce } from '@/hooks/useQuery'
+import { seasonLabel } from '@/i18n/dates'
+import { readCropStart, saveCrop, type CropStart } from '@/services/farms'
+import { currentDay } from '@/store/today'
+
+const MOST_NAMES = 6
+
+function startingValues({ farm, cycle }: CropStart, today: Day): FormValues<CropCycle> {
+  const start = cycle ?? {
+    id: newId(),
+    farmId: farm.id,
+    crop: '',
+    variety: null,
+    ...seasonAt(today),
+    sowingDate: null,
+    expectedYield: null,
+    actualYield: null,
+    yieldUnit: 'quintal',
+    status: 'growing',
+  }
+  return {
+    ...start,
+    year: String(start.year),
+    expectedYield: quantityText(start.expectedYield),
+    actualYield: quantityText(start.actualYield),
+  }
+}
+
+/** Compare matches crops by name, so a name that was used before is one tap away. */
+function EarlierNames({ names, value, onChange }: FieldProps<string> & { names: string[] }): ReactElement | null {
+  const { t } = useTranslation()
+  const offered = names.filter((name) => nameMatches(name, value)).slice(0, MOST_NAMES)
+  if (offered.length === 0) return null
+  return (
+    <Chips
+      label={t('farms.grownBefore')}
+      options={offered.map((name) => ({ value: name, label: name, icon: 'sprout' }))}
+      value={offered.find((name) => nameKey(name) === nameKey(value)) ?? null}
+      onChange={onChange}
+    />
+  )
+}
+
+function CropForm(start: CropStart): ReactElement {
+  const { farm, cycle, earlierNames } = start
+  const { t } = useTranslation()
+  const form = useForm<FormValues<CropCycle>, CropCycle>({
+    initial: () => startingValues(start, currentDay()),
+    labels: {
+      crop: t('common.crop'),
+      variety: t('farms.variety'),
+      season: t('periods.season'),
+      year: t('periods.year'),
+      status: t('farms.status'),
+      sowingDate: t('farms.sowingDate'),
+      expectedYield: t('farms.expectedYield'),
+      actualYield: t('farms.actualYield'),
+      yieldUnit: t('farms.yieldUnit'),
+    },
+    parse: parseCropCycle,
+  })
+  const year = parseCount(form.values.year)
+
+  const save = (): Promise<void> => form.submit((record, book) => saveCrop(book, record).then(() => ({})))
+
+  const remove = ({ id, crop }: CropCycle): Promise<void> =>
+    form.finish(async (book) => {
+      const undo = await askToDelete(book, { table: 'cropCycles', id, title: t('farms.deleteTitle', { name: crop }) })
+      if (undo === 'inUse') return explain(t('farms.cannotDeleteCrop'), t('farms.cropInUse'))
+      return undo && { message: t('farms.cropDeleted'), undo }
+    })
+
+  return (
+    <FormScreen form={form} title={t(cycle ? 'farms.editCrop' : 'farms.newCrop')} subtitle={farm.name} onSave={save}>
+      <Card>
+        <TextField autoFocus={earlierNames.length === 0} placeholder={t('farms.cropExample')} {...form.field('crop')} />
+        <EarlierNames names={earlierNames} {...form.field('crop')} />
+        <TextField optional {...form.field('variety')} />
+        <ChoiceField
+          {...form.field('season')}
+          options={SEASONS.map((value) => ({ value, label: t(`seasons.${value}`) }))}
+        />
+        <TextField
+          {...form.field('year')}
+          inputMode="numeric"
+          selectTextOnFocus
+          hint={year.ok ? seasonLabel(t, { season: form.values.season, year: year.value }) : undefined}
+        />
+        <ChoiceField
+          {...form.field('status')}
+          options={CROP_STATUSES.map((value) => ({ value, label: t(`farms.statuses.${value}`) }))}
+        />
+        <DayField {...form.field('sowingDate')} onClear={() => form.set({ sowingDate: null })} />
+      </Card>
+      <Card>
+        <NumberField optional {...form.field('expectedYield')} />
+        <NumberField optional {...form.field('actualYield')} />
+        <ChoiceField
+          {...form.field('yieldUnit')}
+          options={YIELD_UNITS.map((value) => ({ value, label: t(`units.${value}`) }))}
+        />
+      </Card>
+      {cycle && (
+        <Button look="soft" accent="red" icon="delete" label={t('common.delete')} onPress={() => remove(cycle)} />
+      )}
+    </FormScreen>
+  )
+}
+
+export function CropFormScreen({ route }: RouteProps<'CropForm'>): ReactElement {
+  const { t } = useTranslation()
+  const start = useQueryOnce(readCropStart, route.params)
+  return start ? <CropForm {...start} /> : <PendingScreen title={t('common.crop')} record={start} />
+}

@@ -1,0 +1,107 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import type { RouteProps } from '@/app/routes'
+import { askToDelete, explain } from '@/components/askToDelete'
+import { ChoiceField } from '@/components/forms/Field'
+import { FormScreen, PendingScreen } from '@/components/forms/FormScreen'
+import { SwitchField } from '@/components/forms/SwitchField'
+import { NumberField, TextField } from '@/components/forms/TextField'
+import { confirm } from '@/components/ui/ask'
+import { Button } from '@/components/ui/Button'
+import { Card } from '@/components/ui/Card'
+import { newId } from '@/device/crypto'
+import { AREA_UNITS } from '@/domain/choices'
+import { quantityText } from '@/domain/numbers'
+import type { FormValues } from '@/domain/parse/parser'
+import { parseFarm } from '@/domain/parse/records'
+import type { Farm } from '@/domain/records'
+import type { Done } from '@/hooks/useAction'
+import { useForm } from '@/hooks/useForm'
+import { useQueryOnce } from '@/hooks/useQuery'
+import type { Translate } from '@/i18n/translator'
+import type { Book } from '@/services/book'
+import { readFarm, saveFarm, setFarmArchived } from '@/services/farms'
+
+type Navigation = Pick<RouteProps<'FarmForm'>, 'navigation'>
+
+function startingValues(farm: Farm | null): FormValues<Farm> {
+  if (farm) return { ...farm, area: quantityText(farm.area) }
+  const createdAt = new Date().toISOString()
+  return { id: newId(), name: '', area: '', areaUnit: 'acre', note: null, archived: false, createdAt }
+}
+
+async function offerArchiving(t: Translate, book: Book, farm: Farm): Promise<Done | null> {
+  const title = t('farms.cannotDelete')
+  if (farm.archived) return explain(title, t('farms.inUse'))
+  const message = `${t('farms.inUse')}\n\n${t('farms.archiveHelp')}`
+  if (!(await confirm({ title, message, label: t('farms.archive') }))) return null
+  return { message: t('farms.isArchived'), undo: await setFarmArchived(book, farm.id, true) }
+}
+
+async function deleteOrArchive(t: Translate, book: Book, farm: Farm): Promise<Done | null> {
+  const title = t('farms.deleteTitle', { name: farm.name })
+  const undo = await askToDelete(book, { table: 'farms', id: farm.id, title, message: t('farms.deleteHelp') })
+  return undo === 'inUse' ? offerArchiving(t, book, farm) : undo && { message: t('farms.deleted'), undo }
+}
+
+function FarmForm({ farm, navigation }: Navigation & { farm: Farm | null }): ReactElement {
+  const { t } = useTranslation()
+  const form = useForm<FormValues<Farm>, Farm>({
+    initial: () => startingValues(farm),
+    labels: {
+      name: t('common.name'),
+      area: t('farms.area'),
+      areaUnit: t('common.unit'),
+      note: t('farms.location'),
+      archived: t('farms.archive'),
+    },
+    parse: parseFarm,
+  })
+
+  const save = (): Promise<void> =>
+    form.submit(async (record, book) => {
+      await saveFarm(book, record)
+      return farm ? {} : { next: () => navigation.replace('Farm', { id: record.id }) }
+    })
+
+  const remove = (stored: Farm): Promise<void> =>
+    form.finish(async (book) => {
+      const done = await deleteOrArchive(t, book, stored)
+      // The farm's own page lies beneath this form, and goes with it.
+      return done && { ...done, next: () => navigation.popToTop() }
+    })
+
+  return (
+    <FormScreen form={form} title={t(farm ? 'farms.edit' : 'farms.new')} onSave={save}>
+      <Card>
+        <TextField autoFocus={!farm} placeholder={t('farms.nameExample')} {...form.field('name')} />
+        <NumberField {...form.field('area')} />
+        <ChoiceField
+          {...form.field('areaUnit')}
+          options={AREA_UNITS.map((value) => ({ value, label: t(`units.${value}`) }))}
+        />
+        <TextField optional multiline {...form.field('note')} />
+        {farm && <SwitchField {...form.field('archived')} hint={t('farms.archiveHelp')} />}
+      </Card>
+      {farm && (
+        <Button look="soft" accent="red" icon="delete" label={t('common.delete')} onPress={() => remove(farm)} />
+      )}
+    </FormScreen>
+  )
+}
+
+function SavedFarmForm({ id, navigation }: Navigation & { id: string }): ReactElement {
+  const { t } = useTranslation()
+  const farm = useQueryOnce(readFarm, id)
+  return farm ? (
+    <FarmForm farm={farm} navigation={navigation} />
+  ) : (
+    <PendingScreen title={t('farms.edit')} record={farm} />
+  )
+}
+
+export function FarmFormScreen({ route, navigation }: RouteProps<'FarmForm'>): ReactElement {
+  const id = route.params?.id
+  return id ? <SavedFarmForm id={id} navigation={navigation} /> : <FarmForm farm={null} navigation={navigation} />
+}

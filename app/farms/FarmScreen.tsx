@@ -1,0 +1,95 @@
+import { useNavigation } from '@react-navigation/native'
+import { useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { ResultCard } from '@/app/farms/ResultCard'
+import type { RouteProps } from '@/app/routes'
+import { EntryList } from '@/components/entries/EntryList'
+import { entryShortcuts } from '@/components/entryShortcuts'
+import { PendingScreen } from '@/components/forms/FormScreen'
+import { Button } from '@/components/ui/Button'
+import { EmptyState } from '@/components/ui/EmptyState'
+import { Heading } from '@/components/ui/Heading'
+import { Notice } from '@/components/ui/Notice'
+import { Screen } from '@/components/ui/Screen'
+import { Shortcuts } from '@/components/ui/Shortcuts'
+import { Txt } from '@/components/ui/Txt'
+import { useAction } from '@/hooks/useAction'
+import { useQuery } from '@/hooks/useQuery'
+import { seasonLabel } from '@/i18n/dates'
+import { joined, quantityLabel } from '@/i18n/labels'
+import { readFarmPage, setFarmArchived, type FarmPage } from '@/services/farms'
+
+const FIRST_CROPS = 3
+const MORE_CROPS = 10
+
+function ArchivedNotice({ id }: { id: string }): ReactElement {
+  const { t } = useTranslation()
+  const run = useAction()
+  const bringBack = (): void =>
+    void run(async (book) => ({ message: t('farms.broughtBack'), undo: await setFarmArchived(book, id, false) }))
+  return (
+    <Notice
+      icon="archive"
+      title={t('farms.isArchived')}
+      message={t('farms.archiveHelp')}
+      actions={[{ label: t('farms.bringBack'), onPress: bringBack }]}
+    />
+  )
+}
+
+function Crops({ farm, crops, hasEarlier, onEarlier }: FarmPage & { onEarlier: () => void }): ReactElement {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const add = { label: t('farms.addCrop'), onPress: () => navigation.navigate('CropForm', { farmId: farm.id }) }
+  if (crops.length === 0) {
+    return <EmptyState icon="sprout" title={t('farms.noCrops')} message={t('farms.noCropsHelp')} action={add} />
+  }
+  return (
+    <>
+      <Heading title={t('farms.crops')} link={add} />
+      {crops.map(({ cycle, totals }) => (
+        <ResultCard
+          key={cycle.id}
+          icon="sprout"
+          title={joined(cycle.crop, cycle.variety)}
+          caption={joined(seasonLabel(t, cycle), t(`farms.statuses.${cycle.status}`))}
+          totals={totals}
+          testID="crop-card"
+          onPress={() => navigation.navigate('CropForm', { id: cycle.id })}
+        />
+      ))}
+      {hasEarlier && <Button look="soft" icon="down" label={t('farms.earlierCrops')} onPress={onEarlier} />}
+    </>
+  )
+}
+
+export function FarmScreen({ navigation, route }: RouteProps<'Farm'>): ReactElement {
+  const { t } = useTranslation()
+  const { id } = route.params
+  const [most, setMost] = useState(FIRST_CROPS)
+  const page = useQuery(readFarmPage, id, most)
+  if (!page) return <PendingScreen title={t('common.farm')} record={page} />
+
+  const { farm, link } = page
+  const header = (
+    <>
+      {farm.archived && <ArchivedNotice id={id} />}
+      {farm.note ? <Txt variant="caption">{farm.note}</Txt> : null}
+      <Shortcuts items={entryShortcuts(t, (kind) => navigation.navigate('EntryForm', { kind, link }))} />
+      <Crops {...page} onEarlier={() => setMost(most + MORE_CROPS)} />
+      <Heading title={t('farms.entries')} />
+    </>
+  )
+  return (
+    <Screen
+      title={farm.name}
+      subtitle={quantityLabel(t, farm.area, farm.areaUnit)}
+      actions={[{ label: t('farms.edit'), icon: 'edit', onPress: () => navigation.navigate('FarmForm', { id }) }]}
+      scroll={false}
+      testID="farm-ready"
+    >
+      <EntryList among={{ farmId: id }} header={header} />
+    </Screen>
+  )
+}

@@ -1,0 +1,62 @@
+import { useNavigation } from '@react-navigation/native'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { ResultCard } from '@/app/farms/ResultCard'
+import { EmptyState } from '@/components/ui/EmptyState'
+import { Heading } from '@/components/ui/Heading'
+import { Stack } from '@/components/ui/Layout'
+import { List } from '@/components/ui/List'
+import { Row } from '@/components/ui/Row'
+import { Screen } from '@/components/ui/Screen'
+import { useQuery } from '@/hooks/useQuery'
+import { cropLabel, quantityLabel } from '@/i18n/labels'
+import { readFarms, type FarmSummary } from '@/services/farms'
+
+function FarmItem({ farm, current }: FarmSummary): ReactElement {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const item = {
+    title: farm.name,
+    caption: quantityLabel(t, farm.area, farm.areaUnit),
+    testID: 'farm-card',
+    onPress: () => navigation.navigate('Farm', { id: farm.id }),
+  }
+  if (farm.archived) return <Row {...item} icon="archive" tone="slate" />
+  const about = current ? cropLabel(t, current.cycle) : t('farms.noCrops')
+  return <ResultCard {...item} icon="farm" about={about} totals={current?.totals} />
+}
+
+export function FarmsScreen(): ReactElement {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const farms = useQuery(readFarms)
+  const add = { label: t('farms.add'), onPress: () => navigation.navigate('FarmForm') }
+  const screen = { title: t('tabs.Farms'), tab: true, testID: farms && 'farms-ready' }
+
+  if (!farms?.length) {
+    return (
+      <Screen {...screen}>
+        {farms && <EmptyState icon="farm" title={t('farms.none')} message={t('farms.noneHelp')} action={add} />}
+      </Screen>
+    )
+  }
+
+  const firstArchived = farms.find(({ farm }) => farm.archived)
+  return (
+    <Screen {...screen} add={add} scroll={false}>
+      <List
+        data={farms}
+        keyExtractor={({ farm }) => farm.id}
+        initialNumToRender={4}
+        header={<Row icon="compare" title={t('farms.compare')} onPress={() => navigation.navigate('Compare')} />}
+        renderItem={({ item }) => (
+          <Stack gap="sm">
+            {item === firstArchived && <Heading title={t('farms.archivedFarms')} />}
+            <FarmItem {...item} />
+          </Stack>
+        )}
+      />
+    </Screen>
+  )
+}

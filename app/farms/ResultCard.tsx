@@ -1,0 +1,83 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+
+import { Money } from '@/components/Money'
+import { Card } from '@/components/ui/Card'
+import { Icon, IconSquare } from '@/components/ui/Icon'
+import type { IconName } from '@/components/ui/icons'
+import { Stack } from '@/components/ui/Layout'
+import { Fact } from '@/components/ui/Row'
+import { Touch } from '@/components/ui/Touch'
+import { Txt } from '@/components/ui/Txt'
+import { colors, space } from '@/constants/tokens'
+import type { Totals } from '@/domain/totals'
+
+interface ResultCardProps {
+  icon: IconName
+  title: string
+  caption: string
+  /** Stands above the figures. */
+  about?: string
+  totals?: Totals
+  onPress: () => void
+  testID: string
+}
+
+function Figures({ totals }: { totals: Totals }): ReactElement {
+  const { t } = useTranslation()
+  return (
+    <>
+      {totals.incomePaise > 0 && (
+        <Fact label={t('kinds.income')}>
+          <Money amount={totals.incomePaise} variant="strong" />
+        </Fact>
+      )}
+      <Fact label={t('kinds.expense')} testID="crop-expense">
+        <Money amount={totals.expensePaise} variant="strong" />
+      </Fact>
+      {totals.wagesPaise > 0 && (
+        <View style={styles.part}>
+          <Fact label={t('farms.labourInExpense')} testID="crop-labour">
+            <Money amount={totals.wagesPaise} variant="body" />
+          </Fact>
+        </View>
+      )}
+      <Fact label={t('common.net')} testID="crop-net">
+        <Money amount={totals.netPaise} tone="signed" />
+      </Fact>
+    </>
+  )
+}
+
+/** A farm or a crop, with the crop's result beneath. */
+export function ResultCard({ icon, title, caption, about, totals, ...touch }: ResultCardProps): ReactElement {
+  return (
+    <Touch {...touch}>
+      <Card>
+        <View style={styles.head}>
+          <IconSquare name={icon} tone="green" />
+          <View style={styles.words}>
+            <Txt variant="amount">{title}</Txt>
+            <Txt variant="caption">{caption}</Txt>
+          </View>
+          <Icon name="next" color={colors.secondary} />
+        </View>
+        <Stack gap="xxs">
+          {about ? (
+            <Txt variant="label" ink={totals ? 'green' : 'secondary'}>
+              {about}
+            </Txt>
+          ) : null}
+          {totals && <Figures totals={totals} />}
+        </Stack>
+      </Card>
+    </Touch>
+  )
+}
+
+const styles = StyleSheet.create({
+  head: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  words: { flex: 1 },
+  part: { paddingLeft: space.md },
+})

@@ -1,0 +1,24 @@
+import { ask, confirmDelete } from '@/components/ui/ask'
+import { i18n } from '@/i18n/translator'
+import type { Book, Receipt } from '@/services/book'
+import { deleteUnused, isNamed, type Nameable } from '@/services/unused'
+
+interface Deletion {
+  table: Nameable
+  id: string
+  title: string
+  message?: string
+}
+
+/** Asks, then deletes a farm, crop or animal. One that is in use is refused before anything is asked. */
+export async function askToDelete(book: Book, deletion: Deletion): Promise<Receipt | 'inUse' | null> {
+  const { table, id, title, message } = deletion
+  if (await book.read((db) => isNamed(db, table, id))) return 'inUse'
+  if (!(await confirmDelete(title, message))) return null
+  return (await deleteUnused(book, table, id)) ?? 'inUse'
+}
+
+/** Says why something cannot be done. */
+export function explain(title: string, message: string): Promise<null> {
+  return ask<never>({ title, message, answers: [], cancelLabel: i18n.t('common.ok') })
+}
