@@ -24,6 +24,7 @@ export type Routes = {
 
   Animal: { id: string }
   AnimalForm: { id: string } | undefined
+  DepartureForm: { animalId: string }
   LivestockResult: undefined
 
   WorkerForm: { id?: string; startDate?: Day } | undefined

@@ -15,6 +15,8 @@ export type Problem =
   | 'futureDay'
   | 'endBeforeStart'
   | 'notAYear'
+  | 'moreThanKept'
+  | 'beforeAcquired'
   | 'nameTaken'
   | 'badValue'
 

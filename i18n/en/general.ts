@@ -121,6 +121,8 @@ export const general = {
     futureDay: 'The date cannot be after today',
     endBeforeStart: 'This date comes before the start',
     notAYear: 'Write a year from 1950 to next year, such as 2025',
+    moreThanKept: 'That is more than there are in this group',
+    beforeAcquired: 'This is before the date of birth or purchase',
     nameTaken: 'This name is already in the list',
     badValue: 'This cannot be used',
   },

@@ -122,6 +122,8 @@ export const general: typeof english = {
     futureDay: 'आज के बाद की तारीख नहीं चलेगी',
     endBeforeStart: 'यह तारीख शुरुआत से पहले की है',
     notAYear: '1950 से अगले साल तक का साल लिखें, जैसे 2025',
+    moreThanKept: 'इस झुंड में इतने पशु नहीं हैं',
+    beforeAcquired: 'यह तारीख जन्म या खरीद से पहले की है',
     nameTaken: 'यह नाम सूची में पहले से है',
     badValue: 'यह नहीं चलेगा',
   },

@@ -122,6 +122,8 @@ export const general: typeof english = {
     futureDay: 'आजनंतरची तारीख चालणार नाही',
     endBeforeStart: 'ही तारीख सुरुवातीच्या आधीची आहे',
     notAYear: '1950 ते पुढच्या वर्षापर्यंतचे वर्ष लिहा, जसे 2025',
+    moreThanKept: 'या कळपात इतकी जनावरे नाहीत',
+    beforeAcquired: 'ही तारीख जन्माच्या किंवा खरेदीच्या आधीची आहे',
     nameTaken: 'हे नाव यादीत आधीच आहे',
     badValue: 'हे चालणार नाही',
   },

@@ -1,0 +1,147 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import type { RouteProps } from '@/app/routes'
+import { askToDelete, explain } from '@/components/askToDelete'
+import { DayField } from '@/components/forms/DayField'
+import { ChoiceField } from '@/components/forms/Field'
+import { FormScreen, PendingScreen } from '@/components/forms/FormScreen'
+import { SwitchField } from '@/components/forms/SwitchField'
+import { AmountField, NumberField, TextField } from '@/components/forms/TextField'
+import { SPECIES_LOOKS } from '@/components/looks'
+import { Button } from '@/components/ui/Button'
+import { Card } from '@/components/ui/Card'
+import { Txt } from '@/components/ui/Txt'
+import { newId } from '@/device/crypto'
+import { ANIMAL_STATUSES, SEXES, SPECIES, type AnimalStatus } from '@/domain/choices'
+import { purchaseDay } from '@/domain/herd'
+import { amountText } from '@/domain/money'
+import type { FormValues } from '@/domain/parse/parser'
+import { parseAnimal } from '@/domain/parse/records'
+import type { Animal } from '@/domain/records'
+import { useForm } from '@/hooks/useForm'
+import { useQueryOnce } from '@/hooks/useQuery'
+import { dayLabel } from '@/i18n/dates'
+import { animalLabel } from '@/i18n/labels'
+import { readAnimalStart, saveAnimal, type AnimalStart } from '@/services/livestock'
+import { useToday } from '@/store/today'
+
+type Values = FormValues<Animal> & { recordPurchase: boolean }
+type Navigation = Pick<RouteProps<'AnimalForm'>, 'navigation'>
+
+function startingValues(animal: Animal | undefined): Values {
+  const start = animal ?? {
+    id: newId(),
+    species: 'cow',
+    name: null,
+    tag: null,
+    count: 1,
+    breed: null,
+    sex: 'unknown',
+    acquiredDate: null,
+    purchasePaise: null,
+    status: 'active',
+    statusDate: null,
+    notes: null,
+  }
+  return { ...start, count: String(start.count), purchasePaise: amountText(start.purchasePaise), recordPurchase: false }
+}
+
+function AnimalForm({ animal, purchaseRecorded, navigation }: Navigation & Partial<AnimalStart>): ReactElement {
+  const { t } = useTranslation()
+  const today = useToday()
+  const form = useForm<Values, Animal>({
+    initial: () => startingValues(animal),
+    labels: {
+      species: t('livestock.species'),
+      name: t('common.name'),
+      tag: t('livestock.tag'),
+      count: t('livestock.count'),
+      breed: t('livestock.breed'),
+      sex: t('livestock.sex'),
+      acquiredDate: t('livestock.acquiredDate'),
+      purchasePaise: t('livestock.price'),
+      recordPurchase: t('livestock.recordPurchase'),
+      status: t('livestock.status'),
+      statusDate: t('common.date'),
+      notes: t('common.note'),
+    },
+    parse: parseAnimal,
+  })
+  const { status, statusDate, purchasePaise, recordPurchase } = form.values
+  const boughtOn = purchaseDay(form.values, today)
+
+  function changeStatus(next: AnimalStatus): void {
+    form.set({ status: next, statusDate: next === 'active' ? null : (statusDate ?? today) })
+  }
+
+  const save = (): Promise<void> =>
+    form.submit(async (record, book) => {
+      const purchase = { id: newId(), date: boughtOn, createdAt: new Date().toISOString() }
+      await saveAnimal(book, record, recordPurchase ? purchase : null)
+      return {}
+    })
+
+  const remove = (stored: Animal): Promise<void> =>
+    form.finish(async (book) => {
+      const title = t('livestock.deleteTitle', { name: animalLabel(t, stored) })
+      const undo = await askToDelete(book, { table: 'animals', id: stored.id, title })
+      if (undo === 'inUse') return explain(t('livestock.cannotDelete'), t('livestock.inUse'))
+      // The animal's own page lies beneath this form, and goes with it.
+      return undo && { message: t('livestock.deleted'), undo, next: () => navigation.popToTop() }
+    })
+
+  return (
+    <FormScreen form={form} title={t(animal ? 'livestock.edit' : 'livestock.new')} accent="terracotta" onSave={save}>
+      <Card>
+        <ChoiceField
+          {...form.field('species')}
+          options={SPECIES.map((value) => ({ value, label: t(`species.${value}`), ...SPECIES_LOOKS[value] }))}
+        />
+        <TextField optional {...form.field('name')} />
+        <NumberField {...form.field('count')} inputMode="numeric" hint={t('livestock.countHelp')} />
+        <TextField optional autoCapitalize="characters" {...form.field('tag')} />
+        <TextField optional {...form.field('breed')} />
+        <ChoiceField
+          {...form.field('sex')}
+          options={SEXES.map((value) => ({ value, label: t(`livestock.sexes.${value}`) }))}
+        />
+      </Card>
+      <Card>
+        <DayField {...form.field('acquiredDate')} onClear={() => form.set({ acquiredDate: null })} />
+        <AmountField optional {...form.field('purchasePaise')} />
+        {purchaseRecorded && <Txt variant="caption">{t('livestock.purchaseRecorded')}</Txt>}
+        {!purchaseRecorded && purchasePaise.trim() !== '' && (
+          <SwitchField
+            {...form.field('recordPurchase')}
+            hint={t('livestock.recordPurchaseHelp', { date: dayLabel(t, boughtOn) })}
+          />
+        )}
+      </Card>
+      <Card>
+        <ChoiceField
+          {...form.field('status')}
+          onChange={changeStatus}
+          options={ANIMAL_STATUSES.map((value) => ({ value, label: t(`livestock.statuses.${value}`) }))}
+        />
+        {(status !== 'active' || statusDate !== null) && <DayField {...form.field('statusDate')} />}
+        <TextField optional multiline {...form.field('notes')} />
+      </Card>
+      {animal && (
+        <Button look="soft" accent="red" icon="delete" label={t('common.delete')} onPress={() => remove(animal)} />
+      )}
+    </FormScreen>
+  )
+}
+
+function SavedAnimalForm({ id, navigation }: Navigation & { id: string }): ReactElement {
+  const { t } = useTranslation()
+  const start = useQueryOnce(readAnimalStart, id)
+  if (!start) return <PendingScreen title={t('livestock.edit')} accent="terracotta" record={start} />
+  return <AnimalForm {...start} navigation={navigation} />
+}
+
+export function AnimalFormScreen({ route, navigation }: RouteProps<'AnimalForm'>): ReactElement {
+  const id = route.params?.id
+  return id ? <SavedAnimalForm id={id} navigation={navigation} /> : <AnimalForm navigation={navigation} />
+}

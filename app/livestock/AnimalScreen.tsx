@@ -1,0 +1,84 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import type { RouteProps } from '@/app/routes'
+import { EntryList } from '@/components/entries/EntryList'
+import { entryShortcuts } from '@/components/entryShortcuts'
+import { PendingScreen } from '@/components/forms/FormScreen'
+import { Button } from '@/components/ui/Button'
+import { Card } from '@/components/ui/Card'
+import { Heading } from '@/components/ui/Heading'
+import { Stack } from '@/components/ui/Layout'
+import { Fact } from '@/components/ui/Row'
+import { Screen } from '@/components/ui/Screen'
+import { Shortcuts } from '@/components/ui/Shortcuts'
+import { Txt } from '@/components/ui/Txt'
+import { animalLink } from '@/domain/links'
+import { formatMoney } from '@/domain/money'
+import { formatQuantity } from '@/domain/numbers'
+import type { Animal } from '@/domain/records'
+import { useQuery } from '@/hooks/useQuery'
+import { dayLabel } from '@/i18n/dates'
+import { animalLabel, joined } from '@/i18n/labels'
+import { readAnimal } from '@/services/livestock'
+
+function Profile({ animal }: { animal: Animal }): ReactElement {
+  const { t } = useTranslation()
+  const { species, count, breed, sex, acquiredDate, purchasePaise, status, statusDate, notes } = animal
+  const standing = t(`livestock.statuses.${status}`)
+  return (
+    <Stack gap="sm">
+      <Fact label={t('livestock.species')}>{t(`species.${species}`)}</Fact>
+      <Fact label={t('livestock.count')} testID="animal-count">
+        {formatQuantity(count)}
+      </Fact>
+      {breed !== null && <Fact label={t('livestock.breed')}>{breed}</Fact>}
+      {sex !== 'unknown' && <Fact label={t('livestock.sex')}>{t(`livestock.sexes.${sex}`)}</Fact>}
+      {acquiredDate !== null && <Fact label={t('livestock.acquiredDate')}>{dayLabel(t, acquiredDate)}</Fact>}
+      {purchasePaise !== null && <Fact label={t('livestock.price')}>{formatMoney(purchasePaise)}</Fact>}
+      {status !== 'active' && (
+        <Fact label={t('livestock.status')} testID="animal-status">
+          {joined(standing, statusDate && dayLabel(t, statusDate))}
+        </Fact>
+      )}
+      {notes !== null && <Txt variant="caption">{notes}</Txt>}
+    </Stack>
+  )
+}
+
+export function AnimalScreen({ navigation, route }: RouteProps<'Animal'>): ReactElement {
+  const { t } = useTranslation()
+  const { id } = route.params
+  const animal = useQuery(readAnimal, id)
+  if (!animal) return <PendingScreen title={t('livestock.species')} accent="terracotta" record={animal} />
+
+  const link = animalLink(animal)
+  const header = (
+    <>
+      <Shortcuts items={entryShortcuts(t, (kind) => navigation.navigate('EntryForm', { kind, link }))} />
+      <Card>
+        <Profile animal={animal} />
+        {animal.status === 'active' && (
+          <Button
+            look="soft"
+            icon="tag"
+            label={t('livestock.markGone')}
+            onPress={() => navigation.navigate('DepartureForm', { animalId: id })}
+          />
+        )}
+      </Card>
+      <Heading title={t('livestock.entries')} />
+    </>
+  )
+  return (
+    <Screen
+      title={animalLabel(t, animal)}
+      accent="terracotta"
+      actions={[{ label: t('livestock.edit'), icon: 'edit', onPress: () => navigation.navigate('AnimalForm', { id }) }]}
+      scroll={false}
+      testID="animal-ready"
+    >
+      <EntryList among={{ animalId: id }} header={header} />
+    </Screen>
+  )
+}

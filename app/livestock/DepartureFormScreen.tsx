@@ -1,0 +1,90 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import type { RouteProps } from '@/app/routes'
+import { DayField } from '@/components/forms/DayField'
+import { FormScreen, PendingScreen } from '@/components/forms/FormScreen'
+import { AmountField, NumberField } from '@/components/forms/TextField'
+import { Card } from '@/components/ui/Card'
+import { Segments } from '@/components/ui/Chips'
+import { newId } from '@/device/crypto'
+import { DEPARTURES, parseDeparture, type Departure } from '@/domain/herd'
+import { formatQuantity, parseCount } from '@/domain/numbers'
+import type { FormValues } from '@/domain/parse/parser'
+import type { Animal } from '@/domain/records'
+import { useForm } from '@/hooks/useForm'
+import { useQueryOnce } from '@/hooks/useQuery'
+import { animalLabel } from '@/i18n/labels'
+import type { Translate } from '@/i18n/translator'
+import { readAnimal, recordDeparture } from '@/services/livestock'
+import { currentDay } from '@/store/today'
+
+function countHint(t: Translate, animal: Animal, typed: string): string {
+  const going = parseCount(typed)
+  const heads = formatQuantity(animal.count)
+  if (!going.ok || going.value > animal.count) return t('livestock.outOf', { heads })
+  return t('livestock.staying', { heads, staying: formatQuantity(animal.count - going.value) })
+}
+
+function DepartureForm({ animal }: { animal: Animal }): ReactElement {
+  const { t } = useTranslation()
+  const isGroup = animal.count > 1
+  const form = useForm<FormValues<Departure>, Departure>({
+    initial: () => ({
+      animalId: animal.id,
+      status: 'sold',
+      // Offering the whole flock would let one hurried tap end it.
+      count: isGroup ? '' : '1',
+      date: currentDay(),
+      salePaise: '',
+      partId: newId(),
+      saleId: newId(),
+      createdAt: new Date().toISOString(),
+    }),
+    labels: {
+      status: t('livestock.whatHappened'),
+      count: t('livestock.count'),
+      salePaise: t('livestock.salePrice'),
+      date: t('common.date'),
+    },
+    parse: (values, source) => parseDeparture(values.status === 'sold' ? values : { ...values, salePaise: '' }, source),
+    keepDraft: true,
+  })
+
+  const save = (): Promise<void> =>
+    form.submit(async (departure, book) => {
+      const outcome = await recordDeparture(book, departure)
+      return 'alreadyGone' in outcome ? { complaint: t('livestock.alreadyGone') } : outcome
+    })
+
+  return (
+    <FormScreen
+      form={form}
+      title={t('livestock.markGone')}
+      subtitle={animalLabel(t, animal)}
+      accent="terracotta"
+      onSave={save}
+    >
+      <Card>
+        <Segments
+          {...form.field('status')}
+          options={DEPARTURES.map((value) => ({ value, label: t(`livestock.statuses.${value}`) }))}
+        />
+        {isGroup && (
+          <NumberField {...form.field('count')} inputMode="numeric" hint={countHint(t, animal, form.values.count)} />
+        )}
+        {form.values.status === 'sold' && (
+          <AmountField optional {...form.field('salePaise')} hint={t('livestock.salePriceHelp')} />
+        )}
+        <DayField {...form.field('date')} />
+      </Card>
+    </FormScreen>
+  )
+}
+
+export function DepartureFormScreen({ route }: RouteProps<'DepartureForm'>): ReactElement {
+  const { t } = useTranslation()
+  const animal = useQueryOnce(readAnimal, route.params.animalId)
+  if (!animal) return <PendingScreen title={t('livestock.markGone')} accent="terracotta" record={animal} />
+  return <DepartureForm animal={animal} />
+}

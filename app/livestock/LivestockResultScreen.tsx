@@ -1,0 +1,112 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+
+import { NetCard } from '@/app/livestock/NetCard'
+import { SPECIES_LOOKS } from '@/components/looks'
+import { Money } from '@/components/Money'
+import { PeriodPicker } from '@/components/PeriodPicker'
+import { EmptyState } from '@/components/ui/EmptyState'
+import type { IconName } from '@/components/ui/icons'
+import { Spread } from '@/components/ui/Layout'
+import { List } from '@/components/ui/List'
+import { Fact, Row, RowGroup } from '@/components/ui/Row'
+import { Screen } from '@/components/ui/Screen'
+import { Txt } from '@/components/ui/Txt'
+import { space } from '@/constants/tokens'
+import type { TransactionKind } from '@/domain/choices'
+import type { LivestockResult, Result } from '@/domain/livestockResult'
+import type { Paise } from '@/domain/money'
+import { periodAround } from '@/domain/periods'
+import { useQuery } from '@/hooks/useQuery'
+import type { Translate } from '@/i18n/translator'
+import { readLivestockResult } from '@/services/livestock'
+import { setLivestockPeriod, useLivestockPeriod } from '@/store/livestockPeriod'
+import { useToday } from '@/store/today'
+
+interface Section extends Result {
+  id: string
+  title: string
+  icon: IconName
+}
+
+function sectionsOf(t: Translate, { all, bySpecies }: LivestockResult): Section[] {
+  const sections = bySpecies.map(({ species, ...result }): Section => {
+    return { ...result, id: species, title: t(`species.${species}`), icon: SPECIES_LOOKS[species].icon }
+  })
+  if (sections.length < 2) return sections
+  return [...sections, { ...all, id: 'all', title: t('livestock.allAnimals'), icon: 'list' }]
+}
+
+function KindLines({
+  kind,
+  total,
+  lines,
+}: Pick<Result, 'lines'> & { kind: TransactionKind; total: Paise }): ReactElement {
+  const { t } = useTranslation()
+  return (
+    <View style={styles.block}>
+      <Spread
+        left={<Txt variant="strong">{t(`kinds.${kind}`)}</Txt>}
+        right={<Money amount={total} variant="strong" />}
+      />
+      {lines
+        .filter((line) => line.kind === kind)
+        .map(({ category, amountPaise }) => (
+          <Fact key={category} label={t(`categories.${category}`)}>
+            <Money amount={amountPaise} variant="body" />
+          </Fact>
+        ))}
+    </View>
+  )
+}
+
+function SectionCard({ id, title, icon, totals, lines }: Section): ReactElement {
+  const { t } = useTranslation()
+  const net = (
+    <>
+      <Money amount={totals.netPaise} tone="signed" testID={`net-${id}`} />
+      <Txt variant="caption">{t('common.net')}</Txt>
+    </>
+  )
+  return (
+    <View testID={`result-${id}`}>
+      <RowGroup>
+        <Row flat icon={icon} title={title} trailing={net} />
+        {totals.incomePaise > 0 && <KindLines kind="income" total={totals.incomePaise} lines={lines} />}
+        {totals.expensePaise > 0 && <KindLines kind="expense" total={totals.expensePaise} lines={lines} />}
+      </RowGroup>
+    </View>
+  )
+}
+
+export function LivestockResultScreen(): ReactElement {
+  const { t } = useTranslation()
+  const today = useToday()
+  const period = useLivestockPeriod() ?? periodAround('month', today)
+  const result = useQuery(readLivestockResult, period)
+
+  return (
+    <Screen title={t('livestock.result')} subtitle={t('tabs.Livestock')} accent="terracotta" scroll={false}>
+      {result && (
+        <List
+          data={sectionsOf(t, result)}
+          keyExtractor={({ id }) => id}
+          initialNumToRender={2}
+          header={
+            <>
+              <PeriodPicker value={period} onChange={setLivestockPeriod} />
+              <NetCard label={t('common.net')} totals={result.all.totals} testID="livestock-net" />
+            </>
+          }
+          renderItem={({ item }) => <SectionCard {...item} />}
+          ListEmptyComponent={
+            <EmptyState icon="notebook" title={t('common.noEntries')} message={t('livestock.noEntriesHelp')} />
+          }
+        />
+      )}
+    </Screen>
+  )
+}
+
+const styles = StyleSheet.create({ block: { padding: space.md, gap: space.xxs } })

@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { LeadCard, LeadFigure, LeadFigures } from '@/components/ui/Card'
+import { formatMoney } from '@/domain/money'
+import type { Totals } from '@/domain/totals'
+
+export function NetCard({ label, totals, testID }: { label: string; totals: Totals; testID: string }): ReactElement {
+  const { t } = useTranslation()
+  return (
+    <LeadCard>
+      <LeadFigure label={label} value={formatMoney(totals.netPaise)} testID={testID} />
+      <LeadFigures
+        figures={[
+          { label: t('kinds.income'), value: formatMoney(totals.incomePaise) },
+          { label: t('kinds.expense'), value: formatMoney(totals.expensePaise) },
+        ]}
+      />
+    </LeadCard>
+  )
+}

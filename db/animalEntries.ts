@@ -1,0 +1,12 @@
+import type { Reader } from '@/db/reader'
+import type { Transaction } from '@/domain/records'
+
+/** An animal's whole history, so not for a screen. */
+export function selectAnimalEntries(db: Reader, animalId: string): Promise<Transaction[]> {
+  return db.select('transactions', 'WHERE animalId = ?', [animalId])
+}
+
+export async function hasPurchaseEntry(db: Reader, animalId: string): Promise<boolean> {
+  const sql = `SELECT 1 FROM transactions WHERE animalId = ? AND kind = 'expense' AND category = 'animalPurchase' LIMIT 1`
+  return (await db.all(sql, [animalId])).length > 0
+}
