@@ -44,7 +44,20 @@ export interface WorkerLedger {
   movement: Account
   closingPaise: Paise
   byWork: WorkTotal[]
-  byMode: { mode: PaymentMode; paidPaise: Paise }[]
+  byMode: ModeTotal[]
+}
+
+export interface ModeTotal {
+  mode: PaymentMode
+  paidPaise: Paise
+}
+
+/** Leaves out the modes that were not used. */
+export function paidByMode(payments: readonly Pick<WorkerPayment, 'mode' | 'amountPaise'>[]): ModeTotal[] {
+  return PAYMENT_MODES.map((mode) => ({
+    mode,
+    paidPaise: sumPaise(payments, (payment) => (payment.mode === mode ? payment.amountPaise : 0)),
+  })).filter(({ paidPaise }) => paidPaise > 0)
 }
 
 // Within a day, earnings come before payments.
@@ -127,9 +140,6 @@ export function workerLedger(facts: LedgerFacts, period: Period): WorkerLedger {
       [worker],
       worked.map((day) => ({ ...day, count: 1 })),
     ),
-    byMode: PAYMENT_MODES.map((mode) => ({
-      mode,
-      paidPaise: sumPaise(payments, (payment) => (payment.mode === mode ? payment.amountPaise : 0)),
-    })).filter(({ paidPaise }) => paidPaise > 0),
+    byMode: paidByMode(payments),
   }
 }

@@ -1,4 +1,6 @@
+import { MAX_AMOUNT_PAISE } from '@/constants/limits'
 import { standingOf, type WorkerAccount } from '@/domain/accounts'
+import { balanceWith, balanceWithout } from '@/domain/balances'
 import type { Day } from '@/domain/days'
 import { paise, sumPaise, type Paise } from '@/domain/money'
 import type { Worker, WorkerPayment } from '@/domain/records'
@@ -22,14 +24,19 @@ interface PaymentFacts {
 
 /** The advance flag makes no difference: a slip of the thumb is as likely with it as without. */
 export function overpaymentsOf(payments: readonly WorkerPayment[], facts: PaymentFacts): Overpayment[] {
-  const counted = facts.replaced.filter(({ date }) => date <= facts.today)
   return facts.accounts.flatMap(({ worker, balancePaise: stored }) => {
-    const totalOf = (some: readonly WorkerPayment[]): Paise =>
-      sumPaise(some, ({ workerId, amountPaise }) => (workerId === worker.id ? amountPaise : 0))
-    const paying = totalOf(payments)
-    if (paying === 0) return []
-    const balancePaise = paise(stored + totalOf(counted))
-    const left = paise(balancePaise - paying)
+    const isOwn = ({ workerId }: WorkerPayment): boolean => workerId === worker.id
+    const own = payments.filter(isOwn)
+    if (own.length === 0) return []
+    const balancePaise = facts.replaced
+      .filter(isOwn)
+      .reduce((balance, old) => balanceWithout(balance, { ...old, kind: 'payment' }, facts.today), stored)
+    const left = balanceWith(balancePaise, { kind: 'payment', amountPaise: sumPaise(own, (one) => one.amountPaise) })
     return standingOf(left) === 'advance' ? [{ worker, balancePaise, advancePaise: paise(-left) }] : []
   })
+}
+
+/** What a payment form offers: all that is due, as far as one payment can hold it. */
+export function offeredPayment(balance: Paise): Paise | null {
+  return standingOf(balance) === 'due' ? paise(Math.min(balance, MAX_AMOUNT_PAISE)) : null
 }

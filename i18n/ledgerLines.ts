@@ -5,6 +5,7 @@ import type { Worker, WorkerAdjustment } from '@/domain/records'
 import { rangeLabel } from '@/i18n/dates'
 import { daysLabel, joined, placeLabel, quantityLabel, workLabelOf, type Directory } from '@/i18n/labels'
 import type { Translate } from '@/i18n/translator'
+import { rateLabel } from '@/i18n/workerLabels'
 
 /** What a line is, and how its amount came about. Neither holds the line's own date, amount or balance. */
 export interface LineWords {
@@ -36,7 +37,7 @@ export function lineWords(t: Translate, directory: Directory, worker: Worker, li
       return {
         title: joined(workLabelOf(t, directory, day.categoryId), isHalf && t('statuses.half')),
         detail: joined(
-          hasOwnWage ? t('ledger.lines.ownWage', { rate }) : isHalf && t('ledger.lines.perDay', { rate }),
+          hasOwnWage ? t('ledger.lines.ownWage', { rate }) : isHalf && rateLabel(t, 'daily', line.ratePaise),
           placeLabel(directory, day),
         ),
       }
@@ -44,7 +45,7 @@ export function lineWords(t: Translate, directory: Directory, worker: Worker, li
     case 'salary': {
       const { span, days } = line
       const isAway = span.ratePaise === 0
-      const rate = !isAway && t('ledger.lines.perYear', { rate: formatMoneyShort(span.ratePaise) })
+      const rate = !isAway && rateLabel(t, 'annual', span.ratePaise)
       return {
         title: t(isAway ? 'ledger.lines.away' : 'ledger.lines.salary'),
         detail: joined(rangeLabel(t, span), daysLabel(t, days), rate),

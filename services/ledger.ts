@@ -1,20 +1,90 @@
+import { findDateBehind, findOpeningId, tallyModes } from '@/db/ledger'
 import type { Reader } from '@/db/reader'
-import { whereAmong } from '@/db/tallies'
-import { addDays, earlierDay, type Day } from '@/domain/days'
+import { tallyDays, tallyWorkerMoney, whereAmong } from '@/db/tallies'
+import type { Account } from '@/domain/accounts'
+import { addDays, earlierDay, laterDay, type Day } from '@/domain/days'
 import { workerLedger, type WorkerLedger } from '@/domain/ledger'
-import type { Period } from '@/domain/periods'
+import { ledgerTotals, type LedgerTotals } from '@/domain/ledgerTotals'
+import type { Paise } from '@/domain/money'
+import { monthAround, type Period } from '@/domain/periods'
 import type { Worker } from '@/domain/records'
+import type { Directory } from '@/i18n/labels'
 import { readAccount } from '@/services/accounts'
+import { readDirectory } from '@/services/directory'
+
+const upTo = (today: Day, { from, to }: Period): Period => ({ from, to: earlierDay(to, today) })
+
+async function readBroughtForward(db: Reader, worker: Worker, period: Period, today: Day): Promise<Paise> {
+  return (await readAccount(db, worker, earlierDay(addDays(period.from, -1), today))).balancePaise
+}
 
 /** Loads one period's lines and the balance before them. The period is cut off at today. */
 export async function readLedger(db: Reader, worker: Worker, asked: Period, today: Day): Promise<WorkerLedger> {
-  const period = { from: asked.from, to: earlierDay(asked.to, today) }
+  const period = upTo(today, asked)
   const { where, values } = whereAmong({ workerId: worker.id, period })
-  const [before, attendance, payments, adjustments] = await Promise.all([
-    readAccount(db, worker, earlierDay(addDays(period.from, -1), today)),
+  const [broughtForwardPaise, attendance, payments, adjustments] = await Promise.all([
+    readBroughtForward(db, worker, period, today),
     db.select('attendance', where, values),
     db.select('workerPayments', where, values),
     db.select('workerAdjustments', where, values),
   ])
-  return workerLedger({ worker, broughtForwardPaise: before.balancePaise, attendance, payments, adjustments }, period)
+  return workerLedger({ worker, broughtForwardPaise, attendance, payments, adjustments }, period)
+}
+
+/** A period's sums, without loading its lines. */
+export async function readLedgerTotals(db: Reader, worker: Worker, asked: Period, today: Day): Promise<LedgerTotals> {
+  const period = upTo(today, asked)
+  const among = { workerId: worker.id, period }
+  const [broughtForwardPaise, days, money, modes] = await Promise.all([
+    readBroughtForward(db, worker, period, today),
+    tallyDays(db, among, ['categoryId']),
+    tallyWorkerMoney(db, among),
+    tallyModes(db, worker.id, period),
+  ])
+  return ledgerTotals({ worker, broughtForwardPaise, days, money, modes }, period)
+}
+
+/** What the farmer has asked to see of a ledger. */
+export interface LedgerView {
+  period: Period
+  /** At least this many of the period's latest lines are loaded. */
+  leastLines: number
+  withTotals: boolean
+}
+
+export interface LedgerPage {
+  /** Through today, whatever the period. */
+  account: Account
+  /** The latest whole months of the period, opening on the true balance before them. */
+  latest: WorkerLedger
+  hasEarlier: boolean
+  totals: LedgerTotals | null
+  openingId: string | null
+  directory: Directory
+}
+
+async function readLatest(db: Reader, worker: Worker, view: LedgerView, today: Day): Promise<WorkerLedger> {
+  const period = upTo(today, view.period)
+  const date = await findDateBehind(db, worker.id, period, view.leastLines)
+  const from = date === null ? period.from : laterDay(monthAround(date).from, period.from)
+  return readLedger(db, worker, { ...period, from }, today)
+}
+
+/** Null when the worker is gone. */
+export async function readLedgerPage(
+  db: Reader,
+  workerId: string,
+  view: LedgerView,
+  today: Day,
+): Promise<LedgerPage | null> {
+  const worker = await db.get('workers', workerId)
+  if (!worker) return null
+  const [account, latest, totals, openingId, directory] = await Promise.all([
+    readAccount(db, worker, today),
+    readLatest(db, worker, view, today),
+    view.withTotals ? readLedgerTotals(db, worker, view.period, today) : null,
+    findOpeningId(db, workerId),
+    readDirectory(db),
+  ])
+  return { account, latest, hasEarlier: latest.period.from > view.period.from, totals, openingId, directory }
 }

@@ -2,10 +2,40 @@ import type { Book } from '@/db/book'
 import { remove, save, type Receipt } from '@/db/changes'
 import type { Reader } from '@/db/reader'
 import { IN_LIST } from '@/db/repository'
+import { balanceWithout } from '@/domain/balances'
 import type { Day } from '@/domain/days'
+import type { Paise } from '@/domain/money'
 import { overpaymentsOf, type Overpayment } from '@/domain/payments'
-import type { WorkerPayment } from '@/domain/records'
-import { readAccounts } from '@/services/accounts'
+import type { Worker, WorkerPayment } from '@/domain/records'
+import { readAccount, readAccounts } from '@/services/accounts'
+
+export interface PaymentStart {
+  worker: Worker
+  /** The payment being corrected. */
+  payment: WorkerPayment | null
+  /** Today's, without that payment. */
+  balancePaise: Paise
+}
+
+/** Null when the worker, or the payment that `id` names, is gone. */
+export async function readPaymentStart(
+  db: Reader,
+  workerId: string,
+  id: string | null,
+  today: Day,
+): Promise<PaymentStart | null> {
+  const [worker, payment] = await Promise.all([
+    db.get('workers', workerId),
+    id === null ? null : db.get('workerPayments', id),
+  ])
+  if (!worker || (id !== null && !payment)) return null
+  const { balancePaise } = await readAccount(db, worker, today)
+  return {
+    worker,
+    payment,
+    balancePaise: payment ? balanceWithout(balancePaise, { ...payment, kind: 'payment' }, today) : balancePaise,
+  }
+}
 
 /** Stops a commit, so that nothing is written and the form's draft stays. */
 class NotAgreed {

@@ -1,6 +1,62 @@
 import type { ledger as english } from '@/i18n/en/ledger'
 
 export const ledger: typeof english = {
+  pay: 'पैसे दें',
+  otherEntry: 'दूसरी एंट्री',
+  anotherJob: 'एक और काम जोड़ें',
+  call: '{{phone}} पर फ़ोन करें',
+  cannotCall: 'इस फ़ोन से कॉल नहीं लग सकती',
+  lastDay: 'आख़िरी दिन {{date}}',
+  showTotals: 'जोड़ देखें',
+  hideTotals: 'जोड़ छिपाएँ',
+  closing: 'आख़िर में',
+  nothingYet: 'हाज़िरी लगाएँ या पैसे दें, वह यहाँ दिखेगा।',
+  nothingInPeriod: 'और देखने के लिए दूसरी तारीखें चुनें।',
+  now: 'अभी का हिसाब',
+  without: 'इसके बिना',
+  after: 'इसके बाद',
+  payment: {
+    mode: 'कैसे दिए',
+    advanceHint: 'काम से पहले दिए पैसे',
+    paid: '{{name}} को {{amount}} दिए',
+    overTitle: 'बाकी से ज़्यादा देना है?',
+    leavesAdvance: 'इसके बाद {{name}} पर {{advance}} का एडवांस रहेगा।',
+    payAnyway: 'हाँ, {{amount}} दें',
+    changeAmount: 'रकम बदलें',
+    deleteTitle: 'यह भुगतान हटाना है?',
+    deleted: 'भुगतान हटा दिया',
+  },
+  adjustment: {
+    kind: 'एंट्री का प्रकार',
+    deleteTitle: 'यह एंट्री हटानी है?',
+    deleted: 'एंट्री हटा दी',
+  },
+  extra: {
+    pricing: 'हिसाब कैसे है',
+    amount: 'तय रकम',
+    piece: 'नाप-तौल से',
+    rate: 'दर',
+    comesTo: 'रकम बनी',
+  },
+  opening: {
+    title: 'पुरानी बही',
+    openingDue: 'देना बाकी',
+    openingAdvance: 'एडवांस',
+  },
+  uses: {
+    extra: 'नाप-तौल का काम, ओवरटाइम, इनाम',
+    job: 'तय रकम पर और काम',
+    deduction: 'लिया अनाज, नुकसान, छुट्टी',
+    repayment: 'आपको लौटाए गए पैसे',
+    opening: 'इस ऐप से पहले का हिसाब',
+  },
+  effects: {
+    extra: 'यह मज़दूरी में जुड़ेगा, तो देना बढ़ेगा।',
+    deduction: 'यह मज़दूरी से कटेगा, तो देना घटेगा।',
+    repayment: 'यह दिए पैसों में से घटेगा, तो एडवांस घटेगा या देना बढ़ेगा।',
+    openingDue: 'यह आपको पहले से देना था, तो देना बढ़ेगा।',
+    openingAdvance: 'यह आप पहले दे चुके हैं, तो देना घटेगा।',
+  },
   balances: {
     due: '{{amount}} बाकी',
     advance: '{{amount}} एडवांस',
@@ -8,8 +64,6 @@ export const ledger: typeof english = {
   lines: {
     salary: 'तनख़्वाह',
     away: 'काम पर नहीं',
-    perDay: 'रोज़ के {{rate}}',
-    perYear: 'साल के {{rate}}',
     ownWage: 'इस दिन की मज़दूरी {{rate}}',
   },
 }

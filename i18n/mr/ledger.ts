@@ -1,6 +1,62 @@
 import type { ledger as english } from '@/i18n/en/ledger'
 
 export const ledger: typeof english = {
+  pay: 'पैसे द्या',
+  otherEntry: 'इतर नोंद',
+  anotherJob: 'आणखी एक काम जोडा',
+  call: '{{phone}} वर फोन करा',
+  cannotCall: 'या फोनवरून कॉल लावता येत नाही',
+  lastDay: 'शेवटचा दिवस {{date}}',
+  showTotals: 'बेरीज पहा',
+  hideTotals: 'बेरीज लपवा',
+  closing: 'शेवटी',
+  nothingYet: 'हजेरी लावा किंवा पैसे द्या, ते इथे दिसेल.',
+  nothingInPeriod: 'आणखी पाहण्यासाठी दुसऱ्या तारखा निवडा.',
+  now: 'आताचा हिशोब',
+  without: 'याशिवाय',
+  after: 'यानंतर',
+  payment: {
+    mode: 'कसे दिले',
+    advanceHint: 'कामाआधी दिलेले पैसे',
+    paid: '{{name}} यांना {{amount}} दिले',
+    overTitle: 'बाकीपेक्षा जास्त द्यायचे?',
+    leavesAdvance: 'यानंतर {{name}} यांच्याकडे {{advance}} उचल राहील.',
+    payAnyway: 'हो, {{amount}} द्या',
+    changeAmount: 'रक्कम बदला',
+    deleteTitle: 'पैसे दिल्याची ही नोंद काढायची?',
+    deleted: 'पैसे दिल्याची नोंद काढली',
+  },
+  adjustment: {
+    kind: 'नोंदीचा प्रकार',
+    deleteTitle: 'ही नोंद काढायची?',
+    deleted: 'नोंद काढली',
+  },
+  extra: {
+    pricing: 'हिशोब कसा आहे',
+    amount: 'ठरलेली रक्कम',
+    piece: 'मापावर',
+    rate: 'दर',
+    comesTo: 'रक्कम झाली',
+  },
+  opening: {
+    title: 'जुनी वही',
+    openingDue: 'देणे बाकी',
+    openingAdvance: 'उचल',
+  },
+  uses: {
+    extra: 'मापावरचे काम, जादा तास, बक्षीस',
+    job: 'ठरलेल्या रकमेवर आणखी काम',
+    deduction: 'घेतलेले धान्य, नुकसान, सुट्टी',
+    repayment: 'तुम्हाला परत केलेले पैसे',
+    opening: 'या ॲपच्या आधीचा हिशोब',
+  },
+  effects: {
+    extra: 'हे मजुरीत जमा होईल, म्हणून देणे वाढेल.',
+    deduction: 'हे मजुरीतून वजा होईल, म्हणून देणे कमी होईल.',
+    repayment: 'हे दिलेल्या पैशांतून वजा होईल, म्हणून उचल कमी होईल किंवा देणे वाढेल.',
+    openingDue: 'हे तुम्ही आधीपासून द्यायचे होते, म्हणून देणे वाढेल.',
+    openingAdvance: 'हे तुम्ही आधीच दिले आहे, म्हणून देणे कमी होईल.',
+  },
   balances: {
     due: '{{amount}} बाकी',
     advance: '{{amount}} उचल',
@@ -8,8 +64,6 @@ export const ledger: typeof english = {
   lines: {
     salary: 'पगार',
     away: 'कामावर नाही',
-    perDay: 'रोजचे {{rate}}',
-    perYear: 'वर्षाचे {{rate}}',
     ownWage: 'या दिवसाची मजुरी {{rate}}',
   },
 }

@@ -1,0 +1,103 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+
+import { LeadCard, LeadFigure, LeadFigures } from '@/components/ui/Card'
+import { Icon } from '@/components/ui/Icon'
+import { Spread } from '@/components/ui/Layout'
+import { Touch } from '@/components/ui/Touch'
+import { Txt } from '@/components/ui/Txt'
+import { colors, radii, sizes, space } from '@/constants/tokens'
+import { callNumber } from '@/device/call'
+import { standingOf, type Account } from '@/domain/accounts'
+import { formatMoney, paise, type Paise } from '@/domain/money'
+import type { Worker } from '@/domain/records'
+import { hasLeft } from '@/domain/roster'
+import { currentRate } from '@/domain/wages'
+import { dayLabel } from '@/i18n/dates'
+import { joined, placeLabel, type Directory } from '@/i18n/labels'
+import { rateLabel } from '@/i18n/workerLabels'
+import { showToast } from '@/store/toasts'
+import { useToday } from '@/store/today'
+
+const unsigned = (amount: Paise): string => formatMoney(paise(Math.abs(amount)))
+
+function CallButton({ phone }: { phone: string }): ReactElement {
+  const { t } = useTranslation()
+  async function call(): Promise<void> {
+    if ((await callNumber(phone)) === 'unavailable') showToast({ text: t('ledger.cannotCall'), bad: true })
+  }
+  return (
+    <Touch aria-label={t('ledger.call', { phone })} onPress={call} style={styles.call}>
+      <Icon name="call" color={colors.onDark} size={sizes.iconSmall} />
+      <Txt variant="label" ink="onDark" style={styles.phone}>
+        {phone}
+      </Txt>
+    </Touch>
+  )
+}
+
+function Terms({ worker, directory }: Omit<AccountCardProps, 'account'>): ReactElement {
+  const { t } = useTranslation()
+  const today = useToday()
+  const { kind, endDate, note, phone } = worker
+  const lines = [
+    joined(kind !== 'contract' && t(`workerKinds.${kind}`), rateLabel(t, kind, currentRate(worker))),
+    joined(note, placeLabel(directory, worker)),
+    joined(hasLeft(worker, today) && t('workers.left'), endDate && t('ledger.lastDay', { date: dayLabel(t, endDate) })),
+  ]
+  return (
+    <Spread
+      left={
+        <Txt variant="caption" ink="onDarkSoft" testID="terms">
+          {lines.filter(Boolean).join('\n')}
+        </Txt>
+      }
+      right={phone && <CallButton phone={phone} />}
+    />
+  )
+}
+
+interface AccountCardProps {
+  worker: Worker
+  account: Account
+  directory: Directory
+}
+
+/** Today's balance, above the figures that it is made of and the terms on which they were earned. */
+export function AccountCard({ account, ...terms }: AccountCardProps): ReactElement {
+  const { t } = useTranslation()
+  const { openingPaise, earnedPaise, paidPaise, balancePaise } = account
+  const opening = t(openingPaise < 0 ? 'adjustmentKinds.openingAdvance' : 'adjustmentKinds.openingDue')
+  return (
+    <LeadCard>
+      <LeadFigure label={t(`standings.${standingOf(balancePaise)}`)} value={unsigned(balancePaise)} testID="balance" />
+      <View style={styles.parts}>
+        {openingPaise !== 0 && (
+          <LeadFigures figures={[{ label: opening, value: unsigned(openingPaise), testID: 'opening' }]} />
+        )}
+        <LeadFigures
+          figures={[
+            { label: t('common.earned'), value: formatMoney(earnedPaise), testID: 'earned' },
+            { label: t('common.paid'), value: formatMoney(paidPaise), testID: 'paid' },
+          ]}
+        />
+      </View>
+      <Terms {...terms} />
+    </LeadCard>
+  )
+}
+
+const styles = StyleSheet.create({
+  parts: { gap: space.sm },
+  call: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    borderRadius: radii.round,
+    backgroundColor: colors.shade,
+  },
+  phone: { flexShrink: 1 },
+})

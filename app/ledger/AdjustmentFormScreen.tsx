@@ -1,0 +1,133 @@
+import { useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { BalanceAfter, BalanceBefore } from '@/app/ledger/BalanceChange'
+import { PieceWorkFields, PricingSwitch, UnitSelector, WorkAndPlaceFields } from '@/app/ledger/ExtraWorkFields'
+import { adjustmentWords } from '@/app/ledger/otherEntries'
+import type { RouteProps } from '@/app/routes'
+import { DayField } from '@/components/forms/DayField'
+import { ChoiceField } from '@/components/forms/Field'
+import { FormScreen, PendingScreen } from '@/components/forms/FormScreen'
+import { AmountField, NumberField, TextField } from '@/components/forms/TextField'
+import { confirmDelete } from '@/components/ui/ask'
+import { Card } from '@/components/ui/Card'
+import { Segments } from '@/components/ui/Chips'
+import { Txt } from '@/components/ui/Txt'
+import { newId } from '@/device/crypto'
+import {
+  adjustmentAmount,
+  adjustmentValues,
+  EVERYDAY_KINDS,
+  isOpening,
+  newAdjustmentValues,
+  OPENING_KINDS,
+  parseAdjustmentValues,
+} from '@/domain/adjustments'
+import type { AdjustmentKind } from '@/domain/choices'
+import { formatMoney } from '@/domain/money'
+import type { WorkerAdjustment } from '@/domain/records'
+import { useForm } from '@/hooks/useForm'
+import { useQueryOnce } from '@/hooks/useQuery'
+import { dayLabel } from '@/i18n/dates'
+import { joined } from '@/i18n/labels'
+import { deleteAdjustment, readAdjustmentStart, recordAdjustment, type AdjustmentStart } from '@/services/adjustments'
+import { currentDay, useToday } from '@/store/today'
+
+function AdjustmentForm(props: AdjustmentStart & { newKind: AdjustmentKind }): ReactElement {
+  const { worker, adjustment, balancePaise, directory, newKind } = props
+  const { t } = useTranslation()
+  const today = useToday()
+  const form = useForm({
+    initial: () =>
+      adjustment
+        ? adjustmentValues(adjustment)
+        : newAdjustmentValues(worker, newKind, {
+            id: newId(),
+            today: currentDay(),
+            createdAt: new Date().toISOString(),
+          }),
+    labels: {
+      quantity: t('common.quantity'),
+      ratePaise: t('ledger.extra.rate'),
+      unit: t('common.unit'),
+      amountPaise: t('common.amount'),
+      note: t('common.note'),
+      date: t('common.date'),
+      kind: t('ledger.adjustment.kind'),
+    },
+    parse: parseAdjustmentValues,
+    keepDraft: true,
+  })
+  const { kind, pricing } = form.values
+  const isExtra = kind === 'extra'
+  const amount = adjustmentAmount(form.values, { from: 'form', today })
+  const amountPaise = amount.ok ? amount.record.amountPaise : null
+  const words = adjustmentWords(t, worker, kind)
+
+  const remove = (stored: WorkerAdjustment): Promise<void> =>
+    form.finish(async (book) => {
+      const which = joined(
+        t(`adjustmentKinds.${stored.kind}`),
+        formatMoney(stored.amountPaise),
+        dayLabel(t, stored.date),
+      )
+      if (!(await confirmDelete(t('ledger.adjustment.deleteTitle'), which))) return null
+      return { message: t('ledger.adjustment.deleted'), undo: await deleteAdjustment(book, stored.id) }
+    })
+
+  return (
+    <FormScreen
+      form={form}
+      accent="teal"
+      title={adjustment && !isOpening(kind) ? t(`adjustmentKinds.${kind}`) : words.title}
+      subtitle={worker.name}
+      actions={
+        adjustment ? [{ label: t('common.delete'), icon: 'delete', onPress: () => remove(adjustment) }] : undefined
+      }
+      summary={<BalanceAfter balance={balancePaise} kind={kind} amountPaise={amountPaise} />}
+      onSave={() => form.submit(async (record, book) => ({ undo: await recordAdjustment(book, record) }))}
+    >
+      <Card>
+        <BalanceBefore balance={balancePaise} correcting={adjustment !== null} />
+        {isExtra && <PricingSwitch form={form} />}
+        {isOpening(kind) && (
+          <Segments
+            {...form.field('kind')}
+            options={OPENING_KINDS.map((value) => ({ value, label: t(`ledger.opening.${value}`) }))}
+          />
+        )}
+        {isExtra && pricing === 'piece' ? (
+          <PieceWorkFields form={form} amountPaise={amountPaise} />
+        ) : (
+          <AmountField large autoFocus={!adjustment} {...form.field('amountPaise')} />
+        )}
+        {isExtra && pricing === 'measured' && (
+          <>
+            <NumberField optional {...form.field('quantity')} />
+            <UnitSelector form={form} />
+          </>
+        )}
+        <Txt variant="caption">{t(`ledger.effects.${kind}`)}</Txt>
+        <TextField optional hint={isExtra ? words.caption : undefined} {...form.field('note')} />
+        <DayField {...form.field('date')} />
+        {isExtra && <WorkAndPlaceFields form={form} directory={directory} />}
+        {adjustment && !isOpening(kind) && (
+          <ChoiceField
+            {...form.field('kind')}
+            options={EVERYDAY_KINDS.map((value) => ({ value, label: t(`adjustmentKinds.${value}`) }))}
+          />
+        )}
+      </Card>
+    </FormScreen>
+  )
+}
+
+export function AdjustmentFormScreen({ route }: RouteProps<'AdjustmentForm'>): ReactElement {
+  const { workerId, id = null, kind = 'extra' } = route.params
+  const { t } = useTranslation()
+  // Fixed, so that midnight does not start the form again.
+  const [openedOn] = useState(currentDay)
+  const start = useQueryOnce(readAdjustmentStart, workerId, id, openedOn)
+  if (!start) return <PendingScreen record={start} accent="teal" title={t('ledger.otherEntry')} />
+  return <AdjustmentForm {...start} newKind={kind} />
+}

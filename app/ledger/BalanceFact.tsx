@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { STANDING_TONES } from '@/components/Money'
+import { Fact } from '@/components/ui/Row'
+import { Txt } from '@/components/ui/Txt'
+import { standingOf } from '@/domain/accounts'
+import type { Paise } from '@/domain/money'
+import { balanceLabel } from '@/i18n/ledgerLines'
+
+interface BalanceFactProps {
+  label: string
+  balance: Paise
+  testID: string
+}
+
+/** A balance on one line, in words and colour. */
+export function BalanceFact({ label, balance, testID }: BalanceFactProps): ReactElement {
+  const { t } = useTranslation()
+  return (
+    <Fact label={label} testID={testID}>
+      <Txt variant="amount" ink={STANDING_TONES[standingOf(balance)]} align="right">
+        {balanceLabel(t, balance)}
+      </Txt>
+    </Fact>
+  )
+}

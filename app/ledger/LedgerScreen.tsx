@@ -1,0 +1,109 @@
+import { useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { AccountCard } from '@/app/ledger/AccountCard'
+import { LineList } from '@/app/ledger/LineList'
+import { chooseOtherEntry } from '@/app/ledger/otherEntries'
+import { TotalsCard } from '@/app/ledger/TotalsCard'
+import type { RouteProps } from '@/app/routes'
+import { PendingScreen } from '@/components/forms/FormScreen'
+import { PeriodPicker } from '@/components/PeriodPicker'
+import { Button } from '@/components/ui/Button'
+import { EmptyState } from '@/components/ui/EmptyState'
+import { Columns } from '@/components/ui/Layout'
+import { Screen } from '@/components/ui/Screen'
+import { PAGE_SIZE } from '@/constants/limits'
+import { periodAround, type NamedPeriod } from '@/domain/periods'
+import { useQuery } from '@/hooks/useQuery'
+import { readLedgerPage } from '@/services/ledger'
+import { useToday } from '@/store/today'
+
+export function LedgerScreen({ route, navigation }: RouteProps<'Ledger'>): ReactElement {
+  const { workerId } = route.params
+  const { t } = useTranslation()
+  const today = useToday()
+  const [period, setPeriod] = useState(() => periodAround('all', today))
+  const [leastLines, setLeastLines] = useState(PAGE_SIZE)
+  const [totalsAsked, setTotalsAsked] = useState(false)
+  const isAllTime = period.kind === 'all'
+  const page = useQuery(readLedgerPage, workerId, { period, leastLines, withTotals: totalsAsked || !isAllTime }, today)
+  if (!page) return <PendingScreen record={page} accent="teal" title={t('common.ledger')} />
+
+  const { account, latest, hasEarlier, totals, openingId, directory } = page
+  const { worker } = latest
+
+  function showPeriod(chosen: NamedPeriod): void {
+    setPeriod(chosen)
+    setLeastLines(PAGE_SIZE)
+  }
+
+  // All the lines in view are read again together, so they always agree. Doubling keeps the rereading small.
+  function showEarlier(): void {
+    if (hasEarlier) setLeastLines(2 * latest.lines.length)
+  }
+
+  async function addOtherEntry(): Promise<void> {
+    const entry = await chooseOtherEntry(t, worker, openingId)
+    if (entry) navigation.navigate('AdjustmentForm', entry)
+  }
+
+  const header = (
+    <>
+      <AccountCard worker={worker} account={account} directory={directory} />
+      <Columns>
+        <PeriodPicker value={period} onChange={showPeriod} />
+        {isAllTime && (
+          <Button
+            look="soft"
+            label={t(totalsAsked ? 'ledger.hideTotals' : 'ledger.showTotals')}
+            onPress={() => setTotalsAsked(!totalsAsked)}
+          />
+        )}
+      </Columns>
+      {totals && <TotalsCard totals={totals} worker={worker} directory={directory} fromStart={isAllTime} />}
+    </>
+  )
+  const empty = (
+    <EmptyState
+      icon="notebook"
+      title={t('common.noEntries')}
+      message={t(isAllTime ? 'ledger.nothingYet' : 'ledger.nothingInPeriod')}
+    />
+  )
+
+  return (
+    <Screen
+      accent="teal"
+      title={worker.name}
+      scroll={false}
+      testID="ledger"
+      actions={[
+        {
+          label: t('common.share'),
+          icon: 'share',
+          onPress: () => navigation.navigate('Statement', { workerId, period }),
+        },
+        { label: t('common.edit'), icon: 'edit', onPress: () => navigation.navigate('WorkerForm', { id: workerId }) },
+      ]}
+      footer={
+        <Columns least={100}>
+          <Button look="soft" icon="plus" label={t('ledger.otherEntry')} onPress={addOtherEntry} />
+          <Button
+            icon="payment"
+            label={t('ledger.pay')}
+            onPress={() => navigation.navigate('PaymentForm', { workerId })}
+          />
+        </Columns>
+      }
+    >
+      <LineList
+        ledger={latest}
+        directory={directory}
+        header={header}
+        empty={empty}
+        bringsForward={hasEarlier || !isAllTime}
+        onEndReached={showEarlier}
+      />
+    </Screen>
+  )
+}

@@ -1,0 +1,95 @@
+import { memo, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+
+import { ADJUSTMENT_LOOKS } from '@/app/ledger/otherEntries'
+import { STANDING_TONES } from '@/components/Money'
+import { Touch } from '@/components/ui/Touch'
+import { Txt } from '@/components/ui/Txt'
+import { colors, radii, shadows, sizes, space, tones, type Tone } from '@/constants/tokens'
+import { standingOf } from '@/domain/accounts'
+import { dayOfMonth } from '@/domain/days'
+import type { LedgerLine } from '@/domain/ledger'
+import { formatMoney } from '@/domain/money'
+import type { Worker } from '@/domain/records'
+import { dayLabel, weekdayLabel } from '@/i18n/dates'
+import { joined, type Directory } from '@/i18n/labels'
+import { balanceLabel, lineWords } from '@/i18n/ledgerLines'
+
+function toneOf({ kind }: LedgerLine): Tone {
+  if (kind === 'work') return 'teal'
+  return kind === 'payment' ? 'red' : ADJUSTMENT_LOOKS[kind].tone
+}
+
+interface LineRowProps {
+  line: LedgerLine
+  worker: Worker
+  directory: Directory
+  onOpen: (line: LedgerLine) => void
+}
+
+/** A line as a notebook has it: the date, what it was, what it added or took, and the balance that it left. */
+export const LineRow = memo(function LineRow({ line, worker, directory, onOpen }: LineRowProps): ReactElement {
+  const { t } = useTranslation()
+  const { date, changePaise, balancePaise } = line
+  const { title, detail } = lineWords(t, directory, worker, line)
+  const change = `${changePaise > 0 ? '+' : ''}${formatMoney(changePaise)}`
+  const balance = balanceLabel(t, balancePaise)
+  const tone = toneOf(line)
+  return (
+    <Touch
+      aria-label={joined(dayLabel(t, date), title, detail, change, balance)}
+      testID="ledger-line"
+      onPress={() => onOpen(line)}
+      style={styles.row}
+    >
+      <View style={[styles.date, { backgroundColor: tones[tone].wash }]}>
+        <Txt variant="amount" ink={tone}>
+          {dayOfMonth(date)}
+        </Txt>
+        <Txt variant="small" ink={tone}>
+          {weekdayLabel(t, date)}
+        </Txt>
+      </View>
+      <View style={styles.words}>
+        <View style={styles.pair}>
+          <Txt variant="strong" style={styles.title}>
+            {title}
+          </Txt>
+          <Txt variant="amount" ink={changePaise < 0 ? 'red' : 'green'} align="right" style={styles.figure}>
+            {change}
+          </Txt>
+        </View>
+        <View style={styles.pair}>
+          {detail ? (
+            <Txt variant="caption" style={styles.detail}>
+              {detail}
+            </Txt>
+          ) : null}
+          <Txt variant="small" ink={STANDING_TONES[standingOf(balancePaise)]} align="right" style={styles.figure}>
+            {balance}
+          </Txt>
+        </View>
+      </View>
+    </Touch>
+  )
+})
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    padding: space.sm,
+    paddingRight: space.md,
+    borderRadius: radii.row,
+    backgroundColor: colors.card,
+    boxShadow: shadows.row,
+  },
+  date: { minWidth: sizes.touch, alignItems: 'center', padding: space.xs, borderRadius: radii.icon },
+  words: { flex: 1 },
+  pair: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.sm },
+  title: { flexGrow: 1000, flexBasis: '45%' },
+  detail: { maxWidth: '100%' },
+  figure: { flexGrow: 1, maxWidth: '100%' },
+})

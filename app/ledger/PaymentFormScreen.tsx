@@ -1,0 +1,116 @@
+import { useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { BalanceAfter, BalanceBefore } from '@/app/ledger/BalanceChange'
+import type { RouteProps } from '@/app/routes'
+import { DayField } from '@/components/forms/DayField'
+import { FormScreen, PendingScreen } from '@/components/forms/FormScreen'
+import { SwitchField } from '@/components/forms/SwitchField'
+import { AmountField, TextField } from '@/components/forms/TextField'
+import { confirm, confirmDelete } from '@/components/ui/ask'
+import { Card } from '@/components/ui/Card'
+import { ModeChips } from '@/components/workers/ModeChips'
+import { newId } from '@/device/crypto'
+import { amountText, formatMoney, parseAmount } from '@/domain/money'
+import type { FormValues } from '@/domain/parse/parser'
+import { parsePayment } from '@/domain/parse/records'
+import { offeredPayment, type Overpayment } from '@/domain/payments'
+import type { WorkerPayment } from '@/domain/records'
+import { useForm } from '@/hooks/useForm'
+import { useQueryOnce } from '@/hooks/useQuery'
+import { dayLabel } from '@/i18n/dates'
+import { joined } from '@/i18n/labels'
+import type { Translate } from '@/i18n/translator'
+import { deletePayment, readPaymentStart, recordPayments, type PaymentStart } from '@/services/payments'
+import { currentDay } from '@/store/today'
+
+function startingValues({ worker, payment, balancePaise }: PaymentStart): FormValues<WorkerPayment> {
+  if (payment) return { ...payment, amountPaise: amountText(payment.amountPaise) }
+  return {
+    id: newId(),
+    workerId: worker.id,
+    amountPaise: amountText(offeredPayment(balancePaise)),
+    date: currentDay(),
+    mode: 'cash',
+    isAdvance: false,
+    note: null,
+    createdAt: new Date().toISOString(),
+  }
+}
+
+function confirmOverpayment(
+  t: Translate,
+  payment: WorkerPayment,
+  overpayments: readonly Overpayment[],
+): Promise<boolean> {
+  const sentences = overpayments.map(({ worker, advancePaise }) =>
+    t('ledger.payment.leavesAdvance', { name: worker.name, advance: formatMoney(advancePaise) }),
+  )
+  return confirm({
+    title: t('ledger.payment.overTitle'),
+    message: sentences.join('\n'),
+    label: t('ledger.payment.payAnyway', { amount: formatMoney(payment.amountPaise) }),
+    cancelLabel: t('ledger.payment.changeAmount'),
+  })
+}
+
+function PaymentForm(start: PaymentStart): ReactElement {
+  const { worker, payment, balancePaise } = start
+  const { t } = useTranslation()
+  const form = useForm<FormValues<WorkerPayment>, WorkerPayment>({
+    initial: () => startingValues(start),
+    labels: {
+      amountPaise: t('common.amount'),
+      mode: t('ledger.payment.mode'),
+      isAdvance: t('common.advance'),
+      date: t('common.date'),
+      note: t('common.note'),
+    },
+    parse: parsePayment,
+    keepDraft: true,
+  })
+  const typed = parseAmount(form.values.amountPaise)
+
+  const save = (): Promise<void> =>
+    form.submit(async (record, book) => {
+      const undo = await recordPayments(book, [record], currentDay(), (over) => confirmOverpayment(t, record, over))
+      const paid = t('ledger.payment.paid', { name: worker.name, amount: formatMoney(record.amountPaise) })
+      return undo && { undo, message: payment ? undefined : paid }
+    })
+
+  const remove = ({ id, amountPaise, mode, date }: WorkerPayment): Promise<void> =>
+    form.finish(async (book) => {
+      const which = joined(formatMoney(amountPaise), t(`modes.${mode}`), dayLabel(t, date))
+      if (!(await confirmDelete(t('ledger.payment.deleteTitle'), which))) return null
+      return { message: t('ledger.payment.deleted'), undo: await deletePayment(book, id) }
+    })
+
+  return (
+    <FormScreen
+      form={form}
+      accent="teal"
+      title={t('common.payment')}
+      subtitle={worker.name}
+      actions={payment ? [{ label: t('common.delete'), icon: 'delete', onPress: () => remove(payment) }] : undefined}
+      summary={<BalanceAfter balance={balancePaise} kind="payment" amountPaise={typed.ok ? typed.paise : null} />}
+      onSave={save}
+    >
+      <Card>
+        <BalanceBefore balance={balancePaise} correcting={payment !== null} />
+        <AmountField large autoFocus={!payment} {...form.field('amountPaise')} />
+        <ModeChips {...form.field('mode')} />
+        <SwitchField {...form.field('isAdvance')} hint={t('ledger.payment.advanceHint')} />
+        <DayField {...form.field('date')} />
+        <TextField optional {...form.field('note')} />
+      </Card>
+    </FormScreen>
+  )
+}
+
+export function PaymentFormScreen({ route }: RouteProps<'PaymentForm'>): ReactElement {
+  const { t } = useTranslation()
+  // Fixed, so that midnight does not start the form again.
+  const [openedOn] = useState(currentDay)
+  const start = useQueryOnce(readPaymentStart, route.params.workerId, route.params.id ?? null, openedOn)
+  return start ? <PaymentForm {...start} /> : <PendingScreen record={start} accent="teal" title={t('common.payment')} />
+}

@@ -1,0 +1,103 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+
+import { BalanceFact } from '@/app/ledger/BalanceFact'
+import { Money } from '@/components/Money'
+import { Card } from '@/components/ui/Card'
+import { Spread } from '@/components/ui/Layout'
+import { Fact } from '@/components/ui/Row'
+import { Txt } from '@/components/ui/Txt'
+import { colors, sizes, space } from '@/constants/tokens'
+import type { AdjustmentKind } from '@/domain/choices'
+import type { LedgerTotals } from '@/domain/ledgerTotals'
+import type { Paise } from '@/domain/money'
+import type { Worker } from '@/domain/records'
+import { daysLabel, joined, workLabelOf, type Directory } from '@/i18n/labels'
+
+interface Sum {
+  label: string
+  amount: Paise
+  testID: string
+}
+
+/** A total above its parts. Parts that come to nothing are left out. */
+function Section({ total, parts }: { total: Sum; parts: readonly Sum[] }): ReactElement {
+  return (
+    <View style={styles.section}>
+      <View accessible testID={total.testID}>
+        <Spread left={<Txt variant="strong">{total.label}</Txt>} right={<Money amount={total.amount} />} />
+      </View>
+      {parts
+        .filter(({ amount }) => amount !== 0)
+        .map(({ label, amount, testID }) => (
+          <Fact key={testID} label={label} testID={testID}>
+            <Money amount={amount} variant="body" />
+          </Fact>
+        ))}
+    </View>
+  )
+}
+
+interface TotalsCardProps {
+  totals: LedgerTotals
+  worker: Worker
+  directory: Directory
+  /** All time has nothing before it. */
+  fromStart: boolean
+}
+
+/** The period as one sum, from the balance that it opens on to the one that it closes on. */
+export function TotalsCard({ totals, worker, directory, fromStart }: TotalsCardProps): ReactElement {
+  const { t } = useTranslation()
+  const { movement } = totals
+  const adjustment = (kind: AdjustmentKind): Sum => ({
+    label: t(`adjustmentKinds.${kind}`),
+    amount: totals.adjustments[kind],
+    testID: `total-${kind}`,
+  })
+  const days = totals.byWork.map(({ categoryId, days: count, earnedPaise }) => ({
+    label: joined(workLabelOf(t, directory, categoryId), daysLabel(t, count)),
+    amount: earnedPaise,
+    testID: `total-work-${categoryId}`,
+  }))
+  const fixed = {
+    label: t(worker.kind === 'contract' ? 'workerKinds.contract' : 'ledger.lines.salary'),
+    amount: totals.fixedPaise,
+    testID: 'total-fixed',
+  }
+  const modes = totals.byMode.map(({ mode, paidPaise }) => ({
+    label: t(`modes.${mode}`),
+    amount: paidPaise,
+    testID: `total-${mode}`,
+  }))
+
+  return (
+    <Card testID="totals">
+      {!fromStart && (
+        <BalanceFact label={t('common.broughtForward')} balance={totals.broughtForwardPaise} testID="total-before" />
+      )}
+      {movement.openingPaise !== 0 && (
+        <BalanceFact label={t('ledger.opening.title')} balance={movement.openingPaise} testID="total-opening" />
+      )}
+      <Section
+        total={{ label: t('common.earned'), amount: movement.earnedPaise, testID: 'total-earned' }}
+        parts={[...days, fixed, adjustment('extra'), adjustment('deduction')]}
+      />
+      <Section
+        total={{ label: t('common.paid'), amount: movement.paidPaise, testID: 'total-paid' }}
+        parts={[...modes, adjustment('repayment')]}
+      />
+      <BalanceFact label={t('ledger.closing')} balance={totals.closingPaise} testID="total-after" />
+    </Card>
+  )
+}
+
+const styles = StyleSheet.create({
+  section: {
+    gap: space.xs,
+    paddingBottom: space.md,
+    borderBottomWidth: sizes.hairline,
+    borderBottomColor: colors.border,
+  },
+})

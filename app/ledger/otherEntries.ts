@@ -1,0 +1,45 @@
+import type { Routes } from '@/app/routes'
+import type { Look } from '@/components/looks'
+import { pick } from '@/components/ui/pick'
+import { EVERYDAY_KINDS, isOpening } from '@/domain/adjustments'
+import type { AdjustmentKind } from '@/domain/choices'
+import type { Worker } from '@/domain/records'
+import type { Translate } from '@/i18n/translator'
+
+export const ADJUSTMENT_LOOKS: Record<AdjustmentKind, Look> = {
+  extra: { icon: 'work', tone: 'teal' },
+  deduction: { icon: 'minus', tone: 'red' },
+  repayment: { icon: 'undo', tone: 'violet' },
+  openingDue: { icon: 'notebook', tone: 'slate' },
+  openingAdvance: { icon: 'notebook', tone: 'slate' },
+}
+
+/** How a new adjustment is offered: its name, and what it is used for. */
+export function adjustmentWords(
+  t: Translate,
+  worker: Worker,
+  kind: AdjustmentKind,
+): { title: string; caption: string } {
+  if (isOpening(kind)) return { title: t('ledger.opening.title'), caption: t('ledger.uses.opening') }
+  if (kind === 'extra' && worker.kind === 'contract')
+    return { title: t('ledger.anotherJob'), caption: t('ledger.uses.job') }
+  return { title: t(`adjustmentKinds.${kind}`), caption: t(`ledger.uses.${kind}`) }
+}
+
+/** Asks what is to be written besides a payment. A balance already carried over is opened, so it never counts twice. */
+export async function chooseOtherEntry(
+  t: Translate,
+  worker: Worker,
+  openingId: string | null,
+): Promise<Routes['AdjustmentForm'] | null> {
+  // Salary and contracts are earned from the start date, so what the notebook holds for them is money given.
+  const kinds = [...EVERYDAY_KINDS, worker.kind === 'daily' ? 'openingDue' : 'openingAdvance'] as const
+  const options = kinds.map((kind) => {
+    const { title, caption } = adjustmentWords(t, worker, kind)
+    return { value: kind, label: title, caption, ...ADJUSTMENT_LOOKS[kind] }
+  })
+  const picked = await pick({ title: t('ledger.otherEntry'), options })
+  if (!picked) return null
+  const workerId = worker.id
+  return isOpening(picked.value) && openingId !== null ? { workerId, id: openingId } : { workerId, kind: picked.value }
+}

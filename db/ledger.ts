@@ -1,0 +1,36 @@
+import type { Reader } from '@/db/reader'
+import { whereAmong } from '@/db/tallies'
+import type { Day } from '@/domain/days'
+import type { Period } from '@/domain/periods'
+import type { WorkerPayment } from '@/domain/records'
+
+/** The date of the line that has `count` later ones in the period. Null when there are no more than `count`. */
+export async function findDateBehind(db: Reader, workerId: string, period: Period, count: number): Promise<Day | null> {
+  const { where, values } = whereAmong({ workerId, period })
+  const [row] = await db.all<{ date: Day }>(
+    `SELECT date FROM attendance ${where} AND status <> 'absent'
+     UNION ALL SELECT date FROM workerPayments ${where}
+     UNION ALL SELECT date FROM workerAdjustments ${where}
+     ORDER BY date DESC LIMIT 1 OFFSET ?`,
+    [...values, ...values, ...values, count],
+  )
+  return row?.date ?? null
+}
+
+export function tallyModes(
+  db: Reader,
+  workerId: string,
+  period: Period,
+): Promise<Pick<WorkerPayment, 'mode' | 'amountPaise'>[]> {
+  const { where, values } = whereAmong({ workerId, period })
+  return db.all(`SELECT mode, sum(amountPaise) AS amountPaise FROM workerPayments ${where} GROUP BY mode`, values)
+}
+
+/** The id of the balance that was carried over from the old notebook, if one was. */
+export async function findOpeningId(db: Reader, workerId: string): Promise<string | null> {
+  const [row] = await db.all<{ id: string }>(
+    `SELECT id FROM workerAdjustments WHERE workerId = ? AND kind IN ('openingDue', 'openingAdvance') LIMIT 1`,
+    [workerId],
+  )
+  return row?.id ?? null
+}
