@@ -9,7 +9,7 @@ import type { NamedPeriod } from '@/domain/periods'
 import { dayLabel, periodLabel } from '@/i18n/dates'
 import { daysLabel, joined, workLabelOf } from '@/i18n/labels'
 import { balanceLabel, lineWords } from '@/i18n/ledgerLines'
-import { statementFigures } from '@/i18n/figures'
+import { broughtForwardLabel, statementFigures } from '@/i18n/figures'
 
 const moneyUnlessZero = (amount: Paise): string => (amount === 0 ? '' : formatMoney(amount))
 
@@ -34,7 +34,10 @@ function linesTable(context: Context, ledger: WorkerLedger, caption: string): Ht
   ]
   const totals = [formatMoney(earnedPaise), formatMoney(paidPaise), balanceLabel(t, ledger.closingPaise)]
   const rows: TableRow[] = [
-    { look: 'strong', cells: ['', t('common.broughtForward'), '', '', balanceLabel(t, ledger.broughtForwardPaise)] },
+    {
+      look: 'strong',
+      cells: ['', t('common.broughtForward'), '', '', broughtForwardLabel(t, ledger.broughtForwardPaise)],
+    },
     ...ledger.lines.map((line) => lineRow(context, ledger, line)),
     { look: 'total', cells: ['', t('common.total'), ...totals] },
   ]

@@ -90,7 +90,7 @@ export const STYLES: Html = html`<style>
   .figure:last-child,
   .verdict {
     border: 1.5pt solid ${colors.text};
-    background: ${tones.green.wash};
+    background: ${colors.track};
   }
   table {
     width: 100%;
@@ -125,11 +125,12 @@ export const STYLES: Html = html`<style>
   .strong td {
     font-weight: bold;
   }
+  .strong,
   .total {
     break-before: avoid;
   }
   .total td {
-    border-top: 1pt solid ${colors.text};
+    border-top: 1.5pt solid ${colors.text};
     border-bottom: 0;
     font-weight: bold;
   }

@@ -12,6 +12,7 @@ export type Cell = string | { title: string; detail: string }
 
 export interface TableRow {
   cells: readonly Cell[]
+  /** Either one stays on the page of the row before it. */
   look?: 'strong' | 'total'
 }
 
@@ -25,12 +26,12 @@ export interface Table {
 // Heights are guessed in lines of text, generously: a table that ends early costs paper, one that runs over cuts a row.
 const LINES_ON_PAGE = 44
 const LINES_UNDER_LETTERHEAD = 32
-const LETTERS_IN_LINE = 28
+const LETTERS_IN_LINE = 34
 const ROW_PADDING = 0.4
 
 function heightOf({ cells }: TableRow): number {
   const lines = cells.map((cell) => {
-    const text = typeof cell === 'string' ? cell : `${cell.title} ${cell.detail}`
+    const text = typeof cell === 'string' ? cell : `${cell.title} · ${cell.detail}`
     return sumBy(text.split('\n'), (line) => Math.ceil(line.length / LETTERS_IN_LINE) || 1)
   })
   return Math.max(...lines) + ROW_PADDING
@@ -42,7 +43,7 @@ function splitIntoPages(rows: readonly TableRow[]): TableRow[][] {
   const pages = [page]
   for (const row of rows) {
     const height = heightOf(row)
-    if (height > room && page.length > 0 && row.look !== 'total') {
+    if (height > room && page.length > 0 && !row.look) {
       pages.push((page = []))
       room = LINES_ON_PAGE
     }
@@ -57,7 +58,7 @@ function splitIntoPages(rows: readonly TableRow[]): TableRow[][] {
 function rowHtml(columns: readonly Column[], { cells, look }: TableRow): Html {
   return html`<tr class="${look ?? ''}">${columns.map(({ kind }, index) => {
     const cell = cells[index] ?? ''
-    const content = typeof cell === 'string' ? cell : html`${cell.title} <span class="soft">${cell.detail}</span>`
+    const content = typeof cell === 'string' ? cell : [cell.title, cell.detail && html`<span class="soft"> · ${cell.detail}</span>`]
     return html`<td class="${kind}">${content}</td>`
   })}</tr>`
 }

@@ -1,6 +1,6 @@
 // The figures that head a document, in the words that its screen, its PDF and its message all use.
 import type { LedgerSummary } from '@/domain/statements'
-import { formatMoney } from '@/domain/money'
+import { formatMoney, type Paise } from '@/domain/money'
 import type { Totals } from '@/domain/totals'
 import { balanceLabel } from '@/i18n/ledgerLines'
 import type { Translate } from '@/i18n/translator'
@@ -10,10 +10,15 @@ export interface Figure {
   value: string
 }
 
+/** Not "Settled" for zero, which would speak of a past that a new worker does not have. */
+export function broughtForwardLabel(t: Translate, balance: Paise): string {
+  return balance === 0 ? formatMoney(balance) : balanceLabel(t, balance)
+}
+
 export function statementFigures(t: Translate, summary: LedgerSummary): Figure[] {
   const { openingPaise, earnedPaise, paidPaise } = summary.movement
   return [
-    { label: t('common.broughtForward'), value: balanceLabel(t, summary.broughtForwardPaise) },
+    { label: t('common.broughtForward'), value: broughtForwardLabel(t, summary.broughtForwardPaise) },
     ...(openingPaise === 0 ? [] : [{ label: t('documents.fromNotebook'), value: balanceLabel(t, openingPaise) }]),
     { label: t('common.earned'), value: formatMoney(earnedPaise) },
     { label: t('common.paid'), value: formatMoney(paidPaise) },
