@@ -49,6 +49,11 @@ export const gradients = {
 
 export type Accent = keyof typeof gradients
 
+/** A pie's slices from the largest down; any further ones take the last. White text reads on each. */
+export const sliceColors = ['#2E7D32', '#1D4ED8', '#B45309', '#7C3AED', '#0E7490', '#BE185D', '#64748B'] as const
+
+export const chartSizes = { height: 160, pie: 92, line: 2.5, marker: 10, widestBar: 36, badge: 28 } as const
+
 export const space = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24 } as const
 
 export const radii = {

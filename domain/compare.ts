@@ -4,7 +4,7 @@ import uniqBy from 'lodash/uniqBy'
 
 import type { Season, YieldUnit } from '@/domain/choices'
 import { costPerUnit, latestFirst } from '@/domain/crops'
-import { sumPaise, type Paise } from '@/domain/money'
+import { paise, sumPaise, type Paise } from '@/domain/money'
 import { nameKey } from '@/domain/names'
 import type { CropCycle } from '@/domain/records'
 import type { Totals } from '@/domain/totals'
@@ -62,6 +62,8 @@ function yieldIn(unit: YieldUnit, { actualYield, yieldUnit }: CropCycle): number
 
 export interface YearResult extends Totals {
   year: number
+  /** Expense apart from labour used. */
+  otherExpensePaise: Paise
   /** In the comparison's unit. Null unless every cycle of the year has a yield that converts to it. */
   harvest: number | null
   costPerUnitPaise: Paise | null
@@ -86,6 +88,7 @@ export function compareYears(cycles: readonly CropCycle[], totals: ReadonlyMap<s
       expensePaise: sumOf('expensePaise'),
       wagesPaise: sumOf('wagesPaise'),
       netPaise: sumOf('netPaise'),
+      otherExpensePaise: paise(sumOf('expensePaise') - sumOf('wagesPaise')),
       harvest,
       costPerUnitPaise: costPerUnit(sumOf('expensePaise'), harvest),
     }

@@ -115,7 +115,8 @@ export interface RankedDues extends Dues {
   /** Those who are owed the most, the largest first. */
   largest: WorkerAccount[]
   /** Everyone else who is owed. */
-  others: { count: number; owedPaise: Paise }
+  others: WorkerAccount[]
+  othersPaise: Paise
 }
 
 export function rankDues(accounts: readonly WorkerAccount[], most: number): RankedDues {
@@ -124,6 +125,7 @@ export function rankDues(accounts: readonly WorkerAccount[], most: number): Rank
   return {
     ...totalDues(accounts),
     largest: owed.slice(0, most),
-    others: { count: others.length, owedPaise: totalDues(others).owedPaise },
+    others,
+    othersPaise: totalDues(others).owedPaise,
   }
 }

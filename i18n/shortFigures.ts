@@ -14,3 +14,9 @@ export function shortNumberLabel(t: Translate, value: number): string {
 export function shortMoneyLabel(t: Translate, amountPaise: number): string {
   return `${amountPaise < 0 ? '−' : ''}₹${shortNumberLabel(t, Math.abs(amountPaise) / 100)}`
 }
+
+/** 42%. A share that is neither nothing nor everything never rounds to either. */
+export function percentLabel(share: number): string {
+  if (share < 0.01) return '<1%'
+  return share > 0.99 && share < 1 ? '>99%' : `${Math.round(share * 100)}%`
+}

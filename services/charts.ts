@@ -3,6 +3,7 @@ import { tallyDays, tallyEntries, tallyWorkerMoney } from '@/db/tallies'
 import { accountOf } from '@/domain/accounts'
 import { addDays, earlierDay, type Day } from '@/domain/days'
 import type { Period } from '@/domain/periods'
+import type { Worker } from '@/domain/records'
 import { totalsOf, type Totals } from '@/domain/totals'
 import {
   duesAtMonthEnds,
@@ -42,6 +43,7 @@ export async function readMoneyCharts(db: Reader, period: Period, today: Day): P
 export interface DuesCharts {
   /** The period's last day, or today if that is earlier. */
   day: Day
+  workers: readonly Worker[]
   ranked: RankedDues
   monthEnds: MonthEndDues[]
 }
@@ -57,6 +59,7 @@ export async function readDuesCharts(db: Reader, period: Period, today: Day): Pr
   ])
   return {
     day,
+    workers: accounts.map(({ worker }) => worker),
     ranked: rankDues(accounts, WORKERS_CHARTED),
     monthEnds: duesAtMonthEnds(accounts, { days, money }, ends),
   }

@@ -1,10 +1,18 @@
 import { useNavigation } from '@react-navigation/native'
-import type { ReactElement } from 'react'
+import { useMemo, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { MonthEndsCard, WorkerDuesCard } from '@/app/reports/DuesCards'
+import { SharesCard, TrendCard } from '@/app/reports/MoneyCards'
+import { PeriodPicker } from '@/components/PeriodPicker'
 import { Stack } from '@/components/ui/Layout'
+import { List } from '@/components/ui/List'
 import { Screen } from '@/components/ui/Screen'
 import { Shortcuts } from '@/components/ui/Shortcuts'
+import { useQuery } from '@/hooks/useQuery'
+import { readDuesCharts, readMoneyCharts } from '@/services/charts'
+import { setReportPeriod, useReportPeriod } from '@/store/reportPeriod'
+import { useToday } from '@/store/today'
 
 function ReportLinks(): ReactElement {
   const { t } = useTranslation()
@@ -15,18 +23,50 @@ function ReportLinks(): ReactElement {
         items={[
           { label: t('reports.statement'), icon: 'document', tone: 'teal', onPress: () => navigate('Statement') },
           { label: t('reports.financial'), icon: 'rupee', tone: 'green', onPress: () => navigate('FinancialReport') },
+        ]}
+      />
+      <Shortcuts
+        items={[
           { label: t('reports.labour.title'), icon: 'work', tone: 'amber', onPress: () => navigate('LabourByWork') },
+          { label: t('reports.compare.title'), icon: 'compare', tone: 'blue', onPress: () => navigate('Compare') },
         ]}
       />
     </Stack>
   )
 }
 
+const renderCard = ({ item }: { item: ReactElement }): ReactElement => item
+
 export function ReportsScreen(): ReactElement {
   const { t } = useTranslation()
+  const today = useToday()
+  const period = useReportPeriod()
+  // Two queries, so that the first charts do not wait for the dues.
+  const money = useQuery(readMoneyCharts, period, today)
+  const dues = useQuery(readDuesCharts, period, today)
+  const moneyCards = useMemo(
+    () => (money ? [<TrendCard key="trend" {...money} />, <SharesCard key="shares" {...money} />] : []),
+    [money],
+  )
+  const duesCards = useMemo(
+    () => (dues ? [<WorkerDuesCard key="dues" {...dues} />, <MonthEndsCard key="monthEnds" {...dues} />] : []),
+    [dues],
+  )
   return (
-    <Screen tab title={t('tabs.Reports')}>
-      <ReportLinks />
+    <Screen tab title={t('tabs.Reports')} scroll={false}>
+      <List
+        testID="charts"
+        header={
+          <>
+            <ReportLinks />
+            <PeriodPicker value={period} onChange={setReportPeriod} />
+          </>
+        }
+        data={[...moneyCards, ...duesCards]}
+        renderItem={renderCard}
+        initialNumToRender={1}
+        maxToRenderPerBatch={1}
+      />
     </Screen>
   )
 }

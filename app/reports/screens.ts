@@ -1,7 +1,8 @@
+import { CompareScreen } from '@/app/reports/CompareScreen'
 import { LabourByWorkScreen } from '@/app/reports/LabourByWorkScreen'
 import { ReportsScreen } from '@/app/reports/ReportsScreen'
 import type { Screens, TabScreens } from '@/app/routes'
 
 export const reportsTab: TabScreens = { Reports: () => ReportsScreen }
 
-export const reportsScreens: Screens = { LabourByWork: () => LabourByWorkScreen }
+export const reportsScreens: Screens = { Compare: () => CompareScreen, LabourByWork: () => LabourByWorkScreen }

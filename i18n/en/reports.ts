@@ -24,6 +24,7 @@ export const reports = {
   },
   monthEnds: {
     title: 'Dues at each month’s end',
+    span: 'All workers together, for up to 12 months.',
     empty: 'Nothing was due at the end of these months',
   },
   labour: {

@@ -26,6 +26,7 @@ export const reports: typeof english = {
   },
   monthEnds: {
     title: 'महीने के अंत में देना बाकी',
+    span: 'सब मज़दूरों का मिलाकर, 12 महीनों तक।',
     empty: 'इन महीनों के अंत में कुछ देना बाकी नहीं था',
   },
   labour: {

@@ -26,6 +26,7 @@ export const reports: typeof english = {
   },
   monthEnds: {
     title: 'महिनाअखेरचे देणे बाकी',
+    span: 'सर्व मजुरांचे मिळून, 12 महिन्यांपर्यंत.',
     empty: 'या महिन्यांच्या अखेरीस काहीच देणे बाकी नव्हते',
   },
   labour: {

@@ -1,0 +1,76 @@
+import { useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { ComparisonChart, ComparisonTable } from '@/app/reports/ComparisonCards'
+import type { RouteProps } from '@/app/routes'
+import { FarmFilter } from '@/components/FarmFilter'
+import { EmptyState } from '@/components/ui/EmptyState'
+import { Columns, Stack } from '@/components/ui/Layout'
+import { ListSelector } from '@/components/ui/ListSelector'
+import { Screen } from '@/components/ui/Screen'
+import type { CompareChoice, CompareSubject } from '@/domain/compare'
+import { useQuery } from '@/hooks/useQuery'
+import { readComparison } from '@/services/compare'
+
+function CropAndSeason(props: CompareSubject & { onChange: (change: Partial<CompareChoice>) => void }): ReactElement {
+  const { crop, crops, season, seasons, onChange } = props
+  const { t } = useTranslation()
+  return (
+    <Columns>
+      <ListSelector
+        label={t('common.crop')}
+        options={crops.map((name) => ({ value: name, label: name }))}
+        value={crop}
+        onChange={(chosen) => onChange({ crop: chosen })}
+      />
+      <ListSelector
+        label={t('periods.season')}
+        options={seasons.map((value) => ({ value, label: t(`seasons.${value}`) }))}
+        value={season}
+        onChange={(chosen) => onChange({ crop, season: chosen })}
+      />
+    </Columns>
+  )
+}
+
+export function CompareScreen({ navigation, route: { params } }: RouteProps<'Compare'>): ReactElement {
+  const { t } = useTranslation()
+  const [choice, setChoice] = useState<CompareChoice>({ farmId: params?.farmId ?? null })
+  const page = useQuery(readComparison, choice, params?.cropCycleId)
+  const compared = page?.compared
+  const change = (some: Partial<CompareChoice>): void => setChoice({ ...choice, ...some })
+
+  function addCrop(): void {
+    const farmId = choice.farmId ?? compared?.cycles[0]?.farmId
+    if (farmId) navigation.navigate('CropForm', { farmId })
+    else navigation.popTo('Tabs', { screen: 'Farms' })
+  }
+
+  return (
+    <Screen title={t('reports.compare.title')}>
+      {page && (
+        <>
+          <Stack gap="sm">
+            <FarmFilter
+              farms={page.farms}
+              value={choice.farmId}
+              onChange={(farmId) => change({ farmId, crop: compared?.crop, season: compared?.season })}
+            />
+            {compared && <CropAndSeason {...compared} onChange={change} />}
+          </Stack>
+          {compared && compared.years.length > 1 ? (
+            <ComparisonChart {...compared} />
+          ) : (
+            <EmptyState
+              icon="compare"
+              title={t('reports.compare.needsTwo')}
+              message={t('reports.compare.needsTwoHint')}
+              action={{ label: t('reports.compare.addCrop'), onPress: addCrop }}
+            />
+          )}
+          {compared && <ComparisonTable {...compared} />}
+        </>
+      )}
+    </Screen>
+  )
+}

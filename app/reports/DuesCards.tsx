@@ -1,0 +1,121 @@
+import { useNavigation } from '@react-navigation/native'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { Bars } from '@/components/charts/Bars'
+import { CardRows, ChartCard } from '@/components/charts/ChartCard'
+import { FigureTable } from '@/components/charts/FigureTable'
+import { NumberBadge } from '@/components/charts/NumberBadge'
+import { Money } from '@/components/Money'
+import { Stack } from '@/components/ui/Layout'
+import { pick } from '@/components/ui/pick'
+import { Fact, Row } from '@/components/ui/Row'
+import { Txt } from '@/components/ui/Txt'
+import { tones } from '@/constants/tokens'
+import type { WorkerAccount } from '@/domain/accounts'
+import { formatMoneyShort } from '@/domain/money'
+import { dayLabel, shortMonthLabel } from '@/i18n/dates'
+import { workerCaption } from '@/i18n/workerLabels'
+import type { DuesCharts } from '@/services/charts'
+
+export function WorkerDuesCard({ day, ranked, workers }: DuesCharts): ReactElement {
+  const { t } = useTranslation()
+  const { navigate } = useNavigation()
+  const { largest, others } = ranked
+  const caption = t('reports.dues.on', { day: dayLabel(t, day) })
+  const othersTitle = t('reports.dues.others', { count: others.length })
+  const factsOf = ({ worker, balancePaise }: WorkerAccount): { caption: string; trailing: ReactElement } => ({
+    caption: workerCaption(t, worker, workers),
+    trailing: <Money amount={balancePaise} tone="amber" />,
+  })
+
+  async function showOthers(): Promise<void> {
+    const options = others.map((account) => ({
+      value: account.worker.id,
+      label: account.worker.name,
+      ...factsOf(account),
+    }))
+    const picked = await pick({ title: othersTitle, options })
+    if (picked) navigate('Ledger', { workerId: picked.value })
+  }
+
+  return (
+    <ChartCard testID="dues" title={t('reports.dues.title')} caption={caption}>
+      {largest.length === 0 ? (
+        <Txt>{t('reports.dues.empty')}</Txt>
+      ) : (
+        <>
+          <Bars
+            labels={largest.map((_, index) => String(index + 1))}
+            series={[{ label: t('standings.due'), tone: 'amber', values: largest.map((one) => one.balancePaise) }]}
+          />
+          <CardRows>
+            {largest.map((account, index) => (
+              <Row
+                key={account.worker.id}
+                flat
+                leading={<NumberBadge number={index + 1} color={tones.amber.ink} />}
+                title={account.worker.name}
+                {...factsOf(account)}
+                onPress={() => navigate('Ledger', { workerId: account.worker.id })}
+              />
+            ))}
+            {others.length > 0 && (
+              <Row
+                flat
+                title={othersTitle}
+                caption={t('common.seeAll')}
+                trailing={<Money amount={ranked.othersPaise} tone="amber" />}
+                testID="dues-others"
+                onPress={showOthers}
+              />
+            )}
+          </CardRows>
+        </>
+      )}
+      {(ranked.owedPaise > 0 || ranked.advancesPaise > 0) && (
+        <Stack gap="sm">
+          <Fact label={t('reports.dues.total')} testID="dues-total">
+            <Money amount={ranked.owedPaise} tone="amber" />
+          </Fact>
+          <Fact label={t('standings.advance')} testID="dues-advances">
+            <Money amount={ranked.advancesPaise} tone="blue" />
+          </Fact>
+        </Stack>
+      )}
+    </ChartCard>
+  )
+}
+
+export function MonthEndsCard({ monthEnds }: DuesCharts): ReactElement {
+  const { t } = useTranslation()
+  const owed = monthEnds.map((end) => end.owedPaise)
+  const hasDues = owed.some((amount) => amount > 0)
+  const hasAdvances = monthEnds.some((end) => end.advancesPaise > 0)
+  return (
+    <ChartCard
+      testID="month-ends"
+      title={t('reports.monthEnds.title')}
+      caption={t(hasDues ? 'reports.monthEnds.span' : 'reports.monthEnds.empty')}
+    >
+      {hasDues && (
+        <Bars
+          labels={monthEnds.map(({ day }) => shortMonthLabel(t, day))}
+          series={[{ label: t('standings.due'), tone: 'amber', values: owed }]}
+        />
+      )}
+      {(hasDues || hasAdvances) && (
+        <FigureTable
+          columns={[t('standings.due'), t('common.advance')]}
+          rows={monthEnds.map(({ day, owedPaise, advancesPaise }) => ({
+            label: dayLabel(t, day),
+            cells: [
+              { text: formatMoneyShort(owedPaise), tone: 'amber', testID: `due-${day}` },
+              { text: formatMoneyShort(advancesPaise), tone: 'blue' },
+            ],
+          }))}
+        />
+      )}
+    </ChartCard>
+  )
+}

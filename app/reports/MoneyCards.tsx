@@ -1,0 +1,81 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { CardRows, ChartCard } from '@/components/charts/ChartCard'
+import { FigureTable, type TableRow } from '@/components/charts/FigureTable'
+import { Lines } from '@/components/charts/Lines'
+import { NumberBadge } from '@/components/charts/NumberBadge'
+import { Pie, sliceColor } from '@/components/charts/Pie'
+import { Money } from '@/components/Money'
+import { Fact, Row } from '@/components/ui/Row'
+import { yearOf } from '@/domain/days'
+import { formatMoneyShort } from '@/domain/money'
+import type { Totals } from '@/domain/totals'
+import { shortMonthLabel } from '@/i18n/dates'
+import { percentLabel } from '@/i18n/shortFigures'
+import type { MoneyCharts } from '@/services/charts'
+
+const cellsOf = (totals: Totals, name: string): TableRow['cells'] => [
+  { text: formatMoneyShort(totals.incomePaise), tone: 'green', testID: `income-${name}` },
+  { text: formatMoneyShort(totals.expensePaise), tone: 'red', testID: `expense-${name}` },
+]
+
+export function TrendCard({ totals, trend: { by, steps } }: MoneyCharts): ReactElement {
+  const { t } = useTranslation()
+  const title = t(`reports.trend.${by}`)
+  if (steps.length === 0) return <ChartCard testID="trend" title={title} caption={t('reports.trend.empty')} />
+
+  const nameOf = (day: string, between: string): string =>
+    by === 'year' ? String(yearOf(day)) : `${shortMonthLabel(t, day)}${between}${yearOf(day)}`
+  const monthsRepeat = steps.length > 12
+  const rows = steps.map((step) => ({ label: nameOf(step.from, ' '), cells: cellsOf(step, step.from.slice(0, 7)) }))
+  return (
+    <ChartCard testID="trend" title={title} caption={t('reports.trend.withWages')}>
+      <Lines
+        labels={steps.map(({ from }) =>
+          by === 'year' || monthsRepeat ? nameOf(from, '\n') : shortMonthLabel(t, from),
+        )}
+        series={[
+          { label: t('kinds.income'), tone: 'green', values: steps.map((step) => step.incomePaise) },
+          { label: t('kinds.expense'), tone: 'red', values: steps.map((step) => step.expensePaise) },
+        ]}
+      />
+      <FigureTable
+        columns={[t('kinds.income'), t('kinds.expense')]}
+        rows={[...rows, { label: t('common.total'), cells: cellsOf(totals, 'total'), strong: true }]}
+      />
+      <Fact label={t('common.net')} testID="trend-net">
+        <Money amount={totals.netPaise} tone="signed" />
+      </Fact>
+    </ChartCard>
+  )
+}
+
+export function SharesCard({ totals, shares }: MoneyCharts): ReactElement {
+  const { t } = useTranslation()
+  const title = t('reports.shares.title')
+  if (shares.length === 0) return <ChartCard testID="shares" title={title} caption={t('reports.shares.empty')} />
+
+  const slices = shares.flatMap(({ share }) => share ?? [])
+  return (
+    <ChartCard testID="shares" title={title}>
+      {slices.length > 0 && <Pie shares={slices} />}
+      <CardRows>
+        {shares.map(({ category, amountPaise, share }, index) => (
+          <Row
+            key={category}
+            flat
+            leading={share === null ? undefined : <NumberBadge number={index + 1} color={sliceColor(index)} />}
+            title={category === 'wages' ? t('common.wagesPaid') : t(`categories.${category}`)}
+            caption={share === null ? t('reports.shares.returned') : percentLabel(share)}
+            trailing={<Money amount={amountPaise} />}
+            testID={`share-${category}`}
+          />
+        ))}
+      </CardRows>
+      <Fact label={t('common.total')} testID="shares-total">
+        <Money amount={totals.expensePaise} tone="red" />
+      </Fact>
+    </ChartCard>
+  )
+}
