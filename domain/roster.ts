@@ -2,7 +2,7 @@ import groupBy from 'lodash/groupBy'
 
 import type { WorkerAccount } from '@/domain/accounts'
 import type { Day } from '@/domain/days'
-import { nameKey, sortByName } from '@/domain/names'
+import { nameKey, nameMatches, sortByName } from '@/domain/names'
 import type { Worker } from '@/domain/records'
 
 export function hasLeft({ active, endDate }: Worker, today: Day): boolean {
@@ -12,6 +12,25 @@ export function hasLeft({ active, endDate }: Worker, today: Day): boolean {
 /** A worker who left stays in the list until the account is settled. */
 export function isListed({ worker, balancePaise }: WorkerAccount, today: Day): boolean {
   return !hasLeft(worker, today) || balancePaise !== 0
+}
+
+export const WORKER_FILTERS = ['all', 'daily', 'fixedPay', 'left'] as const
+export type WorkerFilter = (typeof WORKER_FILTERS)[number]
+
+/** A search also finds those who left and were settled, since the farmer is asking for them by name. */
+export function filterAccounts(
+  accounts: readonly WorkerAccount[],
+  { filter, search }: { filter: WorkerFilter; search: string },
+  today: Day,
+): WorkerAccount[] {
+  const searching = search.trim() !== ''
+  return accounts.filter((account) => {
+    const { kind, name, note, phone } = account.worker
+    if (searching && ![name, note, phone].some((text) => text && nameMatches(text, search))) return false
+    if (filter === 'left') return hasLeft(account.worker, today)
+    const ofKind = filter === 'all' || (kind === 'daily') === (filter === 'daily')
+    return ofKind && (searching || isListed(account, today))
+  })
 }
 
 export function byWorkerName<Item extends { worker: Worker }>(items: readonly Item[]): Item[] {

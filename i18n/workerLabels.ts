@@ -3,10 +3,11 @@ import truncate from 'lodash/truncate'
 import { MAX_NAME_LENGTH } from '@/constants/limits'
 import type { WorkerKind } from '@/domain/choices'
 import { formatMoneyShort, type Paise } from '@/domain/money'
+import type { DatedRate } from '@/domain/rates'
 import type { Worker } from '@/domain/records'
 import { workersNamed } from '@/domain/roster'
 import { currentRate } from '@/domain/wages'
-import { dayLabel } from '@/i18n/dates'
+import { dayLabel, rangeLabel } from '@/i18n/dates'
 import { joined } from '@/i18n/labels'
 import type { Translate } from '@/i18n/translator'
 
@@ -34,4 +35,9 @@ export function namesakeMark(t: Translate, worker: Worker, everyone: readonly Wo
 /** ₹400 a day, and for a namesake what tells them apart. */
 export function workerCaption(t: Translate, worker: Worker, everyone: readonly Worker[]): string {
   return joined(rateLabel(t, worker.kind, currentRate(worker)), namesakeMark(t, worker, everyone))
+}
+
+/** 1 Jun – 4 Jul 2025, or for the oldest rate: Until 31 May 2025 */
+export function rateDatesLabel(t: Translate, { firstDay, lastDay }: DatedRate): string {
+  return firstDay ? rangeLabel(t, { from: firstDay, to: lastDay }) : t('workers.until', { date: dayLabel(t, lastDay) })
 }

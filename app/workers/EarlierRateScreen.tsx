@@ -1,0 +1,94 @@
+import { useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import type { RouteProps } from '@/app/routes'
+import { BalanceAfter } from '@/app/workers/BalanceAfter'
+import { Question } from '@/app/workers/Question'
+import { DayField } from '@/components/forms/DayField'
+import { FormScreen, PendingScreen } from '@/components/forms/FormScreen'
+import { AmountField } from '@/components/forms/TextField'
+import { Button } from '@/components/ui/Button'
+import { Card } from '@/components/ui/Card'
+import { Fact } from '@/components/ui/Row'
+import { laterDay } from '@/domain/days'
+import { amountText } from '@/domain/money'
+import type { FormValues, Parsed, Source } from '@/domain/parse/parser'
+import { parseRateCorrection } from '@/domain/parse/workerForm'
+import { datedRates, isAway, rateAfter, withEarlierRate, withoutEarlierRate, type DatedRate } from '@/domain/rates'
+import type { EarlierRate } from '@/domain/records'
+import { balanceAs, type WorkerFile } from '@/domain/workerEdits'
+import { useForm } from '@/hooks/useForm'
+import { useQueryOnce } from '@/hooks/useQuery'
+import { dayLabel } from '@/i18n/dates'
+import { rateLabel } from '@/i18n/workerLabels'
+import { changeWorker, readWorkerFile } from '@/services/workers'
+import { present } from '@/store/overlays'
+import { useToday } from '@/store/today'
+
+function RateForm({ file, rate }: { file: WorkerFile; rate: DatedRate }): ReactElement {
+  const { t } = useTranslation()
+  const today = useToday()
+  const { worker } = file
+  const { lastDay } = rate
+  const parse = (values: object, source: Source): Parsed<EarlierRate> => parseRateCorrection(rate, values, source)
+  const form = useForm<FormValues<EarlierRate>, EarlierRate>({
+    initial: () => ({ lastDay, ratePaise: amountText(rate.ratePaise) }),
+    labels: { ratePaise: t(`workers.pay.${worker.kind}`), lastDay: t('periods.to') },
+    parse,
+  })
+  const parsed = parse(form.values, { from: 'form', today })
+
+  const save = (): Promise<void> =>
+    form.submit(async (corrected, book) => ({
+      undo: await changeWorker(book, worker.id, (stored) => withEarlierRate(stored, lastDay, corrected)),
+    }))
+
+  const remove = (): Promise<void> =>
+    form.finish(async (book) => {
+      const agreed = await present<true>((close) => (
+        <Question
+          danger
+          title={t(isAway(rate) ? 'workers.earlier.removeAway' : 'workers.earlier.removeRate')}
+          message={t('workers.earlier.takesOver', { rate: rateLabel(t, worker.kind, rateAfter(worker, lastDay)) })}
+          answer={{ label: t('common.delete'), onPress: () => close(true) }}
+          onCancel={() => close(null)}
+        >
+          <BalanceAfter balance={balanceAs(withoutEarlierRate(worker, lastDay), file, today)} testID="balance-without" />
+        </Question>
+      ))
+      if (!agreed) return null
+      const undo = await changeWorker(book, worker.id, (stored) => withoutEarlierRate(stored, lastDay))
+      return { message: t('workers.earlier.removed'), undo }
+    })
+
+  return (
+    <FormScreen
+      form={form}
+      accent="teal"
+      title={t(isAway(rate) ? 'workers.earlier.away' : 'workers.earlier.title')}
+      subtitle={worker.name}
+      summary={
+        parsed.ok && <BalanceAfter balance={balanceAs(withEarlierRate(worker, lastDay, parsed.record), file, today)} />
+      }
+      onSave={save}
+    >
+      <Card>
+        {!isAway(rate) && <AmountField {...form.field('ratePaise')} />}
+        {rate.firstDay && <Fact label={t('periods.from')}>{dayLabel(t, rate.firstDay)}</Fact>}
+        <DayField {...form.field('lastDay')} latest={laterDay(lastDay, rate.latestLastDay)} />
+      </Card>
+      <Button look="soft" accent="red" icon="delete" label={t('common.delete')} onPress={remove} />
+    </FormScreen>
+  )
+}
+
+export function EarlierRateScreen({ route }: RouteProps<'EarlierRateForm'>): ReactElement {
+  const { t } = useTranslation()
+  const today = useToday()
+  const { workerId, lastDay } = route.params
+  const [openedOn] = useState(today)
+  const file = useQueryOnce(readWorkerFile, workerId, openedOn)
+  const rate = file && datedRates(file.worker, today).find((dated) => dated.lastDay === lastDay)
+  if (file && rate) return <RateForm file={file} rate={rate} />
+  return <PendingScreen record={file ? null : file} accent="teal" title={t('workers.earlier.title')} />
+}

@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { Heading } from '@/components/ui/Heading'
+import { Row, RowGroup } from '@/components/ui/Row'
+import { datedRates, isAway } from '@/domain/rates'
+import type { Worker } from '@/domain/records'
+import { rateDatesLabel, rateLabel } from '@/i18n/workerLabels'
+import { useToday } from '@/store/today'
+
+/** Newest first. Each opens to be corrected or removed. */
+export function EarlierRates({ worker }: { worker: Worker }): ReactElement | null {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const rates = datedRates(worker, useToday()).reverse()
+  if (rates.length === 0) return null
+  return (
+    <>
+      <Heading title={t('workers.earlier.heading')} />
+      <RowGroup>
+        {rates.map((rate) => (
+          <Row
+            key={rate.lastDay}
+            flat
+            icon={isAway(rate) ? 'clock' : 'rupee'}
+            tone={isAway(rate) ? 'slate' : 'teal'}
+            title={isAway(rate) ? t('workers.earlier.away') : rateLabel(t, worker.kind, rate.ratePaise)}
+            caption={rateDatesLabel(t, rate)}
+            onPress={() => navigation.navigate('EarlierRateForm', { workerId: worker.id, lastDay: rate.lastDay })}
+          />
+        ))}
+      </RowGroup>
+    </>
+  )
+}

@@ -1,0 +1,64 @@
+import { useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { BalanceAfter } from '@/app/workers/BalanceAfter'
+import { Question } from '@/app/workers/Question'
+import { DayField } from '@/components/forms/DayField'
+import type { Day } from '@/domain/days'
+import { afterComingBack, afterLeaving, offeredLastDay, timeAway } from '@/domain/rates'
+import { balanceAs, type WorkerFile } from '@/domain/workerEdits'
+import { rangeLabel } from '@/i18n/dates'
+import { useToday } from '@/store/today'
+
+interface DayQuestionProps {
+  file: WorkerFile
+  close: (day: Day | null) => void
+}
+
+export function LastDayQuestion({ file, close }: DayQuestionProps): ReactElement {
+  const { t } = useTranslation()
+  const today = useToday()
+  const { worker } = file
+  const [day, setDay] = useState(offeredLastDay(worker, today))
+  const tooEarly = day < worker.startDate
+  return (
+    <Question
+      title={t('workers.leaving.question', { name: worker.name })}
+      message={t('workers.leaving.message')}
+      answer={{ label: t('workers.leaving.mark'), disabled: tooEarly, onPress: () => close(day) }}
+      onCancel={() => close(null)}
+    >
+      <DayField
+        label={t('workers.lastDay')}
+        value={day}
+        onChange={setDay}
+        problem={tooEarly ? 'endBeforeStart' : undefined}
+      />
+      {!tooEarly && <BalanceAfter balance={balanceAs(afterLeaving(worker, day), file, today)} testID="balance-left" />}
+    </Question>
+  )
+}
+
+/** For an annual worker, whose salary starts again on the day given. */
+export function ComingBackQuestion({ file, close }: DayQuestionProps): ReactElement {
+  const { t } = useTranslation()
+  const today = useToday()
+  const { worker } = file
+  const [day, setDay] = useState(today)
+  const away = timeAway(worker, day)
+  return (
+    <Question
+      title={t('workers.back.question', { name: worker.name })}
+      answer={{ label: t('workers.back.mark'), onPress: () => close(day) }}
+      onCancel={() => close(null)}
+    >
+      <DayField
+        label={t('workers.back.firstDay')}
+        value={day}
+        onChange={setDay}
+        hint={away ? t('workers.back.unpaid', { dates: rangeLabel(t, away) }) : t('workers.back.noGap')}
+      />
+      <BalanceAfter balance={balanceAs(afterComingBack(worker, day), file, today)} testID="balance-back" />
+    </Question>
+  )
+}

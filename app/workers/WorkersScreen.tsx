@@ -1,0 +1,101 @@
+import { useNavigation } from '@react-navigation/native'
+import { useCallback, useMemo, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { WorkersSummary } from '@/app/workers/WorkersSummary'
+import { Chips } from '@/components/ui/Chips'
+import { EmptyState } from '@/components/ui/EmptyState'
+import { List } from '@/components/ui/List'
+import { Screen, type ScreenProps } from '@/components/ui/Screen'
+import { SearchBox } from '@/components/ui/SearchBox'
+import { WorkerRow } from '@/components/workers/WorkerRow'
+import { filterAccounts, WORKER_FILTERS } from '@/domain/roster'
+import { useQuery } from '@/hooks/useQuery'
+import { readRoster, type Roster } from '@/services/roster'
+import { useToday } from '@/store/today'
+import { showAllWorkers, useWorkerList } from '@/store/workerList'
+
+function WorkerList({ accounts, everyone }: Roster): ReactElement {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const today = useToday()
+  const { filter, search } = useWorkerList()
+  const shown = useMemo(
+    () => filterAccounts(accounts, { filter, search: search ?? '' }, today),
+    [accounts, filter, search, today],
+  )
+  const open = useCallback((workerId: string) => navigation.navigate('Ledger', { workerId }), [navigation])
+
+  // The search box takes the summary's place, so that what it finds shows above the keyboard.
+  const header = (
+    <>
+      {search === null ? (
+        <WorkersSummary accounts={accounts} />
+      ) : (
+        <SearchBox autoFocus value={search} onChange={(text) => useWorkerList.setState({ search: text })} />
+      )}
+      <Chips
+        label={t('workers.show')}
+        options={WORKER_FILTERS.map((value) => ({ value, label: t(`workers.filters.${value}`) }))}
+        value={filter}
+        onChange={(value) => useWorkerList.setState({ filter: value })}
+      />
+    </>
+  )
+  return (
+    <List
+      header={header}
+      data={shown}
+      keyExtractor={({ worker }) => worker.id}
+      renderItem={({ item }) => <WorkerRow account={item} everyone={everyone} onOpen={open} />}
+      ListEmptyComponent={
+        search ? (
+          <EmptyState icon="search" title={t('common.noMatches')} message={t('workers.noMatchHint')} />
+        ) : (
+          <EmptyState icon="workers" title={t('workers.noneHere')} message={t('workers.noneHereHint')} />
+        )
+      }
+    />
+  )
+}
+
+export function WorkersScreen(): ReactElement {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const roster = useQuery(readRoster, useToday())
+  const searching = useWorkerList(({ search }) => search !== null)
+
+  const add = {
+    label: t('workers.add'),
+    onPress: (): void => {
+      // A filter left on would hide the new worker.
+      showAllWorkers()
+      navigation.navigate('WorkerForm')
+    },
+  }
+  const categories = {
+    label: t('workers.workCategories'),
+    icon: 'work',
+    onPress: () => navigation.navigate('WorkCategories'),
+  } as const
+  const search = {
+    label: t(searching ? 'common.close' : 'common.search'),
+    icon: searching ? 'close' : 'search',
+    onPress: () => useWorkerList.setState({ search: searching ? null : '' }),
+  } as const
+  const screen: ScreenProps = { tab: true, accent: 'teal', title: t('tabs.Workers'), actions: [categories] }
+
+  if (!roster) return <Screen {...screen} />
+  if (roster.accounts.length === 0) {
+    return (
+      <Screen {...screen}>
+        <EmptyState icon="workers" title={t('workers.emptyTitle')} message={t('workers.emptyMessage')} action={add} />
+      </Screen>
+    )
+  }
+  return (
+    <Screen {...screen} actions={[categories, search]} add={add} scroll={false}>
+      <WorkerList {...roster} />
+    </Screen>
+  )
+}

@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+
+import { LeadCard, LeadFigure } from '@/components/ui/Card'
+import { Shortcuts } from '@/components/ui/Shortcuts'
+import { Txt } from '@/components/ui/Txt'
+import { colors, radii, space } from '@/constants/tokens'
+import { totalDues, type WorkerAccount } from '@/domain/accounts'
+import { formatMoneyShort } from '@/domain/money'
+
+/** The dues and the three shortcuts, kept low so that workers show beneath them on a small phone. */
+export function WorkersSummary({ accounts }: { accounts: readonly WorkerAccount[] }): ReactElement {
+  const { t } = useTranslation()
+  const { navigate } = useNavigation()
+  const { owedPaise, advancesPaise } = totalDues(accounts)
+  return (
+    <>
+      <LeadCard>
+        <View style={styles.figures}>
+          <LeadFigure label={t('workers.totalDue')} value={formatMoneyShort(owedPaise)} testID="workers-due" />
+          <View accessible testID="workers-advances" style={styles.advances}>
+            <Txt variant="small" ink="onDarkSoft">
+              {t('workers.advancesOut')}
+            </Txt>
+            <Txt variant="amount" ink="onDark">
+              {formatMoneyShort(advancesPaise)}
+            </Txt>
+          </View>
+        </View>
+      </LeadCard>
+      <Shortcuts
+        items={[
+          { label: t('common.attendance'), icon: 'attendance', tone: 'teal', onPress: () => navigate('Attendance') },
+          { label: t('workers.payDay.title'), icon: 'payment', tone: 'amber', onPress: () => navigate('PayDay') },
+          { label: t('workers.monthSheet'), icon: 'table', tone: 'blue', onPress: () => navigate('MonthSheet') },
+        ]}
+      />
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  figures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.sm,
+  },
+  advances: {
+    maxWidth: '100%',
+    borderRadius: radii.row,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    backgroundColor: colors.shade,
+  },
+})

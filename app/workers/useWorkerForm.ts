@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next'
+
+import { newId } from '@/device/crypto'
+import type { Day } from '@/domain/days'
+import { amountText } from '@/domain/money'
+import { parseWorkerForm, type WorkerEntry, type WorkerValues } from '@/domain/parse/workerForm'
+import { NO_PLACE, type Worker } from '@/domain/records'
+import { useForm, type Form } from '@/hooks/useForm'
+
+export type WorkerForm = Form<WorkerValues, WorkerEntry>
+
+/** A daily labourer at the rate of the last one added, since a crew is mostly paid alike. */
+export function newWorker(everyone: readonly Worker[], startDate: Day): Worker {
+  return {
+    id: newId(),
+    name: '',
+    kind: 'daily',
+    dailyRatePaise: everyone.findLast(({ kind }) => kind === 'daily')?.dailyRatePaise ?? null,
+    salaryPaise: null,
+    earlierRates: [],
+    startDate,
+    endDate: null,
+    phone: null,
+    note: null,
+    ...NO_PLACE,
+    active: true,
+  }
+}
+
+export function useWorkerForm(start: () => Worker): WorkerForm {
+  const { t } = useTranslation()
+  return useForm<WorkerValues, WorkerEntry>({
+    initial: () => {
+      const worker = start()
+      return {
+        ...worker,
+        dailyRatePaise: amountText(worker.dailyRatePaise),
+        salaryPaise: amountText(worker.salaryPaise),
+        openingId: newId(),
+        openingPaise: '',
+        openingKind: 'openingDue',
+      }
+    },
+    labels: (values) => ({
+      kind: t('workers.kind'),
+      name: t('common.name'),
+      dailyRatePaise: t('workers.pay.daily'),
+      salaryPaise: t(`workers.pay.${values.kind}`),
+      startDate: t('workers.startDate'),
+      openingPaise: t(values.kind === 'daily' ? 'workers.opening.balance' : 'workers.opening.alreadyPaid'),
+      openingKind: t('workers.opening.which'),
+      endDate: t('workers.lastDay'),
+      phone: t('workers.phone'),
+      note: t('common.note'),
+    }),
+    parse: parseWorkerForm,
+  })
+}

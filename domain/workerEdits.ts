@@ -1,0 +1,57 @@
+import { workerAccount, type WorkerTallies } from '@/domain/accounts'
+import type { Day } from '@/domain/days'
+import type { Paise } from '@/domain/money'
+import type { WorkerEntry } from '@/domain/parse/workerForm'
+import { withRateChange } from '@/domain/rates'
+import type { Worker } from '@/domain/records'
+import { currentRate } from '@/domain/wages'
+
+/** How many records of a worker there are, whatever their dates. */
+export interface WorkerHistory {
+  /** Present or half. */
+  daysMarked: number
+  /** Payments and adjustments. */
+  moneyLines: number
+}
+
+/** A worker with all that is needed to work out the balance under other rates and dates. */
+export interface WorkerFile {
+  worker: Worker
+  /** Days are counted date by date, so they can be priced wherever a rate ends. */
+  tallies: WorkerTallies
+  history: WorkerHistory
+}
+
+export function balanceAs(worker: Worker, { tallies }: Pick<WorkerFile, 'tallies'>, today: Day): Paise {
+  return workerAccount(worker, tallies, today).balancePaise
+}
+
+export function isKindLocked({ earlierRates }: Worker, { daysMarked, moneyLines }: WorkerHistory): boolean {
+  return daysMarked + moneyLines + earlierRates.length > 0
+}
+
+export const canDelete = ({ moneyLines }: WorkerHistory): boolean => moneyLines === 0
+
+/** Whether the farmer has to say if a changed rate is a correction or a new rate. A contract is only ever corrected. */
+export function rateNeedsAsking({ worker, history }: WorkerFile, typed: Worker): boolean {
+  if (typed.kind !== worker.kind || currentRate(typed) === currentRate(worker)) return false
+  return worker.kind === 'annual' || (worker.kind === 'daily' && history.daysMarked > 0)
+}
+
+/** The stored worker with the form's fields. A changed rate holds from `rateFrom`; null makes it a correction. */
+export function editedWorker(stored: Worker, typed: Worker, rateFrom: Day | null, today: Day): Worker {
+  // Taking the last day away, or putting it off, says that the worker has not left after all.
+  const staysOn = typed.endDate !== stored.endDate && (typed.endDate === null || typed.endDate > today)
+  const edited = { ...typed, earlierRates: stored.earlierRates, active: stored.active || staysOn }
+  if (typed.kind !== stored.kind || currentRate(typed) === currentRate(stored)) return edited
+  const atOldRate = { ...edited, dailyRatePaise: stored.dailyRatePaise, salaryPaise: stored.salaryPaise }
+  return withRateChange(atOldRate, { ratePaise: currentRate(typed), from: rateFrom })
+}
+
+/** The balance that saving the form would leave. Null when it would not move, or hangs on a question yet to be asked. */
+export function movedBalance(file: WorkerFile | null, { worker, opening }: WorkerEntry, today: Day): Paise | null {
+  if (!file) return balanceAs(worker, { tallies: { days: [], money: opening ? [opening] : [] } }, today) || null
+  if (rateNeedsAsking(file, worker)) return null
+  const after = balanceAs(editedWorker(file.worker, worker, null, today), file, today)
+  return after === balanceAs(file.worker, file, today) ? null : after
+}

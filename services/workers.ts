@@ -1,0 +1,67 @@
+import type { Book } from '@/db/book'
+import { remove, save, type Change, type Receipt } from '@/db/changes'
+import type { Reader } from '@/db/reader'
+import { tallyWorkerMoney } from '@/db/tallies'
+import { attendanceIds, countHistory, tallyDaysByDate } from '@/db/workers'
+import { FIRST_DAY, type Day } from '@/domain/days'
+import type { WorkerEntry } from '@/domain/parse/workerForm'
+import type { Worker } from '@/domain/records'
+import { canDelete, isKindLocked, type WorkerFile } from '@/domain/workerEdits'
+import type { Directory } from '@/i18n/labels'
+import { readDirectory } from '@/services/directory'
+
+export async function readWorkerFile(db: Reader, workerId: string, today: Day): Promise<WorkerFile | null> {
+  const [worker, days, money, history] = await Promise.all([
+    db.get('workers', workerId),
+    tallyDaysByDate(db, workerId, today),
+    tallyWorkerMoney(db, { workerId, period: { from: FIRST_DAY, to: today } }),
+    countHistory(db, workerId),
+  ])
+  return worker && { worker, tallies: { days, money }, history }
+}
+
+export interface WorkerFormFacts {
+  /** Null for a new worker. */
+  file: WorkerFile | null
+  everyone: readonly Worker[]
+  directory: Directory
+}
+
+/** Null when the worker is no longer there. */
+export async function readWorkerForm(db: Reader, id: string | null, today: Day): Promise<WorkerFormFacts | null> {
+  const [file, everyone, directory] = await Promise.all([
+    id === null ? null : readWorkerFile(db, id, today),
+    db.list('workers'),
+    readDirectory(db),
+  ])
+  return id !== null && !file ? null : { file, everyone, directory }
+}
+
+export function addWorker(book: Book, { worker, opening }: WorkerEntry): Promise<Receipt> {
+  return book.commit([save('workers', worker), ...(opening ? [save('workerAdjustments', opening)] : [])])
+}
+
+async function removeAttendance(db: Reader, workerId: string): Promise<Change[]> {
+  return (await attendanceIds(db, workerId)).map((id) => remove('attendance', id))
+}
+
+/** `change` gets the worker as stored at the moment of writing, so a form left open overwrites no rate. */
+export function changeWorker(book: Book, id: string, change: (stored: Worker) => Worker): Promise<Receipt> {
+  return book.commit(async (db) => {
+    const stored = await db.get('workers', id)
+    if (!stored) throw new Error('The worker is gone')
+    const changed = change(stored)
+    if (changed.kind === stored.kind) return [save('workers', changed)]
+    if (isKindLocked(stored, await countHistory(db, id))) throw new Error('A worker with history keeps their kind')
+    // Only absences are left, which the attendance sheet wrote by itself.
+    return [save('workers', changed), ...(await removeAttendance(db, id))]
+  })
+}
+
+/** Takes the worker's attendance too. */
+export function deleteWorker(book: Book, id: string): Promise<Receipt> {
+  return book.commit(async (db) => {
+    if (!canDelete(await countHistory(db, id))) throw new Error('A worker with payments or adjustments stays')
+    return [remove('workers', id), ...(await removeAttendance(db, id))]
+  })
+}
