@@ -15,11 +15,13 @@ export interface FieldProps<Value> {
   problem?: Problem
 }
 
+type Labels<Values> = { [Field in keyof Values]?: string }
+
 interface FormOptions<Values, Row> {
   /** Called once, so the id made here stays with the form and a double tap saves one record. */
   initial: () => Values
   /** The fields' names, in the order in which they stand on the screen. */
-  labels: { [Field in keyof Values]?: string }
+  labels: Labels<Values> | ((values: Values) => Labels<Values>)
   parse: (values: Values, source: Source) => { ok: true; record: Row } | { ok: false; problems: Problems<Values> }
   /** Survives the app being killed. For money forms and the attendance sheet. */
   keepDraft?: boolean
@@ -59,7 +61,7 @@ export interface Form<Values, Row> extends FormState {
 type Refused<Values> = { problems?: Problems<Values>; complaint?: string }
 
 export function useForm<Values extends object, Row>(options: FormOptions<Values, Row>): Form<Values, Row> {
-  const { initial, labels, parse, keepDraft = false } = options
+  const { initial, parse, keepDraft = false } = options
   const { t } = useTranslation()
   const navigation = useNavigation()
   const today = useToday()
@@ -80,6 +82,7 @@ export function useForm<Values extends object, Row>(options: FormOptions<Values,
     draft?.keep(dirty ? values : null)
   }, [draft, dirty, values])
 
+  const labels = typeof options.labels === 'function' ? options.labels(values) : options.labels
   const parsed = tried ? parse(values, { from: 'form', today }) : null
   const problems: Problems<Values> = { ...(parsed && !parsed.ok ? parsed.problems : null), ...refused.problems }
   const wrong = ([...Object.keys(labels), ...Object.keys(problems)] as (keyof Values)[]).find((name) => problems[name])

@@ -6,7 +6,13 @@ import { TextBox } from '@/components/ui/TextBox'
 import { MAX_NAME_LENGTH } from '@/constants/limits'
 import { colors } from '@/constants/tokens'
 
-export function SearchBox({ value, onChange }: { value: string; onChange: (text: string) => void }): ReactElement {
+interface SearchBoxProps {
+  value: string
+  onChange: (text: string) => void
+  autoFocus?: boolean
+}
+
+export function SearchBox({ value, onChange, autoFocus }: SearchBoxProps): ReactElement {
   const { t } = useTranslation()
   return (
     <TextBox
@@ -16,6 +22,7 @@ export function SearchBox({ value, onChange }: { value: string; onChange: (text:
       value={value}
       onChangeText={onChange}
       maxLength={MAX_NAME_LENGTH}
+      autoFocus={autoFocus}
       autoCorrect={false}
       enterKeyHint="search"
     />

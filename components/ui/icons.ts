@@ -60,6 +60,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import Truck from 'lucide-react-native/icons/truck'
 import Undo2 from 'lucide-react-native/icons/undo-2'
 import Upload from 'lucide-react-native/icons/upload'
+import UserMinus from 'lucide-react-native/icons/user-minus'
 import UserPlus from 'lucide-react-native/icons/user-plus'
 import Users from 'lucide-react-native/icons/users'
 import Wallet from 'lucide-react-native/icons/wallet'
@@ -103,6 +104,7 @@ export const ICONS = {
   info: () => Info,
   language: () => Languages,
   leaf: () => Leaf,
+  leave: () => UserMinus,
   list: () => List,
   livestock: () => Cow,
   lock: () => Lock,
