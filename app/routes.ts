@@ -28,6 +28,7 @@ export type Routes = {
   LivestockResult: undefined
 
   WorkerForm: { id?: string; startDate?: Day } | undefined
+  EarlierRateForm: { workerId: string; lastDay: Day }
   PayDay: undefined
 
   Ledger: { workerId: string }

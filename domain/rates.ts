@@ -1,3 +1,5 @@
+import findLast from 'lodash/findLast'
+
 import { addDays, earlierDay, FIRST_DAY, LAST_DAY, type Day } from '@/domain/days'
 import { ZERO, type Paise } from '@/domain/money'
 import type { Period } from '@/domain/periods'
@@ -38,7 +40,7 @@ export interface RateChange {
 
 /** The first day of the current rate, looking back past any time away that interrupted it. */
 function currentRateStart(worker: Worker): Day {
-  const other = worker.earlierRates.findLast((rate) => !isAway(rate) && rate.ratePaise !== currentRate(worker))
+  const other = findLast(worker.earlierRates, (rate) => !isAway(rate) && rate.ratePaise !== currentRate(worker))
   return other ? addDays(other.lastDay, 1) : FIRST_DAY
 }
 

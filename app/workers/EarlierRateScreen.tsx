@@ -53,7 +53,10 @@ function RateForm({ file, rate }: { file: WorkerFile; rate: DatedRate }): ReactE
           answer={{ label: t('common.delete'), onPress: () => close(true) }}
           onCancel={() => close(null)}
         >
-          <BalanceAfter balance={balanceAs(withoutEarlierRate(worker, lastDay), file, today)} testID="balance-without" />
+          <BalanceAfter
+            balance={balanceAs(withoutEarlierRate(worker, lastDay), file, today)}
+            testID="balance-without"
+          />
         </Question>
       ))
       if (!agreed) return null

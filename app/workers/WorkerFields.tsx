@@ -56,7 +56,8 @@ const namesakesIn = ({ form: { values }, everyone }: FieldsProps): Worker[] =>
   workersNamed(everyone, values.name).filter(({ id }) => id !== values.id)
 
 /** The note comes up to the first card when it matters: it says what a contract is for, and tells namesakes apart. */
-const noteLeads = (props: FieldsProps): boolean => props.form.values.kind === 'contract' || namesakesIn(props).length > 0
+const noteLeads = (props: FieldsProps): boolean =>
+  props.form.values.kind === 'contract' || namesakesIn(props).length > 0
 
 function NoteField({ form }: { form: WorkerForm }): ReactElement {
   const { t } = useTranslation()

@@ -74,7 +74,7 @@ export function WorkersScreen(): ReactElement {
     },
   }
   const categories = {
-    label: t('workers.workCategories'),
+    label: t('attendance.work.title'),
     icon: 'work',
     onPress: () => navigation.navigate('WorkCategories'),
   } as const

@@ -34,7 +34,12 @@ export function WorkersSummary({ accounts }: { accounts: readonly WorkerAccount[
         items={[
           { label: t('common.attendance'), icon: 'attendance', tone: 'teal', onPress: () => navigate('Attendance') },
           { label: t('workers.payDay.title'), icon: 'payment', tone: 'amber', onPress: () => navigate('PayDay') },
-          { label: t('workers.monthSheet'), icon: 'table', tone: 'blue', onPress: () => navigate('MonthSheet') },
+          {
+            label: t('attendance.monthSheet.title'),
+            icon: 'table',
+            tone: 'blue',
+            onPress: () => navigate('MonthSheet'),
+          },
         ]}
       />
     </>

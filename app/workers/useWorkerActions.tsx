@@ -36,7 +36,9 @@ export function useWorkerActions(
       if (!rate) return null
       const edit = (stored: Worker): Worker => editedWorker(stored, typed, rate.from, currentDay())
       const step = await askStep({ ...file, worker: edit(file.worker) })
-      return step && { message: step.message, undo: await changeWorker(book, id, (stored) => step.change(edit(stored))) }
+      return (
+        step && { message: step.message, undo: await changeWorker(book, id, (stored) => step.change(edit(stored))) }
+      )
     })
   }
 

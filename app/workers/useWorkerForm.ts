@@ -1,3 +1,4 @@
+import findLast from 'lodash/findLast'
 import { useTranslation } from 'react-i18next'
 
 import { newId } from '@/device/crypto'
@@ -15,7 +16,7 @@ export function newWorker(everyone: readonly Worker[], startDate: Day): Worker {
     id: newId(),
     name: '',
     kind: 'daily',
-    dailyRatePaise: everyone.findLast(({ kind }) => kind === 'daily')?.dailyRatePaise ?? null,
+    dailyRatePaise: findLast(everyone, ({ kind }) => kind === 'daily')?.dailyRatePaise ?? null,
     salaryPaise: null,
     earlierRates: [],
     startDate,
