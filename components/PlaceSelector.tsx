@@ -48,6 +48,13 @@ export function placeOptions(
   return { usual: usual.map(option), others: others.map(option) }
 }
 
+/** Opens the sheet of farms and crops. Null when it is closed. */
+export async function pickPlace(t: Translate, directory: Directory, chosen: Place): Promise<Place | null> {
+  const { usual, others } = placeOptions(t, directory, chosen)
+  const picked = await pick({ title: t('common.farmAndCrop'), options: [...usual, ...others] })
+  return picked && picked.value
+}
+
 interface PlaceSelectorProps {
   directory: Directory
   value: Place
@@ -58,9 +65,8 @@ export function PlaceSelector({ directory, value, onChange }: PlaceSelectorProps
   const { t } = useTranslation()
   const label = t('common.farmAndCrop')
   async function choose(): Promise<void> {
-    const { usual, others } = placeOptions(t, directory, value)
-    const picked = await pick({ title: label, options: [...usual, ...others] })
-    if (picked) onChange(picked.value)
+    const place = await pickPlace(t, directory, value)
+    if (place) onChange(place)
   }
   return <Selector label={label} value={fullPlaceLabel(t, directory, value)} icon="place" onPress={choose} />
 }

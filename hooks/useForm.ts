@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
-import { useEffect, useRef, useState } from 'react'
+import { useCallback, useEffect, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import type { Problem, Problems, Source } from '@/domain/parse/parser'
@@ -25,6 +25,8 @@ interface FormOptions<Values, Row> {
   parse: (values: Values, source: Source) => { ok: true; record: Row } | { ok: false; problems: Problems<Values> }
   /** Survives the app being killed. For money forms and the attendance sheet. */
   keepDraft?: boolean
+  /** Whether there is anything to lose. Unless given, any difference from the start counts. */
+  isDirty?: (values: Values) => boolean
 }
 
 /** `next` takes the place of going back. */
@@ -49,7 +51,7 @@ export interface Form<Values, Row> extends FormState {
   values: Values
   problems: Problems<Values>
   set: (change: Partial<Values> | ((values: Values) => Partial<Values>)) => void
-  /** Starts again from `values`, which count as saved. */
+  /** Starts again from `values`, which count as saved. A form that has been saved can then be used again. */
   reset: (values: Values) => void
   field: <Field extends keyof Values>(name: Field) => FieldProps<Values[Field]>
   /** Parses, then saves. A commit on the given book clears the draft. Ending well shows a toast and goes back. */
@@ -61,7 +63,7 @@ export interface Form<Values, Row> extends FormState {
 type Refused<Values> = { problems?: Problems<Values>; complaint?: string }
 
 export function useForm<Values extends object, Row>(options: FormOptions<Values, Row>): Form<Values, Row> {
-  const { initial, parse, keepDraft = false } = options
+  const { initial, parse, keepDraft = false, isDirty } = options
   const { t } = useTranslation()
   const navigation = useNavigation()
   const today = useToday()
@@ -74,7 +76,7 @@ export function useForm<Values extends object, Row>(options: FormOptions<Values,
   const finished = useRef(false)
   const run = useAction(() => setRefused({ complaint: t('common.writeFailed') }))
 
-  const dirty = values !== start && JSON.stringify(values) !== JSON.stringify(start)
+  const dirty = isDirty ? isDirty(values) : values !== start && JSON.stringify(values) !== JSON.stringify(start)
   const drafted = useRef(fromDraft)
   useEffect(() => {
     if (finished.current || !(dirty || drafted.current)) return
@@ -89,12 +91,13 @@ export function useForm<Values extends object, Row>(options: FormOptions<Values,
   const problem = wrong && t(`problems.${problems[wrong] as Problem}`)
   const label = wrong && labels[wrong]
 
-  const set: Form<Values, Row>['set'] = (change) => {
+  const set: Form<Values, Row>['set'] = useCallback((change) => {
     setValues((old) => ({ ...old, ...(typeof change === 'function' ? change(old) : change) }))
     setRefused((old) => (old.problems || old.complaint ? {} : old))
-  }
+  }, [])
 
   function reset(fresh: Values): void {
+    finished.current = false
     setStart(fresh)
     setValues(fresh)
     setFromDraft(false)

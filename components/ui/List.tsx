@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react'
+import type { ReactElement, ReactNode, Ref } from 'react'
 import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native'
 
 import { contentStyle, useBottomRoom } from '@/components/ui/room'
@@ -7,6 +7,7 @@ import { space } from '@/constants/tokens'
 interface ListProps<Item> extends FlatListProps<Item> {
   /** Scrolls away above the rows. */
   header?: ReactNode
+  ref?: Ref<FlatList<Item>>
 }
 
 const Gap = (): ReactElement => <View style={styles.gap} />
