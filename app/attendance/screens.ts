@@ -1,4 +1,10 @@
+import { AttendanceScreen } from '@/app/attendance/AttendanceScreen'
+import { DayFormScreen } from '@/app/attendance/DayFormScreen'
 import { WorkCategoriesScreen } from '@/app/attendance/WorkCategoriesScreen'
 import type { Screens } from '@/app/routes'
 
-export const attendanceScreens: Screens = { WorkCategories: () => WorkCategoriesScreen }
+export const attendanceScreens: Screens = {
+  Attendance: () => AttendanceScreen,
+  DayForm: () => DayFormScreen,
+  WorkCategories: () => WorkCategoriesScreen,
+}

@@ -123,6 +123,7 @@ CREATE TABLE attendance (
 ) STRICT, WITHOUT ROWID;
 CREATE INDEX attendanceByWorker ON attendance (workerId, date, status, ratePaise);
 CREATE INDEX attendanceByCrop ON attendance (cropCycleId, workerId, status, ratePaise) WHERE cropCycleId IS NOT NULL;
+CREATE INDEX attendanceByOwnWage ON attendance (categoryId, date, ratePaise) WHERE ratePaise IS NOT NULL AND status <> 'absent';
 
 CREATE TABLE workerPayments (
   id TEXT PRIMARY KEY,

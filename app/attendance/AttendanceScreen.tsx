@@ -1,0 +1,116 @@
+import { useCallback, useMemo, useRef, useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View, type FlatList } from 'react-native'
+
+import { CrewBar } from '@/app/attendance/CrewBar'
+import { MarkRow } from '@/app/attendance/MarkRow'
+import { SheetDate } from '@/app/attendance/SheetDate'
+import { SheetFoot } from '@/app/attendance/SheetFoot'
+import { useSheetActions } from '@/app/attendance/useSheetActions'
+import { useSheetForm } from '@/app/attendance/useSheetForm'
+import type { RouteProps } from '@/app/routes'
+import { DraftNotice, FormScreen } from '@/components/forms/FormScreen'
+import { EmptyState } from '@/components/ui/EmptyState'
+import { Spread } from '@/components/ui/Layout'
+import { List } from '@/components/ui/List'
+import { Screen } from '@/components/ui/Screen'
+import { SearchBox } from '@/components/ui/SearchBox'
+import { Txt } from '@/components/ui/Txt'
+import { billOf, crewOf, sheetRows, type Bill, type SheetRow } from '@/domain/attendanceSheet'
+import { formatMoneyShort } from '@/domain/money'
+import { nameMatches } from '@/domain/names'
+import { useQuery } from '@/hooks/useQuery'
+import { readSheet } from '@/services/attendance'
+
+const SEARCH_FROM = 13
+
+const keyOf = ({ worker }: SheetRow): string => worker.id
+
+function Totals({ heads, wagesPaise }: Bill): ReactElement {
+  const { t } = useTranslation()
+  return (
+    <View accessible testID="wage-bill">
+      <Spread
+        left={<Txt variant="strong">{t('attendance.sheet.heads', { heads })}</Txt>}
+        right={
+          <Txt variant="amount" ink="teal" align="right">
+            {t('attendance.sheet.bill', { amount: formatMoneyShort(wagesPaise) })}
+          </Txt>
+        }
+      />
+    </View>
+  )
+}
+
+export function AttendanceScreen({ route }: RouteProps<'Attendance'>): ReactElement {
+  const { t } = useTranslation()
+  const list = useRef<FlatList<SheetRow>>(null)
+  const showChips = (): void => list.current?.scrollToOffset({ offset: 0 })
+  const { form, date, save, changeDate } = useSheetForm(route.params?.date, showChips)
+  const { crew: chosen, changes } = form.values
+  const facts = useQuery(readSheet, date)
+  const actions = useSheetActions({
+    facts: facts?.day.date === date ? facts : undefined,
+    sheet: form.values,
+    set: form.set,
+  })
+
+  const [typed, setTyped] = useState('')
+  const canSearch = (facts?.day.listed.length ?? 0) >= SEARCH_FROM
+  const search = canSearch ? typed : ''
+  const found = useMemo(
+    () => facts?.day.listed.map(({ worker }) => !search || nameMatches(worker.name, search)),
+    [facts, search],
+  )
+  const searchBox = useMemo(() => canSearch && <SearchBox value={typed} onChange={setTyped} />, [canSearch, typed])
+  const crew = useMemo(() => facts && crewOf(facts.day, { crew: chosen }), [facts, chosen])
+  const renderRow = useCallback(
+    ({ item }: { item: SheetRow }) => (facts ? <MarkRow {...item} facts={facts} actions={actions} /> : null),
+    [facts, actions],
+  )
+
+  const frame = {
+    title: t('common.attendance'),
+    titleControl: <SheetDate date={date} onChange={changeDate} />,
+    accent: 'teal',
+  } as const
+  if (!facts || !crew) return <Screen {...frame} />
+  if (facts.day.listed.length === 0) {
+    return (
+      <Screen {...frame}>
+        <EmptyState
+          icon="workers"
+          title={t('attendance.sheet.noWorkers')}
+          message={t('attendance.sheet.noWorkersHint')}
+        />
+        <SheetFoot facts={facts} />
+      </Screen>
+    )
+  }
+
+  const rows = sheetRows(facts.day, { changes })
+  return (
+    <FormScreen {...frame} scroll={false} form={form} onSave={save} summary={<Totals {...billOf(facts.day, rows)} />}>
+      <List
+        ref={list}
+        data={rows.filter((_, index) => found?.[index])}
+        keyExtractor={keyOf}
+        renderItem={renderRow}
+        initialNumToRender={4}
+        header={
+          <>
+            <DraftNotice form={form} />
+            <CrewBar facts={facts} crew={crew} actions={actions} />
+            {searchBox}
+          </>
+        }
+        ListEmptyComponent={
+          <Txt variant="caption" align="center">
+            {t('common.noMatches')}
+          </Txt>
+        }
+        ListFooterComponent={<SheetFoot facts={facts} />}
+      />
+    </FormScreen>
+  )
+}

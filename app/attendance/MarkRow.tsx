@@ -1,0 +1,75 @@
+import { memo, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+
+import type { SheetActions } from '@/app/attendance/useSheetActions'
+import { Icon } from '@/components/ui/Icon'
+import { Spread } from '@/components/ui/Layout'
+import { Touch } from '@/components/ui/Touch'
+import { Txt } from '@/components/ui/Txt'
+import { StatusSwitch } from '@/components/work/StatusSwitch'
+import { colors, radii, shadows, sizes, space, tones } from '@/constants/tokens'
+import type { SheetRow } from '@/domain/attendanceSheet'
+import { hasWorked, lacksWork, markPay } from '@/domain/marks'
+import { formatMoneyShort } from '@/domain/money'
+import { rateOn } from '@/domain/wages'
+import { joined, placeLabel, workLabelOf } from '@/i18n/labels'
+import { namesakeMark, rateLabel } from '@/i18n/workerLabels'
+import type { SheetFacts } from '@/services/attendance'
+
+interface MarkRowProps extends SheetRow {
+  facts: SheetFacts
+  actions: SheetActions
+}
+
+/** It is as tall Absent as worked, so that marking one row does not move the next from under the thumb. */
+export const MarkRow = memo(function MarkRow({ worker, mark, facts, actions }: MarkRowProps): ReactElement {
+  const { t } = useTranslation()
+  const { directory, day } = facts
+  const worked = hasWorked(mark)
+  const name = joined(worker.name, namesakeMark(t, worker, facts.workers))
+  const pay = formatMoneyShort(markPay(worker, day.date, mark))
+  const work = workLabelOf(t, directory, mark.categoryId) || t('attendance.sheet.chooseWork')
+  const caption = worked ? joined(work, placeLabel(directory, mark)) : rateLabel(t, 'daily', rateOn(worker, day.date))
+
+  const title = <Txt variant="strong">{name}</Txt>
+  const detail = (
+    <Txt variant="caption" ink={lacksWork(mark) ? 'red' : worked ? 'teal' : undefined}>
+      {caption}
+    </Txt>
+  )
+  return (
+    <View testID={`mark-${worker.id}`} style={styles.card}>
+      {worked ? (
+        <Touch
+          aria-label={joined(name, caption, pay)}
+          onPress={() => actions.editRow({ worker, mark })}
+          style={styles.words}
+        >
+          <Spread
+            left={title}
+            right={
+              <View style={styles.pay}>
+                <Txt variant="amount">{pay}</Txt>
+                <Icon name="edit" size={sizes.iconSmall} color={tones.teal.ink} />
+              </View>
+            }
+          />
+          {detail}
+        </Touch>
+      ) : (
+        <View style={styles.words}>
+          {title}
+          {detail}
+        </View>
+      )}
+      <StatusSwitch label={name} value={mark.status} onChange={(status) => actions.setStatus(worker.id, status)} />
+    </View>
+  )
+})
+
+const styles = StyleSheet.create({
+  card: { padding: space.xs, borderRadius: radii.button, backgroundColor: colors.card, boxShadow: shadows.row },
+  words: { minHeight: sizes.touch, justifyContent: 'center', paddingHorizontal: space.sm },
+  pay: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+})

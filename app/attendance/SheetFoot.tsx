@@ -1,0 +1,43 @@
+import { useNavigation } from '@react-navigation/native'
+import { memo, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+
+import { Money } from '@/components/Money'
+import { Button } from '@/components/ui/Button'
+import { Heading } from '@/components/ui/Heading'
+import { Row } from '@/components/ui/Row'
+import { space } from '@/constants/tokens'
+import { markPay } from '@/domain/marks'
+import { joined, workLabelOf } from '@/i18n/labels'
+import type { SheetFacts } from '@/services/attendance'
+
+/** Under the rows: those who count in the bill without being listed, and the ways to add to the sheet. */
+export const SheetFoot = memo(function SheetFoot({ facts }: { facts: SheetFacts }): ReactElement {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const { date, listed, hidden } = facts.day
+  return (
+    <View style={styles.foot}>
+      {hidden.length > 0 && <Heading title={t('attendance.sheet.leftButMarked')} />}
+      {hidden.map(({ worker, mark }) => (
+        <Row
+          key={worker.id}
+          title={worker.name}
+          caption={joined(t(`statuses.${mark.status}`), workLabelOf(t, facts.directory, mark.categoryId))}
+          trailing={<Money amount={markPay(worker, date, mark)} />}
+          onPress={() => navigation.navigate('DayForm', { workerId: worker.id, date })}
+        />
+      ))}
+      <Button
+        label={t('workers.add')}
+        icon="addWorker"
+        look={listed.length > 0 ? 'soft' : 'main'}
+        onPress={() => navigation.navigate('WorkerForm', { startDate: date })}
+      />
+      <Button label={t('attendance.work.title')} look="plain" onPress={() => navigation.navigate('WorkCategories')} />
+    </View>
+  )
+})
+
+const styles = StyleSheet.create({ foot: { gap: space.sm, paddingTop: space.md } })

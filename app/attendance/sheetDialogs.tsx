@@ -1,0 +1,85 @@
+import { useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { AmountField } from '@/components/forms/TextField'
+import { DayPay } from '@/components/work/DayPay'
+import { EntryDialog } from '@/components/work/EntryDialog'
+import { WorkFields } from '@/components/work/WorkFields'
+import type { SheetRow } from '@/domain/attendanceSheet'
+import type { Work } from '@/domain/marks'
+import { amountText, type Paise } from '@/domain/money'
+import { parseWage, parseWork, workValues } from '@/domain/parse/work'
+import { dayLabel } from '@/i18n/dates'
+import { joined } from '@/i18n/labels'
+import { namesakeMark } from '@/i18n/workerLabels'
+import type { SheetFacts } from '@/services/attendance'
+import { present } from '@/store/overlays'
+import { useToday } from '@/store/today'
+
+type Wage = Pick<Work, 'ratePaise'>
+
+function WageDialog({ wage, close }: { wage: Paise | null; close: (wage: Wage | null) => void }): ReactElement {
+  const { t } = useTranslation()
+  const [typed, setTyped] = useState(amountText(wage))
+  const [tried, setTried] = useState(false)
+  const parsed = parseWage({ ratePaise: typed }, { from: 'form', today: useToday() })
+  const submit = (): void => (parsed.ok ? close(parsed.record) : setTried(true))
+  return (
+    <EntryDialog
+      title={t('attendance.sheet.wage')}
+      message={t('attendance.sheet.crewWageMessage')}
+      onDone={submit}
+      onDismiss={() => close(null)}
+    >
+      <AmountField
+        autoFocus
+        label={t('common.amount')}
+        hint={t('attendance.sheet.crewWageHint')}
+        value={typed}
+        problem={tried && !parsed.ok ? parsed.problems.ratePaise : undefined}
+        onChange={setTyped}
+        onSubmitEditing={submit}
+      />
+    </EntryDialog>
+  )
+}
+
+export function askCrewWage(wage: Paise | null): Promise<Wage | null> {
+  return present<Wage>((close) => <WageDialog wage={wage} close={close} />)
+}
+
+interface RowDialogProps extends SheetRow {
+  facts: SheetFacts
+  close: (work: Work | null) => void
+}
+
+function RowDialog({ worker, mark, facts, close }: RowDialogProps): ReactElement {
+  const { t } = useTranslation()
+  const { date } = facts.day
+  const [values, setValues] = useState(workValues(mark))
+  const [tried, setTried] = useState(false)
+  const parsed = parseWork(values, { from: 'form', today: useToday() })
+  return (
+    <EntryDialog
+      title={worker.name}
+      message={joined(namesakeMark(t, worker, facts.workers), t(`statuses.${mark.status}`), dayLabel(t, date))}
+      onDone={() => (parsed.ok ? close(parsed.record) : setTried(true))}
+      onDismiss={() => close(null)}
+    >
+      <WorkFields
+        worker={worker}
+        date={date}
+        directory={facts.directory}
+        values={values}
+        problems={tried && !parsed.ok ? parsed.problems : {}}
+        onChange={(change) => setValues((old) => ({ ...old, ...change }))}
+      />
+      <DayPay worker={worker} date={date} status={mark.status} wage={values.ratePaise} />
+    </EntryDialog>
+  )
+}
+
+/** The work, place and wage of one row. */
+export function askRowWork(facts: SheetFacts, row: SheetRow): Promise<Work | null> {
+  return present<Work>((close) => <RowDialog {...row} facts={facts} close={close} />)
+}

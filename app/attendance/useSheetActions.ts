@@ -1,0 +1,72 @@
+import { useMemo } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { askWhoMoves } from '@/app/attendance/askWhoMoves'
+import { askRowWork } from '@/app/attendance/sheetDialogs'
+import {
+  allPresent,
+  changeRows,
+  moveRows,
+  sameAsLastTime,
+  setStatus,
+  type SavedDay,
+  type Sheet,
+  type SheetRow,
+} from '@/domain/attendanceSheet'
+import type { AttendanceStatus } from '@/domain/choices'
+import type { Day } from '@/domain/days'
+import type { Work } from '@/domain/marks'
+import { useSteady } from '@/hooks/useSteady'
+import type { SheetFacts } from '@/services/attendance'
+import { showToast } from '@/store/toasts'
+
+export interface SheetActions {
+  setStatus: (workerId: string, status: AttendanceStatus) => void
+  editRow: (row: SheetRow) => void
+  changeCrew: (change: Partial<Work>) => void
+  allPresent: () => void
+  sameAsLastTime: () => void
+}
+
+interface Standing {
+  /** Undefined until the day that the sheet shows has been read. */
+  facts: SheetFacts | undefined
+  sheet: Sheet
+  set: (change: (sheet: Sheet) => Sheet & { date: Day }) => void
+}
+
+/** The actions never change, so a mark redraws its own row and the totals, and nothing else. */
+export function useSheetActions(standing: Standing): SheetActions {
+  const { t } = useTranslation()
+  const latest = useSteady(() => standing)
+
+  return useMemo(() => {
+    // Marks take their date with them, so midnight cannot move them to another day.
+    function edit(change: (day: SavedDay, sheet: Sheet) => Sheet): void {
+      const { facts, set } = latest()
+      if (facts) set((sheet) => ({ ...change(facts.day, sheet), date: facts.day.date }))
+    }
+    return {
+      setStatus: (workerId, status) => edit((day, sheet) => setStatus(day, sheet, workerId, status)),
+      allPresent: () => edit(allPresent),
+      sameAsLastTime() {
+        const { facts } = latest()
+        if (!facts) return
+        const came = new Set(facts.lastTime.map(({ workerId }) => workerId))
+        if (facts.day.listed.some(({ worker }) => came.has(worker.id))) {
+          edit((day, sheet) => sameAsLastTime(day, sheet, facts.lastTime))
+        } else showToast({ text: t('attendance.sheet.nobodyLastTime'), bad: true })
+      },
+      async editRow(row) {
+        const { facts } = latest()
+        const work = facts && (await askRowWork(facts, row))
+        if (work) edit((day, sheet) => changeRows(day, sheet, [row.worker.id], work))
+      },
+      async changeCrew(change) {
+        const { facts, sheet: before } = latest()
+        const rows = facts && (await askWhoMoves(t, facts, before, change))
+        if (rows) edit((day, sheet) => moveRows(day, sheet, change, rows))
+      },
+    }
+  }, [t, latest])
+}

@@ -1,0 +1,67 @@
+import { useTranslation } from 'react-i18next'
+
+import { ask } from '@/components/ui/ask'
+import { newId } from '@/device/crypto'
+import type { Sheet } from '@/domain/attendanceSheet'
+import type { Day } from '@/domain/days'
+import { NO_WORK } from '@/domain/marks'
+import { parseSheetDate } from '@/domain/parse/work'
+import { useForm, type Form } from '@/hooks/useForm'
+import { useSteady } from '@/hooks/useSteady'
+import { dayLabel } from '@/i18n/dates'
+import { saveSheet } from '@/services/attendance'
+import { useToday } from '@/store/today'
+
+interface SheetValues extends Sheet {
+  /** Null follows today, past midnight too, until something is done on the sheet. */
+  date: Day | null
+}
+
+interface SheetForm {
+  form: Form<SheetValues, { date: Day }>
+  date: Day
+  save: () => void
+  changeDate: (date: Day) => void
+}
+
+export function useSheetForm(openedOn: Day | undefined, onWorkMissing: () => void): SheetForm {
+  const { t } = useTranslation()
+  const today = useToday()
+  const form = useForm<SheetValues, { date: Day }>({
+    initial: () => ({ date: openedOn ?? null, crew: NO_WORK, changes: [] }),
+    labels: { date: t('common.date') },
+    parse: (values, source) => parseSheetDate({ date: values.date ?? today }, source),
+    isDirty: ({ changes }) => changes.length > 0,
+    keepDraft: true,
+  })
+  const date = form.values.date ?? today
+
+  function save(next?: () => void): Promise<void> {
+    return form.submit(async (record, book) => {
+      const undo = await saveSheet(book, record.date, form.values, newId)
+      if (undo) return { message: t('attendance.sheet.saved'), undo: undo.length > 0 ? undo : undefined, next }
+      onWorkMissing()
+      return { complaint: t('attendance.sheet.workMissing') }
+    })
+  }
+
+  const changeDate = useSteady(async (to: Day) => {
+    if (to === date) return
+    // A wage is for its own day. The work and place stay, for catching up several days of one job.
+    const crew = { ...form.values.crew, ratePaise: null }
+    const go = (): void => form.reset({ date: to === today ? null : to, crew, changes: [] })
+    if (!form.dirty) return go()
+    const answer = await ask({
+      title: t('attendance.sheet.unsavedTitle', { date: dayLabel(t, date) }),
+      answers: [
+        { value: 'save', label: t('attendance.sheet.saveAndGo') },
+        { value: 'drop', label: t('attendance.sheet.dropAndGo'), danger: true },
+      ],
+      cancelLabel: t('form.stay'),
+    })
+    if (answer === 'save') await save(go)
+    if (answer === 'drop') go()
+  })
+
+  return { form, date, save: () => save(), changeDate }
+}

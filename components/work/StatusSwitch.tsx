@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { Segments } from '@/components/ui/Chips'
+import type { Tone } from '@/constants/tokens'
+import { tapFeedback } from '@/device/haptics'
+import { ATTENDANCE_STATUSES, type AttendanceStatus } from '@/domain/choices'
+
+export const STATUS_TONES: Record<AttendanceStatus, Tone> = { present: 'teal', half: 'amber', absent: 'slate' }
+
+interface StatusSwitchProps {
+  /** Whose switch it is, for screen readers. */
+  label: string
+  value: AttendanceStatus
+  onChange: (status: AttendanceStatus) => void
+}
+
+export function StatusSwitch({ label, value, onChange }: StatusSwitchProps): ReactElement {
+  const { t } = useTranslation()
+  const options = ATTENDANCE_STATUSES.map((status) => ({
+    value: status,
+    label: t(`statuses.${status}`),
+    tone: STATUS_TONES[status],
+  }))
+  function change(status: AttendanceStatus): void {
+    tapFeedback()
+    onChange(status)
+  }
+  return <Segments big label={label} options={options} value={value} onChange={change} />
+}

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { Field } from '@/components/forms/Field'
+import { AmountField } from '@/components/forms/TextField'
+import { PlaceSelector } from '@/components/PlaceSelector'
+import { WorkChips } from '@/components/work/WorkChips'
+import type { Day } from '@/domain/days'
+import type { Work } from '@/domain/marks'
+import { formatMoneyShort } from '@/domain/money'
+import type { FormValues, Problems } from '@/domain/parse/parser'
+import type { Worker } from '@/domain/records'
+import { rateOn } from '@/domain/wages'
+import type { Directory } from '@/i18n/labels'
+
+interface WorkFieldsProps {
+  worker: Worker
+  date: Day
+  directory: Directory
+  values: FormValues<Work>
+  problems: Problems<Work>
+  onChange: (change: Partial<FormValues<Work>>) => void
+}
+
+/** One person's work, place and wage on one day. */
+export function WorkFields({ worker, date, directory, values, problems, onChange }: WorkFieldsProps): ReactElement {
+  const { t } = useTranslation()
+  return (
+    <>
+      <Field label={t('common.workCategory')} problem={problems.categoryId}>
+        <WorkChips
+          categories={directory.workCategories}
+          value={values.categoryId}
+          onChange={(categoryId) => onChange({ categoryId })}
+        />
+      </Field>
+      {directory.farms.length > 0 && <PlaceSelector directory={directory} value={values} onChange={onChange} />}
+      <AmountField
+        optional
+        label={t('attendance.sheet.wage')}
+        hint={t('attendance.sheet.ownWageHint', { amount: formatMoneyShort(rateOn(worker, date)) })}
+        value={values.ratePaise}
+        problem={problems.ratePaise}
+        onChange={(ratePaise) => onChange({ ratePaise })}
+      />
+    </>
+  )
+}

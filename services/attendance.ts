@@ -1,0 +1,106 @@
+import { selectDay, selectLastWages, selectLastWorkedDay, type LastWage } from '@/db/attendance'
+import type { Book } from '@/db/book'
+import { save, type Receipt } from '@/db/changes'
+import type { Reader } from '@/db/reader'
+import { crewOf, repeated, savedDay, sheetRows, type SavedDay, type Sheet } from '@/domain/attendanceSheet'
+import type { Day } from '@/domain/days'
+import {
+  commonestWork,
+  filingCategory,
+  hasAll,
+  hasWorked,
+  lacksWork,
+  markOf,
+  recordOf,
+  type Mark,
+} from '@/domain/marks'
+import type { Attendance, Worker } from '@/domain/records'
+import type { Directory } from '@/i18n/labels'
+import { readDirectory } from '@/services/directory'
+
+interface DayFacts {
+  directory: Directory
+  workers: readonly Worker[]
+  records: readonly Attendance[]
+}
+
+async function readDayFacts(db: Reader, date: Day): Promise<DayFacts> {
+  const [directory, workers, records] = await Promise.all([readDirectory(db), db.list('workers'), selectDay(db, date)])
+  return { directory, workers, records }
+}
+
+export interface SheetFacts extends Omit<DayFacts, 'records'> {
+  day: SavedDay
+  lastTime: readonly Attendance[]
+  lastWages: readonly LastWage[]
+}
+
+export async function readSheet(db: Reader, date: Day): Promise<SheetFacts> {
+  const [{ directory, workers, records }, lastTime, lastWages] = await Promise.all([
+    readDayFacts(db, date),
+    selectLastWorkedDay(db, date),
+    selectLastWages(db),
+  ])
+  return { directory, workers, day: savedDay(date, workers, records, directory), lastTime, lastWages }
+}
+
+class WorkMissing extends Error {}
+
+/** Writes each mark over the record that the worker already has for the date, so that there is only ever one. */
+async function saveMarks(
+  book: Book,
+  date: Day,
+  newId: () => string,
+  choose: (facts: DayFacts) => { marks: Sheet['changes']; chosenId: string | null },
+): Promise<Receipt | null> {
+  try {
+    return await book.commit(async (db) => {
+      const facts = await readDayFacts(db, date)
+      const { marks, chosenId } = choose(facts)
+      const categoryId = filingCategory(facts.directory.workCategories, chosenId)
+      if (categoryId === null || marks.some(([, mark]) => lacksWork(mark))) throw new WorkMissing()
+      const savedOf = new Map(facts.records.map((record) => [record.workerId, record]))
+      return marks.flatMap(([workerId, mark]) => {
+        const saved = savedOf.get(workerId)
+        if (saved && hasAll(markOf(saved), markOf(mark))) return []
+        return save('attendance', recordOf(saved ?? { id: newId(), workerId, date, categoryId }, mark))
+      })
+    })
+  } catch (error) {
+    if (error instanceof WorkMissing) return null
+    throw error
+  }
+}
+
+/** One row for each listed worker. Null, with nothing written, when someone worked at no category. */
+export function saveSheet(book: Book, date: Day, sheet: Sheet, newId: () => string): Promise<Receipt | null> {
+  return saveMarks(book, date, newId, ({ directory, workers, records }) => {
+    const day = savedDay(date, workers, records, directory)
+    const marks = sheetRows(day, sheet).map(({ worker, mark }) => [worker.id, mark] as const)
+    return { marks, chosenId: crewOf(day, sheet).categoryId }
+  })
+}
+
+export interface WorkerDay extends Omit<DayFacts, 'records'> {
+  worker: Worker
+  /** Someone who was absent starts with the main work of those who came, ready for a tap on Present. */
+  mark: Mark
+}
+
+export async function readWorkerDay(db: Reader, workerId: string, date: Day): Promise<WorkerDay | null> {
+  const { directory, workers, records } = await readDayFacts(db, date)
+  const worker = workers.find(({ id }) => id === workerId)
+  if (!worker) return null
+  const own = markOf(records.find((record) => record.workerId === workerId))
+  const others = commonestWork(records.filter(hasWorked).map((record) => repeated(directory, record)))
+  return { directory, workers, worker, mark: hasWorked(own) ? own : { ...own, ...others } }
+}
+
+/** Null, with nothing written, when the day was worked at no category. */
+export function saveWorkerDay(
+  book: Book,
+  { workerId, date, mark }: { workerId: string; date: Day; mark: Mark },
+  newId: () => string,
+): Promise<Receipt | null> {
+  return saveMarks(book, date, newId, () => ({ marks: [[workerId, mark]], chosenId: mark.categoryId }))
+}
