@@ -4,8 +4,16 @@ import type { Day } from '@/domain/days'
 import type { Period } from '@/domain/periods'
 import type { WorkerPayment } from '@/domain/records'
 
-/** The date of the line that has `count` later ones in the period. Null when there are no more than `count`. */
-export async function findDateBehind(db: Reader, workerId: string, period: Period, count: number): Promise<Day | null> {
+/**
+ * The date of the line that has `count` later ones in the period, in one worker's ledger or else in everyone's.
+ * Null when there are no more than `count`.
+ */
+export async function findDateBehind(
+  db: Reader,
+  workerId: string | undefined,
+  period: Period,
+  count: number,
+): Promise<Day | null> {
   const { where, values } = whereAmong({ workerId, period })
   const [row] = await db.all<{ date: Day }>(
     `SELECT date FROM attendance ${where} AND status <> 'absent'

@@ -1,27 +1,7 @@
-import type { Account } from '@/domain/accounts'
 import { earlierDay, type Day } from '@/domain/days'
-import type { WorkerLedger } from '@/domain/ledger'
-import { paise } from '@/domain/money'
 import { holds, periodAround, splitByMonth, type NamedPeriod, type Period } from '@/domain/periods'
 import type { Worker } from '@/domain/records'
 import { rateSpans } from '@/domain/wages'
-
-export type LedgerSummary = Pick<WorkerLedger, 'broughtForwardPaise' | 'movement' | 'closingPaise'>
-
-/** A period's figures without its lines, from the account before it and the account at its end. */
-export function summaryBetween(before: Account, after: Account): LedgerSummary {
-  const change = (part: keyof Account): Account[keyof Account] => paise(after[part] - before[part])
-  return {
-    broughtForwardPaise: before.balancePaise,
-    movement: {
-      openingPaise: change('openingPaise'),
-      earnedPaise: change('earnedPaise'),
-      paidPaise: change('paidPaise'),
-      balancePaise: change('balancePaise'),
-    },
-    closingPaise: after.balancePaise,
-  }
-}
 
 /** How many lines of salary or contract a period holds, time away aside. */
 export function countFixedLines(worker: Worker, period: Period): number {
@@ -35,7 +15,7 @@ function lastFixedPayDay(worker: Worker, today: Day): Day | null {
   return worker.kind === 'annual' ? earlierDay(worker.endDate ?? today, today) : worker.startDate
 }
 
-/** The latest season in which any of `workers` earned or was paid. It is never empty for them, and closes on today's balance. */
+/** The latest season in which any of `workers` earned or was paid, so it has lines and closes on today's balance. */
 export function latestSeason(workers: readonly Worker[], lastRecordDay: Day | null, today: Day): NamedPeriod {
   const days = [lastRecordDay, ...workers.map((worker) => lastFixedPayDay(worker, today))].filter((day) => day !== null)
   return periodAround('season', days.sort().at(-1) ?? today)

@@ -1,5 +1,5 @@
 // The figures that head a document, in the words that its screen, its PDF and its message all use.
-import type { LedgerSummary } from '@/domain/statements'
+import type { WorkerLedger } from '@/domain/ledger'
 import { formatMoney, type Paise } from '@/domain/money'
 import type { Totals } from '@/domain/totals'
 import { balanceLabel } from '@/i18n/ledgerLines'
@@ -15,7 +15,10 @@ export function broughtForwardLabel(t: Translate, balance: Paise): string {
   return balance === 0 ? formatMoney(balance) : balanceLabel(t, balance)
 }
 
-export function statementFigures(t: Translate, summary: LedgerSummary): Figure[] {
+export function statementFigures(
+  t: Translate,
+  summary: Pick<WorkerLedger, 'broughtForwardPaise' | 'movement' | 'closingPaise'>,
+): Figure[] {
   const { openingPaise, earnedPaise, paidPaise } = summary.movement
   return [
     { label: t('common.broughtForward'), value: broughtForwardLabel(t, summary.broughtForwardPaise) },

@@ -1,4 +1,7 @@
-import { countEntries, oldestEntries } from '@/db/documents'
+import sumBy from 'lodash/sumBy'
+
+import { oldestEntries } from '@/db/documents'
+import { tallyMatches } from '@/db/entries'
 import type { Reader } from '@/db/reader'
 import { tallyEntries } from '@/db/tallies'
 import { entryRow, financialPaper } from '@/documents/financialReport'
@@ -22,6 +25,10 @@ export interface FinancialOutline {
 }
 
 const ENTRIES_PER_READ = 500
+
+async function countEntries(db: Reader, { period, farmId }: FinancialChoice): Promise<number> {
+  return sumBy(await tallyMatches(db, { period, farmId: farmId ?? undefined }), 'count')
+}
 
 export async function readFinancialOutline(db: Reader, { period, farmId }: FinancialChoice): Promise<FinancialOutline> {
   const [farms, totals, rows] = await Promise.all([

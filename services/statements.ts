@@ -1,21 +1,23 @@
 import sumBy from 'lodash/sumBy'
 
-import { countLedgerRecords, lastLedgerDay } from '@/db/documents'
+import { countLedgerRecords } from '@/db/documents'
+import { findDateBehind } from '@/db/ledger'
 import type { Reader } from '@/db/reader'
 import type { Html } from '@/documents/html'
 import { statementPaper, statementSection } from '@/documents/statement'
 import { statementMessage } from '@/documents/statementMessage'
 import { totalDues, type Dues } from '@/domain/accounts'
 import type { Language } from '@/domain/choices'
-import { addDays, earlierDay, FIRST_DAY, type Day } from '@/domain/days'
+import { earlierDay, FIRST_DAY, type Day } from '@/domain/days'
+import type { LedgerTotals } from '@/domain/ledgerTotals'
 import { sortByName } from '@/domain/names'
 import type { NamedPeriod } from '@/domain/periods'
 import type { Worker } from '@/domain/records'
-import { countFixedLines, latestSeason, summaryBetween, type LedgerSummary } from '@/domain/statements'
+import { countFixedLines, latestSeason } from '@/domain/statements'
 import { translator } from '@/i18n/translator'
-import { byWorker, readAccount, readAccounts } from '@/services/accounts'
+import { byWorker, readAccounts } from '@/services/accounts'
 import { readDirectory } from '@/services/directory'
-import { readLedger } from '@/services/ledger'
+import { readLedger, readLedgerTotals } from '@/services/ledger'
 import { isTooLong, readContext, type WritePaper } from '@/services/papers'
 
 export interface StatementChoice {
@@ -31,33 +33,28 @@ export type StatementOutline = {
   /** Those who get pages, in order. */
   workers: Worker[]
   rows: number
-} & ({ worker: Worker; summary: LedgerSummary } | { worker: null; dues: Dues })
+} & ({ worker: Worker; summary: LedgerTotals } | { worker: null; dues: Dues })
 
 const untilToday = (period: NamedPeriod, today: Day): NamedPeriod => ({ ...period, to: earlierDay(period.to, today) })
+
+async function readLatestSeason(db: Reader, worker: Worker | null, today: Day): Promise<NamedPeriod> {
+  const lastRecordDay = await findDateBehind(db, worker?.id, { from: FIRST_DAY, to: today }, 0)
+  return latestSeason(worker ? [worker] : await db.list('workers'), lastRecordDay, today)
+}
 
 /** All workers means those who have a line in the period or a balance at its end. */
 export async function readStatementOutline(db: Reader, choice: StatementChoice, today: Day): Promise<StatementOutline> {
   const everyone = await db.list('workers')
   const worker = everyone.find(({ id }) => id === choice.workerId) ?? null
   if (choice.workerId !== null && !worker) throw new Error(`No worker ${choice.workerId}`)
-  const workerId = worker?.id
-  const period =
-    choice.period ??
-    latestSeason(
-      worker ? [worker] : everyone,
-      await lastLedgerDay(db, { workerId, period: { from: FIRST_DAY, to: today } }),
-      today,
-    )
+  const period = choice.period ?? (await readLatestSeason(db, worker, today))
   const covered = untilToday(period, today)
-  const countsOf = byWorker(await countLedgerRecords(db, { workerId, period: covered }))
+  const countsOf = byWorker(await countLedgerRecords(db, { workerId: worker?.id, period: covered }))
   const rowsOf = (one: Worker): number => sumBy(countsOf(one), 'count') + countFixedLines(one, covered)
 
   if (worker) {
-    const [before, after] = await Promise.all([
-      readAccount(db, worker, earlierDay(addDays(period.from, -1), today)),
-      readAccount(db, worker, covered.to),
-    ])
-    return { period, workers: [worker], rows: rowsOf(worker), worker, summary: summaryBetween(before, after) }
+    const summary = await readLedgerTotals(db, worker, covered, today)
+    return { period, workers: [worker], rows: rowsOf(worker), worker, summary }
   }
   const accounts = await readAccounts(db, covered.to)
   const listed = accounts.filter((account) => account.balancePaise !== 0 || rowsOf(account.worker) > 0)

@@ -38,7 +38,8 @@ export function StatementScreen({ route: { params } }: RouteProps<'Statement'>):
   const today = useToday()
   const [choice, setChoice] = useState<StatementChoice>({
     workerId: params?.workerId ?? null,
-    period: params?.period ?? null,
+    // A ledger opens on all time, which on paper could run to many years.
+    period: params?.period && params.period.kind !== 'all' ? params.period : null,
   })
   const page = useQuery(readStatementPage, choice, today)
   const heading = { title: t('documents.statement'), accent: 'teal' } as const
