@@ -1,48 +1,64 @@
 import { ThemeProvider } from '@rneui/themed/dist/config/ThemeProvider'
 import { hide as hideSplash } from 'expo-splash-screen'
 import { StatusBar } from 'expo-status-bar'
-import { useEffect, type ReactElement } from 'react'
+import { useEffect, useState, type ReactElement } from 'react'
 import { I18nextProvider } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context'
 
 import { BookGate } from '@/app/BookGate'
 import { loadLanguage, useLanguageStage } from '@/app/language'
+import { createLock, LockContext, startLock } from '@/app/lock/lock'
+import { LockGate } from '@/app/lock/LockGate'
 import { Navigator } from '@/app/Navigator'
 import { FirstRunScreen } from '@/app/settings/FirstRunScreen'
 import { ErrorBoundary } from '@/components/Trouble'
 import { ScriptContext, scriptOf } from '@/components/ui/fonts'
 import { Overlays } from '@/components/ui/Overlays'
 import { theme } from '@/components/ui/theme'
-import { Toasts } from '@/components/ui/Toasts'
 import { colors, sizes } from '@/constants/tokens'
-import { BookContext } from '@/hooks/useBook'
+import { clearExportFiles } from '@/device/exportFiles'
+import { BookContext, useBook } from '@/hooks/useBook'
 import { useLanguage } from '@/hooks/useLanguage'
 import { i18n } from '@/i18n/translator'
 import type { Book } from '@/services/book'
+import { tidyAfterLaunch } from '@/services/erase'
 import { useEdition } from '@/store/edition'
 import { watchToday } from '@/store/today'
 
-function Pages(): ReactElement | null {
-  const stage = useLanguageStage()
+function Screens(): ReactElement {
+  const book = useBook()
   const edition = useEdition()
+  const isFirstRun = useLanguageStage() === 'unchosen'
+  useEffect(() => void tidyAfterLaunch(book, clearExportFiles), [book])
+  return <Overlays>{isFirstRun ? <FirstRunScreen /> : <Navigator key={edition} />}</Overlays>
+}
+
+function Pages(): ReactElement | null {
+  const book = useBook()
+  const [lock] = useState(() => createLock(book))
+  const loading = useLanguageStage() === 'loading'
   const script = scriptOf(useLanguage())
 
   useEffect(() => void loadLanguage(), [])
+  useEffect(() => startLock(lock), [lock])
   useEffect(() => watchToday(), [])
   useEffect(() => {
-    if (stage !== 'loading') hideSplash()
-  }, [stage])
+    if (!loading) hideSplash()
+  }, [loading])
 
-  if (stage === 'loading') return null
+  if (loading) return null
   return (
     <ScriptContext value={script}>
-      <ErrorBoundary>
-        <BookGate>
-          <Overlays>{stage === 'unchosen' ? <FirstRunScreen /> : <Navigator key={edition} />}</Overlays>
-          <Toasts />
-        </BookGate>
-      </ErrorBoundary>
+      <LockContext value={lock}>
+        <ErrorBoundary>
+          <BookGate>
+            <LockGate>
+              <Screens />
+            </LockGate>
+          </BookGate>
+        </ErrorBoundary>
+      </LockContext>
     </ScriptContext>
   )
 }

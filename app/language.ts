@@ -2,7 +2,7 @@ import { Platform } from 'react-native'
 import { create } from 'zustand'
 
 import { loadFonts, scriptOf } from '@/components/ui/fonts'
-import { readLanguageChoice, writeLanguageChoice } from '@/device/languageChoice'
+import { clearLanguageChoice, readLanguageChoice, writeLanguageChoice } from '@/device/languageChoice'
 import { isOneOf, LANGUAGES, type Language } from '@/domain/choices'
 import { i18n } from '@/i18n/translator'
 import { showToast } from '@/store/toasts'
@@ -17,12 +17,23 @@ export async function showLanguage(language: Language): Promise<void> {
   if (Platform.OS === 'web') document.documentElement.lang = language
 }
 
+async function showFirstRun(): Promise<void> {
+  // Its screen shows all three languages.
+  await Promise.all([showLanguage('en'), loadFonts('devanagari')])
+  useLanguageStage.setState('unchosen')
+}
+
 export async function loadLanguage(): Promise<void> {
   const stored = await readLanguageChoice().catch(() => null)
-  const chosen = isOneOf(LANGUAGES, stored)
-  // The first-run screen shows all three languages.
-  await Promise.all([showLanguage(chosen ? stored : 'en'), chosen || loadFonts('devanagari')])
-  useLanguageStage.setState(chosen ? 'chosen' : 'unchosen')
+  if (!isOneOf(LANGUAGES, stored)) return showFirstRun()
+  await showLanguage(stored)
+  useLanguageStage.setState('chosen')
+}
+
+export async function forgetLanguage(): Promise<void> {
+  // If this fails, the next choice overwrites it.
+  await clearLanguageChoice().catch(() => undefined)
+  await showFirstRun()
 }
 
 export async function chooseLanguage(language: Language): Promise<void> {

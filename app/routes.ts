@@ -47,6 +47,8 @@ export type Routes = {
   Settings: undefined
   Backup: undefined
   Restore: { from: 'file' | 'safetyCopy' }
+  Pin: { to: 'set' | 'change' | 'remove' }
+  Erase: undefined
 }
 
 export type RouteProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>

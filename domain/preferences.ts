@@ -21,6 +21,10 @@ export interface Preferences {
   /** The `changeCount` just after a file was restored. */
   restoredCount: number | null
   safetyCopy: SafetyCopy | null
+  /** Ties a PIN in secure storage to this database. It says nothing about the PIN. */
+  lockId: string | null
+  /** All data was deleted, and the file has not been rewritten since. */
+  tracesLeft: boolean
 }
 
 export const NO_PREFERENCES: Preferences = {
@@ -31,6 +35,8 @@ export const NO_PREFERENCES: Preferences = {
   backedUpCount: 0,
   restoredCount: null,
   safetyCopy: null,
+  lockId: null,
+  tracesLeft: false,
 }
 
 const REMIND_AFTER_DAYS = 14

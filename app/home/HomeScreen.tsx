@@ -6,6 +6,7 @@ import { DraftNotices } from '@/app/home/DraftNotices'
 import { HomeTiles } from '@/app/home/HomeTiles'
 import { QuickAdds } from '@/app/home/QuickAdds'
 import { SeasonCard } from '@/app/home/SeasonCard'
+import { BackupReminder } from '@/components/BackupReminder'
 import { EntryRow } from '@/components/entries/EntryRow'
 import { EmptyState } from '@/components/ui/EmptyState'
 import { Heading } from '@/components/ui/Heading'
@@ -87,6 +88,7 @@ export function HomeScreen(): ReactElement {
             />
           )}
           <DraftNotices />
+          <BackupReminder />
           <HomeTiles {...home.dues} livestockNetPaise={home.livestockNetPaise} />
           <RecentEntries {...home} />
         </>

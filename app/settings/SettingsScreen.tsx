@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { chooseLanguage } from '@/app/language'
+import { useLock } from '@/app/lock/lock'
 import type { RouteProps } from '@/app/routes'
 import { Stack } from '@/components/ui/Layout'
 import { pick } from '@/components/ui/pick'
@@ -31,6 +32,7 @@ function Group({ title, children }: { title: string; children: ReactNode }): Rea
 export function SettingsScreen({ navigation }: RouteProps<'Settings'>): ReactElement {
   const { t } = useTranslation()
   const language = useLanguage()
+  const { hasPin } = useLock()
   const today = useToday()
   const status = useQuery(readBackupStatus, today)
   const safetyCopy = useQuery(readSafetyCopy)
@@ -86,6 +88,31 @@ export function SettingsScreen({ navigation }: RouteProps<'Settings'>): ReactEle
             onPress={() => navigation.navigate('Restore', { from: 'safetyCopy' })}
           />
         )}
+      </Group>
+      <Group title={t('settings.privacy')}>
+        <Row
+          flat
+          icon="lock"
+          title={t(hasPin ? 'lock.change' : 'lock.set')}
+          caption={t(hasPin ? 'lock.isOn' : 'lock.isOff')}
+          testID="settings-pin"
+          onPress={() => navigation.navigate('Pin', { to: hasPin ? 'change' : 'set' })}
+        />
+        {hasPin && (
+          <Row
+            flat
+            icon="close"
+            title={t('lock.remove')}
+            onPress={() => navigation.navigate('Pin', { to: 'remove' })}
+          />
+        )}
+        <Row
+          flat
+          icon="delete"
+          tone="red"
+          title={t('settings.erase.title')}
+          onPress={() => navigation.navigate('Erase')}
+        />
       </Group>
       <Txt variant="caption" align="center">
         {t('settings.onThisPhone')}

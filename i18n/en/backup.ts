@@ -3,6 +3,7 @@ export const backup = {
   restored: 'The backup is restored',
   title: 'Backup',
   make: 'Make a backup',
+  makeFirst: 'Make a backup first',
   last: 'Last backup: {{date}}',
   never: 'No backup yet',
   behind: 'New entries are not in any backup',

@@ -5,6 +5,7 @@ export const backup: typeof english = {
   restored: 'बैकअप वापस आ गया',
   title: 'बैकअप',
   make: 'बैकअप बनाएँ',
+  makeFirst: 'पहले बैकअप बनाएँ',
   last: 'पिछला बैकअप: {{date}}',
   never: 'अभी तक कोई बैकअप नहीं',
   behind: 'नई एंट्री किसी बैकअप में नहीं हैं',

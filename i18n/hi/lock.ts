@@ -1,3 +1,28 @@
 import type { lock as english } from '@/i18n/en/lock'
 
-export const lock: typeof english = {}
+export const lock: typeof english = {
+  set: 'PIN लगाएँ',
+  change: 'PIN बदलें',
+  remove: 'PIN हटाएँ',
+  isOff: 'ऐप पर 4 अंकों का ताला',
+  isOn: 'ऐप पर PIN लगा है',
+  when: 'ऐप खोलने पर, और 5 मिनट ऐप से बाहर रहने के बाद, PIN पूछा जाएगा।',
+  warningTitle: 'भूला हुआ PIN वापस नहीं मिलता',
+  warning: 'तब ऐप खोलने का एक ही रास्ता है: सारा डेटा हटाना। उसके बाद हिसाब सिर्फ़ बैकअप से वापस आता है।',
+  choose: 'PIN चुनें',
+  enter: 'अपना PIN डालें',
+  enterCurrent: 'अभी वाला PIN डालें',
+  enterNew: 'नया PIN डालें',
+  enterAgain: 'वही PIN दोबारा डालें',
+  mismatch: 'दोनों PIN अलग थे। फिर से डालें।',
+  wrong: 'PIN गलत है। बचे मौके: {{tries}}',
+  wait: 'कई बार गलत PIN डला। {{seconds}} सेकंड रुकें।',
+  digits: '4 में से {{entered}} अंक डाले',
+  backspace: 'आख़िरी अंक हटाएँ',
+  wasSet: 'PIN लग गया',
+  wasRemoved: 'PIN हट गया',
+  notChanged: 'PIN नहीं बदला। दोबारा कोशिश करें।',
+  cannotCheck: 'PIN की जाँच नहीं हो सकी',
+  staysLocked: 'आपका हिसाब सुरक्षित है और ताले में है। दोबारा कोशिश करें, या फ़ोन बंद करके चालू करें।',
+  forgot: 'PIN याद नहीं',
+}

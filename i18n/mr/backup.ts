@@ -5,6 +5,7 @@ export const backup: typeof english = {
   restored: 'बॅकअप परत आला',
   title: 'बॅकअप',
   make: 'बॅकअप घ्या',
+  makeFirst: 'आधी बॅकअप घ्या',
   last: 'मागील बॅकअप: {{date}}',
   never: 'अजून बॅकअप घेतलेला नाही',
   behind: 'नव्या नोंदी कोणत्याही बॅकअपमध्ये नाहीत',

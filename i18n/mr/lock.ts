@@ -1,3 +1,28 @@
 import type { lock as english } from '@/i18n/en/lock'
 
-export const lock: typeof english = {}
+export const lock: typeof english = {
+  set: 'PIN लावा',
+  change: 'PIN बदला',
+  remove: 'PIN काढून टाका',
+  isOff: 'ॲपला 4 अंकी कुलूप',
+  isOn: 'ॲपला PIN लावलेला आहे',
+  when: 'ॲप उघडताना, आणि 5 मिनिटे ॲपच्या बाहेर राहिल्यावर, PIN विचारला जाईल.',
+  warningTitle: 'विसरलेला PIN परत मिळत नाही',
+  warning: 'मग ॲप उघडण्याचा एकच मार्ग उरतो: सगळा डेटा काढून टाकणे. त्यानंतर हिशोब फक्त बॅकअपमधूनच परत येतो.',
+  choose: 'PIN ठरवा',
+  enter: 'तुमचा PIN टाका',
+  enterCurrent: 'सध्याचा PIN टाका',
+  enterNew: 'नवा PIN टाका',
+  enterAgain: 'तोच PIN पुन्हा टाका',
+  mismatch: 'दोन्ही PIN वेगळे होते. पुन्हा टाका.',
+  wrong: 'PIN चुकला. उरलेले प्रयत्न: {{tries}}',
+  wait: 'खूप वेळा PIN चुकला. {{seconds}} सेकंद थांबा.',
+  digits: '4 पैकी {{entered}} अंक टाकले',
+  backspace: 'शेवटचा अंक काढा',
+  wasSet: 'PIN लावला',
+  wasRemoved: 'PIN काढला',
+  notChanged: 'PIN बदलला नाही. पुन्हा प्रयत्न करा.',
+  cannotCheck: 'PIN तपासता आला नाही',
+  staysLocked: 'तुमचा हिशोब सुरक्षित आणि कुलूपबंद आहे. पुन्हा प्रयत्न करा, किंवा फोन बंद करून चालू करा.',
+  forgot: 'PIN आठवत नाही',
+}

@@ -1,0 +1,54 @@
+import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native'
+
+import { useLock } from '@/app/lock/lock'
+import { LockScreen } from '@/app/lock/LockScreen'
+import { Trouble } from '@/components/Trouble'
+import { Coverable } from '@/components/ui/Overlays'
+import { Toasts } from '@/components/ui/Toasts'
+import { colors } from '@/constants/tokens'
+import { useOverlays } from '@/store/overlays'
+
+function Cover(): ReactElement {
+  const { t } = useTranslation()
+  const { stage, wasOpen, check } = useLock()
+  const overlays = useOverlays()
+
+  useEffect(() => {
+    if (stage === 'locked') Keyboard.dismiss()
+  }, [stage])
+
+  // The newest listener hears Back first, so this one signs up again after any dialog that opens underneath.
+  useEffect(() => {
+    if (!wasOpen || Platform.OS !== 'android') return undefined
+    const back = BackHandler.addEventListener('hardwareBackPress', () => true)
+    return () => back.remove()
+  }, [wasOpen, overlays])
+
+  return (
+    <View testID="cover" style={[StyleSheet.absoluteFill, styles.cover]}>
+      {stage === 'locked' && <LockScreen />}
+      {stage === 'failed' && <Trouble title={t('lock.cannotCheck')} message={t('lock.staysLocked')} onRetry={check} />}
+    </View>
+  )
+}
+
+/** Draws nothing of the app before the first unlock. After that it covers the screens and leaves them as they are. */
+export function LockGate({ children }: { children: ReactNode }): ReactElement {
+  const { stage, wasOpen, away, check } = useLock()
+  const covered = stage !== 'open' || away
+
+  // A check also fails while the database will not open, and this mounts anew once it does.
+  const retry = useEffectEvent(() => stage === 'failed' && check())
+  useEffect(() => void retry(), [])
+
+  return (
+    <>
+      <Coverable covered={covered}>{wasOpen && children}</Coverable>
+      {covered ? <Cover /> : <Toasts />}
+    </>
+  )
+}
+
+const styles = StyleSheet.create({ cover: { backgroundColor: colors.page } })

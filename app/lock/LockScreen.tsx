@@ -1,0 +1,45 @@
+import { useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { useLock } from '@/app/lock/lock'
+import { PinCheck } from '@/app/lock/PinCheck'
+import { EraseButton, EraseWarning, useErase } from '@/app/settings/erase'
+import { AppMark } from '@/components/AppMark'
+import { Button } from '@/components/ui/Button'
+import { Page } from '@/components/ui/Page'
+import { Txt } from '@/components/ui/Txt'
+
+/** Offers no backup, which would hand the records to whoever holds the phone. */
+function ForgottenPin({ onBack }: { onBack: () => void }): ReactElement {
+  const { t } = useTranslation()
+  const erase = useErase()
+  const footer = (
+    <>
+      <EraseButton erase={erase} />
+      <Button label={t('common.cancel')} look="plain" disabled={erase.stage === 'erasing'} onPress={onBack} />
+    </>
+  )
+  return (
+    <Page footer={footer}>
+      <Txt variant="figure" ink="heading" role="heading">
+        {t('lock.warningTitle')}
+      </Txt>
+      <Txt>{t('lock.warning')}</Txt>
+      <EraseWarning erase={erase} />
+    </Page>
+  )
+}
+
+export function LockScreen(): ReactElement {
+  const { t } = useTranslation()
+  const { open, fail } = useLock()
+  const [forgotten, setForgotten] = useState(false)
+  if (forgotten) return <ForgottenPin onBack={() => setForgotten(false)} />
+  return (
+    <Page testID="lock">
+      <AppMark />
+      <PinCheck title={t('lock.enter')} onRight={open} onFailure={fail} />
+      <Button label={t('lock.forgot')} look="plain" accent="teal" onPress={() => setForgotten(true)} />
+    </Page>
+  )
+}

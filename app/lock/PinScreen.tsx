@@ -1,0 +1,82 @@
+import { useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { useLock } from '@/app/lock/lock'
+import { PinCheck } from '@/app/lock/PinCheck'
+import { PinPad } from '@/app/lock/PinPad'
+import type { RouteProps } from '@/app/routes'
+import { Button } from '@/components/ui/Button'
+import { Card } from '@/components/ui/Card'
+import { Notice } from '@/components/ui/Notice'
+import { Screen } from '@/components/ui/Screen'
+import { Txt } from '@/components/ui/Txt'
+import { useAction } from '@/hooks/useAction'
+import { showToast } from '@/store/toasts'
+
+function NewPin({ onChosen }: { onChosen: (pin: string) => Promise<void> }): ReactElement {
+  const { t } = useTranslation()
+  const [first, setFirst] = useState<string | null>(null)
+  const [mismatch, setMismatch] = useState(false)
+
+  async function enter(pin: string): Promise<void> {
+    if (pin === first) await onChosen(pin)
+    setMismatch(first !== null && pin !== first)
+    setFirst(first === null ? pin : null)
+  }
+
+  const title = t(first === null ? 'lock.enterNew' : 'lock.enterAgain')
+  return <PinPad title={title} problem={mismatch ? t('lock.mismatch') : null} onEntered={enter} />
+}
+
+export function PinScreen({ navigation, route }: RouteProps<'Pin'>): ReactElement {
+  const { to } = route.params
+  const { t } = useTranslation()
+  const { keeper, setHasPin } = useLock()
+  const [step, setStep] = useState<'warning' | 'current' | 'new'>(to === 'set' ? 'warning' : 'current')
+  const fail = (): void => showToast({ text: t('lock.notChanged'), bad: true })
+  const run = useAction(fail)
+
+  /** Null removes the PIN. */
+  async function keep(pin: string | null): Promise<void> {
+    const done = await run(async () => {
+      await (pin === null ? keeper.remove() : keeper.set(pin))
+      setHasPin(pin !== null)
+      return { message: t(pin === null ? 'lock.wasRemoved' : 'lock.wasSet') }
+    })
+    if (done && navigation.isFocused()) navigation.goBack()
+  }
+
+  const footer = step === 'warning' && (
+    <>
+      <Button label={t('backup.makeFirst')} icon="upload" look="soft" onPress={() => navigation.navigate('Backup')} />
+      <Button label={t('lock.choose')} icon="lock" onPress={() => setStep('new')} />
+    </>
+  )
+  return (
+    <Screen title={t(`lock.${to}`)} accent="teal" footer={footer}>
+      {step === 'warning' && (
+        <>
+          <Card>
+            <Txt>{t('lock.when')}</Txt>
+          </Card>
+          <Notice icon="warning" title={t('lock.warningTitle')} message={t('lock.warning')} />
+        </>
+      )}
+      {step === 'current' && (
+        <PinCheck
+          title={t('lock.enterCurrent')}
+          onRight={() => (to === 'remove' ? keep(null) : setStep('new'))}
+          onFailure={fail}
+        />
+      )}
+      {step === 'new' && (
+        <>
+          <NewPin onChosen={keep} />
+          <Txt variant="caption" align="center">
+            {t('lock.warningTitle')}
+          </Txt>
+        </>
+      )}
+    </Screen>
+  )
+}

@@ -1,0 +1,101 @@
+import { useRef, useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Keyboard } from 'react-native'
+
+import { forgetLanguage } from '@/app/language'
+import { useLock } from '@/app/lock/lock'
+import { TextField } from '@/components/forms/TextField'
+import { Button, type Action } from '@/components/ui/Button'
+import { Notice } from '@/components/ui/Notice'
+import { Txt } from '@/components/ui/Txt'
+import { clearExportFiles } from '@/device/exportFiles'
+import { LANGUAGES } from '@/domain/choices'
+import { nameKey } from '@/domain/names'
+import { useBook } from '@/hooks/useBook'
+import { translator } from '@/i18n/translator'
+import { eraseEverything } from '@/services/erase'
+import { startNewEdition } from '@/store/edition'
+
+export interface Erase {
+  typed: string
+  setTyped: (typed: string) => void
+  stage: 'asking' | 'unconfirmed' | 'erasing' | 'failed'
+  run: () => Promise<void>
+}
+
+/** Any language's word will do, since a phone may have no keyboard for the one in use. */
+function confirms(typed: string): boolean {
+  return LANGUAGES.some((language) => nameKey(translator(language)('settings.erase.word')) === nameKey(typed))
+}
+
+/** Deleting all data, which Settings and a forgotten PIN both lead to. It ends on the first run. */
+export function useErase(): Erase {
+  const book = useBook()
+  const { keeper, open, setHasPin } = useLock()
+  const [typed, setTyped] = useState('')
+  const [stage, setStage] = useState<Erase['stage']>('asking')
+  const erasing = useRef(false)
+
+  async function run(): Promise<void> {
+    if (erasing.current) return
+    if (!confirms(typed)) return setStage('unconfirmed')
+    erasing.current = true
+    setStage('erasing')
+    Keyboard.dismiss()
+    try {
+      await eraseEverything(book, { removePin: keeper.remove, clearExportFiles })
+    } catch {
+      erasing.current = false
+      return setStage('failed')
+    }
+    await forgetLanguage()
+    startNewEdition()
+    setHasPin(false)
+    open()
+  }
+
+  return { typed, setTyped, stage, run }
+}
+
+export function EraseWarning({ erase, actions }: { erase: Erase; actions?: readonly Action[] }): ReactElement {
+  const { t } = useTranslation()
+  return (
+    <>
+      <Notice
+        tone="red"
+        icon="warning"
+        title={t('settings.erase.warning')}
+        message={t('settings.erase.what')}
+        actions={actions}
+      />
+      <TextField
+        label={t('settings.erase.typeWord')}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        value={erase.typed}
+        onChange={erase.setTyped}
+      />
+    </>
+  )
+}
+
+export function EraseButton({ erase: { typed, stage, run } }: { erase: Erase }): ReactElement {
+  const { t } = useTranslation()
+  const unconfirmed = stage === 'unconfirmed' && !confirms(typed)
+  return (
+    <>
+      {(unconfirmed || stage === 'failed') && (
+        <Txt variant="label" ink="red" role="alert" testID="complaint">
+          {t(unconfirmed ? 'settings.erase.typeWord' : 'settings.erase.failed')}
+        </Txt>
+      )}
+      <Button
+        label={t(stage === 'erasing' ? 'settings.erase.working' : 'settings.erase.confirm')}
+        icon="delete"
+        accent="red"
+        disabled={stage === 'erasing'}
+        onPress={run}
+      />
+    </>
+  )
+}

@@ -1,0 +1,98 @@
+import type { Book } from '@/db/book'
+import { prefer } from '@/db/changes'
+import { createQueue } from '@/db/queue'
+import type { DeleteSecret, ReadSecret, WriteSecret } from '@/device/types'
+import { LOCK_OUT_MS, MAX_TRIES } from '@/domain/lock'
+
+export interface PinTools {
+  readSecret: ReadSecret
+  writeSecret: WriteSecret
+  deleteSecret: DeleteSecret
+  sha256: (text: string) => Promise<string>
+  newId: () => string
+  /** Milliseconds on a clock that nobody can set. */
+  steadyNow: () => number
+}
+
+/** Each call that returns a promise rejects when secure storage fails. */
+export interface PinKeeper {
+  /** Whether a PIN locks this book. With no PIN stored, it does not wait for the database. */
+  load(): Promise<boolean>
+  attempt(pin: string): Promise<{ right: boolean; triesLeft: number }>
+  secondsToWait(): number
+  /** Notes that a lock-out has been sat out, so that a restart does not begin it again. */
+  endWait(): Promise<void>
+  set(pin: string): Promise<void>
+  remove(): Promise<void>
+}
+
+/** One secret, so that no kill can part the hash from its salt or its count of tries. */
+interface StoredPin {
+  lockId: string
+  salt: string
+  hash: string
+  failures: number
+}
+
+const KEY = 'pin'
+
+export function createPinKeeper(book: Book, tools: PinTools): PinKeeper {
+  const enqueue = createQueue()
+  let stored: StoredPin | null = null
+  let waitEnds = 0
+
+  const readLockId = async (): Promise<string | null> => (await book.read((db) => db.preferences())).lockId
+  const hashOf = (salt: string, pin: string): Promise<string> => tools.sha256(`${salt}:${pin}`)
+  const secondsToWait = (): number => Math.max(0, Math.ceil((waitEnds - tools.steadyNow()) / 1000))
+
+  function hold(pin: StoredPin | null): void {
+    stored = pin
+    // No clock can be trusted across a restart, so a lock-out that was cut off starts over.
+    waitEnds = pin && pin.failures >= MAX_TRIES ? tools.steadyNow() + LOCK_OUT_MS : 0
+  }
+
+  async function store(pin: StoredPin): Promise<void> {
+    await tools.writeSecret(KEY, JSON.stringify(pin))
+    hold(pin)
+  }
+
+  async function load(): Promise<boolean> {
+    const secret = await tools.readSecret(KEY)
+    const lockId = secret === null ? null : await readLockId()
+    const pin: StoredPin | null = secret !== null && lockId !== null ? JSON.parse(secret) : null
+    hold(pin?.lockId === lockId ? pin : null)
+    // The iOS keychain outlives the app. A PIN of another database locks nothing, whether or not it can be cleared.
+    if (secret !== null && !stored) await tools.deleteSecret(KEY).catch(() => undefined)
+    return stored !== null
+  }
+
+  async function attempt(pin: string): ReturnType<PinKeeper['attempt']> {
+    if (!stored || secondsToWait() > 0) return { right: false, triesLeft: 0 }
+    const failures = (stored.failures % MAX_TRIES) + 1
+    // Counted before it is judged, so that killing the app cannot win a free guess.
+    await store({ ...stored, failures })
+    const right = (await hashOf(stored.salt, pin)) === stored.hash
+    if (right) await store({ ...stored, failures: 0 })
+    return { right, triesLeft: MAX_TRIES - stored.failures }
+  }
+
+  async function endWait(): Promise<void> {
+    if (stored && stored.failures >= MAX_TRIES && secondsToWait() === 0) await store({ ...stored, failures: 0 })
+  }
+
+  async function set(pin: string): Promise<void> {
+    const lockId = (await readLockId()) ?? tools.newId()
+    await book.commit([prefer({ lockId })])
+    const salt = tools.newId()
+    await store({ lockId, salt, hash: await hashOf(salt, pin), failures: 0 })
+  }
+
+  return {
+    secondsToWait,
+    load: () => enqueue('pin', load),
+    attempt: (pin) => enqueue('pin', () => attempt(pin)),
+    endWait: () => enqueue('pin', endWait),
+    set: (pin) => enqueue('pin', () => set(pin)),
+    remove: () => enqueue('pin', () => tools.deleteSecret(KEY).then(() => hold(null))),
+  }
+}
