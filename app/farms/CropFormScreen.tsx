@@ -7,13 +7,12 @@ import { DayField } from '@/components/forms/DayField'
 import { ChoiceField } from '@/components/forms/Field'
 import { FormScreen, PendingScreen } from '@/components/forms/FormScreen'
 import { NumberField, TextField } from '@/components/forms/TextField'
-import { Button } from '@/components/ui/Button'
 import { Card } from '@/components/ui/Card'
 import { Chips } from '@/components/ui/Chips'
 import { newId } from '@/device/crypto'
 import { CROP_STATUSES, SEASONS, YIELD_UNITS } from '@/domain/choices'
 import type { Day } from '@/domain/days'
-import { nameKey, nameMatches } from '@/domain/names'
+import { nameMatches } from '@/domain/names'
 import { parseCount, quantityText } from '@/domain/numbers'
 import type { FormValues } from '@/domain/parse/parser'
 import { parseCropCycle } from '@/domain/parse/records'
@@ -51,13 +50,13 @@ function startingValues({ farm, cycle }: CropStart, today: Day): FormValues<Crop
 /** Compare matches crops by name, so a name that was used before is one tap away. */
 function EarlierNames({ names, value, onChange }: FieldProps<string> & { names: string[] }): ReactElement | null {
   const { t } = useTranslation()
-  const offered = names.filter((name) => nameMatches(name, value)).slice(0, MOST_NAMES)
+  const offered = names.filter((name) => name !== value && nameMatches(name, value)).slice(0, MOST_NAMES)
   if (offered.length === 0) return null
   return (
     <Chips
       label={t('farms.grownBefore')}
-      options={offered.map((name) => ({ value: name, label: name, icon: 'sprout' }))}
-      value={offered.find((name) => nameKey(name) === nameKey(value)) ?? null}
+      options={offered.map((name) => ({ value: name, label: name }))}
+      value={value}
       onChange={onChange}
     />
   )
@@ -93,7 +92,13 @@ function CropForm(start: CropStart): ReactElement {
     })
 
   return (
-    <FormScreen form={form} title={t(cycle ? 'farms.editCrop' : 'farms.newCrop')} subtitle={farm.name} onSave={save}>
+    <FormScreen
+      form={form}
+      title={t(cycle ? 'farms.editCrop' : 'farms.newCrop')}
+      subtitle={farm.name}
+      actions={cycle ? [{ label: t('common.delete'), icon: 'delete', onPress: () => remove(cycle) }] : undefined}
+      onSave={save}
+    >
       <Card>
         <TextField autoFocus={earlierNames.length === 0} placeholder={t('farms.cropExample')} {...form.field('crop')} />
         <EarlierNames names={earlierNames} {...form.field('crop')} />
@@ -122,9 +127,6 @@ function CropForm(start: CropStart): ReactElement {
           options={YIELD_UNITS.map((value) => ({ value, label: t(`units.${value}`) }))}
         />
       </Card>
-      {cycle && (
-        <Button look="soft" accent="red" icon="delete" label={t('common.delete')} onPress={() => remove(cycle)} />
-      )}
     </FormScreen>
   )
 }

@@ -8,7 +8,6 @@ import { FormScreen, PendingScreen } from '@/components/forms/FormScreen'
 import { SwitchField } from '@/components/forms/SwitchField'
 import { NumberField, TextField } from '@/components/forms/TextField'
 import { confirm } from '@/components/ui/ask'
-import { Button } from '@/components/ui/Button'
 import { Card } from '@/components/ui/Card'
 import { newId } from '@/device/crypto'
 import { AREA_UNITS } from '@/domain/choices'
@@ -73,7 +72,12 @@ function FarmForm({ farm, navigation }: Navigation & { farm: Farm | null }): Rea
     })
 
   return (
-    <FormScreen form={form} title={t(farm ? 'farms.edit' : 'farms.new')} onSave={save}>
+    <FormScreen
+      form={form}
+      title={t(farm ? 'farms.edit' : 'farms.new')}
+      actions={farm ? [{ label: t('common.delete'), icon: 'delete', onPress: () => remove(farm) }] : undefined}
+      onSave={save}
+    >
       <Card>
         <TextField autoFocus={!farm} placeholder={t('farms.nameExample')} {...form.field('name')} />
         <NumberField {...form.field('area')} />
@@ -84,9 +88,6 @@ function FarmForm({ farm, navigation }: Navigation & { farm: Farm | null }): Rea
         <TextField optional multiline {...form.field('note')} />
         {farm && <SwitchField {...form.field('archived')} hint={t('farms.archiveHelp')} />}
       </Card>
-      {farm && (
-        <Button look="soft" accent="red" icon="delete" label={t('common.delete')} onPress={() => remove(farm)} />
-      )}
     </FormScreen>
   )
 }

@@ -9,7 +9,6 @@ import { FormScreen, PendingScreen } from '@/components/forms/FormScreen'
 import { SwitchField } from '@/components/forms/SwitchField'
 import { AmountField, NumberField, TextField } from '@/components/forms/TextField'
 import { SPECIES_LOOKS } from '@/components/looks'
-import { Button } from '@/components/ui/Button'
 import { Card } from '@/components/ui/Card'
 import { Txt } from '@/components/ui/Txt'
 import { newId } from '@/device/crypto'
@@ -92,7 +91,13 @@ function AnimalForm({ animal, purchaseRecorded, navigation }: Navigation & Parti
     })
 
   return (
-    <FormScreen form={form} title={t(animal ? 'livestock.edit' : 'livestock.new')} accent="terracotta" onSave={save}>
+    <FormScreen
+      form={form}
+      title={t(animal ? 'livestock.edit' : 'livestock.new')}
+      accent="terracotta"
+      actions={animal ? [{ label: t('common.delete'), icon: 'delete', onPress: () => remove(animal) }] : undefined}
+      onSave={save}
+    >
       <Card>
         <ChoiceField
           {...form.field('species')}
@@ -127,9 +132,6 @@ function AnimalForm({ animal, purchaseRecorded, navigation }: Navigation & Parti
         {(status !== 'active' || statusDate !== null) && <DayField {...form.field('statusDate')} />}
         <TextField optional multiline {...form.field('notes')} />
       </Card>
-      {animal && (
-        <Button look="soft" accent="red" icon="delete" label={t('common.delete')} onPress={() => remove(animal)} />
-      )}
     </FormScreen>
   )
 }

@@ -9,6 +9,7 @@ import { Heading } from '@/components/ui/Heading'
 import { List } from '@/components/ui/List'
 import { Row } from '@/components/ui/Row'
 import { Screen } from '@/components/ui/Screen'
+import { Touch } from '@/components/ui/Touch'
 import type { Herd } from '@/domain/herd'
 import { formatQuantity } from '@/domain/numbers'
 import { monthAround } from '@/domain/periods'
@@ -18,6 +19,7 @@ import { dayLabel } from '@/i18n/dates'
 import { animalLabel, joined } from '@/i18n/labels'
 import type { Translate } from '@/i18n/translator'
 import { readHerd } from '@/services/livestock'
+import { setLivestockPeriod } from '@/store/livestockPeriod'
 import { useToday } from '@/store/today'
 
 /** A heading, or an animal under it. */
@@ -61,12 +63,19 @@ export function LivestockScreen(): ReactElement {
   const add = { label: t('livestock.add'), onPress: () => navigation.navigate('AnimalForm') }
   const isEmpty = items.length === 0
 
+  function showThisMonth(): void {
+    setLivestockPeriod(null)
+    navigation.navigate('LivestockResult')
+  }
+
   const header = herd && (
     <>
       {isEmpty && <EmptyState icon="cow" title={t('livestock.none')} message={t('livestock.noneHelp')} action={add} />}
       {/* An entry may name just a species, so there can be money with no animal listed. */}
       {(!isEmpty || herd.totals.incomePaise > 0 || herd.totals.expensePaise > 0) && (
-        <NetCard label={t('livestock.netThisMonth')} totals={herd.totals} testID="herd-net" />
+        <Touch onPress={showThisMonth}>
+          <NetCard label={t('livestock.netThisMonth')} totals={herd.totals} testID="herd-net" />
+        </Touch>
       )}
       <Row icon="reports" title={t('livestock.result')} onPress={() => navigation.navigate('LivestockResult')} />
     </>

@@ -40,7 +40,7 @@ export const livestock: typeof english = {
   deleted: 'जनावर काढून टाकले',
   cannotDelete: 'हे जनावर काढता येत नाही',
   inUse: 'यावर उत्पन्नाची किंवा खर्चाची नोंद आहे. जनावर आता नसल्यास “विकले” किंवा “मेले” निवडा.',
-  markGone: 'विकले / मेले',
+  markGone: 'विकले / मेले नोंदवा',
   alreadyGone: 'याची विकल्याची किंवा मेल्याची नोंद आधीच आहे',
   whatHappened: 'काय झाले',
   outOf: 'आता संख्या {{heads}} आहे',
