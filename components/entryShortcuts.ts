@@ -1,3 +1,4 @@
+import { KIND_TONES } from '@/components/looks'
 import type { Shortcut } from '@/components/ui/Shortcuts'
 import { TRANSACTION_KINDS, type TransactionKind } from '@/domain/choices'
 import type { Translate } from '@/i18n/translator'
@@ -7,7 +8,7 @@ export function entryShortcuts(t: Translate, onPress: (kind: TransactionKind) =>
   return TRANSACTION_KINDS.map((kind) => ({
     label: t(`kinds.${kind}`),
     icon: kind,
-    tone: kind === 'income' ? 'green' : 'red',
+    tone: KIND_TONES[kind],
     onPress: () => onPress(kind),
   }))
 }

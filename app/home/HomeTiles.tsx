@@ -12,6 +12,7 @@ import { colors, radii, shadows, sizes, space, tones, type Tone } from '@/consta
 import { standingOf, type Dues } from '@/domain/accounts'
 import { formatMoneyShort, type Paise } from '@/domain/money'
 import { monthLabel } from '@/i18n/dates'
+import { setLivestockPeriod } from '@/store/livestockPeriod'
 import { useToday } from '@/store/today'
 
 interface TileProps extends Look {
@@ -67,7 +68,10 @@ export const HomeTiles = memo(function HomeTiles(figures: Dues & { livestockNetP
         amount={livestockNetPaise}
         ink={livestockNetPaise < 0 ? 'red' : 'green'}
         caption={monthLabel(t, today)}
-        onPress={() => navigation.navigate('LivestockResult')}
+        onPress={() => {
+          setLivestockPeriod(null)
+          navigation.navigate('LivestockResult')
+        }}
       />
     </View>
   )
