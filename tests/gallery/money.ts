@@ -1,0 +1,50 @@
+import type { Walk } from '@/scripts/screenshots/walk'
+
+export default async function money({ app, book, shot }: Walk): Promise<void> {
+  const { t } = app
+  await shot('home')
+
+  await app.tap(t('kinds.expense'))
+  await app.tap(app.byId('save'))
+  await shot('form-unfilled')
+  await app.tap(app.byId('link'))
+  await shot('links')
+  await app.tap(new RegExp(`^${t('common.noFarm')}`))
+  await app.type(t('common.amount'), '10000000')
+  await app.tap(t('categories.seed'))
+  await shot('form')
+  await app.tap(t('categories.labour'))
+  await app.type(t('common.quantity'), '4')
+  await shot('form-labour')
+
+  await app.page.waitForTimeout(600)
+  await app.reload()
+  await app.reach(t('home.continue'))
+  await shot('home-draft')
+  await app.tap(t('home.discard'))
+  await shot('discard')
+  await app.tap(t('common.cancel'))
+  await app.tap(t('home.continue'))
+  await app.tap(app.byId('save'))
+
+  await app.tap(t('common.seeAll'))
+  await app.byId('entries-net').waitFor()
+  await shot('entries')
+  await app.tap(t('money.filters'))
+  await shot('filters')
+  await app.tap(t('money.filters'))
+  await app.tap(app.byId('entry').first())
+  await app.tap(t('common.delete'))
+  await shot('delete')
+  await app.tap(t('common.cancel'))
+  await app.back()
+  await app.type(t('common.search'), 'zzz')
+  await app.see(t('common.noMatches'))
+  await shot('no-matches')
+
+  if (!book) return
+  await app.setToday('2025-07-01')
+  await app.reload()
+  await app.text(t('home.wrongDateTitle')).scrollIntoViewIfNeeded()
+  await shot('home-wrong-date')
+}
