@@ -12,6 +12,8 @@ import { colors, radii, shadows, sizes, space, type Tone } from '@/constants/tok
 export interface RowProps extends Pick<TouchProps, 'role' | 'aria-checked' | 'testID'> {
   title: string
   caption?: string | null
+  /** A longer caption, which runs on beneath what is at the right. */
+  detail?: string
   icon?: IconName
   tone?: Tone
   /** In place of the icon square: an avatar, say. */
@@ -23,7 +25,18 @@ export interface RowProps extends Pick<TouchProps, 'role' | 'aria-checked' | 'te
   flat?: boolean
 }
 
-export function Row({ title, caption, icon, tone, leading, trailing, onPress, flat, ...rest }: RowProps): ReactElement {
+export function Row({
+  title,
+  caption,
+  detail,
+  icon,
+  tone,
+  leading,
+  trailing,
+  onPress,
+  flat,
+  ...rest
+}: RowProps): ReactElement {
   const accent = useAccent()
   const style = [styles.row, !flat && styles.card]
   const content = (
@@ -39,6 +52,7 @@ export function Row({ title, caption, icon, tone, leading, trailing, onPress, fl
           }
           right={trailing}
         />
+        {detail ? <Txt variant="caption">{detail}</Txt> : null}
       </View>
       {onPress && trailing === undefined && <Icon name="next" color={colors.secondary} />}
     </>
