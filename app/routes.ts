@@ -5,8 +5,9 @@ import type { ComponentType } from 'react'
 import type { TabName } from '@/components/navigation/Dock'
 import type { AdjustmentKind, Category, TransactionKind } from '@/domain/choices'
 import type { Day } from '@/domain/days'
+import type { FormValues } from '@/domain/parse/parser'
 import type { NamedPeriod } from '@/domain/periods'
-import type { Link } from '@/domain/records'
+import type { Link, WorkerPayment } from '@/domain/records'
 
 export type TabRoutes = Record<TabName, undefined>
 
@@ -32,7 +33,8 @@ export type Routes = {
   PayDay: undefined
 
   Ledger: { workerId: string }
-  PaymentForm: { workerId: string; id?: string }
+  /** `typed` is what was already entered for it as an expense. */
+  PaymentForm: { workerId: string; id?: string; typed?: Partial<FormValues<WorkerPayment>> }
   AdjustmentForm: { workerId: string; id?: string; kind?: AdjustmentKind }
 
   Attendance: { date: Day } | undefined

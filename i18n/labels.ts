@@ -19,6 +19,12 @@ export function unitLabel(t: Translate, unit: string): string {
   return isOneOf([...QUANTITY_UNITS, ...AREA_UNITS], unit) ? t(`units.${unit}`) : unit
 }
 
+/** The usual units, and a record's `own` if a backup brought another. */
+export function unitOptions(t: Translate, own: string | null): { value: string; label: string }[] {
+  const units = new Set([...QUANTITY_UNITS, ...(own === null ? [] : [own])])
+  return [...units].map((value) => ({ value, label: unitLabel(t, value) }))
+}
+
 /** 42 kg */
 export function quantityLabel(t: Translate, quantity: number, unit: string | null): string {
   return unit ? `${formatQuantity(quantity)} ${unitLabel(t, unit)}` : formatQuantity(quantity)

@@ -11,11 +11,10 @@ import { ListSelector } from '@/components/ui/ListSelector'
 import { Fact } from '@/components/ui/Row'
 import { WorkChips } from '@/components/work/WorkChips'
 import type { AdjustmentValues, Pricing } from '@/domain/adjustments'
-import { QUANTITY_UNITS } from '@/domain/choices'
 import type { Paise } from '@/domain/money'
 import type { WorkerAdjustment } from '@/domain/records'
 import type { Form } from '@/hooks/useForm'
-import { unitLabel, type Directory } from '@/i18n/labels'
+import { unitOptions, type Directory } from '@/i18n/labels'
 
 interface FieldsProps {
   form: Form<AdjustmentValues, WorkerAdjustment>
@@ -37,9 +36,7 @@ export function PricingSwitch({ form }: FieldsProps): ReactElement {
 
 export function UnitSelector({ form }: FieldsProps): ReactElement {
   const { t } = useTranslation()
-  const { unit } = form.values
-  const units = [...new Set([...QUANTITY_UNITS, ...(unit === null ? [] : [unit])])]
-  const options = units.map((value) => ({ value, label: unitLabel(t, value) }))
+  const options = unitOptions(t, form.values.unit)
   return <ListSelector<string | null> {...form.field('unit')} options={options} />
 }
 

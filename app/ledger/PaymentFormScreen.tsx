@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { BalanceAfter, BalanceBefore } from '@/app/ledger/BalanceChange'
-import type { RouteProps } from '@/app/routes'
+import type { RouteProps, Routes } from '@/app/routes'
 import { DayField } from '@/components/forms/DayField'
 import { FormScreen, PendingScreen } from '@/components/forms/FormScreen'
 import { SwitchField } from '@/components/forms/SwitchField'
@@ -54,11 +54,11 @@ function confirmOverpayment(
   })
 }
 
-function PaymentForm(start: PaymentStart): ReactElement {
+function PaymentForm(start: PaymentStart & Pick<Routes['PaymentForm'], 'typed'>): ReactElement {
   const { worker, payment, balancePaise } = start
   const { t } = useTranslation()
   const form = useForm<FormValues<WorkerPayment>, WorkerPayment>({
-    initial: () => startingValues(start),
+    initial: () => ({ ...startingValues(start), ...start.typed }),
     labels: {
       amountPaise: t('common.amount'),
       mode: t('ledger.payment.mode'),
@@ -112,5 +112,9 @@ export function PaymentFormScreen({ route }: RouteProps<'PaymentForm'>): ReactEl
   // Fixed, so that midnight does not start the form again.
   const [openedOn] = useState(currentDay)
   const start = useQueryOnce(readPaymentStart, route.params.workerId, route.params.id ?? null, openedOn)
-  return start ? <PaymentForm {...start} /> : <PendingScreen record={start} accent="teal" title={t('common.payment')} />
+  return start ? (
+    <PaymentForm {...start} typed={route.params.typed} />
+  ) : (
+    <PendingScreen record={start} accent="teal" title={t('common.payment')} />
+  )
 }

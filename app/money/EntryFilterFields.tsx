@@ -1,20 +1,13 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { categoryOptions, kindOptions } from '@/components/entries/options'
 import { FarmFilter } from '@/components/FarmFilter'
-import { CATEGORY_LOOKS, KIND_TONES } from '@/components/looks'
 import { PeriodPicker } from '@/components/PeriodPicker'
 import { Card } from '@/components/ui/Card'
 import { Segments } from '@/components/ui/Chips'
 import { ListSelector } from '@/components/ui/ListSelector'
-import {
-  CATEGORIES,
-  categoriesFor,
-  SCOPES,
-  TRANSACTION_KINDS,
-  type Category,
-  type TransactionKind,
-} from '@/domain/choices'
+import { CATEGORIES, categoriesFor, SCOPES, type Category, type TransactionKind } from '@/domain/choices'
 import type { Farm } from '@/domain/records'
 import { useEntryFilters } from '@/store/entryFilters'
 
@@ -25,17 +18,15 @@ export function EntryFilterFields({ farms }: { farms: readonly Farm[] }): ReactE
   const { t } = useTranslation()
   const { period, kind, category, farmId } = useEntryFilters()
   const set = useEntryFilters.setState
-  const kinds = TRANSACTION_KINDS.map((one) => ({ value: one, label: t(`kinds.${one}`), tone: KIND_TONES[one] }))
-  const categories = CATEGORIES.filter((one) => fits(one, kind)).map((one) => ({
-    ...CATEGORY_LOOKS[one],
-    value: one,
-    label: t(`categories.${one}`),
-  }))
+  const categories = categoryOptions(
+    t,
+    CATEGORIES.filter((one) => fits(one, kind)),
+  )
   return (
     <Card>
       <Segments
         label={t('money.entry')}
-        options={[{ value: null, label: t('common.all') }, ...kinds]}
+        options={[{ value: null, label: t('common.all') }, ...kindOptions(t)]}
         value={kind}
         onChange={(next) => set({ kind: next, category: category && fits(category, next) ? category : null })}
       />

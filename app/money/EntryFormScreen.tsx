@@ -3,18 +3,18 @@ import { useTranslation } from 'react-i18next'
 
 import type { RouteProps } from '@/app/routes'
 import { LinkSelector } from '@/components/entries/LinkSelector'
+import { categoryOptions, kindOptions } from '@/components/entries/options'
 import { DayField } from '@/components/forms/DayField'
 import { ChoiceField } from '@/components/forms/Field'
 import { FormScreen, PendingScreen } from '@/components/forms/FormScreen'
 import { AmountField, NumberField, TextField } from '@/components/forms/TextField'
-import { CATEGORY_LOOKS, KIND_TONES } from '@/components/looks'
 import { confirmDelete } from '@/components/ui/ask'
 import { Card } from '@/components/ui/Card'
 import { Segments } from '@/components/ui/Chips'
 import { Notice } from '@/components/ui/Notice'
 import { useChooseWorkerToPay } from '@/components/workers/useChooseWorkerToPay'
 import { newId } from '@/device/crypto'
-import { categoriesFor, QUANTITY_UNITS, TRANSACTION_KINDS } from '@/domain/choices'
+import { categoriesFor } from '@/domain/choices'
 import { dayAt } from '@/domain/days'
 import { blankValues, refit, valuesOf, type EntryValues } from '@/domain/entries'
 import { linkOf } from '@/domain/links'
@@ -25,7 +25,7 @@ import type { Done } from '@/hooks/useAction'
 import { useForm } from '@/hooks/useForm'
 import { useQueryOnce } from '@/hooks/useQuery'
 import { dayLabel } from '@/i18n/dates'
-import { joined, linkLabel, unitLabel } from '@/i18n/labels'
+import { joined, linkLabel, unitOptions } from '@/i18n/labels'
 import type { Book } from '@/services/book'
 import { deleteEntry, readEntryStart, saveEntry, type EntryStart } from '@/services/entries'
 
@@ -53,8 +53,9 @@ function EntryForm({ directory, entry, initial, navigation }: EntryFormProps): R
 
   // The payment takes this form's place, so that the same money cannot be saved as an expense too.
   const payListedWorker = useChooseWorkerToPay((workerId) => {
+    const { amountPaise, date, note } = values
     form.abandon()
-    navigation.replace('PaymentForm', { workerId })
+    navigation.replace('PaymentForm', { workerId, typed: { date, note, ...(amountPaise ? { amountPaise } : null) } })
   })
 
   async function save(record: Transaction, book: Book): Promise<Done | { complaint: string }> {
@@ -68,21 +69,17 @@ function EntryForm({ directory, entry, initial, navigation }: EntryFormProps): R
     return { message: t('money.deleted', { entry: name }), undo: await deleteEntry(book, stored.id) }
   }
 
-  const kinds = TRANSACTION_KINDS.map((kind) => ({ value: kind, label: t(`kinds.${kind}`), tone: KIND_TONES[kind] }))
-  const categories = categoriesFor(values.scope, values.kind).map((category) => ({
-    ...CATEGORY_LOOKS[category],
-    value: category,
-    label: t(`categories.${category}`),
-  }))
-  // A restored entry may have a unit of its own.
-  const units = [...new Set([...QUANTITY_UNITS, ...(entry?.unit ? [entry.unit] : [])])]
-
   return (
     <FormScreen
       form={form}
       title={t(`kinds.${values.kind}`)}
       titleControl={
-        <Segments label={t('money.entry')} options={kinds} value={values.kind} onChange={(kind) => change({ kind })} />
+        <Segments
+          label={t('money.entry')}
+          options={kindOptions(t)}
+          value={values.kind}
+          onChange={(kind) => change({ kind })}
+        />
       }
       actions={
         entry
@@ -94,7 +91,10 @@ function EntryForm({ directory, entry, initial, navigation }: EntryFormProps): R
       <Card>
         <LinkSelector directory={directory} value={values} onChange={change} />
         <AmountField large autoFocus={!entry} {...form.field('amountPaise')} />
-        <ChoiceField {...form.field('category')} options={categories} />
+        <ChoiceField
+          {...form.field('category')}
+          options={categoryOptions(t, categoriesFor(values.scope, values.kind))}
+        />
         {values.category === 'labour' && !entry && (
           <Notice
             tone="blue"
@@ -109,7 +109,7 @@ function EntryForm({ directory, entry, initial, navigation }: EntryFormProps): R
           <ChoiceField
             optional
             {...form.field('unit')}
-            options={units.map((unit) => ({ value: unit, label: unitLabel(t, unit) }))}
+            options={unitOptions(t, entry?.unit ?? null)}
             onChange={(unit) => form.set({ unit: unit === values.unit ? null : unit })}
           />
         )}
