@@ -2,6 +2,7 @@ import { CommonActions, useNavigation } from '@react-navigation/native'
 import { memo, useSyncExternalStore, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import type { Routes } from '@/app/routes'
 import { confirm } from '@/components/ui/ask'
 import { Notice } from '@/components/ui/Notice'
 import { isOneOf, TRANSACTION_KINDS } from '@/domain/choices'
@@ -19,8 +20,9 @@ interface Glimpse {
   amountPaise?: unknown
 }
 
-function formName(t: Translate, screen: string, { kind }: Glimpse): string {
+function formName(t: Translate, screen: keyof Routes, { kind }: Glimpse): string {
   if (isOneOf(TRANSACTION_KINDS, kind)) return t(`kinds.${kind}`)
+  if (screen === 'DepartureForm') return t('livestock.gone')
   if (screen === 'Attendance' || screen === 'DayForm') return t('common.attendance')
   return screen === 'PaymentForm' || screen === 'PayDay' ? t('common.payment') : t('common.ledger')
 }
@@ -32,7 +34,7 @@ function UnfinishedForm({ draftKey, json }: { draftKey: string; json: string }):
   const [screen, params]: DraftRoute = JSON.parse(draftKey)
   const values: Glimpse = JSON.parse(json)
   const amount = parseAmount(typeof values.amountPaise === 'string' ? values.amountPaise : '')
-  const form = joined(formName(t, screen, values), amount.ok && formatMoney(amount.paise))
+  const form = joined(formName(t, screen as keyof Routes, values), amount.ok && formatMoney(amount.paise))
 
   async function discard(book: Book): Promise<Done | null> {
     const question = { title: t('home.discardTitle'), message: t('home.discardMessage'), label: t('home.discard') }
@@ -45,7 +47,8 @@ function UnfinishedForm({ draftKey, json }: { draftKey: string; json: string }):
     <Notice
       testID="draft"
       icon="edit"
-      title={t('home.draftTitle', { form })}
+      title={t('form.draftTitle')}
+      message={form}
       actions={[
         {
           label: t('home.continue'),

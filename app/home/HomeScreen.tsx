@@ -67,13 +67,7 @@ export function HomeScreen(): ReactElement {
       actions={[{ label: t('common.settings'), icon: 'settings', onPress: () => navigation.navigate('Settings') }]}
     >
       {home?.directory.farms.length === 0 && (
-        <Row
-          icon="sprout"
-          title={t('home.firstFarm')}
-          aria-label={t('home.firstFarm')}
-          caption={t('home.firstFarmHint')}
-          onPress={() => navigation.navigate('FarmForm')}
-        />
+        <Row icon="sprout" title={t('home.firstFarm')} onPress={() => navigation.navigate('FarmForm')} />
       )}
       <SeasonCard season={home?.season ?? season} totals={home?.totals} atLatest={!earlier} onStep={step} />
       <QuickAdds />

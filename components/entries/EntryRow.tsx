@@ -30,12 +30,17 @@ export const EntryRow = memo(function EntryRow({ entry, context }: EntryRowProps
   const { t } = useTranslation()
   const navigation = useNavigation()
   const { id, kind, category, quantity, unit, note } = entry
+  const measure = quantity !== null && quantityLabel(t, quantity, unit)
   return (
     <Row
       {...CATEGORY_LOOKS[category]}
       testID="entry"
       title={t(`categories.${category}`)}
-      caption={joined(context, quantity !== null && quantityLabel(t, quantity, unit), note && opening(note))}
+      detail={joined(
+        context,
+        measure && (unit ? measure : t('money.bareQuantity', { quantity: measure })),
+        note && opening(note),
+      )}
       trailing={
         <Txt variant="amount" ink={KIND_TONES[kind]} align="right">
           {(kind === 'income' ? '+' : '') + formatMoney(signedAmount(entry))}

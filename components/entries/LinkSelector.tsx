@@ -9,6 +9,7 @@ import type { PickerOption } from '@/components/ui/PickerSheet'
 import { Selector } from '@/components/ui/Selector'
 import { SPECIES, type Species } from '@/domain/choices'
 import { animalLink, placeLink, speciesLink } from '@/domain/links'
+import { formatQuantity } from '@/domain/numbers'
 import type { Animal, Link, Place } from '@/domain/records'
 import { animalLabel, joined, linkLabel, type Directory } from '@/i18n/labels'
 import type { Translate } from '@/i18n/translator'
@@ -31,7 +32,11 @@ function linkOptions(t: Translate, directory: Directory, chosen: Link): PickerOp
     ...SPECIES_LOOKS[animal.species],
     value: animalLink(animal),
     label: animalLabel(t, animal),
-    caption: joined(t(`species.${animal.species}`), animal.breed, animal.count > 1 && `× ${animal.count}`),
+    caption: joined(
+      t(`species.${animal.species}`),
+      animal.breed,
+      animal.count > 1 && t('livestock.group', { heads: formatQuantity(animal.count) }),
+    ),
     chosen: chosen.animalId === animal.id,
   })
   return [

@@ -1,13 +1,11 @@
 export const home = {
   firstFarm: 'Create your first farm',
-  firstFarmHint: 'See what each crop earns',
   wagesInExpense: 'Wages paid, in the expense',
   dues: 'Due to workers',
   advances: 'Advances: {{amount}}',
   livestockNet: 'Livestock net',
   recent: 'Recent entries',
   noEntriesHint: 'Tap Expense or Income above to write the first one.',
-  draftTitle: 'Not saved yet: {{form}}',
   continue: 'Continue',
   discard: 'Discard',
   discardTitle: 'Discard what was entered?',

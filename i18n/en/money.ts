@@ -3,6 +3,7 @@ export const money = {
   entry: 'Expense or income',
   link: 'Farm or animal',
   wholeSpecies: 'All animals of this kind',
+  bareQuantity: 'Quantity: {{quantity}}',
   linkGone: 'This farm, crop or animal is no longer there. Choose another.',
   listedWorkerTitle: 'Is this someone on your worker list?',
   listedWorkerMessage: 'Then record a payment instead, so that their balance goes down.',

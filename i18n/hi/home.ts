@@ -2,14 +2,12 @@ import type { home as english } from '@/i18n/en/home'
 
 export const home: typeof english = {
   firstFarm: 'अपना पहला खेत जोड़ें',
-  firstFarmHint: 'हर फसल की कमाई देखें',
   wagesInExpense: 'खर्च में दी गई मज़दूरी',
   dues: 'मज़दूरों को देना बाकी',
   advances: 'एडवांस बाकी: {{amount}}',
   livestockNet: 'पशुओं से बचत',
   recent: 'हाल की एंट्री',
   noEntriesHint: 'पहली एंट्री के लिए ऊपर खर्च या आमदनी दबाएँ।',
-  draftTitle: 'अभी सेव नहीं हुआ: {{form}}',
   continue: 'आगे भरें',
   discard: 'मिटाएँ',
   discardTitle: 'भरा हुआ मिटा दें?',

@@ -5,6 +5,7 @@ export const money: typeof english = {
   entry: 'खर्च या आमदनी',
   link: 'खेत या पशु',
   wholeSpecies: 'इस तरह के सभी पशु',
+  bareQuantity: 'मात्रा: {{quantity}}',
   linkGone: 'यह खेत, फसल या पशु अब नहीं है। दूसरा चुनें।',
   listedWorkerTitle: 'क्या यह नाम आपकी मज़दूरों की सूची में है?',
   listedWorkerMessage: 'तो इसकी जगह भुगतान लिखें, ताकि उनका बाकी कम हो।',

@@ -2,14 +2,12 @@ import type { home as english } from '@/i18n/en/home'
 
 export const home: typeof english = {
   firstFarm: 'तुमचे पहिले शेत जोडा',
-  firstFarmHint: 'प्रत्येक पिकाची कमाई पहा',
   wagesInExpense: 'खर्चापैकी दिलेली मजुरी',
   dues: 'मजुरांचे देणे बाकी',
   advances: 'उचल बाकी: {{amount}}',
   livestockNet: 'जनावरांची शिल्लक',
   recent: 'अलीकडच्या नोंदी',
   noEntriesHint: 'पहिल्या नोंदीसाठी वर खर्च किंवा उत्पन्न दाबा.',
-  draftTitle: 'अजून सेव्ह झाले नाही: {{form}}',
   continue: 'पुढे भरा',
   discard: 'पुसून टाका',
   discardTitle: 'भरलेले पुसून टाकायचे?',

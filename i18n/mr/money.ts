@@ -5,6 +5,7 @@ export const money: typeof english = {
   entry: 'खर्च किंवा उत्पन्न',
   link: 'शेत किंवा जनावर',
   wholeSpecies: 'या प्रकारची सर्व जनावरे',
+  bareQuantity: 'प्रमाण: {{quantity}}',
   linkGone: 'हे शेत, पीक किंवा जनावर आता नाही. दुसरे निवडा.',
   listedWorkerTitle: 'हे नाव तुमच्या मजुरांच्या यादीत आहे का?',
   listedWorkerMessage: 'मग याऐवजी ‘पैसे दिले’ नोंदवा, म्हणजे त्यांची बाकी कमी होईल.',

@@ -70,7 +70,7 @@ describe('a half-filled form after a restart', () => {
     await wait(500)
     await setToday('2025-07-11')
     await app.restart()
-    await see('Not saved yet: Expense · ₹1,250.00')
+    await seeIn('draft', 'Expense · ₹1,250.00')
     return app
   }
 

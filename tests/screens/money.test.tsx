@@ -25,6 +25,30 @@ async function deleteEntry(name) {
   await tap('Delete')
 }
 
+test('two expenses on a new farm’s crop show on its card as its expense and net', async () => {
+  await openApp()
+  await tap('Create your first farm')
+  await type('Name', 'North plot')
+  await type('Area', '2')
+  await tap('Save')
+  await tap('Add crop')
+  await type('Crop', 'Soybean')
+  await tap('Save')
+  await tap('Back')
+  for (const [amount, category] of [
+    ['3000', 'Seed'],
+    ['1500', 'Fertilizer'],
+  ]) {
+    await fillExpense(amount, category)
+    await control('Farm or animal: North plot · Soybean · Kharif 2025')
+    await tap('Save')
+  }
+  await tap('Farms')
+  await seeIn('farm-card', '2 acre')
+  await seeIn('crop-expense', '₹4,500.00')
+  await seeIn('crop-net', '−₹4,500.00')
+})
+
 describe('the entry form', () => {
   test('a first expense needs no farm, and a double tap saves it once', async () => {
     const { disk } = await openApp()
