@@ -86,6 +86,8 @@ export function layoutFaults({ coveredScreen, width }: { coveredScreen: string; 
   }
 
   for (const control of [...document.querySelectorAll([...CONTROLS, 'input', 'textarea'].join())].filter(isShown)) {
+    // A picture of a control, such as the switch inside a line that is tapped as a whole.
+    if (control.closest('[inert]')) continue
     const box = control.getBoundingClientRect()
     const sides = [Math.round(box.width), Math.round(box.height)]
     const name = quote(control.getAttribute('aria-label') ?? control.textContent)
