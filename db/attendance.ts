@@ -1,6 +1,9 @@
 import type { Reader } from '@/db/reader'
+import { ATTENDANCE_STATUSES } from '@/domain/choices'
 import type { Day } from '@/domain/days'
 import type { Paise } from '@/domain/money'
+import type { MonthMarks } from '@/domain/monthSheet'
+import type { Period } from '@/domain/periods'
 import type { Attendance } from '@/domain/records'
 
 export function selectDay(db: Reader, date: Day): Promise<Attendance[]> {
@@ -31,4 +34,14 @@ export function selectLastWages(db: Reader): Promise<LastWage[]> {
        GROUP BY ratePaise ORDER BY count(*) DESC, ratePaise LIMIT 1
      ) AS ratePaise FROM workCategories AS work`,
   )
+}
+
+/** One row a worker, however many days were marked. `period` lies within one month. */
+export function selectMonthMarks(db: Reader, { from, to }: Period): Promise<(MonthMarks & { workerId: string })[]> {
+  const bits = ATTENDANCE_STATUSES.map((status) => `sum((status = '${status}') << (substr(date, 9) - 1)) AS ${status}`)
+  // The plus keeps SQLite on the month's stretch of the table, and off the index of every worker's whole history.
+  return db.all(`SELECT workerId, ${bits.join(', ')} FROM attendance WHERE date BETWEEN ? AND ? GROUP BY +workerId`, [
+    from,
+    to,
+  ])
 }

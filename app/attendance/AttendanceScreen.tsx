@@ -1,23 +1,22 @@
 import { useCallback, useMemo, useRef, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View, type FlatList } from 'react-native'
+import type { FlatList } from 'react-native'
 
 import { CrewBar } from '@/app/attendance/CrewBar'
 import { MarkRow } from '@/app/attendance/MarkRow'
 import { SheetDate } from '@/app/attendance/SheetDate'
 import { SheetFoot } from '@/app/attendance/SheetFoot'
+import { Totals } from '@/app/attendance/Totals'
 import { useSheetActions } from '@/app/attendance/useSheetActions'
 import { useSheetForm } from '@/app/attendance/useSheetForm'
 import type { RouteProps } from '@/app/routes'
 import { DraftNotice, FormScreen } from '@/components/forms/FormScreen'
 import { EmptyState } from '@/components/ui/EmptyState'
-import { Spread } from '@/components/ui/Layout'
 import { List } from '@/components/ui/List'
 import { Screen } from '@/components/ui/Screen'
 import { SearchBox } from '@/components/ui/SearchBox'
 import { Txt } from '@/components/ui/Txt'
-import { billOf, crewOf, sheetRows, type Bill, type SheetRow } from '@/domain/attendanceSheet'
-import { formatMoneyShort } from '@/domain/money'
+import { billOf, crewOf, sheetRows, type SheetRow } from '@/domain/attendanceSheet'
 import { nameMatches } from '@/domain/names'
 import { useQuery } from '@/hooks/useQuery'
 import { readSheet } from '@/services/attendance'
@@ -25,22 +24,6 @@ import { readSheet } from '@/services/attendance'
 const SEARCH_FROM = 13
 
 const keyOf = ({ worker }: SheetRow): string => worker.id
-
-function Totals({ heads, wagesPaise }: Bill): ReactElement {
-  const { t } = useTranslation()
-  return (
-    <View accessible testID="wage-bill">
-      <Spread
-        left={<Txt variant="strong">{t('attendance.sheet.heads', { heads })}</Txt>}
-        right={
-          <Txt variant="amount" ink="teal" align="right">
-            {t('attendance.sheet.bill', { amount: formatMoneyShort(wagesPaise) })}
-          </Txt>
-        }
-      />
-    </View>
-  )
-}
 
 export function AttendanceScreen({ route }: RouteProps<'Attendance'>): ReactElement {
   const { t } = useTranslation()
@@ -89,8 +72,10 @@ export function AttendanceScreen({ route }: RouteProps<'Attendance'>): ReactElem
   }
 
   const rows = sheetRows(facts.day, { changes })
+  const { heads, wagesPaise } = billOf(facts.day, rows)
+  const totals = <Totals testID="wage-bill" work={t('attendance.sheet.heads', { heads })} wagesPaise={wagesPaise} />
   return (
-    <FormScreen {...frame} scroll={false} form={form} onSave={save} summary={<Totals {...billOf(facts.day, rows)} />}>
+    <FormScreen {...frame} scroll={false} form={form} onSave={save} summary={totals}>
       <List
         ref={list}
         data={rows.filter((_, index) => found?.[index])}

@@ -52,6 +52,5 @@ export const attendance = {
     title: 'Month sheet',
     atWork: 'At work',
     notMarked: 'Not marked',
-    hint: 'Tap a date to mark everyone, or a box for one worker.',
   },
 }

@@ -54,6 +54,5 @@ export const attendance: typeof english = {
     title: 'महीने की हाज़िरी',
     atWork: 'काम पर',
     notMarked: 'हाज़िरी नहीं लगी',
-    hint: 'सबकी हाज़िरी के लिए तारीख दबाएँ, एक की के लिए खाना।',
   },
 }

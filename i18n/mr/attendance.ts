@@ -54,6 +54,5 @@ export const attendance: typeof english = {
     title: 'महिन्याची हजेरी',
     atWork: 'कामावर',
     notMarked: 'हजेरी लावली नाही',
-    hint: 'सगळ्यांच्या हजेरीसाठी तारीख दाबा, एकासाठी चौकोन.',
   },
 }

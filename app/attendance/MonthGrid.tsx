@@ -1,0 +1,69 @@
+import { useNavigation } from '@react-navigation/native'
+import { useCallback, useLayoutEffect, useRef, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Animated, FlatList, StyleSheet, View, type ScrollView } from 'react-native'
+
+import { DaysLine, WorkerLine } from '@/app/attendance/MonthLines'
+import { useSidewaysScroll } from '@/app/attendance/useSidewaysScroll'
+import type { Day } from '@/domain/days'
+import type { MonthRow } from '@/domain/monthSheet'
+import { joined } from '@/i18n/labels'
+import { namesakeMark } from '@/i18n/workerLabels'
+import type { MonthFacts } from '@/services/monthSheet'
+
+const keyOf = ({ worker }: MonthRow): string => worker.id
+
+/** Workers down and days across. Only the rows and columns near the screen are drawn. */
+export function MonthGrid({ rows, columns, workers }: Pick<MonthFacts, 'rows' | 'columns' | 'workers'>): ReactElement {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const sideways = useRef<ScrollView>(null)
+  const { band, width, farthest, onScroll } = useSidewaysScroll(columns.length)
+
+  // A phone starts at `contentOffset`, which a browser ignores.
+  useLayoutEffect(() => void sideways.current?.scrollTo({ x: farthest, animated: false }), [farthest])
+
+  const openSheet = useCallback((date: Day) => navigation.navigate('Attendance', { date }), [navigation])
+  const openDay = useCallback(
+    (workerId: string, date: Day) => navigation.navigate('DayForm', { workerId, date }),
+    [navigation],
+  )
+
+  return (
+    <Animated.ScrollView
+      ref={sideways}
+      horizontal
+      bounces={false}
+      overScrollMode="never"
+      scrollEventThrottle={1}
+      contentOffset={{ x: farthest, y: 0 }}
+      onScroll={onScroll}
+      testID="month-grid"
+      style={styles.fill}
+    >
+      <View style={{ width }}>
+        <DaysLine band={band} columns={columns} onOpen={openSheet} />
+        <FlatList
+          data={rows}
+          keyExtractor={keyOf}
+          renderItem={({ item }) => (
+            <WorkerLine
+              row={item}
+              name={joined(item.worker.name, namesakeMark(t, item.worker, workers))}
+              band={band}
+              columns={columns}
+              onOpen={openDay}
+            />
+          )}
+          initialNumToRender={7}
+          maxToRenderPerBatch={4}
+          windowSize={3}
+          removeClippedSubviews={false}
+          style={styles.fill}
+        />
+      </View>
+    </Animated.ScrollView>
+  )
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } })

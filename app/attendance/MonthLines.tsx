@@ -1,0 +1,166 @@
+import { memo, type ReactElement, type ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Animated, StyleSheet, View } from 'react-native'
+
+import type { Band } from '@/app/attendance/useSidewaysScroll'
+import { Touch } from '@/components/ui/Touch'
+import { Txt } from '@/components/ui/Txt'
+import { STATUS_TONES } from '@/components/work/StatusSwitch'
+import { colors, radii, sizes, space, tones } from '@/constants/tokens'
+import type { AttendanceStatus } from '@/domain/choices'
+import { dayOfMonth, type Day } from '@/domain/days'
+import { canBeMarked } from '@/domain/marks'
+import { formatMoneyShort } from '@/domain/money'
+import { statusOn, type MonthColumn, type MonthRow } from '@/domain/monthSheet'
+import { shortDayLabel, weekdayLabel } from '@/i18n/dates'
+import { daysLabel, joined } from '@/i18n/labels'
+import { useToday } from '@/store/today'
+
+/** Each has its own shape, so the sheet reads without colour. */
+export const SIGNS: Record<AttendanceStatus, string> = { present: '✓', half: '½', absent: '×' }
+
+interface LineProps {
+  band: Band
+  columns: readonly MonthColumn[]
+}
+
+/** A fixed start, and beside it the cells that are near the screen. */
+function Line(props: LineProps & { start: ReactNode; cell: (column: MonthColumn) => ReactNode }): ReactElement {
+  const { band, columns, start, cell } = props
+  return (
+    <View style={styles.line}>
+      <Animated.View style={[styles.start, { width: band.nameWidth, transform: [{ translateX: band.shift }] }]}>
+        {start}
+      </Animated.View>
+      <View style={{ width: band.first * band.cellWidth }} />
+      {columns.slice(band.first, band.end).map(cell)}
+    </View>
+  )
+}
+
+export const DaysLine = memo(function DaysLine(props: LineProps & { onOpen: (date: Day) => void }): ReactElement {
+  const { onOpen, ...line } = props
+  const { t } = useTranslation()
+  const today = useToday()
+
+  function cell({ date, heads }: MonthColumn): ReactElement {
+    const ink = date === today ? 'onDark' : 'teal'
+    return (
+      <Touch
+        key={date}
+        aria-label={joined(shortDayLabel(t, date), t('attendance.sheet.heads', { heads }))}
+        onPress={() => onOpen(date)}
+        style={[styles.heading, { width: line.band.cellWidth }]}
+      >
+        <View style={[styles.date, date === today && styles.today]}>
+          <Txt variant="small" ink={ink} align="center">
+            {weekdayLabel(t, date)}
+          </Txt>
+          <Txt variant="amount" ink={ink} align="center">
+            {dayOfMonth(date)}
+          </Txt>
+        </View>
+        <Txt variant="label" align="center">
+          {heads}
+        </Txt>
+      </Touch>
+    )
+  }
+
+  const start = (
+    <Txt variant="label" ink="secondary" style={styles.corner}>
+      {t('attendance.monthSheet.atWork')}
+    </Txt>
+  )
+  return <Line {...line} start={start} cell={cell} />
+})
+
+interface DayCellProps {
+  workerId: string
+  name: string
+  date: Day
+  status: AttendanceStatus | null
+  width: number
+  onOpen: (workerId: string, date: Day) => void
+}
+
+const DayCell = memo(function DayCell({ workerId, name, date, status, width, onOpen }: DayCellProps): ReactElement {
+  const { t } = useTranslation()
+  const tone = status ? STATUS_TONES[status] : 'slate'
+  const words = status ? t(`statuses.${status}`) : t('attendance.monthSheet.notMarked')
+  const backgroundColor = status && status !== 'absent' ? tones[tone].wash : colors.clear
+  return (
+    <Touch
+      aria-label={joined(name, shortDayLabel(t, date), words)}
+      onPress={() => onOpen(workerId, date)}
+      style={[styles.cell, { width, backgroundColor }]}
+    >
+      {status && (
+        <Txt variant={status === 'absent' ? 'body' : 'figure'} ink={tone} align="center">
+          {SIGNS[status]}
+        </Txt>
+      )}
+    </Touch>
+  )
+})
+
+interface WorkerLineProps extends LineProps, Pick<DayCellProps, 'name' | 'onOpen'> {
+  row: MonthRow
+}
+
+export const WorkerLine = memo(function WorkerLine({ row, name, onOpen, ...line }: WorkerLineProps): ReactElement {
+  const { t } = useTranslation()
+  const width = line.band.cellWidth
+
+  function cell({ date }: MonthColumn): ReactElement {
+    const status = statusOn(row, date)
+    return canBeMarked(row.worker, date) || (status && status !== 'absent') ? (
+      <DayCell
+        key={date}
+        workerId={row.worker.id}
+        name={name}
+        date={date}
+        status={status}
+        width={width}
+        onOpen={onOpen}
+      />
+    ) : (
+      <View key={date} style={[styles.cell, styles.closed, { width }]} />
+    )
+  }
+
+  const start = (
+    <View accessible testID={`month-${row.worker.id}`}>
+      <Txt variant="label">{name}</Txt>
+      <Txt variant="small" ink="secondary">
+        {joined(daysLabel(t, row.days), formatMoneyShort(row.wagesPaise))}
+      </Txt>
+    </View>
+  )
+  return <Line {...line} start={start} cell={cell} />
+})
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: 'row',
+    borderBottomWidth: sizes.hairline,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  start: {
+    zIndex: 1,
+    minHeight: sizes.bigTouch,
+    justifyContent: 'center',
+    paddingLeft: space.md,
+    padding: space.xs,
+    borderRightWidth: sizes.hairline,
+    borderColor: colors.outline,
+    backgroundColor: colors.card,
+  },
+  corner: { marginTop: 'auto' },
+  heading: { gap: space.xxs, paddingHorizontal: space.xxs, paddingVertical: space.xs },
+  date: { paddingVertical: space.xxs, borderRadius: radii.chip, backgroundColor: tones.teal.wash },
+  today: { backgroundColor: tones.teal.ink },
+  cell: { justifyContent: 'center', borderRightWidth: sizes.hairline, borderColor: colors.border },
+  closed: { backgroundColor: colors.border },
+})

@@ -1,0 +1,62 @@
+import { useMemo, useState } from 'react'
+import {
+  Animated,
+  Platform,
+  useWindowDimensions,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+} from 'react-native'
+
+import { sizes } from '@/constants/tokens'
+
+const NAME_WIDTH = 120
+const WIDEST_NAME = 170
+/** Enough for a weekday, before the text is scaled. */
+const HEADING_WIDTH = 40
+/** Columns are drawn in blocks of this many, with one block to spare on each side. */
+const BLOCK = 4
+
+/** The month sheet's measures, and the columns that are near enough to the screen to be drawn. */
+export interface Band {
+  nameWidth: number
+  cellWidth: number
+  first: number
+  end: number
+  /** Moves the names along with the scrolling, so that they stand still. */
+  shift: Animated.Value
+}
+
+interface Sideways {
+  band: Band
+  width: number
+  /** Where the last day is in view. */
+  farthest: number
+  onScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void
+}
+
+export function useSidewaysScroll(columnCount: number): Sideways {
+  const { width: windowWidth, fontScale } = useWindowDimensions()
+  const screenWidth = Math.min(windowWidth, sizes.maxWidth)
+  const nameWidth = Math.min(Math.round(NAME_WIDTH * Math.max(fontScale, 1)), WIDEST_NAME)
+  const cellWidth = Math.max(sizes.touch, Math.round(HEADING_WIDTH * fontScale))
+  const width = Math.max(nameWidth + columnCount * cellWidth, screenWidth)
+  const farthest = width - screenWidth
+  const blockWidth = BLOCK * cellWidth
+
+  const [shift] = useState(() => new Animated.Value(farthest))
+  const [block, setBlock] = useState(Math.floor(farthest / blockWidth))
+  const onScroll = useMemo(
+    () =>
+      Animated.event<NativeScrollEvent>([{ nativeEvent: { contentOffset: { x: shift } } }], {
+        useNativeDriver: Platform.OS !== 'web',
+        listener: ({ nativeEvent }) => setBlock(Math.floor(nativeEvent.contentOffset.x / blockWidth)),
+      }),
+    [shift, blockWidth],
+  )
+
+  const band = useMemo(() => {
+    const inView = Math.ceil((screenWidth - nameWidth) / cellWidth)
+    return { nameWidth, cellWidth, shift, first: Math.max(block - 1, 0) * BLOCK, end: (block + 2) * BLOCK + inView }
+  }, [screenWidth, nameWidth, cellWidth, shift, block])
+  return { band, width, farthest, onScroll }
+}
