@@ -13,12 +13,12 @@ export interface Shortcut extends Action {
   tone: Tone
 }
 
-/** A row of white tiles, each a tinted icon above its word. They wrap when text is large. */
-export function Shortcuts({ items }: { items: readonly Shortcut[] }): ReactElement {
+/** A row of white tiles, each a tinted icon above its word. They wrap when text is large; `pairs` sets two a row. */
+export function Shortcuts({ items, pairs }: { items: readonly Shortcut[]; pairs?: boolean }): ReactElement {
   return (
     <View style={styles.row}>
       {items.map(({ label, icon, tone, ...rest }) => (
-        <Touch key={label} {...rest} aria-label={label} style={styles.tile}>
+        <Touch key={label} {...rest} aria-label={label} style={[styles.tile, pairs && styles.half]}>
           <IconSquare name={icon} tone={tone} />
           <Txt variant="small" align="center">
             {label}
@@ -43,4 +43,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
     boxShadow: shadows.row,
   },
+  half: { flexBasis: '40%' },
 })
