@@ -71,14 +71,17 @@ export interface YearResult extends Totals {
 
 export interface Comparison {
   unit: YieldUnit
-  /** The latest first. */
+  /** Those with an entry, labour or a yield, the latest first. */
   years: YearResult[]
 }
 
 /** `cycles` come the latest first. Yields are given in the unit of the latest harvest. */
 export function compareYears(cycles: readonly CropCycle[], totals: ReadonlyMap<string, Totals>): Comparison {
   const unit = (cycles.find((cycle) => cycle.actualYield) ?? cycles[0])?.yieldUnit ?? 'quintal'
-  const years = Object.entries(groupBy(cycles, 'year')).map(([year, group]): YearResult => {
+  const hasData = ({ id, actualYield }: CropCycle): boolean =>
+    actualYield !== null || Boolean(totals.get(id)?.incomePaise || totals.get(id)?.expensePaise)
+  const withData = Object.entries(groupBy(cycles, 'year')).filter(([, group]) => group.some(hasData))
+  const years = withData.map(([year, group]): YearResult => {
     const sumOf = (part: keyof Totals): Paise => sumPaise(group, ({ id }) => totals.get(id)?.[part] ?? 0)
     const yields = group.map((cycle) => yieldIn(unit, cycle))
     const harvest = yields.includes(null) ? null : sumBy(yields, Number)

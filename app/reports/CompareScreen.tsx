@@ -68,7 +68,7 @@ export function CompareScreen({ navigation, route: { params } }: RouteProps<'Com
               action={{ label: t('reports.compare.addCrop'), onPress: addCrop }}
             />
           )}
-          {compared && <ComparisonTable {...compared} />}
+          {compared && compared.years.length > 0 && <ComparisonTable {...compared} />}
         </>
       )}
     </Screen>

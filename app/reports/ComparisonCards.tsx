@@ -44,7 +44,10 @@ export function ComparisonChart({ years, unit, season }: Compared): ReactElement
     <Card testID="compare-chart">
       <Segments
         label={t('reports.compare.chart')}
-        options={MEASURES.map((value) => ({ value, label: t(`reports.compare.${value}`) }))}
+        options={MEASURES.map((value) => ({
+          value,
+          label: value === 'cost' ? costLabel(t, unit) : t(`reports.compare.${value}`),
+        }))}
         value={measure}
         onChange={setMeasure}
       />

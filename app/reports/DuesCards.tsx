@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
 
 import { Bars } from '@/components/charts/Bars'
-import { CardRows, ChartCard } from '@/components/charts/ChartCard'
+import { ChartCard } from '@/components/charts/ChartCard'
 import { FigureTable } from '@/components/charts/FigureTable'
 import { NumberBadge } from '@/components/charts/NumberBadge'
 import { Money } from '@/components/Money'
@@ -11,7 +12,7 @@ import { Stack } from '@/components/ui/Layout'
 import { pick } from '@/components/ui/pick'
 import { Fact, Row } from '@/components/ui/Row'
 import { Txt } from '@/components/ui/Txt'
-import { tones } from '@/constants/tokens'
+import { space, tones } from '@/constants/tokens'
 import type { WorkerAccount } from '@/domain/accounts'
 import { formatMoneyShort } from '@/domain/money'
 import { dayLabel, shortMonthLabel } from '@/i18n/dates'
@@ -49,7 +50,7 @@ export function WorkerDuesCard({ day, ranked, workers }: DuesCharts): ReactEleme
             labels={largest.map((_, index) => String(index + 1))}
             series={[{ label: t('standings.due'), tone: 'amber', values: largest.map((one) => one.balancePaise) }]}
           />
-          <CardRows>
+          <View style={styles.rows}>
             {largest.map((account, index) => (
               <Row
                 key={account.worker.id}
@@ -70,7 +71,7 @@ export function WorkerDuesCard({ day, ranked, workers }: DuesCharts): ReactEleme
                 onPress={showOthers}
               />
             )}
-          </CardRows>
+          </View>
         </>
       )}
       {(ranked.owedPaise > 0 || ranked.advancesPaise > 0) && (
@@ -119,3 +120,8 @@ export function MonthEndsCard({ monthEnds }: DuesCharts): ReactElement {
     </ChartCard>
   )
 }
+
+const styles = StyleSheet.create({
+  // Cancels the rows' own padding, so that they line up with the card's text.
+  rows: { margin: -space.md },
+})

@@ -1,17 +1,23 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
 
-import { CardRows, ChartCard } from '@/components/charts/ChartCard'
+import { ChartCard } from '@/components/charts/ChartCard'
 import { FigureTable, type TableRow } from '@/components/charts/FigureTable'
 import { Lines } from '@/components/charts/Lines'
 import { NumberBadge } from '@/components/charts/NumberBadge'
 import { Pie, sliceColor } from '@/components/charts/Pie'
 import { Money } from '@/components/Money'
-import { Fact, Row } from '@/components/ui/Row'
+import { Spread, Stack } from '@/components/ui/Layout'
+import { Fact } from '@/components/ui/Row'
+import { Txt } from '@/components/ui/Txt'
+import { space } from '@/constants/tokens'
 import { yearOf } from '@/domain/days'
 import { formatMoneyShort } from '@/domain/money'
 import type { Totals } from '@/domain/totals'
+import type { ExpenseShare } from '@/domain/trends'
 import { shortMonthLabel } from '@/i18n/dates'
+import { joined } from '@/i18n/labels'
 import { percentLabel } from '@/i18n/shortFigures'
 import type { MoneyCharts } from '@/services/charts'
 
@@ -51,6 +57,26 @@ export function TrendCard({ totals, trend: { by, steps } }: MoneyCharts): ReactE
   )
 }
 
+function ShareLine({ category, amountPaise, share, index }: ExpenseShare & { index: number }): ReactElement {
+  const { t } = useTranslation()
+  const name = category === 'wages' ? t('common.wagesPaid') : t(`categories.${category}`)
+  return (
+    <View accessible testID={`share-${category}`} style={styles.share}>
+      {share !== null && <NumberBadge number={index + 1} color={sliceColor(index)} />}
+      <View style={styles.words}>
+        <Spread
+          left={
+            <Txt variant="caption" ink="text">
+              {joined(name, share === null ? t('reports.shares.returned') : percentLabel(share))}
+            </Txt>
+          }
+          right={<Money amount={amountPaise} variant="label" />}
+        />
+      </View>
+    </View>
+  )
+}
+
 export function SharesCard({ totals, shares }: MoneyCharts): ReactElement {
   const { t } = useTranslation()
   const title = t('reports.shares.title')
@@ -60,22 +86,19 @@ export function SharesCard({ totals, shares }: MoneyCharts): ReactElement {
   return (
     <ChartCard testID="shares" title={title}>
       {slices.length > 0 && <Pie shares={slices} />}
-      <CardRows>
-        {shares.map(({ category, amountPaise, share }, index) => (
-          <Row
-            key={category}
-            flat
-            leading={share === null ? undefined : <NumberBadge number={index + 1} color={sliceColor(index)} />}
-            title={category === 'wages' ? t('common.wagesPaid') : t(`categories.${category}`)}
-            caption={share === null ? t('reports.shares.returned') : percentLabel(share)}
-            trailing={<Money amount={amountPaise} />}
-            testID={`share-${category}`}
-          />
+      <Stack gap="sm">
+        {shares.map((share, index) => (
+          <ShareLine key={share.category} {...share} index={index} />
         ))}
-      </CardRows>
+      </Stack>
       <Fact label={t('common.total')} testID="shares-total">
         <Money amount={totals.expensePaise} tone="red" />
       </Fact>
     </ChartCard>
   )
 }
+
+const styles = StyleSheet.create({
+  share: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  words: { flex: 1 },
+})

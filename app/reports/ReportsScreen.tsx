@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next'
 import { MonthEndsCard, WorkerDuesCard } from '@/app/reports/DuesCards'
 import { SharesCard, TrendCard } from '@/app/reports/MoneyCards'
 import { PeriodPicker } from '@/components/PeriodPicker'
-import { Stack } from '@/components/ui/Layout'
 import { List } from '@/components/ui/List'
 import { Screen } from '@/components/ui/Screen'
 import { Shortcuts } from '@/components/ui/Shortcuts'
@@ -18,20 +17,15 @@ function ReportLinks(): ReactElement {
   const { t } = useTranslation()
   const { navigate } = useNavigation()
   return (
-    <Stack gap="sm">
-      <Shortcuts
-        items={[
-          { label: t('reports.statement'), icon: 'document', tone: 'teal', onPress: () => navigate('Statement') },
-          { label: t('reports.financial'), icon: 'rupee', tone: 'green', onPress: () => navigate('FinancialReport') },
-        ]}
-      />
-      <Shortcuts
-        items={[
-          { label: t('reports.labour.title'), icon: 'work', tone: 'amber', onPress: () => navigate('LabourByWork') },
-          { label: t('reports.compare.title'), icon: 'compare', tone: 'blue', onPress: () => navigate('Compare') },
-        ]}
-      />
-    </Stack>
+    <Shortcuts
+      pairs
+      items={[
+        { label: t('reports.statement'), icon: 'document', tone: 'teal', onPress: () => navigate('Statement') },
+        { label: t('reports.financial'), icon: 'rupee', tone: 'green', onPress: () => navigate('FinancialReport') },
+        { label: t('reports.labour.title'), icon: 'work', tone: 'amber', onPress: () => navigate('LabourByWork') },
+        { label: t('reports.compare.title'), icon: 'compare', tone: 'blue', onPress: () => navigate('Compare') },
+      ]}
+    />
   )
 }
 

@@ -46,16 +46,20 @@ export function Bars(props: ChartProps): ReactElement {
             }),
           )
           return (
-            <BarChart
-              {...frame}
-              data={bars}
-              barWidth={barWidth}
-              spacing={0}
-              initialSpacing={gap / 2}
-              barBorderTopLeftRadius={space.xs}
-              barBorderTopRightRadius={space.xs}
-              disablePress
-            />
+            // The library's own first space is applied twice in a browser and once on a phone.
+            <View style={{ marginLeft: gap / 2 }}>
+              <BarChart
+                {...frame}
+                width={frame.width - gap / 2}
+                data={bars}
+                barWidth={barWidth}
+                spacing={0}
+                initialSpacing={0}
+                barBorderTopLeftRadius={space.xs}
+                barBorderTopRightRadius={space.xs}
+                disablePress
+              />
+            </View>
           )
         }}
       />

@@ -1,9 +1,8 @@
 import type { ReactElement, ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { View } from 'react-native'
 
 import { Card } from '@/components/ui/Card'
 import { Txt } from '@/components/ui/Txt'
-import { space } from '@/constants/tokens'
 
 interface ChartCardProps {
   title: string
@@ -25,12 +24,3 @@ export function ChartCard({ title, caption, testID, children }: ChartCardProps):
     </Card>
   )
 }
-
-/** Flat rows in a card, which line up with its text despite their own padding. */
-export function CardRows({ children }: { children: ReactNode }): ReactElement {
-  return <View style={styles.rows}>{children}</View>
-}
-
-const styles = StyleSheet.create({
-  rows: { margin: -space.md },
-})

@@ -1,4 +1,4 @@
-import chunk from 'lodash/chunk'
+import sumBy from 'lodash/sumBy'
 import type { ReactElement } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
@@ -18,34 +18,49 @@ interface FigureTableProps {
   rows: readonly TableRow[]
 }
 
-const LABEL_WIDTH = 80
-const DIGIT_WIDTH = 8.5
+const LABEL_WIDTH = 76
+const LEAST_COLUMN = 72
+const DIGIT_WIDTH = 9
+const COMMA_WIDTH = 4
 /** The page's gutters and the card's padding. */
 const MARGINS = 4 * space.lg + 2 * sizes.hairline
+
+/** A little more than the text needs. */
+const widthOf = (text: string): number => sumBy([...text], (sign) => (',.'.includes(sign) ? COMMA_WIDTH : DIGIT_WIDTH))
+
+interface Column {
+  at: number
+  minWidth: number
+}
+
+function blocksWithin(room: number, columns: readonly Column[]): Column[][] {
+  const blocks: Column[][] = []
+  for (const column of columns) {
+    const last = blocks.at(-1)
+    if (last && sumBy([...last, column], ({ minWidth }) => minWidth + space.md) <= room) last.push(column)
+    else blocks.push([column])
+  }
+  return blocks
+}
 
 /** A table in a card. Columns that do not fit go on in another table beneath, so nothing is cut or scrolls sideways. */
 export function FigureTable({ columns, rows }: FigureTableProps): ReactElement {
   const { width, fontScale } = useWindowDimensions()
-  const texts = [
-    ...columns.flatMap((title) => title.split(' ')),
-    ...rows.flatMap(({ cells }) => cells.map(({ text }) => text)),
-  ]
-  const cellWidth = Math.max(...texts.map((text) => text.length)) * DIGIT_WIDTH * fontScale
   const label = [styles.label, { flexBasis: LABEL_WIDTH * fontScale }]
-  const room = Math.min(width, sizes.maxWidth) - MARGINS - LABEL_WIDTH * fontScale
-  const fitting = Math.max(1, Math.floor(room / (cellWidth + space.sm)))
-  const across = Math.min(fitting, columns.length)
-  // The figures leave the labels any room that they do not need, up to an equal share.
-  const cell = { minWidth: Math.max(cellWidth, (room * 0.8) / across - space.sm) }
+  const measured = columns.map((title, at) => {
+    const texts = [title, ...rows.map(({ cells }) => cells[at]?.text ?? '')]
+    return { at, minWidth: Math.max(LEAST_COLUMN, ...texts.map(widthOf)) * fontScale }
+  })
+  const blocks = blocksWithin(Math.min(width, sizes.maxWidth) - MARGINS - LABEL_WIDTH * fontScale, measured)
 
   return (
     <Stack gap="xl">
-      {chunk([...columns.keys()], across).map((block) => (
-        <View key={block[0]}>
+      {blocks.map((block) => (
+        <View key={block[0]?.at}>
           <View aria-hidden style={styles.row}>
             <View style={label} />
-            {block.map((at) => (
-              <Txt key={at} variant="label" ink="secondary" align="right" style={cell}>
+            {block.map(({ at, minWidth }) => (
+              <Txt key={at} variant="label" ink="secondary" align="right" style={{ minWidth }}>
                 {columns[at]}
               </Txt>
             ))}
@@ -55,20 +70,20 @@ export function FigureTable({ columns, rows }: FigureTableProps): ReactElement {
               key={name}
               accessible
               role="group"
-              aria-label={[name, ...block.map((at) => `${columns[at]}: ${cells[at]?.text}`)].join(', ')}
+              aria-label={[name, ...block.map(({ at }) => `${columns[at]}: ${cells[at]?.text}`)].join(', ')}
               style={[styles.row, styles.ruled]}
             >
               <Txt variant={strong ? 'label' : 'caption'} style={label}>
                 {name}
               </Txt>
-              {block.map((at) => (
+              {block.map(({ at, minWidth }) => (
                 <Txt
                   key={at}
                   variant="label"
                   ink={cells[at]?.tone}
                   align="right"
                   testID={cells[at]?.testID}
-                  style={cell}
+                  style={{ minWidth }}
                 >
                   {cells[at]?.text}
                 </Txt>
@@ -87,7 +102,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
     alignItems: 'center',
-    columnGap: space.sm,
+    columnGap: space.md,
     paddingVertical: space.sm,
   },
   ruled: { borderTopWidth: sizes.hairline, borderTopColor: colors.border },

@@ -30,7 +30,7 @@ interface Drawing {
   /** A value's height. The library sees only these, so it never meets a negative or a huge number. */
   heightOf: (value: number) => number
   /** What every chart of the library is given. */
-  frame: ReturnType<typeof frameOf>
+  frame: typeof FRAME & { width: number }
 }
 
 const HEADROOM = 10
@@ -38,20 +38,18 @@ const MOST_TEXT_SCALE = 1.5
 const LETTER_WIDTH = 8
 
 // The library's own labels have fixed sizes and are cut short, so it draws only the marks.
-const frameOf = (width: number) =>
-  ({
-    width,
-    height: chartSizes.height,
-    maxValue: chartSizes.height,
-    yAxisExtraHeight: HEADROOM,
-    hideAxesAndRules: true,
-    yAxisLabelWidth: 0,
-    yAxisThickness: 0,
-    xAxisThickness: 0,
-    endSpacing: 0,
-    disableScroll: true,
-    animationDuration: 0,
-  }) as const
+const FRAME = {
+  height: chartSizes.height,
+  maxValue: chartSizes.height,
+  yAxisExtraHeight: HEADROOM,
+  hideAxesAndRules: true,
+  yAxisLabelWidth: 0,
+  yAxisThickness: 0,
+  xAxisThickness: 0,
+  endSpacing: 0,
+  disableScroll: true,
+  animationDuration: 0,
+} as const
 
 function AxisLabel({ children, align }: { children: string; align: 'center' | 'right' }): ReactElement {
   return (
@@ -106,7 +104,7 @@ export function Plot(props: ChartProps & { draw: (drawing: Drawing) => ReactNode
           {width > 0 && (
             // The library keeps what it worked out in state, so new figures get a new chart.
             <View key={`${width} ${values.join()}`} style={styles.marks}>
-              {draw({ slot, heightOf, frame: frameOf(width) })}
+              {draw({ slot, heightOf, frame: { ...FRAME, width } })}
             </View>
           )}
         </View>

@@ -39,11 +39,10 @@ export const reports = {
   compare: {
     title: 'Compare',
     needsTwo: 'Add another season to compare',
-    needsTwoHint: 'The same crop and season must be recorded in two different years.',
+    needsTwoHint: 'The same crop and season need entries or a yield in two different years.',
     addCrop: 'Add a crop',
     chart: 'Show in the chart',
     money: 'Money',
-    cost: 'Cost',
     yield: 'Yield',
     yieldIn: 'Yield ({{unit}})',
     costPer: 'Cost per {{unit}}',

@@ -41,11 +41,10 @@ export const reports: typeof english = {
   compare: {
     title: 'तुलना',
     needsTwo: 'तुलना के लिए एक और सीज़न जोड़ें',
-    needsTwoHint: 'एक ही फसल और सीज़न दो अलग सालों में लिखे होने चाहिए।',
+    needsTwoHint: 'एक ही फसल और सीज़न की एंट्री या पैदावार दो अलग सालों में होनी चाहिए।',
     addCrop: 'फसल जोड़ें',
     chart: 'चार्ट में दिखाएँ',
     money: 'पैसा',
-    cost: 'लागत',
     yield: 'पैदावार',
     yieldIn: 'पैदावार ({{unit}})',
     costPer: 'प्रति {{unit}} लागत',

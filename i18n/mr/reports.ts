@@ -41,11 +41,10 @@ export const reports: typeof english = {
   compare: {
     title: 'तुलना',
     needsTwo: 'तुलनेसाठी आणखी एक हंगाम जोडा',
-    needsTwoHint: 'एकच पीक आणि हंगाम दोन वेगळ्या वर्षांत नोंदवलेले हवेत.',
+    needsTwoHint: 'एकाच पिकाच्या आणि हंगामाच्या नोंदी किंवा उत्पादन दोन वेगळ्या वर्षांचे हवे.',
     addCrop: 'पीक जोडा',
     chart: 'आलेखात दाखवा',
     money: 'पैसे',
-    cost: 'खर्च',
     yield: 'उत्पादन',
     yieldIn: 'उत्पादन ({{unit}})',
     costPer: 'प्रति {{unit}} खर्च',
