@@ -44,16 +44,13 @@ export function ComparisonChart({ years, unit, season }: Compared): ReactElement
     <Card testID="compare-chart">
       <Segments
         label={t('reports.compare.chart')}
-        options={MEASURES.map((value) => ({
-          value,
-          label: value === 'cost' ? costLabel(t, unit) : t(`reports.compare.${value}`),
-        }))}
+        options={MEASURES.map((value) => ({ value, label: t(`reports.compare.${value}`) }))}
         value={measure}
         onChange={setMeasure}
       />
       {series.some(({ values }) => values.some((value) => value > 0)) ? (
         <Bars
-          labels={oldestFirst.map(({ year }) => seasonYearLabel({ season, year }))}
+          labels={oldestFirst.map(({ year }) => seasonYearLabel({ season, year }).replace('–', '\n–'))}
           series={series}
           plain={measure === 'yield'}
         />

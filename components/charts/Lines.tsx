@@ -37,6 +37,7 @@ export function Lines(props: ChartProps): ReactElement {
             {...frame}
             spacing={slot}
             initialSpacing={slot / 2}
+            overflowBottom={chartSizes.marker}
             thickness={chartSizes.line}
             dataSet={props.series.map(({ tone, values }, index) => ({
               color: tones[tone].ink,

@@ -43,6 +43,7 @@ export const reports = {
     addCrop: 'Add a crop',
     chart: 'Show in the chart',
     money: 'Money',
+    cost: 'Unit cost',
     yield: 'Yield',
     yieldIn: 'Yield ({{unit}})',
     costPer: 'Cost per {{unit}}',

@@ -45,6 +45,7 @@ export const reports: typeof english = {
     addCrop: 'फसल जोड़ें',
     chart: 'चार्ट में दिखाएँ',
     money: 'पैसा',
+    cost: 'लागत',
     yield: 'पैदावार',
     yieldIn: 'पैदावार ({{unit}})',
     costPer: 'प्रति {{unit}} लागत',

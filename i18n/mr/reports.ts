@@ -45,6 +45,7 @@ export const reports: typeof english = {
     addCrop: 'पीक जोडा',
     chart: 'आलेखात दाखवा',
     money: 'पैसे',
+    cost: 'खर्चाचा दर',
     yield: 'उत्पादन',
     yieldIn: 'उत्पादन ({{unit}})',
     costPer: 'प्रति {{unit}} खर्च',

@@ -69,11 +69,11 @@ test('the line chart puts each month over its name, at the height of its amount'
 test('the chart library does not run until a chart is drawn', async ({ app }) => {
   await app.open({ book: generateBook({ size: 'small', seed: 1, today: TODAY }) })
 
-  /** Starts the app, and counts the library's modules whose code has run by the end of `use`. */
-  async function chartModulesRun(use: () => Promise<unknown>) {
+  /** Starts the app, and counts the library's modules whose code has run by the end of `doMore`. */
+  async function chartModulesRun(doMore: () => Promise<unknown>) {
     await app.reopen((page) => page.coverage.startJSCoverage())
     await app.byId('home-ready').waitFor()
-    await use()
+    await doMore()
     const scripts = await app.page.coverage.stopJSCoverage()
     return scripts.flatMap(({ source, functions }) =>
       functions.filter(({ ranges: [{ startOffset, endOffset, count }] }) => {

@@ -183,7 +183,7 @@ describe('Compare', () => {
     await tap('Compare')
     expect(['yield-2023', 'cost-2023', 'cost-2024'].map(cell)).toEqual(['—', '—', '—'])
     expect(await drawCharts()).toBeGreaterThan(0)
-    await tap('Cost per quintal')
+    await tap('Unit cost')
     await see('Nothing is recorded for this yet')
   })
 
