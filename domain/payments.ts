@@ -22,6 +22,8 @@ interface PaymentFacts {
   today: Day
 }
 
+export const totalPaid = (payments: readonly WorkerPayment[]): Paise => sumPaise(payments, (one) => one.amountPaise)
+
 /** The advance flag makes no difference: a slip of the thumb is as likely with it as without. */
 export function overpaymentsOf(payments: readonly WorkerPayment[], facts: PaymentFacts): Overpayment[] {
   return facts.accounts.flatMap(({ worker, balancePaise: stored }) => {
@@ -31,7 +33,7 @@ export function overpaymentsOf(payments: readonly WorkerPayment[], facts: Paymen
     const balancePaise = facts.replaced
       .filter(isOwn)
       .reduce((balance, old) => balanceWithout(balance, { ...old, kind: 'payment' }, facts.today), stored)
-    const left = balanceWith(balancePaise, { kind: 'payment', amountPaise: sumPaise(own, (one) => one.amountPaise) })
+    const left = balanceWith(balancePaise, { kind: 'payment', amountPaise: totalPaid(own) })
     return standingOf(left) === 'advance' ? [{ worker, balancePaise, advancePaise: paise(-left) }] : []
   })
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { BalanceFact } from '@/app/ledger/BalanceFact'
+import { BalanceFact } from '@/components/workers/BalanceFact'
 import type { MovementKind } from '@/domain/accounts'
 import { balanceWith } from '@/domain/balances'
 import type { Paise } from '@/domain/money'

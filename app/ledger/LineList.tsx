@@ -3,7 +3,7 @@ import { useCallback, useMemo, type ReactElement, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
-import { BalanceFact } from '@/app/ledger/BalanceFact'
+import { BalanceFact } from '@/components/workers/BalanceFact'
 import { LineRow } from '@/app/ledger/LineRow'
 import { Heading } from '@/components/ui/Heading'
 import { List } from '@/components/ui/List'

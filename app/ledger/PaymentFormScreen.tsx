@@ -7,20 +7,20 @@ import { DayField } from '@/components/forms/DayField'
 import { FormScreen, PendingScreen } from '@/components/forms/FormScreen'
 import { SwitchField } from '@/components/forms/SwitchField'
 import { AmountField, TextField } from '@/components/forms/TextField'
-import { confirm, confirmDelete } from '@/components/ui/ask'
+import { confirmDelete } from '@/components/ui/ask'
 import { Card } from '@/components/ui/Card'
+import { confirmOverpayment } from '@/components/workers/confirmOverpayment'
 import { ModeChips } from '@/components/workers/ModeChips'
 import { newId } from '@/device/crypto'
 import { amountText, formatMoney, parseAmount } from '@/domain/money'
 import type { FormValues } from '@/domain/parse/parser'
 import { parsePayment } from '@/domain/parse/records'
-import { offeredPayment, type Overpayment } from '@/domain/payments'
+import { offeredPayment } from '@/domain/payments'
 import type { WorkerPayment } from '@/domain/records'
 import { useForm } from '@/hooks/useForm'
 import { useQueryOnce } from '@/hooks/useQuery'
 import { dayLabel } from '@/i18n/dates'
 import { joined } from '@/i18n/labels'
-import type { Translate } from '@/i18n/translator'
 import { deletePayment, readPaymentStart, recordPayments, type PaymentStart } from '@/services/payments'
 import { currentDay } from '@/store/today'
 
@@ -36,22 +36,6 @@ function startingValues({ worker, payment, balancePaise }: PaymentStart): FormVa
     note: null,
     createdAt: new Date().toISOString(),
   }
-}
-
-function confirmOverpayment(
-  t: Translate,
-  payment: WorkerPayment,
-  overpayments: readonly Overpayment[],
-): Promise<boolean> {
-  const sentences = overpayments.map(({ worker, advancePaise }) =>
-    t('ledger.payment.leavesAdvance', { name: worker.name, advance: formatMoney(advancePaise) }),
-  )
-  return confirm({
-    title: t('ledger.payment.overTitle'),
-    message: sentences.join('\n'),
-    label: t('ledger.payment.payAnyway', { amount: formatMoney(payment.amountPaise) }),
-    cancelLabel: t('ledger.payment.changeAmount'),
-  })
 }
 
 function PaymentForm(start: PaymentStart & Pick<Routes['PaymentForm'], 'typed'>): ReactElement {
@@ -73,7 +57,7 @@ function PaymentForm(start: PaymentStart & Pick<Routes['PaymentForm'], 'typed'>)
 
   const save = (): Promise<void> =>
     form.submit(async (record, book) => {
-      const undo = await recordPayments(book, [record], currentDay(), (over) => confirmOverpayment(t, record, over))
+      const undo = await recordPayments(book, [record], currentDay(), (over) => confirmOverpayment(t, [record], over))
       const paid = t('ledger.payment.paid', { name: worker.name, amount: formatMoney(record.amountPaise) })
       return undo && { undo, message: payment ? undefined : paid }
     })

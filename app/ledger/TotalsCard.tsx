@@ -2,7 +2,7 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
-import { BalanceFact } from '@/app/ledger/BalanceFact'
+import { BalanceFact } from '@/components/workers/BalanceFact'
 import { Money } from '@/components/Money'
 import { Card } from '@/components/ui/Card'
 import { Spread } from '@/components/ui/Layout'

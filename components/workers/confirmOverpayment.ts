@@ -1,0 +1,22 @@
+import { confirm } from '@/components/ui/ask'
+import { formatMoney } from '@/domain/money'
+import { totalPaid, type Overpayment } from '@/domain/payments'
+import type { WorkerPayment } from '@/domain/records'
+import type { Translate } from '@/i18n/translator'
+
+/** Says what advance the payments would leave with each worker who gets more than is due. */
+export function confirmOverpayment(
+  t: Translate,
+  payments: readonly WorkerPayment[],
+  overpayments: readonly Overpayment[],
+): Promise<boolean> {
+  const sentences = overpayments.map(({ worker, advancePaise }) =>
+    t('ledger.payment.leavesAdvance', { name: worker.name, advance: formatMoney(advancePaise) }),
+  )
+  return confirm({
+    title: t('ledger.payment.overTitle'),
+    message: sentences.join('\n'),
+    label: t('ledger.payment.payAnyway', { amount: formatMoney(totalPaid(payments)) }),
+    cancelLabel: t('ledger.payment.changeAmount'),
+  })
+}
