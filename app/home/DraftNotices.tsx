@@ -24,7 +24,8 @@ function formName(t: Translate, screen: keyof Routes, { kind }: Glimpse): string
   if (isOneOf(TRANSACTION_KINDS, kind)) return t(`kinds.${kind}`)
   if (screen === 'DepartureForm') return t('livestock.gone')
   if (screen === 'Attendance' || screen === 'DayForm') return t('common.attendance')
-  return screen === 'PaymentForm' || screen === 'PayDay' ? t('common.payment') : t('common.ledger')
+  if (screen === 'PayDay') return t('workers.payDay.title')
+  return screen === 'PaymentForm' ? t('common.payment') : t('common.ledger')
 }
 
 function UnfinishedForm({ draftKey, json }: { draftKey: string; json: string }): ReactElement {

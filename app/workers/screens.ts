@@ -1,5 +1,6 @@
 import type { Screens, TabScreens } from '@/app/routes'
 import { EarlierRateScreen } from '@/app/workers/EarlierRateScreen'
+import { PayDayScreen } from '@/app/workers/PayDayScreen'
 import { WorkerFormScreen } from '@/app/workers/WorkerFormScreen'
 import { WorkersScreen } from '@/app/workers/WorkersScreen'
 
@@ -7,5 +8,6 @@ export const workersTab: TabScreens = { Workers: () => WorkersScreen }
 
 export const workersScreens: Screens = {
   WorkerForm: () => WorkerFormScreen,
+  PayDay: () => PayDayScreen,
   EarlierRateForm: () => EarlierRateScreen,
 }

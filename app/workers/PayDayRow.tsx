@@ -1,0 +1,155 @@
+import { memo, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+
+import { Tick } from '@/app/workers/Tick'
+import { MODE_LOOKS } from '@/components/looks'
+import { Balance } from '@/components/Money'
+import { Icon } from '@/components/ui/Icon'
+import { Spread } from '@/components/ui/Layout'
+import { pick } from '@/components/ui/pick'
+import { TextBox } from '@/components/ui/TextBox'
+import { Touch } from '@/components/ui/Touch'
+import { Txt } from '@/components/ui/Txt'
+import { modeOptions } from '@/components/workers/ModeChips'
+import { colors, radii, shadows, sizes, space, tones } from '@/constants/tokens'
+import { tapFeedback } from '@/device/haptics'
+import { formatMoney, paise } from '@/domain/money'
+import type { LineChange, Owed, ReadLine } from '@/domain/payDay'
+import { dayLabel } from '@/i18n/dates'
+import { daysLabel, joined } from '@/i18n/labels'
+import type { Translate } from '@/i18n/translator'
+
+interface PayDayRowProps {
+  owed: Owed
+  read: ReadLine
+  /** What tells the worker from a namesake. */
+  mark: string
+  onChange: (change: LineChange, workerId: string) => void
+}
+
+function sinceLabel(t: Translate, { worker, lastPaidOn, daysWorked }: Owed): string {
+  const date = lastPaidOn && dayLabel(t, lastPaidOn)
+  if (worker.kind === 'daily' && daysWorked > 0) {
+    const days = daysLabel(t, daysWorked)
+    return date ? t('workers.payDay.workedSince', { days, date }) : t('workers.payDay.workedUnpaid', { days })
+  }
+  const paid = date ? t('workers.payDay.lastPaid', { date }) : t('workers.payDay.neverPaid')
+  return joined(worker.kind !== 'daily' && t(`workerKinds.${worker.kind}`), paid)
+}
+
+/** What is wrong with the amount, or else how it was understood and what it leaves. Nothing for a payment in full. */
+function Outcome({ owed, read }: Pick<PayDayRowProps, 'owed' | 'read'>): ReactElement | null {
+  const { t } = useTranslation()
+  if (read.problem) {
+    return (
+      <Txt variant="label" ink="red" role="alert">
+        {t(`problems.${read.problem}`)}
+      </Txt>
+    )
+  }
+  const left = paise(owed.balancePaise - read.paise)
+  if (left === 0) return null
+  const amounts = { amount: formatMoney(read.paise), left: formatMoney(paise(Math.abs(left))) }
+  return (
+    <Txt variant="label" ink={left > 0 ? 'amber' : 'blue'}>
+      {t(left > 0 ? 'workers.payDay.leavesDue' : 'workers.payDay.leavesAdvance', amounts)}
+    </Txt>
+  )
+}
+
+export const PayDayRow = memo(function PayDayRow({ owed, read, mark, onChange }: PayDayRowProps): ReactElement {
+  const { t } = useTranslation()
+  const { line } = read
+  const { worker, balancePaise } = owed
+  const name = joined(worker.name, mark)
+  const mode = t(`modes.${line.mode}`)
+  const { ink, wash } = tones[MODE_LOOKS[line.mode].tone]
+  const change = (part: LineChange): void => onChange(part, worker.id)
+
+  function flip(): void {
+    tapFeedback()
+    change({ ticked: !line.ticked })
+  }
+
+  async function chooseMode(): Promise<void> {
+    const options = modeOptions(t).map((option) => ({ ...option, chosen: option.value === line.mode }))
+    const picked = await pick({ title: name, options })
+    if (picked) change({ mode: picked.value })
+  }
+
+  return (
+    <View testID={`pay-${worker.id}`} style={styles.card}>
+      <Touch role="checkbox" aria-checked={line.ticked} onPress={flip} style={styles.worker}>
+        <Tick ticked={line.ticked} />
+        <View style={styles.words}>
+          <Spread
+            left={
+              <>
+                <Txt variant="strong">{worker.name}</Txt>
+                <Txt variant="caption">{joined(mark, sinceLabel(t, owed))}</Txt>
+              </>
+            }
+            right={<Balance balance={balancePaise} />}
+          />
+        </View>
+      </Touch>
+      {line.balancePaise !== balancePaise && (
+        <Txt variant="label" ink="amber">
+          {t('workers.payDay.balanceWas', { amount: formatMoney(line.balancePaise) })}
+        </Txt>
+      )}
+      {line.ticked && (
+        <View style={styles.payment}>
+          <View style={styles.amount}>
+            <TextBox
+              aria-label={`${t('common.amount')}: ${name}`}
+              variant="strong"
+              inputMode="decimal"
+              selectTextOnFocus
+              before={
+                <Txt aria-hidden variant="strong" ink="secondary">
+                  ₹
+                </Txt>
+              }
+              value={line.amount}
+              onChangeText={(amount) => change({ amount })}
+              wrong={read.problem !== undefined}
+            />
+          </View>
+          <Touch aria-label={`${name}: ${mode}`} onPress={chooseMode} style={[styles.mode, { backgroundColor: wash }]}>
+            <Txt variant="label" style={{ color: ink }}>
+              {mode}
+            </Txt>
+            <Icon name="down" color={ink} size={sizes.iconSmall} />
+          </Touch>
+        </View>
+      )}
+      {line.ticked && <Outcome owed={owed} read={read} />}
+    </View>
+  )
+})
+
+const styles = StyleSheet.create({
+  card: {
+    gap: space.xs,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radii.row,
+    backgroundColor: colors.card,
+    boxShadow: shadows.row,
+  },
+  worker: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  words: { flex: 1 },
+  payment: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, paddingBottom: space.xs },
+  amount: { flexGrow: 1, flexBasis: '55%' },
+  mode: {
+    minWidth: '34%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.xs,
+    paddingHorizontal: space.md,
+    borderRadius: radii.field,
+  },
+})

@@ -1,0 +1,158 @@
+import { useCallback, useMemo, useRef, useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import type { FlatList } from 'react-native'
+
+import { PayDayRow } from '@/app/workers/PayDayRow'
+import { ModeTotals, PayDayQuestion } from '@/app/workers/PayDayTotals'
+import { DayField } from '@/components/forms/DayField'
+import { DraftNotice, FormScreen } from '@/components/forms/FormScreen'
+import { Button } from '@/components/ui/Button'
+import { EmptyState } from '@/components/ui/EmptyState'
+import { Columns } from '@/components/ui/Layout'
+import { List } from '@/components/ui/List'
+import { Notice } from '@/components/ui/Notice'
+import { Screen } from '@/components/ui/Screen'
+import { confirmOverpayment } from '@/components/workers/confirmOverpayment'
+import { newId } from '@/device/crypto'
+import type { Day } from '@/domain/days'
+import { formatMoneyShort } from '@/domain/money'
+import {
+  changeLines,
+  currentLines,
+  isOutdated,
+  offeredLine,
+  parsePayDate,
+  payDayPayments,
+  readLine,
+  type LineChange,
+  type Owed,
+  type PayLine,
+  type ReadLine,
+} from '@/domain/payDay'
+import { totalPaid } from '@/domain/payments'
+import { useForm } from '@/hooks/useForm'
+import { useQueryOnce } from '@/hooks/useQuery'
+import { joined } from '@/i18n/labels'
+import { namesakeMark } from '@/i18n/workerLabels'
+import { readPayDay, type PayDay } from '@/services/payDay'
+import { recordPayments } from '@/services/payments'
+import { present } from '@/store/overlays'
+import { currentDay, useToday } from '@/store/today'
+
+interface Values {
+  date: Day
+  lines: readonly PayLine[]
+}
+
+function PayDaySheet({ owed, everyone }: PayDay): ReactElement {
+  const { t } = useTranslation()
+  const today = useToday()
+  const list = useRef<FlatList<Owed>>(null)
+  const [offered] = useState(() => owed.map((account) => offeredLine(account, newId())))
+  const form = useForm<Values, { date: Day }>({
+    initial: () => ({ date: today, lines: offered }),
+    labels: { date: t('common.date') },
+    parse: parsePayDate,
+    keepDraft: true,
+  })
+  const { values, set } = form
+  const lines = useMemo(
+    () => currentLines(offered, values.lines).map((line) => readLine(line, today)),
+    [offered, values.lines, today],
+  )
+  const payments = payDayPayments(lines, { date: values.date, createdAt: null })
+  const allTicked = lines.every(({ line }) => line.ticked)
+  const change = useCallback(
+    (part: LineChange, workerId?: string) => set((old) => ({ lines: changeLines(offered, old.lines, part, workerId) })),
+    [offered, set],
+  )
+
+  function complaint(): string | null {
+    const index = lines.findIndex(({ line, problem }) => line.ticked && problem)
+    const [problem, worker] = [lines[index]?.problem, owed[index]?.worker]
+    if (!problem || !worker) return payments.length === 0 ? t('workers.payDay.nobodyTicked') : null
+    list.current?.scrollToIndex({ index })
+    const field = joined(worker.name, namesakeMark(t, worker, everyone))
+    return t('form.problemAt', { field, problem: t(`problems.${problem}`) })
+  }
+
+  const pay = (): Promise<void> =>
+    form.submit(async ({ date }, book) => {
+      const refused = complaint()
+      if (refused) return { complaint: refused }
+      const paying = payDayPayments(lines, { date, createdAt: new Date().toISOString() })
+      if (!(await present<true>((close) => <PayDayQuestion payments={paying} date={date} close={close} />))) return null
+      const undo = await recordPayments(book, paying, currentDay(), (over) => confirmOverpayment(t, paying, over))
+      const amount = formatMoneyShort(totalPaid(paying))
+      return undo && { message: t('workers.payDay.done', { count: paying.length, amount }), undo }
+    })
+
+  const header = (
+    <>
+      <DraftNotice form={form} />
+      {isOutdated(offered, values.lines) && <Notice icon="warning" title={t('workers.payDay.outdated')} />}
+      <Columns>
+        <DayField {...form.field('date')} />
+        <Button
+          look="soft"
+          label={t(allTicked ? 'workers.payDay.untickAll' : 'workers.payDay.tickAll')}
+          onPress={() => change({ ticked: !allTicked })}
+        />
+      </Columns>
+    </>
+  )
+  return (
+    <FormScreen
+      form={form}
+      accent="teal"
+      scroll={false}
+      title={t('workers.payDay.title')}
+      subtitle={t('workers.payDay.ticked', {
+        ticked: lines.filter(({ line }) => line.ticked).length,
+        all: owed.length,
+      })}
+      summary={payments.length > 0 && <ModeTotals payments={payments} />}
+      saveLabel={t('workers.payDay.pay', { amount: formatMoneyShort(totalPaid(payments)) })}
+      onSave={pay}
+    >
+      <List
+        ref={list}
+        header={header}
+        data={owed}
+        extraData={lines}
+        initialNumToRender={4}
+        keyExtractor={({ worker }) => worker.id}
+        onScrollToIndexFailed={({ index, averageItemLength }) =>
+          list.current?.scrollToOffset({ offset: index * averageItemLength })
+        }
+        renderItem={({ item, index }) => (
+          <PayDayRow
+            owed={item}
+            read={lines[index] as ReadLine}
+            mark={namesakeMark(t, item.worker, everyone)}
+            onChange={change}
+          />
+        )}
+      />
+    </FormScreen>
+  )
+}
+
+export function PayDayScreen(): ReactElement {
+  const { t } = useTranslation()
+  // Midnight must not empty a sheet that is being filled in.
+  const [openedOn] = useState(currentDay)
+  const payDay = useQueryOnce(readPayDay, openedOn)
+  if (payDay && payDay.owed.length > 0) return <PayDaySheet {...payDay} />
+  return (
+    <Screen accent="teal" title={t('workers.payDay.title')}>
+      {payDay && (
+        <EmptyState
+          icon="checkAll"
+          title={t('workers.payDay.nobodyOwed')}
+          message={t('workers.payDay.nobodyOwedHint')}
+        />
+      )}
+    </Screen>
+  )
+}

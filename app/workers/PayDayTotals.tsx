@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+
+import { Question } from '@/app/workers/Question'
+import { MODE_LOOKS } from '@/components/looks'
+import { Money } from '@/components/Money'
+import { Fact } from '@/components/ui/Row'
+import { Txt } from '@/components/ui/Txt'
+import { space } from '@/constants/tokens'
+import { paidByMode } from '@/domain/ledger'
+import { formatMoneyShort } from '@/domain/money'
+import { totalPaid } from '@/domain/payments'
+import type { WorkerPayment } from '@/domain/records'
+import { nearDayLabel } from '@/i18n/dates'
+import { useToday } from '@/store/today'
+
+/** How much cash to carry and how much to send by each app, in as few lines as will hold it. */
+export function ModeTotals({ payments }: { payments: readonly WorkerPayment[] }): ReactElement {
+  const { t } = useTranslation()
+  return (
+    <View testID="mode-totals" style={styles.totals}>
+      {paidByMode(payments).map(({ mode, paidPaise }) => (
+        <Txt key={mode} variant="amount" ink={MODE_LOOKS[mode].tone}>
+          {`${t(`modes.${mode}`)} ${formatMoneyShort(paidPaise)}`}
+        </Txt>
+      ))}
+    </View>
+  )
+}
+
+interface PayDayQuestionProps {
+  payments: readonly WorkerPayment[]
+  date: WorkerPayment['date']
+  close: (agreed: true | null) => void
+}
+
+export function PayDayQuestion({ payments, date, close }: PayDayQuestionProps): ReactElement {
+  const { t } = useTranslation()
+  const today = useToday()
+  return (
+    <Question
+      title={t('workers.payDay.question', { count: payments.length })}
+      answer={{ label: t('workers.payDay.confirm'), icon: 'check', onPress: () => close(true) }}
+      onCancel={() => close(null)}
+    >
+      <Fact label={t('common.date')}>{nearDayLabel(t, date, today)}</Fact>
+      {paidByMode(payments).map(({ mode, paidPaise }) => (
+        <Fact key={mode} label={t(`modes.${mode}`)}>
+          <Money amount={paidPaise} />
+        </Fact>
+      ))}
+      <Fact label={t('common.total')} testID="pay-day-total">
+        <Money amount={totalPaid(payments)} variant="figure" />
+      </Fact>
+    </Question>
+  )
+}
+
+const styles = StyleSheet.create({
+  totals: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: space.lg },
+})

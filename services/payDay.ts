@@ -1,0 +1,31 @@
+import partition from 'lodash/partition'
+
+import { tallySinceLastPayment } from '@/db/payDay'
+import type { Reader } from '@/db/reader'
+import type { Day } from '@/domain/days'
+import type { Owed } from '@/domain/payDay'
+import type { Worker } from '@/domain/records'
+import { DAYS_WORKED } from '@/domain/wages'
+import { readRoster } from '@/services/roster'
+
+export interface PayDay {
+  /** Daily workers first, then by name. */
+  owed: readonly Owed[]
+  everyone: readonly Worker[]
+}
+
+export async function readPayDay(db: Reader, today: Day): Promise<PayDay> {
+  const { accounts, everyone } = await readRoster(db, today)
+  const due = accounts.filter(({ balancePaise }) => balancePaise > 0)
+  const tallies = await tallySinceLastPayment(
+    db,
+    due.map(({ worker }) => worker.id),
+    today,
+  )
+  const byWorker = new Map(tallies.map((tally) => [tally.workerId, tally]))
+  const owed = due.map((account) => {
+    const { lastPaidOn = null, present = 0, half = 0 } = byWorker.get(account.worker.id) ?? {}
+    return { ...account, lastPaidOn, daysWorked: present * DAYS_WORKED.present + half * DAYS_WORKED.half }
+  })
+  return { owed: partition(owed, ({ worker }) => worker.kind === 'daily').flat(), everyone }
+}
