@@ -11,6 +11,7 @@ import { readDirectory } from '@/services/directory'
 
 export interface AdjustmentStart {
   worker: Worker
+  everyone: readonly Worker[]
   /** The adjustment being corrected. */
   adjustment: WorkerAdjustment | null
   /** Today's, without that adjustment. */
@@ -25,8 +26,9 @@ export async function readAdjustmentStart(
   id: string | null,
   today: Day,
 ): Promise<AdjustmentStart | null> {
-  const [worker, adjustment, directory] = await Promise.all([
+  const [worker, everyone, adjustment, directory] = await Promise.all([
     db.get('workers', workerId),
+    db.list('workers'),
     id === null ? null : db.get('workerAdjustments', id),
     readDirectory(db),
   ])
@@ -34,6 +36,7 @@ export async function readAdjustmentStart(
   const { balancePaise } = await readAccount(db, worker, today)
   return {
     worker,
+    everyone,
     adjustment,
     directory,
     balancePaise: adjustment ? balanceWithout(balancePaise, adjustment, today) : balancePaise,

@@ -11,6 +11,7 @@ import { readAccount, readAccounts } from '@/services/accounts'
 
 export interface PaymentStart {
   worker: Worker
+  everyone: readonly Worker[]
   /** The payment being corrected. */
   payment: WorkerPayment | null
   /** Today's, without that payment. */
@@ -24,14 +25,16 @@ export async function readPaymentStart(
   id: string | null,
   today: Day,
 ): Promise<PaymentStart | null> {
-  const [worker, payment] = await Promise.all([
+  const [worker, everyone, payment] = await Promise.all([
     db.get('workers', workerId),
+    db.list('workers'),
     id === null ? null : db.get('workerPayments', id),
   ])
   if (!worker || (id !== null && !payment)) return null
   const { balancePaise } = await readAccount(db, worker, today)
   return {
     worker,
+    everyone,
     payment,
     balancePaise: payment ? balanceWithout(balancePaise, { ...payment, kind: 'payment' }, today) : balancePaise,
   }

@@ -30,11 +30,12 @@ import { useForm } from '@/hooks/useForm'
 import { useQueryOnce } from '@/hooks/useQuery'
 import { dayLabel } from '@/i18n/dates'
 import { joined } from '@/i18n/labels'
+import { namesakeMark } from '@/i18n/workerLabels'
 import { deleteAdjustment, readAdjustmentStart, recordAdjustment, type AdjustmentStart } from '@/services/adjustments'
 import { currentDay, useToday } from '@/store/today'
 
 function AdjustmentForm(props: AdjustmentStart & { newKind: AdjustmentKind }): ReactElement {
-  const { worker, adjustment, balancePaise, directory, newKind } = props
+  const { worker, everyone, adjustment, balancePaise, directory, newKind } = props
   const { t } = useTranslation()
   const today = useToday()
   const form = useForm({
@@ -80,7 +81,7 @@ function AdjustmentForm(props: AdjustmentStart & { newKind: AdjustmentKind }): R
       form={form}
       accent="teal"
       title={adjustment && !isOpening(kind) ? t(`adjustmentKinds.${kind}`) : words.title}
-      subtitle={worker.name}
+      subtitle={joined(worker.name, namesakeMark(t, worker, everyone))}
       actions={
         adjustment ? [{ label: t('common.delete'), icon: 'delete', onPress: () => remove(adjustment) }] : undefined
       }

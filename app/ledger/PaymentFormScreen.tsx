@@ -21,6 +21,7 @@ import { useForm } from '@/hooks/useForm'
 import { useQueryOnce } from '@/hooks/useQuery'
 import { dayLabel } from '@/i18n/dates'
 import { joined } from '@/i18n/labels'
+import { namesakeMark } from '@/i18n/workerLabels'
 import { deletePayment, readPaymentStart, recordPayments, type PaymentStart } from '@/services/payments'
 import { currentDay } from '@/store/today'
 
@@ -39,7 +40,7 @@ function startingValues({ worker, payment, balancePaise }: PaymentStart): FormVa
 }
 
 function PaymentForm(start: PaymentStart & Pick<Routes['PaymentForm'], 'typed'>): ReactElement {
-  const { worker, payment, balancePaise } = start
+  const { worker, everyone, payment, balancePaise } = start
   const { t } = useTranslation()
   const form = useForm<FormValues<WorkerPayment>, WorkerPayment>({
     initial: () => ({ ...startingValues(start), ...start.typed }),
@@ -74,7 +75,7 @@ function PaymentForm(start: PaymentStart & Pick<Routes['PaymentForm'], 'typed'>)
       form={form}
       accent="teal"
       title={t('common.payment')}
-      subtitle={worker.name}
+      subtitle={joined(worker.name, namesakeMark(t, worker, everyone))}
       actions={payment ? [{ label: t('common.delete'), icon: 'delete', onPress: () => remove(payment) }] : undefined}
       summary={<BalanceAfter balance={balancePaise} kind="payment" amountPaise={typed.ok ? typed.paise : null} />}
       onSave={save}
