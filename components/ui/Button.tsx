@@ -22,9 +22,11 @@ interface ButtonProps extends Action {
   /** `main` is a screen's one gradient button; `soft` is tinted; `plain` is words alone. */
   look?: 'main' | 'soft' | 'plain'
   accent?: Accent
+  /** As tall as a main button or a selector, to stand beside one. */
+  tall?: boolean
 }
 
-export function Button({ label, icon, look = 'main', accent, disabled, ...rest }: ButtonProps): ReactElement {
+export function Button({ label, icon, look = 'main', accent, tall, disabled, ...rest }: ButtonProps): ReactElement {
   const screenAccent = useAccent()
   const tone = accent ?? screenAccent
   const ink = look === 'main' ? 'onDark' : tone
@@ -35,7 +37,7 @@ export function Button({ label, icon, look = 'main', accent, disabled, ...rest }
           linearGradientProps: { colors: gradients[tone].button, start: { x: 0, y: 0 }, end: { x: 1, y: 0 } },
           buttonStyle: styles.main,
         }
-      : { buttonStyle: { backgroundColor: look === 'soft' ? tones[tone].wash : colors.clear } }
+      : { buttonStyle: [tall && styles.main, { backgroundColor: look === 'soft' ? tones[tone].wash : colors.clear }] }
   return (
     <ThemedButton
       {...rest}
