@@ -41,20 +41,34 @@ function Terms({ worker, directory }: Omit<AccountCardProps, 'account'>): ReactE
   const { t } = useTranslation()
   const today = useToday()
   const { kind, endDate, note, phone } = worker
-  const lines = [
-    joined(kind !== 'contract' && t(`workerKinds.${kind}`), rateLabel(t, kind, currentRate(worker))),
-    joined(note, placeLabel(directory, worker)),
-    joined(hasLeft(worker, today) && t('workers.left'), endDate && t('ledger.lastDay', { date: dayLabel(t, endDate) })),
-  ]
+  // A contract's amount says its kind already.
+  const kindName = kind !== 'contract' && t(`workerKinds.${kind}`)
+  const rate = rateLabel(t, kind, currentRate(worker))
+  const lastDay = endDate && t('ledger.lastDay', { date: dayLabel(t, endDate) })
+  const line = (text: string | false): ReactElement | null =>
+    text ? (
+      <Txt variant="caption" ink="onDarkSoft">
+        {text}
+      </Txt>
+    ) : null
   return (
-    <Spread
-      left={
-        <Txt variant="caption" ink="onDarkSoft" testID="terms">
-          {lines.filter(Boolean).join('\n')}
-        </Txt>
-      }
-      right={phone && <CallButton phone={phone} />}
-    />
+    <View testID="terms">
+      {phone ? (
+        <Spread
+          left={
+            <>
+              {line(kindName)}
+              {line(rate)}
+            </>
+          }
+          right={<CallButton phone={phone} />}
+        />
+      ) : (
+        line(joined(kindName, rate))
+      )}
+      {line(joined(note, placeLabel(directory, worker)))}
+      {line(joined(hasLeft(worker, today) && t('workers.left'), lastDay))}
+    </View>
   )
 }
 

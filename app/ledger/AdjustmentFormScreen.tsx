@@ -12,6 +12,7 @@ import { AmountField, NumberField, TextField } from '@/components/forms/TextFiel
 import { confirmDelete } from '@/components/ui/ask'
 import { Card } from '@/components/ui/Card'
 import { Segments } from '@/components/ui/Chips'
+import { Stack } from '@/components/ui/Layout'
 import { Txt } from '@/components/ui/Txt'
 import { newId } from '@/device/crypto'
 import {
@@ -65,6 +66,12 @@ function AdjustmentForm(props: AdjustmentStart & { newKind: AdjustmentKind }): R
   const amountPaise = amount.ok ? amount.record.amountPaise : null
   const words = adjustmentWords(t, worker, kind)
 
+  const save = (): Promise<void> =>
+    form.submit(async (record, book) => {
+      await recordAdjustment(book, record)
+      return {}
+    })
+
   const remove = (stored: WorkerAdjustment): Promise<void> =>
     form.finish(async (book) => {
       const which = joined(
@@ -86,10 +93,13 @@ function AdjustmentForm(props: AdjustmentStart & { newKind: AdjustmentKind }): R
         adjustment ? [{ label: t('common.delete'), icon: 'delete', onPress: () => remove(adjustment) }] : undefined
       }
       summary={<BalanceAfter balance={balancePaise} kind={kind} amountPaise={amountPaise} />}
-      onSave={() => form.submit(async (record, book) => ({ undo: await recordAdjustment(book, record) }))}
+      onSave={save}
     >
       <Card>
-        <BalanceBefore balance={balancePaise} correcting={adjustment !== null} />
+        <Stack gap="xs">
+          <BalanceBefore balance={balancePaise} correcting={adjustment !== null} />
+          <Txt variant="caption">{t(`ledger.effects.${kind}`)}</Txt>
+        </Stack>
         {isExtra && <PricingSwitch form={form} />}
         {isOpening(kind) && (
           <Segments
@@ -108,7 +118,6 @@ function AdjustmentForm(props: AdjustmentStart & { newKind: AdjustmentKind }): R
             <UnitSelector form={form} />
           </>
         )}
-        <Txt variant="caption">{t(`ledger.effects.${kind}`)}</Txt>
         <TextField optional hint={isExtra ? words.caption : undefined} {...form.field('note')} />
         <DayField {...form.field('date')} />
         {isExtra && <WorkAndPlaceFields form={form} directory={directory} />}

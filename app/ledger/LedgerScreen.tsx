@@ -54,6 +54,7 @@ export function LedgerScreen({ route, navigation }: RouteProps<'Ledger'>): React
         <PeriodPicker value={period} onChange={showPeriod} />
         {isAllTime && (
           <Button
+            tall
             look="soft"
             label={t(totalsAsked ? 'ledger.hideTotals' : 'ledger.showTotals')}
             onPress={() => setTotalsAsked(!totalsAsked)}
@@ -87,7 +88,7 @@ export function LedgerScreen({ route, navigation }: RouteProps<'Ledger'>): React
       ]}
       footer={
         <Columns least={100}>
-          <Button look="soft" icon="plus" label={t('ledger.otherEntry')} onPress={addOtherEntry} />
+          <Button tall look="soft" icon="plus" label={t('ledger.otherEntry')} onPress={addOtherEntry} />
           <Button
             icon="payment"
             label={t('ledger.pay')}

@@ -12,8 +12,8 @@ import { dayOfMonth } from '@/domain/days'
 import type { LedgerLine } from '@/domain/ledger'
 import { formatMoney } from '@/domain/money'
 import type { Worker } from '@/domain/records'
-import { dayLabel, weekdayLabel } from '@/i18n/dates'
-import { joined, type Directory } from '@/i18n/labels'
+import { weekdayLabel } from '@/i18n/dates'
+import type { Directory } from '@/i18n/labels'
 import { balanceLabel, lineWords } from '@/i18n/ledgerLines'
 
 function toneOf({ kind }: LedgerLine): Tone {
@@ -37,12 +37,7 @@ export const LineRow = memo(function LineRow({ line, worker, directory, onOpen }
   const balance = balanceLabel(t, balancePaise)
   const tone = toneOf(line)
   return (
-    <Touch
-      aria-label={joined(dayLabel(t, date), title, detail, change, balance)}
-      testID="ledger-line"
-      onPress={() => onOpen(line)}
-      style={styles.row}
-    >
+    <Touch testID="ledger-line" onPress={() => onOpen(line)} style={styles.row}>
       <View style={[styles.date, { backgroundColor: tones[tone].wash }]}>
         <Txt variant="amount" ink={tone}>
           {dayOfMonth(date)}
@@ -79,14 +74,14 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.md,
+    gap: space.sm,
     padding: space.sm,
-    paddingRight: space.md,
+    paddingRight: space.sm + space.xxs,
     borderRadius: radii.row,
     backgroundColor: colors.card,
     boxShadow: shadows.row,
   },
-  date: { minWidth: sizes.touch, alignItems: 'center', padding: space.xs, borderRadius: radii.icon },
+  date: { minWidth: sizes.iconSquare + space.xs, alignItems: 'center', padding: space.xs, borderRadius: radii.icon },
   words: { flex: 1 },
   pair: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.sm },
   title: { flexGrow: 1000, flexBasis: '45%' },

@@ -60,7 +60,7 @@ function PaymentForm(start: PaymentStart & Pick<Routes['PaymentForm'], 'typed'>)
     form.submit(async (record, book) => {
       const undo = await recordPayments(book, [record], currentDay(), (over) => confirmOverpayment(t, [record], over))
       const paid = t('ledger.payment.paid', { name: worker.name, amount: formatMoney(record.amountPaise) })
-      return undo && { undo, message: payment ? undefined : paid }
+      return undo && (payment ? {} : { undo, message: paid })
     })
 
   const remove = ({ id, amountPaise, mode, date }: WorkerPayment): Promise<void> =>

@@ -28,13 +28,15 @@ function Section({ total, parts }: { total: Sum; parts: readonly Sum[] }): React
       <View accessible testID={total.testID}>
         <Spread left={<Txt variant="strong">{total.label}</Txt>} right={<Money amount={total.amount} />} />
       </View>
-      {parts
-        .filter(({ amount }) => amount !== 0)
-        .map(({ label, amount, testID }) => (
-          <Fact key={testID} label={label} testID={testID}>
-            <Money amount={amount} variant="body" />
-          </Fact>
-        ))}
+      <View style={styles.parts}>
+        {parts
+          .filter(({ amount }) => amount !== 0)
+          .map(({ label, amount, testID }) => (
+            <Fact key={testID} label={label} testID={testID}>
+              <Money amount={amount} variant="body" />
+            </Fact>
+          ))}
+      </View>
     </View>
   )
 }
@@ -94,6 +96,7 @@ export function TotalsCard({ totals, worker, directory, fromStart }: TotalsCardP
 }
 
 const styles = StyleSheet.create({
+  parts: { gap: space.xs, paddingLeft: space.md },
   section: {
     gap: space.xs,
     paddingBottom: space.md,

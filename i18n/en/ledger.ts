@@ -49,11 +49,11 @@ export const ledger = {
     opening: 'A balance from before this app',
   },
   effects: {
-    extra: 'This adds to what was earned, so more is due.',
-    deduction: 'This comes off what was earned, so less is due.',
-    repayment: 'This comes off what was paid, so an advance falls or more is due.',
-    openingDue: 'You still owed this, so more is due.',
-    openingAdvance: 'You had already given this, so less is due.',
+    extra: 'Adds to earned, so more is due.',
+    deduction: 'Comes off earned, so less is due.',
+    repayment: 'Comes off paid, so an advance shrinks or more is due.',
+    openingDue: 'Owed from before, so more is due.',
+    openingAdvance: 'Given before, so less is due.',
   },
   balances: {
     due: '{{amount}} due',
