@@ -20,6 +20,7 @@ async function record(app, kind, amount, category) {
   await start(app, kind, amount)
   await app.tap(category)
   await app.tap('Save')
+  await app.byId('home-ready').waitFor()
 }
 
 async function bottomOf(locator) {
@@ -107,7 +108,7 @@ test('a half-filled form survives the app being closed, and a double tap saves i
   await app.tap('Continue')
   await expect(app.field('Amount')).toHaveValue('750')
   await (await app.reach('Save')).dblclick()
-  await app.see('Saved')
+  await expect(app.byId('toast')).toHaveText('Saved')
   await app.reload()
   await expect(app.byId('home-expense')).toContainText('₹750.00')
   await expect(app.byId('entry')).toHaveCount(1)
