@@ -1,7 +1,7 @@
 import groupBy from 'lodash/groupBy'
 
 import { accountOf, totalDues, workerAccount, type Dues, type Movement, type WorkerAccount } from '@/domain/accounts'
-import type { Category } from '@/domain/choices'
+import { CATEGORIES, type Category } from '@/domain/choices'
 import { calendarDay, earlierDay, laterDay, monthOf, yearOf, type Day } from '@/domain/days'
 import { paise, sumPaise, type Paise } from '@/domain/money'
 import { overlap, splitByMonth, type Period } from '@/domain/periods'
@@ -56,8 +56,15 @@ export interface ExpenseShare {
 
 /** The largest first. The amounts add up to the period's expense. */
 export function expenseShares(sums: readonly (KindSum & { category: Category })[], wagesPaise: Paise): ExpenseShare[] {
+  const byCategory = groupBy(
+    sums.filter(({ kind }) => kind === 'expense'),
+    'category',
+  )
   const parts = [
-    ...sums.filter(({ kind }) => kind === 'expense'),
+    ...CATEGORIES.map((category) => ({
+      category,
+      amountPaise: sumPaise(byCategory[category] ?? [], (sum) => sum.amountPaise),
+    })),
     { category: 'wages' as const, amountPaise: wagesPaise },
   ]
   const spent = sumPaise(parts, ({ amountPaise }) => Math.max(amountPaise, 0))

@@ -27,16 +27,15 @@ export interface MoneyCharts {
 }
 
 export async function readMoneyCharts(db: Reader, period: Period, today: Day): Promise<MoneyCharts> {
-  const [entries, byCategory, workerMoney] = await Promise.all([
-    tallyEntries(db, { period }, ['month']),
-    tallyEntries(db, { period }, ['category']),
+  const [entries, workerMoney] = await Promise.all([
+    tallyEntries(db, { period }, ['month', 'category']),
     tallyWorkerMoney(db, { period }, ['month']),
   ])
   const wagesPaise = accountOf(workerMoney).paidPaise
   return {
     totals: totalsOf(entries, wagesPaise),
     trend: moneyTrend({ entries, workerMoney }, period, today),
-    shares: expenseShares(byCategory, wagesPaise),
+    shares: expenseShares(entries, wagesPaise),
   }
 }
 

@@ -15,11 +15,14 @@ import { Txt } from '@/components/ui/Txt'
 import { space, tones } from '@/constants/tokens'
 import type { WorkerAccount } from '@/domain/accounts'
 import { formatMoneyShort } from '@/domain/money'
+import { useQuery } from '@/hooks/useQuery'
 import { dayLabel, shortMonthLabel } from '@/i18n/dates'
 import { workerCaption } from '@/i18n/workerLabels'
-import type { DuesCharts } from '@/services/charts'
+import { readDuesCharts, type DuesCharts } from '@/services/charts'
+import { useReportPeriod } from '@/store/reportPeriod'
+import { useToday } from '@/store/today'
 
-export function WorkerDuesCard({ day, ranked, workers }: DuesCharts): ReactElement {
+function WorkerDuesCard({ day, ranked, workers }: DuesCharts): ReactElement {
   const { t } = useTranslation()
   const { navigate } = useNavigation()
   const { largest, others } = ranked
@@ -88,7 +91,7 @@ export function WorkerDuesCard({ day, ranked, workers }: DuesCharts): ReactEleme
   )
 }
 
-export function MonthEndsCard({ monthEnds }: DuesCharts): ReactElement {
+function MonthEndsCard({ monthEnds }: DuesCharts): ReactElement {
   const { t } = useTranslation()
   const owed = monthEnds.map((end) => end.owedPaise)
   const hasDues = owed.some((amount) => amount > 0)
@@ -118,6 +121,18 @@ export function MonthEndsCard({ monthEnds }: DuesCharts): ReactElement {
         />
       )}
     </ChartCard>
+  )
+}
+
+/** Reads its own figures once the list reaches it, so the charts above do not wait for the dues. */
+export function DuesCards(): ReactElement | null {
+  const dues = useQuery(readDuesCharts, useReportPeriod(), useToday())
+  if (!dues) return null
+  return (
+    <Stack gap="sm">
+      <WorkerDuesCard {...dues} />
+      <MonthEndsCard {...dues} />
+    </Stack>
   )
 }
 

@@ -2,14 +2,14 @@ import { useNavigation } from '@react-navigation/native'
 import { useMemo, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { MonthEndsCard, WorkerDuesCard } from '@/app/reports/DuesCards'
+import { DuesCards } from '@/app/reports/DuesCards'
 import { SharesCard, TrendCard } from '@/app/reports/MoneyCards'
 import { PeriodPicker } from '@/components/PeriodPicker'
 import { List } from '@/components/ui/List'
 import { Screen } from '@/components/ui/Screen'
 import { Shortcuts } from '@/components/ui/Shortcuts'
 import { useQuery } from '@/hooks/useQuery'
-import { readDuesCharts, readMoneyCharts } from '@/services/charts'
+import { readMoneyCharts } from '@/services/charts'
 import { setReportPeriod, useReportPeriod } from '@/store/reportPeriod'
 import { useToday } from '@/store/today'
 
@@ -35,16 +35,13 @@ export function ReportsScreen(): ReactElement {
   const { t } = useTranslation()
   const today = useToday()
   const period = useReportPeriod()
-  // Two queries, so that the first charts do not wait for the dues.
   const money = useQuery(readMoneyCharts, period, today)
-  const dues = useQuery(readDuesCharts, period, today)
-  const moneyCards = useMemo(
-    () => (money ? [<TrendCard key="trend" {...money} />, <SharesCard key="shares" {...money} />] : []),
+  const cards = useMemo(
+    () =>
+      money
+        ? [<TrendCard key="trend" {...money} />, <SharesCard key="shares" {...money} />, <DuesCards key="dues" />]
+        : [],
     [money],
-  )
-  const duesCards = useMemo(
-    () => (dues ? [<WorkerDuesCard key="dues" {...dues} />, <MonthEndsCard key="monthEnds" {...dues} />] : []),
-    [dues],
   )
   return (
     <Screen tab title={t('tabs.Reports')} scroll={false}>
@@ -56,7 +53,7 @@ export function ReportsScreen(): ReactElement {
             <PeriodPicker value={period} onChange={setReportPeriod} />
           </>
         }
-        data={[...moneyCards, ...duesCards]}
+        data={cards}
         renderItem={renderCard}
         initialNumToRender={1}
         maxToRenderPerBatch={1}
