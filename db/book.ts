@@ -14,7 +14,7 @@ type Listener = (receipt: Receipt | null) => void
 /** The farmer's records: one connection, one queue, and one way to write. */
 export interface Book {
   /** Settles when the database is open and up to date. After a failure, calling it tries again. */
-  open(): Promise<{ isNew: boolean }>
+  open(): Promise<void>
   read<Result>(query: (db: Reader) => Promise<Result>, name?: string): Promise<Result>
   /** All of the plan or none of it. `draftKey` names a draft to clear in the same transaction. */
   commit(plan: Plan, draftKey?: string): Promise<Receipt>
@@ -32,7 +32,6 @@ export interface Book {
 
 interface Connection extends ReturnType<typeof createReader> {
   driver: Driver
-  isNew: boolean
 }
 
 const EVERYTHING: readonly Subject[] = [...TABLES, 'preferences']
@@ -53,9 +52,9 @@ export function createBook(openDriver: () => Promise<Driver>, now: () => Date): 
   async function connect(): Promise<Connection> {
     const driver = await openDriver()
     try {
-      const { isNew } = await migrate(driver)
+      await migrate(driver)
       drafts = await readDrafts(driver)
-      return { driver, isNew, ...createReader(driver) }
+      return { driver, ...createReader(driver) }
     } catch (error) {
       await driver.close().catch(() => undefined)
       throw error
@@ -114,7 +113,7 @@ export function createBook(openDriver: () => Promise<Driver>, now: () => Date): 
   }
 
   return {
-    open: async () => ({ isNew: (await open()).isNew }),
+    open: async () => void (await open()),
     read: (query, name = 'read') => withConnection(name, ({ reader }) => query(reader)),
     commit: (plan, draftKey) => withConnection('commit', (opened) => write(opened, plan, draftKey)),
     undo: (receipt) => withConnection('undo', (opened) => undo(opened, receipt)),

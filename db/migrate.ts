@@ -16,8 +16,8 @@ const CONNECTION = `
   PRAGMA temp_store = MEMORY;
   PRAGMA cache_size = -65536;`
 
-/** Sets up a connection and brings its database up to date. Says whether the database is a new one. */
-export async function migrate(driver: Driver): Promise<{ isNew: boolean }> {
+/** Sets up a connection and brings its database up to date. */
+export async function migrate(driver: Driver): Promise<void> {
   const [row] = await driver.all<{ user_version: number }>('PRAGMA user_version')
   const version = row?.user_version ?? 0
   if (version > MIGRATIONS.length) throw new NewerDatabaseError(`Database version ${version}`)
@@ -26,5 +26,4 @@ export async function migrate(driver: Driver): Promise<{ isNew: boolean }> {
   for (const [index, sql] of MIGRATIONS.entries()) {
     if (index >= version) await inTransaction(driver, () => driver.exec(`${sql} PRAGMA user_version = ${index + 1};`))
   }
-  return { isNew: version === 0 }
 }
