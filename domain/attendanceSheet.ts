@@ -56,13 +56,14 @@ export function savedDay(
   }
 }
 
+export function isInUse({ workCategories }: Choices, categoryId: string): boolean {
+  return workCategories.some(({ id, archived }) => id === categoryId && !archived)
+}
+
 /** Drops what has been archived or deleted since it was chosen. A saved day may keep its own archived category. */
 function usable<Chosen extends Work>(choices: Choices, work: Chosen, saved: Mark = ABSENT): Chosen {
   const { categoryId, farmId, cropCycleId } = work
-  const categoryHolds =
-    categoryId === null ||
-    categoryId === saved.categoryId ||
-    choices.workCategories.some(({ id, archived }) => id === categoryId && !archived)
+  const categoryHolds = categoryId === null || categoryId === saved.categoryId || isInUse(choices, categoryId)
   const placeHolds =
     cropCycleId === null
       ? farmId === null || choices.farms.some(({ id }) => id === farmId)

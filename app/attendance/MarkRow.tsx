@@ -8,7 +8,7 @@ import { Spread } from '@/components/ui/Layout'
 import { Touch } from '@/components/ui/Touch'
 import { Txt } from '@/components/ui/Txt'
 import { StatusSwitch } from '@/components/work/StatusSwitch'
-import { colors, radii, shadows, sizes, space, tones } from '@/constants/tokens'
+import { colors, radii, sizes, space, tones } from '@/constants/tokens'
 import type { SheetRow } from '@/domain/attendanceSheet'
 import { hasWorked, lacksWork, markPay } from '@/domain/marks'
 import { formatMoneyShort } from '@/domain/money'
@@ -39,13 +39,9 @@ export const MarkRow = memo(function MarkRow({ worker, mark, facts, actions }: M
     </Txt>
   )
   return (
-    <View testID={`mark-${worker.id}`} style={styles.card}>
+    <View testID={`mark-${worker.id}`} style={[styles.card, worked && styles.worked]}>
       {worked ? (
-        <Touch
-          aria-label={joined(name, caption, pay)}
-          onPress={() => actions.editRow({ worker, mark })}
-          style={styles.words}
-        >
+        <Touch onPress={() => actions.editRow({ worker, mark })} style={styles.words}>
           <Spread
             left={title}
             right={
@@ -69,7 +65,15 @@ export const MarkRow = memo(function MarkRow({ worker, mark, facts, actions }: M
 })
 
 const styles = StyleSheet.create({
-  card: { padding: space.xs, borderRadius: radii.button, backgroundColor: colors.card, boxShadow: shadows.row },
+  card: {
+    gap: space.xxs,
+    padding: space.xs,
+    borderRadius: radii.button,
+    borderWidth: sizes.hairline,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  worked: { borderColor: tones.teal.ink },
   words: { minHeight: sizes.touch, justifyContent: 'center', paddingHorizontal: space.sm },
   pay: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
 })

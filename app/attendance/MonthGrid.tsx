@@ -14,11 +14,11 @@ import type { MonthFacts } from '@/services/monthSheet'
 const keyOf = ({ worker }: MonthRow): string => worker.id
 
 /** Workers down and days across. Only the rows and columns near the screen are drawn. */
-export function MonthGrid({ rows, columns, workers }: Pick<MonthFacts, 'rows' | 'columns' | 'workers'>): ReactElement {
+export function MonthGrid({ rows, columns, workers, textScale }: MonthFacts & { textScale: number }): ReactElement {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const sideways = useRef<ScrollView>(null)
-  const { band, width, farthest, onScroll } = useSidewaysScroll(columns.length)
+  const { band, width, farthest, onScroll } = useSidewaysScroll(columns.length, textScale)
 
   // A phone starts at `contentOffset`, which a browser ignores.
   useLayoutEffect(() => void sideways.current?.scrollTo({ x: farthest, animated: false }), [farthest])

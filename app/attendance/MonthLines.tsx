@@ -46,24 +46,21 @@ export const DaysLine = memo(function DaysLine(props: LineProps & { onOpen: (dat
   function cell({ date, heads }: MonthColumn): ReactElement {
     const ink = date === today ? 'onDark' : 'teal'
     return (
-      <Touch
-        key={date}
-        aria-label={joined(shortDayLabel(t, date), t('attendance.sheet.heads', { heads }))}
-        onPress={() => onOpen(date)}
-        style={[styles.heading, { width: line.band.cellWidth }]}
-      >
-        <View style={[styles.date, date === today && styles.today]}>
-          <Txt variant="small" ink={ink} align="center">
-            {weekdayLabel(t, date)}
-          </Txt>
-          <Txt variant="amount" ink={ink} align="center">
-            {dayOfMonth(date)}
-          </Txt>
-        </View>
-        <Txt variant="label" align="center">
+      <View key={date} style={[styles.heading, { width: line.band.cellWidth }]}>
+        <Touch aria-label={`${weekdayLabel(t, date)} ${shortDayLabel(t, date)}`} onPress={() => onOpen(date)}>
+          <View style={[styles.date, date === today && styles.today]}>
+            <Txt variant="small" ink={ink} align="center">
+              {weekdayLabel(t, date)}
+            </Txt>
+            <Txt variant="amount" ink={ink} align="center">
+              {dayOfMonth(date)}
+            </Txt>
+          </View>
+        </Touch>
+        <Txt variant="label" align="center" testID={`heads-${date}`}>
           {heads}
         </Txt>
-      </Touch>
+      </View>
     )
   }
 
@@ -132,9 +129,14 @@ export const WorkerLine = memo(function WorkerLine({ row, name, onOpen, ...line 
   const start = (
     <View accessible testID={`month-${row.worker.id}`}>
       <Txt variant="label">{name}</Txt>
-      <Txt variant="small" ink="secondary">
-        {joined(daysLabel(t, row.days), formatMoneyShort(row.wagesPaise))}
-      </Txt>
+      <View style={styles.figures}>
+        <Txt variant="small" ink="secondary">
+          {daysLabel(t, row.days)}
+        </Txt>
+        <Txt variant="small" ink="teal">
+          {formatMoneyShort(row.wagesPaise)}
+        </Txt>
+      </View>
     </View>
   )
   return <Line {...line} start={start} cell={cell} />
@@ -158,8 +160,15 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   corner: { marginTop: 'auto' },
-  heading: { gap: space.xxs, paddingHorizontal: space.xxs, paddingVertical: space.xs },
-  date: { paddingVertical: space.xxs, borderRadius: radii.chip, backgroundColor: tones.teal.wash },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
+  heading: { gap: space.xxs, paddingVertical: space.xs },
+  date: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    marginHorizontal: space.xxs,
+    borderRadius: radii.chip,
+    backgroundColor: tones.teal.wash,
+  },
   today: { backgroundColor: tones.teal.ink },
   cell: { justifyContent: 'center', borderRightWidth: sizes.hairline, borderColor: colors.border },
   closed: { backgroundColor: colors.border },

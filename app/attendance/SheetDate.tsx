@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { IconButton } from '@/components/ui/Button'
 import { DayPicker } from '@/components/ui/DayPicker'
-import { space } from '@/constants/tokens'
+import { radii, sizes, space, tones } from '@/constants/tokens'
 import { addDays, FIRST_DAY, yearOf, type Day } from '@/domain/days'
 import { dayLabel, shortDayLabel, weekdayLabel } from '@/i18n/dates'
 import { useToday } from '@/store/today'
@@ -34,5 +34,6 @@ export const SheetDate = memo(function SheetDate({ date, onChange }: SheetDatePr
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
-  picker: { flex: 1 },
+  // The circle in the page's corner has the picker's own tint.
+  picker: { flex: 1, borderRadius: radii.field, borderWidth: sizes.hairline, borderColor: tones.teal.border },
 })

@@ -6,6 +6,7 @@ import { askRowWork } from '@/app/attendance/sheetDialogs'
 import {
   allPresent,
   changeRows,
+  isInUse,
   moveRows,
   sameAsLastTime,
   setStatus,
@@ -16,8 +17,9 @@ import {
 import type { AttendanceStatus } from '@/domain/choices'
 import type { Day } from '@/domain/days'
 import type { Work } from '@/domain/marks'
+import { useBook } from '@/hooks/useBook'
 import { useSteady } from '@/hooks/useSteady'
-import type { SheetFacts } from '@/services/attendance'
+import { readSheet, type SheetFacts } from '@/services/attendance'
 import { showToast } from '@/store/toasts'
 
 export interface SheetActions {
@@ -38,14 +40,22 @@ interface Standing {
 /** The actions never change, so a mark redraws its own row and the totals, and nothing else. */
 export function useSheetActions(standing: Standing): SheetActions {
   const { t } = useTranslation()
+  const book = useBook()
   const latest = useSteady(() => standing)
 
   return useMemo(() => {
     // Marks take their date with them, so midnight cannot move them to another day.
-    function edit(change: (day: SavedDay, sheet: Sheet) => Sheet): void {
-      const { facts, set } = latest()
-      if (facts) set((sheet) => ({ ...change(facts.day, sheet), date: facts.day.date }))
+    function edit(change: (day: SavedDay, sheet: Sheet) => Sheet, facts = latest().facts): void {
+      if (facts) latest().set((sheet) => ({ ...change(facts.day, sheet), date: facts.day.date }))
     }
+
+    /** A category that was added a moment ago is in the book before it is on the screen. */
+    async function factsFor({ categoryId }: Partial<Work>): Promise<SheetFacts | undefined> {
+      const { facts } = latest()
+      if (!facts || !categoryId || isInUse(facts.directory, categoryId)) return facts
+      return book.read((db) => readSheet(db, facts.day.date)).catch(() => facts)
+    }
+
     return {
       setStatus: (workerId, status) => edit((day, sheet) => setStatus(day, sheet, workerId, status)),
       allPresent: () => edit(allPresent),
@@ -63,10 +73,10 @@ export function useSheetActions(standing: Standing): SheetActions {
         if (work) edit((day, sheet) => changeRows(day, sheet, [row.worker.id], work))
       },
       async changeCrew(change) {
-        const { facts, sheet: before } = latest()
-        const rows = facts && (await askWhoMoves(t, facts, before, change))
-        if (rows) edit((day, sheet) => moveRows(day, sheet, change, rows))
+        const facts = await factsFor(change)
+        const rows = facts && (await askWhoMoves(t, facts, latest().sheet, change))
+        if (rows) edit((day, sheet) => moveRows(day, sheet, change, rows), facts)
       },
     }
-  }, [t, latest])
+  }, [t, book, latest])
 }

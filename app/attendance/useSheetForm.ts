@@ -39,7 +39,7 @@ export function useSheetForm(openedOn: Day | undefined, onWorkMissing: () => voi
   function save(next?: () => void): Promise<void> {
     return form.submit(async (record, book) => {
       const undo = await saveSheet(book, record.date, form.values, newId)
-      if (undo) return { message: t('attendance.sheet.saved'), undo: undo.length > 0 ? undo : undefined, next }
+      if (undo) return { message: t('attendance.sheet.saved'), undo, next }
       onWorkMissing()
       return { complaint: t('attendance.sheet.workMissing') }
     })

@@ -34,11 +34,10 @@ interface Sideways {
   onScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void
 }
 
-export function useSidewaysScroll(columnCount: number): Sideways {
-  const { width: windowWidth, fontScale } = useWindowDimensions()
-  const screenWidth = Math.min(windowWidth, sizes.maxWidth)
-  const nameWidth = Math.min(Math.round(NAME_WIDTH * Math.max(fontScale, 1)), WIDEST_NAME)
-  const cellWidth = Math.max(sizes.touch, Math.round(HEADING_WIDTH * fontScale))
+export function useSidewaysScroll(columnCount: number, textScale: number): Sideways {
+  const screenWidth = Math.min(useWindowDimensions().width, sizes.maxWidth)
+  const nameWidth = Math.min(Math.round(NAME_WIDTH * Math.max(textScale, 1)), WIDEST_NAME)
+  const cellWidth = Math.max(sizes.touch, Math.round(HEADING_WIDTH * textScale))
   const width = Math.max(nameWidth + columnCount * cellWidth, screenWidth)
   const farthest = width - screenWidth
   const blockWidth = BLOCK * cellWidth

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
 
 import { AccentContext } from '@/components/ui/accent'
 import { Button } from '@/components/ui/Button'
@@ -24,10 +25,14 @@ export function EntryDialog({ doneLabel, onDone, children, ...dialog }: EntryDia
       <Dialog {...dialog}>
         {children}
         <Columns>
-          <Button label={t('common.cancel')} look="soft" onPress={dialog.onDismiss} />
+          <View style={styles.cancel}>
+            <Button label={t('common.cancel')} look="plain" onPress={dialog.onDismiss} />
+          </View>
           <Button label={doneLabel ?? t('common.ok')} onPress={onDone} />
         </Columns>
       </Dialog>
     </AccentContext>
   )
 }
+
+const styles = StyleSheet.create({ cancel: { flexGrow: 1, justifyContent: 'center' } })
