@@ -75,7 +75,9 @@ export function selectEntriesById(
 }
 
 export async function selectLastLinkedEntry(db: Reader): Promise<Transaction | null> {
-  return (await db.select('transactions', `WHERE scope <> 'general' ${NEWEST_FIRST} LIMIT 1`))[0] ?? null
+  // Left to itself, SQLite reads and sorts the whole table.
+  const clause = `INDEXED BY transactionsByDate WHERE scope <> 'general' ${NEWEST_FIRST} LIMIT 1`
+  return (await db.select('transactions', clause))[0] ?? null
 }
 
 export function tallyMatches(db: Reader, filter: EntryFilter): Promise<(KindSum & { count: number })[]> {

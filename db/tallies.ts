@@ -88,9 +88,11 @@ export function tallyWorkerMoney<Split extends 'workerId' | 'month' = never>(
   const { where, values } = whereAmong(among)
   const { columns, groups } = splitBy(splits)
   const paymentGroups = splits.length > 0 ? `GROUP BY ${splits.join(', ')}` : ''
+  // This index holds the payments in groups already. Left to itself, SQLite goes by date and sorts them all.
+  const index = splits[0] === 'workerId' ? 'INDEXED BY paymentsByWorker' : ''
   return db.all(
     `SELECT ${columns} 'payment' AS kind, coalesce(sum(amountPaise), 0) AS amountPaise
-     FROM workerPayments ${where} ${paymentGroups}
+     FROM workerPayments ${index} ${where} ${paymentGroups}
      UNION ALL
      SELECT ${columns} kind, sum(amountPaise) FROM workerAdjustments ${where} GROUP BY ${groups} kind`,
     [...values, ...values],
