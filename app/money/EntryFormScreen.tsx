@@ -9,9 +9,11 @@ import { ChoiceField } from '@/components/forms/Field'
 import { FormScreen, PendingScreen } from '@/components/forms/FormScreen'
 import { AmountField, NumberField, TextField } from '@/components/forms/TextField'
 import { confirmDelete } from '@/components/ui/ask'
+import { Button } from '@/components/ui/Button'
 import { Card } from '@/components/ui/Card'
 import { Segments } from '@/components/ui/Chips'
-import { Notice } from '@/components/ui/Notice'
+import { Stack } from '@/components/ui/Layout'
+import { Txt } from '@/components/ui/Txt'
 import { useChooseWorkerToPay } from '@/components/workers/useChooseWorkerToPay'
 import { newId } from '@/device/crypto'
 import { categoriesFor } from '@/domain/choices'
@@ -86,6 +88,21 @@ function EntryForm({ directory, entry, initial, navigation }: EntryFormProps): R
           ? [{ label: t('common.delete'), icon: 'delete', onPress: () => form.finish((book) => remove(entry, book)) }]
           : []
       }
+      summary={
+        values.category === 'labour' &&
+        !entry && (
+          <Stack gap="xs">
+            <Txt variant="caption">{t('money.listedWorkerHint')}</Txt>
+            <Button
+              look="soft"
+              accent="teal"
+              icon="payment"
+              label={t('money.payListedWorker')}
+              onPress={payListedWorker}
+            />
+          </Stack>
+        )
+      }
       onSave={() => form.submit(save)}
     >
       <Card>
@@ -95,14 +112,6 @@ function EntryForm({ directory, entry, initial, navigation }: EntryFormProps): R
           {...form.field('category')}
           options={categoryOptions(t, categoriesFor(values.scope, values.kind))}
         />
-        {values.category === 'labour' && !entry && (
-          <Notice
-            tone="blue"
-            title={t('money.listedWorkerTitle')}
-            message={t('money.listedWorkerMessage')}
-            actions={[{ label: t('money.payListedWorker'), onPress: payListedWorker }]}
-          />
-        )}
         <DayField {...form.field('date')} />
         <NumberField optional {...form.field('quantity')} />
         {values.quantity !== '' && (
