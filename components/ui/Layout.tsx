@@ -1,5 +1,5 @@
 import { Children, type ReactElement, type ReactNode } from 'react'
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { PixelRatio, StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { space } from '@/constants/tokens'
 
@@ -30,9 +30,11 @@ export function Columns({ gap = 'sm', least = 130, children }: LayoutProps & { l
 
 /** Words at the left and a figure at the right, which drops to its own line when both do not fit. */
 export function Spread({ left, right }: { left: ReactNode; right: ReactNode }): ReactElement {
+  // Larger text needs a larger share, or a long name would break inside a word.
+  const flexBasis = `${Math.min(100, 45 * PixelRatio.getFontScale())}%` as const
   return (
     <View style={styles.spread}>
-      <View style={styles.left}>{left}</View>
+      <View style={[styles.left, { flexBasis }]}>{left}</View>
       {right ? <View style={styles.right}>{right}</View> : null}
     </View>
   )
@@ -43,6 +45,6 @@ const styles = StyleSheet.create({
   columns: { flexDirection: 'row', flexWrap: 'wrap' },
   column: { flexGrow: 1 },
   spread: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
-  left: { flexGrow: 1000, flexBasis: '45%' },
+  left: { flexGrow: 1000, minWidth: 'auto', maxWidth: '100%' },
   right: { flexGrow: 1, maxWidth: '100%', alignItems: 'flex-end' },
 })
