@@ -62,6 +62,7 @@ export async function recordPayments(
   payments: readonly WorkerPayment[],
   today: Day,
   agree: (overpayments: readonly Overpayment[]) => Promise<boolean>,
+  agreedAlready: readonly Overpayment[] = [],
 ): Promise<Receipt | null> {
   async function attempt(agreed: readonly Overpayment[]): Promise<Receipt | null> {
     const isAgreed = ({ worker, advancePaise }: Overpayment): boolean =>
@@ -77,7 +78,7 @@ export async function recordPayments(
       return (await agree(error.overpayments)) ? attempt(error.overpayments) : null
     }
   }
-  return attempt([])
+  return attempt(agreedAlready)
 }
 
 export function deletePayment(book: Book, id: string): Promise<Receipt> {

@@ -16,9 +16,11 @@ import { colors, radii, shadows, sizes, space, tones } from '@/constants/tokens'
 import { tapFeedback } from '@/device/haptics'
 import { formatMoney, paise } from '@/domain/money'
 import type { LineChange, Owed, ReadLine } from '@/domain/payDay'
+import { hasLeft } from '@/domain/roster'
 import { dayLabel } from '@/i18n/dates'
 import { daysLabel, joined } from '@/i18n/labels'
 import type { Translate } from '@/i18n/translator'
+import { useToday } from '@/store/today'
 
 interface PayDayRowProps {
   owed: Owed
@@ -62,6 +64,7 @@ export const PayDayRow = memo(function PayDayRow({ owed, read, mark, onChange }:
   const { t } = useTranslation()
   const { line } = read
   const { worker, balancePaise } = owed
+  const left = hasLeft(worker, useToday())
   const name = joined(worker.name, mark)
   const mode = t(`modes.${line.mode}`)
   const { ink, wash } = tones[MODE_LOOKS[line.mode].tone]
@@ -87,7 +90,7 @@ export const PayDayRow = memo(function PayDayRow({ owed, read, mark, onChange }:
             left={
               <>
                 <Txt variant="strong">{worker.name}</Txt>
-                <Txt variant="caption">{joined(mark, sinceLabel(t, owed))}</Txt>
+                <Txt variant="caption">{joined(mark, left && t('workers.left'), sinceLabel(t, owed))}</Txt>
               </>
             }
             right={<Balance balance={balancePaise} />}

@@ -29,7 +29,7 @@ import {
   type PayLine,
   type ReadLine,
 } from '@/domain/payDay'
-import { totalPaid } from '@/domain/payments'
+import { overpaymentsOf, totalPaid, type Overpayment } from '@/domain/payments'
 import { useForm } from '@/hooks/useForm'
 import { useQueryOnce } from '@/hooks/useQuery'
 import { joined } from '@/i18n/labels'
@@ -81,8 +81,12 @@ function PayDaySheet({ owed, everyone }: PayDay): ReactElement {
       const refused = complaint()
       if (refused) return { complaint: refused }
       const paying = payDayPayments(lines, { date, createdAt: new Date().toISOString() })
+      const agree = (over: readonly Overpayment[]): Promise<boolean> => confirmOverpayment(t, paying, over)
+      // Asked before the totals: asked after them, a double tap on their button would answer it unread.
+      const over = overpaymentsOf(paying, { accounts: owed, replaced: [], today })
+      if (over.length > 0 && !(await agree(over))) return null
       if (!(await present<true>((close) => <PayDayQuestion payments={paying} date={date} close={close} />))) return null
-      const undo = await recordPayments(book, paying, currentDay(), (over) => confirmOverpayment(t, paying, over))
+      const undo = await recordPayments(book, paying, currentDay(), agree, over)
       const amount = formatMoneyShort(totalPaid(paying))
       return undo && { message: t('workers.payDay.done', { count: paying.length, amount }), undo }
     })

@@ -3,6 +3,7 @@ import { useCallback, useMemo, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { WorkersSummary } from '@/app/workers/WorkersSummary'
+import { Button } from '@/components/ui/Button'
 import { Chips } from '@/components/ui/Chips'
 import { EmptyState } from '@/components/ui/EmptyState'
 import { List } from '@/components/ui/List'
@@ -48,6 +49,14 @@ function WorkerList({ accounts, everyone }: Roster): ReactElement {
       data={shown}
       keyExtractor={({ worker }) => worker.id}
       renderItem={({ item }) => <WorkerRow account={item} everyone={everyone} onOpen={open} />}
+      ListFooterComponent={
+        <Button
+          look="plain"
+          icon="work"
+          label={t('attendance.work.title')}
+          onPress={() => navigation.navigate('WorkCategories')}
+        />
+      }
       ListEmptyComponent={
         search ? (
           <EmptyState icon="search" title={t('common.noMatches')} message={t('workers.noMatchHint')} />

@@ -65,13 +65,13 @@ export const workers: typeof english = {
   },
   leftOn: 'काम छोड़ा। आखिरी दिन {{date}} था।',
   leaving: {
-    mark: 'काम छोड़ दिया',
+    mark: 'काम छोड़ना दर्ज करें',
     question: '{{name}} ने काम कब छोड़ा?',
     message: 'हिसाब बना रहेगा। हिसाब बराबर होने तक नाम सूची में दिखेगा।',
     done: '{{name}} ने काम छोड़ा',
   },
   back: {
-    mark: 'फिर से काम पर',
+    mark: 'फिर से काम पर रखें',
     question: '{{name}} फिर से काम पर कब से?',
     firstDay: 'वापसी का पहला दिन',
     unpaid: '{{dates}} की तनख़्वाह नहीं बनेगी।',

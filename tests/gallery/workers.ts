@@ -42,10 +42,10 @@ export default async function workers({ app, book, shot }: Walk): Promise<void> 
   await app.tap(t('modes.phonepe'))
   await shot('pay-day-changed')
   await app.tap(app.byId('save'))
-  await shot('pay-day-confirm')
-  await app.tap(t('workers.payDay.confirm'))
   await shot('pay-day-overpayment')
-  await app.tap(t('ledger.payment.changeAmount'))
+  await app.tap(new RegExp(`^${t('ledger.payment.payAnyway', { amount: '.*' })}$`))
+  await shot('pay-day-confirm')
+  await app.tap(t('common.cancel'))
   await app.back()
   await app.tap(t('form.leave'))
 

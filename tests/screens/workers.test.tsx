@@ -181,6 +181,21 @@ describe('adding', () => {
   })
 })
 
+test('a labourer added from the attendance sheet leaves its marks as they were', async () => {
+  const { disk } = await openApp({ records: { workers: [sunita] } })
+  await tap('Attendance')
+  await tap('All present')
+  await tap('Add worker')
+  await type('Name', 'Asha')
+  await tap('Save')
+  await see('Asha')
+  await tap('Weeding')
+  await tap('Save')
+  expect(await disk.rows('attendance')).toContainEqual(
+    expect.objectContaining({ workerId: 'sunita', status: 'present' }),
+  )
+})
+
 describe('a changed rate', () => {
   const worked = { workers: [sunita], attendance: daysOn('2025-07-01', '2025-07-05', '2025-07-09') }
 
