@@ -1,0 +1,69 @@
+import type { Walk } from '@/scripts/screenshots/walk'
+
+async function enter({ app }: Walk, pin: string): Promise<void> {
+  for (const digit of pin) await app.tap(digit)
+  await app.page.getByRole('img', { name: app.t('lock.digits', { entered: 4 }) }).waitFor({ state: 'detached' })
+}
+
+async function backUpAndRestore({ app, book, shot }: Walk): Promise<void> {
+  await app.tap(app.byId('settings-backup'))
+  await shot('backup')
+  await app.page.evaluate(() => Object.assign(navigator, { canShare: () => true, share: async () => undefined }))
+  await app.tap(app.t('backup.send'))
+  await app.see(app.t('backup.sentTitle'))
+  await shot('was-it-sent')
+  await app.tap(app.t('backup.sent'))
+  await app.back()
+
+  await app.tap(app.byId('settings-restore'))
+  await shot('restore')
+  await app.chooseFile(app.byId('restore-backup'), 'tests/fixtures/version-1.json')
+  await app.byId('restore-preview').waitFor()
+  await shot('preview')
+  await app.tap(app.byId('restore-confirm'))
+  await app.tap(app.t('common.settings'))
+  if (!book) return
+
+  await app.tap(app.byId('settings-safety-copy'))
+  await app.byId('restore-preview').waitFor()
+  await shot('safety-copy')
+  await app.tap(app.byId('restore-confirm'))
+  await app.see(app.t('backup.safetyCopyBack'))
+  await app.setToday('2025-08-01')
+  await app.byId('backup-reminder').scrollIntoViewIfNeeded()
+  await shot('reminder')
+}
+
+async function lock(walk: Walk): Promise<void> {
+  const { app, shot } = walk
+  await app.tap(app.byId('settings-pin'))
+  await shot('pin-warning')
+  await app.tap(app.t('lock.choose'))
+  await enter(walk, '2580')
+  await enter(walk, '25')
+  await shot('pin-again')
+  await enter(walk, '80')
+  await app.see(app.t('lock.isOn'))
+  await app.reload()
+  await enter(walk, '0000')
+  await shot('lock')
+  for (let tries = 0; tries < 4; tries += 1) await enter(walk, '0000')
+  await shot('locked-out')
+  await app.tap(app.t('lock.forgot'))
+  await shot('forgot')
+}
+
+export default async function settings(walk: Walk): Promise<void> {
+  const { app, book, shot } = walk
+  await app.tap(app.t('common.settings'))
+  await shot('list')
+  await app.tap(app.byId('settings-language'))
+  await shot('language')
+  await app.tap(app.t('common.close'))
+  await app.tap(app.t('settings.erase.title'))
+  await app.tap(app.t('settings.erase.confirm'))
+  await shot('erase')
+  await app.back()
+  await backUpAndRestore(walk)
+  if (!book) await lock(walk)
+}
