@@ -5,7 +5,7 @@ export const money = {
   wholeSpecies: 'All animals of this kind',
   bareQuantity: 'Quantity: {{quantity}}',
   linkGone: 'This farm, crop or animal is no longer there. Choose another.',
-  listedWorkerHint: 'This is only for people not on your list.',
+  listedWorkerHint: 'Outside labour is for people not listed.',
   payListedWorker: 'Pay a listed worker',
   deleteTitle: 'Delete this entry?',
   deleted: 'Deleted: {{entry}}',

@@ -7,7 +7,7 @@ export const money: typeof english = {
   wholeSpecies: 'इस तरह के सभी पशु',
   bareQuantity: 'मात्रा: {{quantity}}',
   linkGone: 'यह खेत, फसल या पशु अब नहीं है। दूसरा चुनें।',
-  listedWorkerHint: 'यह सिर्फ़ सूची से बाहर के लोगों के लिए है।',
+  listedWorkerHint: 'बाहर के मज़दूर वे हैं जो सूची में नहीं हैं।',
   payListedWorker: 'सूची के मज़दूर को भुगतान',
   deleteTitle: 'यह एंट्री हटाएँ?',
   deleted: 'हटाया: {{entry}}',

@@ -7,7 +7,7 @@ export const money: typeof english = {
   wholeSpecies: 'या प्रकारची सर्व जनावरे',
   bareQuantity: 'प्रमाण: {{quantity}}',
   linkGone: 'हे शेत, पीक किंवा जनावर आता नाही. दुसरे निवडा.',
-  listedWorkerHint: 'हे फक्त यादीत नसलेल्या लोकांसाठी आहे.',
+  listedWorkerHint: 'बाहेरचे मजूर म्हणजे यादीत नसलेले.',
   payListedWorker: 'यादीतील मजुराला पैसे द्या',
   deleteTitle: 'ही नोंद काढून टाकायची?',
   deleted: 'काढून टाकले: {{entry}}',
