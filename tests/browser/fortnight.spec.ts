@@ -162,7 +162,7 @@ test('after a fortnight, the list, ledgers, month sheet, Home and the PDFs agree
           .getByTestId(/^month-/)
           .getByText(name)
           .locator('..'),
-      ).toHaveText(`${name}${days} days · ${short(wages)}`)
+      ).toHaveText(`${name}${days} days${short(wages)}`)
     }
   })
 
