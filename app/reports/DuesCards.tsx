@@ -46,7 +46,7 @@ function WorkerDuesCard({ day, ranked, workers }: DuesCharts): ReactElement {
   return (
     <ChartCard testID="dues" title={t('reports.dues.title')} caption={caption}>
       {largest.length === 0 ? (
-        <Txt>{t('reports.dues.empty')}</Txt>
+        <Txt variant="caption">{t('reports.dues.empty')}</Txt>
       ) : (
         <>
           <Bars

@@ -8,6 +8,8 @@ import { Stack } from '@/components/ui/Layout'
 import { chartSizes, colors, radii, space, tones } from '@/constants/tokens'
 
 const DASHES = [6, 4]
+/** The library cuts off whatever lies below its own zero, which would be half of a marker on the lowest rule. */
+const FOOTROOM = chartSizes.marker
 
 function Marker({ tone, hollow }: Pick<Series, 'tone'> & { hollow: boolean }): ReactElement {
   const { ink } = tones[tone]
@@ -35,15 +37,16 @@ export function Lines(props: ChartProps): ReactElement {
         draw={({ slot, heightOf, frame }) => (
           <LineChart
             {...frame}
+            height={frame.height + FOOTROOM}
+            maxValue={frame.maxValue + FOOTROOM}
             spacing={slot}
             initialSpacing={slot / 2}
-            overflowBottom={chartSizes.marker}
             thickness={chartSizes.line}
             dataSet={props.series.map(({ tone, values }, index) => ({
               color: tones[tone].ink,
               strokeDashArray: index > 0 ? DASHES : undefined,
               data: values.map((value) => ({
-                value: heightOf(value),
+                value: heightOf(value) + FOOTROOM,
                 dataPointWidth: chartSizes.marker,
                 dataPointHeight: chartSizes.marker,
                 customDataPoint: () => <Marker tone={tone} hollow={index > 0} />,
