@@ -1,3 +1,5 @@
+import groupBy from 'lodash/groupBy'
+
 import { MAX_AMOUNT_PAISE } from '@/constants/limits'
 import { standingOf, type WorkerAccount } from '@/domain/accounts'
 import { balanceWith, balanceWithout } from '@/domain/balances'
@@ -26,12 +28,12 @@ export const totalPaid = (payments: readonly WorkerPayment[]): Paise => sumPaise
 
 /** The advance flag makes no difference: a slip of the thumb is as likely with it as without. */
 export function overpaymentsOf(payments: readonly WorkerPayment[], facts: PaymentFacts): Overpayment[] {
+  const byWorker = new Map(Object.entries(groupBy(payments, ({ workerId }) => workerId)))
   return facts.accounts.flatMap(({ worker, balancePaise: stored }) => {
-    const isOwn = ({ workerId }: WorkerPayment): boolean => workerId === worker.id
-    const own = payments.filter(isOwn)
-    if (own.length === 0) return []
+    const own = byWorker.get(worker.id)
+    if (!own) return []
     const balancePaise = facts.replaced
-      .filter(isOwn)
+      .filter(({ workerId }) => workerId === worker.id)
       .reduce((balance, old) => balanceWithout(balance, { ...old, kind: 'payment' }, facts.today), stored)
     const left = balanceWith(balancePaise, { kind: 'payment', amountPaise: totalPaid(own) })
     return standingOf(left) === 'advance' ? [{ worker, balancePaise, advancePaise: paise(-left) }] : []

@@ -1,8 +1,8 @@
 import type { Reader } from '@/db/reader'
 import type { WorkerAccount } from '@/domain/accounts'
 import type { Day } from '@/domain/days'
+import { sortByName } from '@/domain/names'
 import type { Worker } from '@/domain/records'
-import { byWorkerName } from '@/domain/roster'
 import { readAccounts } from '@/services/accounts'
 
 export interface Roster {
@@ -12,7 +12,15 @@ export interface Roster {
   everyone: readonly Worker[]
 }
 
+/** Kept between payments, since comparing hundreds of names is slow on a phone. */
+function readIdsByName(db: Reader): Promise<string[]> {
+  return db.remember({ name: 'workersByName', subjects: ['workers'] }, async () =>
+    sortByName(await db.list('workers'), ({ name }) => name).map(({ id }) => id),
+  )
+}
+
 export async function readRoster(db: Reader, today: Day): Promise<Roster> {
-  const [accounts, everyone] = await Promise.all([readAccounts(db, today), db.list('workers')])
-  return { accounts: byWorkerName(accounts), everyone }
+  const [accounts, everyone, ids] = await Promise.all([readAccounts(db, today), db.list('workers'), readIdsByName(db)])
+  const byId = new Map(accounts.map((account) => [account.worker.id, account]))
+  return { accounts: ids.flatMap((id) => byId.get(id) ?? []), everyone }
 }

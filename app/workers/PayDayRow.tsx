@@ -14,10 +14,11 @@ import { Txt } from '@/components/ui/Txt'
 import { modeOptions } from '@/components/workers/ModeChips'
 import { colors, radii, shadows, sizes, space, tones } from '@/constants/tokens'
 import { tapFeedback } from '@/device/haptics'
+import { yearOf, type Day } from '@/domain/days'
 import { formatMoney, paise } from '@/domain/money'
 import type { LineChange, Owed, ReadLine } from '@/domain/payDay'
 import { hasLeft } from '@/domain/roster'
-import { dayLabel } from '@/i18n/dates'
+import { dayLabel, shortDayLabel } from '@/i18n/dates'
 import { daysLabel, joined } from '@/i18n/labels'
 import type { Translate } from '@/i18n/translator'
 import { useToday } from '@/store/today'
@@ -30,8 +31,8 @@ interface PayDayRowProps {
   onChange: (change: LineChange, workerId: string) => void
 }
 
-function sinceLabel(t: Translate, { worker, lastPaidOn, daysWorked }: Owed): string {
-  const date = lastPaidOn && dayLabel(t, lastPaidOn)
+function sinceLabel(t: Translate, { worker, lastPaidOn, daysWorked }: Owed, today: Day): string {
+  const date = lastPaidOn && (yearOf(lastPaidOn) === yearOf(today) ? shortDayLabel : dayLabel)(t, lastPaidOn)
   if (worker.kind === 'daily' && daysWorked > 0) {
     const days = daysLabel(t, daysWorked)
     return date ? t('workers.payDay.workedSince', { days, date }) : t('workers.payDay.workedUnpaid', { days })
@@ -64,7 +65,8 @@ export const PayDayRow = memo(function PayDayRow({ owed, read, mark, onChange }:
   const { t } = useTranslation()
   const { line } = read
   const { worker, balancePaise } = owed
-  const left = hasLeft(worker, useToday())
+  const today = useToday()
+  const left = hasLeft(worker, today)
   const name = joined(worker.name, mark)
   const mode = t(`modes.${line.mode}`)
   const { ink, wash } = tones[MODE_LOOKS[line.mode].tone]
@@ -90,7 +92,7 @@ export const PayDayRow = memo(function PayDayRow({ owed, read, mark, onChange }:
             left={
               <>
                 <Txt variant="strong">{worker.name}</Txt>
-                <Txt variant="caption">{joined(mark, left && t('workers.left'), sinceLabel(t, owed))}</Txt>
+                <Txt variant="caption">{joined(mark, left && t('workers.left'), sinceLabel(t, owed, today))}</Txt>
               </>
             }
             right={<Balance balance={balancePaise} />}

@@ -17,7 +17,7 @@ export const workers = {
   show: 'Workers to show',
   filters: {
     all: 'All',
-    daily: 'Daily wage',
+    daily: 'Daily',
     fixedPay: 'Annual, contract',
     left: 'Left',
   },

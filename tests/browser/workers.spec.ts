@@ -1,3 +1,4 @@
+import { LANGUAGES } from '@/domain/choices'
 import { aDay, aWorker, backupOf, rupees } from '@/tests/support/records'
 
 import { expect, test } from './support/test'
@@ -75,10 +76,12 @@ test('a raise from a date is still there after a reload', async ({ app }) => {
   await expect(app.byId('worker-sunita')).toContainText('₹850.00')
 })
 
-test('workers show on the first screen of a small phone', async ({ app }) => {
-  await app.open({ book, language: 'mr' })
-  await app.tap(app.t('tabs.Workers'))
-  const row = await app.byId('worker-asha').boundingBox()
-  const pill = await app.control(app.t('workers.add')).boundingBox()
-  expect(row!.y + row!.height).toBeLessThan(pill!.y)
-})
+for (const language of LANGUAGES) {
+  test(`two workers show on the first screen of a small phone (${language})`, async ({ app }) => {
+    await app.open({ book, language })
+    await app.tap(app.t('tabs.Workers'))
+    const row = await app.byId('worker-sunita').boundingBox()
+    const pill = await app.control(app.t('workers.add')).boundingBox()
+    expect(row!.y + row!.height).toBeLessThan(pill!.y)
+  })
+}

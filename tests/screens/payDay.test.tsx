@@ -40,7 +40,7 @@ const tick = (name) => screen.getByRole('checkbox', { name })
 
 test('lists those who are owed with their days, daily workers ticked', async () => {
   await openPayDay()
-  await seeIn('pay-sunita', '2 days since 3 Jul 2025')
+  await seeIn('pay-sunita', '2 days since 3 Jul')
   await seeIn('pay-asha', '1.5 days, not paid yet')
   expect(screen.queryByTestId('pay-idle')).toBeNull()
   expect(tick(/Sunita/)).toBeChecked()

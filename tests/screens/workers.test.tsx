@@ -47,7 +47,7 @@ describe('the list', () => {
   test('filters by kind, and keeps one who left until settled', async () => {
     await openWorkers(crew)
     expect(listed()).toEqual(['asha', 'owed', 'ramu', 'sunita'])
-    await tap('Daily wage')
+    await tap('Daily')
     expect(listed()).toEqual(['asha', 'owed', 'sunita'])
     await tap('Annual, contract')
     expect(listed()).toEqual(['ramu'])
