@@ -8,6 +8,7 @@ import { Icon } from '@/components/ui/Icon'
 import { Touch } from '@/components/ui/Touch'
 import { Txt } from '@/components/ui/Txt'
 import { colors, radii, shadows, sizes, space, tones } from '@/constants/tokens'
+import { useOverlays } from '@/store/overlays'
 import { dismissToast, useToasts, type ToastMessage } from '@/store/toasts'
 
 function Message({ toast }: { toast: ToastMessage }): ReactElement {
@@ -46,15 +47,18 @@ function Messages(): ReactElement {
 // The library shows one toast at a time. Ours holds a list, so that two quick deletes can both be undone.
 const LAYOUTS = { messages: () => <Messages /> }
 
-function ShownToasts(): ReactElement {
-  const bottomOffset = useSafeAreaInsets().bottom + sizes.dock + space.xl
+function ShownToasts({ position }: { position: 'top' | 'bottom' }): ReactElement {
+  const { top, bottom } = useSafeAreaInsets()
+  const offsets = { topOffset: top + space.sm, bottomOffset: bottom + sizes.dock + space.xl }
   useEffect(() => Toast.show({ type: 'messages' }), [])
-  return <Toast config={LAYOUTS} position="bottom" bottomOffset={bottomOffset} autoHide={false} swipeable={false} />
+  return <Toast config={LAYOUTS} position={position} {...offsets} autoHide={false} swipeable={false} />
 }
 
 /** Above the dock and any pinned button. Taps pass through, except on Undo. */
 export function Toasts(): ReactElement | null {
-  return useToasts((toasts) => toasts.length > 0) ? <ShownToasts /> : null
+  // At the bottom, Undo would lie on the answers of a question.
+  const position = useOverlays((overlays) => (overlays.length > 0 ? 'top' : 'bottom'))
+  return useToasts((toasts) => toasts.length > 0) ? <ShownToasts key={position} position={position} /> : null
 }
 
 const styles = StyleSheet.create({
