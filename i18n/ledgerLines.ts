@@ -22,7 +22,7 @@ export function balanceLabel(t: Translate, balance: Paise): string {
 }
 
 /** 42 kg × ₹10; empty when there is no quantity. */
-export function pieceWorkLabel(t: Translate, piece: Pick<WorkerAdjustment, 'quantity' | 'unit' | 'ratePaise'>): string {
+function pieceWorkLabel(t: Translate, piece: Pick<WorkerAdjustment, 'quantity' | 'unit' | 'ratePaise'>): string {
   if (piece.quantity === null) return ''
   const quantity = quantityLabel(t, piece.quantity, piece.unit)
   return piece.ratePaise === null ? quantity : `${quantity} × ${formatMoneyShort(piece.ratePaise)}`

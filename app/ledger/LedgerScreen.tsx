@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
 
 import { AccountCard } from '@/app/ledger/AccountCard'
 import { LineList } from '@/app/ledger/LineList'
@@ -10,9 +11,10 @@ import { PendingScreen } from '@/components/forms/FormScreen'
 import { PeriodPicker } from '@/components/PeriodPicker'
 import { Button } from '@/components/ui/Button'
 import { EmptyState } from '@/components/ui/EmptyState'
-import { Columns } from '@/components/ui/Layout'
+import { Columns, Spread } from '@/components/ui/Layout'
 import { Screen } from '@/components/ui/Screen'
 import { PAGE_SIZE } from '@/constants/limits'
+import { space } from '@/constants/tokens'
 import { periodAround, type NamedPeriod } from '@/domain/periods'
 import { useQuery } from '@/hooks/useQuery'
 import { readLedgerPage } from '@/services/ledger'
@@ -50,17 +52,21 @@ export function LedgerScreen({ route, navigation }: RouteProps<'Ledger'>): React
   const header = (
     <>
       <AccountCard worker={worker} account={account} directory={directory} />
-      <Columns>
-        <PeriodPicker value={period} onChange={showPeriod} />
-        {isAllTime && (
-          <Button
-            tall
-            look="soft"
-            label={t(totalsAsked ? 'ledger.hideTotals' : 'ledger.showTotals')}
-            onPress={() => setTotalsAsked(!totalsAsked)}
-          />
-        )}
-      </Columns>
+      <Spread
+        left={<PeriodPicker value={period} onChange={showPeriod} />}
+        right={
+          isAllTime && (
+            <View style={styles.totalsButton}>
+              <Button
+                tall
+                look="soft"
+                label={t(totalsAsked ? 'ledger.hideTotals' : 'ledger.showTotals')}
+                onPress={() => setTotalsAsked(!totalsAsked)}
+              />
+            </View>
+          )
+        }
+      />
       {totals && <TotalsCard totals={totals} worker={worker} directory={directory} fromStart={isAllTime} />}
     </>
   )
@@ -108,3 +114,5 @@ export function LedgerScreen({ route, navigation }: RouteProps<'Ledger'>): React
     </Screen>
   )
 }
+
+const styles = StyleSheet.create({ totalsButton: { alignSelf: 'stretch', paddingVertical: space.xs } })
