@@ -61,9 +61,9 @@ export default async function attendance(walk: Walk): Promise<void> {
   await shot('category-name')
   await app.tap(t('common.cancel'))
 
+  if (!book) return
   await openMonthSheet(app)
   await shot('month')
-  if (!book) return
   await app.tap(new RegExp(` · ${t('statuses.present')}$`))
   await shot('day')
 }
