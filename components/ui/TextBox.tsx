@@ -1,6 +1,6 @@
 import ThemedInput from '@rneui/themed/dist/Input'
-import type { ReactElement } from 'react'
-import { StyleSheet, type TextInputProps } from 'react-native'
+import { useEffect, useRef, type ReactElement } from 'react'
+import { Platform, StyleSheet, type TextInputProps } from 'react-native'
 
 import { useTextStyle } from '@/components/ui/fonts'
 import { sizes, space, tones, type TextVariant } from '@/constants/tokens'
@@ -13,13 +13,21 @@ export interface TextBoxProps extends Omit<TextInputProps, 'style'> {
 }
 
 /** The bare box that text is typed in. Forms use the fields in `components/forms`, which add a label and a message. */
-export function TextBox({ variant = 'body', before, wrong, ...input }: TextBoxProps): ReactElement {
+export function TextBox({ variant = 'body', before, wrong, autoFocus, ...input }: TextBoxProps): ReactElement {
   // With a line height, a one-line input sets its text too low on iOS.
   const { fontFamily, fontSize } = useTextStyle(variant)
+  const box = useRef<{ focus: () => void }>(null)
+  // The browser's box puts its caret back as it settles, which turns a quickly typed 480 into 804. So it settles first.
+  const focusLate = useRef(autoFocus && Platform.OS === 'web')
+  useEffect(() => {
+    if (focusLate.current) box.current?.focus()
+  }, [])
   return (
     <ThemedInput
       autoComplete="off"
       {...input}
+      ref={box as never}
+      autoFocus={autoFocus && Platform.OS !== 'web'}
       leftIcon={before}
       inputStyle={[{ fontFamily, fontSize }, input.multiline && styles.lines, variant === 'lead' && styles.large]}
       // An undefined style would replace the theme's own.
