@@ -77,7 +77,7 @@ export async function readLedgerPage(
   view: LedgerView,
   today: Day,
 ): Promise<LedgerPage | null> {
-  const worker = await db.get('workers', workerId)
+  const worker = (await db.list('workers')).find(({ id }) => id === workerId)
   if (!worker) return null
   const [account, latest, totals, openingId, directory] = await Promise.all([
     readAccount(db, worker, today),

@@ -1,3 +1,4 @@
+import isEqual from 'lodash/isEqual'
 import { memo, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
@@ -29,7 +30,7 @@ interface LineRowProps {
 }
 
 /** A line as a notebook has it: the date, what it was, what it added or took, and the balance that it left. */
-export const LineRow = memo(function LineRow({ line, worker, directory, onOpen }: LineRowProps): ReactElement {
+function Line({ line, worker, directory, onOpen }: LineRowProps): ReactElement {
   const { t } = useTranslation()
   const { date, changePaise, balancePaise } = line
   const { title, detail } = lineWords(t, directory, worker, line)
@@ -68,7 +69,10 @@ export const LineRow = memo(function LineRow({ line, worker, directory, onOpen }
       </View>
     </Touch>
   )
-})
+}
+
+// Each save reads the lines anew, so they are compared by what they hold.
+export const LineRow = memo(Line, isEqual)
 
 const styles = StyleSheet.create({
   row: {
