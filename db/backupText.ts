@@ -6,9 +6,10 @@ import type { Language } from '@/domain/choices'
 import { PARSERS } from '@/domain/parse/records'
 import { TABLES, type Moment, type Table } from '@/domain/records'
 
-/** `rows` is how many records the text holds. */
-export interface Piece {
-  text: string
+/** A query whose one value, `text`, is the next piece of a backup. `rows` is how many records that holds. */
+interface Piece {
+  sql: string
+  values: SqlValue[]
   rows: number
 }
 
@@ -21,40 +22,50 @@ function member(table: Table, field: string): string {
   return `coalesce(',"${field}":' || ${value}, '')`
 }
 
-/** The rows after a key, as JSON with one to a line. Attendance has no rowid, and goes by whole days. */
-function pageQuery(table: Table): string {
-  const key = table === 'attendance' ? 'date' : 'rowid'
-  const members = PARSERS[table].fields.filter((field) => field !== 'id').map((field) => member(table, field))
+/** Attendance has no rowid, and goes by whole days. */
+const keyOf = (table: Table): string => (table === 'attendance' ? 'date' : 'rowid')
+
+/** Where the page after a key ends, and how many rows it has. */
+function boundsQuery(table: Table): string {
+  const key = keyOf(table)
   return `
-    SELECT group_concat(json, ',' || char(10)) AS text, count(*) AS rows, max(key) AS last FROM (
-      SELECT ${key} AS key, '{"id":' || json_quote(id) || ${members.join(' || ')} || '}' AS json FROM ${table}
-      WHERE ${key} > ?1 AND ${key} <= coalesce(
-        (SELECT ${key} FROM ${table} WHERE ${key} > ?1 ORDER BY ${key} LIMIT 1 OFFSET ${BATCH_ROWS - 1}),
-        (SELECT max(${key}) FROM ${table}))
-      ORDER BY ${key})`
+    SELECT max(${key}) AS last, count(*) AS rows FROM ${table} WHERE ${key} > ?1 AND ${key} <= (
+      SELECT max(key) FROM (SELECT ${key} AS key FROM ${table} WHERE ${key} > ?1 ORDER BY ${key} LIMIT ${BATCH_ROWS}))`
 }
 
-/** Hands over a backup's text piece by piece. The caller holds the queue, which makes it one snapshot. */
-export async function writeBackupText(
+/** Some leading text, then the rows between two keys as JSON, one to a line. */
+function textQuery(table: Table): string {
+  const key = keyOf(table)
+  const members = PARSERS[table].fields.filter((field) => field !== 'id').map((field) => member(table, field))
+  return `
+    SELECT ? || char(10) || group_concat(json, ',' || char(10)) AS text FROM (
+      SELECT '{"id":' || json_quote(id) || ${members.join(' || ')} || '}' AS json FROM ${table}
+      WHERE ${key} > ? AND ${key} <= ? ORDER BY ${key})`
+}
+
+/**
+ * A backup, piece by piece. SQLite builds the text, so no record becomes an object, and a copy that stays in the
+ * database never passes through JavaScript. The caller holds the queue, which makes it one snapshot.
+ */
+export async function forEachPiece(
   db: Reader,
   { exportedAt, language }: { exportedAt: Moment; language?: Language },
-  take: (piece: Piece) => void | Promise<void>,
+  take: (piece: Piece) => Promise<void>,
 ): Promise<void> {
   const { lastBackupAt } = await db.preferences()
   const head = { schemaVersion: BACKUP_VERSION, exportedAt, settings: { language, pinHash: null, lastBackupAt } }
-  let waiting = JSON.stringify(head).slice(0, -1)
+  let leading = JSON.stringify(head).slice(0, -1)
   for (const table of TABLES) {
-    const sql = pageQuery(table)
-    waiting += `,\n"${table}":[`
-    for (let after: SqlValue = 0, more = true; more;) {
-      const [page]: (Piece & { last: SqlValue })[] = await db.all(sql, [after])
+    leading += `,\n"${table}":[`
+    for (let after: SqlValue = 0, more = true; more; ) {
+      const [page]: { last: SqlValue; rows: number }[] = await db.all(boundsQuery(table), [after])
       if (!page?.rows) break
-      await take({ text: `${waiting}${after === 0 ? '' : ','}\n${page.text}`, rows: page.rows })
-      waiting = ''
+      await take({ sql: textQuery(table), values: [after === 0 ? leading : ',', after, page.last], rows: page.rows })
+      leading = ''
       after = page.last
       more = page.rows >= BATCH_ROWS
     }
-    waiting += ']'
+    leading += ']'
   }
-  await take({ text: `${waiting}}\n`, rows: 0 })
+  await take({ sql: 'SELECT ? AS text', values: [`${leading}}\n`], rows: 0 })
 }

@@ -1,4 +1,4 @@
-import { writeBackupText } from '@/db/backupText'
+import { forEachPiece } from '@/db/backupText'
 import type { Driver } from '@/db/driver'
 import type { Reader } from '@/db/reader'
 import type { Moment } from '@/domain/records'
@@ -11,8 +11,8 @@ export async function writeSafetyCopy(
   onCopied: (rows: number) => void,
 ): Promise<void> {
   await driver.exec('DELETE FROM safetyCopy')
-  await writeBackupText(db, { exportedAt: takenAt }, async ({ text, rows }) => {
-    await driver.run('INSERT INTO safetyCopy (text) VALUES (?)', [text])
+  await forEachPiece(db, { exportedAt: takenAt }, async ({ sql, values, rows }) => {
+    await driver.run(`INSERT INTO safetyCopy (text) ${sql}`, values)
     onCopied(rows)
   })
 }

@@ -1,4 +1,4 @@
-import { writeBackupText } from '@/db/backupText'
+import { forEachPiece } from '@/db/backupText'
 import type { Book } from '@/db/book'
 import { prefer } from '@/db/changes'
 import { selectContents } from '@/db/contents'
@@ -32,8 +32,8 @@ export function writeBackup(
     const { changeCount } = await db.preferences()
     const count = rowCounter(totalRows(await selectContents(db)), onProgress)
     const file = await writeFile(`khet-bahi-backup-${dayAt(now)}.json`, 'application/json', (append) =>
-      writeBackupText(db, { exportedAt: takenAt, language }, ({ text, rows }) => {
-        append(text)
+      forEachPiece(db, { exportedAt: takenAt, language }, async ({ sql, values, rows }) => {
+        for (const { text } of await db.all<{ text: string }>(sql, values)) append(text)
         count(rows)
       }),
     )
