@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ActivityIndicator, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native'
+import { ActivityIndicator, KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { AccentContext, useAccent } from '@/components/ui/accent'
@@ -61,6 +61,8 @@ function Body({ scroll = true, children }: ScreenProps): ReactNode {
   if (!scroll) return <View style={styles.fill}>{children}</View>
   return (
     <ScrollView
+      // A browser's keyboard must be able to scroll a page that holds no control.
+      tabIndex={Platform.OS === 'web' ? 0 : undefined}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[contentStyle, styles.stack, { paddingBottom }]}
     >
