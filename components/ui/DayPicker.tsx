@@ -1,7 +1,7 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Keyboard, Platform } from 'react-native'
+import { AppState, Keyboard, Platform } from 'react-native'
 
 import { Button } from '@/components/ui/Button'
 import type { DayPickerProps } from '@/components/ui/dayPicking'
@@ -40,11 +40,19 @@ export function DayPicker(picker: DayPickerProps): ReactElement {
   async function open(): Promise<void> {
     if (Platform.OS === 'android') {
       Keyboard.dismiss()
+      // The calendar is a window of its own, which would stay on top of the lock.
+      const leaving = AppState.addEventListener('change', () =>
+        DateTimePickerAndroid.dismiss('date').catch(() => false),
+      )
       DateTimePickerAndroid.open({
         ...calendarOf(picker),
         positiveButton: { label: t('common.ok') },
         negativeButton: { label: t('common.cancel') },
-        onValueChange: (_, moment) => picker.onPick(dayAt(moment)),
+        onDismiss: () => leaving.remove(),
+        onValueChange: (_, moment) => {
+          leaving.remove()
+          picker.onPick(dayAt(moment))
+        },
       })
       return
     }

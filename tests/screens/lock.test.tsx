@@ -1,3 +1,4 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker'
 import { act } from '@testing-library/react-native'
 import { AppState, BackHandler, Platform } from 'react-native'
 
@@ -164,6 +165,19 @@ test('a form, a dialog and a toast behind the lock are out of reach, and the for
   await see('Pay Sunita?')
   await tap('Cancel')
   expect(screen.getByDisplayValue('4321')).toBeOnTheScreen()
+})
+
+test('Android’s calendar closes when the app is left, since the lock could not cover it', async () => {
+  await openApp({ records })
+  await tap('Expense')
+  const android = jest.replaceProperty(Platform, 'OS', 'android')
+  jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation(() => {})
+  const dismiss = jest.spyOn(DateTimePickerAndroid, 'dismiss').mockResolvedValue(true)
+  await tap(/^Date: /)
+  expect(dismiss).not.toHaveBeenCalled()
+  await moveTo('background')
+  android.restore()
+  expect(dismiss).toHaveBeenCalledWith('date')
 })
 
 test('changing and removing the PIN need the present one, under the same limit of tries', async () => {
