@@ -85,13 +85,13 @@ const parseEarlierRate = recordParser<Row.EarlierRate>({
 const earlierRates: FieldRule<Row.EarlierRate[]> = (value, source) => {
   if (value === undefined || value === null) return []
   if (!Array.isArray(value)) return new Refusal('badValue')
-  const rates: Row.EarlierRate[] = []
+  const rates = new Map<string, Row.EarlierRate>()
   for (const item of value) {
     const parsed = parseEarlierRate(Object(item), source)
-    if (!parsed.ok || rates.some((rate) => rate.lastDay === parsed.record.lastDay)) return new Refusal('badValue')
-    rates.push(parsed.record)
+    if (!parsed.ok || rates.has(parsed.record.lastDay)) return new Refusal('badValue')
+    rates.set(parsed.record.lastDay, parsed.record)
   }
-  return rates.sort((a, b) => (a.lastDay < b.lastDay ? -1 : 1))
+  return [...rates.values()].sort((a, b) => (a.lastDay < b.lastDay ? -1 : 1))
 }
 
 export const parseWorker = recordParser<Row.Worker>(
