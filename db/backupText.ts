@@ -13,6 +13,11 @@ interface Piece {
   rows: number
 }
 
+interface PieceText {
+  text: string
+  bytes: number
+}
+
 /** SQL for `,"field":value`, or for nothing where the value is null. */
 function member(table: Table, field: string): string {
   // `quote` writes every digit of a fraction, where the JSON functions stop at fifteen.
@@ -57,7 +62,7 @@ export async function forEachPiece(
   let leading = JSON.stringify(head).slice(0, -1)
   for (const table of TABLES) {
     leading += `,\n"${table}":[`
-    for (let after: SqlValue = 0, more = true; more; ) {
+    for (let after: SqlValue = 0, more = true; more;) {
       const [page]: { last: SqlValue; rows: number }[] = await db.all(boundsQuery(table), [after])
       if (!page?.rows) break
       await take({ sql: textQuery(table), values: [after === 0 ? leading : ',', after, page.last], rows: page.rows })
@@ -68,4 +73,9 @@ export async function forEachPiece(
     leading += ']'
   }
   await take({ sql: 'SELECT ? AS text', values: [`${leading}}\n`], rows: 0 })
+}
+
+export async function selectPiece(db: Reader, { sql, values }: Piece): Promise<PieceText> {
+  const [row] = await db.all<PieceText>(`SELECT text, length(CAST(text AS BLOB)) AS bytes FROM (${sql})`, values)
+  return row as PieceText
 }

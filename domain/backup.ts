@@ -1,5 +1,6 @@
 import { isOneOf, LANGUAGES, type Language } from '@/domain/choices'
-import { moment, optional } from '@/domain/parse/fields'
+import { dayAt, isDay } from '@/domain/days'
+import { moment } from '@/domain/parse/fields'
 import { Refusal, type Source } from '@/domain/parse/parser'
 import { PARSERS } from '@/domain/parse/records'
 import { TABLES, type Moment, type Records, type Table, type Tables } from '@/domain/records'
@@ -94,6 +95,12 @@ function faultIn(file: Row): BackupFault | null {
   return null
 }
 
+/** When the file was made only informs, so one that makes no sense is dropped and does not cost the records. */
+function stampOf(file: Row): Moment | null {
+  const stamp = moment(file.exportedAt, FROM_BACKUP)
+  return stamp instanceof Refusal || !isDay(dayAt(new Date(stamp))) ? null : stamp
+}
+
 /** Checks every value and reference of a backup's text. Nothing is taken from a file with any fault. */
 export function readBackup(text: string): BackupReading {
   let file: unknown
@@ -106,8 +113,7 @@ export function readBackup(text: string): BackupReading {
   const fault = faultIn(file)
   if (fault) return { ok: false, fault }
 
-  const exportedAt = optional(moment)(file.exportedAt, FROM_BACKUP)
   const tables = Object.fromEntries(TABLES.map((table) => [table, file[table]])) as Tables
   const { language = null } = file.settings as { language?: Language | null }
-  return { ok: true, backup: { exportedAt: exportedAt instanceof Refusal ? null : exportedAt, language, tables } }
+  return { ok: true, backup: { exportedAt: stampOf(file), language, tables } }
 }

@@ -1,4 +1,5 @@
-import { forEachPiece } from '@/db/backupText'
+import { MAX_BACKUP_BYTES } from '@/constants/limits'
+import { forEachPiece, selectPiece } from '@/db/backupText'
 import type { Book } from '@/db/book'
 import { prefer } from '@/db/changes'
 import { selectContents } from '@/db/contents'
@@ -16,6 +17,8 @@ export interface Snapshot {
   file: ExportFile
   takenAt: Moment
   changeCount: number
+  /** A restore would refuse it. */
+  tooLarge: boolean
 }
 
 export async function readBackupStatus(db: Reader, today: Day): Promise<BackupStatus> {
@@ -31,13 +34,16 @@ export function writeBackup(
     const takenAt = now.toISOString()
     const { changeCount } = await db.preferences()
     const count = rowCounter(totalRows(await selectContents(db)), onProgress)
+    let size = 0
     const file = await writeFile(`khet-bahi-backup-${dayAt(now)}.json`, 'application/json', (append) =>
-      forEachPiece(db, { exportedAt: takenAt, language }, async ({ sql, values, rows }) => {
-        for (const { text } of await db.all<{ text: string }>(sql, values)) append(text)
-        count(rows)
+      forEachPiece(db, { exportedAt: takenAt, language }, async (piece) => {
+        const { text, bytes } = await selectPiece(db, piece)
+        append(text)
+        size += bytes
+        count(piece.rows)
       }),
     )
-    return { file, takenAt, changeCount }
+    return { file, takenAt, changeCount, tooLarge: size > MAX_BACKUP_BYTES }
   }, 'writeBackup')
 }
 

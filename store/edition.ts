@@ -1,9 +1,11 @@
 import { create } from 'zustand'
 
 import { clearEntryFilters } from '@/store/entryFilters'
+import { setLivestockPeriod } from '@/store/livestockPeriod'
 import { useOverlays } from '@/store/overlays'
 import { setReportPeriod } from '@/store/reportPeriod'
 import { clearToasts } from '@/store/toasts'
+import { showAllWorkers } from '@/store/workerList'
 
 /** Rises when all records are replaced or erased. Whatever names a record starts afresh with it. */
 export const useEdition = create<number>(() => 0)
@@ -13,6 +15,8 @@ export function startNewEdition(): void {
   for (const { dismiss } of useOverlays.getState()) dismiss()
   clearToasts()
   clearEntryFilters()
+  showAllWorkers()
   setReportPeriod(undefined)
+  setLivestockPeriod(null)
   useEdition.setState((edition) => edition + 1)
 }

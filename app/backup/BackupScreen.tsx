@@ -48,6 +48,12 @@ export function BackupScreen(): ReactElement {
       setProgress(0)
       const writing = writeBackup(book, writeExportFile, { now: new Date(), language, onProgress: setProgress })
       const snapshot = await writing.finally(() => setProgress(null))
+      if (snapshot.tooLarge) {
+        // It cannot count as a backup, but it is still the only way to get the records out.
+        const question = { title: t('backup.tooLargeTitle'), message: t('backup.tooLargeMessage') }
+        if (await confirm({ ...question, label: t('backup.keepAnyway') })) await deliver(snapshot.file)
+        return null
+      }
       const done = await outcomeOf(await deliver(snapshot.file))
       if (done) await countBackup(book, snapshot)
       return done
@@ -75,7 +81,7 @@ export function BackupScreen(): ReactElement {
         <>
           <Row
             testID="backup-status"
-            icon={status.behind ? 'warning' : 'shield'}
+            icon={status.behind ? 'warning' : status.lastDay ? 'shield' : 'info'}
             tone={status.behind ? 'amber' : 'teal'}
             title={lastBackupLabel(t, status, today)}
             caption={status.behind ? t('backup.behind') : status.lastDay && t('backup.upToDate')}

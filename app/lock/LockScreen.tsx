@@ -24,7 +24,7 @@ function ForgottenPin({ onBack }: { onBack: () => void }): ReactElement {
       <Txt variant="figure" ink="heading" role="heading">
         {t('lock.warningTitle')}
       </Txt>
-      <Txt>{t('lock.warning')}</Txt>
+      <Txt>{t('lock.onlyWay')}</Txt>
       <EraseWarning erase={erase} />
     </Page>
   )

@@ -90,5 +90,11 @@ const styles = StyleSheet.create({
   filled: { borderColor: tones.teal.ink, backgroundColor: tones.teal.ink },
   row: { flexDirection: 'row', gap: space.sm },
   slot: { flex: 1, minHeight: sizes.bigTouch + space.sm, alignItems: 'center', justifyContent: 'center' },
-  key: { borderRadius: radii.tile, backgroundColor: colors.card, boxShadow: shadows.row },
+  key: {
+    borderRadius: radii.tile,
+    borderWidth: sizes.hairline,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+    boxShadow: shadows.row,
+  },
 })

@@ -21,6 +21,10 @@ export const backup = {
   notSent: 'No',
   made: 'The backup is made',
   failed: 'No backup was made. Check that the phone has free space, or choose another folder.',
+  tooLargeTitle: 'This backup is too large to restore',
+  tooLargeMessage:
+    'The app restores files of up to 100 MB. This one holds all your records, but only a computer can open it.',
+  keepAnyway: 'Keep the file anyway',
   startTitle: 'Choose your backup file',
   startMessage: 'Its name begins with khet-bahi-backup. You will see what it holds before anything changes.',
   chooseFile: 'Choose a file',
@@ -36,9 +40,9 @@ export const backup = {
   safetyCopyBack: 'The safety copy is back',
   preview: {
     made: 'Made on {{date}}',
-    file: 'In the backup',
-    safetyCopy: 'In the copy',
-    phone: 'On this phone',
+    file: 'Backup',
+    safetyCopy: 'Safety copy',
+    phone: 'This phone',
     lastDay: 'Latest entry',
     replaces: 'This replaces all records on this phone',
     replacesNewer: 'This replaces all records on this phone, and some of them are newer',

@@ -23,4 +23,5 @@ export const lock = {
   cannotCheck: 'The PIN could not be checked',
   staysLocked: 'Your records are safe, and stay locked. Try again, or restart the phone.',
   forgot: 'Forgot PIN',
+  onlyWay: 'You can only delete all data and start again. If you have a backup, you can restore it afterwards.',
 }

@@ -59,6 +59,10 @@ test('line ends, indentation and the order of keys make no difference', () => {
   expect(checked(text)).toEqual(checked(SAMPLE))
 })
 
+test.each(['0001-01-01', 'yesterday', 7])('a backup stamped %s opens without its stamp', (stamp) => {
+  expect(checked(changed((file) => (file.exportedAt = stamp))).exportedAt).toBeNull()
+})
+
 test('future dates do not refuse a backup', () => {
   expect(readBackup(changed((file) => (file.attendance[0].date = '2150-01-01'))).ok).toBe(true)
 })

@@ -71,6 +71,18 @@ test('with no share sheet the backup is saved, and the next launch clears the ca
   expect([phone.cached.length, phone.saved.length]).toEqual([0, 1])
 })
 
+test('a backup too large to restore is handed over only after a warning, and does not count', async () => {
+  await openApp({ records })
+  const limit = jest.replaceProperty(jest.requireActual('@/constants/limits'), 'MAX_BACKUP_BYTES', 500)
+  await openBackup()
+  await tap('Save to a folder')
+  await see('This backup is too large to restore')
+  await tap('Keep the file anyway')
+  limit.restore()
+  expect(phone.saved).toHaveLength(1)
+  await seeIn('backup-status', 'No backup yet')
+})
+
 test('Home reminds after 14 days, and only while some entry is in no backup', async () => {
   await openApp()
   await addExpense()
