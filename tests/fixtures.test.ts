@@ -43,3 +43,12 @@ test('the version 1 database opens whole, with its safety copy', async () => {
   expect(await disk.dump()).toEqual(await fromFile.disk.dump())
   expect(await checkSafetyCopy(book)).toMatchObject({ ok: true, backup: { tables: checked(SAMPLE).tables } })
 })
+
+test('the version 1 database migrates to the schema of a new install, so no released migration was edited', async () => {
+  const [stored, fresh] = [await createDisk(fixture('version-1.db')), await createDisk()]
+  const schemaOf = async (disk) => {
+    await disk.openBook().open()
+    return disk.memory.all('SELECT name, sql FROM sqlite_schema ORDER BY name')
+  }
+  expect(await schemaOf(stored)).toEqual(await schemaOf(fresh))
+})
