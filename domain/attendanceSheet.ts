@@ -13,7 +13,7 @@ import {
   type Work,
 } from '@/domain/marks'
 import { sumPaise, type Paise } from '@/domain/money'
-import { NO_PLACE, type Attendance, type Tables, type Worker } from '@/domain/records'
+import { NO_PLACE, type Attendance, type Farm, type Tables, type Worker } from '@/domain/records'
 import { byWorkerName } from '@/domain/roster'
 
 export interface SheetRow {
@@ -21,8 +21,22 @@ export interface SheetRow {
   mark: Mark
 }
 
-/** The records that a mark can name. */
-export type Choices = { readonly [Name in 'farms' | 'cropCycles' | 'workCategories']: readonly Tables[Name][number][] }
+type Nameable = { readonly [Name in 'farms' | 'cropCycles' | 'workCategories']: readonly Tables[Name][number][] }
+
+/** The records that a mark can name, by id, since every tap checks every mark against them. */
+interface Choices {
+  categoriesInUse: ReadonlySet<string>
+  farms: ReadonlyMap<string, Farm>
+  farmOfCrop: ReadonlyMap<string, string>
+}
+
+export function choicesOf({ farms, cropCycles, workCategories }: Nameable): Choices {
+  return {
+    categoriesInUse: new Set(workCategories.filter(({ archived }) => !archived).map(({ id }) => id)),
+    farms: new Map(farms.map((farm) => [farm.id, farm])),
+    farmOfCrop: new Map(cropCycles.map(({ id, farmId }) => [id, farmId])),
+  }
+}
 
 /** A day as it is saved. */
 export interface SavedDay {
@@ -44,30 +58,25 @@ export function savedDay(
   date: Day,
   workers: readonly Worker[],
   days: readonly Attendance[],
-  choices: Choices,
+  nameable: Nameable,
 ): SavedDay {
   const dayOf = new Map(days.map((day) => [day.workerId, day]))
   const rows = byWorkerName(workers.map((worker) => ({ worker, mark: markOf(dayOf.get(worker.id)) })))
   return {
     date,
-    choices,
+    choices: choicesOf(nameable),
     listed: rows.filter(({ worker }) => canBeMarked(worker, date)),
     hidden: rows.filter(({ worker, mark }) => !canBeMarked(worker, date) && hasWorked(mark)),
   }
 }
 
-export function isInUse({ workCategories }: Choices, categoryId: string): boolean {
-  return workCategories.some(({ id, archived }) => id === categoryId && !archived)
-}
-
 /** Drops what has been archived or deleted since it was chosen. A saved day may keep its own archived category. */
 function usable<Chosen extends Work>(choices: Choices, work: Chosen, saved: Mark = ABSENT): Chosen {
   const { categoryId, farmId, cropCycleId } = work
-  const categoryHolds = categoryId === null || categoryId === saved.categoryId || isInUse(choices, categoryId)
+  const categoryHolds =
+    categoryId === null || categoryId === saved.categoryId || choices.categoriesInUse.has(categoryId)
   const placeHolds =
-    cropCycleId === null
-      ? farmId === null || choices.farms.some(({ id }) => id === farmId)
-      : choices.cropCycles.some((cycle) => cycle.id === cropCycleId && cycle.farmId === farmId)
+    cropCycleId === null ? farmId === null || choices.farms.has(farmId) : choices.farmOfCrop.get(cropCycleId) === farmId
   if (categoryHolds && placeHolds) return work
   return { ...work, ...(!categoryHolds && { categoryId: null, ratePaise: null }), ...(!placeHolds && NO_PLACE) }
 }
@@ -156,7 +165,7 @@ export function moveRows(day: SavedDay, sheet: Sheet, change: Partial<Work>, row
 
 /** An earlier day's work as a new day may take it: never its wage, and nothing that has been archived. */
 export function repeated(choices: Choices, day: Mark): Mark {
-  const farmIsArchived = choices.farms.some(({ id, archived }) => archived && id === day.farmId)
+  const farmIsArchived = day.farmId !== null && choices.farms.get(day.farmId)?.archived
   return usable(choices, { ...markOf(day), ...(farmIsArchived && NO_PLACE), ratePaise: null, status: 'present' })
 }
 

@@ -2,7 +2,7 @@ import { selectDay, selectLastWages, selectLastWorkedDay, type LastWage } from '
 import type { Book } from '@/db/book'
 import { save, type Receipt } from '@/db/changes'
 import type { Reader } from '@/db/reader'
-import { crewOf, repeated, savedDay, sheetRows, type SavedDay, type Sheet } from '@/domain/attendanceSheet'
+import { choicesOf, crewOf, repeated, savedDay, sheetRows, type SavedDay, type Sheet } from '@/domain/attendanceSheet'
 import type { Day } from '@/domain/days'
 import {
   commonestWork,
@@ -92,8 +92,10 @@ export async function readWorkerDay(db: Reader, workerId: string, date: Day): Pr
   const worker = workers.find(({ id }) => id === workerId)
   if (!worker) return null
   const own = markOf(records.find((record) => record.workerId === workerId))
-  const others = commonestWork(records.filter(hasWorked).map((record) => repeated(directory, record)))
-  return { directory, workers, worker, mark: hasWorked(own) ? own : { ...own, ...others } }
+  if (hasWorked(own)) return { directory, workers, worker, mark: own }
+  const choices = choicesOf(directory)
+  const others = commonestWork(records.filter(hasWorked).map((record) => repeated(choices, record)))
+  return { directory, workers, worker, mark: { ...own, ...others } }
 }
 
 /** Null, with nothing written, when the day was worked at no category. */

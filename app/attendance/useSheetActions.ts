@@ -6,7 +6,6 @@ import { askRowWork } from '@/app/attendance/sheetDialogs'
 import {
   allPresent,
   changeRows,
-  isInUse,
   moveRows,
   sameAsLastTime,
   setStatus,
@@ -52,7 +51,7 @@ export function useSheetActions(standing: Standing): SheetActions {
     /** A category that was added a moment ago is in the book before it is on the screen. */
     async function factsFor({ categoryId }: Partial<Work>): Promise<SheetFacts | undefined> {
       const { facts } = latest()
-      if (!facts || !categoryId || isInUse(facts.directory, categoryId)) return facts
+      if (!facts || !categoryId || facts.day.choices.categoriesInUse.has(categoryId)) return facts
       return book.read((db) => readSheet(db, facts.day.date)).catch(() => facts)
     }
 
