@@ -99,6 +99,9 @@ test('scrolling goes back to the very first day, and a correction there moves ev
   }).toPass({ intervals: [50] })
   await expect(app.byId('brought-forward')).toHaveCount(0)
 
+  // React Native Web reads the offset again 100 ms after a scroll, and a list that is covered by then reads 0.
+  await firstDay.scrollIntoViewIfNeeded()
+  await app.page.waitForTimeout(500)
   await app.tap(firstDay)
   await app.tap('Half day')
   await app.tap('Save')
