@@ -11,7 +11,7 @@ const blanks = (text) => [...new Set(text.match(/{{\w+}}/g))].sort()
 const english = Object.fromEntries(flatten(en))
 
 // Names that stay as they are in every language.
-const KEPT_IN_LATIN = /{{\w+}}|GPay|PhonePe|Paytm|WhatsApp|Google|Drive|Documents|PDF|MB|id\b/g
+const KEPT_IN_LATIN = /{{\w+}}|GPay|PhonePe|Paytm|WhatsApp|Google|Drive|Documents|PDF|MB|DELETE|khet-bahi-backup|id\b/g
 
 describe.each([
   ['Hindi', hi],

@@ -50,7 +50,7 @@ test('killed at ten moments of a save, the app loses nothing that it confirmed',
   async function saveAndDie(writes: number, rupees: number) {
     await app.tap('Expense')
     await app.type('Amount', String(rupees))
-    await app.tap('Seed')
+    await app.tap('Other')
     // The draft is written first, so that the writes counted are the save's own.
     await app.page.waitForTimeout(500)
     const outcome = await tapAndDie(app, app.byId('save'), writes, /^Saved|saved$/)
