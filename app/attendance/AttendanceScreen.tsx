@@ -81,7 +81,9 @@ export function AttendanceScreen({ route }: RouteProps<'Attendance'>): ReactElem
         data={rows.filter((_, index) => found?.[index])}
         keyExtractor={keyOf}
         renderItem={renderRow}
+        strictMode
         initialNumToRender={4}
+        maxToRenderPerBatch={3}
         header={
           <>
             <DraftNotice form={form} />

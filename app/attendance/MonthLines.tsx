@@ -14,6 +14,7 @@ import { formatMoneyShort } from '@/domain/money'
 import { statusOn, type MonthColumn, type MonthRow } from '@/domain/monthSheet'
 import { shortDayLabel, weekdayLabel } from '@/i18n/dates'
 import { daysLabel, joined } from '@/i18n/labels'
+import type { Translate } from '@/i18n/translator'
 import { useToday } from '@/store/today'
 
 /** Each has its own shape, so the sheet reads without colour. */
@@ -73,6 +74,8 @@ export const DaysLine = memo(function DaysLine(props: LineProps & { onOpen: (dat
 })
 
 interface DayCellProps {
+  /** Handed down, so that a hundred cells do not each subscribe to the language. */
+  t: Translate
   workerId: string
   name: string
   date: Day
@@ -81,8 +84,7 @@ interface DayCellProps {
   onOpen: (workerId: string, date: Day) => void
 }
 
-const DayCell = memo(function DayCell({ workerId, name, date, status, width, onOpen }: DayCellProps): ReactElement {
-  const { t } = useTranslation()
+const DayCell = memo(function DayCell({ t, workerId, name, date, status, width, onOpen }: DayCellProps): ReactElement {
   const tone = status ? STATUS_TONES[status] : 'slate'
   const words = status ? t(`statuses.${status}`) : t('attendance.monthSheet.notMarked')
   const backgroundColor = status && status !== 'absent' ? tones[tone].wash : colors.clear
@@ -114,6 +116,7 @@ export const WorkerLine = memo(function WorkerLine({ row, name, onOpen, ...line 
     return canBeMarked(row.worker, date) || (status && status !== 'absent') ? (
       <DayCell
         key={date}
+        t={t}
         workerId={row.worker.id}
         name={name}
         date={date}

@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native'
-import type { ReactElement, ReactNode } from 'react'
+import { memo, type ReactElement, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { confirm } from '@/components/ui/ask'
@@ -10,6 +10,7 @@ import { Screen, type ScreenProps } from '@/components/ui/Screen'
 import { Txt } from '@/components/ui/Txt'
 import type { Accent } from '@/constants/tokens'
 import type { FormState } from '@/hooks/useForm'
+import { useSteady } from '@/hooks/useSteady'
 import type { Translate } from '@/i18n/translator'
 
 export function confirmLeaving(t: Translate): Promise<boolean> {
@@ -30,6 +31,9 @@ export function DraftNotice({ form }: { form: FormState }): ReactElement | null 
   return <Notice title={t('form.draftTitle')} message={t('form.draftMessage')} actions={actions} />
 }
 
+// The gradient button is too costly to redraw at every key or mark.
+const SaveButton = memo(Button)
+
 interface FormScreenProps extends Omit<ScreenProps, 'footer' | 'tab' | 'add'> {
   form: FormState
   onSave: () => void
@@ -44,6 +48,7 @@ export function FormScreen(props: FormScreenProps): ReactElement {
   const { form, onSave, saveLabel, saveAccent, summary, children, ...screen } = props
   const { t } = useTranslation()
   const navigation = useNavigation()
+  const save = useSteady(onSave)
 
   usePreventRemove(form.dirty, async ({ data }) => {
     if (!form.isFinished()) {
@@ -61,7 +66,7 @@ export function FormScreen(props: FormScreenProps): ReactElement {
           {form.complaint}
         </Txt>
       ) : null}
-      <Button label={saveLabel ?? t('common.save')} accent={saveAccent} icon="check" testID="save" onPress={onSave} />
+      <SaveButton label={saveLabel ?? t('common.save')} accent={saveAccent} icon="check" testID="save" onPress={save} />
     </>
   )
   return (

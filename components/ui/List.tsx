@@ -8,6 +8,8 @@ interface ListProps<Item> extends FlatListProps<Item> {
   /** Scrolls away above the rows. */
   header?: ReactNode
   ref?: Ref<FlatList<Item>>
+  /** Redraws only the rows whose item changed, given a steady `renderItem`. FlatList has it, but its types do not. */
+  strictMode?: boolean
 }
 
 const Gap = (): ReactElement => <View style={styles.gap} />
