@@ -1,18 +1,17 @@
-import round from 'lodash/round'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useWindowDimensions, View, type LayoutChangeEvent } from 'react-native'
+import { View } from 'react-native'
 
 import { MonthGrid } from '@/app/attendance/MonthGrid'
 import { SIGNS } from '@/app/attendance/MonthLines'
 import { Totals } from '@/app/attendance/Totals'
 import type { RouteProps } from '@/app/routes'
 import { EmptyState } from '@/components/ui/EmptyState'
-import { useTextStyle } from '@/components/ui/fonts'
 import { Wrap } from '@/components/ui/Layout'
 import { Screen } from '@/components/ui/Screen'
 import { Txt } from '@/components/ui/Txt'
 import { STATUS_TONES } from '@/components/work/StatusSwitch'
+import { textScale } from '@/device/textScale'
 import { ATTENDANCE_STATUSES } from '@/domain/choices'
 import { addDays, earlierDay, FIRST_DAY, type Day } from '@/domain/days'
 import { monthAround } from '@/domain/periods'
@@ -22,25 +21,14 @@ import { daysLabel } from '@/i18n/labels'
 import { readMonthSheet, type MonthFacts } from '@/services/monthSheet'
 import { useToday } from '@/store/today'
 
-function Foot({ days, wagesPaise, onTextScale }: MonthFacts & { onTextScale: (scale: number) => void }): ReactElement {
+function Foot({ days, wagesPaise }: MonthFacts): ReactElement {
   const { t } = useTranslation()
-  const { lineHeight = 1 } = useTextStyle('small')
-  // Measured from one line of the key, since neither a browser nor Android 14 enlarges text by the reported scale.
-  const measure = ({ nativeEvent }: LayoutChangeEvent): void => {
-    // A covered screen measures nothing.
-    if (nativeEvent.layout.height > 0) onTextScale(round(nativeEvent.layout.height / lineHeight, 1))
-  }
   return (
     <View>
       <Totals testID="month-total" work={daysLabel(t, days)} wagesPaise={wagesPaise} />
       <Wrap gap="md">
         {ATTENDANCE_STATUSES.map((status) => (
-          <Txt
-            key={status}
-            variant="small"
-            ink={STATUS_TONES[status]}
-            onLayout={status === 'present' ? measure : undefined}
-          >
+          <Txt key={status} variant="small" ink={STATUS_TONES[status]}>
             {`${SIGNS[status]} ${t(`statuses.${status}`)}`}
           </Txt>
         ))}
@@ -53,7 +41,6 @@ export function MonthSheetScreen({ navigation }: RouteProps<'MonthSheet'>): Reac
   const { t } = useTranslation()
   const today = useToday()
   const [chosen, setChosen] = useState<Day | null>(null)
-  const [textScale, setTextScale] = useState(useWindowDimensions().fontScale)
   const month = monthAround(earlierDay(chosen ?? today, today))
   // Days after today are left off, so they cannot be marked and the sheet ends on today.
   const sheet = useQuery(readMonthSheet, { from: month.from, to: earlierDay(month.to, today) })
@@ -91,8 +78,8 @@ export function MonthSheetScreen({ navigation }: RouteProps<'MonthSheet'>): Reac
     )
   }
   return (
-    <Screen {...frame} scroll={false} footer={<Foot {...sheet} onTextScale={setTextScale} />}>
-      <MonthGrid key={sheet.period.to} {...sheet} textScale={textScale} />
+    <Screen {...frame} scroll={false} footer={<Foot {...sheet} />}>
+      <MonthGrid key={sheet.period.to} {...sheet} textScale={textScale()} />
     </Screen>
   )
 }

@@ -5,6 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { Stack } from '@/components/ui/Layout'
 import { Txt } from '@/components/ui/Txt'
 import { colors, sizes, space, type Tone } from '@/constants/tokens'
+import { textScale } from '@/device/textScale'
 
 export interface TableRow {
   label: string
@@ -45,7 +46,8 @@ function blocksWithin(room: number, columns: readonly Column[]): Column[][] {
 
 /** A table in a card. Columns that do not fit go on in another table beneath, so nothing is cut or scrolls sideways. */
 export function FigureTable({ columns, rows }: FigureTableProps): ReactElement {
-  const { width, fontScale } = useWindowDimensions()
+  const { width } = useWindowDimensions()
+  const fontScale = textScale()
   const label = [styles.label, { flexBasis: LABEL_WIDTH * fontScale }]
   const measured = columns.map((title, at) => {
     const texts = [title, ...rows.map(({ cells }) => cells[at]?.text ?? '')]

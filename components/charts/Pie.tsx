@@ -13,7 +13,7 @@ export const sliceColor = (index: number): string => sliceColors[Math.min(index,
 
 /** Slices run clockwise from the top, numbered from 1 as the list beside them is. The shares add up to 1. */
 export function Pie({ shares }: { shares: readonly number[] }): ReactElement {
-  const { fontFamily, fontSize } = useTextStyle('amount')
+  const { fontFamily, fontSize } = useTextStyle('amount', 1)
   return (
     <Picture style={styles.picture}>
       <PieChart

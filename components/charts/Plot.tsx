@@ -1,10 +1,11 @@
 import { useState, type ReactElement, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import { Picture } from '@/components/charts/Picture'
 import { Txt } from '@/components/ui/Txt'
 import { chartSizes, colors, sizes, space, type Tone } from '@/constants/tokens'
+import { textScale } from '@/device/textScale'
 import { axisFor } from '@/domain/axis'
 import { shortMoneyLabel, shortNumberLabel } from '@/i18n/shortFigures'
 
@@ -61,7 +62,7 @@ function AxisLabel({ children, align }: { children: string; align: 'center' | 'r
 
 /** Counted back from the last, so that the latest month or year always has its name. */
 function FootLabels({ labels, slot }: { labels: readonly string[]; slot: number }): ReactElement {
-  const scale = Math.min(useWindowDimensions().fontScale, MOST_TEXT_SCALE)
+  const scale = Math.min(textScale(), MOST_TEXT_SCALE)
   const letters = Math.max(...labels.flatMap((label) => label.split('\n')).map((line) => line.length))
   const every = Math.ceil((letters * LETTER_WIDTH * scale + space.md) / slot)
   const shown = labels.filter((_, index) => (labels.length - 1 - index) % every === 0)

@@ -44,7 +44,8 @@ export function LeadFigure({ label, value, testID }: LeadFigureProps): ReactElem
       <Txt variant="label" ink="onDarkSoft">
         {label}
       </Txt>
-      <Txt variant="lead" ink="onDark" adjustsFontSizeToFit numberOfLines={1}>
+      {/* Already large, and any larger a crore would not fit the card. */}
+      <Txt variant="lead" ink="onDark" maxFontSizeMultiplier={1} adjustsFontSizeToFit numberOfLines={1}>
         {value}
       </Txt>
     </View>

@@ -1,7 +1,8 @@
 import { Children, type ReactElement, type ReactNode } from 'react'
-import { PixelRatio, StyleSheet, useWindowDimensions, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import { space } from '@/constants/tokens'
+import { textScale } from '@/device/textScale'
 
 interface LayoutProps {
   gap?: keyof typeof space
@@ -20,7 +21,7 @@ export function Wrap({ gap = 'sm', children }: LayoutProps): ReactElement {
 
 /** Equal columns of at least `least` wide, which go one under another when text is large. */
 export function Columns({ gap = 'sm', least = 130, children }: LayoutProps & { least?: number }): ReactElement {
-  const flexBasis = least * useWindowDimensions().fontScale
+  const flexBasis = least * textScale()
   return (
     <View style={[styles.columns, { gap: space[gap] }]}>
       {Children.map(children, (child) => child && <View style={[styles.column, { flexBasis }]}>{child}</View>)}
@@ -31,7 +32,7 @@ export function Columns({ gap = 'sm', least = 130, children }: LayoutProps & { l
 /** Words at the left and a figure at the right, which drops to its own line when both do not fit. */
 export function Spread({ left, right }: { left: ReactNode; right: ReactNode }): ReactElement {
   // Larger text needs a larger share, or a long name would break inside a word.
-  const flexBasis = `${Math.min(100, 45 * PixelRatio.getFontScale())}%` as const
+  const flexBasis = `${Math.min(100, 45 * textScale())}%` as const
   return (
     <View style={styles.spread}>
       <View style={[styles.left, { flexBasis }]}>{left}</View>

@@ -12,6 +12,7 @@ import { Row, type RowProps } from '@/components/ui/Row'
 import { SearchBox } from '@/components/ui/SearchBox'
 import { Txt } from '@/components/ui/Txt'
 import { colors, radii, sizes, space, tones } from '@/constants/tokens'
+import { textScale } from '@/device/textScale'
 import { nameMatches } from '@/domain/names'
 
 export interface PickerOption<Value> extends Pick<RowProps, 'caption' | 'icon' | 'tone' | 'leading' | 'trailing'> {
@@ -36,12 +37,12 @@ export function PickerSheet<Value>(
   const { title, options, close } = props
   const { t } = useTranslation()
   const { top, bottom } = useSafeAreaInsets()
-  const { height, fontScale } = useWindowDimensions()
+  const { height } = useWindowDimensions()
   const [search, setSearch] = useState('')
   const shown = options.filter(({ label, caption }) => nameMatches(`${label} ${caption ?? ''}`, search))
   // A sheet with a search box is at full height, where the keyboard cannot cover the box.
   const rowsHeight = sumBy(options, (option) => (option.caption || option.icon ? TALL_ROW_HEIGHT : sizes.bigTouch))
-  const needed = (HEADER_HEIGHT + rowsHeight) * fontScale + bottom
+  const needed = (HEADER_HEIGHT + rowsHeight) * textScale() + bottom
   const tick = <Icon name="check" color={tones.green.ink} />
 
   return (

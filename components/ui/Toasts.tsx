@@ -9,6 +9,7 @@ import { Touch } from '@/components/ui/Touch'
 import { Txt } from '@/components/ui/Txt'
 import { colors, radii, shadows, sizes, space, tones } from '@/constants/tokens'
 import { useOverlays } from '@/store/overlays'
+import { useOverlays } from '@/store/overlays'
 import { dismissToast, useToasts, type ToastMessage } from '@/store/toasts'
 
 function Message({ toast }: { toast: ToastMessage }): ReactElement {
@@ -47,11 +48,20 @@ function Messages(): ReactElement {
 // The library shows one toast at a time. Ours holds a list, so that two quick deletes can both be undone.
 const LAYOUTS = { messages: () => <Messages /> }
 
-function ShownToasts({ position }: { position: 'top' | 'bottom' }): ReactElement {
+function ShownToasts(): ReactElement {
   const { top, bottom } = useSafeAreaInsets()
-  const offsets = { topOffset: top + space.sm, bottomOffset: bottom + sizes.dock + space.xl }
-  useEffect(() => Toast.show({ type: 'messages' }), [])
-  return <Toast config={LAYOUTS} position={position} {...offsets} autoHide={false} swipeable={false} />
+  // A dialog's buttons are at the foot, where a tap meant for one must not land on Undo.
+  const position = useOverlays((overlays) => overlays.length > 0) ? 'top' : 'bottom'
+  useEffect(() => Toast.show({ type: 'messages', position }), [position])
+  return (
+    <Toast
+      config={LAYOUTS}
+      topOffset={top + space.sm}
+      bottomOffset={bottom + sizes.dock + space.xl}
+      autoHide={false}
+      swipeable={false}
+    />
+  )
 }
 
 /** Above the dock and any pinned button. Taps pass through, except on Undo. */

@@ -20,7 +20,8 @@ interface TxtProps extends TextProps {
 /** All text goes through this, for the language's font and line height. */
 export function Txt({ variant = 'body', ink, align, style, ...text }: TxtProps): ReactElement {
   const color = inkColor(ink ?? USUAL_INK[variant] ?? 'text')
-  return <Text {...text} style={[useTextStyle(variant), { color }, align && styles[align], style]} />
+  const font = useTextStyle(variant, text.maxFontSizeMultiplier ?? undefined)
+  return <Text {...text} style={[font, { color }, align && styles[align], style]} />
 }
 
 const styles = StyleSheet.create({

@@ -9,6 +9,7 @@ import { createContext, useContext } from 'react'
 import { Platform, StyleSheet, type TextStyle } from 'react-native'
 
 import { lineHeights, textStyles, type TextVariant, type Weight } from '@/constants/tokens'
+import { UNAPPLIED_TEXT_SCALE } from '@/device/textScale'
 import type { Language } from '@/domain/choices'
 
 export type Script = keyof typeof lineHeights
@@ -30,22 +31,28 @@ export async function loadFonts(script: Script): Promise<void> {
 // A phone falls back to its system font by itself, for letters that ours lack.
 const FALLBACK = Platform.OS === 'web' ? ', sans-serif' : ''
 
-function stylesFor(script: Script): Record<TextVariant, TextStyle> {
+const made = new Map<string, Record<TextVariant, TextStyle>>()
+
+function stylesFor(script: Script, scale: number): Record<TextVariant, TextStyle> {
+  const kept = made.get(script + scale)
+  if (kept) return kept
   const variants = Object.entries(textStyles).map(([variant, { size, weight }]) => [
     variant,
     {
       fontFamily: `${script}-${weight}${FALLBACK}`,
-      fontSize: size,
-      lineHeight: Math.round(size * lineHeights[script]),
+      fontSize: size * scale,
+      lineHeight: Math.round(size * lineHeights[script]) * scale,
     },
   ])
-  return StyleSheet.create(Object.fromEntries(variants))
+  const styles = StyleSheet.create(Object.fromEntries(variants))
+  made.set(script + scale, styles)
+  return styles
 }
-
-const STYLES = { latin: stylesFor('latin'), devanagari: stylesFor('devanagari') }
 
 export const ScriptContext = createContext<Script>('latin')
 
-export function useTextStyle(variant: TextVariant): TextStyle {
-  return STYLES[useContext(ScriptContext)][variant]
+/** `mostScale` limits how far large system text enlarges it. */
+export function useTextStyle(variant: TextVariant, mostScale = Infinity): TextStyle {
+  const script = useContext(ScriptContext)
+  return stylesFor(script, Math.min(UNAPPLIED_TEXT_SCALE, mostScale))[variant]
 }

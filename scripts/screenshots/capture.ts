@@ -4,7 +4,7 @@ import axe from 'axe-core'
 import { COVERED_SCREEN } from '@/tests/browser/support/app'
 import { SCREEN } from '@/tests/browser/support/chromium'
 
-import { hiddenHeight, layoutFaults, scaleText, settle } from './in-page'
+import { hiddenHeight, layoutFaults, settle } from './in-page'
 
 /** A paged list has no end to reach. */
 const TALLEST = 2_400
@@ -34,9 +34,7 @@ async function accessFaults(page: Page): Promise<string[]> {
 }
 
 /** Writes PATH.png and, if the screen scrolls, PATH-whole.png. */
-export async function capture(page: Page, path: string, textScale: number): Promise<Capture> {
-  await page.evaluate(settle)
-  await page.evaluate(scaleText, textScale)
+export async function capture(page: Page, path: string): Promise<Capture> {
   await page.evaluate(settle)
   const screen = `${path}.png`
   await page.screenshot({ path: screen })
@@ -48,11 +46,8 @@ export async function capture(page: Page, path: string, textScale: number): Prom
   if (whole) {
     await page.setViewportSize({ ...SCREEN, height: Math.min(SCREEN.height + hidden, TALLEST) })
     await page.evaluate(settle)
-    // A list has drawn more rows by now.
-    await page.evaluate(scaleText, textScale)
     await page.screenshot({ path: whole })
     await page.setViewportSize(SCREEN)
   }
-  await page.evaluate(scaleText, 1)
   return { screen, whole, findings }
 }

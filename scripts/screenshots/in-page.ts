@@ -1,23 +1,5 @@
 // Each function here is sent to the page as text, so it can use nothing from outside itself.
 
-/** Enlarges text as a phone's setting does. React Native Web ignores that setting; drawn SVG text does so on phones. */
-export function scaleText(factor: number): void {
-  document.getElementById('text-scale')?.remove()
-  if (factor === 1) return
-  const times = (length: string): string => (length.endsWith('px') ? `${parseFloat(length) * factor}px` : length)
-  const texts = [...document.querySelectorAll<HTMLElement>('div[dir], span, h1, h2, h3, a, input, textarea')]
-  const sizes = texts.map((text) => {
-    const { fontSize, lineHeight } = getComputedStyle(text)
-    return `font-size: ${times(fontSize)} !important; line-height: ${times(lineHeight)} !important`
-  })
-  const distinct = [...new Set(sizes)]
-  texts.forEach((text, index) => (text.dataset.textSize = String(distinct.indexOf(sizes[index] ?? ''))))
-  const rules = distinct.map((size, index) => `[data-text-size="${index}"] { ${size} }`)
-  document.head.append(
-    Object.assign(document.createElement('style'), { id: 'text-scale', textContent: rules.join('\n') }),
-  )
-}
-
 /** Waits for fonts, and until nothing has changed for a moment. Gives up on what never rests. */
 export async function settle(): Promise<void> {
   await document.fonts.ready

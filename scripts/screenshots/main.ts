@@ -1,5 +1,6 @@
 // npm run screenshots -- [--only FEATURE,…] [--language en,hi,mr] [--book empty,full] [--scale 100,150]
 import { rmSync } from 'node:fs'
+import { availableParallelism } from 'node:os'
 import { join } from 'node:path'
 import { parseArgs } from 'node:util'
 
@@ -17,6 +18,7 @@ import { type Capture, capture } from './capture'
 import { drawSheets } from './contact-sheets'
 import type { Feature } from './walk'
 
+const USUAL_FONT_SIZE = 16
 const FOLDER = join('out', 'gallery')
 const BOOKS = { empty: undefined, full: generateBook({ size: 'small', seed: 1, today: TODAY }) }
 
@@ -24,7 +26,8 @@ interface Visit {
   feature: Feature
   language: Language
   book: keyof typeof BOOKS
-  scales: string[]
+  /** Text size, in per cent. */
+  scale: string
 }
 
 interface Shot extends Capture {
@@ -33,22 +36,21 @@ interface Shot extends Capture {
   variant: string
 }
 
-async function visit(
-  browser: Browser,
-  url: string,
-  { feature, language, book, scales }: Visit,
-): Promise<{ shots: Shot[]; problems: string[] }> {
-  const label = `${feature.name}-${language}-${book}`
+interface Visited {
+  shots: Shot[]
+  problems: string[]
+}
+
+async function visit(browser: Browser, url: string, { feature, language, book, scale }: Visit): Promise<Visited> {
+  const variant = `${language}-${book}-${scale}`
+  const label = `${feature.name}-${variant}`
   console.error(`${label}…`)
   const context = await browser.newContext(PHONE)
   const app = new App(context, url)
   const shots: Shot[] = []
   const shot = async (screen: string): Promise<void> => {
-    for (const scale of scales) {
-      const name = `${feature.name}-${screen}`
-      const variant = `${language}-${book}-${scale}`
-      shots.push({ name, variant, ...(await capture(app.page, join(FOLDER, variant, name), Number(scale) / 100)) })
-    }
+    const name = `${feature.name}-${screen}`
+    shots.push({ name, variant, ...(await capture(app.page, join(FOLDER, variant, name))) })
   }
   try {
     await (feature.startsAtFirstRun ? app.launch() : app.open({ language, book: BOOKS[book] }))
@@ -60,6 +62,22 @@ async function visit(
   }
   await context.close()
   return { shots, problems: app.problems.map((problem) => `${label}: ${problem}`) }
+}
+
+/** Several at a time, in a browser whose font size setting is `scale` per cent of the usual. */
+async function visitAll(url: string, scale: string, visits: Visit[]): Promise<Visited[]> {
+  const options = launchOptions()
+  const fontSize = `--blink-settings=defaultFontSize=${(USUAL_FONT_SIZE * Number(scale)) / 100}`
+  const browser = await chromium.launch({ ...options, args: [...(options.args ?? []), fontSize] })
+  const results: Visited[] = []
+  const waiting = visits.entries()
+  const work = async (): Promise<void> => {
+    for (const [index, each] of waiting) results[index] = await visit(browser, url, each)
+  }
+  await Promise.all(Array.from({ length: Math.min(availableParallelism(), visits.length) }, work)).finally(() =>
+    browser.close(),
+  )
+  return results
 }
 
 /** Each finding once, with the variants that have it. */
@@ -79,16 +97,17 @@ runCommand(async () => {
   const languages = chosen('language', values.language, LANGUAGES)
   const books = chosen('book', values.book, ['empty', 'full'])
   const scales = chosen('scale', values.scale, ['100', '150'])
-  const visits = languages.flatMap((language) =>
-    books.flatMap((book) => features.map((feature): Visit => ({ feature, language, book, scales }))),
-  )
+  const visitsAt = (scale: string): Visit[] =>
+    languages.flatMap((language) =>
+      books.flatMap((book) => features.map((feature): Visit => ({ feature, language, book, scale }))),
+    )
 
   rmSync(FOLDER, { recursive: true, force: true })
   const browser = await chromium.launch(launchOptions())
   const site = await serveBuild()
   try {
-    const results = []
-    for (const each of visits) results.push(await visit(browser, site.url, each))
+    const results: Visited[] = []
+    for (const scale of scales) results.push(...(await visitAll(site.url, scale, visitsAt(scale))))
     const shots = results.flatMap((result) => result.shots)
     for (const [variant, set] of Object.entries(groupBy(shots, 'variant'))) {
       const path = join(FOLDER, 'sheets', variant)
