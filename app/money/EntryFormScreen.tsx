@@ -107,14 +107,13 @@ function EntryForm({ directory, entry, initial, navigation }: EntryFormProps): R
     >
       <Card>
         <LinkSelector directory={directory} value={values} onChange={change} />
-        {/* Selecting comes a moment after the focus, and on a slow device would take the first digits with it. */}
-        <AmountField large autoFocus={!entry} selectTextOnFocus={entry !== null} {...form.field('amountPaise')} />
+        <AmountField large autoFocus={!entry} {...form.field('amountPaise')} />
         <ChoiceField
           {...form.field('category')}
           options={categoryOptions(t, categoriesFor(values.scope, values.kind))}
         />
         <DayField {...form.field('date')} />
-        <NumberField optional selectTextOnFocus={entry !== null} {...form.field('quantity')} />
+        <NumberField optional {...form.field('quantity')} />
         {values.quantity !== '' && (
           <ChoiceField
             optional

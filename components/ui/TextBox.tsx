@@ -1,6 +1,6 @@
 import ThemedInput from '@rneui/themed/dist/Input'
 import { useEffect, useRef, type ReactElement } from 'react'
-import { Platform, StyleSheet, type TextInputProps } from 'react-native'
+import { Platform, StyleSheet, type TextInput, type TextInputProps } from 'react-native'
 
 import { useTextStyle } from '@/components/ui/fonts'
 import { sizes, space, tones, type TextVariant } from '@/constants/tokens'
@@ -12,22 +12,37 @@ export interface TextBoxProps extends Omit<TextInputProps, 'style'> {
   wrong?: boolean
 }
 
+// `selectTextOnFocus` selects late: after a timer in the browser, and at the next layout on Android. By then the first
+// digit may be in, and the second would replace it.
+function selectAll(input: TextInput, length: number): void {
+  if (Platform.OS === 'web') (input as unknown as HTMLInputElement).select()
+  else input.setSelection(0, length)
+}
+
 /** The bare box that text is typed in. Forms use the fields in `components/forms`, which add a label and a message. */
-export function TextBox({ variant = 'body', before, wrong, autoFocus, ...input }: TextBoxProps): ReactElement {
+export function TextBox(props: TextBoxProps): ReactElement {
+  const { variant = 'body', before, wrong, autoFocus, selectTextOnFocus, onFocus, ...input } = props
   // With a line height, a one-line input sets its text too low on iOS.
   const { fontFamily, fontSize } = useTextStyle(variant)
-  const box = useRef<{ focus: () => void }>(null)
+  const box = useRef<{ input: TextInput }>(null)
   // The browser's box puts its caret back as it settles, which turns a quickly typed 480 into 804. So it settles first.
   const focusLate = useRef(autoFocus && Platform.OS === 'web')
   useEffect(() => {
-    if (focusLate.current) box.current?.focus()
+    if (focusLate.current) box.current?.input.focus()
   }, [])
+
+  const focused: TextInputProps['onFocus'] = (event) => {
+    if (selectTextOnFocus && input.value && box.current) selectAll(box.current.input, input.value.length)
+    onFocus?.(event)
+  }
+
   return (
     <ThemedInput
       autoComplete="off"
       {...input}
       ref={box as never}
       autoFocus={autoFocus && Platform.OS !== 'web'}
+      onFocus={focused}
       leftIcon={before}
       inputStyle={[{ fontFamily, fontSize }, input.multiline && styles.lines, variant === 'lead' && styles.large]}
       // An undefined style would replace the theme's own.

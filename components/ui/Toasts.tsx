@@ -9,7 +9,6 @@ import { Touch } from '@/components/ui/Touch'
 import { Txt } from '@/components/ui/Txt'
 import { colors, radii, shadows, sizes, space, tones } from '@/constants/tokens'
 import { useOverlays } from '@/store/overlays'
-import { useOverlays } from '@/store/overlays'
 import { dismissToast, useToasts, type ToastMessage } from '@/store/toasts'
 
 function Message({ toast }: { toast: ToastMessage }): ReactElement {
@@ -66,9 +65,7 @@ function ShownToasts(): ReactElement {
 
 /** Above the dock and any pinned button. Taps pass through, except on Undo. */
 export function Toasts(): ReactElement | null {
-  // At the bottom, Undo would lie on the answers of a question.
-  const position = useOverlays((overlays) => (overlays.length > 0 ? 'top' : 'bottom'))
-  return useToasts((toasts) => toasts.length > 0) ? <ShownToasts key={position} position={position} /> : null
+  return useToasts((toasts) => toasts.length > 0) ? <ShownToasts /> : null
 }
 
 const styles = StyleSheet.create({
