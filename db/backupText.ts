@@ -13,6 +13,13 @@ interface Piece {
   rows: number
 }
 
+interface Page {
+  name: Table
+  after: SqlValue
+  last: SqlValue
+  rows: number
+}
+
 interface PieceText {
   text: string
   bytes: number
@@ -30,12 +37,18 @@ function member(table: Table, field: string): string {
 /** Attendance has no rowid, and goes by whole days. */
 const keyOf = (table: Table): string => (table === 'attendance' ? 'date' : 'rowid')
 
-/** Where the page after a key ends, and how many rows it has. */
-function boundsQuery(table: Table): string {
+/** Cuts a table into pages: the rows whose key is above `after`, up to `last`. */
+function pagesQuery(table: Table): string {
   const key = keyOf(table)
-  return `
-    SELECT max(${key}) AS last, count(*) AS rows FROM ${table} WHERE ${key} > ?1 AND ${key} <= (
-      SELECT max(key) FROM (SELECT ${key} AS key FROM ${table} WHERE ${key} > ?1 ORDER BY ${key} LIMIT ${BATCH_ROWS}))`
+  return `SELECT * FROM (
+    WITH RECURSIVE pages (after, last) AS (
+      SELECT NULL, 0 UNION ALL
+      SELECT last, (
+        SELECT max(key) FROM (SELECT ${key} AS key FROM ${table} WHERE ${key} > last ORDER BY 1 LIMIT ${BATCH_ROWS}))
+      FROM pages WHERE last IS NOT NULL)
+    SELECT '${table}' AS name, after, last,
+      (SELECT count(*) FROM ${table} WHERE ${key} > after AND ${key} <= last) AS rows
+    FROM pages WHERE last > after)`
 }
 
 /** Some leading text, then the rows between two keys as JSON, one to a line. */
@@ -59,16 +72,13 @@ export async function forEachPiece(
 ): Promise<void> {
   const { lastBackupAt } = await db.preferences()
   const head = { schemaVersion: BACKUP_VERSION, exportedAt, settings: { language, pinHash: null, lastBackupAt } }
+  const pages = await db.all<Page>(`${TABLES.map(pagesQuery).join(' UNION ALL ')} ORDER BY name, last`)
   let leading = JSON.stringify(head).slice(0, -1)
   for (const table of TABLES) {
     leading += `,\n"${table}":[`
-    for (let after: SqlValue = 0, more = true; more;) {
-      const [page]: { last: SqlValue; rows: number }[] = await db.all(boundsQuery(table), [after])
-      if (!page?.rows) break
-      await take({ sql: textQuery(table), values: [after === 0 ? leading : ',', after, page.last], rows: page.rows })
+    for (const { after, last, rows } of pages.filter(({ name }) => name === table)) {
+      await take({ sql: textQuery(table), values: [after === 0 ? leading : ',', after, last], rows })
       leading = ''
-      after = page.last
-      more = page.rows >= BATCH_ROWS
     }
     leading += ']'
   }

@@ -4,6 +4,6 @@ import { TABLES, type Tables } from '@/domain/records'
 
 /** Puts `tables` in place of every record, and drops the drafts that spoke of the old ones. Run it in a transaction. */
 export async function replaceRecords(driver: Driver, tables: Tables, onSaved?: (rows: number) => void): Promise<void> {
-  for (const table of ['drafts', ...[...TABLES].reverse()]) await driver.exec(`DELETE FROM ${table}`)
+  await driver.exec(['drafts', ...[...TABLES].reverse()].map((table) => `DELETE FROM ${table};`).join(''))
   for (const table of TABLES) await saveRecords(driver, table, tables[table], onSaved)
 }

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { paced } from '@/app/backup/paced'
 import { confirm } from '@/components/ui/ask'
 import { Button } from '@/components/ui/Button'
 import { Card } from '@/components/ui/Card'
@@ -46,7 +47,7 @@ export function BackupScreen(): ReactElement {
     void run(async (book) => {
       setFailed(false)
       setProgress(0)
-      const writing = writeBackup(book, writeExportFile, { now: new Date(), language, onProgress: setProgress })
+      const writing = writeBackup(book, writeExportFile, { now: new Date(), language, onProgress: paced(setProgress) })
       const snapshot = await writing.finally(() => setProgress(null))
       if (snapshot.tooLarge) {
         // It cannot count as a backup, but it is still the only way to get the records out.

@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react'
 
+import { paced } from '@/app/backup/paced'
 import { successFeedback } from '@/device/haptics'
 import { pickFile } from '@/device/pickFile'
 import type { Backup, BackupFault, BackupReading } from '@/domain/backup'
@@ -69,7 +70,7 @@ export function useRestore(from: RestoreSource, onRestored: () => void): Restore
   async function confirm(): Promise<void> {
     if (step.at !== 'preview' || restoring.current) return
     const { preview } = step
-    const onProgress = (done: number): void => setStep({ at: 'restoring', done })
+    const onProgress = paced((done) => setStep({ at: 'restoring', done }))
     restoring.current = true
     onProgress(0)
     try {
