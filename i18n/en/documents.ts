@@ -1,5 +1,5 @@
 export const documents = {
-  statement: 'Worker statement',
+  statement: 'Worker ledger',
   financialReport: 'Financial report',
   worker: 'Worker',
   allWorkers: 'All workers',

@@ -33,8 +33,6 @@ export const general = {
     today: 'Today',
     yesterday: 'Yesterday',
     net: 'Net',
-    profit: 'Profit',
-    loss: 'Loss',
     wagesPaid: 'Wages paid',
     labourUsed: 'Labour used',
     earned: 'Earned',

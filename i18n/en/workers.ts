@@ -13,7 +13,7 @@ export const workers = {
   },
   until: 'Until {{date}}',
   totalDue: 'Total due',
-  advancesOut: 'Advances out',
+  advancesOut: 'Advances',
   show: 'Workers to show',
   filters: {
     all: 'All',

@@ -2,7 +2,7 @@ import type { home as english } from '@/i18n/en/home'
 
 export const home: typeof english = {
   firstFarm: 'अपना पहला खेत जोड़ें',
-  wagesInExpense: 'खर्च में दी गई मज़दूरी',
+  wagesInExpense: 'खर्च में से दी गई मज़दूरी',
   dues: 'मज़दूरों को देना बाकी',
   advances: 'एडवांस बाकी: {{amount}}',
   livestockNet: 'पशुओं से बचत',
@@ -15,5 +15,5 @@ export const home: typeof english = {
   discarded: 'मिटा दिया',
   wrongDateTitle: 'फ़ोन की तारीख गलत लग रही है',
   wrongDateMessage:
-    'आपके हिसाब में {{latest}} तक की एंट्री है, पर फ़ोन में {{today}} है। बाकी सिर्फ़ फ़ोन की तारीख तक गिना जाता है, इसलिए फ़ोन की सेटिंग में तारीख देख लें।',
+    'आपकी एंट्री {{latest}} तक हैं, पर फ़ोन में तारीख {{today}} है। हिसाब फ़ोन की तारीख तक ही गिना जाता है। फ़ोन की सेटिंग में तारीख देख लें।',
 }

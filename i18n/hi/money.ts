@@ -1,14 +1,14 @@
 import type { money as english } from '@/i18n/en/money'
 
 export const money: typeof english = {
-  emptyHint: 'सेव किया हर खर्च और आमदनी यहाँ दिखेगी।',
+  emptyHint: 'सेव किए हुए खर्च और आमदनी यहाँ दिखेंगे।',
   entry: 'खर्च या आमदनी',
   link: 'खेत या पशु',
   wholeSpecies: 'इस तरह के सभी पशु',
   bareQuantity: 'मात्रा: {{quantity}}',
   linkGone: 'यह खेत, फसल या पशु अब नहीं है। दूसरा चुनें।',
   listedWorkerHint: 'बाहर के मज़दूर वे हैं जो सूची में नहीं हैं।',
-  payListedWorker: 'सूची के मज़दूर को भुगतान',
+  payListedWorker: 'सूची के मज़दूर को पैसे दें',
   deleteTitle: 'यह एंट्री हटाएँ?',
   deleted: 'हटाया: {{entry}}',
   allEntries: 'सभी एंट्री',

@@ -111,7 +111,7 @@ export const terms: typeof english = {
     extra: 'अलग काम',
     deduction: 'कटौती',
     repayment: 'पैसे वापस मिले',
-    openingDue: 'पुरानी बही का बाकी',
+    openingDue: 'पुरानी बही का देना बाकी',
     openingAdvance: 'पुरानी बही का एडवांस',
   },
   seededWork: {

@@ -1,7 +1,7 @@
 import type { money as english } from '@/i18n/en/money'
 
 export const money: typeof english = {
-  emptyHint: 'सेव्ह केलेला प्रत्येक खर्च आणि उत्पन्न इथे दिसेल.',
+  emptyHint: 'सेव्ह केलेले खर्च आणि उत्पन्न इथे दिसतील.',
   entry: 'खर्च किंवा उत्पन्न',
   link: 'शेत किंवा जनावर',
   wholeSpecies: 'या प्रकारची सर्व जनावरे',

@@ -111,7 +111,7 @@ export const terms: typeof english = {
     extra: 'जादा काम',
     deduction: 'कपात',
     repayment: 'पैसे परत मिळाले',
-    openingDue: 'जुन्या वहीतील बाकी',
+    openingDue: 'जुन्या वहीतील देणे बाकी',
     openingAdvance: 'जुन्या वहीतील उचल',
   },
   seededWork: {

@@ -47,7 +47,7 @@ test('from Home, four taps take one worker’s statement to the share sheet', as
   const { name, html } = await sharePdf(app)
 
   expect(app.taps).toBe(4)
-  expect(name).toMatch(/^Sunita .* - Worker statement - Kharif 2025\./)
+  expect(name).toMatch(/^Sunita .* - Worker ledger - Kharif 2025\./)
   const { text } = await pdf(html, 'one-worker')
   expect(text).toMatch(/Total +₹1,400.00 +₹1,000.00 +₹400.00 due/)
   expect(text).not.toContain('Ramesh')

@@ -151,7 +151,7 @@ test('after a fortnight, the list, ledgers, month sheet, Home and the PDFs agree
     await expect(app.byId('home-ready')).toContainText(`−${money(WAGES_PAID)}`)
     await app.tap('Workers')
     await expect(app.byId('workers-due')).toHaveText(`Total due${short(DUE)}`)
-    await expect(app.byId('workers-advances')).toHaveText(`Advances out${short(ADVANCES)}`)
+    await expect(app.byId('workers-advances')).toHaveText(`Advances${short(ADVANCES)}`)
   })
 
   await test.step('the month sheet', async () => {

@@ -42,7 +42,7 @@ test('from Reports, the share sheet opens with a PDF of dates, modes and the bal
   await tap('Share PDF')
 
   expect(phone.shared).toMatchObject([
-    { name: 'All workers - Worker statement - Kharif 2025.pdf', mimeType: 'application/pdf' },
+    { name: 'All workers - Worker ledger - Kharif 2025.pdf', mimeType: 'application/pdf' },
   ])
   expect(paperRows(phone.shared[0].text)).toEqual(
     expect.arrayContaining([
@@ -57,7 +57,7 @@ test('from the ledger, four taps share the worker’s last season of work and no
   await openApp({ records })
   for (const name of ['Workers', /Ramesh/, 'Share', 'Share PDF']) await tap(name)
 
-  expect(phone.shared[0].name).toBe('Ramesh - Worker statement - Rabi 2024–25.pdf')
+  expect(phone.shared[0].name).toBe('Ramesh - Worker ledger - Rabi 2024–25.pdf')
   expect(paperText(phone.shared[0].text)).toContain('15 Jan 2025 Weeding ₹400.00 ₹400.00 due')
   expect(phone.shared[0].text).not.toContain('Sunita')
 })
@@ -87,7 +87,7 @@ test('it can be printed, sent as a message and saved, and only the save is annou
 
   await tap('Save to a folder')
   await see('Saved to files')
-  expect(phone.saved).toMatchObject([{ name: 'Sunita - Worker statement - Kharif 2025.pdf', text: phone.printed[0] }])
+  expect(phone.saved).toMatchObject([{ name: 'Sunita - Worker ledger - Kharif 2025.pdf', text: phone.printed[0] }])
 })
 
 test('when sharing fails the file is saved, and that is said only once it is there', async () => {

@@ -51,7 +51,7 @@ const daysBack = (workerId, count) =>
 
 test('a statement runs from the balance brought forward to the closing one, in words', async () => {
   const { html, fileName } = await statement(records, sunita.id, JULY)
-  expect(fileName).toBe('Sunita - Worker statement - July 2025.pdf')
+  expect(fileName).toBe('Sunita - Worker ledger - July 2025.pdf')
   expect(paperRows(html)).toEqual([
     ['', 'Brought forward', '', '', '₹400.00 due'],
     ['1 Jul 2025', 'Sowing', '₹400.00', '', '₹800.00 due'],
@@ -200,7 +200,7 @@ test('the message gives the same account in a few lines', async () => {
   expect(
     (await book.read((db) => readStatementMessage(db, sunita, JULY, { language: 'en', today: TODAY }))).split('\n'),
   ).toEqual([
-    'Sunita · Worker statement',
+    'Sunita · Worker ledger',
     'July 2025 · 1 Jul – 10 Jul 2025',
     '',
     'Brought forward: ₹400.00 due',
