@@ -47,7 +47,7 @@ export function lineWords(t: Translate, directory: Directory, worker: Worker, li
       const isAway = span.ratePaise === 0
       const rate = !isAway && rateLabel(t, 'annual', span.ratePaise)
       return {
-        title: t(isAway ? 'ledger.lines.away' : 'ledger.lines.salary'),
+        title: t(isAway ? 'common.away' : 'ledger.lines.salary'),
         detail: joined(rangeLabel(t, span), daysLabel(t, days), rate),
       }
     }

@@ -72,7 +72,7 @@ function CropForm(start: CropStart): ReactElement {
       variety: t('farms.variety'),
       season: t('periods.season'),
       year: t('periods.year'),
-      status: t('farms.status'),
+      status: t('common.status'),
       sowingDate: t('farms.sowingDate'),
       expectedYield: t('farms.expectedYield'),
       actualYield: t('farms.actualYield'),
@@ -86,7 +86,7 @@ function CropForm(start: CropStart): ReactElement {
 
   const remove = ({ id, crop }: CropCycle): Promise<void> =>
     form.finish(async (book) => {
-      const undo = await askToDelete(book, { table: 'cropCycles', id, title: t('farms.deleteTitle', { name: crop }) })
+      const undo = await askToDelete(book, { table: 'cropCycles', id, title: t('common.deleteNamed', { name: crop }) })
       if (undo === 'inUse') return explain(t('farms.cannotDeleteCrop'), t('farms.cropInUse'))
       return undo && { message: t('farms.cropDeleted'), undo }
     })

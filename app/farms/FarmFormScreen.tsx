@@ -39,7 +39,7 @@ async function offerArchiving(t: Translate, book: Book, farm: Farm): Promise<Don
 }
 
 async function deleteOrArchive(t: Translate, book: Book, farm: Farm): Promise<Done | null> {
-  const title = t('farms.deleteTitle', { name: farm.name })
+  const title = t('common.deleteNamed', { name: farm.name })
   const undo = await askToDelete(book, { table: 'farms', id: farm.id, title, message: t('farms.deleteHelp') })
   return undo === 'inUse' ? offerArchiving(t, book, farm) : undo && { message: t('farms.deleted'), undo }
 }

@@ -78,7 +78,7 @@ export function FarmScreen({ navigation, route }: RouteProps<'Farm'>): ReactElem
       {farm.note ? <Txt variant="caption">{farm.note}</Txt> : null}
       <Shortcuts items={entryShortcuts(t, (kind) => navigation.navigate('EntryForm', { kind, link }))} />
       <Crops {...page} onEarlier={() => setMost(most + MORE_CROPS)} />
-      <Heading title={t('farms.entries')} />
+      <Heading title={t('common.entries')} />
     </>
   )
   return (

@@ -79,7 +79,7 @@ function AdjustmentForm(props: AdjustmentStart & { newKind: AdjustmentKind }): R
         formatMoney(stored.amountPaise),
         dayLabel(t, stored.date),
       )
-      if (!(await confirmDelete(t('ledger.adjustment.deleteTitle'), which))) return null
+      if (!(await confirmDelete(t('common.deleteEntry'), which))) return null
       return { message: t('ledger.adjustment.deleted'), undo: await deleteAdjustment(book, stored.id) }
     })
 

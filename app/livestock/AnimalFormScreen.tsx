@@ -61,7 +61,7 @@ function AnimalForm({ animal, purchaseRecorded, navigation }: Navigation & Parti
       acquiredDate: t('livestock.acquiredDate'),
       purchasePaise: t('livestock.price'),
       recordPurchase: t('livestock.recordPurchase'),
-      status: t('livestock.status'),
+      status: t('common.status'),
       statusDate: t('common.date'),
       notes: t('common.note'),
     },
@@ -83,7 +83,7 @@ function AnimalForm({ animal, purchaseRecorded, navigation }: Navigation & Parti
 
   const remove = (stored: Animal): Promise<void> =>
     form.finish(async (book) => {
-      const title = t('livestock.deleteTitle', { name: animalLabel(t, stored) })
+      const title = t('common.deleteNamed', { name: animalLabel(t, stored) })
       const undo = await askToDelete(book, { table: 'animals', id: stored.id, title })
       if (undo === 'inUse') return explain(t('livestock.cannotDelete'), t('livestock.inUse'))
       // The animal's own page lies beneath this form, and goes with it.

@@ -37,7 +37,7 @@ function Profile({ animal }: { animal: Animal }): ReactElement {
       {acquiredDate !== null && <Fact label={t('livestock.acquiredDate')}>{dayLabel(t, acquiredDate)}</Fact>}
       {purchasePaise !== null && <Fact label={t('livestock.price')}>{formatMoney(purchasePaise)}</Fact>}
       {status !== 'active' && (
-        <Fact label={t('livestock.status')} testID="animal-status">
+        <Fact label={t('common.status')} testID="animal-status">
           {joined(standing, statusDate && dayLabel(t, statusDate))}
         </Fact>
       )}
@@ -67,7 +67,7 @@ export function AnimalScreen({ navigation, route }: RouteProps<'Animal'>): React
           />
         )}
       </Card>
-      <Heading title={t('livestock.entries')} />
+      <Heading title={t('common.entries')} />
     </>
   )
   return (

@@ -67,7 +67,7 @@ function EntryForm({ directory, entry, initial, navigation }: EntryFormProps): R
   async function remove(stored: Transaction, book: Book): Promise<Done | null> {
     const name = joined(t(`categories.${stored.category}`), formatMoney(stored.amountPaise))
     const details = joined(name, dayLabel(t, stored.date), linkLabel(t, directory, stored))
-    if (!(await confirmDelete(t('money.deleteTitle'), details))) return null
+    if (!(await confirmDelete(t('common.deleteEntry'), details))) return null
     return { message: t('money.deleted', { entry: name }), undo: await deleteEntry(book, stored.id) }
   }
 

@@ -65,7 +65,7 @@ export function CompareScreen({ navigation, route: { params } }: RouteProps<'Com
               icon="compare"
               title={t('reports.compare.needsTwo')}
               message={t('reports.compare.needsTwoHint')}
-              action={{ label: t('reports.compare.addCrop'), onPress: addCrop }}
+              action={{ label: t('farms.addCrop'), onPress: addCrop }}
             />
           )}
           {compared && compared.years.length > 0 && <ComparisonTable {...compared} />}

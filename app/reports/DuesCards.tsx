@@ -79,7 +79,7 @@ function WorkerDuesCard({ day, ranked, workers }: DuesCharts): ReactElement {
       )}
       {(ranked.owedPaise > 0 || ranked.advancesPaise > 0) && (
         <Stack gap="sm">
-          <Fact label={t('reports.dues.total')} testID="dues-total">
+          <Fact label={t('common.totalDue')} testID="dues-total">
             <Money amount={ranked.owedPaise} tone="amber" />
           </Fact>
           <Fact label={t('standings.advance')} testID="dues-advances">

@@ -68,7 +68,7 @@ function RateForm({ file, rate }: { file: WorkerFile; rate: DatedRate }): ReactE
     <FormScreen
       form={form}
       accent="teal"
-      title={t(isAway(rate) ? 'workers.earlier.away' : 'workers.earlier.title')}
+      title={t(isAway(rate) ? 'common.away' : 'workers.earlier.title')}
       subtitle={worker.name}
       summary={
         parsed.ok && <BalanceAfter balance={balanceAs(withEarlierRate(worker, lastDay, parsed.record), file, today)} />

@@ -25,7 +25,7 @@ export function EarlierRates({ worker }: { worker: Worker }): ReactElement | nul
             flat
             icon={isAway(rate) ? 'clock' : 'rupee'}
             tone={isAway(rate) ? 'slate' : 'teal'}
-            title={isAway(rate) ? t('workers.earlier.away') : rateLabel(t, worker.kind, rate.ratePaise)}
+            title={isAway(rate) ? t('common.away') : rateLabel(t, worker.kind, rate.ratePaise)}
             caption={rateDatesLabel(t, rate)}
             onPress={() => navigation.navigate('EarlierRateForm', { workerId: worker.id, lastDay: rate.lastDay })}
           />

@@ -19,7 +19,7 @@ export function WorkersSummary({ accounts }: { accounts: readonly WorkerAccount[
     <>
       <LeadCard>
         <View style={styles.figures}>
-          <LeadFigure label={t('workers.totalDue')} value={formatMoneyShort(owedPaise)} testID="workers-due" />
+          <LeadFigure label={t('common.totalDue')} value={formatMoneyShort(owedPaise)} testID="workers-due" />
           <View accessible testID="workers-advances" style={styles.advances}>
             <Txt variant="small" ink="onDarkSoft">
               {t('workers.advancesOut')}

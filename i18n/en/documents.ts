@@ -4,7 +4,6 @@ export const documents = {
   worker: 'Worker',
   allWorkers: 'All workers',
   ownPages: 'Each on separate pages',
-  entries: 'Entries',
   madeOn: 'Made on {{day}}',
   details: 'Details',
   balance: 'Balance',

@@ -8,7 +8,6 @@ export const farms = {
   nameExample: 'Such as North plot',
   area: 'Area',
   location: 'Where it is',
-  entries: 'Entries',
   labourInExpense: 'Of this, labour used',
   archive: 'Archive this farm',
   archiveHelp: 'An archived farm keeps its records, but is not offered for new ones. It can be brought back.',
@@ -16,7 +15,6 @@ export const farms = {
   isArchived: 'This farm is archived',
   bringBack: 'Bring back',
   broughtBack: 'The farm is back in the list',
-  deleteTitle: 'Delete “{{name}}”?',
   deleteHelp: 'Any crops on this farm are deleted with it.',
   deleted: 'Farm deleted',
   cannotDelete: 'This farm cannot be deleted',
@@ -35,7 +33,6 @@ export const farms = {
   expectedYield: 'Expected yield',
   actualYield: 'Actual yield',
   yieldUnit: 'Yield unit',
-  status: 'Status',
   statuses: {
     planned: 'Planned',
     growing: 'Growing',

@@ -26,7 +26,6 @@ export const ledger = {
   },
   adjustment: {
     kind: 'Kind of entry',
-    deleteTitle: 'Delete this entry?',
     deleted: 'Entry deleted',
   },
   extra: {
@@ -61,7 +60,6 @@ export const ledger = {
   },
   lines: {
     salary: 'Salary',
-    away: 'Away',
     ownWage: 'This day’s wage {{rate}}',
   },
 }

@@ -7,7 +7,6 @@ export const money = {
   linkGone: 'This farm, crop or animal is no longer there. Choose another.',
   listedWorkerHint: 'Outside labour is for people not listed.',
   payListedWorker: 'Pay a listed worker',
-  deleteTitle: 'Delete this entry?',
   deleted: 'Deleted: {{entry}}',
   allEntries: 'All entries',
   entries_one: '{{shown}} entry',

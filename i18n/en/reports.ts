@@ -20,7 +20,6 @@ export const reports = {
     empty: 'Nothing is due to any worker',
     others_one: '{{count}} more worker',
     others_other: '{{count}} more workers',
-    total: 'Total due',
   },
   monthEnds: {
     title: 'Dues at each month’s end',
@@ -40,7 +39,6 @@ export const reports = {
     title: 'Compare',
     needsTwo: 'Add another season to compare',
     needsTwoHint: 'The same crop and season need entries or a yield in two different years.',
-    addCrop: 'Add a crop',
     chart: 'Show in the chart',
     money: 'Money',
     cost: 'Unit cost',

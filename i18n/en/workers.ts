@@ -12,7 +12,6 @@ export const workers = {
     contract: '{{amount}} contract',
   },
   until: 'Until {{date}}',
-  totalDue: 'Total due',
   advancesOut: 'Advances',
   show: 'Workers to show',
   filters: {
@@ -55,7 +54,6 @@ export const workers = {
   earlier: {
     heading: 'Earlier rates',
     title: 'Earlier rate',
-    away: 'Away',
     removeRate: 'Delete this rate?',
     removeAway: 'Delete this time away?',
     takesOver: 'These days will count at {{rate}}.',

@@ -6,7 +6,6 @@ export const documents: typeof english = {
   worker: 'मज़दूर',
   allWorkers: 'सभी मज़दूर',
   ownPages: 'सबके अलग पन्ने',
-  entries: 'एंट्री',
   madeOn: '{{day}} को बना',
   details: 'ब्योरा',
   balance: 'बाकी',

@@ -10,7 +10,6 @@ export const farms: typeof english = {
   nameExample: 'जैसे कुएँ वाला खेत',
   area: 'रकबा',
   location: 'कहाँ है',
-  entries: 'एंट्री',
   labourInExpense: 'इसमें से लगी मज़दूरी',
   archive: 'यह खेत अलग रखें',
   archiveHelp: 'अलग रखे खेत का हिसाब बना रहता है, पर वह नई एंट्री की सूची में नहीं आता। उसे फिर चालू कर सकते हैं।',
@@ -18,7 +17,6 @@ export const farms: typeof english = {
   isArchived: 'यह खेत अलग रखा है',
   bringBack: 'फिर चालू करें',
   broughtBack: 'खेत फिर चालू हो गया',
-  deleteTitle: '“{{name}}” हटाएँ?',
   deleteHelp: 'इस खेत की फसलें भी हट जाएँगी।',
   deleted: 'खेत हटा दिया',
   cannotDelete: 'यह खेत हटाया नहीं जा सकता',
@@ -37,7 +35,6 @@ export const farms: typeof english = {
   expectedYield: 'पैदावार का अंदाज़ा',
   actualYield: 'असल पैदावार',
   yieldUnit: 'पैदावार का नाप',
-  status: 'स्थिति',
   statuses: {
     planned: 'बुवाई बाकी',
     growing: 'फसल खड़ी है',

@@ -28,7 +28,6 @@ export const ledger: typeof english = {
   },
   adjustment: {
     kind: 'एंट्री का प्रकार',
-    deleteTitle: 'यह एंट्री हटानी है?',
     deleted: 'एंट्री हटा दी',
   },
   extra: {
@@ -63,7 +62,6 @@ export const ledger: typeof english = {
   },
   lines: {
     salary: 'तनख़्वाह',
-    away: 'काम पर नहीं',
     ownWage: 'इस दिन की मज़दूरी {{rate}}',
   },
 }

@@ -9,7 +9,6 @@ export const money: typeof english = {
   linkGone: 'यह खेत, फसल या पशु अब नहीं है। दूसरा चुनें।',
   listedWorkerHint: 'बाहर के मज़दूर वे हैं जो सूची में नहीं हैं।',
   payListedWorker: 'सूची के मज़दूर को पैसे दें',
-  deleteTitle: 'यह एंट्री हटाएँ?',
   deleted: 'हटाया: {{entry}}',
   allEntries: 'सभी एंट्री',
   entries_one: '{{shown}} एंट्री',

@@ -22,7 +22,6 @@ export const reports: typeof english = {
     empty: 'किसी मज़दूर को कुछ देना बाकी नहीं',
     others_one: '{{count}} और मज़दूर',
     others_other: '{{count}} और मज़दूर',
-    total: 'कुल देना बाकी',
   },
   monthEnds: {
     title: 'हर महीने के आखिर में देना बाकी',
@@ -42,7 +41,6 @@ export const reports: typeof english = {
     title: 'तुलना',
     needsTwo: 'तुलना के लिए एक और सीज़न जोड़ें',
     needsTwoHint: 'एक ही फसल और सीज़न की एंट्री या पैदावार दो अलग सालों में होनी चाहिए।',
-    addCrop: 'फसल जोड़ें',
     chart: 'चार्ट में दिखाएँ',
     money: 'पैसे',
     cost: 'खर्च की दर',

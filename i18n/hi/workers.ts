@@ -14,7 +14,6 @@ export const workers: typeof english = {
     contract: '{{amount}} का ठेका',
   },
   until: '{{date}} तक',
-  totalDue: 'कुल देना बाकी',
   advancesOut: 'एडवांस बाकी',
   show: 'कौन से मज़दूर दिखें',
   filters: {
@@ -57,7 +56,6 @@ export const workers: typeof english = {
   earlier: {
     heading: 'पुरानी दरें',
     title: 'पुरानी दर',
-    away: 'काम पर नहीं',
     removeRate: 'यह दर हटाएँ?',
     removeAway: 'काम पर न होने की यह एंट्री हटाएँ?',
     takesOver: 'इन दिनों की दर {{rate}} हो जाएगी।',

@@ -6,7 +6,6 @@ export const documents: typeof english = {
   worker: 'मजूर',
   allWorkers: 'सर्व मजूर',
   ownPages: 'प्रत्येकाची वेगळी पाने',
-  entries: 'नोंदी',
   madeOn: '{{day}} रोजी तयार केले',
   details: 'तपशील',
   balance: 'बाकी',

@@ -10,7 +10,6 @@ export const farms: typeof english = {
   nameExample: 'जसे विहिरीचा मळा',
   area: 'क्षेत्र',
   location: 'कुठे आहे',
-  entries: 'नोंदी',
   labourInExpense: 'यापैकी लागलेली मजुरी',
   archive: 'हे शेत बाजूला ठेवा',
   archiveHelp: 'बाजूला ठेवलेल्या शेताचा हिशोब तसाच राहतो, पण ते नव्या नोंदीच्या यादीत येत नाही. ते पुन्हा चालू करता येते.',
@@ -18,7 +17,6 @@ export const farms: typeof english = {
   isArchived: 'हे शेत बाजूला ठेवले आहे',
   bringBack: 'पुन्हा चालू करा',
   broughtBack: 'शेत पुन्हा चालू झाले',
-  deleteTitle: '“{{name}}” काढून टाकायचे?',
   deleteHelp: 'या शेतातील पिकेही काढली जातील.',
   deleted: 'शेत काढून टाकले',
   cannotDelete: 'हे शेत काढता येत नाही',
@@ -37,7 +35,6 @@ export const farms: typeof english = {
   expectedYield: 'उत्पादनाचा अंदाज',
   actualYield: 'झालेले उत्पादन',
   yieldUnit: 'उत्पादनाचे माप',
-  status: 'स्थिती',
   statuses: {
     planned: 'पेरणी बाकी',
     growing: 'पीक उभे आहे',

@@ -28,7 +28,6 @@ export const ledger: typeof english = {
   },
   adjustment: {
     kind: 'नोंदीचा प्रकार',
-    deleteTitle: 'ही नोंद काढायची?',
     deleted: 'नोंद काढून टाकली',
   },
   extra: {
@@ -63,7 +62,6 @@ export const ledger: typeof english = {
   },
   lines: {
     salary: 'पगार',
-    away: 'कामावर नाही',
     ownWage: 'या दिवसाची मजुरी {{rate}}',
   },
 }

@@ -9,7 +9,6 @@ export const money: typeof english = {
   linkGone: 'हे शेत, पीक किंवा जनावर आता नाही. दुसरे निवडा.',
   listedWorkerHint: 'बाहेरचे मजूर म्हणजे यादीत नसलेले.',
   payListedWorker: 'यादीतील मजुराला पैसे द्या',
-  deleteTitle: 'ही नोंद काढून टाकायची?',
   deleted: 'काढून टाकले: {{entry}}',
   allEntries: 'सर्व नोंदी',
   entries_one: '{{shown}} नोंद',

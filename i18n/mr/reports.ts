@@ -22,7 +22,6 @@ export const reports: typeof english = {
     empty: 'कोणत्याही मजुराला देणे बाकी नाही',
     others_one: 'आणखी {{count}} मजूर',
     others_other: 'आणखी {{count}} मजूर',
-    total: 'एकूण देणे बाकी',
   },
   monthEnds: {
     title: 'दर महिन्याच्या शेवटी देणे बाकी',
@@ -42,7 +41,6 @@ export const reports: typeof english = {
     title: 'तुलना',
     needsTwo: 'तुलनेसाठी आणखी एक हंगाम जोडा',
     needsTwoHint: 'एकाच पिकाच्या आणि हंगामाच्या, दोन वेगळ्या वर्षांतील नोंदी किंवा उत्पादन हवे.',
-    addCrop: 'पीक जोडा',
     chart: 'चार्टमध्ये दाखवा',
     money: 'पैसे',
     cost: 'खर्चाचा दर',

@@ -14,7 +14,6 @@ export const workers: typeof english = {
     contract: '{{amount}} उक्ते',
   },
   until: '{{date}} पर्यंत',
-  totalDue: 'एकूण देणे बाकी',
   advancesOut: 'उचल बाकी',
   show: 'कोणते मजूर दाखवायचे',
   filters: {
@@ -57,7 +56,6 @@ export const workers: typeof english = {
   earlier: {
     heading: 'जुने दर',
     title: 'जुना दर',
-    away: 'कामावर नाही',
     removeRate: 'हा दर काढून टाकायचा?',
     removeAway: 'कामावर नसल्याची ही नोंद काढून टाकायची?',
     takesOver: 'या दिवसांचा दर {{rate}} होईल.',

@@ -167,14 +167,14 @@ describe('Compare', () => {
     await tap('Compare')
     await see('Add another season to compare')
     expect(cell('cost-2025')).toBe('₹500')
-    await tap('Add a crop')
+    await tap('Add crop')
     await see('New crop')
   })
 
   test('leads to the farms when there is no crop at all', async () => {
     await openReports()
     await tap('Compare')
-    await tap('Add a crop')
+    await tap('Add crop')
     await see('No farms yet')
   })
 
