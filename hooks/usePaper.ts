@@ -65,7 +65,7 @@ export function usePaper(write: WritePaper): PaperActions {
     void run<Done>(async (book) => {
       const file = await prepare(book, makePdf)
       const delivery = file && (await send(file).catch(() => fail('saveFailed')))
-      return delivery === 'saved' ? { message: t('documents.savedToFiles') } : null
+      return delivery === 'saved' ? { message: t('common.savedToFiles') } : null
     })
   }
 

@@ -30,7 +30,7 @@ export function BackupScreen(): ReactElement {
 
   // A phone cannot tell a file that was sent from a share sheet that was closed, so the farmer is asked.
   async function outcomeOf(delivery: Delivery): Promise<Done | null> {
-    if (delivery !== 'opened') return delivery === 'saved' ? { message: t('backup.savedToFiles') } : null
+    if (delivery !== 'opened') return delivery === 'saved' ? { message: t('common.savedToFiles') } : null
     const wasSent = await confirm({
       title: t('backup.sentTitle'),
       message: t('backup.sentMessage'),
@@ -70,7 +70,7 @@ export function BackupScreen(): ReactElement {
           </Txt>
         )}
         <Button label={t('backup.send')} icon="share" onPress={() => backUp(send)} />
-        <Button label={t('backup.saveToFolder')} icon="folder" look="soft" onPress={() => backUp(saveToFolder)} />
+        <Button label={t('common.saveToFolder')} icon="folder" look="soft" onPress={() => backUp(saveToFolder)} />
       </>
     ) : (
       <ProgressBar label={t('backup.writing')} done={progress} />

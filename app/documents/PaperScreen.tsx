@@ -41,7 +41,7 @@ export function PaperScreen(props: PaperScreenProps): ReactElement {
 
   const ways: Shortcut[] = [
     { label: t('common.print'), icon: 'print', tone: 'slate', onPress: print, disabled },
-    { label: t('documents.saveToFolder'), icon: 'folder', tone: 'amber', onPress: save, disabled },
+    { label: t('common.saveToFolder'), icon: 'folder', tone: 'amber', onPress: save, disabled },
   ]
   if (readMessage) {
     const onPress = (): void => sendMessage(readMessage)

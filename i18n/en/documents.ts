@@ -23,7 +23,5 @@ export const documents = {
   makeFailed: 'The PDF could not be made. Check that the phone has free space, or choose a shorter period.',
   printFailed: 'Printing could not start. Share or save the PDF instead.',
   messageFailed: 'The message could not be opened. Try again.',
-  savedToFiles: 'Saved to files',
-  saveToFolder: 'Save to a folder',
   saveFailed: 'The file was not saved. Check that the phone has free space, or try the Documents folder.',
 }

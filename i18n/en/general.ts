@@ -57,6 +57,8 @@ export const general = {
     deleteEntry: 'Delete this entry?',
     totalDue: 'Total due',
     away: 'Away',
+    saveToFolder: 'Save to a folder',
+    savedToFiles: 'Saved to files',
     noEntries: 'No entries',
     noMatches: 'Nothing matches',
     days_one: '{{days}} day',

@@ -9,7 +9,7 @@ export const lock = {
   warning: 'The only way in then is to delete all data. After that, only a backup brings your records back.',
   choose: 'Choose the PIN',
   enter: 'Enter your PIN',
-  enterCurrent: 'Enter the present PIN',
+  enterCurrent: 'Enter the current PIN',
   enterNew: 'Enter a new PIN',
   enterAgain: 'Enter it again',
   mismatch: 'The two did not match. Start again.',

@@ -25,7 +25,5 @@ export const documents: typeof english = {
   makeFailed: 'PDF नहीं बनी। देखें कि फ़ोन में जगह है, या कम दिन चुनें।',
   printFailed: 'प्रिंट शुरू नहीं हुआ। PDF भेजें या सेव करें।',
   messageFailed: 'मैसेज नहीं खुला। फिर कोशिश करें।',
-  savedToFiles: 'फ़ाइलों में सेव हो गया',
-  saveToFolder: 'फ़ोल्डर में सेव करें',
   saveFailed: 'फ़ाइल सेव नहीं हुई। देखें कि फ़ोन में जगह है, या Documents फ़ोल्डर चुनें।',
 }

@@ -59,6 +59,8 @@ export const general: typeof english = {
     deleteEntry: 'यह एंट्री हटाएँ?',
     totalDue: 'कुल देना बाकी',
     away: 'काम पर नहीं',
+    saveToFolder: 'फ़ोल्डर में सेव करें',
+    savedToFiles: 'फ़ाइलों में सेव हो गया',
     noEntries: 'कोई एंट्री नहीं',
     noMatches: 'कुछ नहीं मिला',
     days_one: '{{days}} दिन',

@@ -25,7 +25,5 @@ export const documents: typeof english = {
   makeFailed: 'PDF तयार झाली नाही. फोनमध्ये जागा आहे का पहा, किंवा कमी दिवस निवडा.',
   printFailed: 'प्रिंट सुरू झाले नाही. PDF पाठवा किंवा सेव्ह करा.',
   messageFailed: 'मेसेज उघडला नाही. पुन्हा प्रयत्न करा.',
-  savedToFiles: 'फाइल्समध्ये सेव्ह झाले',
-  saveToFolder: 'फोल्डरमध्ये सेव्ह करा',
   saveFailed: 'फाइल सेव्ह झाली नाही. फोनमध्ये जागा आहे का पहा, किंवा Documents फोल्डर निवडा.',
 }

@@ -20,7 +20,7 @@ export default async function documents({ app, book, shot }: Walk): Promise<void
   await app.tap(t('reports.financial'))
   await app.see(t('documents.sharePdf'))
   await shot('financial')
-  await app.tap(t('documents.saveToFolder'))
-  await app.see(t('documents.savedToFiles'))
+  await app.tap(t('common.saveToFolder'))
+  await app.see(t('common.savedToFiles'))
   await shot('saved')
 }

@@ -55,7 +55,7 @@ test.each([
   await tap(t('common.settings'))
   await tap(t('settings.erase.title'))
   await tap(t('backup.makeFirst'))
-  await tap(t('backup.saveToFolder'))
+  await tap(t('common.saveToFolder'))
   await tap(t('common.back'))
   await type(t('settings.erase.typeWord'), 'yes')
   await tap(t('settings.erase.confirm'))
