@@ -5,9 +5,11 @@ import { copyFileSync, existsSync, readdirSync, readFileSync, rmSync, statSync }
 import { join } from 'node:path'
 
 import { installIfNeeded } from './install.mjs'
+import { reportSize } from './size.mjs'
 
 const ENVIRONMENT = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' }
 const WEB_BUILD = 'dist/index.html'
+const PHONE_BUILD = 'out/phones'
 const NOT_BUNDLED = /^(\..*|node_modules|dist|out|android|ios|tests|bench|scripts|docs|.*\.md|playwright\.config\.ts)$/
 
 /**
@@ -56,7 +58,8 @@ const TASKS = {
     // The Hermes compiler has no build for Linux on Arm.
     const bytecode = process.platform === 'linux' && process.arch.startsWith('arm') ? ['--no-bytecode'] : []
     const platforms = ['--platform', 'android', '--platform', 'ios']
-    run('expo', 'expo', ['export', ...platforms, '--output-dir', 'out/phones', '--source-maps', ...bytecode, ...args])
+    run('expo', 'expo', ['export', ...platforms, '--output-dir', PHONE_BUILD, '--source-maps', ...bytecode, ...args])
+    reportSize(PHONE_BUILD)
   },
   bench: (args) => {
     buildWebIfStale()
