@@ -5,7 +5,7 @@ import { View } from 'react-native'
 import { Txt } from '@/components/ui/Txt'
 import type { TextVariant, Tone } from '@/constants/tokens'
 import { standingOf, type Standing } from '@/domain/accounts'
-import { formatMoney, paise, type Paise } from '@/domain/money'
+import { formatMoney, unsigned, type Paise } from '@/domain/money'
 
 interface MoneyProps {
   amount: Paise
@@ -33,7 +33,7 @@ export function Balance({ balance, testID }: { balance: Paise; testID?: string }
   const tone = STANDING_TONES[standing]
   return (
     <View testID={testID}>
-      {standing !== 'settled' && <Money amount={paise(Math.abs(balance))} tone={tone} />}
+      {standing !== 'settled' && <Money amount={unsigned(balance)} tone={tone} />}
       <Txt variant="small" ink={tone} align="right">
         {t(`standings.${standing}`)}
       </Txt>

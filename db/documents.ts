@@ -1,7 +1,5 @@
 import type { Reader } from '@/db/reader'
 import { whereAmong, type Among } from '@/db/tallies'
-import { ENTRY_ORDER } from '@/domain/entries'
-import type { Transaction } from '@/domain/records'
 
 /** Days worked, payments and adjustments. A worker has up to three rows, and none without such records. */
 export function countLedgerRecords(
@@ -15,10 +13,4 @@ export function countLedgerRecords(
      UNION ALL SELECT workerId, count(*) FROM workerAdjustments ${where} GROUP BY workerId`,
     [...values, ...values, ...values],
   )
-}
-
-export function oldestEntries(db: Reader, among: Among, skip: number, take: number): Promise<Transaction[]> {
-  const { where, values } = whereAmong(among)
-  const clause = `${where} ORDER BY ${ENTRY_ORDER.join(', ')} LIMIT ? OFFSET ?`
-  return db.select('transactions', clause, [...values, take, skip])
 }

@@ -1,7 +1,7 @@
 import type { SqlValue } from '@/db/driver'
 import type { Reader } from '@/db/reader'
 import { IN_LIST } from '@/db/repository'
-import { whereAmong } from '@/db/tallies'
+import { whereAmong, type Among } from '@/db/tallies'
 import type { Day } from '@/domain/days'
 import { ENTRY_ORDER, type EntryFilter, type EntryPosition, type SearchTerm } from '@/domain/entries'
 import type { Transaction } from '@/domain/records'
@@ -72,6 +72,12 @@ export function selectEntriesById(
 ): Promise<Transaction[]> {
   const [where, ...values] = whereEntries(filter, [[`id ${IN_LIST}`, JSON.stringify(ids)], ...beside('>=', end)])
   return db.select('transactions', where, values)
+}
+
+export function oldestEntries(db: Reader, among: Among, skip: number, take: number): Promise<Transaction[]> {
+  const { where, values } = whereAmong(among)
+  const clause = `${where} ORDER BY ${ENTRY_ORDER.join(', ')} LIMIT ? OFFSET ?`
+  return db.select('transactions', clause, [...values, take, skip])
 }
 
 export async function selectLastLinkedEntry(db: Reader): Promise<Transaction | null> {

@@ -11,6 +11,8 @@ export function paise(value: number): Paise {
 
 export const ZERO = paise(0)
 
+export const unsigned = (amount: Paise): Paise => paise(Math.abs(amount))
+
 export function sumPaise<Item>(items: readonly Item[], amountOf: (item: Item) => number): Paise {
   return paise(items.reduce((total, item) => total + amountOf(item), 0))
 }

@@ -2,8 +2,8 @@ import type { WorkerAccount } from '@/domain/accounts'
 import type { PaymentMode } from '@/domain/choices'
 import type { Day } from '@/domain/days'
 import { amountText, type Paise } from '@/domain/money'
-import { amount, pastDay } from '@/domain/parse/fields'
-import { recordParser, Refusal, type Problem } from '@/domain/parse/parser'
+import { amount } from '@/domain/parse/fields'
+import { Refusal, type Problem } from '@/domain/parse/parser'
 import { offeredPayment } from '@/domain/payments'
 import type { WorkerPayment } from '@/domain/records'
 
@@ -68,8 +68,6 @@ export function changeLines(
       : line,
   )
 }
-
-export const parsePayDate = recordParser<{ date: Day }>({ date: pastDay })
 
 /** A line with its amount read. */
 export type ReadLine = { line: PayLine } & ({ paise: Paise; problem?: never } | { paise?: never; problem: Problem })

@@ -78,6 +78,10 @@ export function overlap(a: Period, b: Period): Period {
   return { from: laterDay(a.from, b.from), to: earlierDay(a.to, b.to) }
 }
 
+export function untilToday<Asked extends Period>(period: Asked, today: Day): Asked {
+  return { ...period, to: earlierDay(period.to, today) }
+}
+
 export const holds = (period: Period, day: Day): boolean => period.from <= day && day <= period.to
 
 /** The period cut at each month's end. */

@@ -4,15 +4,9 @@ import { addDays, earlierDay, FIRST_DAY, LAST_DAY, type Day } from '@/domain/day
 import { ZERO, type Paise } from '@/domain/money'
 import type { Period } from '@/domain/periods'
 import type { EarlierRate, Worker } from '@/domain/records'
-import { currentRate, rateOn } from '@/domain/wages'
-
-// A worker's rates are one line of steps through all time: the earlier rates, then the current one, which never ends.
+import { currentRate, rateOn, stepsOf } from '@/domain/wages'
 
 export const isAway = ({ ratePaise }: Pick<EarlierRate, 'ratePaise'>): boolean => ratePaise === 0
-
-function stepsOf(worker: Worker): EarlierRate[] {
-  return [...worker.earlierRates, { lastDay: LAST_DAY, ratePaise: currentRate(worker) }]
-}
 
 /** Neighbours at the same rate become one step. */
 function withSteps(worker: Worker, steps: readonly EarlierRate[]): Worker {

@@ -2,11 +2,16 @@ import type { AttendanceStatus } from '@/domain/choices'
 import { addDays, countDays, FIRST_DAY, LAST_DAY, type Day } from '@/domain/days'
 import { paise, ZERO, type Paise } from '@/domain/money'
 import { overlap, type Period } from '@/domain/periods'
-import type { Worker } from '@/domain/records'
+import type { EarlierRate, Worker } from '@/domain/records'
 
 /** Today's daily rate, yearly salary or contract total. */
 export function currentRate(worker: Worker): Paise {
   return (worker.kind === 'daily' ? worker.dailyRatePaise : worker.salaryPaise) ?? ZERO
+}
+
+/** A worker's rates as one line of steps through all time: the earlier rates, then the current one, which never ends. */
+export function stepsOf(worker: Worker): EarlierRate[] {
+  return [...worker.earlierRates, { lastDay: LAST_DAY, ratePaise: currentRate(worker) }]
 }
 
 export function rateOn(worker: Worker, day: Day): Paise {
@@ -43,7 +48,7 @@ export interface RateSpan extends Period {
 /** The days of `period` on which the worker was employed, cut where the rate changes. */
 export function rateSpans(worker: Worker, period: Period): RateSpan[] {
   const employed = overlap(period, { from: worker.startDate, to: worker.endDate ?? LAST_DAY })
-  const rates = [...worker.earlierRates, { lastDay: LAST_DAY, ratePaise: currentRate(worker) }]
+  const rates = stepsOf(worker)
   return rates.flatMap(({ lastDay, ratePaise }, index) => {
     const before = rates[index - 1]
     const span = overlap(employed, { from: before ? addDays(before.lastDay, 1) : FIRST_DAY, to: lastDay })

@@ -1,6 +1,7 @@
 import { standingOf } from '@/domain/accounts'
 import type { LedgerLine } from '@/domain/ledger'
-import { formatMoney, formatMoneyShort, paise, type Paise } from '@/domain/money'
+import { formatMoney, formatMoneyShort, unsigned, type Paise } from '@/domain/money'
+import { isAway } from '@/domain/rates'
 import type { Worker, WorkerAdjustment } from '@/domain/records'
 import { rangeLabel } from '@/i18n/dates'
 import { daysLabel, joined, placeLabel, quantityLabel, workLabelOf, type Directory } from '@/i18n/labels'
@@ -18,7 +19,7 @@ export interface LineWords {
 export function balanceLabel(t: Translate, balance: Paise): string {
   const standing = standingOf(balance)
   if (standing === 'settled') return t('standings.settled')
-  return t(`ledger.balances.${standing}`, { amount: formatMoney(paise(Math.abs(balance))) })
+  return t(`ledger.balances.${standing}`, { amount: formatMoney(unsigned(balance)) })
 }
 
 /** 42 kg × ₹10; empty when there is no quantity. */
@@ -44,10 +45,9 @@ export function lineWords(t: Translate, directory: Directory, worker: Worker, li
     }
     case 'salary': {
       const { span, days } = line
-      const isAway = span.ratePaise === 0
-      const rate = !isAway && rateLabel(t, 'annual', span.ratePaise)
+      const rate = !isAway(span) && rateLabel(t, 'annual', span.ratePaise)
       return {
-        title: t(isAway ? 'common.away' : 'ledger.lines.salary'),
+        title: t(isAway(span) ? 'common.away' : 'ledger.lines.salary'),
         detail: joined(rangeLabel(t, span), daysLabel(t, days), rate),
       }
     }

@@ -1,7 +1,6 @@
 import sumBy from 'lodash/sumBy'
 
-import { oldestEntries } from '@/db/documents'
-import { tallyMatches } from '@/db/entries'
+import { oldestEntries, tallyMatches } from '@/db/entries'
 import type { Reader } from '@/db/reader'
 import { tallyEntries } from '@/db/tallies'
 import { entryRow, financialPaper } from '@/documents/financialReport'

@@ -6,13 +6,11 @@ import { addDays, earlierDay, laterDay, type Day } from '@/domain/days'
 import { workerLedger, type WorkerLedger } from '@/domain/ledger'
 import { ledgerTotals, type LedgerTotals } from '@/domain/ledgerTotals'
 import type { Paise } from '@/domain/money'
-import { monthAround, type Period } from '@/domain/periods'
+import { monthAround, untilToday, type Period } from '@/domain/periods'
 import type { Worker } from '@/domain/records'
 import type { Directory } from '@/i18n/labels'
 import { readAccount } from '@/services/accounts'
 import { readDirectory } from '@/services/directory'
-
-const upTo = (today: Day, { from, to }: Period): Period => ({ from, to: earlierDay(to, today) })
 
 async function readBroughtForward(db: Reader, worker: Worker, period: Period, today: Day): Promise<Paise> {
   return (await readAccount(db, worker, earlierDay(addDays(period.from, -1), today))).balancePaise
@@ -20,7 +18,7 @@ async function readBroughtForward(db: Reader, worker: Worker, period: Period, to
 
 /** Loads one period's lines and the balance before them. The period is cut off at today. */
 export async function readLedger(db: Reader, worker: Worker, asked: Period, today: Day): Promise<WorkerLedger> {
-  const period = upTo(today, asked)
+  const period = untilToday(asked, today)
   const { where, values } = whereAmong({ workerId: worker.id, period })
   const [broughtForwardPaise, attendance, payments, adjustments] = await Promise.all([
     readBroughtForward(db, worker, period, today),
@@ -33,7 +31,7 @@ export async function readLedger(db: Reader, worker: Worker, asked: Period, toda
 
 /** A period's sums, without loading its lines. */
 export async function readLedgerTotals(db: Reader, worker: Worker, asked: Period, today: Day): Promise<LedgerTotals> {
-  const period = upTo(today, asked)
+  const period = untilToday(asked, today)
   const among = { workerId: worker.id, period }
   const [broughtForwardPaise, days, money, modes] = await Promise.all([
     readBroughtForward(db, worker, period, today),
@@ -64,7 +62,7 @@ export interface LedgerPage {
 }
 
 async function readLatest(db: Reader, worker: Worker, view: LedgerView, today: Day): Promise<WorkerLedger> {
-  const period = upTo(today, view.period)
+  const period = untilToday(view.period, today)
   const date = await findDateBehind(db, worker.id, period, view.leastLines)
   const from = date === null ? period.from : laterDay(monthAround(date).from, period.from)
   return readLedger(db, worker, { ...period, from }, today)

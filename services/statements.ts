@@ -8,10 +8,10 @@ import { statementPaper, statementSection } from '@/documents/statement'
 import { statementMessage } from '@/documents/statementMessage'
 import { totalDues, type Dues } from '@/domain/accounts'
 import type { Language } from '@/domain/choices'
-import { earlierDay, FIRST_DAY, type Day } from '@/domain/days'
+import { FIRST_DAY, type Day } from '@/domain/days'
 import type { LedgerTotals } from '@/domain/ledgerTotals'
 import { sortByName } from '@/domain/names'
-import type { NamedPeriod } from '@/domain/periods'
+import { untilToday, type NamedPeriod } from '@/domain/periods'
 import type { Worker } from '@/domain/records'
 import { countFixedLines, latestSeason } from '@/domain/statements'
 import { translator } from '@/i18n/translator'
@@ -34,8 +34,6 @@ export type StatementOutline = {
   workers: Worker[]
   rows: number
 } & ({ worker: Worker; summary: LedgerTotals } | { worker: null; dues: Dues })
-
-const untilToday = (period: NamedPeriod, today: Day): NamedPeriod => ({ ...period, to: earlierDay(period.to, today) })
 
 async function readLatestSeason(db: Reader, worker: Worker | null, today: Day): Promise<NamedPeriod> {
   const lastRecordDay = await findDateBehind(db, worker?.id, { from: FIRST_DAY, to: today }, 0)

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next'
 
 import { AmountField } from '@/components/forms/TextField'
 import { DayPay } from '@/components/work/DayPay'
-import { EntryDialog } from '@/components/work/EntryDialog'
 import { WorkFields } from '@/components/work/WorkFields'
+import { Question } from '@/components/workers/Question'
 import type { SheetRow } from '@/domain/attendanceSheet'
 import type { Work } from '@/domain/marks'
 import { amountText, type Paise } from '@/domain/money'
@@ -25,11 +25,11 @@ function WageDialog({ wage, close }: { wage: Paise | null; close: (wage: Wage | 
   const parsed = parseWage({ ratePaise: typed }, { from: 'form', today: useToday() })
   const submit = (): void => (parsed.ok ? close(parsed.record) : setTried(true))
   return (
-    <EntryDialog
+    <Question
       title={t('attendance.sheet.wage')}
       message={t('attendance.sheet.crewWageMessage')}
-      onDone={submit}
-      onDismiss={() => close(null)}
+      answer={{ label: t('common.ok'), onPress: submit }}
+      onCancel={() => close(null)}
     >
       <AmountField
         autoFocus
@@ -40,7 +40,7 @@ function WageDialog({ wage, close }: { wage: Paise | null; close: (wage: Wage | 
         onChange={setTyped}
         onSubmitEditing={submit}
       />
-    </EntryDialog>
+    </Question>
   )
 }
 
@@ -60,11 +60,11 @@ function RowDialog({ worker, mark, facts, close }: RowDialogProps): ReactElement
   const [tried, setTried] = useState(false)
   const parsed = parseWork(values, { from: 'form', today: useToday() })
   return (
-    <EntryDialog
+    <Question
       title={worker.name}
       message={joined(namesakeMark(t, worker, facts.workers), t(`statuses.${mark.status}`), dayLabel(t, date))}
-      onDone={() => (parsed.ok ? close(parsed.record) : setTried(true))}
-      onDismiss={() => close(null)}
+      answer={{ label: t('common.ok'), onPress: () => (parsed.ok ? close(parsed.record) : setTried(true)) }}
+      onCancel={() => close(null)}
     >
       <WorkFields
         worker={worker}
@@ -75,7 +75,7 @@ function RowDialog({ worker, mark, facts, close }: RowDialogProps): ReactElement
         onChange={(change) => setValues((old) => ({ ...old, ...change }))}
       />
       <DayPay worker={worker} date={date} status={mark.status} wage={values.ratePaise} />
-    </EntryDialog>
+    </Question>
   )
 }
 

@@ -10,7 +10,7 @@ import { Txt } from '@/components/ui/Txt'
 import { colors, radii, sizes, space } from '@/constants/tokens'
 import { callNumber } from '@/device/call'
 import { standingOf, type Account } from '@/domain/accounts'
-import { formatMoney, paise, type Paise } from '@/domain/money'
+import { formatMoney, unsigned, type Paise } from '@/domain/money'
 import type { Worker } from '@/domain/records'
 import { hasLeft } from '@/domain/roster'
 import { currentRate } from '@/domain/wages'
@@ -20,7 +20,7 @@ import { rateLabel } from '@/i18n/workerLabels'
 import { showToast } from '@/store/toasts'
 import { useToday } from '@/store/today'
 
-const unsigned = (amount: Paise): string => formatMoney(paise(Math.abs(amount)))
+const bareAmount = (amount: Paise): string => formatMoney(unsigned(amount))
 
 function CallButton({ phone }: { phone: string }): ReactElement {
   const { t } = useTranslation()
@@ -85,10 +85,14 @@ export function AccountCard({ account, ...terms }: AccountCardProps): ReactEleme
   const opening = t(openingPaise < 0 ? 'adjustmentKinds.openingAdvance' : 'adjustmentKinds.openingDue')
   return (
     <LeadCard>
-      <LeadFigure label={t(`standings.${standingOf(balancePaise)}`)} value={unsigned(balancePaise)} testID="balance" />
+      <LeadFigure
+        label={t(`standings.${standingOf(balancePaise)}`)}
+        value={bareAmount(balancePaise)}
+        testID="balance"
+      />
       <View style={styles.parts}>
         {openingPaise !== 0 && (
-          <LeadFigures figures={[{ label: opening, value: unsigned(openingPaise), testID: 'opening' }]} />
+          <LeadFigures figures={[{ label: opening, value: bareAmount(openingPaise), testID: 'opening' }]} />
         )}
         <LeadFigures
           figures={[

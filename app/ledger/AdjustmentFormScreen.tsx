@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { BalanceAfter, BalanceBefore } from '@/app/ledger/BalanceChange'
+import { BalanceBefore } from '@/app/ledger/BalanceBefore'
 import { PieceWorkFields, PricingSwitch, UnitSelector, WorkAndPlaceFields } from '@/app/ledger/ExtraWorkFields'
 import { adjustmentWords } from '@/app/ledger/otherEntries'
 import type { RouteProps } from '@/app/routes'
@@ -14,6 +14,7 @@ import { Card } from '@/components/ui/Card'
 import { Segments } from '@/components/ui/Chips'
 import { Stack } from '@/components/ui/Layout'
 import { Txt } from '@/components/ui/Txt'
+import { BalanceAfter } from '@/components/workers/BalanceFact'
 import { newId } from '@/device/crypto'
 import {
   adjustmentAmount,
@@ -24,6 +25,7 @@ import {
   OPENING_KINDS,
   parseAdjustmentValues,
 } from '@/domain/adjustments'
+import { balanceWith } from '@/domain/balances'
 import type { AdjustmentKind } from '@/domain/choices'
 import { formatMoney } from '@/domain/money'
 import type { WorkerAdjustment } from '@/domain/records'
@@ -92,7 +94,7 @@ function AdjustmentForm(props: AdjustmentStart & { newKind: AdjustmentKind }): R
       actions={
         adjustment ? [{ label: t('common.delete'), icon: 'delete', onPress: () => remove(adjustment) }] : undefined
       }
-      summary={<BalanceAfter balance={balancePaise} kind={kind} amountPaise={amountPaise} />}
+      summary={amountPaise !== null && <BalanceAfter balance={balanceWith(balancePaise, { kind, amountPaise })} />}
       onSave={save}
     >
       <Card>

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { BalanceAfter, BalanceBefore } from '@/app/ledger/BalanceChange'
+import { BalanceBefore } from '@/app/ledger/BalanceBefore'
 import type { RouteProps, Routes } from '@/app/routes'
 import { DayField } from '@/components/forms/DayField'
 import { FormScreen, PendingScreen } from '@/components/forms/FormScreen'
@@ -9,9 +9,11 @@ import { SwitchField } from '@/components/forms/SwitchField'
 import { AmountField, TextField } from '@/components/forms/TextField'
 import { confirmDelete } from '@/components/ui/ask'
 import { Card } from '@/components/ui/Card'
+import { BalanceAfter } from '@/components/workers/BalanceFact'
 import { confirmOverpayment } from '@/components/workers/confirmOverpayment'
 import { ModeChips } from '@/components/workers/ModeChips'
 import { newId } from '@/device/crypto'
+import { balanceWith } from '@/domain/balances'
 import { amountText, formatMoney, parseAmount } from '@/domain/money'
 import type { FormValues } from '@/domain/parse/parser'
 import { parsePayment } from '@/domain/parse/records'
@@ -77,7 +79,9 @@ function PaymentForm(start: PaymentStart & Pick<Routes['PaymentForm'], 'typed'>)
       title={t('common.payment')}
       subtitle={joined(worker.name, namesakeMark(t, worker, everyone))}
       actions={payment ? [{ label: t('common.delete'), icon: 'delete', onPress: () => remove(payment) }] : undefined}
-      summary={<BalanceAfter balance={balancePaise} kind="payment" amountPaise={typed.ok ? typed.paise : null} />}
+      summary={
+        typed.ok && <BalanceAfter balance={balanceWith(balancePaise, { kind: 'payment', amountPaise: typed.paise })} />
+      }
       onSave={save}
     >
       <Card>

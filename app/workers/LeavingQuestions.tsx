@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { BalanceAfter } from '@/app/workers/BalanceAfter'
-import { Question } from '@/app/workers/Question'
 import { DayField } from '@/components/forms/DayField'
+import { BalanceAfter } from '@/components/workers/BalanceFact'
+import { Question } from '@/components/workers/Question'
 import type { Day } from '@/domain/days'
 import { afterComingBack, afterLeaving, offeredLastDay, timeAway } from '@/domain/rates'
 import { balanceAs, type WorkerFile } from '@/domain/workerEdits'

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { Tick } from '@/app/workers/Tick'
 import { MODE_LOOKS } from '@/components/looks'
-import { Balance } from '@/components/Money'
+import { Balance, STANDING_TONES } from '@/components/Money'
 import { Icon } from '@/components/ui/Icon'
 import { Spread } from '@/components/ui/Layout'
 import { pick } from '@/components/ui/pick'
@@ -14,8 +14,10 @@ import { Txt } from '@/components/ui/Txt'
 import { modeOptions } from '@/components/workers/ModeChips'
 import { colors, radii, shadows, sizes, space, tones } from '@/constants/tokens'
 import { tapFeedback } from '@/device/haptics'
+import { standingOf } from '@/domain/accounts'
+import { balanceWith } from '@/domain/balances'
 import { yearOf, type Day } from '@/domain/days'
-import { formatMoney, paise } from '@/domain/money'
+import { formatMoney, unsigned } from '@/domain/money'
 import type { LineChange, Owed, ReadLine } from '@/domain/payDay'
 import { hasLeft } from '@/domain/roster'
 import { dayLabel, shortDayLabel } from '@/i18n/dates'
@@ -51,12 +53,13 @@ function Outcome({ owed, read }: Pick<PayDayRowProps, 'owed' | 'read'>): ReactEl
       </Txt>
     )
   }
-  const left = paise(owed.balancePaise - read.paise)
-  if (left === 0) return null
-  const amounts = { amount: formatMoney(read.paise), left: formatMoney(paise(Math.abs(left))) }
+  const left = balanceWith(owed.balancePaise, { kind: 'payment', amountPaise: read.paise })
+  const standing = standingOf(left)
+  if (standing === 'settled') return null
+  const amounts = { amount: formatMoney(read.paise), left: formatMoney(unsigned(left)) }
   return (
-    <Txt variant="label" ink={left > 0 ? 'amber' : 'blue'}>
-      {t(left > 0 ? 'workers.payDay.leavesDue' : 'workers.payDay.leavesAdvance', amounts)}
+    <Txt variant="label" ink={STANDING_TONES[standing]}>
+      {t(standing === 'due' ? 'workers.payDay.leavesDue' : 'workers.payDay.leavesAdvance', amounts)}
     </Txt>
   )
 }

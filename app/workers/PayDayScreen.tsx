@@ -16,12 +16,12 @@ import { confirmOverpayment } from '@/components/workers/confirmOverpayment'
 import { newId } from '@/device/crypto'
 import type { Day } from '@/domain/days'
 import { formatMoneyShort } from '@/domain/money'
+import { parseSheetDate } from '@/domain/parse/work'
 import {
   changeLines,
   currentLines,
   isOutdated,
   offeredLine,
-  parsePayDate,
   payDayPayments,
   readLine,
   type LineChange,
@@ -52,7 +52,7 @@ function PayDaySheet({ owed, everyone }: PayDay): ReactElement {
   const form = useForm<Values, { date: Day }>({
     initial: () => ({ date: today, lines: offered }),
     labels: { date: t('common.date') },
-    parse: parsePayDate,
+    parse: parseSheetDate,
     keepDraft: true,
   })
   const { values, set } = form

@@ -82,17 +82,12 @@ export function WorkersScreen(): ReactElement {
       navigation.navigate('WorkerForm')
     },
   }
-  const categories = {
-    label: t('attendance.work.title'),
-    icon: 'work',
-    onPress: () => navigation.navigate('WorkCategories'),
-  } as const
   const search = {
     label: t(searching ? 'common.close' : 'common.search'),
     icon: searching ? 'close' : 'search',
     onPress: () => useWorkerList.setState({ search: searching ? null : '' }),
   } as const
-  const screen: ScreenProps = { tab: true, accent: 'teal', title: t('tabs.Workers'), actions: [categories] }
+  const screen: ScreenProps = { tab: true, accent: 'teal', title: t('tabs.Workers') }
 
   if (!roster) return <Screen {...screen} />
   if (roster.accounts.length === 0) {
@@ -103,7 +98,7 @@ export function WorkersScreen(): ReactElement {
     )
   }
   return (
-    <Screen {...screen} actions={[categories, search]} add={add} scroll={false}>
+    <Screen {...screen} actions={[search]} add={add} scroll={false}>
       <WorkerList {...roster} />
     </Screen>
   )

@@ -4,10 +4,12 @@ import { useTranslation } from 'react-i18next'
 import { ComingBackQuestion, LastDayQuestion } from '@/app/workers/LeavingQuestions'
 import { RateQuestion } from '@/app/workers/RateQuestion'
 import type { WorkerForm } from '@/app/workers/useWorkerForm'
-import { ask, confirm, confirmDelete } from '@/components/ui/ask'
+import { explain } from '@/components/askToDelete'
+import { confirm, confirmDelete } from '@/components/ui/ask'
 import type { Day } from '@/domain/days'
 import { afterComingBack, afterLeaving } from '@/domain/rates'
 import type { Worker } from '@/domain/records'
+import { hasLeft } from '@/domain/roster'
 import { canDelete, editedWorker, rateNeedsAsking, type WorkerFile } from '@/domain/workerEdits'
 import { changeWorker, deleteWorker } from '@/services/workers'
 import { present } from '@/store/overlays'
@@ -62,9 +64,9 @@ export function useWorkerActions(
   }
 
   async function offerLeaving(): Promise<void> {
-    const question = { title: t('workers.deleting.blocked', { name }), message: t('workers.deleting.blockedWhy') }
-    if (!file.worker.active) await ask({ ...question, answers: [], cancelLabel: t('common.ok') })
-    else if (await confirm({ ...question, label: t('workers.leaving.mark') })) await saveWith(askLastDay)
+    const [title, message] = [t('workers.deleting.blocked', { name }), t('workers.deleting.blockedWhy')]
+    if (hasLeft(file.worker, currentDay())) await explain(title, message)
+    else if (await confirm({ title, message, label: t('workers.leaving.mark') })) await saveWith(askLastDay)
   }
 
   function remove(): Promise<void> {

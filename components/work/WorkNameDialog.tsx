@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 
 import { TextField } from '@/components/forms/TextField'
 import { Txt } from '@/components/ui/Txt'
-import { EntryDialog } from '@/components/work/EntryDialog'
+import { Question } from '@/components/workers/Question'
 import { newId } from '@/device/crypto'
 import type { Problem } from '@/domain/parse/parser'
 import { parseWorkCategory } from '@/domain/parse/records'
@@ -54,11 +54,10 @@ function WorkNameDialog({ category, close }: WorkNameDialogProps): ReactElement 
   }
 
   return (
-    <EntryDialog
+    <Question
       title={t(category ? 'attendance.work.rename' : 'attendance.work.add')}
-      doneLabel={t(category ? 'common.save' : 'common.add')}
-      onDone={submit}
-      onDismiss={() => close(null)}
+      answer={{ label: t(category ? 'common.save' : 'common.add'), onPress: submit }}
+      onCancel={() => close(null)}
     >
       <TextField
         autoFocus
@@ -75,7 +74,7 @@ function WorkNameDialog({ category, close }: WorkNameDialogProps): ReactElement 
           {t('common.writeFailed')}
         </Txt>
       )}
-    </EntryDialog>
+    </Question>
   )
 }
 

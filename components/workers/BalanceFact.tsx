@@ -25,3 +25,9 @@ export function BalanceFact({ label, balance, testID }: BalanceFactProps): React
     </Fact>
   )
 }
+
+/** What a change would leave the balance at, shown before it is saved. */
+export function BalanceAfter({ balance, testID = 'balance-after' }: { balance: Paise; testID?: string }): ReactElement {
+  const { t } = useTranslation()
+  return <BalanceFact label={t('ledger.after')} balance={balance} testID={testID} />
+}

@@ -1,0 +1,13 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { BalanceFact } from '@/components/workers/BalanceFact'
+import type { Paise } from '@/domain/money'
+
+/** The balance that a form starts from. A correction starts from the balance without the line being corrected. */
+export function BalanceBefore({ balance, correcting }: { balance: Paise; correcting: boolean }): ReactElement {
+  const { t } = useTranslation()
+  return (
+    <BalanceFact label={t(correcting ? 'ledger.without' : 'ledger.now')} balance={balance} testID="balance-before" />
+  )
+}
