@@ -1,5 +1,6 @@
 import type { Reader } from '@/db/reader'
 import { whereAmong, type Among } from '@/db/tallies'
+import type { Day } from '@/domain/days'
 
 /** Days worked, payments and adjustments. A worker has up to three rows, and none without such records. */
 export function countLedgerRecords(
@@ -12,5 +13,18 @@ export function countLedgerRecords(
      UNION ALL SELECT workerId, count(*) FROM workerPayments ${where} GROUP BY workerId
      UNION ALL SELECT workerId, count(*) FROM workerAdjustments ${where} GROUP BY workerId`,
     [...values, ...values, ...values],
+  )
+}
+
+/** The days on which annual workers had a payment or adjustment. */
+export function selectSalaryMoneyDays(
+  db: Reader,
+  among: Pick<Among, 'workerId' | 'period'>,
+): Promise<{ workerId: string; date: Day }[]> {
+  const { where, values } = whereAmong(among)
+  const annual = `${where} AND workerId IN (SELECT id FROM workers WHERE kind = 'annual')`
+  return db.all(
+    `SELECT workerId, date FROM workerPayments ${annual} UNION SELECT workerId, date FROM workerAdjustments ${annual}`,
+    [...values, ...values],
   )
 }

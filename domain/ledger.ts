@@ -6,6 +6,7 @@ import { addDays, countDays, type Day } from '@/domain/days'
 import { labourByWork, type WorkTotal } from '@/domain/labour'
 import { paise, sumPaise, type Paise } from '@/domain/money'
 import { holds, splitByMonth, type Period } from '@/domain/periods'
+import { isAway } from '@/domain/rates'
 import type { Attendance, Worker, WorkerAdjustment, WorkerPayment } from '@/domain/records'
 import { currentRate, dayPay, rateOn, rateSpans, salaryThrough, type RateSpan } from '@/domain/wages'
 
@@ -71,23 +72,43 @@ const ORDER_IN_DAY: readonly MovementKind[] = [
   'repayment',
 ]
 
-/** Each line is a step in the once-rounded sum, so any split into months or periods adds up to it. */
-function salaryEntries(worker: Worker, period: Period): Entry[] {
-  return rateSpans(worker, period)
-    .flatMap((span) => (span.ratePaise === 0 ? [span] : splitByMonth(span).map((month) => ({ ...span, ...month }))))
-    .map((span) => ({
-      type: 'salary',
-      kind: 'work',
-      key: `salary:${span.from}`,
-      date: span.to,
-      span,
-      days: countDays(span.from, span.to),
-      amountPaise: paise(salaryThrough(worker, span.to) - salaryThrough(worker, addDays(span.from, -1))),
-    }))
+/** The period cut after each of `days`, which are in order. */
+function splitAfter(period: Period, days: readonly Day[]): Period[] {
+  const ends = [...days.filter((day) => holds(period, day) && day < period.to), period.to]
+  return ends.map((to, index) => {
+    const before = ends[index - 1]
+    return { from: before ? addDays(before, 1) : period.from, to }
+  })
 }
 
-function fixedPayEntries(worker: Worker, period: Period): Entry[] {
-  if (worker.kind === 'annual') return salaryEntries(worker, period)
+/**
+ * What each salary line covers. A line ends with its month, and on each day that money was paid or adjusted, so that
+ * the balance beside that money counts the salary earned by then.
+ */
+export function salarySpans(worker: Worker, period: Period, money: readonly { date: Day }[]): RateSpan[] {
+  const cuts = [...new Set(money.map(({ date }) => date))].sort()
+  return rateSpans(worker, period).flatMap((span) => {
+    const parts = isAway(span) ? [span] : splitByMonth(span).flatMap((month) => splitAfter(month, cuts))
+    return parts.map((part) => ({ ...span, ...part }))
+  })
+}
+
+/** Each line is a step in the once-rounded sum, so any split into months or periods adds up to it. */
+function salaryEntries({ worker, payments, adjustments }: LedgerFacts, period: Period): Entry[] {
+  return salarySpans(worker, period, [...payments, ...adjustments]).map((span) => ({
+    type: 'salary',
+    kind: 'work',
+    key: `salary:${span.from}`,
+    date: span.to,
+    span,
+    days: countDays(span.from, span.to),
+    amountPaise: paise(salaryThrough(worker, span.to) - salaryThrough(worker, addDays(span.from, -1))),
+  }))
+}
+
+function fixedPayEntries(facts: LedgerFacts, period: Period): Entry[] {
+  const { worker } = facts
+  if (worker.kind === 'annual') return salaryEntries(facts, period)
   if (worker.kind === 'daily' || !holds(period, worker.startDate)) return []
   return [{ type: 'contract', kind: 'work', key: 'contract', date: worker.startDate, amountPaise: currentRate(worker) }]
 }
@@ -114,7 +135,7 @@ export function workerLedger(facts: LedgerFacts, period: Period): WorkerLedger {
   const worked = facts.attendance.filter((day) => day.status !== 'absent')
   const entries = sortBy(
     [
-      ...fixedPayEntries(worker, period),
+      ...fixedPayEntries(facts, period),
       ...worked.map((day) => dayEntry(worker, day)),
       ...payments.map(paymentEntry),
       ...facts.adjustments.map(adjustmentEntry),

@@ -1,13 +1,14 @@
 import { earlierDay, type Day } from '@/domain/days'
-import { holds, periodAround, splitByMonth, type NamedPeriod, type Period } from '@/domain/periods'
+import { salarySpans } from '@/domain/ledger'
+import { holds, periodAround, type NamedPeriod, type Period } from '@/domain/periods'
+import { isAway } from '@/domain/rates'
 import type { Worker } from '@/domain/records'
-import { rateSpans } from '@/domain/wages'
 
-/** How many lines of salary or contract a period holds, time away aside. */
-export function countFixedLines(worker: Worker, period: Period): number {
+/** How many lines of salary or contract a period holds. Time away with no salary beside it counts for none. */
+export function countFixedLines(worker: Worker, period: Period, money: readonly { date: Day }[]): number {
   if (worker.kind === 'contract') return holds(period, worker.startDate) ? 1 : 0
-  const earning = worker.kind === 'annual' ? rateSpans(worker, period).filter((span) => span.ratePaise > 0) : []
-  return earning.flatMap(splitByMonth).length
+  const spans = worker.kind === 'annual' ? salarySpans(worker, period, money) : []
+  return spans.every(isAway) ? 0 : spans.length
 }
 
 function lastFixedPayDay(worker: Worker, today: Day): Day | null {

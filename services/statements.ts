@@ -1,6 +1,6 @@
 import sumBy from 'lodash/sumBy'
 
-import { countLedgerRecords } from '@/db/documents'
+import { countLedgerRecords, selectSalaryMoneyDays } from '@/db/documents'
 import { findDateBehind } from '@/db/ledger'
 import type { Reader } from '@/db/reader'
 import type { Html } from '@/documents/html'
@@ -47,8 +47,11 @@ export async function readStatementOutline(db: Reader, choice: StatementChoice, 
   if (choice.workerId !== null && !worker) throw new Error(`No worker ${choice.workerId}`)
   const period = choice.period ?? (await readLatestSeason(db, worker, today))
   const covered = untilToday(period, today)
-  const countsOf = byWorker(await countLedgerRecords(db, { workerId: worker?.id, period: covered }))
-  const rowsOf = (one: Worker): number => sumBy(countsOf(one), 'count') + countFixedLines(one, covered)
+  const among = { workerId: worker?.id, period: covered }
+  const countsOf = byWorker(await countLedgerRecords(db, among))
+  const moneyDaysOf = byWorker(await selectSalaryMoneyDays(db, among))
+  const rowsOf = (one: Worker): number =>
+    sumBy(countsOf(one), 'count') + countFixedLines(one, covered, moneyDaysOf(one))
 
   if (worker) {
     const summary = await readLedgerTotals(db, worker, covered, today)

@@ -6,8 +6,9 @@ import { replaceRecords } from '@/db/replaceRecords'
 import { ADJUSTMENT_KINDS, ATTENDANCE_STATUSES, PAYMENT_MODES, SEEDED_WORK, WORKER_KINDS } from '@/domain/choices'
 import { addDays, FIRST_DAY, LAST_DAY } from '@/domain/days'
 import { ALL_TIME } from '@/domain/periods'
-import { readAccounts } from '@/services/accounts'
+import { readAccount, readAccounts } from '@/services/accounts'
 import { readLedger, readLedgerPage, readLedgerTotals } from '@/services/ledger'
+import { readStatementOutline } from '@/services/statements'
 import { openTestBook } from '@/tests/support/book'
 import { aDay, anAdjustment, aPayment, aWorker, rupees, tablesOf, TODAY } from '@/tests/support/records'
 
@@ -91,6 +92,23 @@ test('the lines add up to the balance that Home and the worker list show', () =>
     lines.forEach((line, index) => expect(line.balancePaise).toBe(sumBy(lines.slice(0, index + 1), 'changePaise')))
     expect({ worker, ...movement }).toEqual(account)
     expect(closingPaise).toBe(account.balancePaise)
+  }))
+
+test('the last line of each day shows that day’s true balance', () =>
+  forAll(histories(), fc.constant(null), async (db, worker) => {
+    const { lines } = await readLedger(db, worker, ALL_TIME, TODAY)
+    for (const [date, balance] of new Map(lines.map((line) => [line.date, line.balancePaise]))) {
+      expect(balance).toBe((await readAccount(db, worker, date)).balancePaise)
+    }
+  }))
+
+test('a salary line never crosses a month, and a statement counts every one', () =>
+  forAll(histories(['annual']), fc.constant(null), async (db, worker) => {
+    const { lines } = await readLedger(db, worker, ALL_TIME, TODAY)
+    const earning = lines.filter(({ type, span }) => type === 'salary' && span.ratePaise > 0)
+    expect(earning.filter(({ span }) => span.from.slice(0, 7) !== span.to.slice(0, 7))).toEqual([])
+    const { rows } = await readStatementOutline(db, { workerId: worker.id, period: ALL_TIME }, TODAY)
+    expect(rows).toBe(lines.filter(({ type }) => earning.length > 0 || type !== 'salary').length)
   }))
 
 test('any split into periods opens each on the last one’s close, and ends on the same balance', () =>
