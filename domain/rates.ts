@@ -80,6 +80,11 @@ export function rateAfter(worker: Worker, lastDay: Day): Paise {
   return worker.earlierRates.find((rate) => rate.lastDay > lastDay && !isAway(rate))?.ratePaise ?? currentRate(worker)
 }
 
+/** A rate that only time away parts from the same rate would take its own place, so there is nothing to remove. */
+export function canRemoveRate(worker: Worker, { lastDay, ratePaise }: EarlierRate): boolean {
+  return rateAfter(worker, lastDay) !== ratePaise
+}
+
 export function withoutEarlierRate(worker: Worker, lastDay: Day): Worker {
   return withEarlierRate(worker, lastDay, { lastDay, ratePaise: rateAfter(worker, lastDay) })
 }

@@ -2,7 +2,7 @@ import { workerAccount, type WorkerTallies } from '@/domain/accounts'
 import type { Day } from '@/domain/days'
 import type { Paise } from '@/domain/money'
 import type { WorkerEntry } from '@/domain/parse/workerForm'
-import { withRateChange } from '@/domain/rates'
+import { afterComingBack, withRateChange } from '@/domain/rates'
 import type { Worker } from '@/domain/records'
 import { currentRate } from '@/domain/wages'
 
@@ -26,8 +26,10 @@ export function balanceAs(worker: Worker, { tallies }: Pick<WorkerFile, 'tallies
   return workerAccount(worker, tallies, today).balancePaise
 }
 
-export function isKindLocked({ earlierRates }: Worker, { daysMarked, moneyLines }: WorkerHistory): boolean {
-  return daysMarked + moneyLines + earlierRates.length > 0
+/** Salary or a contract is history from the day after it starts, so a slip on the first day can be put right. */
+export function isKindLocked(worker: Worker, { daysMarked, moneyLines }: WorkerHistory, today: Day): boolean {
+  const hasAccrued = worker.kind !== 'daily' && worker.startDate < today
+  return hasAccrued || daysMarked + moneyLines + worker.earlierRates.length > 0
 }
 
 export const canDelete = ({ moneyLines }: WorkerHistory): boolean => moneyLines === 0
@@ -48,10 +50,28 @@ export function editedWorker(stored: Worker, typed: Worker, rateFrom: Day | null
   return withRateChange(atOldRate, { ratePaise: currentRate(typed), from: rateFrom })
 }
 
+const hasEnded = ({ endDate }: Worker, today: Day): boolean => endDate !== null && endDate < today
+
+/** Whether the form starts again a salary that had ended, so that the farmer has to say from which day. */
+export function returnNeedsAsking(stored: Worker, typed: Worker, today: Day): boolean {
+  return typed.kind === 'annual' && hasEnded(stored, today) && !hasEnded(typed, today)
+}
+
+/** The edited worker as they were before coming back. A past last day in the form corrects the stored one. */
+export function beforeReturn(stored: Worker, edited: Worker, today: Day): Worker {
+  return hasEnded(edited, today) ? edited : { ...edited, endDate: stored.endDate }
+}
+
+/** The edited worker, back at work from `backOn` and until any new last day that the form gives. */
+export function returnedWorker(stored: Worker, edited: Worker, backOn: Day, today: Day): Worker {
+  const away = beforeReturn(stored, edited, today)
+  return { ...afterComingBack(away, backOn), endDate: edited.endDate === away.endDate ? null : edited.endDate }
+}
+
 /** The balance that saving the form would leave. Null when it would not move, or hangs on a question yet to be asked. */
 export function movedBalance(file: WorkerFile | null, { worker, opening }: WorkerEntry, today: Day): Paise | null {
   if (!file) return balanceAs(worker, { tallies: { days: [], money: opening ? [opening] : [] } }, today) || null
-  if (rateNeedsAsking(file, worker)) return null
+  if (rateNeedsAsking(file, worker) || returnNeedsAsking(file.worker, worker, today)) return null
   const after = balanceAs(editedWorker(file.worker, worker, null, today), file, today)
   return after === balanceAs(file.worker, file, today) ? null : after
 }

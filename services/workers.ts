@@ -46,13 +46,14 @@ async function removeAttendance(db: Reader, workerId: string): Promise<Change[]>
 }
 
 /** `change` gets the worker as stored at the moment of writing, so a form left open overwrites no rate. */
-export function changeWorker(book: Book, id: string, change: (stored: Worker) => Worker): Promise<Receipt> {
+export function changeWorker(book: Book, id: string, change: (stored: Worker) => Worker, today: Day): Promise<Receipt> {
   return book.commit(async (db) => {
     const stored = await db.get('workers', id)
     if (!stored) throw new Error('The worker is gone')
     const changed = change(stored)
     if (changed.kind === stored.kind) return [save('workers', changed)]
-    if (isKindLocked(stored, await countHistory(db, id))) throw new Error('A worker with history keeps their kind')
+    if (isKindLocked(stored, await countHistory(db, id), today))
+      throw new Error('A worker with history keeps their kind')
     // Only absences are left, which the attendance sheet wrote by itself.
     return [save('workers', changed), ...(await removeAttendance(db, id))]
   })

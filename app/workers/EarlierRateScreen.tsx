@@ -14,7 +14,15 @@ import { laterDay } from '@/domain/days'
 import { amountText } from '@/domain/money'
 import type { FormValues, Parsed, Source } from '@/domain/parse/parser'
 import { parseRateCorrection } from '@/domain/parse/workerForm'
-import { datedRates, isAway, rateAfter, withEarlierRate, withoutEarlierRate, type DatedRate } from '@/domain/rates'
+import {
+  canRemoveRate,
+  datedRates,
+  isAway,
+  rateAfter,
+  withEarlierRate,
+  withoutEarlierRate,
+  type DatedRate,
+} from '@/domain/rates'
 import type { EarlierRate } from '@/domain/records'
 import { balanceAs, type WorkerFile } from '@/domain/workerEdits'
 import { useForm } from '@/hooks/useForm'
@@ -40,7 +48,7 @@ function RateForm({ file, rate }: { file: WorkerFile; rate: DatedRate }): ReactE
 
   const save = (): Promise<void> =>
     form.submit(async (corrected, book) => ({
-      undo: await changeWorker(book, worker.id, (stored) => withEarlierRate(stored, lastDay, corrected)),
+      undo: await changeWorker(book, worker.id, (stored) => withEarlierRate(stored, lastDay, corrected), today),
     }))
 
   const remove = (): Promise<void> =>
@@ -60,7 +68,7 @@ function RateForm({ file, rate }: { file: WorkerFile; rate: DatedRate }): ReactE
         </Question>
       ))
       if (!agreed) return null
-      const undo = await changeWorker(book, worker.id, (stored) => withoutEarlierRate(stored, lastDay))
+      const undo = await changeWorker(book, worker.id, (stored) => withoutEarlierRate(stored, lastDay), today)
       return { message: t('workers.earlier.removed'), undo }
     })
 
@@ -80,7 +88,9 @@ function RateForm({ file, rate }: { file: WorkerFile; rate: DatedRate }): ReactE
         {rate.firstDay && <Fact label={t('periods.from')}>{dayLabel(t, rate.firstDay)}</Fact>}
         <DayField {...form.field('lastDay')} latest={laterDay(lastDay, rate.latestLastDay)} />
       </Card>
-      <Button look="soft" accent="red" icon="delete" label={t('common.delete')} onPress={remove} />
+      {canRemoveRate(worker, rate) && (
+        <Button look="soft" accent="red" icon="delete" label={t('common.delete')} onPress={remove} />
+      )}
     </FormScreen>
   )
 }

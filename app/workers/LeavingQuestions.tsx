@@ -2,6 +2,8 @@ import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { DayField } from '@/components/forms/DayField'
+import { SwitchField } from '@/components/forms/SwitchField'
+import { Txt } from '@/components/ui/Txt'
 import { BalanceAfter } from '@/components/workers/BalanceFact'
 import { Question } from '@/components/workers/Question'
 import type { Day } from '@/domain/days'
@@ -40,11 +42,14 @@ export function LastDayQuestion({ file, close }: DayQuestionProps): ReactElement
 }
 
 /** For an annual worker, whose salary starts again on the day given. */
-export function ComingBackQuestion({ file, close }: DayQuestionProps): ReactElement {
+export function ComingBackQuestion(props: DayQuestionProps & { showsBalance: boolean }): ReactElement {
+  const { file, showsBalance, close } = props
   const { t } = useTranslation()
   const today = useToday()
   const { worker } = file
-  const [day, setDay] = useState(today)
+  const [picked, setPicked] = useState(today)
+  const [neverLeft, setNeverLeft] = useState(false)
+  const day = neverLeft ? offeredLastDay(worker, today) : picked
   const away = timeAway(worker, day)
   return (
     <Question
@@ -52,13 +57,14 @@ export function ComingBackQuestion({ file, close }: DayQuestionProps): ReactElem
       answer={{ label: t('workers.back.mark'), onPress: () => close(day) }}
       onCancel={() => close(null)}
     >
-      <DayField
-        label={t('workers.back.firstDay')}
-        value={day}
-        onChange={setDay}
-        hint={away ? t('workers.back.unpaid', { dates: rangeLabel(t, away) }) : t('workers.back.noGap')}
-      />
-      <BalanceAfter balance={balanceAs(afterComingBack(worker, day), file, today)} testID="balance-back" />
+      {!neverLeft && <DayField label={t('workers.back.firstDay')} value={picked} onChange={setPicked} />}
+      <SwitchField label={t('workers.back.neverLeft')} value={neverLeft} onChange={setNeverLeft} />
+      <Txt ink="secondary">
+        {away ? t('workers.back.unpaid', { dates: rangeLabel(t, away) }) : t('workers.back.noGap')}
+      </Txt>
+      {showsBalance && (
+        <BalanceAfter balance={balanceAs(afterComingBack(worker, day), file, today)} testID="balance-back" />
+      )}
     </Question>
   )
 }

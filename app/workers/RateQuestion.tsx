@@ -15,7 +15,7 @@ import { formatMoneyShort, type Paise } from '@/domain/money'
 import { reachesEarlierRates } from '@/domain/rates'
 import type { Worker } from '@/domain/records'
 import { currentRate } from '@/domain/wages'
-import { balanceAs, editedWorker, type WorkerFile } from '@/domain/workerEdits'
+import { balanceAs, type WorkerFile } from '@/domain/workerEdits'
 import { useToday } from '@/store/today'
 
 interface MeaningProps {
@@ -46,17 +46,19 @@ interface RateQuestionProps {
   file: WorkerFile
   /** The worker as the form has it, with the changed rate. */
   typed: Worker
+  /** The worker as an answer would save them. */
+  edit: (stored: Worker, rateFrom: Day | null) => Worker
   close: (answer: { from: Day | null } | null) => void
 }
 
 /** Asks whether a changed rate is a correction or a new rate. Neither is chosen for the farmer. */
-export function RateQuestion({ file, typed, close }: RateQuestionProps): ReactElement {
+export function RateQuestion({ file, typed, edit, close }: RateQuestionProps): ReactElement {
   const { t } = useTranslation()
   const today = useToday()
   const [meaning, setMeaning] = useState<'correction' | 'newRate' | null>(null)
   const [day, setDay] = useState(today)
   const amounts = { old: formatMoneyShort(currentRate(file.worker)), new: formatMoneyShort(currentRate(typed)) }
-  const balanceWith = (from: Day | null): Paise => balanceAs(editedWorker(file.worker, typed, from, today), file, today)
+  const balanceWith = (from: Day | null): Paise => balanceAs(edit(file.worker, from), file, today)
 
   const answer = {
     label: t('common.save'),

@@ -70,10 +70,11 @@ export function MainFields(props: FieldsProps): ReactElement {
   const { form, file, directory } = props
   const { t } = useTranslation()
   const { kind } = form.values
+  const today = useToday()
   const namesakes = namesakesIn(props)
   return (
     <Card>
-      {file && isKindLocked(file.worker, file.history) ? (
+      {file && isKindLocked(file.worker, file.history, today) ? (
         <Fact label={t('workers.kind')}>{t(`workerKinds.${kind}`)}</Fact>
       ) : (
         <Segments

@@ -6,55 +6,73 @@ import { RateQuestion } from '@/app/workers/RateQuestion'
 import type { WorkerForm } from '@/app/workers/useWorkerForm'
 import { explain } from '@/components/askToDelete'
 import { confirm, confirmDelete } from '@/components/ui/ask'
+import { standingOf } from '@/domain/accounts'
 import type { Day } from '@/domain/days'
-import { afterComingBack, afterLeaving } from '@/domain/rates'
+import { formatMoney } from '@/domain/money'
+import { afterLeaving } from '@/domain/rates'
 import type { Worker } from '@/domain/records'
 import { hasLeft } from '@/domain/roster'
-import { canDelete, editedWorker, rateNeedsAsking, type WorkerFile } from '@/domain/workerEdits'
+import {
+  balanceAs,
+  beforeReturn,
+  canDelete,
+  editedWorker,
+  rateNeedsAsking,
+  returnedWorker,
+  returnNeedsAsking,
+  type WorkerFile,
+} from '@/domain/workerEdits'
 import { changeWorker, deleteWorker } from '@/services/workers'
 import { present } from '@/store/overlays'
 import { currentDay } from '@/store/today'
 
-/** Something done on top of the form's edits, and its toast. */
-interface Step {
-  change: (worker: Worker) => Worker
-  message?: string
-}
+type Intent = 'save' | 'leave' | 'comeBack'
 
 /** What can be done to a saved worker. Leaving and coming back save the form's edits too, so none is lost. */
-export function useWorkerActions(
-  form: WorkerForm,
-  file: WorkerFile,
-): Record<'save' | 'leave' | 'comeBack' | 'remove', () => Promise<void>> {
+export function useWorkerActions(form: WorkerForm, file: WorkerFile): Record<Intent | 'remove', () => Promise<void>> {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const { id, name } = file.worker
 
-  function saveWith(askStep: (edited: WorkerFile) => Promise<Step | null>): Promise<void> {
+  async function askDayBack(typed: Worker, today: Day): Promise<Day | null> {
+    if (typed.kind !== 'annual') return today
+    const worker = beforeReturn(file.worker, editedWorker(file.worker, typed, null, today), today)
+    const showsBalance = !rateNeedsAsking(file, typed)
+    return present<Day>((close) => (
+      <ComingBackQuestion file={{ ...file, worker }} showsBalance={showsBalance} close={close} />
+    ))
+  }
+
+  // The day back is asked before the rate, whose choices each show a balance that depends on it.
+  function saveWith(intent: Intent): Promise<void> {
     return form.submit(async ({ worker: typed }, book) => {
+      const today = currentDay()
+      const returns = intent === 'comeBack' || returnNeedsAsking(file.worker, typed, today)
+      const backOn = returns ? await askDayBack(typed, today) : null
+      if (returns && !backOn) return null
+
+      function edit(stored: Worker, rateFrom: Day | null): Worker {
+        const edited = editedWorker(stored, typed, rateFrom, today)
+        return backOn ? returnedWorker(stored, edited, backOn, today) : edited
+      }
+
       const rate = rateNeedsAsking(file, typed)
-        ? await present<{ from: Day | null }>((close) => <RateQuestion file={file} typed={typed} close={close} />)
+        ? await present<{ from: Day | null }>((close) => (
+            <RateQuestion file={file} typed={typed} edit={edit} close={close} />
+          ))
         : { from: null }
       if (!rate) return null
-      const edit = (stored: Worker): Worker => editedWorker(stored, typed, rate.from, currentDay())
-      const step = await askStep({ ...file, worker: edit(file.worker) })
-      return (
-        step && { message: step.message, undo: await changeWorker(book, id, (stored) => step.change(edit(stored))) }
-      )
+      if (intent !== 'leave') {
+        const undo = await changeWorker(book, id, (stored) => edit(stored, rate.from), today)
+        return { message: returns ? t('workers.back.done', { name }) : undefined, undo }
+      }
+
+      const edited = { ...file, worker: edit(file.worker, rate.from) }
+      const lastDay = await present<Day>((close) => <LastDayQuestion file={edited} close={close} />)
+      if (!lastDay) return null
+      const undo = await changeWorker(book, id, (stored) => afterLeaving(edit(stored, rate.from), lastDay), today)
+      return { message: t('workers.leaving.done', { name }), undo }
     })
-  }
-
-  async function askLastDay(edited: WorkerFile): Promise<Step | null> {
-    const day = await present<Day>((close) => <LastDayQuestion file={edited} close={close} />)
-    return day ? { change: (worker) => afterLeaving(worker, day), message: t('workers.leaving.done', { name }) } : null
-  }
-
-  async function askDayBack(edited: WorkerFile): Promise<Step | null> {
-    const day =
-      edited.worker.kind === 'annual'
-        ? await present<Day>((close) => <ComingBackQuestion file={edited} close={close} />)
-        : currentDay()
-    return day ? { change: (worker) => afterComingBack(worker, day), message: t('workers.back.done', { name }) } : null
   }
 
   function closeWorkersScreens(): void {
@@ -66,24 +84,29 @@ export function useWorkerActions(
   async function offerLeaving(): Promise<void> {
     const [title, message] = [t('workers.deleting.blocked', { name }), t('workers.deleting.blockedWhy')]
     if (hasLeft(file.worker, currentDay())) await explain(title, message)
-    else if (await confirm({ title, message, label: t('workers.leaving.mark') })) await saveWith(askLastDay)
+    else if (await confirm({ title, message, label: t('workers.leaving.mark') })) await saveWith('leave')
   }
 
   function remove(): Promise<void> {
     if (!canDelete(file.history)) return offerLeaving()
     return form.finish(async (book) => {
       const count = file.history.daysMarked
-      const daysToo = count > 0 ? t('workers.deleting.daysToo', { count }) : undefined
-      if (!(await confirmDelete(t('workers.deleting.question', { name }), daysToo))) return null
+      const balance = balanceAs(file.worker, file, currentDay())
+      const losses = [
+        standingOf(balance) === 'due' && t('workers.deleting.stillDue', { amount: formatMoney(balance) }),
+        count > 0 && t('workers.deleting.daysToo', { count }),
+      ]
+      if (!(await confirmDelete(t('workers.deleting.question', { name }), losses.filter(Boolean).join('\n'))))
+        return null
       const undo = await deleteWorker(book, id)
       return { message: t('workers.deleting.done', { name }), undo, next: closeWorkersScreens }
     })
   }
 
   return {
-    save: () => saveWith(async () => ({ change: (worker) => worker })),
-    leave: () => saveWith(askLastDay),
-    comeBack: () => saveWith(askDayBack),
+    save: () => saveWith('save'),
+    leave: () => saveWith('leave'),
+    comeBack: () => saveWith('comeBack'),
     remove,
   }
 }

@@ -288,6 +288,14 @@ describe('a changed rate', () => {
   })
 })
 
+test.each([
+  [TODAY, 1],
+  ['2025-07-09', 0],
+])('a salary that started on %s leaves %i other kind to tap', async (startDate, choices) => {
+  await openEdit({ workers: [annual({ startDate })] }, /Ramu/)
+  expect(screen.queryAllByRole('radio', { name: 'Contract' })).toHaveLength(choices)
+})
+
 describe('leaving', () => {
   test('an annual worker earns nothing between the last day and coming back', async () => {
     const { disk } = await openEdit({ workers: [annual()] }, /Ramu/)
@@ -313,12 +321,52 @@ describe('leaving', () => {
     await seeIn('worker-ramu', '₹4,000.00')
   })
 
-  test('clearing the last day shows what the days since would earn', async () => {
-    const { disk } = await openEdit({ workers: [annual({ active: false, endDate: '2025-06-10' })] }, /Ramu/)
+  const gone = { workers: [annual({ active: false, endDate: '2025-06-10' })] }
+  const awayUntil = (lastDay) => [
+    { lastDay: '2025-06-10', ratePaise: rupees(73_000) },
+    { lastDay, ratePaise: 0 },
+  ]
+
+  test.each([
+    ['Save', null],
+    ['Save', '2026-03-31'],
+    ['Back at work', null],
+    ['Back at work', '2026-03-31'],
+  ])('%s with a last day of %s leaves the time away unpaid', async (button, endDate) => {
+    const { disk } = await openEdit(gone, /Ramu/)
+    await (endDate ? pickDay('Last day', endDate) : tap('Clear: Last day'))
+    expect(screen.queryByTestId('balance-after')).toBeNull()
+    await tap(button)
+    await seeIn('balance-back', '₹2,200.00 due')
+    await tap('Back at work')
+    expect(await disk.rows('workers')).toEqual([annual({ endDate, earlierRates: awayUntil('2025-07-09') })])
+  })
+
+  test('one who never left is paid without a break', async () => {
+    const { disk } = await openEdit(gone, /Ramu/)
     await tap('Clear: Last day')
-    await seeIn('balance-after', '₹8,000.00 due')
     await tap('Save')
+    await tap('Never left')
+    await seeIn('balance-back', '₹8,000.00 due')
+    await tap('Back at work')
     expect(await disk.rows('workers')).toEqual([annual()])
+  })
+
+  test('coming back at another salary shows balances without the time away', async () => {
+    await openEdit(gone, /Ramu/)
+    await tap('Clear: Last day')
+    await type('Yearly salary', '146000')
+    await tap('Save')
+    await tap('Back at work')
+    await seeIn('balance-corrected', '₹4,400.00 due')
+    await seeIn('balance-new-rate', '₹2,400.00 due')
+  })
+
+  test('the same salary before time away is not offered for deleting', async () => {
+    await openEdit({ workers: [annual({ earlierRates: awayUntil('2025-06-30') })] }, /Ramu/)
+    await tap(/₹73,000 a year/)
+    await see('Earlier rate')
+    expect(screen.queryByRole('button', { name: 'Delete' })).toBeNull()
   })
 
   test('saves what was typed in the form too', async () => {
@@ -343,12 +391,28 @@ describe('deleting', () => {
     expect(await disk.rows('workers')).toMatchObject([{ active: false }])
   })
 
+  test('says what salary is still due', async () => {
+    await openEdit({ workers: [annual()] }, /Ramu/)
+    await tap('Delete worker')
+    await see('₹8,000.00 is still due. It will no longer show anywhere.')
+  })
+
+  test('of one whose last day has passed does not offer leaving', async () => {
+    await openEdit({
+      workers: [{ ...sunita, endDate: '2025-07-01' }],
+      workerPayments: [aPayment({ workerId: 'sunita' })],
+    })
+    await tap('Delete worker')
+    await control('OK')
+    expect(screen.queryByRole('button', { name: 'Mark as left' })).toBeNull()
+  })
+
   test('says how many days go too, closes the worker’s screens, and can be undone', async () => {
     const { disk } = await openEdit({ workers: [sunita], attendance: daysOn('2025-07-08', '2025-07-09') })
     const before = await disk.dump()
     await type('Name', 'Sunit')
     await tap('Delete worker')
-    await see('2 days of attendance go too, with their wages.')
+    await see(/₹800.00 is still due.*\s2 days of attendance go too, with their wages/)
     await tap('Delete')
     await see('No workers yet')
     expect(screen.queryByTestId('back', { includeHiddenElements: true })).toBeNull()

@@ -40,7 +40,7 @@ test('the balance shown before a change of rate is the balance after saving it',
         const file = (await book.read((db) => readWorkerFile(db, worker.id, TODAY)))!
         const edit = (stored) => editedWorker(stored, { ...workerOf(kind, pay), id: worker.id }, from, TODAY)
         const shown = balanceAs(edit(file.worker), file, TODAY)
-        await changeWorker(book, worker.id, edit)
+        await changeWorker(book, worker.id, edit, TODAY)
         expect(await balances(book)).toEqual([shown])
       }
     }),
@@ -75,14 +75,14 @@ test.each([
   const { book, disk } = await openTestBook({ workers: [aWorker({ id: 'w' })], ...records })
   const before = await disk.dump()
   await expect(deleteWorker(book, 'w')).rejects.toThrow('stays')
-  await expect(changeWorker(book, 'w', () => ({ ...workerOf('annual', 100), id: 'w' }))).rejects.toThrow('kind')
+  await expect(changeWorker(book, 'w', () => ({ ...workerOf('annual', 100), id: 'w' }), TODAY)).rejects.toThrow('kind')
   expect(await disk.dump()).toEqual(before)
 })
 
 test('absences do not lock the kind, and go when it changes', async () => {
   const attendance = [aDay({ workerId: 'w', status: 'absent' })]
   const { book, disk } = await openTestBook({ workers: [aWorker({ id: 'w' })], attendance })
-  await changeWorker(book, 'w', () => ({ ...workerOf('annual', 100), id: 'w' }))
+  await changeWorker(book, 'w', () => ({ ...workerOf('annual', 100), id: 'w' }), TODAY)
   expect(await disk.dump()).toMatchObject({ workers: [{ kind: 'annual' }], attendance: [] })
 })
 
