@@ -85,17 +85,18 @@ export interface WorkerDay extends Omit<DayFacts, 'records'> {
   worker: Worker
   /** Someone who was absent starts with the main work of those who came, ready for a tap on Present. */
   mark: Mark
+  lastWages: readonly LastWage[]
 }
 
 export async function readWorkerDay(db: Reader, workerId: string, date: Day): Promise<WorkerDay | null> {
-  const { directory, workers, records } = await readDayFacts(db, date)
+  const [{ directory, workers, records }, lastWages] = await Promise.all([readDayFacts(db, date), selectLastWages(db)])
   const worker = workers.find(({ id }) => id === workerId)
   if (!worker) return null
   const own = markOf(records.find((record) => record.workerId === workerId))
-  if (hasWorked(own)) return { directory, workers, worker, mark: own }
+  if (hasWorked(own)) return { directory, workers, lastWages, worker, mark: own }
   const choices = choicesOf(directory)
   const others = commonestWork(records.filter(hasWorked).map((record) => repeated(choices, record)))
-  return { directory, workers, worker, mark: { ...own, ...others } }
+  return { directory, workers, lastWages, worker, mark: { ...own, ...others } }
 }
 
 /** Null, with nothing written, when the day was worked at no category. */

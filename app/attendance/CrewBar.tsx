@@ -5,38 +5,14 @@ import { StyleSheet, View } from 'react-native'
 import { askCrewWage } from '@/app/attendance/sheetDialogs'
 import type { SheetActions } from '@/app/attendance/useSheetActions'
 import { pickPlace } from '@/components/PlaceSelector'
-import { Icon } from '@/components/ui/Icon'
-import type { IconName } from '@/components/ui/icons'
-import { Touch } from '@/components/ui/Touch'
-import { Txt } from '@/components/ui/Txt'
+import { LastWageOffer } from '@/components/work/LastWageOffer'
+import { Tile } from '@/components/work/Tile'
 import { WorkChips } from '@/components/work/WorkChips'
-import { colors, radii, sizes, space, tones } from '@/constants/tokens'
+import { space } from '@/constants/tokens'
 import type { Work } from '@/domain/marks'
-import { formatMoneyShort } from '@/domain/money'
 import { placeLabel } from '@/i18n/labels'
 import { rateLabel } from '@/i18n/workerLabels'
 import type { SheetFacts } from '@/services/attendance'
-
-interface TileProps {
-  label: string
-  icon: IconName
-  /** `empty` is something optional that is not set yet; `action` marks many rows at once. */
-  look: 'empty' | 'set' | 'action'
-  testID?: string
-  onPress: () => void
-}
-
-function Tile({ label, icon, look, ...touch }: TileProps): ReactElement {
-  const tone = look === 'empty' ? 'slate' : 'teal'
-  return (
-    <Touch {...touch} aria-label={label} style={[styles.tile, styles[look]]}>
-      <Icon name={icon} size={sizes.iconSmall} color={tones[tone].ink} />
-      <Txt variant="label" ink={tone} style={styles.label}>
-        {label}
-      </Txt>
-    </Touch>
-  )
-}
 
 interface CrewBarProps {
   facts: SheetFacts
@@ -48,7 +24,6 @@ interface CrewBarProps {
 export const CrewBar = memo(function CrewBar({ facts, crew, actions }: CrewBarProps): ReactElement {
   const { t } = useTranslation()
   const { directory, lastWages, lastTime } = facts
-  const lastWage = lastWages.find(({ categoryId }) => categoryId === crew.categoryId)?.ratePaise
 
   function change(chosen: Partial<Work> | null): void {
     if (chosen) actions.changeCrew(chosen)
@@ -79,14 +54,12 @@ export const CrewBar = memo(function CrewBar({ facts, crew, actions }: CrewBarPr
           onPress={async () => change(await askCrewWage(crew.ratePaise))}
         />
       </View>
-      {lastWage && crew.ratePaise === null ? (
-        <Tile
-          label={t('attendance.sheet.useLastWage', { amount: formatMoneyShort(lastWage) })}
-          icon="clock"
-          look="empty"
-          onPress={() => change({ ratePaise: lastWage })}
-        />
-      ) : null}
+      <LastWageOffer
+        lastWages={lastWages}
+        categoryId={crew.categoryId}
+        hasWage={crew.ratePaise !== null}
+        onUse={(ratePaise) => change({ ratePaise })}
+      />
       <View style={styles.line}>
         {lastTime.length > 0 && (
           <Tile label={t('attendance.sheet.sameAsLast')} icon="repeat" look="action" onPress={actions.sameAsLastTime} />
@@ -102,19 +75,4 @@ const GAP = space.xs + space.xxs
 const styles = StyleSheet.create({
   bar: { gap: GAP },
   line: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP },
-  tile: {
-    flexGrow: 1,
-    maxWidth: '100%',
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: GAP,
-    paddingHorizontal: space.sm,
-    borderRadius: radii.chip,
-    borderWidth: sizes.hairline,
-  },
-  empty: { borderStyle: 'dashed', borderColor: colors.outline },
-  set: { borderColor: tones.teal.ink, backgroundColor: colors.card },
-  action: { borderColor: tones.teal.border, backgroundColor: tones.teal.wash },
-  label: { flexShrink: 1 },
 })

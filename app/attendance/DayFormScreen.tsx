@@ -17,7 +17,7 @@ import { joined } from '@/i18n/labels'
 import { namesakeMark } from '@/i18n/workerLabels'
 import { readWorkerDay, saveWorkerDay, type WorkerDay } from '@/services/attendance'
 
-function DayForm({ worker, workers, directory, mark, date }: WorkerDay & { date: Day }): ReactElement {
+function DayForm({ worker, workers, directory, lastWages, mark, date }: WorkerDay & { date: Day }): ReactElement {
   const { t } = useTranslation()
   const form = useForm({
     initial: () => ({ ...workValues(mark), status: mark.status, date }),
@@ -29,8 +29,9 @@ function DayForm({ worker, workers, directory, mark, date }: WorkerDay & { date:
 
   const save = (): Promise<void> =>
     form.submit(async (record, book) => {
-      const undo = await saveWorkerDay(book, { workerId: worker.id, date, mark: record }, newId)
-      return undo ? { message: t('attendance.sheet.saved'), undo } : { complaint: t('attendance.sheet.workMissing') }
+      const saved = await saveWorkerDay(book, { workerId: worker.id, date, mark: record }, newId)
+      // No Undo: it would lie over the month sheet's cells and take the next tap. The cell itself corrects the day.
+      return saved ? { message: t('attendance.sheet.saved') } : { complaint: t('attendance.sheet.workMissing') }
     })
 
   return (
@@ -53,6 +54,7 @@ function DayForm({ worker, workers, directory, mark, date }: WorkerDay & { date:
             worker={worker}
             date={date}
             directory={directory}
+            lastWages={lastWages}
             values={values}
             problems={form.problems}
             onChange={form.set}

@@ -70,6 +70,7 @@ function RowDialog({ worker, mark, facts, close }: RowDialogProps): ReactElement
         worker={worker}
         date={date}
         directory={facts.directory}
+        lastWages={facts.lastWages}
         values={values}
         problems={tried && !parsed.ok ? parsed.problems : {}}
         onChange={(change) => setValues((old) => ({ ...old, ...change }))}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 
 import { askWhoMoves } from '@/app/attendance/askWhoMoves'
 import { askRowWork } from '@/app/attendance/sheetDialogs'
+import type { DatedSheet } from '@/app/attendance/useSheetForm'
 import {
   allPresent,
   changeRows,
@@ -14,12 +15,12 @@ import {
   type SheetRow,
 } from '@/domain/attendanceSheet'
 import type { AttendanceStatus } from '@/domain/choices'
-import type { Day } from '@/domain/days'
 import type { Work } from '@/domain/marks'
 import { useBook } from '@/hooks/useBook'
 import { useSteady } from '@/hooks/useSteady'
 import { readSheet, type SheetFacts } from '@/services/attendance'
 import { showToast } from '@/store/toasts'
+import { currentDay } from '@/store/today'
 
 export interface SheetActions {
   setStatus: (workerId: string, status: AttendanceStatus) => void
@@ -33,7 +34,7 @@ interface Standing {
   /** Undefined until the day that the sheet shows has been read. */
   facts: SheetFacts | undefined
   sheet: Sheet
-  set: (change: (sheet: Sheet) => Sheet & { date: Day }) => void
+  set: (change: (sheet: DatedSheet) => DatedSheet) => void
 }
 
 /** The actions never change, so a mark redraws its own row and the totals, and nothing else. */
@@ -43,9 +44,14 @@ export function useSheetActions(standing: Standing): SheetActions {
   const latest = useSteady(() => standing)
 
   return useMemo(() => {
-    // Marks take their date with them, so midnight cannot move them to another day.
+    // Marks take their date with them, so midnight cannot move them to another day. With none, today moves on.
     function edit(change: (day: SavedDay, sheet: Sheet) => Sheet, facts = latest().facts): void {
-      if (facts) latest().set((sheet) => ({ ...change(facts.day, sheet), date: facts.day.date }))
+      if (!facts) return
+      latest().set((sheet) => {
+        const changed = change(facts.day, sheet)
+        const unmarkedDate = sheet.date === currentDay() ? null : sheet.date
+        return { ...changed, date: changed.changes.length > 0 ? facts.day.date : unmarkedDate }
+      })
     }
 
     /** A category that was added a moment ago is in the book before it is on the screen. */

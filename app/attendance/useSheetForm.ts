@@ -1,3 +1,4 @@
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { ask } from '@/components/ui/ask'
@@ -10,15 +11,15 @@ import { useForm, type Form } from '@/hooks/useForm'
 import { useSteady } from '@/hooks/useSteady'
 import { dayLabel } from '@/i18n/dates'
 import { saveSheet } from '@/services/attendance'
-import { useToday } from '@/store/today'
+import { currentDay, useToday } from '@/store/today'
 
-interface SheetValues extends Sheet {
-  /** Null follows today, past midnight too, until something is done on the sheet. */
+export interface DatedSheet extends Sheet {
+  /** Null follows today, past midnight too, while the sheet has no marks. */
   date: Day | null
 }
 
 interface SheetForm {
-  form: Form<SheetValues, { date: Day }>
+  form: Form<DatedSheet, { date: Day }>
   date: Day
   save: () => void
   changeDate: (date: Day) => void
@@ -27,7 +28,7 @@ interface SheetForm {
 export function useSheetForm(openedOn: Day | undefined, onWorkMissing: () => void): SheetForm {
   const { t } = useTranslation()
   const today = useToday()
-  const form = useForm<SheetValues, { date: Day }>({
+  const form = useForm<DatedSheet, { date: Day }>({
     initial: () => ({ date: openedOn ?? null, crew: NO_WORK, changes: [] }),
     labels: { date: t('common.date') },
     parse: (values, source) => parseSheetDate({ date: values.date ?? today }, source),
@@ -36,10 +37,22 @@ export function useSheetForm(openedOn: Day | undefined, onWorkMissing: () => voi
   })
   const date = form.values.date ?? today
 
+  // A wage is for its own day, so it stays behind when the farmer or midnight moves the sheet on.
+  const [wageDay, setWageDay] = useState(date)
+  if (wageDay !== date) {
+    setWageDay(date)
+    form.set(({ crew }) => ({ crew: { ...crew, ratePaise: null } }))
+  }
+
   function save(next?: () => void): Promise<void> {
     return form.submit(async (record, book) => {
       const undo = await saveSheet(book, record.date, form.values, newId)
-      if (undo) return { message: t('attendance.sheet.saved'), undo, next }
+      const message =
+        record.date === currentDay()
+          ? t('attendance.sheet.saved')
+          : t('attendance.sheet.savedFor', { date: dayLabel(t, record.date) })
+      // When the sheet stays open, Undo would lie over the next day's rows and take a tap meant for them.
+      if (undo) return next ? { message, next } : { message, undo }
       onWorkMissing()
       return { complaint: t('attendance.sheet.workMissing') }
     })
@@ -47,8 +60,8 @@ export function useSheetForm(openedOn: Day | undefined, onWorkMissing: () => voi
 
   const changeDate = useSteady(async (to: Day) => {
     if (to === date) return
-    // A wage is for its own day. The work and place stay, for catching up several days of one job.
-    const crew = { ...form.values.crew, ratePaise: null }
+    // The work and place stay, for catching up several days of one job.
+    const { crew } = form.values
     const go = (): void => form.reset({ date: to === today ? null : to, crew, changes: [] })
     if (!form.dirty) return go()
     const answer = await ask({

@@ -4,16 +4,18 @@ import { useTranslation } from 'react-i18next'
 import { Field } from '@/components/forms/Field'
 import { AmountField } from '@/components/forms/TextField'
 import { PlaceSelector } from '@/components/PlaceSelector'
+import { LastWageOffer } from '@/components/work/LastWageOffer'
 import { WorkChips } from '@/components/work/WorkChips'
 import type { Day } from '@/domain/days'
 import type { Work } from '@/domain/marks'
-import { formatMoneyShort } from '@/domain/money'
+import { amountText, formatMoneyShort } from '@/domain/money'
 import type { FormValues, Problems } from '@/domain/parse/parser'
 import type { Worker } from '@/domain/records'
 import { rateOn } from '@/domain/wages'
 import type { Directory } from '@/i18n/labels'
+import type { SheetFacts } from '@/services/attendance'
 
-interface WorkFieldsProps {
+interface WorkFieldsProps extends Pick<SheetFacts, 'lastWages'> {
   worker: Worker
   date: Day
   directory: Directory
@@ -23,7 +25,8 @@ interface WorkFieldsProps {
 }
 
 /** One person's work, place and wage on one day. */
-export function WorkFields({ worker, date, directory, values, problems, onChange }: WorkFieldsProps): ReactElement {
+export function WorkFields(props: WorkFieldsProps): ReactElement {
+  const { worker, date, directory, lastWages, values, problems, onChange } = props
   const { t } = useTranslation()
   return (
     <>
@@ -42,6 +45,12 @@ export function WorkFields({ worker, date, directory, values, problems, onChange
         value={values.ratePaise}
         problem={problems.ratePaise}
         onChange={(ratePaise) => onChange({ ratePaise })}
+      />
+      <LastWageOffer
+        lastWages={lastWages}
+        categoryId={values.categoryId}
+        hasWage={values.ratePaise !== ''}
+        onUse={(wage) => onChange({ ratePaise: amountText(wage) })}
       />
     </>
   )

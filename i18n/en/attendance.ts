@@ -35,6 +35,7 @@ export const attendance = {
     heads: '{{heads}} at work',
     bill: 'Wages {{amount}}',
     saved: 'Attendance saved',
+    savedFor: 'Attendance saved for {{date}}',
     leftButMarked: 'Left, but marked on this day',
     forWhom: '{{change}}: for whom?',
     usualRate: 'Usual rate',

@@ -37,6 +37,7 @@ export const attendance: typeof english = {
     heads: '{{heads}} काम पर',
     bill: 'मज़दूरी {{amount}}',
     saved: 'हाज़िरी सेव हो गई',
+    savedFor: '{{date}} की हाज़िरी सेव हो गई',
     leftButMarked: 'काम छोड़ दिया, पर इस दिन हाज़िरी है',
     forWhom: '{{change}}: किनके लिए?',
     usualRate: 'रोज़ की मज़दूरी',

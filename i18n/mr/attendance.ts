@@ -37,6 +37,7 @@ export const attendance: typeof english = {
     heads: '{{heads}} कामावर',
     bill: 'मजुरी {{amount}}',
     saved: 'हजेरी सेव्ह झाली',
+    savedFor: '{{date}} ची हजेरी सेव्ह झाली',
     leftButMarked: 'काम सोडले, पण या दिवशी हजेरी आहे',
     forWhom: '{{change}}: कोणासाठी?',
     usualRate: 'रोजची मजुरी',

@@ -126,6 +126,18 @@ test('the wage last used for a category is offered, and applies only when tapped
   await seeIn('wage-bill', '₹650')
 })
 
+test.each([
+  ['a row', ['Attendance', 'Babu']],
+  ['the day form', ['Workers', 'Month sheet', 'Babu · 10 Jul · Present']],
+])('the wage last used is offered in %s too', async (_, way) => {
+  const earlier = aDay({ workerId: 'asha', date: YESTERDAY, categoryId: 'spraying', ratePaise: rupees(650) })
+  await openApp({ records: { workers, attendance: [earlier, aDay({ workerId: 'babu' })] } })
+  for (const name of way) await tap(name)
+  await tap('Spraying')
+  await tap('Use ₹650, as last time')
+  await seeIn('day-pay', '₹650.00')
+})
+
 test('tapping a row changes that one person’s work and wage, and refuses a wage that is unclear', async () => {
   const { disk } = await openSheet()
   await tap('Weeding')
@@ -165,6 +177,7 @@ test('changing the date with unsaved marks asks first, and can stay, save or dro
   await tap('Earlier')
   await tap('Save, then change the date')
   await seeIn('sheet-date', 'Wed, 9 Jul')
+  expect(screen.queryByText('Undo')).toBeNull()
   expect(await saved(disk)).toContain('asha present weeding')
 
   await mark('babu', 'Present')
@@ -172,6 +185,7 @@ test('changing the date with unsaved marks asks first, and can stay, save or dro
   await tap('Change the date without saving')
   await mark('chanda', 'Half day')
   await tap('Save')
+  await see('Attendance saved for 20 May 2025')
   expect(await saved(disk, YESTERDAY)).toEqual([])
   expect(await saved(disk, '2025-05-20')).toEqual(['asha absent', 'babu absent', 'chanda half weeding'])
 })
@@ -216,6 +230,19 @@ test('past midnight an untouched sheet moves to the new day, and a marked one st
   await mark('asha', 'Present')
   await setToday('2025-07-12')
   await seeIn('sheet-date', 'Fri, 11 Jul')
+})
+
+test('a sheet with work chosen but no marks moves on at midnight, without the day’s wage', async () => {
+  const { disk } = await openSheet()
+  await tap('Weeding')
+  await setWage('600')
+  await mark('asha', 'Present')
+  await mark('asha', 'Absent')
+  await setToday('2025-07-11')
+  await wait()
+  await mark('babu', 'Present')
+  await tap('Save')
+  expect(await saved(disk, '2025-07-11')).toContain('babu present weeding')
 })
 
 test('a failed write says so and keeps the marks', async () => {
@@ -284,6 +311,7 @@ describe('the month sheet', () => {
     await type('Day’s wage', '450')
     await tap('Save')
     await seeIn(`heads-${YESTERDAY}`, '2')
+    expect(screen.queryByText('Undo')).toBeNull()
     await seeIn('month-total', '2.5 daysWages ₹1,050')
     expect(await saved(disk, YESTERDAY)).toEqual(['asha present weeding', 'babu present weeding 450'])
 

@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { Tile } from '@/components/work/Tile'
+import { formatMoneyShort, type Paise } from '@/domain/money'
+import type { SheetFacts } from '@/services/attendance'
+
+interface LastWageOfferProps extends Pick<SheetFacts, 'lastWages'> {
+  categoryId: string | null
+  hasWage: boolean
+  onUse: (wage: Paise) => void
+}
+
+/** Offers the day's wage last used for this work, while none is set. */
+export function LastWageOffer({ lastWages, categoryId, hasWage, onUse }: LastWageOfferProps): ReactElement | null {
+  const { t } = useTranslation()
+  const wage = lastWages.find((last) => last.categoryId === categoryId)?.ratePaise
+  if (!wage || hasWage) return null
+  const label = t('attendance.sheet.useLastWage', { amount: formatMoneyShort(wage) })
+  return <Tile label={label} icon="clock" look="empty" onPress={() => onUse(wage)} />
+}
