@@ -82,17 +82,17 @@ function signedBalance({ t }: Context, ledger: WorkerLedger, caption: string): H
   </div>`
 }
 
-/** One worker's pages. They are made from that worker's ledger alone. */
-export function statementSection(context: Context, ledger: WorkerLedger, period: NamedPeriod): Html {
+/** One worker's pages, made from that worker's ledger alone. `name` tells them from any namesake. */
+export function statementSection(context: Context, name: string, ledger: WorkerLedger, period: NamedPeriod): Html {
   const { t } = context
   const { worker } = ledger
-  const caption = joined(worker.name, periodWithDates(t, period))
+  const caption = joined(name, periodWithDates(t, period))
   const about = joined(
     t(`workerKinds.${worker.kind}`),
     t('workers.since', { date: dayLabel(t, worker.startDate) }),
     worker.phone,
   )
-  return html`${letterhead(context, { kind: t('documents.statement'), title: worker.name, about, period })}
+  return html`${letterhead(context, { kind: t('documents.statement'), title: name, about, period })}
     ${figures(statementFigures(t, ledger))}
     ${ledger.lines.length > 0 ? linesTable(context, ledger, caption) : noEntries(t)}
     <div class="together">${totalsTables(context, ledger)}${signedBalance(context, ledger, caption)}</div>`

@@ -9,6 +9,7 @@ import { daysLabel, joined, workLabelOf } from '@/i18n/labels'
 /** The statement without its lines, for a worker whose phone cannot open a PDF. */
 export function statementMessage(
   { t, directory }: Pick<Context, 't' | 'directory'>,
+  name: string,
   ledger: WorkerLedger,
   period: NamedPeriod,
 ): string {
@@ -17,7 +18,7 @@ export function statementMessage(
   )
   const modes = ledger.byMode.map(({ mode, paidPaise }) => `${t(`modes.${mode}`)} ${formatMoney(paidPaise)}`)
   const paragraphs = [
-    [joined(ledger.worker.name, t('documents.statement')), periodWithDates(t, period)],
+    [joined(name, t('documents.statement')), periodWithDates(t, period)],
     statementFigures(t, ledger).map(({ label, value }) => `${label}: ${value}`),
     [joined(...days), joined(...modes), ledger.lines.length === 0 && t('common.noEntries')],
   ]

@@ -32,6 +32,11 @@ export function namesakeMark(t: Translate, worker: Worker, everyone: readonly Wo
   return joined(mark, alike.length > 1 && t('workers.number', { number }))
 }
 
+/** The name, and for a namesake what tells them apart. */
+export function workerLabel(t: Translate, worker: Worker, everyone: readonly Worker[]): string {
+  return joined(worker.name, namesakeMark(t, worker, everyone))
+}
+
 /** ₹400 a day, and for a namesake what tells them apart. */
 export function workerCaption(t: Translate, worker: Worker, everyone: readonly Worker[]): string {
   return joined(rateLabel(t, worker.kind, currentRate(worker)), namesakeMark(t, worker, everyone))

@@ -59,6 +59,7 @@ export interface LedgerPage {
   totals: LedgerTotals | null
   openingId: string | null
   directory: Directory
+  everyone: readonly Worker[]
 }
 
 async function readLatest(db: Reader, worker: Worker, view: LedgerView, today: Day): Promise<WorkerLedger> {
@@ -75,7 +76,8 @@ export async function readLedgerPage(
   view: LedgerView,
   today: Day,
 ): Promise<LedgerPage | null> {
-  const worker = (await db.list('workers')).find(({ id }) => id === workerId)
+  const everyone = await db.list('workers')
+  const worker = everyone.find(({ id }) => id === workerId)
   if (!worker) return null
   const [account, latest, totals, openingId, directory] = await Promise.all([
     readAccount(db, worker, today),
@@ -84,5 +86,5 @@ export async function readLedgerPage(
     findOpeningId(db, workerId),
     readDirectory(db),
   ])
-  return { account, latest, hasEarlier: latest.period.from > view.period.from, totals, openingId, directory }
+  return { account, latest, hasEarlier: latest.period.from > view.period.from, totals, openingId, directory, everyone }
 }

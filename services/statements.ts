@@ -15,6 +15,7 @@ import { untilToday, type NamedPeriod } from '@/domain/periods'
 import type { Worker } from '@/domain/records'
 import { countFixedLines, latestSeason } from '@/domain/statements'
 import { translator } from '@/i18n/translator'
+import { workerLabel } from '@/i18n/workerLabels'
 import { byWorker, readAccounts } from '@/services/accounts'
 import { readDirectory } from '@/services/directory'
 import { readLedger, readLedgerTotals } from '@/services/ledger'
@@ -80,12 +81,14 @@ export function statementWriter(choice: StatementChoice): WritePaper {
     if (isTooLong(rows)) return 'tooLong'
     const context = await readContext(db, job)
     const covered = untilToday(period, job.today)
+    const everyone = await db.list('workers')
+    const nameOf = (one: Worker): string => workerLabel(context.t, one, everyone)
     const sections: Html[] = []
     for (const one of workers) {
-      sections.push(statementSection(context, await readLedger(db, one, covered, job.today), covered))
+      sections.push(statementSection(context, nameOf(one), await readLedger(db, one, covered, job.today), covered))
       job.onProgress(sections.length / workers.length)
     }
-    return statementPaper(context, worker?.name ?? context.t('documents.allWorkers'), covered, sections)
+    return statementPaper(context, worker ? nameOf(worker) : context.t('documents.allWorkers'), covered, sections)
   }
 }
 
@@ -95,6 +98,11 @@ export async function readStatementMessage(
   period: NamedPeriod,
   { language, today }: { language: Language; today: Day },
 ): Promise<string> {
-  const [directory, ledger] = await Promise.all([readDirectory(db), readLedger(db, worker, period, today)])
-  return statementMessage({ t: translator(language), directory }, ledger, untilToday(period, today))
+  const [directory, everyone, ledger] = await Promise.all([
+    readDirectory(db),
+    db.list('workers'),
+    readLedger(db, worker, period, today),
+  ])
+  const t = translator(language)
+  return statementMessage({ t, directory }, workerLabel(t, worker, everyone), ledger, untilToday(period, today))
 }

@@ -14,7 +14,7 @@ import { hasWorked, lacksWork, markPay } from '@/domain/marks'
 import { formatMoneyShort } from '@/domain/money'
 import { rateOn } from '@/domain/wages'
 import { joined, placeLabel, workLabelOf } from '@/i18n/labels'
-import { namesakeMark, rateLabel } from '@/i18n/workerLabels'
+import { rateLabel, workerLabel } from '@/i18n/workerLabels'
 import type { SheetFacts } from '@/services/attendance'
 
 interface MarkRowProps extends SheetRow {
@@ -27,7 +27,7 @@ export const MarkRow = memo(function MarkRow({ worker, mark, facts, actions }: M
   const { t } = useTranslation()
   const { directory, day } = facts
   const worked = hasWorked(mark)
-  const name = joined(worker.name, namesakeMark(t, worker, facts.workers))
+  const name = workerLabel(t, worker, facts.workers)
   const pay = formatMoneyShort(markPay(worker, day.date, mark))
   const work = workLabelOf(t, directory, mark.categoryId) || t('attendance.sheet.chooseWork')
   const caption = worked ? joined(work, placeLabel(directory, mark)) : rateLabel(t, 'daily', rateOn(worker, day.date))

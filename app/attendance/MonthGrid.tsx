@@ -7,8 +7,7 @@ import { DaysLine, WorkerLine } from '@/app/attendance/MonthLines'
 import { useSidewaysScroll } from '@/app/attendance/useSidewaysScroll'
 import type { Day } from '@/domain/days'
 import type { MonthRow } from '@/domain/monthSheet'
-import { joined } from '@/i18n/labels'
-import { namesakeMark } from '@/i18n/workerLabels'
+import { workerLabel } from '@/i18n/workerLabels'
 import type { MonthFacts } from '@/services/monthSheet'
 
 const keyOf = ({ worker }: MonthRow): string => worker.id
@@ -49,7 +48,7 @@ export function MonthGrid({ rows, columns, workers, textScale }: MonthFacts & { 
           renderItem={({ item }) => (
             <WorkerLine
               row={item}
-              name={joined(item.worker.name, namesakeMark(t, item.worker, workers))}
+              name={workerLabel(t, item.worker, workers)}
               band={band}
               columns={columns}
               onOpen={openDay}

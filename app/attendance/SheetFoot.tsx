@@ -10,6 +10,7 @@ import { Row } from '@/components/ui/Row'
 import { space } from '@/constants/tokens'
 import { markPay } from '@/domain/marks'
 import { joined, workLabelOf } from '@/i18n/labels'
+import { workerLabel } from '@/i18n/workerLabels'
 import type { SheetFacts } from '@/services/attendance'
 
 /** Under the rows: those who count in the bill without being listed, and the ways to add to the sheet. */
@@ -23,7 +24,7 @@ export const SheetFoot = memo(function SheetFoot({ facts }: { facts: SheetFacts 
       {hidden.map(({ worker, mark }) => (
         <Row
           key={worker.id}
-          title={worker.name}
+          title={workerLabel(t, worker, facts.workers)}
           caption={joined(t(`statuses.${mark.status}`), workLabelOf(t, facts.directory, mark.categoryId))}
           trailing={<Money amount={markPay(worker, date, mark)} />}
           onPress={() => navigation.navigate('DayForm', { workerId: worker.id, date })}

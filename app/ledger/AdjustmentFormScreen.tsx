@@ -33,7 +33,7 @@ import { useForm } from '@/hooks/useForm'
 import { useQueryOnce } from '@/hooks/useQuery'
 import { dayLabel } from '@/i18n/dates'
 import { joined } from '@/i18n/labels'
-import { namesakeMark } from '@/i18n/workerLabels'
+import { workerLabel } from '@/i18n/workerLabels'
 import { deleteAdjustment, readAdjustmentStart, recordAdjustment, type AdjustmentStart } from '@/services/adjustments'
 import { currentDay, useToday } from '@/store/today'
 
@@ -90,7 +90,7 @@ function AdjustmentForm(props: AdjustmentStart & { newKind: AdjustmentKind }): R
       form={form}
       accent="teal"
       title={adjustment && !isOpening(kind) ? t(`adjustmentKinds.${kind}`) : words.title}
-      subtitle={joined(worker.name, namesakeMark(t, worker, everyone))}
+      subtitle={workerLabel(t, worker, everyone)}
       actions={
         adjustment ? [{ label: t('common.delete'), icon: 'delete', onPress: () => remove(adjustment) }] : undefined
       }

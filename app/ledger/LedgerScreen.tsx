@@ -17,6 +17,7 @@ import { PAGE_SIZE } from '@/constants/limits'
 import { space } from '@/constants/tokens'
 import { periodAround, type NamedPeriod } from '@/domain/periods'
 import { useQuery } from '@/hooks/useQuery'
+import { namesakeMark } from '@/i18n/workerLabels'
 import { readLedgerPage } from '@/services/ledger'
 import { useToday } from '@/store/today'
 
@@ -31,7 +32,7 @@ export function LedgerScreen({ route, navigation }: RouteProps<'Ledger'>): React
   const page = useQuery(readLedgerPage, workerId, { period, leastLines, withTotals: totalsAsked || !isAllTime }, today)
   if (!page) return <PendingScreen record={page} accent="teal" title={t('common.ledger')} />
 
-  const { account, latest, hasEarlier, totals, openingId, directory } = page
+  const { account, latest, hasEarlier, totals, openingId, directory, everyone } = page
   const { worker } = latest
 
   function showPeriod(chosen: NamedPeriod): void {
@@ -82,6 +83,7 @@ export function LedgerScreen({ route, navigation }: RouteProps<'Ledger'>): React
     <Screen
       accent="teal"
       title={worker.name}
+      subtitle={namesakeMark(t, worker, everyone)}
       scroll={false}
       testID="ledger"
       actions={[

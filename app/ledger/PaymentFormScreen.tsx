@@ -23,7 +23,7 @@ import { useForm } from '@/hooks/useForm'
 import { useQueryOnce } from '@/hooks/useQuery'
 import { dayLabel } from '@/i18n/dates'
 import { joined } from '@/i18n/labels'
-import { namesakeMark } from '@/i18n/workerLabels'
+import { workerLabel } from '@/i18n/workerLabels'
 import { deletePayment, readPaymentStart, recordPayments, type PaymentStart } from '@/services/payments'
 import { currentDay } from '@/store/today'
 
@@ -60,7 +60,9 @@ function PaymentForm(start: PaymentStart & Pick<Routes['PaymentForm'], 'typed'>)
 
   const save = (): Promise<void> =>
     form.submit(async (record, book) => {
-      const undo = await recordPayments(book, [record], currentDay(), (over) => confirmOverpayment(t, [record], over))
+      const undo = await recordPayments(book, [record], currentDay(), (over) =>
+        confirmOverpayment(t, [record], over, everyone),
+      )
       const paid = t('ledger.payment.paid', { name: worker.name, amount: formatMoney(record.amountPaise) })
       return undo && (payment ? {} : { undo, message: paid })
     })
@@ -77,7 +79,7 @@ function PaymentForm(start: PaymentStart & Pick<Routes['PaymentForm'], 'typed'>)
       form={form}
       accent="teal"
       title={t('common.payment')}
-      subtitle={joined(worker.name, namesakeMark(t, worker, everyone))}
+      subtitle={workerLabel(t, worker, everyone)}
       actions={payment ? [{ label: t('common.delete'), icon: 'delete', onPress: () => remove(payment) }] : undefined}
       summary={
         typed.ok && <BalanceAfter balance={balanceWith(balancePaise, { kind: 'payment', amountPaise: typed.paise })} />

@@ -32,8 +32,7 @@ import {
 import { overpaymentsOf, totalPaid, type Overpayment } from '@/domain/payments'
 import { useForm } from '@/hooks/useForm'
 import { useQueryOnce } from '@/hooks/useQuery'
-import { joined } from '@/i18n/labels'
-import { namesakeMark } from '@/i18n/workerLabels'
+import { namesakeMark, workerLabel } from '@/i18n/workerLabels'
 import { readPayDay, type PayDay } from '@/services/payDay'
 import { recordPayments } from '@/services/payments'
 import { present } from '@/store/overlays'
@@ -72,7 +71,7 @@ function PayDaySheet({ owed, everyone }: PayDay): ReactElement {
     const [problem, worker] = [lines[index]?.problem, owed[index]?.worker]
     if (!problem || !worker) return payments.length === 0 ? t('workers.payDay.nobodyTicked') : null
     list.current?.scrollToIndex({ index })
-    const field = joined(worker.name, namesakeMark(t, worker, everyone))
+    const field = workerLabel(t, worker, everyone)
     return t('form.problemAt', { field, problem: t(`problems.${problem}`) })
   }
 
@@ -81,7 +80,7 @@ function PayDaySheet({ owed, everyone }: PayDay): ReactElement {
       const refused = complaint()
       if (refused) return { complaint: refused }
       const paying = payDayPayments(lines, { date, createdAt: new Date().toISOString() })
-      const agree = (over: readonly Overpayment[]): Promise<boolean> => confirmOverpayment(t, paying, over)
+      const agree = (over: readonly Overpayment[]): Promise<boolean> => confirmOverpayment(t, paying, over, everyone)
       // Asked before the totals: asked after them, a double tap on their button would answer it unread.
       const over = overpaymentsOf(paying, { accounts: owed, replaced: [], today })
       if (over.length > 0 && !(await agree(over))) return null

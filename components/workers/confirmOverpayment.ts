@@ -1,17 +1,19 @@
 import { confirm } from '@/components/ui/ask'
 import { formatMoney } from '@/domain/money'
 import { totalPaid, type Overpayment } from '@/domain/payments'
-import type { WorkerPayment } from '@/domain/records'
+import type { Worker, WorkerPayment } from '@/domain/records'
 import type { Translate } from '@/i18n/translator'
+import { workerLabel } from '@/i18n/workerLabels'
 
 /** Says what advance the payments would leave with each worker who gets more than is due. */
 export function confirmOverpayment(
   t: Translate,
   payments: readonly WorkerPayment[],
   overpayments: readonly Overpayment[],
+  everyone: readonly Worker[],
 ): Promise<boolean> {
   const sentences = overpayments.map(({ worker, advancePaise }) =>
-    t('ledger.payment.leavesAdvance', { name: worker.name, advance: formatMoney(advancePaise) }),
+    t('ledger.payment.leavesAdvance', { name: workerLabel(t, worker, everyone), advance: formatMoney(advancePaise) }),
   )
   return confirm({
     title: t('ledger.payment.overTitle'),

@@ -181,6 +181,20 @@ describe('adding', () => {
   })
 })
 
+test('a namesake is told apart in the ledger, the overpayment question and the sheet’s foot', async () => {
+  const left = { ...sunita, note: 'Wadi', endDate: '2025-07-09' }
+  await openWorkers({ workers: [left, aWorker({ note: 'Mala' })], attendance: daysOn(TODAY) })
+  await tap('Attendance')
+  await see('Sunita · Wadi')
+  await tap('Back')
+  await tap(/Wadi/)
+  await seeIn('ledger', 'SunitaWadi')
+  await tap('Pay')
+  await type('Amount', '500')
+  await tap('Save')
+  await see(/Sunita · Wadi.*₹100.00/)
+})
+
 test('a labourer added from the attendance sheet leaves its marks as they were', async () => {
   const { disk } = await openApp({ records: { workers: [sunita] } })
   await tap('Attendance')

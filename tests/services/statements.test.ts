@@ -80,6 +80,17 @@ test('one worker’s statement holds nothing of anyone else', async () => {
   expect(await statement(records, sunita.id, JULY)).toEqual(await statement(alone, sunita.id, JULY))
 })
 
+test('a namesake’s statement, file name and message say which one it is, and nothing of the other', async () => {
+  const [own, other] = [{ ...sunita, note: 'Wadi' }, aWorker({ note: 'Mala' })]
+  const { book } = await openTestBook({ workers: [own, other] })
+  const { html, fileName } = await writePaper(book, statementWriter({ ...of, period: JULY }))
+  expect(fileName).toBe('Sunita · Wadi - Worker ledger - July 2025.pdf')
+  expect(paperText(html)).toContain('Sunita · Wadi Daily wage')
+  expect(html).not.toContain('Mala')
+  const message = await book.read((db) => readStatementMessage(db, own, JULY, { language: 'en', today: TODAY }))
+  expect(message).toMatch(/^Sunita · Wadi · Worker ledger/)
+})
+
 test('all workers get a section each, except those with no line and no balance', async () => {
   const idle = aWorker({ name: 'Idle' })
   const owed = aWorker({ name: 'Anil', kind: 'contract', salaryPaise: rupees(7000), active: false })
