@@ -10,6 +10,10 @@ import { canDelete, isKindLocked, type WorkerFile } from '@/domain/workerEdits'
 import type { Directory } from '@/i18n/labels'
 import { readDirectory } from '@/services/directory'
 
+export function readWorkers(db: Reader): Promise<readonly Worker[]> {
+  return db.list('workers')
+}
+
 export async function readWorkerFile(db: Reader, workerId: string, today: Day): Promise<WorkerFile | null> {
   const [worker, days, money, history] = await Promise.all([
     db.get('workers', workerId),

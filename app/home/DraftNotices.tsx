@@ -3,7 +3,7 @@ import { memo, useSyncExternalStore, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import type { Routes } from '@/app/routes'
-import { confirm } from '@/components/ui/ask'
+import { confirmDiscard, useDraftCaption } from '@/components/forms/drafts'
 import { Notice } from '@/components/ui/Notice'
 import { isOneOf, TRANSACTION_KINDS } from '@/domain/choices'
 import { formatMoney, parseAmount } from '@/domain/money'
@@ -35,11 +35,11 @@ function UnfinishedForm({ draftKey, json }: { draftKey: string; json: string }):
   const [screen, params]: DraftRoute = JSON.parse(draftKey)
   const values: Glimpse = JSON.parse(json)
   const amount = parseAmount(typeof values.amountPaise === 'string' ? values.amountPaise : '')
-  const form = joined(formName(t, screen as keyof Routes, values), amount.ok && formatMoney(amount.paise))
+  const caption = useDraftCaption(params, values)
+  const form = joined(formName(t, screen as keyof Routes, values), amount.ok && formatMoney(amount.paise), caption)
 
   async function discard(book: Book): Promise<Done | null> {
-    const question = { title: t('home.discardTitle'), message: t('home.discardMessage'), label: t('home.discard') }
-    if (!(await confirm({ ...question, danger: true }))) return null
+    if (!(await confirmDiscard(t))) return null
     await book.keepDraft(draftKey, null)
     return { message: t('home.discarded') }
   }

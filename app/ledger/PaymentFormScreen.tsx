@@ -1,3 +1,4 @@
+import isEqual from 'lodash/isEqual'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
@@ -44,8 +45,11 @@ function startingValues({ worker, payment, balancePaise }: PaymentStart): FormVa
 function PaymentForm(start: PaymentStart & Pick<Routes['PaymentForm'], 'typed'>): ReactElement {
   const { worker, everyone, payment, balancePaise } = start
   const { t } = useTranslation()
+  const [fresh] = useState(() => startingValues(start))
   const form = useForm<FormValues<WorkerPayment>, WorkerPayment>({
-    initial: () => ({ ...startingValues(start), ...start.typed }),
+    initial: () => ({ ...fresh, ...start.typed }),
+    // What was carried over from an expense is typing too, and as easily lost.
+    isDirty: (values) => !isEqual(values, fresh),
     labels: {
       amountPaise: t('common.amount'),
       mode: t('ledger.payment.mode'),
@@ -76,7 +80,7 @@ function PaymentForm(start: PaymentStart & Pick<Routes['PaymentForm'], 'typed'>)
 
   return (
     <FormScreen
-      form={form}
+      form={{ ...form, startAfresh: () => form.reset(fresh) }}
       accent="teal"
       title={t('common.payment')}
       subtitle={workerLabel(t, worker, everyone)}

@@ -1,7 +1,8 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native'
+import { useNavigation, usePreventRemove, useRoute } from '@react-navigation/native'
 import { memo, type ReactElement, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { confirmDiscard, useDraftCaption } from '@/components/forms/drafts'
 import { confirm } from '@/components/ui/ask'
 import { Button } from '@/components/ui/Button'
 import { EmptyState } from '@/components/ui/EmptyState'
@@ -23,19 +24,36 @@ export function confirmLeaving(t: Translate): Promise<boolean> {
   })
 }
 
-/** Says that the form holds an earlier draft. `FormScreen` shows it, unless the form scrolls by itself. */
-export function DraftNotice({ form }: { form: FormState }): ReactElement | null {
+type FilledForm = FormState & { values: object }
+
+function FoundDraft({ form }: { form: FilledForm }): ReactElement {
   const { t } = useTranslation()
-  if (!form.fromDraft) return null
-  const actions = [{ label: t('form.startAfresh'), onPress: form.startAfresh }]
-  return <Notice title={t('form.draftTitle')} message={t('form.draftMessage')} actions={actions} />
+  const caption = useDraftCaption(useRoute().params, form.values)
+
+  async function startAfresh(): Promise<void> {
+    if (await confirmDiscard(t)) form.startAfresh()
+  }
+
+  return (
+    <Notice
+      testID="form-draft"
+      title={t('form.draftTitle')}
+      message={[caption, t('form.draftMessage')].filter(Boolean).join('\n')}
+      actions={[{ label: t('form.startAfresh'), onPress: startAfresh }]}
+    />
+  )
+}
+
+/** Says that the form holds an earlier draft. `FormScreen` shows it, unless the form scrolls by itself. */
+export function DraftNotice({ form }: { form: FilledForm }): ReactElement | null {
+  return form.fromDraft ? <FoundDraft form={form} /> : null
 }
 
 // The gradient button is too costly to redraw at every key or mark.
 const SaveButton = memo(Button)
 
 interface FormScreenProps extends Omit<ScreenProps, 'footer' | 'tab' | 'add'> {
-  form: FormState
+  form: FilledForm
   onSave: () => void
   saveLabel?: string
   saveAccent?: Accent

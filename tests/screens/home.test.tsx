@@ -92,7 +92,7 @@ describe('a half-filled form after a restart', () => {
   test.each([
     ['Discard on Home', ['Discard', 'Discard']],
     ['leaving the form', ['Continue', 'Back', 'Leave without saving']],
-    ['starting afresh', ['Continue', 'Start afresh', 'Back']],
+    ['starting afresh', ['Continue', 'Start afresh', 'Discard', 'Back']],
   ])('goes with %s', async (_, taps) => {
     const { disk } = await killMidway()
     for (const name of taps) await tap(name)

@@ -19,6 +19,21 @@ async function open(records = {}) {
 const typed = (label) => screen.getAllByLabelText(label).find(({ type }) => type === 'TextInput').props
 
 describe('a payment', () => {
+  test('left as a draft says whose it is and for which day, and is not dropped unasked', async () => {
+    const app = await open()
+    await tap('Pay')
+    await type('Amount', '250')
+    await wait(300)
+    await setToday('2025-07-20')
+    await app.restart()
+    await seeIn('draft', 'Payment · ₹250.00 · Sunita · 10 Jul 2025')
+    await tap('Continue')
+    await seeIn('form-draft', 'Sunita · 10 Jul 2025')
+    await tap('Start afresh')
+    await tap('Cancel')
+    expect(typed('Amount').value).toBe('250')
+  })
+
   test('is offered the balance in cash, and shows what would remain', async () => {
     const { disk } = await open()
     await tap('Pay')
