@@ -138,7 +138,8 @@ test('a salary renewed in mid-month shows each rate’s days, and adds up to the
     '10 | Thu | Salary | +₹2,959.00 | 1 Jul – 10 Jul 2025 · 10 days · ₹1,08,000 a year | ₹4,055.00 due',
     '30 | Mon | Salary | +₹4,438.00 | 16 Jun – 30 Jun 2025 · 15 days · ₹1,08,000 a year | ₹1,096.00 due',
     '15 | Sun | Salary | +₹3,699.00 | 1 Jun – 15 Jun 2025 · 15 days · ₹90,000 a year | ₹3,342.00 advance',
-    '31 | Sat | Salary | +₹2,959.00 | 20 May – 31 May 2025 · 12 days · ₹90,000 a year | ₹7,041.00 advance',
+    '31 | Sat | Salary | +₹2,712.00 | 21 May – 31 May 2025 · 11 days · ₹90,000 a year | ₹7,041.00 advance',
+    '20 | Tue | Salary | +₹247.00 | 20 May 2025 · 1 day · ₹90,000 a year | ₹9,753.00 advance',
     '20 | Tue | Advance from the old notebook | −₹10,000.00 | ₹10,000.00 advance',
   ])
 })
