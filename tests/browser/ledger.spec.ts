@@ -108,3 +108,14 @@ test('scrolling goes back to the very first day, and a correction there moves ev
   await app.see('+₹200.00')
   await expect(app.byId('balance')).toContainText('₹71,800.00')
 })
+
+test('the four ways to pay stand in one row in Marathi', async ({ app }) => {
+  await app.open({ language: 'mr', book: backupOf({ workers: [sunita], attendance: daysBack(2) }) })
+  await app.tap(app.t('common.payment'))
+  await app.tap(/Sunita/)
+  await expect(app.control(app.t('modes.paytm'))).toBeVisible()
+  const tops = await app.page
+    .getByRole('radio')
+    .evaluateAll((chips) => chips.map((chip) => chip.getBoundingClientRect().top))
+  expect(tops).toEqual(Array(4).fill(tops[0]))
+})
