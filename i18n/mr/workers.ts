@@ -20,7 +20,7 @@ export const workers: typeof english = {
     all: 'सर्व',
     daily: 'रोजंदारी',
     fixedPay: 'सालदार, उक्ते',
-    left: 'काम सोडले',
+    left: 'सोडलेले',
   },
   noMatchHint: 'नावाची पहिली काही अक्षरे लिहून पहा.',
   noneHere: 'या यादीत कोणी नाही',
