@@ -2,12 +2,19 @@ import sortBy from 'lodash/sortBy'
 import uniqBy from 'lodash/uniqBy'
 
 import type { Season } from '@/domain/choices'
+import { monthOf, yearOf, type Day } from '@/domain/days'
 import { paise, type Paise } from '@/domain/money'
 import { nameKey } from '@/domain/names'
 import type { CropCycle, Place } from '@/domain/records'
 
 // The order in which the seasons of one year start.
 const SEASON_ORDER: readonly Season[] = ['perennial', 'zaid', 'kharif', 'rabi']
+
+/** The year that a crop added today most likely belongs to. Until March that is last Kharif, and until May last Rabi. */
+export function likelyYear(season: Season, today: Day): number {
+  const lastMonthOfOld = { kharif: 3, rabi: 5, zaid: 0, perennial: 0 }[season]
+  return yearOf(today) - (monthOf(today) <= lastMonthOfOld ? 1 : 0)
+}
 
 export function latestFirst(cycles: readonly CropCycle[]): CropCycle[] {
   return sortBy(cycles, [

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import type { RouteProps } from '@/app/routes'
@@ -10,7 +10,8 @@ import { NumberField, TextField } from '@/components/forms/TextField'
 import { Card } from '@/components/ui/Card'
 import { Chips } from '@/components/ui/Chips'
 import { newId } from '@/device/crypto'
-import { CROP_STATUSES, SEASONS, YIELD_UNITS } from '@/domain/choices'
+import { CROP_STATUSES, SEASONS, YIELD_UNITS, type Season } from '@/domain/choices'
+import { likelyYear } from '@/domain/crops'
 import type { Day } from '@/domain/days'
 import { nameMatches } from '@/domain/names'
 import { parseCount, quantityText } from '@/domain/numbers'
@@ -81,6 +82,16 @@ function CropForm(start: CropStart): ReactElement {
     parse: parseCropCycle,
   })
   const year = parseCount(form.values.year)
+  const [yearChosen, setYearChosen] = useState(cycle !== null)
+
+  function changeSeason(season: Season): void {
+    form.set(yearChosen ? { season } : { season, year: String(likelyYear(season, currentDay())) })
+  }
+
+  function changeYear(typed: string): void {
+    setYearChosen(true)
+    form.set({ year: typed })
+  }
 
   const save = (): Promise<void> => form.submit((record, book) => saveCrop(book, record).then(() => ({})))
 
@@ -105,10 +116,12 @@ function CropForm(start: CropStart): ReactElement {
         <TextField optional {...form.field('variety')} />
         <ChoiceField
           {...form.field('season')}
+          onChange={changeSeason}
           options={SEASONS.map((value) => ({ value, label: t(`seasons.${value}`) }))}
         />
         <TextField
           {...form.field('year')}
+          onChange={changeYear}
           inputMode="numeric"
           selectTextOnFocus
           hint={year.ok ? seasonLabel(t, { season: form.values.season, year: year.value }) : undefined}

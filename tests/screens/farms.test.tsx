@@ -134,3 +134,16 @@ test('a crop with entries says why it cannot be deleted, and an unused one goes'
   await see('Crop deleted')
   expect(await disk.rows('cropCycles')).toEqual([crop])
 })
+
+test('a new crop’s year follows its season until a year is typed', async () => {
+  await openApp({ records: { farms: [farm] }, today: '2026-02-15' })
+  for (const name of ['Farms', /^North plot/, 'Add crop', 'Zaid']) await tap(name)
+  await see('Zaid 2026')
+  await tap('Rabi')
+  await see('Rabi 2025–26')
+  await tap('Perennial')
+  await see('Perennial 2026')
+  await type('Year', '2024')
+  await tap('Zaid')
+  await see('Zaid 2024')
+})
