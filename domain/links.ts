@@ -1,4 +1,5 @@
 import type { Species } from '@/domain/choices'
+import { placeOnFarm } from '@/domain/crops'
 import { NO_PLACE, type Animal, type CropCycle, type Farm, type Link, type Place } from '@/domain/records'
 
 export function placeLink({ farmId, cropCycleId }: Place): Link {
@@ -37,10 +38,19 @@ export function linkExists({ farmId, cropCycleId, animalId, species }: Link, rec
 }
 
 /** Whether a new entry may start with the link: nothing in it is gone, archived, sold or dead. */
-export function linkInUse(link: Link, records: Linkable): boolean {
+function linkInUse(link: Link, records: Linkable): boolean {
   return (
     linkExists(link, records) &&
     !records.farms.some(({ id, archived }) => id === link.farmId && archived) &&
     !records.animals.some(({ id, status }) => id === link.animalId && status !== 'active')
   )
+}
+
+/** Where a new entry starts after `last`. A closed crop gives way to its farm's current crop, or to the farm alone. */
+export function nextLink(last: Link | null, records: Linkable): Link {
+  if (!last || !linkInUse(last, records)) return NO_LINK
+  const used = records.cropCycles.find(({ id }) => id === last.cropCycleId)
+  if (used?.status !== 'closed') return linkOf(last)
+  const open = records.cropCycles.filter(({ status }) => status !== 'closed')
+  return placeLink(placeOnFarm(open, used.farmId))
 }

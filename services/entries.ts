@@ -2,7 +2,7 @@ import { prefer, remove, save, type Receipt } from '@/db/changes'
 import type { Book } from '@/db/book'
 import { selectLastLinkedEntry } from '@/db/entries'
 import type { Reader } from '@/db/reader'
-import { linkExists, linkInUse, linkOf, NO_LINK } from '@/domain/links'
+import { linkExists, linkOf, nextLink } from '@/domain/links'
 import type { Link, Transaction } from '@/domain/records'
 import type { Directory } from '@/i18n/labels'
 import { readDirectory } from '@/services/directory'
@@ -23,7 +23,7 @@ export async function readEntryStart(db: Reader, id: string | null): Promise<Ent
   ])
   // A restored book remembers no link, but its entries show which was last used.
   const last = lastLink ?? entry ?? (await selectLastLinkedEntry(db))
-  return { directory, entry, usualLink: last && linkInUse(last, directory) ? linkOf(last) : NO_LINK }
+  return { directory, entry, usualLink: nextLink(last, directory) }
 }
 
 /** False, with nothing saved, when the entry's farm, crop or animal is gone, as can happen to a draft. */

@@ -93,12 +93,17 @@ export async function readCropStart(db: Reader, of: { id: string } | { farmId: s
   return farm ? { farm, cycle, earlierNames: cropNames(cycles) } : null
 }
 
-/** A new crop is where the next entry starts. A saved one stays on its farm, as its entries and days do. */
+/**
+ * A new crop is where the next entry starts; one that is already over leaves that to its farm's current crop.
+ * A saved one stays on its farm, as its entries and days do.
+ */
 export function saveCrop(book: Book, cycle: CropCycle): Promise<Receipt> {
   return book.commit(async (db) => {
     const stored = await db.get('cropCycles', cycle.id)
     if (stored) return [save('cropCycles', { ...cycle, farmId: stored.farmId })]
-    const lastLink = placeLink({ farmId: cycle.farmId, cropCycleId: cycle.id })
+    const isOver = cycle.status === 'harvested' || cycle.status === 'closed'
+    const rivals = isOver ? await db.list('cropCycles') : []
+    const lastLink = placeLink(placeOnFarm([...rivals, cycle], cycle.farmId))
     return [save('cropCycles', cycle), prefer({ lastLink })]
   })
 }

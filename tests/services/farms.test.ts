@@ -1,4 +1,5 @@
 import { placeLink } from '@/domain/links'
+import { readEntryStart } from '@/services/entries'
 import { readCropStart, readFarmPage, readFarms, saveCrop } from '@/services/farms'
 import { deleteUnused } from '@/services/unused'
 
@@ -84,4 +85,25 @@ test('an unused farm takes its own crops with it, and undo brings them back', as
 
   await book.undo(receipt)
   expect(await disk.dump()).toEqual(before)
+})
+
+test('a crop that is over does not take new entries from the one that is growing', async () => {
+  const plot = aFarm()
+  const growing = aCrop({ farmId: plot.id })
+  const { book } = await openTestBook({ farms: [plot] })
+  const usual = async () => (await book.read((db) => readEntryStart(db, null))).usualLink
+
+  await saveCrop(book, aCrop({ farmId: plot.id, year: 2022, status: 'closed' }))
+  expect(await usual()).toMatchObject({ farmId: plot.id, cropCycleId: null })
+  await saveCrop(book, growing)
+  for (const status of ['closed', 'harvested']) {
+    await saveCrop(book, aCrop({ farmId: plot.id, year: 2024, status }))
+    expect(await usual()).toMatchObject({ cropCycleId: growing.id })
+  }
+
+  const next = aCrop({ farmId: plot.id, season: 'rabi', status: 'planned' })
+  await saveCrop(book, next)
+  expect(await usual()).toMatchObject({ cropCycleId: next.id })
+  await saveCrop(book, { ...next, status: 'closed' })
+  expect(await usual()).toMatchObject({ cropCycleId: growing.id })
 })
