@@ -6,7 +6,11 @@ export function selectAnimalEntries(db: Reader, animalId: string): Promise<Trans
   return db.select('transactions', 'WHERE animalId = ?', [animalId])
 }
 
-export async function hasPurchaseEntry(db: Reader, animalId: string): Promise<boolean> {
-  const sql = `SELECT 1 FROM transactions WHERE animalId = ? AND kind = 'expense' AND category = 'animalPurchase' LIMIT 1`
-  return (await db.all(sql, [animalId])).length > 0
+export async function hasTradeEntry(
+  db: Reader,
+  animalId: string,
+  category: 'animalPurchase' | 'animalSale',
+): Promise<boolean> {
+  const sql = `SELECT 1 FROM transactions WHERE animalId = ? AND category = ? LIMIT 1`
+  return (await db.all(sql, [animalId, category])).length > 0
 }

@@ -1,4 +1,4 @@
-import { hasPurchaseEntry, selectAnimalEntries } from '@/db/animalEntries'
+import { hasTradeEntry, selectAnimalEntries } from '@/db/animalEntries'
 import type { Book } from '@/db/book'
 import { prefer, save, type Change, type Receipt } from '@/db/changes'
 import type { Reader } from '@/db/reader'
@@ -36,11 +36,16 @@ export function readAnimal(db: Reader, id: string): Promise<Animal | null> {
 export interface AnimalStart {
   animal: Animal
   purchaseRecorded: boolean
+  saleRecorded: boolean
 }
 
 export async function readAnimalStart(db: Reader, id: string): Promise<AnimalStart | null> {
-  const [animal, purchaseRecorded] = await Promise.all([readAnimal(db, id), hasPurchaseEntry(db, id)])
-  return animal && { animal, purchaseRecorded }
+  const [animal, purchaseRecorded, saleRecorded] = await Promise.all([
+    readAnimal(db, id),
+    hasTradeEntry(db, id, 'animalPurchase'),
+    hasTradeEntry(db, id, 'animalSale'),
+  ])
+  return animal && { animal, purchaseRecorded, saleRecorded }
 }
 
 /** All that names an animal names its species too, and has to change with it. */
@@ -57,7 +62,7 @@ export function saveAnimal(book: Book, animal: Animal, purchase: Trade | null): 
     const changes = stored && stored.species !== animal.species ? await followSpecies(db, animal) : []
     changes.push(save('animals', animal))
     if (!stored && animal.status === 'active') changes.push(prefer({ lastLink: animalLink(animal) }))
-    if (purchase && animal.purchasePaise !== null && !(await hasPurchaseEntry(db, animal.id))) {
+    if (purchase && animal.purchasePaise !== null && !(await hasTradeEntry(db, animal.id, 'animalPurchase'))) {
       changes.push(save('transactions', tradeEntry(animal, 'expense', animal.purchasePaise, purchase)))
     }
     return changes

@@ -70,6 +70,8 @@ function AnimalForm({ animal, purchaseRecorded, navigation }: Navigation & Parti
   const { status, statusDate, purchasePaise, recordPurchase } = form.values
   const boughtOn = purchaseDay(form.values, today)
 
+  const goneHelp = animal && animal.status !== 'active' ? t('livestock.goneCountHelp') : undefined
+
   function changeStatus(next: AnimalStatus): void {
     form.set({ status: next, statusDate: next === 'active' ? null : (statusDate ?? today) })
   }
@@ -84,7 +86,7 @@ function AnimalForm({ animal, purchaseRecorded, navigation }: Navigation & Parti
   const remove = (stored: Animal): Promise<void> =>
     form.finish(async (book) => {
       const title = t('common.deleteNamed', { name: animalLabel(t, stored) })
-      const undo = await askToDelete(book, { table: 'animals', id: stored.id, title })
+      const undo = await askToDelete(book, { table: 'animals', id: stored.id, title, message: goneHelp })
       if (undo === 'inUse') return explain(t('livestock.cannotDelete'), t('livestock.inUse'))
       // The animal's own page lies beneath this form, and goes with it.
       return undo && { message: t('livestock.deleted'), undo, next: () => navigation.popToTop() }
@@ -104,7 +106,7 @@ function AnimalForm({ animal, purchaseRecorded, navigation }: Navigation & Parti
           options={SPECIES.map((value) => ({ value, label: t(`species.${value}`), ...SPECIES_LOOKS[value] }))}
         />
         <TextField optional {...form.field('name')} />
-        <NumberField {...form.field('count')} inputMode="numeric" hint={t('livestock.countHelp')} />
+        <NumberField {...form.field('count')} inputMode="numeric" hint={goneHelp ?? t('livestock.countHelp')} />
         <TextField optional autoCapitalize="characters" {...form.field('tag')} />
         <TextField optional {...form.field('breed')} />
         <ChoiceField

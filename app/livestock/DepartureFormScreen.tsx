@@ -7,6 +7,7 @@ import { FormScreen, PendingScreen } from '@/components/forms/FormScreen'
 import { AmountField, NumberField } from '@/components/forms/TextField'
 import { Card } from '@/components/ui/Card'
 import { Segments } from '@/components/ui/Chips'
+import { Notice } from '@/components/ui/Notice'
 import { newId } from '@/device/crypto'
 import { DEPARTURES, parseDeparture, type Departure } from '@/domain/herd'
 import { formatQuantity, parseCount } from '@/domain/numbers'
@@ -16,7 +17,7 @@ import { useForm } from '@/hooks/useForm'
 import { useQueryOnce } from '@/hooks/useQuery'
 import { animalLabel } from '@/i18n/labels'
 import type { Translate } from '@/i18n/translator'
-import { readAnimal, recordDeparture } from '@/services/livestock'
+import { readAnimalStart, recordDeparture, type AnimalStart } from '@/services/livestock'
 import { currentDay } from '@/store/today'
 
 function countHint(t: Translate, animal: Animal, typed: string): string {
@@ -26,7 +27,7 @@ function countHint(t: Translate, animal: Animal, typed: string): string {
   return t('livestock.staying', { heads, staying: formatQuantity(animal.count - going.value) })
 }
 
-function DepartureForm({ animal }: { animal: Animal }): ReactElement {
+function DepartureForm({ animal, saleRecorded }: AnimalStart): ReactElement {
   const { t } = useTranslation()
   const isGroup = animal.count > 1
   const form = useForm<FormValues<Departure>, Departure>({
@@ -73,6 +74,7 @@ function DepartureForm({ animal }: { animal: Animal }): ReactElement {
         {isGroup && (
           <NumberField {...form.field('count')} inputMode="numeric" hint={countHint(t, animal, form.values.count)} />
         )}
+        {saleRecorded && <Notice icon="warning" title={t('livestock.saleRecorded')} />}
         {form.values.status === 'sold' && (
           <AmountField optional {...form.field('salePaise')} hint={t('livestock.salePriceHelp')} />
         )}
@@ -84,7 +86,7 @@ function DepartureForm({ animal }: { animal: Animal }): ReactElement {
 
 export function DepartureFormScreen({ route }: RouteProps<'DepartureForm'>): ReactElement {
   const { t } = useTranslation()
-  const animal = useQueryOnce(readAnimal, route.params.animalId)
-  if (!animal) return <PendingScreen title={t('livestock.markGone')} accent="terracotta" record={animal} />
-  return <DepartureForm animal={animal} />
+  const start = useQueryOnce(readAnimalStart, route.params.animalId)
+  if (!start) return <PendingScreen title={t('livestock.markGone')} accent="terracotta" record={start} />
+  return <DepartureForm {...start} />
 }

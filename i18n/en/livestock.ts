@@ -27,6 +27,10 @@ export const livestock = {
   recordPurchase: 'Record it as an expense too',
   recordPurchaseHelp: 'The price counts in profit and loss only as an expense. Its date will be {{date}}.',
   purchaseRecorded: 'The purchase is already an expense. Changing the price here does not change that entry.',
+  saleRecorded:
+    'A sale is already recorded as income. If this is the same sale, leave the price empty, or it counts twice.',
+  goneCountHelp:
+    'If these left a group, changing or deleting them here returns none to it. Correct the group’s number too.',
   statuses: {
     active: 'With us',
     sold: 'Sold',

@@ -149,3 +149,16 @@ test('deleting an unused animal asks first, leaves none of its screens, and can 
   await see('Poultry · 50')
   expect(await disk.rows('animals')).toEqual([flock])
 })
+
+test('selling an animal that already has a sale entry says so', async () => {
+  const sale = anEntry({ ...animalLink(flock), kind: 'income', category: 'animalSale' })
+  await openFlock({ animals: [flock], transactions: [sale] })
+  await tap('Mark sold / died')
+  await see(/^A sale is already recorded as income/)
+})
+
+test('correcting the sold part of a flock says that the flock gets none back', async () => {
+  await openApp({ records: { animals: [{ ...flock, count: 10, status: 'sold', statusDate: '2025-07-01' }] } })
+  for (const name of ['Livestock', /^Sold or died/, /^Hens/, 'Edit details']) await tap(name)
+  await see(/returns none to it/)
+})
