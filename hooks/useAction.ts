@@ -39,7 +39,8 @@ export function useAction(onFailure: () => void = toastFailure): RunAction {
       if (done) {
         const { message = i18n.t('common.saved'), undo } = done
         successFeedback()
-        showToast({ text: message, undo: undo && (() => void takeBack(book, undo)) })
+        const records = undo?.flatMap(({ after }) => after ?? [])
+        showToast({ text: message, undo: undo && (() => void takeBack(book, undo)), records })
       }
       return done
     } catch {

@@ -1,11 +1,12 @@
-import { useNavigation } from '@react-navigation/native'
+import { useNavigation, useRoute } from '@react-navigation/native'
 import { useCallback, useEffect, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import type { Problem, Problems, Source } from '@/domain/parse/parser'
 import { useAction, type Done } from '@/hooks/useAction'
-import { useDraft } from '@/hooks/useDraft'
+import { editedRecord, useDraft } from '@/hooks/useDraft'
 import type { Book } from '@/services/book'
+import { endUndosOf } from '@/store/toasts'
 import { currentDay, useToday } from '@/store/today'
 
 export interface FieldProps<Value> {
@@ -75,6 +76,13 @@ export function useForm<Values extends object, Row>(options: FormOptions<Values,
   const [refused, setRefused] = useState<Refused<Values>>({})
   const finished = useRef(false)
   const run = useAction(() => setRefused({ complaint: t('common.writeFailed') }))
+
+  // The form holds its own copy of the record, and saving would write that over an Undo made beneath it.
+  const { params } = useRoute()
+  useEffect(() => {
+    const edited = editedRecord(params)
+    if (edited) endUndosOf(edited)
+  }, [params])
 
   const dirty = isDirty ? isDirty(values) : values !== start && JSON.stringify(values) !== JSON.stringify(start)
   const drafted = useRef(fromDraft)

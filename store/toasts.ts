@@ -1,3 +1,4 @@
+import isMatch from 'lodash/isMatch'
 import { create } from 'zustand'
 
 import { UNDO_MS } from '@/constants/limits'
@@ -7,6 +8,8 @@ export interface ToastMessage {
   text: string
   bad?: boolean
   undo?: () => void
+  /** The records, as they now stand, that the Undo would change. */
+  records?: readonly object[]
 }
 
 const GOOD_NEWS_MS = 2000
@@ -30,6 +33,13 @@ export function showToast(toast: Omit<ToastMessage, 'key'>): void {
   const key = ++lastKey
   useToasts.setState((toasts) => [...toasts.filter(({ undo }) => undo), { ...toast, key }], true)
   setTimeout(() => dismissToast(key), toast.undo ? UNDO_MS : toast.bad ? BAD_NEWS_MS : GOOD_NEWS_MS)
+}
+
+/** Ends each Undo that would change a record with these fields. */
+export function endUndosOf(fields: object): void {
+  for (const { key, records } of useToasts.getState()) {
+    if (records?.some((record) => isMatch(record, fields))) dismissToast(key)
+  }
 }
 
 export function clearToasts(): void {

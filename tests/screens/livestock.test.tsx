@@ -162,3 +162,15 @@ test('correcting the sold part of a flock says that the flock gets none back', a
   for (const name of ['Livestock', /^Sold or died/, /^Hens/, 'Edit details']) await tap(name)
   await see(/returns none to it/)
 })
+
+test('opening the flock’s form ends the Undo of its sale, which the form would write over', async () => {
+  const { disk } = await openFlock(fed)
+  await tap('Mark sold / died')
+  await type('How many', '10')
+  await tap('Save')
+  await see('Undo')
+  await tap('Edit details')
+  expect(screen.queryByText('Undo')).toBeNull()
+  await tap('Save')
+  expect((await disk.rows('animals')).map(({ count }) => count).sort()).toEqual([10, 40])
+})
