@@ -3,7 +3,7 @@ import { memo, useSyncExternalStore, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import type { Routes } from '@/app/routes'
-import { confirmDiscard, useDraftCaption } from '@/components/forms/drafts'
+import { confirmDiscard, draftTitle, useDraftCaption } from '@/components/forms/drafts'
 import { Notice } from '@/components/ui/Notice'
 import { isOneOf, TRANSACTION_KINDS } from '@/domain/choices'
 import { formatMoney, parseAmount } from '@/domain/money'
@@ -39,7 +39,7 @@ function UnfinishedForm({ draftKey, json }: { draftKey: string; json: string }):
   const form = joined(formName(t, screen as keyof Routes, values), amount.ok && formatMoney(amount.paise), caption)
 
   async function discard(book: Book): Promise<Done | null> {
-    if (!(await confirmDiscard(t))) return null
+    if (!(await confirmDiscard(t, params))) return null
     await book.keepDraft(draftKey, null)
     return { message: t('home.discarded') }
   }
@@ -48,7 +48,7 @@ function UnfinishedForm({ draftKey, json }: { draftKey: string; json: string }):
     <Notice
       testID="draft"
       icon="edit"
-      title={t('form.draftTitle')}
+      title={draftTitle(t, params)}
       message={form}
       actions={[
         {

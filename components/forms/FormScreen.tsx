@@ -2,7 +2,7 @@ import { useNavigation, usePreventRemove, useRoute } from '@react-navigation/nat
 import { memo, type ReactElement, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { confirmDiscard, useDraftCaption } from '@/components/forms/drafts'
+import { confirmDiscard, draftTitle, useDraftCaption } from '@/components/forms/drafts'
 import { confirm } from '@/components/ui/ask'
 import { Button } from '@/components/ui/Button'
 import { EmptyState } from '@/components/ui/EmptyState'
@@ -28,16 +28,17 @@ type FilledForm = FormState & { values: object }
 
 function FoundDraft({ form }: { form: FilledForm }): ReactElement {
   const { t } = useTranslation()
-  const caption = useDraftCaption(useRoute().params, form.values)
+  const { params } = useRoute()
+  const caption = useDraftCaption(params, form.values)
 
   async function startAfresh(): Promise<void> {
-    if (await confirmDiscard(t)) form.startAfresh()
+    if (await confirmDiscard(t, params)) form.startAfresh()
   }
 
   return (
     <Notice
       testID="form-draft"
-      title={t('form.draftTitle')}
+      title={draftTitle(t, params)}
       message={[caption, t('form.draftMessage')].filter(Boolean).join('\n')}
       actions={[{ label: t('form.startAfresh'), onPress: startAfresh }]}
     />

@@ -2,11 +2,13 @@ import { useTranslation } from 'react-i18next'
 
 import { confirm } from '@/components/ui/ask'
 import type { Day } from '@/domain/days'
+import { editedRecord } from '@/hooks/useDraft'
 import { useQuery } from '@/hooks/useQuery'
 import { dayLabel } from '@/i18n/dates'
-import { joined } from '@/i18n/labels'
+import { animalLabel, joined } from '@/i18n/labels'
 import type { Translate } from '@/i18n/translator'
 import { workerLabel } from '@/i18n/workerLabels'
+import { readAnimal } from '@/services/livestock'
 import { readWorkers } from '@/services/workers'
 
 /** Whose a draft is and which day it is for, as far as its screen's params and its values say. */
@@ -15,10 +17,18 @@ export function useDraftCaption(params: object | null | undefined, values: objec
   const { workerId, date }: { workerId?: string; date?: Day | null } = { ...params, ...values }
   const everyone = useQuery(readWorkers) ?? []
   const worker = everyone.find(({ id }) => id === workerId)
-  return joined(worker && workerLabel(t, worker, everyone), date && dayLabel(t, date))
+  const { animalId = '' }: { animalId?: string } = { ...params }
+  const animal = useQuery(readAnimal, animalId)
+  return joined(worker && workerLabel(t, worker, everyone), animal && animalLabel(t, animal), date && dayLabel(t, date))
 }
 
-export function confirmDiscard(t: Translate): Promise<boolean> {
-  const question = { title: t('home.discardTitle'), message: t('home.discardMessage'), label: t('home.discard') }
+/** A draft of a correction must not read as a lost entry, or the entry gets made a second time. */
+export function draftTitle(t: Translate, params: object | null | undefined): string {
+  return t(editedRecord(params) ? 'home.editDraftTitle' : 'form.draftTitle')
+}
+
+export function confirmDiscard(t: Translate, params: object | null | undefined): Promise<boolean> {
+  const message = t(editedRecord(params) ? 'home.discardEditMessage' : 'home.discardMessage')
+  const question = { title: t('home.discardTitle'), message, label: t('home.discard') }
   return confirm({ ...question, danger: true })
 }

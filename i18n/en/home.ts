@@ -10,6 +10,8 @@ export const home = {
   discard: 'Discard',
   discardTitle: 'Discard what was entered?',
   discardMessage: 'It was never saved, and cannot be brought back.',
+  editDraftTitle: 'This entry is saved, but your change to it is not',
+  discardEditMessage: 'Only the change is discarded. The saved entry stays as it is.',
   discarded: 'Discarded',
   wrongDateTitle: 'The phone’s date looks wrong',
   wrongDateMessage:

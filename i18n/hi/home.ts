@@ -12,6 +12,8 @@ export const home: typeof english = {
   discard: 'मिटाएँ',
   discardTitle: 'भरा हुआ मिटा दें?',
   discardMessage: 'यह सेव नहीं हुआ था, और वापस नहीं आएगा।',
+  editDraftTitle: 'यह एंट्री सेव है, पर इसमें किया बदलाव सेव नहीं हुआ',
+  discardEditMessage: 'सिर्फ़ बदलाव मिटेगा। सेव की हुई एंट्री वैसी ही रहेगी।',
   discarded: 'मिटा दिया',
   wrongDateTitle: 'फ़ोन की तारीख गलत लग रही है',
   wrongDateMessage:

@@ -12,6 +12,8 @@ export const home: typeof english = {
   discard: 'पुसून टाका',
   discardTitle: 'भरलेले पुसून टाकायचे?',
   discardMessage: 'हे सेव्ह झाले नव्हते, आणि परत आणता येणार नाही.',
+  editDraftTitle: 'ही नोंद सेव्ह आहे, पण तिच्यात केलेला बदल सेव्ह झालेला नाही',
+  discardEditMessage: 'फक्त बदल पुसला जाईल. सेव्ह केलेली नोंद तशीच राहील.',
   discarded: 'पुसून टाकले',
   wrongDateTitle: 'फोनची तारीख चुकीची वाटते',
   wrongDateMessage:

@@ -174,3 +174,22 @@ test('opening the flock’s form ends the Undo of its sale, which the form would
   await tap('Save')
   expect((await disk.rows('animals')).map(({ count }) => count).sort()).toEqual([10, 40])
 })
+
+test('Home names the animal of a departure’s draft, and tells a draft of a correction from a lost entry', async () => {
+  const app = await openFlock(fed)
+  await tap('Mark sold / died')
+  await type('How many', '10')
+  await wait(1000)
+  await app.restart()
+  await seeIn('draft', /This was not saved yet.*Hens/)
+  await tap('Discard')
+  await tap('Discard')
+
+  await tap(/Feed and fodder/)
+  await type('Amount', '650')
+  await wait(1000)
+  await app.restart()
+  await seeIn('draft', 'This entry is saved, but your change to it is not')
+  await tap('Discard')
+  await see(/The saved entry stays as it is/)
+})
