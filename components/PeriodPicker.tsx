@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react'
+import { useEffect, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { DayField } from '@/components/forms/DayField'
@@ -16,17 +16,30 @@ interface PeriodPickerProps {
   value: NamedPeriod
   /** Never given a period that ends before it starts. */
   onChange: (period: NamedPeriod) => void
+  /** Told whether the dates in view end before they start, and so are not `value`. */
+  onWrongDates?: (wrong: boolean) => void
 }
 
-function CustomDates({ value, onChange }: PeriodPickerProps): ReactElement {
+function CustomDates({ value, onChange, onWrongDates }: PeriodPickerProps): ReactElement {
   const { t } = useTranslation()
   const [dates, setDates] = useState<Period>(value)
+  const [given, setGiven] = useState<Period>(value)
+  if (given.from !== value.from || given.to !== value.to) {
+    setGiven(value)
+    setDates(value)
+  }
+  const wrong = dates.to < dates.from
+  useEffect(() => {
+    onWrongDates?.(wrong)
+    return () => onWrongDates?.(false)
+  }, [wrong, onWrongDates])
+
   function change(next: Period): void {
     setDates(next)
     if (next.from <= next.to) onChange({ ...next, kind: 'custom' })
   }
   return (
-    <Field problem={dates.to < dates.from ? 'endBeforeStart' : undefined}>
+    <Field problem={wrong ? 'endBeforeStart' : undefined}>
       <Columns least={170}>
         <DayField label={t('periods.from')} value={dates.from} onChange={(from) => change({ ...dates, from })} />
         <DayField label={t('periods.to')} value={dates.to} onChange={(to) => change({ ...dates, to })} />
@@ -36,7 +49,8 @@ function CustomDates({ value, onChange }: PeriodPickerProps): ReactElement {
 }
 
 /** A month, season or year with arrows, any two dates, or all time. It always shows the dates that it means. */
-export function PeriodPicker({ value, onChange }: PeriodPickerProps): ReactElement {
+export function PeriodPicker(props: PeriodPickerProps): ReactElement {
+  const { value, onChange } = props
   const { t } = useTranslation()
   const today = useToday()
   const steps = value.kind !== 'custom' && value.kind !== 'all'
@@ -66,7 +80,7 @@ export function PeriodPicker({ value, onChange }: PeriodPickerProps): ReactEleme
   ) : (
     <Stack gap="sm">
       {selector}
-      {value.kind === 'custom' && <CustomDates value={value} onChange={onChange} />}
+      {value.kind === 'custom' && <CustomDates {...props} />}
     </Stack>
   )
 }

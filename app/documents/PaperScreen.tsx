@@ -1,7 +1,8 @@
-import type { ReactElement, ReactNode } from 'react'
+import { useState, type ReactElement, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
+import { PeriodPicker } from '@/components/PeriodPicker'
 import { Button } from '@/components/ui/Button'
 import { Card } from '@/components/ui/Card'
 import { Stack } from '@/components/ui/Layout'
@@ -13,6 +14,7 @@ import { Shortcuts, type Shortcut } from '@/components/ui/Shortcuts'
 import { MAX_PDF_ROWS } from '@/constants/limits'
 import { sizes, type Accent } from '@/constants/tokens'
 import { formatQuantity } from '@/domain/numbers'
+import type { NamedPeriod } from '@/domain/periods'
 import { usePaper } from '@/hooks/usePaper'
 import type { Figure } from '@/i18n/figures'
 import type { Reader } from '@/services/book'
@@ -27,17 +29,20 @@ interface PaperScreenProps {
   write: WritePaper
   /** The same as a text message, where there is one. */
   readMessage?: (db: Reader) => Promise<string>
-  /** The choices that decide what the document holds. */
+  period: NamedPeriod
+  onPeriod: (period: NamedPeriod) => void
+  /** The other choices that decide what the document holds. */
   children: ReactNode
 }
 
 /** What every document's screen is: its choices, a summary, and the ways to send it. */
 export function PaperScreen(props: PaperScreenProps): ReactElement {
-  const { title, accent, figures, rows, write, readMessage, children } = props
+  const { title, accent, figures, rows, write, readMessage, period, onPeriod, children } = props
   const { t } = useTranslation()
   const { progress, share, print, save, sendMessage } = usePaper(write)
   const tooLong = isTooLong(rows)
-  const disabled = tooLong || progress !== null
+  const [wrongDates, setWrongDates] = useState(false)
+  const disabled = tooLong || wrongDates || progress !== null
 
   const ways: Shortcut[] = [
     { label: t('common.print'), icon: 'print', tone: 'slate', onPress: print, disabled },
@@ -50,7 +55,7 @@ export function PaperScreen(props: PaperScreenProps): ReactElement {
 
   const footer =
     progress === null ? (
-      <Button label={t('documents.sharePdf')} icon="share" onPress={share} disabled={tooLong} />
+      <Button label={t('documents.sharePdf')} icon="share" onPress={share} disabled={disabled} />
     ) : (
       <View style={styles.progress}>
         <ProgressBar label={t('documents.making')} done={progress} />
@@ -59,7 +64,10 @@ export function PaperScreen(props: PaperScreenProps): ReactElement {
 
   return (
     <Screen title={title} accent={accent} footer={footer}>
-      <Stack gap="sm">{children}</Stack>
+      <Stack gap="sm">
+        {children}
+        <PeriodPicker value={period} onChange={onPeriod} onWrongDates={setWrongDates} />
+      </Stack>
       {tooLong && (
         <Notice
           icon="warning"

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next'
 
 import { PaperScreen } from '@/app/documents/PaperScreen'
 import type { RouteProps } from '@/app/routes'
-import { PeriodPicker } from '@/components/PeriodPicker'
 import { ListSelector } from '@/components/ui/ListSelector'
 import { Screen } from '@/components/ui/Screen'
 import { formatMoney } from '@/domain/money'
@@ -62,6 +61,8 @@ export function StatementScreen({ route: { params } }: RouteProps<'Statement'>):
       {...heading}
       figures={figuresOf(t, outline)}
       rows={outline.rows}
+      period={period}
+      onPeriod={(chosen) => setChoice({ ...choice, period: chosen })}
       write={statementWriter(choice)}
       readMessage={worker && ((db) => readStatementMessage(db, worker, period, { language, today }))}
     >
@@ -72,7 +73,6 @@ export function StatementScreen({ route: { params } }: RouteProps<'Statement'>):
         value={choice.workerId}
         onChange={(workerId) => setChoice({ ...choice, workerId })}
       />
-      <PeriodPicker value={period} onChange={(chosen) => setChoice({ ...choice, period: chosen })} />
     </PaperScreen>
   )
 }

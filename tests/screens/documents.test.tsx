@@ -1,7 +1,8 @@
-import { fireEvent } from '@testing-library/react-native'
+import { act, fireEvent } from '@testing-library/react-native'
 
 import { MAX_PDF_ROWS } from '@/constants/limits'
-import { control, openApp, screen, see, seeIn, tap, type, wait } from '@/tests/support/app'
+import { setReportPeriod } from '@/store/reportPeriod'
+import { control, openApp, pickDay, screen, see, seeIn, tap, type, wait } from '@/tests/support/app'
 import { paperRows, paperText } from '@/tests/support/paper'
 import { phone } from '@/tests/support/phone'
 import { aDay, aFarm, anEntry, aPayment, aWorker, rupees } from '@/tests/support/records'
@@ -19,6 +20,8 @@ const records = {
   ],
   workerPayments: [aPayment({ workerId: sunita.id, date: '2025-07-05', amountPaise: rupees(1000), mode: 'phonepe' })],
 }
+
+beforeEach(() => setReportPeriod(undefined))
 
 async function openStatement() {
   const app = await openApp({ records })
@@ -174,4 +177,29 @@ test('with no network, an entry is added and exported', async () => {
   expect(paperRows(phone.shared[0].text)).toContainEqual(['10 Jul 2025', 'Seed', '', '₹3,000.00'])
   expect(phone.shared[0].text).not.toMatch(/https?:|url\(|src=|href=|@import/)
   expect(network).not.toHaveBeenCalled()
+})
+
+test('the financial report starts on the period of Reports, and sends nothing while its dates are reversed', async () => {
+  setReportPeriod({ kind: 'custom', from: '2025-07-02', to: '2025-07-05' })
+  await openApp({ records })
+  await tap('Reports')
+  await tap(/^Financial/)
+  await see('Share PDF')
+  await control(/^From: .*2 Jul/)
+  await pickDay('From', '2025-07-08')
+  await see('This date comes before the start')
+  for (const name of ['Share PDF', 'Print', 'Save to a folder']) expect(await control(name)).toBeDisabled()
+
+  await pickDay('To', '2025-07-09')
+  await tap('Share PDF')
+  expect(paperText(phone.shared[0].text)).toMatch(/8 Jul.*9 Jul 2025/)
+})
+
+test('custom dates follow a period that was changed on another screen', async () => {
+  setReportPeriod({ kind: 'custom', from: '2025-07-02', to: '2025-07-05' })
+  await openApp({ records })
+  await tap('Reports')
+  await control(/^From: .*2 Jul/)
+  act(() => setReportPeriod({ kind: 'custom', from: '2025-06-03', to: '2025-07-05' }))
+  expect(await control(/^From: .*3 Jun/)).toBeTruthy()
 })
