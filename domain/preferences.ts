@@ -21,7 +21,7 @@ export interface Preferences {
   /** The `changeCount` just after a file was restored. */
   restoredCount: number | null
   safetyCopy: SafetyCopy | null
-  /** Ties a PIN in secure storage to this database. It says nothing about the PIN. */
+  /** Ties a PIN in secure storage to this database, and is null while there is none. It tells nothing of the digits. */
   lockId: string | null
   /** All data was deleted, and the file has not been rewritten since. */
   tracesLeft: boolean

@@ -14,7 +14,10 @@ export interface PinTools {
   steadyNow: () => number
 }
 
-/** Each call that returns a promise rejects when secure storage fails. */
+/**
+ * A PIN applies exactly while the database's `lockId` names it: setting one writes that last, and removing one clears
+ * it first. A call rejects when it needs secure storage and that fails.
+ */
 export interface PinKeeper {
   /** Whether a PIN locks this book. With no PIN stored, it does not wait for the database. */
   load(): Promise<boolean>
@@ -56,13 +59,24 @@ export function createPinKeeper(book: Book, tools: PinTools): PinKeeper {
     hold(pin)
   }
 
+  async function clearLockId(): Promise<void> {
+    if ((await readLockId()) !== null) await book.commit([prefer({ lockId: null })])
+  }
+
+  const clearSecret = (): Promise<void> => tools.deleteSecret(KEY).catch(() => undefined)
+
   async function load(): Promise<boolean> {
-    const secret = await tools.readSecret(KEY)
+    const secret = await tools.readSecret(KEY).catch(async (error: unknown) => {
+      if ((await readLockId()) !== null) throw error
+      return null
+    })
+    // Android drops a secret whose key it has lost.
+    if (secret === null) enqueue('pin', async () => stored ?? clearLockId()).catch(() => undefined)
     const lockId = secret === null ? null : await readLockId()
     const pin: StoredPin | null = secret !== null && lockId !== null ? JSON.parse(secret) : null
     hold(pin?.lockId === lockId ? pin : null)
     // The iOS keychain outlives the app. A PIN of another database locks nothing, whether or not it can be cleared.
-    if (secret !== null && !stored) await tools.deleteSecret(KEY).catch(() => undefined)
+    if (secret !== null && !stored) await clearSecret()
     return stored !== null
   }
 
@@ -81,10 +95,18 @@ export function createPinKeeper(book: Book, tools: PinTools): PinKeeper {
   }
 
   async function set(pin: string): Promise<void> {
-    const lockId = (await readLockId()) ?? tools.newId()
-    await book.commit([prefer({ lockId })])
+    const known = await readLockId()
     const salt = tools.newId()
-    await store({ lockId, salt, hash: await hashOf(salt, pin), failures: 0 })
+    const chosen = { lockId: known ?? tools.newId(), salt, hash: await hashOf(salt, pin), failures: 0 }
+    await tools.writeSecret(KEY, JSON.stringify(chosen))
+    if (known === null) await book.commit([prefer({ lockId: chosen.lockId })])
+    hold(chosen)
+  }
+
+  async function remove(): Promise<void> {
+    await clearLockId()
+    hold(null)
+    await clearSecret()
   }
 
   return {
@@ -93,6 +115,6 @@ export function createPinKeeper(book: Book, tools: PinTools): PinKeeper {
     attempt: (pin) => enqueue('pin', () => attempt(pin)),
     endWait: () => enqueue('pin', endWait),
     set: (pin) => enqueue('pin', () => set(pin)),
-    remove: () => enqueue('pin', () => tools.deleteSecret(KEY).then(() => hold(null))),
+    remove: () => enqueue('pin', remove),
   }
 }

@@ -93,3 +93,44 @@ test('the same PIN hashes differently each time, and a restore leaves it in forc
 test('with no PIN stored, the check does not wait for the database', async () => {
   expect(await keeperOf({ read: () => new Promise(() => {}) }).load()).toBe(false)
 })
+
+describe('while secure storage cannot be read', () => {
+  const broken = () => Promise.reject(new Error('broken'))
+  const launch = (disk) => keeperOf(disk.openBook(), { readSecret: broken }).load()
+
+  test('a book opens unless it has a PIN', async () => {
+    const { book, disk } = await openTestBook()
+    expect(await launch(disk)).toBe(false)
+    await keeperOf(book).set('2580')
+    await expect(launch(disk)).rejects.toThrow('broken')
+    await keeperOf(book, { deleteSecret: broken }).remove()
+    expect(await launch(disk)).toBe(false)
+    expect(await keeperOf(disk.openBook()).load()).toBe(false)
+  })
+
+  test('a book opens after an erase', async () => {
+    const { disk, erase } = await usedPhone()
+    await erase()
+    expect(await launch(disk)).toBe(false)
+  })
+
+  test('a book opens after setting its PIN was cut off at either step', async () => {
+    const { book, disk } = await openTestBook()
+    await expect(keeperOf(book, { writeSecret: broken }).set('2580')).rejects.toThrow('broken')
+    expect(await launch(disk)).toBe(false)
+    disk.failWhen((sql) => sql === 'COMMIT')
+    await expect(keeperOf(book).set('2580')).rejects.toThrow('full')
+    disk.failWhen(null)
+    expect(await launch(disk)).toBe(false)
+    expect(await keeperOf(disk.openBook()).load()).toBe(false)
+  })
+
+  test('a book opens once a launch has found that the phone lost its PIN', async () => {
+    const { book, disk } = await usedPhone()
+    phone.secrets.clear()
+    const keeper = keeperOf(book)
+    await keeper.load()
+    await keeper.endWait()
+    expect(await launch(disk)).toBe(false)
+  })
+})
