@@ -17,7 +17,7 @@ export const pickFile: PickFile = unlessBusy(null, async (): Promise<PickedFile 
     // The picker's own figure comes from the file's provider, and may be missing.
     size: copy.size,
     // Android's `text()` keeps a byte-order mark.
-    readText: async () => new TextDecoder().decode(await copy.bytes()),
+    readText: async () => new TextDecoder('utf-8', { fatal: true }).decode(await copy.bytes()),
     discard: () => deleteQuietly(copy),
   }
 })

@@ -10,7 +10,7 @@ export const pickFile: PickFile = async () => {
   const { file, uri } = assets[0]
   return {
     size: file.size,
-    readText: async () => new TextDecoder().decode(await file.arrayBuffer()),
+    readText: async () => new TextDecoder('utf-8', { fatal: true }).decode(await file.arrayBuffer()),
     discard: () => URL.revokeObjectURL(uri),
   }
 }

@@ -3,7 +3,7 @@
 export type PickedFile = {
   /** In bytes, known before anything is read. */
   size: number
-  /** The content as UTF-8, without a byte-order mark. */
+  /** The content as UTF-8, without a byte-order mark. Rejects with a TypeError if it is not valid UTF-8. */
   readText(): Promise<string>
   /** Removes the app's temporary copy. Never throws, and never touches the original. */
   discard(): void

@@ -16,7 +16,7 @@ export interface Backup {
 
 /** Why a file is refused. `row` counts from 1. */
 export type BackupFault =
-  | { cause: 'tooLarge' | 'unreadable' | 'cutShort' | 'notOurs' | 'newer' | 'badSettings' }
+  | { cause: 'tooLarge' | 'unreadable' | 'notText' | 'cutShort' | 'notOurs' | 'newer' | 'badSettings' }
   | { cause: 'missingTable'; table: Table }
   | { cause: 'badValue' | 'danglingReference'; table: Table; row: number; field: string }
   | { cause: 'repeatedId' | 'repeatedDay'; table: Table; row: number }

@@ -48,13 +48,15 @@ export interface BackupStatus {
   due: boolean
 }
 
+export const isBehind = ({ changeCount, backedUpCount }: Preferences): boolean => changeCount > backedUpCount
+
 export function backupStatus(preferences: Preferences, today: Day): BackupStatus {
-  const { changeCount, backedUpCount, lastBackupAt, firstChangeAt } = preferences
+  const { lastBackupAt, firstChangeAt } = preferences
   const lastDay = lastBackupAt === null ? null : dayAt(new Date(lastBackupAt))
   const since = lastDay ?? (firstChangeAt === null ? today : dayAt(new Date(firstChangeAt)))
   // Either way round: a backup stamped by a clock that ran a year fast must not silence the reminder for a year.
   const age = Math.max(countDays(since, today), countDays(today, since)) - 1
-  const behind = changeCount > backedUpCount
+  const behind = isBehind(preferences)
   return { lastDay, behind, due: behind && age >= REMIND_AFTER_DAYS }
 }
 

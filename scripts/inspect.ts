@@ -58,7 +58,7 @@ async function inspect(): Promise<object> {
   const path = resolve(process.env.INIT_CWD ?? '.', name)
   const reading = await checkBackupFile({
     size: statSync(path).size,
-    readText: async () => new TextDecoder().decode(readFileSync(path)),
+    readText: async () => new TextDecoder('utf-8', { fatal: true }).decode(readFileSync(path)),
   })
   if (!reading.ok) throw new Error(backupFaultMessage(t, reading.fault))
 

@@ -9,7 +9,7 @@ import { selectSafetyCopy, writeSafetyCopy } from '@/db/safetyCopy'
 import type { PickedFile } from '@/device/types'
 import { readBackup, type Backup, type BackupReading } from '@/domain/backup'
 import { contentsOf, holdsRecords, totalRows, type Contents } from '@/domain/contents'
-import { keepsSafetyCopy, type Preferences, type SafetyCopy } from '@/domain/preferences'
+import { isBehind, keepsSafetyCopy, type Preferences, type SafetyCopy } from '@/domain/preferences'
 import { rowCounter, type OnProgress } from '@/services/progress'
 
 export type RestoreSource = 'file' | 'safetyCopy'
@@ -20,14 +20,17 @@ export interface Replaced {
   /** `taken`: it becomes the safety copy. `kept`: the earlier copy stays. `none`: there is nothing to lose. */
   copy: 'taken' | 'kept' | 'none'
   earlierCopy: SafetyCopy | null
+  /** Some change is in no backup. */
+  behind: boolean
 }
 
 const UNREADABLE: BackupReading = { ok: false, fault: { cause: 'unreadable' } }
+const NOT_TEXT: BackupReading = { ok: false, fault: { cause: 'notText' } }
 
 /** Judges a file by its content alone. One that is too large is refused unread. */
 export async function checkBackupFile(file: Pick<PickedFile, 'size' | 'readText'>): Promise<BackupReading> {
   if (file.size > MAX_BACKUP_BYTES) return { ok: false, fault: { cause: 'tooLarge' } }
-  return file.readText().then(readBackup, () => UNREADABLE)
+  return file.readText().then(readBackup, (error: Error) => (error.name === 'TypeError' ? NOT_TEXT : UNREADABLE))
 }
 
 export function checkSafetyCopy(book: Book): Promise<BackupReading> {
@@ -43,7 +46,7 @@ export async function readReplaced(db: Reader, from: RestoreSource): Promise<Rep
   const neverUsed = preferences.changeCount === 0 && !holdsRecords(contents)
   // Bringing the safety copy back is a swap, so that it cannot lose what was entered since.
   const copy = from === 'file' && keepsSafetyCopy(preferences) ? 'kept' : neverUsed ? 'none' : 'taken'
-  return { contents, copy, earlierCopy: preferences.safetyCopy }
+  return { contents, copy, earlierCopy: preferences.safetyCopy, behind: isBehind(preferences) }
 }
 
 /** A file is a backup of its own records. The safety copy's records may be in no file at all. */

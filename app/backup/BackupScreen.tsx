@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
@@ -21,6 +22,7 @@ import { useToday } from '@/store/today'
 
 export function BackupScreen(): ReactElement {
   const { t } = useTranslation()
+  const navigation = useNavigation()
   const language = useLanguage()
   const today = useToday()
   const status = useQuery(readBackupStatus, today)
@@ -49,6 +51,8 @@ export function BackupScreen(): ReactElement {
       setProgress(0)
       const writing = writeBackup(book, writeExportFile, { now: new Date(), language, onProgress: paced(setProgress) })
       const snapshot = await writing.finally(() => setProgress(null))
+      // No sheet may open over another screen.
+      if (!navigation.isFocused()) return null
       if (snapshot.tooLarge) {
         // It cannot count as a backup, but it is still the only way to get the records out.
         const question = { title: t('backup.tooLargeTitle'), message: t('backup.tooLargeMessage') }

@@ -36,6 +36,7 @@ export function RestorePreview({ preview, from }: { preview: Preview; from: Rest
   const sides = copy === 'none' ? [contents] : [contents, replaced.contents]
   const heads = [t(`backup.preview.${from}`), t('backup.preview.phone')].slice(0, sides.length)
   const isOlder = (replaced.contents.lastDay ?? '') > (contents.lastDay ?? '')
+  const warning = isOlder ? 'replacesNewer' : replaced.behind ? 'replacesChanges' : 'replaces'
   const earlier = earlierCopy && { date: momentLabel(t, earlierCopy.takenAt) }
   const fate =
     earlier && from === 'file'
@@ -44,13 +45,7 @@ export function RestorePreview({ preview, from }: { preview: Preview; from: Rest
 
   return (
     <>
-      {copy !== 'none' && (
-        <Notice
-          icon="warning"
-          title={t(isOlder ? 'backup.preview.replacesNewer' : 'backup.preview.replaces')}
-          message={fate}
-        />
-      )}
+      {copy !== 'none' && <Notice icon="warning" title={t(`backup.preview.${warning}`)} message={fate} />}
       <Card testID="restore-preview">
         {backup.exportedAt && (
           <Txt variant="strong">{t('backup.preview.made', { date: momentLabel(t, backup.exportedAt) })}</Txt>

@@ -44,6 +44,7 @@ export const backup = {
     lastDay: 'Latest entry',
     replaces: 'This replaces all records on this phone',
     replacesNewer: 'This replaces all records on this phone, and some of them are newer',
+    replacesChanges: 'This replaces all records on this phone, and some changes are in no backup',
     copyTaken: 'They are kept as the safety copy, which Settings can bring back.',
     copyReplaced: 'They are kept as the safety copy, in place of the one from {{date}}.',
     copyKept: 'Nothing was entered since the last restore, so the safety copy from {{date}} stays.',
@@ -62,6 +63,7 @@ export const backup = {
   faults: {
     tooLarge: 'The file is larger than 100 MB.',
     unreadable: 'The file could not be read.',
+    notText: 'The file is damaged or is not a Khet Bahi backup: some of its letters cannot be read.',
     cutShort: 'The file is cut short or damaged.',
     notOurs: 'This file is not a Khet Bahi backup.',
     newer: 'This backup is from a newer version of the app. Update the app first.',

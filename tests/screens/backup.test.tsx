@@ -1,8 +1,10 @@
+import { fireEvent } from '@testing-library/react-native'
+
 import { useEntryFilters } from '@/store/entryFilters'
-import { openApp, screen, see, seeIn, setToday, tap, type } from '@/tests/support/app'
+import { control, openApp, screen, see, seeIn, setToday, tap, type, wait } from '@/tests/support/app'
 import { checked, SAMPLE } from '@/tests/support/backup'
 import { phone } from '@/tests/support/phone'
-import { aFarm, anEntry, aWorker } from '@/tests/support/records'
+import { aFarm, anEntry, aWorker, backupOf } from '@/tests/support/records'
 
 const records = { farms: [aFarm({ id: 'north' })], workers: [aWorker()], transactions: [anEntry()] }
 
@@ -155,4 +157,32 @@ test('a restore that fails at any statement says so, changes nothing, and can be
     await tap('Replace my records')
   }
   await seeIn('home-dues', '₹5,405')
+})
+
+test('a backup with a damaged byte inside a name is refused', async () => {
+  const bytes = Buffer.from(JSON.stringify(backupOf({ workers: [aWorker({ name: 'सुनीता' })] })))
+  bytes[bytes.indexOf('नी') + 1] = 0xff
+  await openApp({ records })
+  await chooseToRestore(bytes)
+  await see(/some of its letters cannot be read/)
+})
+
+test('the preview warns of a correction that no backup holds', async () => {
+  await openApp({ records })
+  await tap(/Seed/)
+  await type('Amount', '650')
+  await tap('Save')
+  await chooseToRestore(JSON.stringify(backupOf(records)))
+  await see(/some changes are in no backup/)
+})
+
+test('leaving while the backup is written opens no share sheet', async () => {
+  await openApp({ records })
+  await openBackup()
+  const [send, back] = [await control('Send the backup'), await control('Back')]
+  fireEvent.press(send)
+  fireEvent.press(back)
+  await wait(1000)
+  expect(phone.cached).toHaveLength(1)
+  expect(phone.shared).toEqual([])
 })
