@@ -3,7 +3,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack'
 import type { ComponentType } from 'react'
 
 import type { TabName } from '@/components/navigation/Dock'
-import type { AdjustmentKind, Category, TransactionKind } from '@/domain/choices'
+import type { AdjustmentKind, TransactionKind } from '@/domain/choices'
 import type { Day } from '@/domain/days'
 import type { FormValues } from '@/domain/parse/parser'
 import type { NamedPeriod } from '@/domain/periods'
@@ -15,13 +15,13 @@ export type TabRoutes = Record<TabName, undefined>
 export type Routes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined
 
-  EntryForm: { id: string } | { kind: TransactionKind; link?: Link; category?: Category }
+  EntryForm: { id: string } | { kind: TransactionKind; link?: Link }
   Entries: undefined
 
   Farm: { id: string }
   FarmForm: { id: string } | undefined
   CropForm: { id: string } | { farmId: string }
-  Compare: { farmId?: string; cropCycleId?: string } | undefined
+  Compare: undefined
 
   Animal: { id: string }
   AnimalForm: { id: string } | undefined

@@ -2,6 +2,7 @@ import type { SqlValue } from '@/db/driver'
 import type { Reader } from '@/db/reader'
 import { IN_LIST } from '@/db/repository'
 import { whereAmong, type Among } from '@/db/tallies'
+import { DATED_TABLES } from '@/domain/contents'
 import type { Day } from '@/domain/days'
 import { ENTRY_ORDER, type EntryFilter, type EntryPosition, type SearchTerm } from '@/domain/entries'
 import type { Transaction } from '@/domain/records'
@@ -96,9 +97,7 @@ export function tallyMatches(db: Reader, filter: EntryFilter): Promise<(KindSum 
 
 /** The last day on which any money or work is recorded. */
 export async function selectLatestDay(db: Reader): Promise<Day | null> {
-  const latest = ['transactions', 'attendance', 'workerPayments', 'workerAdjustments'].map(
-    (table) => `SELECT max(date) AS date FROM ${table}`,
-  )
+  const latest = DATED_TABLES.map((table) => `SELECT max(date) AS date FROM ${table}`)
   const [row] = await db.all<{ date: Day | null }>(`SELECT max(date) AS date FROM (${latest.join(' UNION ALL ')})`)
   return row?.date ?? null
 }

@@ -3,7 +3,7 @@ import sumBy from 'lodash/sumBy'
 import uniqBy from 'lodash/uniqBy'
 
 import type { Season, YieldUnit } from '@/domain/choices'
-import { costPerUnit, latestFirst } from '@/domain/crops'
+import { costPerUnit, cropNames, latestFirst } from '@/domain/crops'
 import { paise, sumPaise, type Paise } from '@/domain/money'
 import { nameKey } from '@/domain/names'
 import type { CropCycle } from '@/domain/records'
@@ -31,10 +31,11 @@ const cropKey = (cycle: CropCycle): string => nameKey(cycle.crop)
 
 /** The cycles to compare, or null with no crop. The default is the latest crop and season grown in two years or more. */
 export function compareSubject(all: readonly CropCycle[], choice: CompareChoice): CompareSubject | null {
-  const onFarm = latestFirst(all.filter(({ farmId }) => choice.farmId === null || farmId === choice.farmId))
+  const onFarm = all.filter(({ farmId }) => choice.farmId === null || farmId === choice.farmId)
+  const newest = latestFirst(onFarm)
   const narrowed = (cycles: CropCycle[], isWanted: (cycle: CropCycle) => boolean): CropCycle[] =>
     cycles.some(isWanted) ? cycles.filter(isWanted) : cycles
-  const ofCrop = narrowed(onFarm, (cycle) => cropKey(cycle) === nameKey(choice.crop ?? ''))
+  const ofCrop = narrowed(newest, (cycle) => cropKey(cycle) === nameKey(choice.crop ?? ''))
   const candidates = narrowed(ofCrop, ({ season }) => season === choice.season)
   const groups = Object.values(groupBy(candidates, (cycle) => `${cycle.season} ${cropKey(cycle)}`))
   const cycles = groups.find((group) => uniqBy(group, 'year').length > 1) ?? groups[0]
@@ -45,8 +46,8 @@ export function compareSubject(all: readonly CropCycle[], choice: CompareChoice)
   return {
     crop: latest.crop,
     season: latest.season,
-    crops: uniqBy(onFarm, cropKey).map((cycle) => (isSameCrop(cycle) ? latest : cycle).crop),
-    seasons: [...new Set(onFarm.filter(isSameCrop).map(({ season }) => season))],
+    crops: cropNames(onFarm).map((name) => (nameKey(name) === cropKey(latest) ? latest.crop : name)),
+    seasons: [...new Set(newest.filter(isSameCrop).map(({ season }) => season))],
     cycles,
   }
 }

@@ -3,6 +3,7 @@ import orderBy from 'lodash/orderBy'
 import { categoriesFor, type Category, type Species, type TransactionKind } from '@/domain/choices'
 import type { Day } from '@/domain/days'
 import { amountText, paise, type Paise } from '@/domain/money'
+import { quantityText } from '@/domain/numbers'
 import type { FormValues } from '@/domain/parse/parser'
 import type { Period } from '@/domain/periods'
 import type { Link, Transaction } from '@/domain/records'
@@ -17,15 +18,12 @@ export function refit(values: EntryValues, change: Partial<EntryValues>): EntryV
 }
 
 export function valuesOf(entry: Transaction): EntryValues {
-  const quantity = entry.quantity === null ? '' : String(entry.quantity)
+  const quantity = quantityText(entry.quantity)
   return { ...entry, amountPaise: amountText(entry.amountPaise), quantity, note: entry.note ?? '' }
 }
 
-export function blankValues(
-  start: Pick<EntryValues, 'id' | 'kind' | 'category' | 'date' | 'createdAt'>,
-  link: Link,
-): EntryValues {
-  return refit({ ...start, ...link, amountPaise: '', quantity: '', unit: null, note: '' }, {})
+export function blankValues(start: Pick<EntryValues, 'id' | 'kind' | 'date' | 'createdAt'>, link: Link): EntryValues {
+  return { ...start, ...link, category: null, amountPaise: '', quantity: '', unit: null, note: '' }
 }
 
 /** An expense counts below zero. */
@@ -50,7 +48,6 @@ export interface EntryFilter {
   kind?: TransactionKind
   category?: Category
   farmId?: string
-  cropCycleId?: string
   animalId?: string
   search?: readonly SearchTerm[]
 }

@@ -15,11 +15,9 @@ export interface ComparePage {
   compared: (CompareSubject & Comparison) | null
 }
 
-/** The cycle `cropCycleId` gives the crop and season until the farmer chooses others. */
-export async function readComparison(db: Reader, choice: CompareChoice, cropCycleId?: string): Promise<ComparePage> {
+export async function readComparison(db: Reader, choice: CompareChoice): Promise<ComparePage> {
   const [farms, cycles] = await Promise.all([db.list('farms'), db.list('cropCycles')])
-  const start = cycles.find(({ id }) => id === cropCycleId)
-  const subject = compareSubject(cycles, { crop: start?.crop, season: start?.season, ...choice })
+  const subject = compareSubject(cycles, choice)
   if (!subject) return { farms, compared: null }
   const cycleIds = subject.cycles.map(({ id }) => id)
   return { farms, compared: { ...subject, ...compareYears(subject.cycles, await readCropTotals(db, cycleIds)) } }

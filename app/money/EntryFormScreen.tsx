@@ -137,11 +137,8 @@ export function EntryFormScreen({ route: { params }, navigation }: RouteProps<'E
   if (entry) return <EntryForm {...start} navigation={navigation} initial={() => valuesOf(entry)} />
   if ('id' in params) return <PendingScreen title={t('money.entry')} record={null} />
 
-  const { kind, category = null, link = usualLink } = params
+  const { kind, link = usualLink } = params
   const blank = (): EntryValues =>
-    blankValues(
-      { id: newId(), kind, category, date: dayAt(new Date()), createdAt: new Date().toISOString() },
-      linkOf(link),
-    )
+    blankValues({ id: newId(), kind, date: dayAt(new Date()), createdAt: new Date().toISOString() }, linkOf(link))
   return <EntryForm {...start} navigation={navigation} initial={blank} />
 }

@@ -33,10 +33,10 @@ function CropAndSeason(props: CompareSubject & { onChange: (change: Partial<Comp
   )
 }
 
-export function CompareScreen({ navigation, route: { params } }: RouteProps<'Compare'>): ReactElement {
+export function CompareScreen({ navigation }: RouteProps<'Compare'>): ReactElement {
   const { t } = useTranslation()
-  const [choice, setChoice] = useState<CompareChoice>({ farmId: params?.farmId ?? null })
-  const page = useQuery(readComparison, choice, params?.cropCycleId)
+  const [choice, setChoice] = useState<CompareChoice>({ farmId: null })
+  const page = useQuery(readComparison, choice)
   const compared = page?.compared
   const change = (some: Partial<CompareChoice>): void => setChoice({ ...choice, ...some })
 

@@ -34,7 +34,7 @@ export function EntryList({ among, header, empty }: EntryListProps): ReactElemen
   const directory = useQuery(readDirectory)
   const { entries, loadMore } = useEntries(among)
   const items = useMemo(() => entries && underDays(entries), [entries])
-  const sharedLink = among.animalId !== undefined || among.cropCycleId !== undefined
+  const sharedLink = among.animalId !== undefined
 
   function draw({ item }: { item: Day | Transaction }): ReactElement {
     return typeof item === 'string' ? (

@@ -109,12 +109,3 @@ test('a crop’s expense takes in its days, extras and contracts, paid or not, a
     totalPaise: rupees(1900),
   })
 })
-
-test('Compare opened from a crop starts on that crop and season, until another is chosen', async () => {
-  const farm = aFarm()
-  const wheat = aCrop({ farmId: farm.id, crop: 'Wheat', season: 'rabi', year: 2023 })
-  const { book } = await openTestBook({ farms: [farm], cropCycles: [wheat, aCrop({ farmId: farm.id })] })
-  const opened = async (choice) => (await book.read((db) => readComparison(db, choice, wheat.id))).compared
-  expect(await opened({ farmId: farm.id })).toMatchObject({ crop: 'Wheat', season: 'rabi' })
-  expect(await opened({ farmId: farm.id, crop: 'Soybean' })).toMatchObject({ crop: 'Soybean', season: 'kharif' })
-})
