@@ -89,3 +89,15 @@ test("Android's theme breaks lines as React Native measures them", () => {
   expect(styles).toContain('<item name="android:textViewStyle">@style/WholeLabel</item>')
   expect(styles).toMatch(/<style name="WholeLabel".*\s+<item name="android:useBoundsForWidth".*>false</)
 })
+
+test('both phones stay light in dark mode', () => {
+  const styles = readFileSync(path.join(project, 'android/app/src/main/res/values/styles.xml'), 'utf8')
+  const [theme] = styles.match(/<style name="AppTheme".*?<\/style>/s)
+
+  expect(theme).toContain('parent="Theme.AppCompat.Light.NoActionBar"')
+  expect(theme).toContain('<item name="android:forceDarkAllowed" tools:targetApi="29">false</item>')
+  expect(styles).toContain('xmlns:tools=')
+  expect(readFileSync(path.join(project, 'ios/KhetBahi/Info.plist'), 'utf8')).toMatch(
+    /UIUserInterfaceStyle<\/key>\s*<string>Light</,
+  )
+})
