@@ -2,9 +2,10 @@ import sortBy from 'lodash/sortBy'
 import uniqBy from 'lodash/uniqBy'
 
 import type { Season } from '@/domain/choices'
-import { monthOf, yearOf, type Day } from '@/domain/days'
+import { calendarDay, earlierDay, FIRST_DAY, monthOf, yearOf, type Day } from '@/domain/days'
 import { paise, type Paise } from '@/domain/money'
 import { nameKey } from '@/domain/names'
+import { periodAround, seasonPeriod } from '@/domain/periods'
 import type { CropCycle, Place } from '@/domain/records'
 
 // The order in which the seasons of one year start.
@@ -28,6 +29,14 @@ export function latestFirst(cycles: readonly CropCycle[]): CropCycle[] {
 export function currentCrop(cycles: readonly CropCycle[], farmId: string): CropCycle | null {
   const own = latestFirst(cycles.filter((cycle) => cycle.farmId === farmId))
   return own.find(({ status }) => status === 'growing' || status === 'harvested') ?? own[0] ?? null
+}
+
+/** A farm's card shows money that names no crop from this day: the start of its crop's season or of today's. */
+export function cardStart(current: CropCycle | null, today: Day): Day {
+  if (!current) return FIRST_DAY
+  const { season, year } = current
+  const start = season === 'perennial' ? calendarDay(year, 1, 1) : seasonPeriod({ season, year }).from
+  return earlierDay(start, periodAround('season', today).from)
 }
 
 /** Each crop once, as it was last spelt, the latest first. */

@@ -39,8 +39,7 @@ function months(year: number, first: number, last: number): Period {
 
 export const monthAround = (day: Day): Period => months(yearOf(day), monthOf(day), monthOf(day))
 
-function seasonAround(day: Day): Period {
-  const { season, year } = seasonAt(day)
+export function seasonPeriod({ season, year }: SeasonOfYear): Period {
   const [first, last] = SEASON_MONTHS[season]
   return months(year, first, last)
 }
@@ -59,7 +58,7 @@ export function periodAround(kind: PeriodKind, day: Day): NamedPeriod {
     case 'month':
       return { kind, ...monthAround(day) }
     case 'season':
-      return { kind, ...seasonAround(day) }
+      return { kind, ...seasonPeriod(seasonAt(day)) }
     case 'year':
       return { kind, ...months(yearOf(day), 1, 12) }
     case 'custom':

@@ -2,12 +2,13 @@ import { useNavigation } from '@react-navigation/native'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { ResultCard } from '@/app/farms/ResultCard'
+import { ResultCard, WithoutCrop } from '@/app/farms/ResultCard'
 import type { RouteProps } from '@/app/routes'
 import { EntryList } from '@/components/entries/EntryList'
 import { entryShortcuts } from '@/components/entryShortcuts'
 import { PendingScreen } from '@/components/forms/FormScreen'
 import { Button } from '@/components/ui/Button'
+import { Card } from '@/components/ui/Card'
 import { EmptyState } from '@/components/ui/EmptyState'
 import { Heading } from '@/components/ui/Heading'
 import { Notice } from '@/components/ui/Notice'
@@ -19,6 +20,7 @@ import { useQuery } from '@/hooks/useQuery'
 import { seasonLabel } from '@/i18n/dates'
 import { joined, quantityLabel } from '@/i18n/labels'
 import { readFarmPage, setFarmArchived, type FarmPage } from '@/services/farms'
+import { readWithoutCrop } from '@/services/withoutCrop'
 
 const FIRST_CROPS = 3
 const MORE_CROPS = 10
@@ -64,6 +66,18 @@ function Crops({ farm, crops, hasEarlier, onEarlier }: FarmPage & { onEarlier: (
   )
 }
 
+function WithoutCropCard({ id }: { id: string }): ReactElement | null {
+  const { t } = useTranslation()
+  const totals = useQuery(readWithoutCrop, [id])?.get(id)
+  if (!totals) return null
+  return (
+    <Card>
+      <WithoutCrop totals={totals} />
+      <Txt variant="caption">{t('farms.withoutCrop.help')}</Txt>
+    </Card>
+  )
+}
+
 export function FarmScreen({ navigation, route }: RouteProps<'Farm'>): ReactElement {
   const { t } = useTranslation()
   const { id } = route.params
@@ -78,6 +92,7 @@ export function FarmScreen({ navigation, route }: RouteProps<'Farm'>): ReactElem
       {farm.note ? <Txt variant="caption">{farm.note}</Txt> : null}
       <Shortcuts items={entryShortcuts(t, (kind) => navigation.navigate('EntryForm', { kind, link }))} />
       <Crops {...page} onEarlier={() => setMost(most + MORE_CROPS)} />
+      <WithoutCropCard id={id} />
       <Heading title={t('common.entries')} />
     </>
   )

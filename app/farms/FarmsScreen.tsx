@@ -9,11 +9,14 @@ import { Stack } from '@/components/ui/Layout'
 import { List } from '@/components/ui/List'
 import { Row } from '@/components/ui/Row'
 import { Screen } from '@/components/ui/Screen'
+import type { Totals } from '@/domain/totals'
 import { useQuery } from '@/hooks/useQuery'
 import { cropLabel, quantityLabel } from '@/i18n/labels'
 import { readFarms, type FarmSummary } from '@/services/farms'
+import { readCardsWithoutCrop } from '@/services/withoutCrop'
+import { useToday } from '@/store/today'
 
-function FarmItem({ farm, current }: FarmSummary): ReactElement {
+function FarmItem({ farm, current, withoutCrop }: FarmSummary & { withoutCrop?: Totals }): ReactElement {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const item = {
@@ -24,13 +27,15 @@ function FarmItem({ farm, current }: FarmSummary): ReactElement {
   }
   if (farm.archived) return <Row {...item} icon="archive" tone="slate" />
   const about = current ? cropLabel(t, current.cycle) : t('farms.noCrops')
-  return <ResultCard {...item} icon="farm" about={about} totals={current?.totals} />
+  return <ResultCard {...item} icon="farm" about={about} totals={current?.totals} withoutCrop={withoutCrop} />
 }
 
 export function FarmsScreen(): ReactElement {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const farms = useQuery(readFarms)
+  // A query of its own, so that the cards do not wait for it.
+  const withoutCrop = useQuery(readCardsWithoutCrop, useToday())
   const add = { label: t('farms.add'), onPress: () => navigation.navigate('FarmForm') }
   const screen = { title: t('tabs.Farms'), tab: true, testID: farms && 'farms-ready' }
 
@@ -47,13 +52,14 @@ export function FarmsScreen(): ReactElement {
     <Screen {...screen} add={add} scroll={false}>
       <List
         data={farms}
+        extraData={withoutCrop}
         keyExtractor={({ farm }) => farm.id}
         initialNumToRender={4}
         header={<Row icon="compare" title={t('farms.compare')} onPress={() => navigation.navigate('Compare')} />}
         renderItem={({ item }) => (
           <Stack gap="sm">
             {item === firstArchived && <Heading title={t('farms.archivedFarms')} />}
-            <FarmItem {...item} />
+            <FarmItem {...item} withoutCrop={withoutCrop?.get(item.farm.id)} />
           </Stack>
         )}
       />

@@ -11,6 +11,8 @@ import { Fact } from '@/components/ui/Row'
 import { Touch } from '@/components/ui/Touch'
 import { Txt } from '@/components/ui/Txt'
 import { colors, space } from '@/constants/tokens'
+import { TRANSACTION_KINDS } from '@/domain/choices'
+import { formatMoney } from '@/domain/money'
 import type { Totals } from '@/domain/totals'
 
 interface ResultCardProps {
@@ -20,6 +22,7 @@ interface ResultCardProps {
   /** Stands above the figures. */
   about?: string
   totals?: Totals
+  withoutCrop?: Totals
   onPress: () => void
   testID: string
 }
@@ -50,8 +53,26 @@ function Figures({ totals }: { totals: Totals }): ReactElement {
   )
 }
 
+/** What names a farm but no crop, and so is in no crop's result. */
+export function WithoutCrop({ totals }: { totals: Totals }): ReactElement[] {
+  const { t } = useTranslation()
+  return TRANSACTION_KINDS.filter((kind) => totals[`${kind}Paise`] > 0).map((kind) => (
+    <Fact key={kind} label={t(`farms.withoutCrop.${kind}`)} testID={`${kind}-without-crop`}>
+      {formatMoney(totals[`${kind}Paise`])}
+    </Fact>
+  ))
+}
+
 /** A farm or a crop, with the crop's result beneath. */
-export function ResultCard({ icon, title, caption, about, totals, ...touch }: ResultCardProps): ReactElement {
+export function ResultCard({
+  icon,
+  title,
+  caption,
+  about,
+  totals,
+  withoutCrop,
+  ...touch
+}: ResultCardProps): ReactElement {
   return (
     <Touch {...touch}>
       <Card>
@@ -70,6 +91,7 @@ export function ResultCard({ icon, title, caption, about, totals, ...touch }: Re
             </Txt>
           ) : null}
           {totals && <Figures totals={totals} />}
+          {withoutCrop && <WithoutCrop totals={withoutCrop} />}
         </Stack>
       </Card>
     </Touch>

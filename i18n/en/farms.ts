@@ -9,6 +9,11 @@ export const farms = {
   area: 'Area',
   location: 'Where it is',
   labourInExpense: 'Of this, labour used',
+  withoutCrop: {
+    income: 'Income with no crop',
+    expense: 'Expense with no crop',
+    help: 'No crop was chosen for this money or labour. To count it in a crop, open its entry and choose the crop.',
+  },
   archive: 'Archive this farm',
   archiveHelp: 'An archived farm keeps its records, but is not offered for new ones. It can be brought back.',
   archivedFarms: 'Archived farms',

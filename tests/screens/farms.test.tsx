@@ -1,7 +1,7 @@
 import { placeLink } from '@/domain/links'
 
 import { control, openApp, pickDay, screen, see, seeIn, tap, type } from '../support/app'
-import { aCrop, aDay, aFarm, anEntry, aWorker } from '../support/records'
+import { aCrop, aDay, aFarm, anAdjustment, anEntry, aWorker, rupees } from '../support/records'
 
 const farm = aFarm()
 const crop = aCrop({ farmId: farm.id })
@@ -146,4 +146,37 @@ test('a new crop’s year follows its season until a year is typed', async () =>
   await type('Year', '2024')
   await tap('Zaid')
   await see('Zaid 2024')
+})
+
+describe('money and labour that name a farm but no crop', () => {
+  const bare = { farmId: farm.id, cropCycleId: null }
+  const worker = aWorker()
+  const records = {
+    farms: [farm],
+    workers: [worker, aWorker({ ...bare, kind: 'contract', dailyRatePaise: null, salaryPaise: rupees(1000) })],
+    attendance: [aDay({ ...bare, workerId: worker.id })],
+    workerAdjustments: [anAdjustment({ ...bare, workerId: worker.id })],
+    transactions: [
+      anEntry(placeLink(bare)),
+      anEntry({ ...placeLink(bare), date: '2024-07-01', amountPaise: rupees(30) }),
+      anEntry({ ...placeLink(bare), kind: 'income', category: 'cropSale', amountPaise: rupees(70) }),
+    ],
+  }
+
+  test('are all on the card of a farm with no crop', async () => {
+    await openApp({ records })
+    await tap('Farms')
+    await seeIn('farm-card', 'Expense with no crop₹2,030.00')
+    await seeIn('farm-card', 'Income with no crop₹70.00')
+  })
+
+  test('are on the card for the crop’s season, and all on the farm’s page', async () => {
+    const transactions = [...records.transactions, ...used.transactions]
+    await openApp({ records: { ...records, cropCycles: [crop], transactions } })
+    await tap('Farms')
+    await seeIn('crop-expense', '₹500.00')
+    await seeIn('expense-without-crop', '₹2,000.00')
+    await tap(/^North plot/)
+    await seeIn('expense-without-crop', '₹2,030.00')
+  })
 })
