@@ -2,7 +2,7 @@ import fc from 'fast-check'
 
 import { CATEGORIES, categoriesFor, TRANSACTION_KINDS } from '@/domain/choices'
 import { refit, underDays, valuesOf } from '@/domain/entries'
-import { animalLink, linkInUse, NO_LINK, placeLink, speciesLink } from '@/domain/links'
+import { animalLink, nextLink, NO_LINK, placeLink, speciesLink } from '@/domain/links'
 import { paise } from '@/domain/money'
 import { parseTransaction } from '@/domain/parse/records'
 import { aCrop, aFarm, anAnimal, anEntry, TODAY } from '@/tests/support/records'
@@ -16,11 +16,16 @@ const cropLink = placeLink({ farmId: farm.id, cropCycleId: crop.id })
 test('a change of kind or link drops only a category that no longer fits', () => {
   const links = fc.constantFrom(NO_LINK, cropLink, speciesLink('goat'), animalLink(cow))
   fc.assert(
-    fc.property(fc.constantFrom(...CATEGORIES), fc.constantFrom(...TRANSACTION_KINDS), links, (category, kind, link) => {
-      const values = valuesOf(anEntry({ category, note: 'Shop', quantity: 2, unit: 'bag' }))
-      const fits = categoriesFor(link.scope, kind).includes(category)
-      expect(refit(values, { kind, ...link })).toEqual({ ...values, kind, ...link, category: fits ? category : null })
-    }),
+    fc.property(
+      fc.constantFrom(...CATEGORIES),
+      fc.constantFrom(...TRANSACTION_KINDS),
+      links,
+      (category, kind, link) => {
+        const values = valuesOf(anEntry({ category, note: 'Shop', quantity: 2, unit: 'bag' }))
+        const fits = categoriesFor(link.scope, kind).includes(category)
+        expect(refit(values, { kind, ...link })).toEqual({ ...values, kind, ...link, category: fits ? category : null })
+      },
+    ),
     SEEDED,
   )
 })
@@ -37,16 +42,18 @@ test('an entry that is opened and saved untouched stays the same', () => {
 })
 
 test.each`
-  what                         | link               | change                                               | inUse
-  ${'a crop'}                  | ${cropLink}        | ${{}}                                                | ${true}
-  ${'an animal'}               | ${animalLink(cow)} | ${{}}                                                | ${true}
-  ${'an archived farm'}        | ${cropLink}        | ${{ farms: [{ ...farm, archived: true }] }}          | ${false}
-  ${'a deleted crop'}          | ${cropLink}        | ${{ cropCycles: [] }}                                | ${false}
-  ${'a sold animal'}           | ${animalLink(cow)} | ${{ animals: [{ ...cow, status: 'sold' }] }}         | ${false}
-  ${'a dead animal'}           | ${animalLink(cow)} | ${{ animals: [{ ...cow, status: 'dead' }] }}         | ${false}
-  ${'a cow that became a pig'} | ${animalLink(cow)} | ${{ animals: [{ ...cow, species: 'pig' }] }}         | ${false}
+  what                         | link               | change                                       | inUse
+  ${'a crop'}                  | ${cropLink}        | ${{}}                                        | ${true}
+  ${'an animal'}               | ${animalLink(cow)} | ${{}}                                        | ${true}
+  ${'an archived farm'}        | ${cropLink}        | ${{ farms: [{ ...farm, archived: true }] }}  | ${false}
+  ${'a deleted crop'}          | ${cropLink}        | ${{ cropCycles: [] }}                        | ${false}
+  ${'a sold animal'}           | ${animalLink(cow)} | ${{ animals: [{ ...cow, status: 'sold' }] }} | ${false}
+  ${'a dead animal'}           | ${animalLink(cow)} | ${{ animals: [{ ...cow, status: 'dead' }] }} | ${false}
+  ${'a cow that became a pig'} | ${animalLink(cow)} | ${{ animals: [{ ...cow, species: 'pig' }] }} | ${false}
 `('a link to $what is in use: $inUse', ({ link, change, inUse }) => {
-  expect(linkInUse(link, { farms: [farm], cropCycles: [crop], animals: [cow], ...change })).toBe(inUse)
+  expect(nextLink(link, { farms: [farm], cropCycles: [crop], animals: [cow], ...change })).toEqual(
+    inUse ? link : NO_LINK,
+  )
 })
 
 test('each day has one heading', () => {

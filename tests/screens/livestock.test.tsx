@@ -159,7 +159,7 @@ test('selling an animal that already has a sale entry says so', async () => {
 
 test('correcting the sold part of a flock says that the flock gets none back', async () => {
   await openApp({ records: { animals: [{ ...flock, count: 10, status: 'sold', statusDate: '2025-07-01' }] } })
-  for (const name of ['Livestock', /^Sold or died/, /^Hens/, 'Edit details']) await tap(name)
+  for (const name of ['Livestock', /^Hens/, 'Edit details']) await tap(name)
   await see(/returns none to it/)
 })
 
