@@ -9,7 +9,7 @@ export default async function firstRun({ app, shot }: Walk): Promise<void> {
   await shot('languages')
   await app.chooseFile(app.byId('restore-backup'), 'tests/fixtures/version-1.db')
   await app.tap(language)
-  await app.see(app.t('backup.faults.notOurs'))
+  await app.see(app.t('backup.faults.notText'))
   await shot('refused')
   await app.chooseFile(app.byId('restore-backup'), 'tests/fixtures/version-1.json')
   await app.byId('restore-preview').waitFor()
