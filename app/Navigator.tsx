@@ -16,6 +16,7 @@ import type { Screens, TabScreens } from '@/app/routes'
 import { settingsScreens } from '@/app/settings/screens'
 import { workersScreens, workersTab } from '@/app/workers/screens'
 import { Dock } from '@/components/navigation/Dock'
+import { STACK_OPTIONS, Stacked } from '@/components/navigation/Stacked'
 import { ErrorBoundary } from '@/components/Trouble'
 import { colors } from '@/constants/tokens'
 
@@ -38,7 +39,7 @@ const SCREENS: Screens = {
 const Tabs = createBottomTabNavigator()
 const Stack = createNativeStackNavigator()
 
-const OPTIONS = { headerShown: false }
+const TAB_OPTIONS = { headerShown: false }
 const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page } }
 
 /** However a screen breaks, the way back and the way to a backup stay open. */
@@ -50,12 +51,16 @@ function Guarded({ children }: { children: ReactNode }): ReactElement {
   return <ErrorBoundary actions={navigation.canGoBack() ? [back, settings] : [settings]}>{children}</ErrorBoundary>
 }
 
-const guard = ({ children }: { children: ReactNode }): ReactElement => <Guarded>{children}</Guarded>
+const guard = ({ children }: { children: ReactNode }): ReactElement => (
+  <Stacked>
+    <Guarded>{children}</Guarded>
+  </Stacked>
+)
 const dock = (props: BottomTabBarProps): ReactElement => <Dock {...props} />
 
 function TabNavigator(): ReactElement {
   return (
-    <Tabs.Navigator screenOptions={OPTIONS} screenLayout={guard} tabBar={dock}>
+    <Tabs.Navigator screenOptions={TAB_OPTIONS} screenLayout={guard} tabBar={dock}>
       {Object.entries(TABS).map(([name, screen]) => (
         <Tabs.Screen key={name} name={name} getComponent={screen} />
       ))}
@@ -66,7 +71,7 @@ function TabNavigator(): ReactElement {
 export function Navigator(): ReactElement {
   return (
     <NavigationContainer theme={THEME} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={OPTIONS} screenLayout={guard}>
+      <Stack.Navigator screenOptions={STACK_OPTIONS} screenLayout={guard}>
         {Object.entries(SCREENS).map(([name, screen]) => (
           <Stack.Screen key={name} name={name} getComponent={screen as never} />
         ))}

@@ -2,8 +2,7 @@ import { compare, writePreferences, writeRecords, type Change, type Receipt } fr
 import { inTransaction, type Driver } from '@/db/driver'
 import { migrate } from '@/db/migrate'
 import { createQueue } from '@/db/queue'
-import { createReader, type Reader, type Subject } from '@/db/reader'
-import { TABLES } from '@/domain/records'
+import { createReader, type Reader } from '@/db/reader'
 
 /** The changes to make, or a function that works them out inside the same transaction. */
 export type Plan = readonly Change[] | ((db: Reader) => Promise<readonly Change[]>)
@@ -33,8 +32,6 @@ export interface Book {
 interface Connection extends ReturnType<typeof createReader> {
   driver: Driver
 }
-
-const EVERYTHING: readonly Subject[] = [...TABLES, 'preferences']
 
 async function readDrafts(driver: Driver): Promise<Map<string, string>> {
   const rows = await driver.all<{ key: string; json: string }>('SELECT key, json FROM drafts ORDER BY rowid')
@@ -75,8 +72,8 @@ export function createBook(openDriver: () => Promise<Driver>, now: () => Date): 
     return enqueue(name, () => job(opened))
   }
 
-  function announce({ forget }: Connection, written: readonly Subject[], receipt: Receipt | null): void {
-    forget(written)
+  function announce({ outdate }: Connection, receipt: Receipt | null): void {
+    outdate(receipt)
     revision += 1
     for (const listener of listeners) listener(receipt)
   }
@@ -97,7 +94,7 @@ export function createBook(openDriver: () => Promise<Driver>, now: () => Date): 
       return changed
     })
     if (draftKey) drafts.delete(draftKey)
-    announce(opened, ['preferences', ...new Set(receipt.map(({ table }) => table))], receipt)
+    announce(opened, receipt)
     return receipt
   }
 
@@ -123,7 +120,7 @@ export function createBook(openDriver: () => Promise<Driver>, now: () => Date): 
           return await work(opened.driver, opened.reader)
         } finally {
           drafts = await readDrafts(opened.driver).catch(() => new Map())
-          announce(opened, EVERYTHING, null)
+          announce(opened, null)
         }
       }),
     drafts: () => drafts,

@@ -1,3 +1,4 @@
+import type { Receipt } from '@/db/changes'
 import type { Driver, SqlValue } from '@/db/driver'
 import { selectRecords } from '@/db/repository'
 import { NO_PREFERENCES, type Preferences } from '@/domain/preferences'
@@ -6,7 +7,7 @@ import type { Records, Table } from '@/domain/records'
 /** The tables that stay small however long the book is kept. Only these may be read whole. */
 export type SmallTable = 'farms' | 'cropCycles' | 'animals' | 'workers' | 'workCategories'
 
-export type Subject = Table | 'preferences'
+type Subject = Table | 'preferences'
 
 /** What a query may do. Results can be shared between screens, so nobody changes them. */
 export interface Reader {
@@ -17,10 +18,13 @@ export interface Reader {
   /** `clause` follows `FROM table`. */
   select<Name extends Table>(table: Name, clause: string, values?: readonly SqlValue[]): Promise<Records[Name][]>
   preferences(): Promise<Preferences>
-  /** Keeps the latest result under `name` until `variant` differs or one of `subjects` is written. */
+  /**
+   * Keeps the latest result under `name` until `variant` differs or one of `subjects` is written.
+   * After a write, `load` is given the old result and the changes since, so that it can read only what they touch.
+   */
   remember<Result>(
     memo: { name: string; variant?: string; subjects: readonly Subject[] },
-    load: () => Promise<Result>,
+    load: (outdated?: { result: Result; changes: Receipt }) => Promise<Result>,
   ): Promise<Result>
 }
 
@@ -28,9 +32,17 @@ interface Memo {
   variant: string | undefined
   subjects: readonly Subject[]
   result: Promise<unknown>
+  /** Since `result` was read. */
+  changes: Receipt
 }
 
-export function createReader(driver: Driver): { reader: Reader; forget: (written: readonly Subject[]) => void } {
+/** Past this, reading everything anew costs no more, and the changes need not be held. */
+const MOST_CHANGES = 1000
+
+/** Told after each write what it changed; null when anything may have. */
+type Outdate = (receipt: Receipt | null) => void
+
+export function createReader(driver: Driver): { reader: Reader; outdate: Outdate } {
   const memos = new Map<string, Memo>()
 
   const reader: Reader = {
@@ -43,21 +55,28 @@ export function createReader(driver: Driver): { reader: Reader; forget: (written
         const rows = await driver.all<{ key: string; json: string }>('SELECT key, json FROM preferences')
         return { ...NO_PREFERENCES, ...Object.fromEntries(rows.map(({ key, json }) => [key, JSON.parse(json)])) }
       }),
-    remember: <Result>({ name, variant, subjects }: Parameters<Reader['remember']>[0], load: () => Promise<Result>) => {
-      const kept = memos.get(name)
-      if (kept && kept.variant === variant) return kept.result as Promise<Result>
-      const result = load()
-      memos.set(name, { variant, subjects, result })
+    remember: <Result>(
+      { name, variant, subjects }: Parameters<Reader['remember']>[0],
+      load: (outdated?: { result: Result; changes: Receipt }) => Promise<Result>,
+    ) => {
+      const found = memos.get(name)
+      const kept = found?.variant === variant ? found : undefined
+      const old = kept?.result as Promise<Result> | undefined
+      if (old && kept?.changes.length === 0) return old
+      const result = old && kept ? old.then((result) => load({ result, changes: kept.changes })) : load()
+      memos.set(name, { variant, subjects, result, changes: [] })
       result.catch(() => memos.delete(name))
       return result
     },
   }
 
-  function forget(written: readonly Subject[]): void {
+  const outdate: Outdate = (receipt) => {
     for (const [name, memo] of memos) {
-      if (memo.subjects.some((subject) => written.includes(subject))) memos.delete(name)
+      memo.changes = memo.changes.concat(receipt?.filter(({ table }) => memo.subjects.includes(table)) ?? [])
+      // Every write stamps the preferences.
+      if (!receipt || memo.subjects.includes('preferences') || memo.changes.length > MOST_CHANGES) memos.delete(name)
     }
   }
 
-  return { reader, forget }
+  return { reader, outdate }
 }

@@ -1,4 +1,5 @@
 import type { Driver, SqlValue } from '@/db/driver'
+import { selectPacked, type Packing } from '@/db/packed'
 import { PARSERS } from '@/domain/parse/records'
 import type { Records, Table } from '@/domain/records'
 
@@ -23,20 +24,21 @@ export function sameRecord<Name extends Table>(table: Name, a: Records[Name] | n
   return JSON.stringify(a && valuesOf(table, a)) === JSON.stringify(b && valuesOf(table, b))
 }
 
+function packingOf(table: Table): Packing {
+  return PARSERS[table].fields.map((field) => {
+    if (field === FLAG_COLUMNS[table]) return [field, `json(iif(${field}, 'true', 'false'))`]
+    return [field, field === 'earlierRates' ? `json(${field})` : field]
+  })
+}
+
 /** `clause` follows `FROM table`. */
-export async function selectRecords<Name extends Table>(
+export function selectRecords<Name extends Table>(
   driver: Driver,
   table: Name,
   clause: string,
   values?: readonly SqlValue[],
 ): Promise<Records[Name][]> {
-  const rows = await driver.all<Record<string, unknown>>(`SELECT * FROM ${table} ${clause}`, values)
-  const flag = FLAG_COLUMNS[table]
-  for (const row of rows) {
-    if (flag) row[flag] = row[flag] === 1
-    if (table === 'workers') row.earlierRates = JSON.parse(row.earlierRates as string)
-  }
-  return rows as unknown as Records[Name][]
+  return selectPacked(driver, packingOf(table), `SELECT * FROM ${table} ${clause}`, values)
 }
 
 /** Adds each record, or replaces the one with its id. */

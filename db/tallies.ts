@@ -1,4 +1,5 @@
 import type { SqlValue } from '@/db/driver'
+import { asNamed, selectPacked } from '@/db/packed'
 import type { Reader } from '@/db/reader'
 import { IN_LIST } from '@/db/repository'
 import type { Movement } from '@/domain/accounts'
@@ -14,7 +15,7 @@ import type { DayTally } from '@/domain/wages'
 /** Which rows to count. Each given field narrows them; a list matches any of its values. */
 export interface Among {
   period?: Period
-  workerId?: string
+  workerId?: string | readonly string[]
   farmId?: string | null
   cropCycleId?: string | readonly string[]
   animalId?: string
@@ -53,6 +54,8 @@ function splitBy(splits: readonly (keyof Splits)[]): { columns: string; groups: 
   }
 }
 
+const DAY_TALLY = ['workerId', 'date', 'status', 'ratePaise', 'count']
+
 /** Days worked, in groups that are priced alike. */
 export function tallyDays<Split extends 'categoryId' | 'cropCycleId' | 'month' = never>(
   db: Reader,
@@ -61,21 +64,26 @@ export function tallyDays<Split extends 'categoryId' | 'cropCycleId' | 'month' =
 ): Promise<(DayTally & Pick<Splits, Split>)[]> {
   const { where, values } = whereAmong(among)
   const { columns, groups } = splitBy(splits)
-  return db.all(
+  return selectPacked(
+    db,
+    asNamed([...splits, ...DAY_TALLY]),
     `SELECT ${columns} workerId, rateEnd AS date, status, ratePaise, count(*) AS count
      FROM workedDays ${where} GROUP BY ${groups} workerId, rateEnd, status, ratePaise`,
     values,
   )
 }
 
-/** Everyone's days through `day`: the running counts, less the days that are dated later. */
-export function tallyAllDaysThrough(db: Reader, day: Day): Promise<DayTally[]> {
-  return db.all(
-    `SELECT workerId, rateEnd AS date, status, nullif(ownPaise, 0) AS ratePaise, count FROM dayCounts
+/** Everyone's days through `day`, or those of some workers: the running counts, less the days that are dated later. */
+export function tallyAllDaysThrough(db: Reader, day: Day, workerId?: readonly string[]): Promise<DayTally[]> {
+  const { where, values } = whereAmong({ workerId })
+  return selectPacked(
+    db,
+    asNamed(DAY_TALLY),
+    `SELECT workerId, rateEnd AS date, status, nullif(ownPaise, 0) AS ratePaise, count FROM dayCounts ${where}
      UNION ALL
      SELECT workerId, rateEnd, status, ratePaise, -count(*) FROM workedDays
-     WHERE date > ? GROUP BY +workerId, rateEnd, status, ratePaise`,
-    [day],
+     ${where} AND date > ? GROUP BY +workerId, rateEnd, status, ratePaise`,
+    [...values, ...values, day],
   )
 }
 
@@ -90,7 +98,9 @@ export function tallyWorkerMoney<Split extends 'workerId' | 'month' = never>(
   const paymentGroups = splits.length > 0 ? `GROUP BY ${splits.join(', ')}` : ''
   // This index holds the payments in groups already. Left to itself, SQLite goes by date and sorts them all.
   const index = splits[0] === 'workerId' ? 'INDEXED BY paymentsByWorker' : ''
-  return db.all(
+  return selectPacked(
+    db,
+    asNamed([...splits, 'kind', 'amountPaise']),
     `SELECT ${columns} 'payment' AS kind, coalesce(sum(amountPaise), 0) AS amountPaise
      FROM workerPayments ${index} ${where} ${paymentGroups}
      UNION ALL

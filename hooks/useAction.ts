@@ -37,6 +37,8 @@ export function useAction(onFailure: () => void = toastFailure): RunAction {
     try {
       const done = await action(book)
       if (done) {
+        // Behind the screens' own queries, so that the toast and the new figures are drawn together.
+        await book.read(async () => undefined, 'caughtUp')
         const { message = i18n.t('common.saved'), undo } = done
         successFeedback()
         const records = undo?.flatMap(({ after }) => after ?? [])

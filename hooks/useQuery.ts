@@ -1,4 +1,9 @@
-import { NavigationContext } from '@react-navigation/native'
+import {
+  NavigationContext,
+  NavigationRouteContext,
+  type NavigationProp,
+  type ParamListBase,
+} from '@react-navigation/native'
 import { useContext, useEffect, useState } from 'react'
 
 import { useBook } from '@/hooks/useBook'
@@ -9,6 +14,15 @@ type Query<Args extends unknown[], Result> = (db: Reader, ...args: Args) => Prom
 
 type Answer<Result> = { argsKey: string } & ({ result: Result } | { error: unknown })
 
+/** In view, or what going back would show. A form's save is then already on that screen when the form closes. */
+function isInReach(navigation: NavigationProp<ParamListBase>, routeKey: string): boolean {
+  const { routes, index } = navigation.getState()
+  const stack = navigation.getParent()
+  // The tabs lie at the bottom of the stack.
+  if (stack) return routes[index]?.key === routeKey && stack.getState().index <= 1
+  return routes.slice(-2).some(({ key }) => key === routeKey)
+}
+
 function useAnswer<Args extends unknown[], Result>(
   query: Query<Args, Result>,
   args: Args,
@@ -16,6 +30,7 @@ function useAnswer<Args extends unknown[], Result>(
 ): { result: Result; isCurrent: boolean } | undefined {
   const book = useBook()
   const navigation = useContext(NavigationContext)
+  const routeKey = useContext(NavigationRouteContext)?.key
   const argsKey = JSON.stringify(args)
   const [answer, setAnswer] = useState<Answer<Result>>()
 
@@ -24,7 +39,7 @@ function useAnswer<Args extends unknown[], Result>(
     let askedAt: number | undefined
     function refresh(): void {
       if (askedAt === book.revision()) return
-      if (askedAt !== undefined && navigation?.isFocused() === false) return
+      if (askedAt !== undefined && navigation && routeKey && !isInReach(navigation, routeKey)) return
       askedAt = book.revision()
       book
         .read((db) => query(db, ...args), query.name)
@@ -40,7 +55,7 @@ function useAnswer<Args extends unknown[], Result>(
       for (const stop of stops) stop?.()
     }
     // eslint-disable-next-line react-hooks/exhaustive-deps -- `argsKey` stands for `args`
-  }, [book, navigation, query, argsKey, live])
+  }, [book, navigation, routeKey, query, argsKey, live])
 
   // The screen's error boundary shows it, with Retry.
   if (answer && 'error' in answer) throw answer.error
@@ -48,7 +63,7 @@ function useAnswer<Args extends unknown[], Result>(
 }
 
 /**
- * Reads again after each write while the screen is shown, and catches up when it is shown again.
+ * Reads again after each write while the screen is in reach, and otherwise catches up when it is shown.
  * Undefined until the first answer; after the arguments change, the last answer stays until the next arrives.
  */
 export function useQuery<Args extends unknown[], Result>(

@@ -1,5 +1,6 @@
 import groupBy from 'lodash/groupBy'
 
+import type { Receipt } from '@/db/changes'
 import type { Reader } from '@/db/reader'
 import { tallyAllDaysThrough, tallyDays, tallyWorkerMoney } from '@/db/tallies'
 import { workerAccount, type Account, type WorkerAccount } from '@/domain/accounts'
@@ -8,22 +9,34 @@ import type { Worker } from '@/domain/records'
 
 const SUBJECTS = ['workers', 'attendance', 'workerPayments', 'workerAdjustments'] as const
 
-/** Every worker's account through `day`, those who left included, in the order in which they were added. */
+function workersTouched(changes: Receipt): Set<string> {
+  const records = changes.flatMap(({ before, after }) => [before, after].filter((record) => record !== null))
+  return new Set(records.map((record) => ('workerId' in record ? record.workerId : record.id)))
+}
+
+/**
+ * Every worker's account through `day`, those who left included, in the order in which they were added.
+ * After a write only the workers that it touched are counted again; the others' accounts stay the same objects.
+ */
 export function readAccounts(db: Reader, day: Day): Promise<readonly WorkerAccount[]> {
-  return db.remember({ name: 'accounts', variant: day, subjects: SUBJECTS }, async () => {
+  const memo = { name: 'accounts', variant: day, subjects: SUBJECTS }
+  return db.remember<readonly WorkerAccount[]>(memo, async (outdated) => {
+    const touched = outdated && workersTouched(outdated.changes)
+    const workerId = touched && [...touched]
     const [workers, days, money] = await Promise.all([
       db.list('workers'),
-      db.remember({ name: 'dayCounts', variant: day, subjects: ['workers', 'attendance'] }, () =>
-        tallyAllDaysThrough(db, day),
-      ),
-      tallyWorkerMoney(db, { period: { from: FIRST_DAY, to: day } }, ['workerId']),
+      tallyAllDaysThrough(db, day, workerId),
+      tallyWorkerMoney(db, { workerId, period: { from: FIRST_DAY, to: day } }, ['workerId']),
     ])
-    const daysOf = byWorker(days)
-    const moneyOf = byWorker(money)
-    return workers.map((worker) => ({
-      worker,
-      ...workerAccount(worker, { days: daysOf(worker), money: moneyOf(worker) }, day),
-    }))
+    const [daysOf, moneyOf] = [byWorker(days), byWorker(money)]
+    const kept = new Map(outdated?.result.map((account) => [account.worker.id, account]))
+    return workers.map(
+      (worker) =>
+        (!touched?.has(worker.id) && kept.get(worker.id)) || {
+          worker,
+          ...workerAccount(worker, { days: daysOf(worker), money: moneyOf(worker) }, day),
+        },
+    )
   })
 }
 

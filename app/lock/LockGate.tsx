@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native'
+import { Keyboard, StyleSheet, View } from 'react-native'
 
 import { useLock } from '@/app/lock/lock'
 import { LockScreen } from '@/app/lock/LockScreen'
@@ -8,6 +8,7 @@ import { Trouble } from '@/components/Trouble'
 import { Coverable } from '@/components/ui/Overlays'
 import { Toasts } from '@/components/ui/Toasts'
 import { colors } from '@/constants/tokens'
+import { useBackButton } from '@/hooks/useBackButton'
 import { useOverlays } from '@/store/overlays'
 
 function Cover(): ReactElement {
@@ -19,12 +20,8 @@ function Cover(): ReactElement {
     if (stage === 'locked') Keyboard.dismiss()
   }, [stage])
 
-  // The newest listener hears Back first, so this one signs up again after any dialog that opens underneath.
-  useEffect(() => {
-    if (!wasOpen || Platform.OS !== 'android') return undefined
-    const back = BackHandler.addEventListener('hardwareBackPress', () => true)
-    return () => back.remove()
-  }, [wasOpen, overlays])
+  // Back does nothing behind the lock, also after a dialog has opened underneath.
+  useBackButton(wasOpen ? () => undefined : null, overlays)
 
   return (
     <View testID="cover" style={[StyleSheet.absoluteFill, styles.cover]}>

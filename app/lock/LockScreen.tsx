@@ -8,11 +8,13 @@ import { AppMark } from '@/components/AppMark'
 import { Button } from '@/components/ui/Button'
 import { Page } from '@/components/ui/Page'
 import { Txt } from '@/components/ui/Txt'
+import { useBackButton } from '@/hooks/useBackButton'
 
 /** Offers no backup, which would hand the records to whoever holds the phone. */
 function ForgottenPin({ onBack }: { onBack: () => void }): ReactElement {
   const { t } = useTranslation()
   const erase = useErase()
+  useBackButton(() => erase.stage !== 'erasing' && onBack())
   const footer = (
     <>
       <EraseButton erase={erase} />

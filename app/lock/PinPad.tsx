@@ -89,7 +89,14 @@ const styles = StyleSheet.create({
   },
   filled: { borderColor: tones.teal.ink, backgroundColor: tones.teal.ink },
   row: { flexDirection: 'row', gap: space.sm },
-  slot: { flex: 1, minHeight: sizes.bigTouch + space.sm, alignItems: 'center', justifyContent: 'center' },
+  // The empty slot needs a key's least width too, or Yoga gives it less than its third.
+  slot: {
+    flex: 1,
+    minWidth: sizes.touch,
+    minHeight: sizes.bigTouch + space.sm,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   key: {
     borderRadius: radii.tile,
     borderWidth: sizes.hairline,

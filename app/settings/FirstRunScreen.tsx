@@ -17,6 +17,7 @@ import { Touch } from '@/components/ui/Touch'
 import { Txt } from '@/components/ui/Txt'
 import { colors, radii, shadows, sizes, space, tones } from '@/constants/tokens'
 import { LANGUAGES, type Language } from '@/domain/choices'
+import { useBackButton } from '@/hooks/useBackButton'
 import { useLanguage } from '@/hooks/useLanguage'
 import { LANGUAGE_NAMES, translator } from '@/i18n/translator'
 
@@ -57,6 +58,7 @@ function LanguageButton({ language }: { language: Language }): ReactElement {
 function FirstRestore({ restore }: { restore: Restore }): ReactElement {
   const { t } = useTranslation()
   const language = useLanguage()
+  useBackButton(() => !isWorking(restore) && restore.cancel())
   const footer = !isWorking(restore) && (
     <>
       <RestoreButton restore={restore} />

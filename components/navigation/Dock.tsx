@@ -24,39 +24,44 @@ export type TabName = keyof typeof TAB_ICONS
 export function Dock({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation()
   return (
-    <View role="tablist" style={[styles.dock, { bottom: insets.bottom + space.sm }]}>
-      {state.routes.map((route, index) => {
-        const name = route.name as TabName
-        const chosen = index === state.index
-        const icon = <Icon name={TAB_ICONS[name]} color={chosen ? colors.onDark : colors.secondary} />
-        return (
-          <Touch
-            key={route.key}
-            role="tab"
-            aria-selected={chosen}
-            aria-label={t(`tabs.${name}`)}
-            onPress={() => navigation.navigate(name)}
-            style={styles.slot}
-          >
-            {chosen ? (
-              <LinearGradient colors={gradients.green.button} style={styles.disc}>
-                {icon}
-              </LinearGradient>
-            ) : (
-              <View style={styles.disc}>{icon}</View>
-            )}
-            {/* Five words must share one line, so these alone stay close to their size when system text is large. */}
-            <Txt variant="small" ink={chosen ? 'green' : 'secondary'} align="center" maxFontSizeMultiplier={1.1}>
-              {t(`tabs.${name}`)}
-            </Txt>
-          </Touch>
-        )
-      })}
-    </View>
+    <>
+      <View style={[styles.ground, { height: insets.bottom + space.sm + sizes.dock / 2 }]} />
+      <View role="tablist" style={[styles.dock, { bottom: insets.bottom + space.sm }]}>
+        {state.routes.map((route, index) => {
+          const name = route.name as TabName
+          const chosen = index === state.index
+          const icon = <Icon name={TAB_ICONS[name]} color={chosen ? colors.onDark : colors.secondary} />
+          return (
+            <Touch
+              key={route.key}
+              role="tab"
+              aria-selected={chosen}
+              aria-label={t(`tabs.${name}`)}
+              onPress={() => navigation.navigate(name)}
+              style={styles.slot}
+            >
+              {chosen ? (
+                <LinearGradient colors={gradients.green.button} style={styles.disc}>
+                  {icon}
+                </LinearGradient>
+              ) : (
+                <View style={styles.disc}>{icon}</View>
+              )}
+              {/* Five words must share one line, so these alone stay close to their size when system text is large. */}
+              <Txt variant="small" ink={chosen ? 'green' : 'secondary'} align="center" maxFontSizeMultiplier={1.1}>
+                {t(`tabs.${name}`)}
+              </Txt>
+            </Touch>
+          )
+        })}
+      </View>
+    </>
   )
 }
 
 const styles = StyleSheet.create({
+  // So that no sliver of a row shows beneath the dock.
+  ground: { position: 'absolute', left: 0, right: 0, bottom: 0, backgroundColor: colors.page },
   dock: {
     position: 'absolute',
     left: space.sm,
@@ -67,6 +72,9 @@ const styles = StyleSheet.create({
     borderRadius: radii.sheet,
     backgroundColor: colors.card,
     boxShadow: shadows.floating,
+    // Android draws no shadow before version 9.
+    borderWidth: sizes.hairline,
+    borderColor: colors.border,
   },
   slot: { flexGrow: 1, minWidth: '17%', justifyContent: 'center' },
   disc: {

@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native'
 import { useAccent } from '@/components/ui/accent'
 import { Icon } from '@/components/ui/Icon'
 import type { IconName } from '@/components/ui/icons'
+import { useSingleTap } from '@/components/ui/singleTap'
 import { Touch } from '@/components/ui/Touch'
 import { inkColor, Txt } from '@/components/ui/Txt'
 import { colors, gradients, radii, shadows, sizes, tones, type Accent } from '@/constants/tokens'
@@ -26,7 +27,19 @@ interface ButtonProps extends Action {
   tall?: boolean
 }
 
-export function Button({ label, icon, look = 'main', accent, tall, disabled, ...rest }: ButtonProps): ReactElement {
+const RIPPLE = { color: colors.shade, foreground: true }
+
+export function Button({
+  label,
+  icon,
+  look = 'main',
+  accent,
+  tall,
+  disabled,
+  onPress,
+  ...rest
+}: ButtonProps): ReactElement {
+  const tap = useSingleTap(onPress)
   const screenAccent = useAccent()
   const tone = accent ?? screenAccent
   const ink = look === 'main' ? 'onDark' : tone
@@ -43,6 +56,9 @@ export function Button({ label, icon, look = 'main', accent, tall, disabled, ...
       {...rest}
       {...fill}
       color={tones[tone].ink}
+      onPress={tap}
+      // The library's own ripple is white, which does not show on a pale button.
+      android_ripple={RIPPLE}
       disabled={disabled}
       aria-label={label}
       containerStyle={disabled ? styles.disabled : undefined}
@@ -61,7 +77,7 @@ export function IconButton({
   icon,
   onDark,
   ...rest
-}: Action & { icon: IconName; onDark?: boolean }): ReactElement {
+}: Action & { icon: IconName; onDark?: boolean; repeats?: boolean }): ReactElement {
   return (
     <Touch {...rest} aria-label={label} style={[styles.round, onDark ? styles.onDark : styles.onLight]}>
       <Icon name={icon} color={onDark ? colors.onDark : colors.heading} />

@@ -1,7 +1,9 @@
 import type { ReactElement, ReactNode } from 'react'
-import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native'
+import { ScrollView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
+import { AboveKeyboard } from '@/components/ui/keyboard'
+import { Scrim } from '@/components/ui/Scrim'
 import { Txt } from '@/components/ui/Txt'
 import { colors, radii, sizes, space } from '@/constants/tokens'
 
@@ -16,8 +18,8 @@ interface DialogProps {
 export function Dialog({ title, message, onDismiss, children }: DialogProps): ReactElement {
   const { top, bottom } = useSafeAreaInsets()
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-      <Pressable aria-hidden tabIndex={-1} onPress={onDismiss} style={StyleSheet.absoluteFill} />
+    <AboveKeyboard inset={bottom} style={styles.scrim}>
+      <Scrim onPress={onDismiss} />
       <View role="dialog" aria-modal aria-label={title} style={[styles.panel, { marginTop: top + space.xxl }]}>
         <ScrollView
           keyboardShouldPersistTaps="handled"
@@ -30,12 +32,12 @@ export function Dialog({ title, message, onDismiss, children }: DialogProps): Re
           {children}
         </ScrollView>
       </View>
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   )
 }
 
 const styles = StyleSheet.create({
-  scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  scrim: { flex: 1, justifyContent: 'flex-end' },
   panel: {
     flexShrink: 1,
     width: '100%',

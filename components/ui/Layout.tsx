@@ -46,6 +46,6 @@ const styles = StyleSheet.create({
   columns: { flexDirection: 'row', flexWrap: 'wrap' },
   column: { flexGrow: 1 },
   spread: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
-  left: { flexGrow: 1000, minWidth: 'auto', maxWidth: '100%' },
+  left: { flexGrow: 1000, maxWidth: '100%' },
   right: { flexGrow: 1, maxWidth: '100%', alignItems: 'flex-end' },
 })

@@ -1,6 +1,8 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react'
-import { BackHandler, Platform, StyleSheet, View } from 'react-native'
+import type { ReactElement, ReactNode } from 'react'
+import { Platform, StyleSheet, View } from 'react-native'
 
+import { AccentContext, shownScreen } from '@/components/ui/accent'
+import { useBackButton } from '@/hooks/useBackButton'
 import { useOverlays } from '@/store/overlays'
 
 /** Hides its content from touch and screen readers while something lies over it, and keeps it mounted. */
@@ -22,21 +24,16 @@ export function Overlays({ children }: { children: ReactNode }): ReactElement {
   const overlays = useOverlays()
   const top = overlays.at(-1)
 
-  useEffect(() => {
-    if (!top || Platform.OS !== 'android') return undefined
-    const back = BackHandler.addEventListener('hardwareBackPress', () => {
-      top.dismiss()
-      return true
-    })
-    return () => back.remove()
-  }, [top])
+  useBackButton(top?.dismiss ?? null, top)
 
   return (
     <>
       <Coverable covered={top !== undefined}>{children}</Coverable>
       {overlays.map((overlay) => (
         <View key={overlay.key} style={StyleSheet.absoluteFill}>
-          <Coverable covered={overlay !== top}>{overlay.content}</Coverable>
+          <Coverable covered={overlay !== top}>
+            <AccentContext value={shownScreen.accent}>{overlay.content}</AccentContext>
+          </Coverable>
         </View>
       ))}
     </>

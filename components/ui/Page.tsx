@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react'
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native'
+import { ScrollView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
+import { AboveKeyboard } from '@/components/ui/keyboard'
 import { colors, space } from '@/constants/tokens'
 
 interface PageProps {
@@ -16,12 +17,12 @@ export function Page({ footer, testID, children }: PageProps): ReactElement {
   const { top, bottom } = useSafeAreaInsets()
   return (
     <View testID={testID} style={[styles.page, { paddingTop: top, paddingBottom: bottom }]}>
-      <KeyboardAvoidingView behavior="padding" style={styles.page}>
+      <AboveKeyboard style={styles.page}>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           {children}
         </ScrollView>
         {footer ? <View style={styles.footer}>{footer}</View> : null}
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
     </View>
   )
 }

@@ -2,13 +2,15 @@ import BottomSheet, { BottomSheetFlatList } from '@gorhom/bottom-sheet'
 import sumBy from 'lodash/sumBy'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { IconButton } from '@/components/ui/Button'
 import { Icon } from '@/components/ui/Icon'
+import { useKeyboardHeight } from '@/components/ui/keyboard'
 import { Row, type RowProps } from '@/components/ui/Row'
+import { Scrim } from '@/components/ui/Scrim'
 import { SearchBox } from '@/components/ui/SearchBox'
 import { Txt } from '@/components/ui/Txt'
 import { colors, radii, sizes, space, tones } from '@/constants/tokens'
@@ -38,6 +40,7 @@ export function PickerSheet<Value>(
   const { t } = useTranslation()
   const { top, bottom } = useSafeAreaInsets()
   const { height } = useWindowDimensions()
+  const keyboard = useKeyboardHeight()
   const [search, setSearch] = useState('')
   const shown = options.filter(({ label, caption }) => nameMatches(`${label} ${caption ?? ''}`, search))
   // A sheet with a search box is at full height, where the keyboard cannot cover the box.
@@ -46,8 +49,8 @@ export function PickerSheet<Value>(
   const tick = <Icon name="check" color={tones.green.ink} />
 
   return (
-    <GestureHandlerRootView style={styles.scrim}>
-      <Pressable aria-hidden tabIndex={-1} onPress={() => close(null)} style={StyleSheet.absoluteFill} />
+    <GestureHandlerRootView style={styles.dialog}>
+      <Scrim onPress={() => close(null)} />
       <BottomSheet
         accessible={false}
         accessibilityRole="none"
@@ -75,7 +78,7 @@ export function PickerSheet<Value>(
           <BottomSheetFlatList
             data={shown}
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={{ paddingHorizontal: space.sm, paddingBottom: bottom + space.lg }}
+            contentContainerStyle={{ paddingHorizontal: space.sm, paddingBottom: bottom + keyboard + space.lg }}
             keyExtractor={(option: PickerOption<Value>) => String(options.indexOf(option))}
             ListEmptyComponent={
               <Txt variant="caption" align="center">
@@ -110,7 +113,6 @@ function SheetHandle(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  scrim: { flex: 1, backgroundColor: colors.scrim },
   background: { backgroundColor: colors.card, borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },
   handle: {
     alignSelf: 'center',

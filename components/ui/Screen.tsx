@@ -1,12 +1,13 @@
-import { useNavigation } from '@react-navigation/native'
-import type { ReactElement, ReactNode } from 'react'
+import { useFocusEffect, useNavigation } from '@react-navigation/native'
+import { useCallback, type ReactElement, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ActivityIndicator, KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native'
+import { ActivityIndicator, Platform, ScrollView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
-import { AccentContext, useAccent } from '@/components/ui/accent'
+import { AccentContext, shownScreen, useAccent } from '@/components/ui/accent'
 import { Button, IconButton, type Action } from '@/components/ui/Button'
 import type { IconName } from '@/components/ui/icons'
+import { AboveKeyboard } from '@/components/ui/keyboard'
 import { BottomRoom, contentStyle, useBottomRoom } from '@/components/ui/room'
 import { Txt } from '@/components/ui/Txt'
 import { colors, radii, shadows, sizes, space, tones, type Accent } from '@/constants/tokens'
@@ -37,7 +38,9 @@ function Header({ title, subtitle, titleControl, tab, actions }: ScreenProps): R
   const navigation = useNavigation()
   return (
     <View style={styles.header}>
-      {!tab && <IconButton label={t('common.back')} icon="back" testID="back" onPress={() => navigation.goBack()} />}
+      {!tab && (
+        <IconButton label={t('common.back')} icon="back" testID="back" repeats onPress={() => navigation.goBack()} />
+      )}
       <View style={styles.fill}>
         {titleControl ?? (
           <Txt variant={tab ? 'title' : 'heading'} role="heading">
@@ -74,22 +77,18 @@ function Body({ scroll = true, children }: ScreenProps): ReactNode {
 export function Screen(props: ScreenProps): ReactElement {
   const { accent = 'green', tab, footer, add, testID } = props
   const insets = useSafeAreaInsets()
+  useFocusEffect(useCallback(() => void (shownScreen.accent = accent), [accent]))
   const underContent = footer ? 0 : insets.bottom + (tab ? sizes.dock + space.sm : 0)
   return (
     <AccentContext value={accent}>
       <BottomRoom value={underContent + space.lg + (add ? sizes.bigTouch + space.md : 0)}>
         <View testID={testID} style={[styles.page, { paddingTop: insets.top }]}>
           <View style={[styles.circle, { backgroundColor: tones[accent].wash }]} />
-          {/* Edge-to-edge Android no longer resizes for the keyboard. The offset cancels the footer's own inset. */}
-          <KeyboardAvoidingView
-            behavior="padding"
-            keyboardVerticalOffset={footer ? -insets.bottom : 0}
-            style={styles.fill}
-          >
+          <AboveKeyboard inset={footer ? insets.bottom : 0} style={styles.fill}>
             <Header {...props} />
             <Body {...props} />
             {footer ? <View style={[styles.footer, { paddingBottom: insets.bottom + space.sm }]}>{footer}</View> : null}
-          </KeyboardAvoidingView>
+          </AboveKeyboard>
           {add && (
             <View style={[styles.add, { bottom: underContent + space.md }]}>
               <Button icon="plus" {...add} />
@@ -113,6 +112,7 @@ const styles = StyleSheet.create({
     width: CIRCLE,
     height: CIRCLE,
     borderRadius: radii.round,
+    opacity: 0.6,
   },
   header: {
     flexDirection: 'row',

@@ -16,9 +16,9 @@ export interface SelectorFaceProps {
 
 /** The tinted look of a prefilled choice: its label over its value. */
 export function SelectorFace({ label, value, icon }: SelectorFaceProps): ReactElement {
-  const { ink, wash } = tones[useAccent()]
+  const { ink, wash, border } = tones[useAccent()]
   return (
-    <View style={[styles.face, { backgroundColor: wash }]}>
+    <View style={[styles.face, { backgroundColor: wash, borderColor: border }]}>
       {icon && <Icon name={icon} color={ink} />}
       <View style={styles.words}>
         <Txt variant="small" ink="secondary">
@@ -55,6 +55,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     paddingVertical: space.xs,
     borderRadius: radii.field,
+    borderWidth: sizes.hairline,
   },
   words: { flex: 1 },
 })

@@ -56,14 +56,14 @@ function ShownToasts(): ReactElement {
     <Toast
       config={LAYOUTS}
       topOffset={top + space.sm}
-      bottomOffset={bottom + sizes.dock + space.xl}
+      bottomOffset={bottom + sizes.dock + sizes.bigTouch + space.xxl + space.xs}
       autoHide={false}
       swipeable={false}
     />
   )
 }
 
-/** Above the dock and any pinned button. Taps pass through, except on Undo. */
+/** Above the dock, the add pill and any pinned button. Taps pass through, except on Undo. */
 export function Toasts(): ReactElement | null {
   return useToasts((toasts) => toasts.length > 0) ? <ShownToasts /> : null
 }

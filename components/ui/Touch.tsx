@@ -1,18 +1,23 @@
 import type { ReactElement } from 'react'
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native'
 
+import { useSingleTap } from '@/components/ui/singleTap'
 import { sizes } from '@/constants/tokens'
 
 export interface TouchProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>
+  /** Is tapped quickly again on purpose, from one screen to the next: Back. */
+  repeats?: boolean
 }
 
 /** Anything that can be tapped: large enough for a thumb, and it gives under it. */
-export function Touch({ style, role = 'button', disabled, ...rest }: TouchProps): ReactElement {
+export function Touch({ style, role = 'button', disabled, onPress, repeats, ...rest }: TouchProps): ReactElement {
+  const tap = useSingleTap(onPress)
   return (
     <Pressable
       {...rest}
       role={role}
+      onPress={repeats ? onPress : tap}
       disabled={disabled}
       style={({ pressed }) => [styles.touch, style, pressed && styles.pressed, disabled && styles.disabled]}
     />

@@ -18,10 +18,17 @@ interface TxtProps extends TextProps {
 }
 
 /** All text goes through this, for the language's font and line height. */
-export function Txt({ variant = 'body', ink, align, style, ...text }: TxtProps): ReactElement {
+export function Txt({ variant = 'body', ink, align, style, maxFontSizeMultiplier, ...text }: TxtProps): ReactElement {
   const color = inkColor(ink ?? USUAL_INK[variant] ?? 'text')
-  const font = useTextStyle(variant, text.maxFontSizeMultiplier ?? undefined)
-  return <Text {...text} style={[font, { color }, align && styles[align], style]} />
+  // Android would limit the letters and still enlarge their lines in full.
+  const font = useTextStyle(variant, maxFontSizeMultiplier)
+  return (
+    <Text
+      {...text}
+      allowFontScaling={!maxFontSizeMultiplier}
+      style={[font, { color }, align && styles[align], style]}
+    />
+  )
 }
 
 const styles = StyleSheet.create({

@@ -6,3 +6,6 @@ import type { Accent } from '@/constants/tokens'
 export const AccentContext = createContext<Accent>('green')
 
 export const useAccent = (): Accent => useContext(AccentContext)
+
+/** Dialogs lie outside the navigator, and take their colour from here. */
+export const shownScreen: { accent: Accent } = { accent: 'green' }

@@ -9,7 +9,7 @@ import { createContext, useContext } from 'react'
 import { Platform, StyleSheet, type TextStyle } from 'react-native'
 
 import { lineHeights, textStyles, type TextVariant, type Weight } from '@/constants/tokens'
-import { UNAPPLIED_TEXT_SCALE } from '@/device/textScale'
+import { textScale, UNAPPLIED_TEXT_SCALE } from '@/device/textScale'
 import type { Language } from '@/domain/choices'
 
 export type Script = keyof typeof lineHeights
@@ -51,8 +51,8 @@ function stylesFor(script: Script, scale: number): Record<TextVariant, TextStyle
 
 export const ScriptContext = createContext<Script>('latin')
 
-/** `mostScale` limits how far large system text enlarges it. */
-export function useTextStyle(variant: TextVariant, mostScale = Infinity): TextStyle {
+/** With a `mostScale` the style is already enlarged, up to that limit, and the platform must not enlarge it again. */
+export function useTextStyle(variant: TextVariant, mostScale?: number | null): TextStyle {
   const script = useContext(ScriptContext)
-  return stylesFor(script, Math.min(UNAPPLIED_TEXT_SCALE, mostScale))[variant]
+  return stylesFor(script, mostScale ? Math.min(textScale(), mostScale) : UNAPPLIED_TEXT_SCALE)[variant]
 }

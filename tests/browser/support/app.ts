@@ -4,6 +4,7 @@ import { join } from 'node:path'
 
 import type { BrowserContext, Locator, Page } from '@playwright/test'
 
+import { DOUBLE_TAP_MS, DOUBLE_TAP_REACH } from '@/constants/limits'
 import type { Language } from '@/domain/choices'
 import { LANGUAGE_NAMES, type Translate, translator } from '@/i18n/translator'
 
@@ -35,6 +36,7 @@ export class App {
   /** Set this after changing the language in Settings, so that `t` follows. */
   language: Language = 'en'
   taps = 0
+  private readonly lastTap = { x: 0, y: 0, at: 0 }
   /** Console errors, uncaught errors, and requests to anywhere but the app's own address. */
   readonly problems: string[] = []
 
@@ -130,7 +132,10 @@ export class App {
   }
 
   async tap(target: Name | Locator): Promise<void> {
-    await (await this.reach(target)).tap()
+    const control = await this.reach(target)
+    await this.pauseIfSameSpot(control)
+    await control.tap()
+    this.lastTap.at = Date.now()
     this.taps += 1
   }
 
@@ -176,6 +181,16 @@ export class App {
 
   async screenshot(name: string): Promise<void> {
     await this.page.screenshot({ path: join('out', 'shots', `${name}.png`) })
+  }
+
+  /** The app takes two quick taps at one spot for a double tap. */
+  private async pauseIfSameSpot(control: Locator): Promise<void> {
+    const { x = 0, y = 0, width = 0, height = 0 } = (await control.boundingBox()) ?? {}
+    const spot = { x: x + width / 2, y: y + height / 2 }
+    if (Math.hypot(spot.x - this.lastTap.x, spot.y - this.lastTap.y) < 2 * DOUBLE_TAP_REACH) {
+      await this.page.waitForTimeout(Math.max(0, this.lastTap.at + DOUBLE_TAP_MS - Date.now()))
+    }
+    Object.assign(this.lastTap, spot)
   }
 
   private onShow(locator: Locator): Locator {

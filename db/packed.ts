@@ -1,0 +1,22 @@
+import type { Driver, SqlValue } from '@/db/driver'
+
+/** For each field of a row, the SQL for its value, in terms of the query's columns. */
+export type Packing = readonly (readonly [field: string, value: string])[]
+
+export const asNamed = (columns: readonly string[]): Packing => columns.map((column) => [column, column])
+
+/**
+ * Brings a query's rows over as one JSON text. Value by value, a few thousand rows take several times as long to
+ * cross from SQLite as to find. The rows keep their order: SQLite honours a subquery's ORDER BY under this aggregate.
+ */
+export async function selectPacked<Row>(
+  source: Pick<Driver, 'all'>,
+  packing: Packing,
+  sql: string,
+  values?: readonly SqlValue[],
+): Promise<Row[]> {
+  const members = packing.map(([field, value]) => `'${field}', ${value}`).join(', ')
+  const packed = `SELECT json_group_array(json_object(${members})) AS json FROM (${sql})`
+  const [row] = await source.all<{ json: string }>(packed, values)
+  return JSON.parse(row?.json ?? '[]')
+}
