@@ -1,12 +1,17 @@
 import type { Reader } from '@/db/reader'
 import type { Directory } from '@/i18n/labels'
 
-export async function readDirectory(db: Reader): Promise<Directory> {
-  const [farms, cropCycles, animals, workCategories] = await Promise.all([
-    db.list('farms'),
-    db.list('cropCycles'),
-    db.list('animals'),
-    db.list('workCategories'),
-  ])
-  return { farms, cropCycles, animals, workCategories }
+const SUBJECTS = ['farms', 'cropCycles', 'animals', 'workCategories'] as const
+
+/** The same object until one of its tables is written, so rows that name its records need not be redrawn. */
+export function readDirectory(db: Reader): Promise<Directory> {
+  return db.remember({ name: 'directory', subjects: SUBJECTS }, async () => {
+    const [farms, cropCycles, animals, workCategories] = await Promise.all([
+      db.list('farms'),
+      db.list('cropCycles'),
+      db.list('animals'),
+      db.list('workCategories'),
+    ])
+    return { farms, cropCycles, animals, workCategories }
+  })
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { Animated, StyleSheet, View } from 'react-native'
 
 import type { Band } from '@/app/attendance/useSidewaysScroll'
+import { sameData } from '@/components/sameData'
 import { Touch } from '@/components/ui/Touch'
 import { Txt } from '@/components/ui/Txt'
 import { STATUS_TONES } from '@/components/work/StatusSwitch'
@@ -107,6 +108,11 @@ interface WorkerLineProps extends LineProps, Pick<DayCellProps, 'name' | 'onOpen
   row: MonthRow
 }
 
+/** After a save, only the line that changed is redrawn. A line reads the columns' dates, and not their heads. */
+function sameLine(a: WorkerLineProps, b: WorkerLineProps): boolean {
+  return a.band === b.band && a.name === b.name && a.columns.length === b.columns.length && sameData(a.row, b.row)
+}
+
 export const WorkerLine = memo(function WorkerLine({ row, name, onOpen, ...line }: WorkerLineProps): ReactElement {
   const { t } = useTranslation()
   const width = line.band.cellWidth
@@ -143,7 +149,7 @@ export const WorkerLine = memo(function WorkerLine({ row, name, onOpen, ...line 
     </View>
   )
   return <Line {...line} start={start} cell={cell} />
-})
+}, sameLine)
 
 const styles = StyleSheet.create({
   line: {

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { IconButton } from '@/components/ui/Button'
 import { DayPicker } from '@/components/ui/DayPicker'
-import { radii, sizes, space, tones } from '@/constants/tokens'
+import { space } from '@/constants/tokens'
 import { addDays, FIRST_DAY, yearOf, type Day } from '@/domain/days'
 import { dayLabel, shortDayLabel, weekdayLabel } from '@/i18n/dates'
 import { useToday } from '@/store/today'
@@ -35,5 +35,5 @@ export const SheetDate = memo(function SheetDate({ date, onChange }: SheetDatePr
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   // The circle in the page's corner has the picker's own tint.
-  picker: { flex: 1, borderRadius: radii.field, borderWidth: sizes.hairline, borderColor: tones.teal.border },
+  picker: { flex: 1 },
 })

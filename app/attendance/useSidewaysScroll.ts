@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react'
+import { useDeferredValue, useMemo, useState } from 'react'
 import {
   Animated,
   Platform,
@@ -53,9 +53,12 @@ export function useSidewaysScroll(columnCount: number, textScale: number): Sidew
     [shift, blockWidth],
   )
 
+  // The first frame has only the columns in view. The spare ones follow it.
+  const hasSpare = useDeferredValue(true, false)
   const band = useMemo(() => {
     const inView = Math.ceil((screenWidth - nameWidth) / cellWidth)
-    return { nameWidth, cellWidth, shift, first: Math.max(block - 1, 0) * BLOCK, end: (block + 2) * BLOCK + inView }
-  }, [screenWidth, nameWidth, cellWidth, shift, block])
+    const first = hasSpare ? Math.max(block - 1, 0) * BLOCK : Math.floor(farthest / cellWidth)
+    return { nameWidth, cellWidth, shift, first, end: (block + 2) * BLOCK + inView }
+  }, [screenWidth, nameWidth, cellWidth, shift, block, farthest, hasSpare])
   return { band, width, farthest, onScroll }
 }

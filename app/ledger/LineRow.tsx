@@ -1,10 +1,10 @@
-import isEqual from 'lodash/isEqual'
 import { memo, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import { ADJUSTMENT_LOOKS } from '@/app/ledger/otherEntries'
 import { STANDING_TONES } from '@/components/Money'
+import { sameData } from '@/components/sameData'
 import { Touch } from '@/components/ui/Touch'
 import { Txt } from '@/components/ui/Txt'
 import { colors, radii, shadows, sizes, space, tones, type Tone } from '@/constants/tokens'
@@ -72,7 +72,10 @@ function Line({ line, worker, directory, onOpen }: LineRowProps): ReactElement {
 }
 
 // Each save reads the lines anew, so they are compared by what they hold.
-export const LineRow = memo(Line, isEqual)
+export const LineRow = memo(
+  Line,
+  (a, b) => a.directory === b.directory && sameData([a.line, a.worker], [b.line, b.worker]),
+)
 
 const styles = StyleSheet.create({
   row: {

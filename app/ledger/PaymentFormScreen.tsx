@@ -1,4 +1,3 @@
-import isEqual from 'lodash/isEqual'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
@@ -8,6 +7,7 @@ import { DayField } from '@/components/forms/DayField'
 import { FormScreen, PendingScreen } from '@/components/forms/FormScreen'
 import { SwitchField } from '@/components/forms/SwitchField'
 import { AmountField, TextField } from '@/components/forms/TextField'
+import { sameData } from '@/components/sameData'
 import { confirmDelete } from '@/components/ui/ask'
 import { Card } from '@/components/ui/Card'
 import { BalanceAfter } from '@/components/workers/BalanceFact'
@@ -49,7 +49,7 @@ function PaymentForm(start: PaymentStart & Pick<Routes['PaymentForm'], 'typed'>)
   const form = useForm<FormValues<WorkerPayment>, WorkerPayment>({
     initial: () => ({ ...fresh, ...start.typed }),
     // What was carried over from an expense is typing too, and as easily lost.
-    isDirty: (values) => !isEqual(values, fresh),
+    isDirty: (values) => !sameData(values, fresh),
     labels: {
       amountPaise: t('common.amount'),
       mode: t('ledger.payment.mode'),

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native'
-import isEqual from 'lodash/isEqual'
 import { memo, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { CATEGORY_LOOKS, KIND_TONES } from '@/components/looks'
+import { sameData } from '@/components/sameData'
 import { Row } from '@/components/ui/Row'
 import { Txt } from '@/components/ui/Txt'
 import { signedAmount } from '@/domain/entries'
@@ -49,4 +49,4 @@ export const EntryRow = memo(function EntryRow({ entry, context }: EntryRowProps
       onPress={() => navigation.navigate('EntryForm', { id })}
     />
   )
-}, isEqual)
+}, sameData)

@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react'
+import { useEffect, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { AccessibilityInfo, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -10,6 +10,8 @@ import { Txt } from '@/components/ui/Txt'
 import { colors, radii, shadows, sizes, space, tones } from '@/constants/tokens'
 import { useOverlays } from '@/store/overlays'
 import { dismissToast, useToasts, type ToastMessage } from '@/store/toasts'
+
+const SET_UP_AFTER_MS = 1000
 
 function Message({ toast }: { toast: ToastMessage }): ReactElement {
   const { t } = useTranslation()
@@ -50,7 +52,8 @@ const LAYOUTS = { messages: () => <Messages /> }
 function ShownToasts(): ReactElement {
   const { top, bottom } = useSafeAreaInsets()
   // A dialog's buttons are at the foot, where a tap meant for one must not land on Undo.
-  const position = useOverlays((overlays) => overlays.length > 0) ? 'top' : 'bottom'
+  const covered = useOverlays((overlays) => overlays.length > 0)
+  const position = useToasts((toasts) => covered && toasts.length > 0) ? 'top' : 'bottom'
   useEffect(() => Toast.show({ type: 'messages', position }), [position])
   return (
     <Toast
@@ -65,7 +68,13 @@ function ShownToasts(): ReactElement {
 
 /** Above the dock, the add pill and any pinned button. Taps pass through, except on Undo. */
 export function Toasts(): ReactElement | null {
-  return useToasts((toasts) => toasts.length > 0) ? <ShownToasts /> : null
+  // Set up once the first screen is drawn, so that neither the start nor the first save waits for the library.
+  const [ready, setReady] = useState(false)
+  useEffect(() => {
+    const timer = setTimeout(setReady, SET_UP_AFTER_MS, true)
+    return () => clearTimeout(timer)
+  }, [])
+  return useToasts((toasts) => ready || toasts.length > 0) ? <ShownToasts /> : null
 }
 
 const styles = StyleSheet.create({

@@ -25,7 +25,9 @@ const FILES: Record<Script, Record<Weight, number>> = {
 /** Never rejects: the system font serves if ours will not load. */
 export async function loadFonts(script: Script): Promise<void> {
   const files = Object.entries(FILES[script]).map(([weight, file]) => [`${script}-${weight}`, file])
-  await loadAsync(Object.fromEntries(files)).catch(() => undefined)
+  const loading = loadAsync(Object.fromEntries(files)).catch(() => undefined)
+  // A browser lays text out again when its font arrives. A phone would keep the system font's measures.
+  if (Platform.OS !== 'web') await loading
 }
 
 // A phone falls back to its system font by itself, for letters that ours lack.

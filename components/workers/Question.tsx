@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { AccentContext } from '@/components/ui/accent'
 import { Button, type Action } from '@/components/ui/Button'
 import { Dialog } from '@/components/ui/Dialog'
 
@@ -19,12 +18,10 @@ interface QuestionProps {
 export function Question({ title, message, answer, danger, onCancel, children }: QuestionProps): ReactElement {
   const { t } = useTranslation()
   return (
-    <AccentContext value="teal">
-      <Dialog title={title} message={message} onDismiss={onCancel}>
-        {children}
-        <Button {...answer} accent={danger ? 'red' : undefined} />
-        <Button label={t('common.cancel')} look="plain" onPress={onCancel} />
-      </Dialog>
-    </AccentContext>
+    <Dialog title={title} message={message} onDismiss={onCancel}>
+      {children}
+      <Button {...answer} accent={danger ? 'red' : undefined} />
+      <Button label={t('common.cancel')} look="plain" onPress={onCancel} />
+    </Dialog>
   )
 }

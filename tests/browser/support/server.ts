@@ -19,12 +19,13 @@ export interface Site {
 }
 
 /** Serves the exported web build on a free port. Nothing is cached, so every start is a cold one. */
-export async function serveBuild(): Promise<Site> {
+export async function serveBuild(beforeWorker = ''): Promise<Site> {
   const server = createServer(async (request, response) => {
     try {
       const path = posix.normalize(decodeURIComponent(new URL(request.url ?? '/', `http://${HOST}`).pathname))
       const file = join('dist', path === '/' ? 'index.html' : path)
-      const body = await readFile(file)
+      const stored = await readFile(file)
+      const body = /worker-\w+\.js$/.test(file) ? beforeWorker + stored : stored
       const type = TYPES[extname(file)] ?? 'application/octet-stream'
       response.writeHead(200, { 'Content-Type': type, 'Cache-Control': 'no-store' }).end(body)
     } catch {
