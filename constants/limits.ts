@@ -20,5 +20,5 @@ export const UNDO_MS = 5000
 export const PAGE_SIZE = 50
 
 /** Two taps this close in time and place are one double tap. */
-export const DOUBLE_TAP_MS = 700
+export const DOUBLE_TAP_MS = 500
 export const DOUBLE_TAP_REACH = 24

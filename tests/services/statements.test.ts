@@ -170,7 +170,7 @@ test('where headers do not repeat, the same rows come in page-sized tables that 
 
 test('past the row limit it is refused before any ledger is read', async () => {
   const { book, disk } = await openTestBook({ workers: [sunita], attendance: daysBack(sunita.id, MAX_PDF_ROWS + 1) })
-  disk.failWhen((sql) => /^SELECT [^()]* FROM attendance/.test(sql))
+  disk.failWhen((sql) => /SELECT \* FROM attendance/.test(sql))
   expect(await writePaper(book, statementWriter({ ...of, period: EVER }))).toBe('tooLong')
   await expect(writePaper(book, statementWriter({ ...of, period: JULY }))).rejects.toThrow('disk')
 })

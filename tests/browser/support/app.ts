@@ -185,6 +185,8 @@ export class App {
 
   /** The app takes two quick taps at one spot for a double tap. */
   private async pauseIfSameSpot(control: Locator): Promise<void> {
+    // A sheet may still be sliding in.
+    await (await control.elementHandle())?.waitForElementState('stable')
     const { x = 0, y = 0, width = 0, height = 0 } = (await control.boundingBox()) ?? {}
     const spot = { x: x + width / 2, y: y + height / 2 }
     if (Math.hypot(spot.x - this.lastTap.x, spot.y - this.lastTap.y) < 2 * DOUBLE_TAP_REACH) {
