@@ -23,23 +23,30 @@ function toastFailure(): void {
   showToast({ text: i18n.t('common.writeFailed'), bad: true })
 }
 
-/** The action resolves to null when the farmer backed out. The result is null then too, and after a failure. */
-export type RunAction = <Result extends Done>(action: (book: Book) => Promise<Result | null>) => Promise<Result | null>
+/**
+ * The action resolves to null when the farmer backed out. The result is null then too, and after a failure.
+ * What `onDone` does is drawn in one go with the toast and the new figures.
+ */
+export type RunAction = <Result extends Done>(
+  action: (book: Book) => Promise<Result | null>,
+  onDone?: (done: Result) => void,
+) => Promise<Result | null>
 
 /** Runs one write at a time, so that a double tap acts once, and tells the farmer how it went. */
 export function useAction(onFailure: () => void = toastFailure): RunAction {
   const book = useBook()
   const running = useRef(false)
 
-  return async (action) => {
+  return async (action, onDone) => {
     if (running.current) return null
     running.current = true
     try {
       const done = await action(book)
       if (done) {
-        // Behind the screens' own queries, so that the toast and the new figures are drawn together.
+        // Behind the screens' own queries.
         await book.read(async () => undefined, 'caughtUp')
         const { message = i18n.t('common.saved'), undo } = done
+        onDone?.(done)
         successFeedback()
         const records = undo?.flatMap(({ after }) => after ?? [])
         showToast({ text: message, undo: undo && (() => void takeBack(book, undo)), records })

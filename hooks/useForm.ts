@@ -113,10 +113,16 @@ export function useForm<Values extends object, Row>(options: FormOptions<Values,
     setRefused({})
   }
 
+  function leave({ next }: Finished): void {
+    draft?.cancel()
+    if (next) next()
+    else if (navigation.isFocused()) navigation.goBack()
+  }
+
   const finish: Form<Values, Row>['finish'] = async (action) => {
     if (finished.current) return
     draft?.flush()
-    const done = await run<Finished>(async (book) => {
+    await run<Finished>(async (book) => {
       const outcome = await action({ ...book, commit: (plan) => book.commit(plan, draft?.key) })
       if (outcome && ('problems' in outcome || 'complaint' in outcome)) {
         setRefused(outcome)
@@ -124,11 +130,7 @@ export function useForm<Values extends object, Row>(options: FormOptions<Values,
       }
       finished.current = outcome !== null
       return outcome
-    })
-    if (!done) return
-    draft?.cancel()
-    if (done.next) done.next()
-    else if (navigation.isFocused()) navigation.goBack()
+    }, leave)
   }
 
   return {

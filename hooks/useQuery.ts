@@ -23,6 +23,16 @@ function isInReach(navigation: NavigationProp<ParamListBase>, routeKey: string):
   return routes.slice(-2).some(({ key }) => key === routeKey)
 }
 
+const rereads = { running: 0, answers: [] as (() => void)[] }
+
+/** Hands over the answers that one write calls for all at once, so that they cost one redraw and always agree. */
+async function answerTogether(reread: Promise<() => void>): Promise<void> {
+  rereads.running += 1
+  rereads.answers.push(await reread)
+  rereads.running -= 1
+  if (rereads.running === 0) for (const answer of rereads.answers.splice(0)) answer()
+}
+
 function useAnswer<Args extends unknown[], Result>(
   query: Query<Args, Result>,
   args: Args,
@@ -39,14 +49,16 @@ function useAnswer<Args extends unknown[], Result>(
     let askedAt: number | undefined
     function refresh(): void {
       if (askedAt === book.revision()) return
-      if (askedAt !== undefined && navigation && routeKey && !isInReach(navigation, routeKey)) return
+      const isFirst = askedAt === undefined
+      if (!isFirst && navigation && routeKey && !isInReach(navigation, routeKey)) return
       askedAt = book.revision()
-      book
+      const reading = book
         .read((db) => query(db, ...args), query.name)
         .then(
-          (result) => wanted && setAnswer({ argsKey, result }),
-          (error: unknown) => wanted && setAnswer({ argsKey, error }),
+          (result) => () => wanted && setAnswer({ argsKey, result }),
+          (error: unknown) => () => wanted && setAnswer({ argsKey, error }),
         )
+      void (isFirst ? reading.then((answer) => answer()) : answerTogether(reading))
     }
     refresh()
     const stops = live ? [book.subscribe(refresh), navigation?.addListener('focus', refresh)] : []

@@ -27,7 +27,12 @@ export function namesakeMark(t: Translate, worker: Worker, everyone: readonly Wo
   const namesakes = workersNamed(everyone, worker.name)
   if (namesakes.length < 2) return ''
   const mark = ownMark(t, worker)
-  const alike = namesakes.filter((other) => ownMark(t, other) === mark)
+  // Start dates are compared as they are stored, which spares a translation for each namesake in each row.
+  const isAlike = (other: Worker): boolean =>
+    (other.note ?? other.phone) === null
+      ? (worker.note ?? worker.phone) === null && other.startDate === worker.startDate
+      : ownMark(t, other) === mark
+  const alike = namesakes.filter(isAlike)
   const number = alike.findIndex(({ id }) => id === worker.id) + 1
   return joined(mark, alike.length > 1 && t('workers.number', { number }))
 }

@@ -1,4 +1,4 @@
-import { CommonActions, useNavigation } from '@react-navigation/native'
+import { CommonActions, useIsFocused, useNavigation } from '@react-navigation/native'
 import { memo, useSyncExternalStore, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
@@ -64,9 +64,11 @@ function UnfinishedForm({ draftKey, json }: { draftKey: string; json: string }):
 /** One notice for each form that was left half filled when the app was killed. */
 export const DraftNotices = memo(function DraftNotices(): ReactElement[] {
   const book = useBook()
+  // The form that lies over Home writes its own draft as it is typed in.
+  const isShown = useIsFocused()
   // As text, because the book changes its map in place.
   const drafts: [string, string][] = JSON.parse(
-    useSyncExternalStore(book.subscribe, () => JSON.stringify([...book.drafts()])),
+    useSyncExternalStore(book.subscribe, () => JSON.stringify(isShown ? [...book.drafts()] : [])),
   )
   return drafts.map(([key, json]) => <UnfinishedForm key={key} draftKey={key} json={json} />)
 })

@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetFlatList } from '@gorhom/bottom-sheet'
 import sumBy from 'lodash/sumBy'
-import { useState, type ReactElement } from 'react'
+import { useEffect, useRef, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
@@ -31,6 +31,7 @@ export interface Picker<Value> {
 const SEARCH_FROM = 13
 const TALL_ROW_HEIGHT = 74
 const HEADER_HEIGHT = 100
+const SURELY_OPEN_MS = 600
 const OPENING = { duration: 220 }
 
 export function PickerSheet<Value>(
@@ -46,12 +47,19 @@ export function PickerSheet<Value>(
   // A sheet with a search box is at full height, where the keyboard cannot cover the box.
   const rowsHeight = sumBy(options, (option) => (option.caption || option.icon ? TALL_ROW_HEIGHT : sizes.bigTouch))
   const needed = (HEADER_HEIGHT + rowsHeight) * textScale() + bottom
+  // The library can miss its own opening when the phone is busy, which would leave only the scrim.
+  const sheet = useRef<BottomSheet>(null)
+  useEffect(() => {
+    const timer = setTimeout(() => sheet.current?.snapToIndex(0), SURELY_OPEN_MS)
+    return () => clearTimeout(timer)
+  }, [])
   const tick = <Icon name="check" color={tones.green.ink} />
 
   return (
     <GestureHandlerRootView style={styles.dialog}>
       <Scrim onPress={() => close(null)} />
       <BottomSheet
+        ref={sheet}
         accessible={false}
         accessibilityRole="none"
         accessibilityLabel={title}
