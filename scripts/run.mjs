@@ -69,6 +69,10 @@ const TASKS = {
     buildWebIfStale()
     run('tsx', 'tsx', ['scripts/screenshots/main.ts', ...args])
   },
+  'screenshots:docs': () => {
+    buildWebIfStale()
+    run('tsx', 'tsx', ['scripts/guide-pictures/main.ts'])
+  },
   format: () => run('prettier', 'prettier', ['--write', '--log-level', 'warn', '.']),
   icons: () => run('tsx', 'tsx', ['scripts/draw-icons.ts']),
   inspect: (args) => run('tsx', 'tsx', ['scripts/inspect.ts', ...args]),
