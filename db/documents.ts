@@ -1,5 +1,5 @@
+import { whereAmong, type Among } from '@/db/among'
 import type { Reader } from '@/db/reader'
-import { whereAmong, type Among } from '@/db/tallies'
 import type { Day } from '@/domain/days'
 
 /** Days worked, payments and adjustments. A worker has up to three rows, and none without such records. */

@@ -1,7 +1,7 @@
+import { whereAmong, type Among } from '@/db/among'
 import type { SqlValue } from '@/db/driver'
 import type { Reader } from '@/db/reader'
 import { IN_LIST } from '@/db/repository'
-import { whereAmong, type Among } from '@/db/tallies'
 import { DATED_TABLES } from '@/domain/contents'
 import type { Day } from '@/domain/days'
 import { ENTRY_ORDER, type EntryFilter, type EntryPosition, type SearchTerm } from '@/domain/entries'

@@ -1,5 +1,5 @@
+import { whereAmong } from '@/db/among'
 import type { Reader } from '@/db/reader'
-import { whereAmong } from '@/db/tallies'
 import type { Day } from '@/domain/days'
 import type { Period } from '@/domain/periods'
 import type { WorkerPayment } from '@/domain/records'

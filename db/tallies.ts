@@ -1,45 +1,20 @@
-import type { SqlValue } from '@/db/driver'
+import { whereAmong, type Among } from '@/db/among'
 import { asNamed, selectPacked } from '@/db/packed'
 import type { Reader } from '@/db/reader'
-import { IN_LIST } from '@/db/repository'
 import type { Movement } from '@/domain/accounts'
 import type { Category, Species } from '@/domain/choices'
 import type { Day } from '@/domain/days'
 import type { Paise } from '@/domain/money'
-import type { Period } from '@/domain/periods'
 import type { KindSum } from '@/domain/totals'
 import type { DayTally } from '@/domain/wages'
 
 // The named counts and sums that figures are made from. They add integers only: the domain does the pricing.
 
-/** Which rows to count. Each given field narrows them; a list matches any of its values. */
-export interface Among {
-  period?: Period
-  workerId?: string | readonly string[]
-  farmId?: string | null
-  cropCycleId?: string | readonly string[]
-  animalId?: string
-  kind?: string
-  scope?: string
-  category?: string
-}
-
-export function whereAmong({ period, ...columns }: Among): { where: string; values: SqlValue[] } {
-  const terms = period ? ['date BETWEEN ? AND ?'] : []
-  const values: SqlValue[] = period ? [period.from, period.to] : []
-  for (const [column, wanted] of Object.entries(columns)) {
-    if (wanted === undefined || wanted === null) continue
-    const isList = typeof wanted !== 'string'
-    terms.push(isList ? `${column} ${IN_LIST}` : `${column} = ?`)
-    values.push(isList ? JSON.stringify(wanted) : wanted)
-  }
-  return { where: `WHERE ${terms.join(' AND ') || 'true'}`, values }
-}
-
 /** What a tally can be split by, and the type that each split adds to its rows. */
 interface Splits {
   workerId: string
   categoryId: string
+  farmId: string
   cropCycleId: string
   category: Category
   species: Species
@@ -57,7 +32,7 @@ function splitBy(splits: readonly (keyof Splits)[]): { columns: string; groups: 
 const DAY_TALLY = ['workerId', 'date', 'status', 'ratePaise', 'count']
 
 /** Days worked, in groups that are priced alike. */
-export function tallyDays<Split extends 'categoryId' | 'cropCycleId' | 'month' = never>(
+export function tallyDays<Split extends 'categoryId' | 'farmId' | 'cropCycleId' | 'month' = never>(
   db: Reader,
   among: Among,
   splits: readonly Split[] = [],
@@ -110,7 +85,7 @@ export function tallyWorkerMoney<Split extends 'workerId' | 'month' = never>(
 }
 
 /** Piece work, overtime and bonuses. */
-export function tallyExtras<Split extends 'categoryId' | 'cropCycleId' | 'month' = never>(
+export function tallyExtras<Split extends 'categoryId' | 'farmId' | 'cropCycleId' | 'month' = never>(
   db: Reader,
   among: Among,
   splits: readonly Split[] = [],
@@ -119,7 +94,7 @@ export function tallyExtras<Split extends 'categoryId' | 'cropCycleId' | 'month'
 }
 
 /** Income and expense entries. */
-export function tallyEntries<Split extends 'category' | 'species' | 'cropCycleId' | 'month' = never>(
+export function tallyEntries<Split extends 'category' | 'species' | 'farmId' | 'cropCycleId' | 'month' = never>(
   db: Reader,
   among: Among,
   splits: readonly Split[] = [],

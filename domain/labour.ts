@@ -39,10 +39,17 @@ export function labourByWork(
     .sort((a, b) => b.earnedPaise - a.earnedPaise)
 }
 
+/** Piece work, overtime or a bonus, or the sum of several. */
+export interface Extra {
+  amountPaise: Paise
+}
+
+export const extrasPay = (extras: readonly Extra[]): Paise => sumPaise(extras, (extra) => extra.amountPaise)
+
 /** The work that names one farm or crop. */
 export interface LabourFacts {
   days: readonly DayTally[]
-  extrasPaise: Paise
+  extras: readonly Extra[]
   isHere: (contract: Worker) => boolean
 }
 
@@ -50,6 +57,6 @@ export interface LabourFacts {
 export function labourPricer(workers: readonly Worker[], period: Period): (facts: LabourFacts) => Paise {
   const price = tallyPricer(workers)
   const contracts = workers.filter((worker) => worker.kind === 'contract' && holds(period, worker.startDate))
-  return ({ days, extrasPaise, isHere }) =>
-    paise(sumPaise(days, price) + extrasPaise + sumPaise(contracts.filter(isHere), currentRate))
+  return ({ days, extras, isHere }) =>
+    paise(sumPaise(days, price) + extrasPay(extras) + sumPaise(contracts.filter(isHere), currentRate))
 }

@@ -1,7 +1,7 @@
 import sumBy from 'lodash/sumBy'
 
-import { labourPricer, type WorkTotal } from '@/domain/labour'
-import { paise, sumPaise, ZERO, type Paise } from '@/domain/money'
+import { extrasPay, labourPricer, type Extra, type WorkTotal } from '@/domain/labour'
+import { paise, sumPaise, type Paise } from '@/domain/money'
 import type { Period } from '@/domain/periods'
 import type { Worker } from '@/domain/records'
 
@@ -16,14 +16,14 @@ export interface LabourReport {
 
 /** `work` and `extras` are already those of the period and farm. A null farm is all farms. */
 export function labourReport(
-  facts: { workers: readonly Worker[]; work: readonly WorkTotal[]; extras: readonly { amountPaise: Paise }[] },
+  facts: { workers: readonly Worker[]; work: readonly WorkTotal[]; extras: readonly Extra[] },
   period: Period,
   farmId: string | null,
 ): LabourReport {
   const { workers, work, extras } = facts
-  const extrasPaise = sumPaise(extras, (extra) => extra.amountPaise)
+  const extrasPaise = extrasPay(extras)
   const isHere = (contract: Worker): boolean => farmId === null || contract.farmId === farmId
-  const contractsPaise = labourPricer(workers, period)({ days: [], extrasPaise: ZERO, isHere })
+  const contractsPaise = labourPricer(workers, period)({ days: [], extras: [], isHere })
   return {
     work,
     days: sumBy(work, 'days'),

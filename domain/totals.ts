@@ -1,5 +1,9 @@
 import type { TransactionKind } from '@/domain/choices'
+import { labourPricer, type Extra } from '@/domain/labour'
 import { paise, sumPaise, ZERO, type Paise } from '@/domain/money'
+import type { Period } from '@/domain/periods'
+import type { Place, Worker } from '@/domain/records'
+import type { DayTally } from '@/domain/wages'
 
 /** One entry, or the sum of several of one kind. */
 export interface KindSum {
@@ -21,4 +25,24 @@ export function totalsOf(sums: readonly KindSum[], wagesPaise: Paise = ZERO): To
   const incomePaise = sumOf('income')
   const expensePaise = paise(sumOf('expense') + wagesPaise)
   return { incomePaise, expensePaise, wagesPaise, netPaise: paise(incomePaise - expensePaise) }
+}
+
+type Placed<Row> = readonly (Row & Partial<Place>)[]
+
+/** What was counted for several farms or crops at once. */
+interface PlacedTallies {
+  sums: Placed<KindSum>
+  days: Placed<DayTally>
+  extras: Placed<Extra>
+}
+
+/** Gives the result of one farm or crop, from the rows and contracts that are there. */
+export function placeTotaller(
+  workers: readonly Worker[],
+  period: Period,
+  { sums, days, extras }: PlacedTallies,
+): (isHere: (place: Partial<Place>) => boolean) => Totals {
+  const labourUsed = labourPricer(workers, period)
+  return (isHere) =>
+    totalsOf(sums.filter(isHere), labourUsed({ days: days.filter(isHere), extras: extras.filter(isHere), isHere }))
 }

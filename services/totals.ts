@@ -3,9 +3,9 @@ import { tallyDays, tallyEntries, tallyExtras, tallyWorkerMoney } from '@/db/tal
 import { accountOf } from '@/domain/accounts'
 import { SPECIES, type Species } from '@/domain/choices'
 import { labourByWork, labourPricer, type WorkTotal } from '@/domain/labour'
-import { sumPaise, type Paise } from '@/domain/money'
+import type { Paise } from '@/domain/money'
 import { ALL_TIME, type Period } from '@/domain/periods'
-import { totalsOf, type Totals } from '@/domain/totals'
+import { placeTotaller, totalsOf, type Totals } from '@/domain/totals'
 
 /** The whole book counts wages when they are paid; one farm counts the labour used on it. */
 export async function readWages(db: Reader, period: Period, farmId: string | null): Promise<Paise> {
@@ -15,8 +15,7 @@ export async function readWages(db: Reader, period: Period, farmId: string | nul
     tallyDays(db, { period, farmId }),
     tallyExtras(db, { period, farmId }),
   ])
-  const extrasPaise = sumPaise(extras, (extra) => extra.amountPaise)
-  return labourPricer(workers, period)({ days, extrasPaise, isHere: (contract) => contract.farmId === farmId })
+  return labourPricer(workers, period)({ days, extras, isHere: (contract) => contract.farmId === farmId })
 }
 
 /** A period's figures for the whole book, or for one farm. */
@@ -34,14 +33,8 @@ export async function readCropTotals(db: Reader, cycleIds: readonly string[]): P
     tallyDays(db, among, ['cropCycleId']),
     tallyExtras(db, among, ['cropCycleId']),
   ])
-  const labourUsed = labourPricer(workers, ALL_TIME)
-  return new Map(
-    cycleIds.map((id) => {
-      const isHere = (row: { cropCycleId: string | null }): boolean => row.cropCycleId === id
-      const extrasPaise = sumPaise(extras.filter(isHere), (extra) => extra.amountPaise)
-      return [id, totalsOf(sums.filter(isHere), labourUsed({ days: days.filter(isHere), extrasPaise, isHere }))]
-    }),
-  )
+  const totalsAt = placeTotaller(workers, ALL_TIME, { sums, days, extras })
+  return new Map(cycleIds.map((id) => [id, totalsAt(({ cropCycleId }) => cropCycleId === id)]))
 }
 
 export async function readLivestockTotals(db: Reader, period: Period): Promise<Record<Species | 'all', Totals>> {

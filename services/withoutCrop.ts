@@ -1,13 +1,10 @@
 import groupBy from 'lodash/groupBy'
 
 import type { Reader } from '@/db/reader'
-import { tallyWithoutCrop } from '@/db/withoutCrop'
+import { tallyDays, tallyEntries, tallyExtras } from '@/db/tallies'
 import { cardStart, currentCrop } from '@/domain/crops'
 import { FIRST_DAY, LAST_DAY, type Day } from '@/domain/days'
-import { labourPricer } from '@/domain/labour'
-import { sumPaise } from '@/domain/money'
-import type { Place } from '@/domain/records'
-import { totalsOf, type Totals } from '@/domain/totals'
+import { placeTotaller, type Totals } from '@/domain/totals'
 
 /** Money and labour since `from` that name one of these farms but no crop. A farm that has none is left out. */
 export async function readWithoutCrop(
@@ -16,13 +13,21 @@ export async function readWithoutCrop(
   from: Day = FIRST_DAY,
 ): Promise<Map<string, Totals>> {
   const period = { from, to: LAST_DAY }
-  const [workers, [sums, extras, days]] = await Promise.all([db.list('workers'), tallyWithoutCrop(db, farmIds, period)])
-  const labourUsed = labourPricer(workers, period)
+  const everyFarm = { period, withoutCrop: true }
+  const among = { ...everyFarm, farmId: farmIds }
+  const [workers, sums, extras, days] = await Promise.all([
+    db.list('workers'),
+    tallyEntries(db, among, ['farmId']),
+    tallyExtras(db, among, ['farmId']),
+    // Days have no index by farm, so one pass serves all farms until attendance or a rate changes.
+    db.remember({ name: `daysWithoutCrop ${from}`, subjects: ['attendance', 'workers'] }, () =>
+      tallyDays(db, everyFarm, ['farmId']),
+    ),
+  ])
+  const totalsAt = placeTotaller(workers, period, { sums, days, extras })
   const found = new Map<string, Totals>()
   for (const id of farmIds) {
-    const isHere = ({ farmId, cropCycleId }: Partial<Place>): boolean => farmId === id && !cropCycleId
-    const extrasPaise = sumPaise(extras.filter(isHere), (extra) => extra.amountPaise)
-    const totals = totalsOf(sums.filter(isHere), labourUsed({ days: days.filter(isHere), extrasPaise, isHere }))
+    const totals = totalsAt(({ farmId, cropCycleId }) => farmId === id && !cropCycleId)
     if (totals.incomePaise > 0 || totals.expensePaise > 0) found.set(id, totals)
   }
   return found
