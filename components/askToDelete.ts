@@ -1,7 +1,7 @@
 import { ask, confirmDelete } from '@/components/ui/ask'
 import { i18n } from '@/i18n/translator'
 import type { Book, Receipt } from '@/services/book'
-import { deleteUnused, isNamed, type Nameable } from '@/services/unused'
+import { deleteUnused, isNamed, type Nameable } from '@/services/deleteUnused'
 
 interface Deletion {
   table: Nameable

@@ -75,7 +75,7 @@ export function selectEntriesById(
   return db.select('transactions', where, values)
 }
 
-export function oldestEntries(db: Reader, among: Among, skip: number, take: number): Promise<Transaction[]> {
+export function selectOldestEntries(db: Reader, among: Among, skip: number, take: number): Promise<Transaction[]> {
   const { where, values } = whereAmong(among)
   const clause = `${where} ORDER BY ${ENTRY_ORDER.join(', ')} LIMIT ? OFFSET ?`
   return db.select('transactions', clause, [...values, take, skip])

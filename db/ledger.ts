@@ -1,8 +1,29 @@
 import { whereAmong } from '@/db/among'
 import type { Reader } from '@/db/reader'
+import { IN_LIST } from '@/db/repository'
 import type { Day } from '@/domain/days'
+import type { LedgerFacts } from '@/domain/ledger'
 import type { Period } from '@/domain/periods'
 import type { WorkerPayment } from '@/domain/records'
+
+/** What one worker's lines in a period are made from. */
+export async function selectLedgerRecords(
+  db: Reader,
+  workerId: string,
+  period: Period,
+): Promise<Pick<LedgerFacts, 'attendance' | 'payments' | 'adjustments'>> {
+  const { where, values } = whereAmong({ workerId, period })
+  const [attendance, payments, adjustments] = await Promise.all([
+    db.select('attendance', where, values),
+    db.select('workerPayments', where, values),
+    db.select('workerAdjustments', where, values),
+  ])
+  return { attendance, payments, adjustments }
+}
+
+export function selectPayments(db: Reader, ids: readonly string[]): Promise<WorkerPayment[]> {
+  return db.select('workerPayments', `WHERE id ${IN_LIST}`, [JSON.stringify(ids)])
+}
 
 /**
  * The date of the line that has `count` later ones in the period, in one worker's ledger or else in everyone's.

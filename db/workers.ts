@@ -22,7 +22,7 @@ export async function countHistory(db: Reader, workerId: string): Promise<Worker
   return history as WorkerHistory
 }
 
-export async function attendanceIds(db: Reader, workerId: string): Promise<string[]> {
+export async function selectAttendanceIds(db: Reader, workerId: string): Promise<string[]> {
   const rows = await db.all<{ id: string }>('SELECT id FROM attendance WHERE workerId = ?', [workerId])
   return rows.map(({ id }) => id)
 }

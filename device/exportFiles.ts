@@ -1,11 +1,11 @@
 import { Directory, FileMode } from 'expo-file-system'
 import { shareAsync } from 'expo-sharing'
 
-import { cachedExport, deleteQuietly, emptyCache } from './cache'
-import { nullIfDismissed, unlessBusy } from './dialogs'
-import { safeFileName } from './fileName'
-import { copyToFolder } from './folderCopy'
-import type { ClearExportFiles, ExportFile, SaveToFolder, ShareFile, WriteExportFile } from './types'
+import { cachedExport, deleteQuietly, emptyCache } from '@/device/cache'
+import { nullIfDismissed, unlessBusy } from '@/device/dialogs'
+import { safeFileName } from '@/device/fileName'
+import { copyToFolder } from '@/device/folderCopy'
+import type { ClearExportFiles, ExportFile, SaveToFolder, ShareFile, WriteExportFile } from '@/device/types'
 
 export type { ExportFile }
 

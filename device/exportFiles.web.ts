@@ -1,6 +1,6 @@
-import { openShareSheet } from './browserShare'
-import { safeFileName } from './fileName'
-import type { ClearExportFiles, SaveToFolder, ShareFile, WriteExportFile } from './types'
+import { openShareSheet } from '@/device/browserShare'
+import { safeFileName } from '@/device/fileName'
+import type { ClearExportFiles, SaveToFolder, ShareFile, WriteExportFile } from '@/device/types'
 
 const cache = new Map<string, { file: File; url: string }>()
 

@@ -1,8 +1,8 @@
 import { type Directory, File, FileMode } from 'expo-file-system'
 
-import { deleteQuietly } from './cache'
-import { freeFileName } from './fileName'
-import type { ExportFile } from './types'
+import { deleteQuietly } from '@/device/cache'
+import { freeFileName } from '@/device/fileName'
+import type { ExportFile } from '@/device/types'
 
 const PIECE_BYTES = 4 * 1024 * 1024
 

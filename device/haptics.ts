@@ -7,7 +7,7 @@ import {
 } from 'expo-haptics'
 import { Platform } from 'react-native'
 
-import type { Feedback } from './types'
+import type { Feedback } from '@/device/types'
 
 const FIRST_ANDROID_WITH_CONFIRM = 30
 

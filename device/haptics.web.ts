@@ -1,4 +1,4 @@
-import type { Feedback } from './types'
+import type { Feedback } from '@/device/types'
 
 export const tapFeedback: Feedback = () => undefined
 

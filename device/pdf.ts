@@ -2,11 +2,11 @@ import { File } from 'expo-file-system'
 import { type FilePrintOptions, printAsync, printToFileAsync } from 'expo-print'
 import { Platform } from 'react-native'
 
-import { cachedExport, deleteQuietly } from './cache'
-import { nullIfDismissed, unlessBusy } from './dialogs'
-import { safeFileName, withExtension } from './fileName'
-import { PAPER } from './paper'
-import type { ExportFile, MakePdf, PrintDocument } from './types'
+import { cachedExport, deleteQuietly } from '@/device/cache'
+import { nullIfDismissed, unlessBusy } from '@/device/dialogs'
+import { safeFileName, withExtension } from '@/device/fileName'
+import { PAPER } from '@/device/paper'
+import type { ExportFile, MakePdf, PrintDocument } from '@/device/types'
 
 /** WebKit prints a table's header once and cuts rows at the page's end, so there a template starts a table per page. */
 export const REPEATS_TABLE_HEADERS: boolean = Platform.OS !== 'ios'

@@ -1,6 +1,6 @@
-import { writeExportFile } from './exportFiles.web'
-import { withExtension } from './fileName'
-import type { MakePdf, PrintDocument } from './types'
+import { writeExportFile } from '@/device/exportFiles.web'
+import { withExtension } from '@/device/fileName'
+import type { MakePdf, PrintDocument } from '@/device/types'
 
 export const REPEATS_TABLE_HEADERS: boolean = true
 

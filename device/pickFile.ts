@@ -1,9 +1,9 @@
 import { getDocumentAsync } from 'expo-document-picker'
 import { File } from 'expo-file-system'
 
-import { deleteQuietly } from './cache'
-import { unlessBusy } from './dialogs'
-import type { PickedFile, PickFile } from './types'
+import { deleteQuietly } from '@/device/cache'
+import { unlessBusy } from '@/device/dialogs'
+import type { PickedFile, PickFile } from '@/device/types'
 
 export type { PickedFile }
 

@@ -1,6 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker'
 
-import type { PickFile } from './types'
+import type { PickFile } from '@/device/types'
 
 export const pickFile: PickFile = async () => {
   // With `base64` left on, the picker reads the whole file before its size can be checked.

@@ -1,6 +1,6 @@
 import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store'
 
-import type { DeleteSecret, ReadSecret, WriteSecret } from './types'
+import type { DeleteSecret, ReadSecret, WriteSecret } from '@/device/types'
 
 export const readSecret: ReadSecret = (key) => getItemAsync(key)
 

@@ -1,4 +1,4 @@
-import type { DeleteSecret, ReadSecret, WriteSecret } from './types'
+import type { DeleteSecret, ReadSecret, WriteSecret } from '@/device/types'
 
 // A browser has no keychain: anyone who can open its developer tools can read these.
 const storageKey = (key: string): string => `secret.${key}`

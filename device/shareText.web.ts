@@ -1,5 +1,5 @@
-import { openShareSheet } from './browserShare'
-import type { ShareText } from './types'
+import { openShareSheet } from '@/device/browserShare'
+import type { ShareText } from '@/device/types'
 
 export const shareText: ShareText = async (message) => {
   if (await openShareSheet({ text: message })) return 'opened'

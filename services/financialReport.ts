@@ -1,6 +1,6 @@
 import sumBy from 'lodash/sumBy'
 
-import { oldestEntries, tallyMatches } from '@/db/entries'
+import { selectOldestEntries, tallyMatches } from '@/db/entries'
 import type { Reader } from '@/db/reader'
 import { tallyEntries } from '@/db/tallies'
 import { entryRow, financialPaper } from '@/documents/financialReport'
@@ -50,7 +50,7 @@ export function financialWriter({ period, farmId }: FinancialChoice): WritePaper
     ])
     const entryRows: TableRow[] = []
     for (let skip = 0; skip < rows; skip += ENTRIES_PER_READ) {
-      const entries = await oldestEntries(db, among, skip, ENTRIES_PER_READ)
+      const entries = await selectOldestEntries(db, among, skip, ENTRIES_PER_READ)
       entryRows.push(...entries.map((entry) => entryRow(context, entry)))
       job.onProgress(entryRows.length / rows)
     }

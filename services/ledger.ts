@@ -1,6 +1,6 @@
-import { findDateBehind, findOpeningId, tallyModes } from '@/db/ledger'
+import { findDateBehind, findOpeningId, selectLedgerRecords, tallyModes } from '@/db/ledger'
 import type { Reader } from '@/db/reader'
-import { tallyDays, tallyWorkerMoney, whereAmong } from '@/db/tallies'
+import { tallyDays, tallyWorkerMoney } from '@/db/tallies'
 import type { Account } from '@/domain/accounts'
 import { addDays, earlierDay, laterDay, type Day } from '@/domain/days'
 import { workerLedger, type WorkerLedger } from '@/domain/ledger'
@@ -19,14 +19,11 @@ async function readBroughtForward(db: Reader, worker: Worker, period: Period, to
 /** Loads one period's lines and the balance before them. The period is cut off at today. */
 export async function readLedger(db: Reader, worker: Worker, asked: Period, today: Day): Promise<WorkerLedger> {
   const period = untilToday(asked, today)
-  const { where, values } = whereAmong({ workerId: worker.id, period })
-  const [broughtForwardPaise, attendance, payments, adjustments] = await Promise.all([
+  const [broughtForwardPaise, records] = await Promise.all([
     readBroughtForward(db, worker, period, today),
-    db.select('attendance', where, values),
-    db.select('workerPayments', where, values),
-    db.select('workerAdjustments', where, values),
+    selectLedgerRecords(db, worker.id, period),
   ])
-  return workerLedger({ worker, broughtForwardPaise, attendance, payments, adjustments }, period)
+  return workerLedger({ worker, broughtForwardPaise, ...records }, period)
 }
 
 /** A period's sums, without loading its lines. */

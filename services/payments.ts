@@ -1,7 +1,7 @@
 import type { Book } from '@/db/book'
 import { remove, save, type Receipt } from '@/db/changes'
+import { selectPayments } from '@/db/ledger'
 import type { Reader } from '@/db/reader'
-import { IN_LIST } from '@/db/repository'
 import { balanceWithout } from '@/domain/balances'
 import type { Day } from '@/domain/days'
 import type { Paise } from '@/domain/money'
@@ -48,7 +48,7 @@ class NotAgreed {
 async function readOverpayments(db: Reader, payments: readonly WorkerPayment[], today: Day): Promise<Overpayment[]> {
   const [accounts, replaced] = await Promise.all([
     readAccounts(db, today),
-    db.select('workerPayments', `WHERE id ${IN_LIST}`, [JSON.stringify(payments.map(({ id }) => id))]),
+    selectPayments(db, payments.map(({ id }) => id)),
   ])
   return overpaymentsOf(payments, { accounts, replaced, today })
 }

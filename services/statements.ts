@@ -1,8 +1,8 @@
 import sumBy from 'lodash/sumBy'
 
-import { countLedgerRecords, selectSalaryMoneyDays } from '@/db/documents'
 import { findDateBehind } from '@/db/ledger'
 import type { Reader } from '@/db/reader'
+import { countLedgerRecords, selectSalaryMoneyDays } from '@/db/statements'
 import type { Html } from '@/documents/html'
 import { statementPaper, statementSection } from '@/documents/statement'
 import { statementMessage } from '@/documents/statementMessage'

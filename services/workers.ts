@@ -2,7 +2,7 @@ import type { Book } from '@/db/book'
 import { remove, save, type Change, type Receipt } from '@/db/changes'
 import type { Reader } from '@/db/reader'
 import { tallyWorkerMoney } from '@/db/tallies'
-import { attendanceIds, countHistory, tallyDaysByDate } from '@/db/workers'
+import { countHistory, selectAttendanceIds, tallyDaysByDate } from '@/db/workers'
 import { FIRST_DAY, type Day } from '@/domain/days'
 import type { WorkerEntry } from '@/domain/parse/workerForm'
 import type { Worker } from '@/domain/records'
@@ -46,7 +46,7 @@ export function addWorker(book: Book, { worker, opening }: WorkerEntry): Promise
 }
 
 async function removeAttendance(db: Reader, workerId: string): Promise<Change[]> {
-  return (await attendanceIds(db, workerId)).map((id) => remove('attendance', id))
+  return (await selectAttendanceIds(db, workerId)).map((id) => remove('attendance', id))
 }
 
 /** `change` gets the worker as stored at the moment of writing, so a form left open overwrites no rate. */

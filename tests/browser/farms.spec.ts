@@ -1,4 +1,5 @@
-import { aCrop, aFarm, backupOf } from '../support/records'
+import { aCrop, aFarm, backupOf } from '@/tests/support/records'
+
 import { expect, test } from './support/test'
 
 test('a farm can be deleted until an entry names it, and is then archived instead', async ({ app }) => {

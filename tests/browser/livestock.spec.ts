@@ -1,4 +1,5 @@
-import { anAnimal, backupOf } from '../support/records'
+import { anAnimal, backupOf } from '@/tests/support/records'
+
 import { expect, test } from './support/test'
 
 test('milk, feed and a vet give the cow a net of ₹3,500 for March, also after a reload', async ({ app }) => {

@@ -4,9 +4,8 @@ import { categoriesFor, SPECIES, TRANSACTION_KINDS } from '@/domain/choices'
 import { afterDeparture, DEPARTURES, departureProblems, herdOf, purchaseDay } from '@/domain/herd'
 import { livestockResult } from '@/domain/livestockResult'
 import { paise } from '@/domain/money'
-
-import { aDeparture } from '../support/departure'
-import { anAnimal, rupees, TODAY } from '../support/records'
+import { aDeparture } from '@/tests/support/departure'
+import { anAnimal, rupees, TODAY } from '@/tests/support/records'
 
 const SEEDED = { seed: 7, numRuns: 200 }
 const sum = (amounts) => amounts.reduce((total, amount) => total + amount, 0)

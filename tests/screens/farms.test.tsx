@@ -1,7 +1,6 @@
 import { placeLink } from '@/domain/links'
-
-import { control, openApp, pickDay, screen, see, seeIn, tap, type } from '../support/app'
-import { aCrop, aDay, aFarm, anAdjustment, anEntry, aWorker, rupees } from '../support/records'
+import { control, openApp, pickDay, screen, see, seeIn, tap, type } from '@/tests/support/app'
+import { aCrop, aDay, aFarm, anAdjustment, anEntry, aWorker, rupees } from '@/tests/support/records'
 
 const farm = aFarm()
 const crop = aCrop({ farmId: farm.id })

@@ -1,8 +1,7 @@
 import { animalLink } from '@/domain/links'
 import { setLivestockPeriod } from '@/store/livestockPeriod'
-
-import { openApp, pickDay, screen, see, seeIn, tap, type, wait } from '../support/app'
-import { anAnimal, anEntry, rupees } from '../support/records'
+import { openApp, pickDay, screen, see, seeIn, tap, type, wait } from '@/tests/support/app'
+import { anAnimal, anEntry, rupees } from '@/tests/support/records'
 
 const flock = anAnimal({ species: 'poultry', name: 'Hens', count: 50 })
 const fed = { animals: [flock], transactions: [anEntry({ ...animalLink(flock), category: 'feed' })] }

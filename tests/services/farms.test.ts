@@ -1,10 +1,9 @@
 import { placeLink } from '@/domain/links'
+import { deleteUnused } from '@/services/deleteUnused'
 import { readEntryStart } from '@/services/entries'
 import { readCropStart, readFarmPage, readFarms, saveCrop } from '@/services/farms'
-import { deleteUnused } from '@/services/unused'
-
-import { openTestBook } from '../support/book'
-import { aCrop, aDay, aFarm, anAdjustment, anEntry, aWorker, rupees } from '../support/records'
+import { openTestBook } from '@/tests/support/book'
+import { aCrop, aDay, aFarm, anAdjustment, anEntry, aWorker, rupees } from '@/tests/support/records'
 
 const farm = aFarm()
 const crop = aCrop({ farmId: farm.id })

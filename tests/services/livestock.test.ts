@@ -1,11 +1,10 @@
 import { animalLink, speciesLink } from '@/domain/links'
 import { ALL_TIME, monthAround } from '@/domain/periods'
+import { deleteUnused } from '@/services/deleteUnused'
 import { readHerd, readLivestockResult, recordDeparture, saveAnimal } from '@/services/livestock'
-import { deleteUnused } from '@/services/unused'
-
-import { openTestBook } from '../support/book'
-import { aDeparture } from '../support/departure'
-import { anAnimal, anEntry, rupees, TODAY } from '../support/records'
+import { openTestBook } from '@/tests/support/book'
+import { aDeparture } from '@/tests/support/departure'
+import { anAnimal, anEntry, rupees, TODAY } from '@/tests/support/records'
 
 const flock = anAnimal({ id: 'flock', species: 'poultry', name: 'Hens', count: 50 })
 const feed = anEntry({ ...animalLink(flock), category: 'feed' })
