@@ -18,6 +18,8 @@ export const MAX_PDF_ROWS = 5000
 
 export const UNDO_MS = 5000
 export const PAGE_SIZE = 50
+/** A list of this many gets a search box. */
+export const SEARCH_FROM = 13
 
 /** Two taps this close in time and place are one double tap. */
 export const DOUBLE_TAP_MS = 500

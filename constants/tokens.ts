@@ -1,4 +1,4 @@
-// Every colour and measure of the app. LOOK.md says how they are used.
+// Every colour, and every measure of the screens. LOOK.md says how they are used.
 
 export const colors = {
   page: '#F8FAF7',
@@ -52,7 +52,29 @@ export type Accent = keyof typeof gradients
 /** A pie's slices from the largest down; any further ones take the last. White text reads on each. */
 export const sliceColors = ['#2E7D32', '#1D4ED8', '#B45309', '#7C3AED', '#0E7490', '#BE185D', '#64748B'] as const
 
-export const chartSizes = { height: 160, pie: 92, line: 2.5, marker: 10, widestBar: 36, badge: 28 } as const
+export const chartSizes = {
+  height: 160,
+  /** Above the highest rule. */
+  headroom: 10,
+  pie: 92,
+  line: 2.5,
+  marker: 10,
+  widestBar: 36,
+  /** So that a small amount beside a huge one still shows. */
+  lowestBar: 3,
+  badge: 28,
+  tableLabel: 76,
+  tableColumn: 72,
+} as const
+
+/** About how wide small text is, for laying it out before it is drawn. */
+export const signWidths = { letter: 8, digit: 9, comma: 4 } as const
+
+/** `day` is enough for a weekday, before the text is scaled. */
+export const monthSheetSizes = { name: 120, widestName: 170, day: 40 } as const
+
+/** What a picker's height is reckoned from. */
+export const pickerSizes = { header: 100, tallRow: 74 } as const
 
 export const space = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24 } as const
 
@@ -79,12 +101,16 @@ export const sizes = {
   iconSquare: 40,
   dock: 72,
   dockDisc: 40,
+  /** The pale circle in a page's corner. */
+  circle: 260,
   stripe: 4,
   hairline: 1,
   outline: 1.5,
   /** The app stays phone-shaped on a tablet or in a desktop browser. */
   maxWidth: 640,
 } as const
+
+export const opacities = { pressed: 0.75, disabled: 0.35, disabledButton: 0.5, circle: 0.6 } as const
 
 export const shadows = {
   row: '0 1px 6px rgba(0, 0, 0, 0.05)',

@@ -16,12 +16,12 @@ import { List } from '@/components/ui/List'
 import { Screen } from '@/components/ui/Screen'
 import { SearchBox } from '@/components/ui/SearchBox'
 import { Txt } from '@/components/ui/Txt'
+import { SEARCH_FROM } from '@/constants/limits'
 import { billOf, crewOf, sheetRows, type SheetRow } from '@/domain/attendanceSheet'
 import { nameMatches } from '@/domain/names'
 import { useQuery } from '@/hooks/useQuery'
 import { readSheet } from '@/services/attendance'
 
-const SEARCH_FROM = 13
 
 const keyOf = ({ worker }: SheetRow): string => worker.id
 

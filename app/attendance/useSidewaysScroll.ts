@@ -7,12 +7,8 @@ import {
   type NativeSyntheticEvent,
 } from 'react-native'
 
-import { sizes } from '@/constants/tokens'
+import { monthSheetSizes, sizes } from '@/constants/tokens'
 
-const NAME_WIDTH = 120
-const WIDEST_NAME = 170
-/** Enough for a weekday, before the text is scaled. */
-const HEADING_WIDTH = 40
 /** Columns are drawn in blocks of this many, with one block to spare on each side. */
 const BLOCK = 4
 
@@ -36,8 +32,8 @@ interface Sideways {
 
 export function useSidewaysScroll(columnCount: number, textScale: number): Sideways {
   const screenWidth = Math.min(useWindowDimensions().width, sizes.maxWidth)
-  const nameWidth = Math.min(Math.round(NAME_WIDTH * Math.max(textScale, 1)), WIDEST_NAME)
-  const cellWidth = Math.max(sizes.touch, Math.round(HEADING_WIDTH * textScale))
+  const nameWidth = Math.min(Math.round(monthSheetSizes.name * Math.max(textScale, 1)), monthSheetSizes.widestName)
+  const cellWidth = Math.max(sizes.touch, Math.round(monthSheetSizes.day * textScale))
   const width = Math.max(nameWidth + columnCount * cellWidth, screenWidth)
   const farthest = width - screenWidth
   const blockWidth = BLOCK * cellWidth

@@ -9,8 +9,6 @@ import { chartSizes, sizes, space, stripes, tones } from '@/constants/tokens'
 
 /** How much of its slot a label's bars take. */
 const FILLED = 0.7
-/** So that a small amount beside a huge one still shows. */
-const LEAST_HEIGHT = 3
 
 function paintOf({ tone }: Series, isSecond: boolean): { backgroundColor: string; borderColor: string } {
   const { ink, wash } = tones[tone]
@@ -37,7 +35,7 @@ export function Bars(props: ChartProps): ReactElement {
               const value = one.values[at] ?? 0
               const { backgroundColor, borderColor } = paintOf(one, index > 0)
               return {
-                value: value > 0 ? Math.max(heightOf(value), LEAST_HEIGHT) : 0,
+                value: value > 0 ? Math.max(heightOf(value), chartSizes.lowestBar) : 0,
                 spacing: index === series.length - 1 ? gap : 0,
                 frontColor: backgroundColor,
                 barBorderColor: borderColor,

@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { Stack } from '@/components/ui/Layout'
 import { Txt } from '@/components/ui/Txt'
-import { colors, sizes, space, type Tone } from '@/constants/tokens'
+import { chartSizes, colors, signWidths, sizes, space, type Tone } from '@/constants/tokens'
 import { textScale } from '@/device/textScale'
 
 export interface TableRow {
@@ -19,15 +19,11 @@ interface FigureTableProps {
   rows: readonly TableRow[]
 }
 
-const LABEL_WIDTH = 76
-const LEAST_COLUMN = 72
-const DIGIT_WIDTH = 9
-const COMMA_WIDTH = 4
 /** The page's gutters and the card's padding. */
 const MARGINS = 4 * space.lg + 2 * sizes.hairline
 
 /** A little more than the text needs. */
-const widthOf = (text: string): number => sumBy([...text], (sign) => (',.'.includes(sign) ? COMMA_WIDTH : DIGIT_WIDTH))
+const widthOf = (text: string): number => sumBy([...text], (sign) => (',.'.includes(sign) ? signWidths.comma : signWidths.digit))
 
 interface Column {
   at: number
@@ -48,12 +44,12 @@ function blocksWithin(room: number, columns: readonly Column[]): Column[][] {
 export function FigureTable({ columns, rows }: FigureTableProps): ReactElement {
   const { width } = useWindowDimensions()
   const fontScale = textScale()
-  const label = [styles.label, { flexBasis: LABEL_WIDTH * fontScale }]
+  const label = [styles.label, { flexBasis: chartSizes.tableLabel * fontScale }]
   const measured = columns.map((title, at) => {
     const texts = [title, ...rows.map(({ cells }) => cells[at]?.text ?? '')]
-    return { at, minWidth: Math.max(LEAST_COLUMN, ...texts.map(widthOf)) * fontScale }
+    return { at, minWidth: Math.max(chartSizes.tableColumn, ...texts.map(widthOf)) * fontScale }
   })
-  const blocks = blocksWithin(Math.min(width, sizes.maxWidth) - MARGINS - LABEL_WIDTH * fontScale, measured)
+  const blocks = blocksWithin(Math.min(width, sizes.maxWidth) - MARGINS - chartSizes.tableLabel * fontScale, measured)
 
   return (
     <Stack gap="xl">

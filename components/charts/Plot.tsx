@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { Picture } from '@/components/charts/Picture'
 import { Txt } from '@/components/ui/Txt'
-import { chartSizes, colors, sizes, space, type Tone } from '@/constants/tokens'
+import { chartSizes, colors, signWidths, sizes, space, type Tone } from '@/constants/tokens'
 import { textScale } from '@/device/textScale'
 import { axisFor } from '@/domain/axis'
 import { shortMoneyLabel, shortNumberLabel } from '@/i18n/shortFigures'
@@ -34,15 +34,13 @@ interface Drawing {
   frame: typeof FRAME & { width: number }
 }
 
-const HEADROOM = 10
 const MOST_TEXT_SCALE = 1.5
-const LETTER_WIDTH = 8
 
 // The library's own labels have fixed sizes and are cut short, so it draws only the marks.
 const FRAME = {
   height: chartSizes.height,
   maxValue: chartSizes.height,
-  yAxisExtraHeight: HEADROOM,
+  yAxisExtraHeight: chartSizes.headroom,
   hideAxesAndRules: true,
   yAxisLabelWidth: 0,
   yAxisThickness: 0,
@@ -64,7 +62,7 @@ function AxisLabel({ children, align }: { children: string; align: 'center' | 'r
 function FootLabels({ labels, slot }: { labels: readonly string[]; slot: number }): ReactElement {
   const scale = Math.min(textScale(), MOST_TEXT_SCALE)
   const letters = Math.max(...labels.flatMap((label) => label.split('\n')).map((line) => line.length))
-  const every = Math.ceil((letters * LETTER_WIDTH * scale + space.md) / slot)
+  const every = Math.ceil((letters * signWidths.letter * scale + space.md) / slot)
   const shown = labels.filter((_, index) => (labels.length - 1 - index) % every === 0)
   return (
     <View style={[styles.foot, { marginRight: (slot * (1 - every)) / 2 }]}>
@@ -116,13 +114,13 @@ export function Plot(props: ChartProps & { draw: (drawing: Drawing) => ReactNode
 }
 
 const styles = StyleSheet.create({
-  picture: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm, paddingTop: HEADROOM },
+  picture: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm, paddingTop: chartSizes.headroom },
   side: { flexDirection: 'column-reverse' },
   tick: { justifyContent: 'center' },
   plot: { flex: 1, gap: space.sm },
   area: { height: chartSizes.height },
   rule: { position: 'absolute', left: 0, right: 0, height: sizes.hairline, backgroundColor: colors.border },
   zero: { backgroundColor: colors.outline },
-  marks: { position: 'absolute', left: 0, right: 0, top: -HEADROOM },
+  marks: { position: 'absolute', left: 0, right: 0, top: -chartSizes.headroom },
   foot: { flexDirection: 'row', justifyContent: 'flex-end' },
 })

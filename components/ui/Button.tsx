@@ -9,7 +9,7 @@ import type { IconName } from '@/components/ui/icons'
 import { useSingleTap } from '@/components/ui/singleTap'
 import { Touch } from '@/components/ui/Touch'
 import { inkColor, Txt } from '@/components/ui/Txt'
-import { colors, gradients, radii, shadows, sizes, tones, type Accent } from '@/constants/tokens'
+import { colors, gradients, opacities, radii, shadows, sizes, tones, type Accent } from '@/constants/tokens'
 
 export interface Action {
   label: string
@@ -88,7 +88,7 @@ export function IconButton({
 const styles = StyleSheet.create({
   main: { minHeight: sizes.bigTouch },
   label: { flexShrink: 1 },
-  disabled: { opacity: 0.5 },
+  disabled: { opacity: opacities.disabledButton },
   round: {
     width: sizes.touch,
     height: sizes.touch,

@@ -13,7 +13,8 @@ import { Row, type RowProps } from '@/components/ui/Row'
 import { Scrim } from '@/components/ui/Scrim'
 import { SearchBox } from '@/components/ui/SearchBox'
 import { Txt } from '@/components/ui/Txt'
-import { colors, radii, sizes, space, tones } from '@/constants/tokens'
+import { SEARCH_FROM } from '@/constants/limits'
+import { colors, pickerSizes, radii, sizes, space, tones } from '@/constants/tokens'
 import { textScale } from '@/device/textScale'
 import { nameMatches } from '@/domain/names'
 
@@ -28,9 +29,6 @@ export interface Picker<Value> {
   options: readonly PickerOption<Value>[]
 }
 
-const SEARCH_FROM = 13
-const TALL_ROW_HEIGHT = 74
-const HEADER_HEIGHT = 100
 const SURELY_OPEN_MS = 600
 const OPENING = { duration: 220 }
 
@@ -45,8 +43,8 @@ export function PickerSheet<Value>(
   const [search, setSearch] = useState('')
   const shown = options.filter(({ label, caption }) => nameMatches(`${label} ${caption ?? ''}`, search))
   // A sheet with a search box is at full height, where the keyboard cannot cover the box.
-  const rowsHeight = sumBy(options, (option) => (option.caption || option.icon ? TALL_ROW_HEIGHT : sizes.bigTouch))
-  const needed = (HEADER_HEIGHT + rowsHeight) * textScale() + bottom
+  const rowsHeight = sumBy(options, (option) => (option.caption || option.icon ? pickerSizes.tallRow : sizes.bigTouch))
+  const needed = (pickerSizes.header + rowsHeight) * textScale() + bottom
   // The library can miss its own opening when the phone is busy, which would leave only the scrim.
   const sheet = useRef<BottomSheet>(null)
   useEffect(() => {

@@ -10,7 +10,7 @@ import type { IconName } from '@/components/ui/icons'
 import { AboveKeyboard } from '@/components/ui/keyboard'
 import { BottomRoom, contentStyle, useBottomRoom } from '@/components/ui/room'
 import { Txt } from '@/components/ui/Txt'
-import { colors, radii, shadows, sizes, space, tones, type Accent } from '@/constants/tokens'
+import { colors, opacities, radii, shadows, sizes, space, tones, type Accent } from '@/constants/tokens'
 
 export interface ScreenProps {
   title: string
@@ -100,19 +100,18 @@ export function Screen(props: ScreenProps): ReactElement {
   )
 }
 
-const CIRCLE = 260
 
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colors.page, overflow: 'hidden' },
   fill: { flex: 1 },
   circle: {
     position: 'absolute',
-    top: -CIRCLE / 2,
-    right: -CIRCLE / 3,
-    width: CIRCLE,
-    height: CIRCLE,
+    top: -sizes.circle / 2,
+    right: -sizes.circle / 3,
+    width: sizes.circle,
+    height: sizes.circle,
     borderRadius: radii.round,
-    opacity: 0.6,
+    opacity: opacities.circle,
   },
   header: {
     flexDirection: 'row',

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react'
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native'
 
 import { useSingleTap } from '@/components/ui/singleTap'
-import { sizes } from '@/constants/tokens'
+import { opacities, sizes } from '@/constants/tokens'
 
 export interface TouchProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>
@@ -26,6 +26,6 @@ export function Touch({ style, role = 'button', disabled, onPress, repeats, ...r
 
 const styles = StyleSheet.create({
   touch: { minHeight: sizes.touch, minWidth: sizes.touch },
-  pressed: { opacity: 0.75, transform: [{ scale: 0.97 }] },
-  disabled: { opacity: 0.35 },
+  pressed: { opacity: opacities.pressed, transform: [{ scale: 0.97 }] },
+  disabled: { opacity: opacities.disabled },
 })
