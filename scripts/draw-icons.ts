@@ -5,6 +5,7 @@ import path from 'node:path'
 import { chromium } from '@playwright/test'
 
 import { expo } from '@/app.json'
+import { launchOptions } from '@/tests/browser/support/chromium'
 
 const ASSETS = path.join(__dirname, '../assets')
 const MARK = readFileSync(path.join(ASSETS, 'mark.svg'), 'utf8').replace(/<\/?svg[^>]*>/g, '')
@@ -32,7 +33,7 @@ const ICONS = [
 ]
 
 async function drawIcons(): Promise<void> {
-  const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH ?? '/usr/bin/chromium' })
+  const browser = await chromium.launch(launchOptions())
   try {
     const page = await browser.newPage()
     for (const { file, pixels, viewBox, drawing } of ICONS) {

@@ -6,11 +6,6 @@ import { expect, test } from './support/test'
 const SAMPLE = 'tests/fixtures/version-1.json'
 const DUES = '₹5,405'
 
-async function enter(app, pin) {
-  for (const digit of pin) await app.tap(digit)
-  await expect(app.page.getByRole('img', { name: '4 of 4 digits entered' })).toHaveCount(0)
-}
-
 /** What a browser tells a page when its tab is hidden or shown. */
 function setVisibility(app, state) {
   return app.page.evaluate((value) => {
@@ -68,14 +63,14 @@ test('the PIN is asked after a reload and after five minutes away, over a form t
   await app.tap('Settings')
   await app.tap(/^Set a PIN/)
   await app.tap('Choose the PIN')
-  await enter(app, '2580')
-  await enter(app, '2580')
+  await app.enterPin('2580')
+  await app.enterPin('2580')
   await app.see('The PIN is set')
 
   await app.reload()
   await app.see('Enter your PIN')
   expect(await app.page.content()).not.toContain('₹')
-  await enter(app, '2580')
+  await app.enterPin('2580')
   await app.tap('Expense')
   await app.type('Amount', '4321')
   await setVisibility(app, 'hidden')
@@ -84,6 +79,6 @@ test('the PIN is asked after a reload and after five minutes away, over a form t
 
   await app.see('Enter your PIN')
   expect(await app.page.locator('body').ariaSnapshot()).not.toMatch(/4,?321|Amount/)
-  await enter(app, '2580')
+  await app.enterPin('2580')
   await expect(app.field('Amount')).toHaveValue('4321')
 })

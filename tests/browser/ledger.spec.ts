@@ -1,12 +1,10 @@
 import { addDays } from '@/domain/days'
-import { aDay, aWorker, backupOf, TODAY } from '@/tests/support/records'
+import { aWorker, backupOf, daysBack, TODAY } from '@/tests/support/records'
 
 import type { App } from './support/app'
 import { expect, test } from './support/test'
 
 const sunita = aWorker()
-const daysBack = (length: number) =>
-  Array.from({ length }, (_, back) => aDay({ workerId: sunita.id, date: addDays(TODAY, -back) }))
 
 async function openLedger(app: App, name: string) {
   await app.tap('Workers')
@@ -76,7 +74,7 @@ for (const [mode, taps] of [
   ['GPay', 4],
 ] as const) {
   test(`paying in full by ${mode} takes ${taps} taps from Home`, async ({ app }) => {
-    await app.open({ book: backupOf({ workers: [sunita], attendance: daysBack(3) }) })
+    await app.open({ book: backupOf({ workers: [sunita], attendance: daysBack(sunita.id, 3) }) })
     await app.tap('Payment')
     await app.tap(/Sunita/)
     if (mode !== 'Cash') await app.tap(mode)
@@ -89,7 +87,7 @@ for (const [mode, taps] of [
 }
 
 test('scrolling goes back to the very first day, and a correction there moves every later balance', async ({ app }) => {
-  await app.open({ book: backupOf({ workers: [sunita], attendance: daysBack(180) }) })
+  await app.open({ book: backupOf({ workers: [sunita], attendance: daysBack(sunita.id, 180) }) })
   await openLedger(app, 'Sunita')
   const list = app.byId('ledger-lines')
   const firstDay = app.byId('ledger-line').filter({ hasText: '+₹400.00₹400.00 due' })
@@ -110,7 +108,7 @@ test('scrolling goes back to the very first day, and a correction there moves ev
 })
 
 test('the four ways to pay stand in one row in Marathi', async ({ app }) => {
-  await app.open({ language: 'mr', book: backupOf({ workers: [sunita], attendance: daysBack(2) }) })
+  await app.open({ language: 'mr', book: backupOf({ workers: [sunita], attendance: daysBack(sunita.id, 2) }) })
   await app.tap(app.t('common.payment'))
   await app.tap(/Sunita/)
   await expect(app.control(app.t('modes.paytm'))).toBeVisible()

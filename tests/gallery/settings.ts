@@ -1,10 +1,5 @@
 import type { Walk } from '@/scripts/screenshots/walk'
 
-async function enter({ app }: Walk, pin: string): Promise<void> {
-  for (const digit of pin) await app.tap(digit)
-  await app.page.getByRole('img', { name: app.t('lock.digits', { entered: 4 }) }).waitFor({ state: 'detached' })
-}
-
 async function backUpAndRestore({ app, book, shot }: Walk): Promise<void> {
   await app.tap(app.byId('settings-backup'))
   await shot('backup')
@@ -39,15 +34,15 @@ async function lock(walk: Walk): Promise<void> {
   await app.tap(app.byId('settings-pin'))
   await shot('pin-warning')
   await app.tap(app.t('lock.choose'))
-  await enter(walk, '2580')
-  await enter(walk, '25')
+  await app.enterPin('2580')
+  await app.enterPin('25')
   await shot('pin-again')
-  await enter(walk, '80')
+  await app.enterPin('80')
   await app.see(app.t('lock.isOn'))
   await app.reload()
-  await enter(walk, '0000')
+  await app.enterPin('0000')
   await shot('lock')
-  for (let tries = 0; tries < 4; tries += 1) await enter(walk, '0000')
+  for (let tries = 0; tries < 4; tries += 1) await app.enterPin('0000')
   await shot('locked-out')
   await app.tap(app.t('lock.forgot'))
   await shot('forgot')

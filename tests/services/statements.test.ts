@@ -9,7 +9,7 @@ import { readStatementMessage, readStatementOutline, statementWriter } from '@/s
 import { openTestBook } from '@/tests/support/book'
 import { generateBook } from '@/tests/support/generateBook'
 import { paperRows, paperText, writePaper } from '@/tests/support/paper'
-import { aDay, anAdjustment, aPayment, aWorker, rupees, TODAY } from '@/tests/support/records'
+import { aDay, anAdjustment, aPayment, aWorker, daysBack, rupees, TODAY } from '@/tests/support/records'
 
 const JULY = periodAround('month', TODAY)
 const EVER = periodAround('all', TODAY)
@@ -46,8 +46,6 @@ async function statement(tables, workerId, period, job?) {
   return writePaper(book, statementWriter({ workerId, period }), job)
 }
 
-const daysBack = (workerId, count) =>
-  Array.from({ length: count }, (_, back) => aDay({ workerId, date: addDays(TODAY, -back) }))
 
 test('a statement runs from the balance brought forward to the closing one, in words', async () => {
   const { html, fileName } = await statement(records, sunita.id, JULY)

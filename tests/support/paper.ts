@@ -1,5 +1,7 @@
 import unescape from 'lodash/unescape'
 
+import { TODAY } from './records'
+
 const textOf = (markup: string) => unescape(markup.replace(/<[^>]*>/g, ''))
 
 /** What a reader sees of a document, with spaces and line breaks run together. */
@@ -16,4 +18,4 @@ export const paperRows = (html: string) =>
 
 /** Writes a document as the app does. */
 export const writePaper = (book, write, job = {}) =>
-  book.read((db) => write(db, { language: 'en', today: '2025-07-10', repeatsHeaders: true, onProgress() {}, ...job }))
+  book.read((db) => write(db, { language: 'en', today: TODAY, repeatsHeaders: true, onProgress() {}, ...job }))

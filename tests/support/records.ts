@@ -1,5 +1,6 @@
 // Records with ordinary values, so that a test spells out only what it is about.
 import { SEEDED_WORK } from '@/domain/choices'
+import { addDays } from '@/domain/days'
 import { paise } from '@/domain/money'
 import { NO_PLACE, TABLES, type Records, type Tables } from '@/domain/records'
 
@@ -84,6 +85,10 @@ export const aDay = builder('attendance', {
   ratePaise: null,
   ...NO_PLACE,
 })
+
+/** A run of days worked that ends today. */
+export const daysBack = (workerId: string, length: number) =>
+  Array.from({ length }, (_, back) => aDay({ workerId, date: addDays(TODAY, -back) }))
 
 export const aPayment = builder('workerPayments', {
   amountPaise: rupees(100),

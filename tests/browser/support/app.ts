@@ -148,6 +148,12 @@ export class App {
     await this.field(label).fill(text)
   }
 
+  /** Taps digits on the app's keypad, and waits until a whole PIN has been taken. */
+  async enterPin(digits: string): Promise<void> {
+    for (const digit of digits) await this.tap(digit)
+    await this.page.getByRole('img', { name: this.t('lock.digits', { entered: 4 }) }).waitFor({ state: 'detached' })
+  }
+
   /** Waits until the screen shows this text, alone or as part of a longer one. */
   async see(text: Name): Promise<void> {
     try {
