@@ -1,5 +1,4 @@
 import Archive from 'lucide-react-native/icons/archive'
-import ArchiveRestore from 'lucide-react-native/icons/archive-restore'
 import ArrowLeft from 'lucide-react-native/icons/arrow-left'
 import Banknote from 'lucide-react-native/icons/banknote'
 import CalendarCheck from 'lucide-react-native/icons/calendar-check'
@@ -63,7 +62,6 @@ import Upload from 'lucide-react-native/icons/upload'
 import UserMinus from 'lucide-react-native/icons/user-minus'
 import UserPlus from 'lucide-react-native/icons/user-plus'
 import Users from 'lucide-react-native/icons/users'
-import Wallet from 'lucide-react-native/icons/wallet'
 import Wheat from 'lucide-react-native/icons/wheat'
 import X from 'lucide-react-native/icons/x'
 
@@ -136,11 +134,9 @@ export const ICONS = {
   tag: () => Tag,
   tractor: () => Tractor,
   truck: () => Truck,
-  unarchive: () => ArchiveRestore,
   undo: () => Undo2,
   upload: () => Upload,
   vet: () => Stethoscope,
-  wallet: () => Wallet,
   warning: () => TriangleAlert,
   water: () => Droplets,
   wheat: () => Wheat,
