@@ -29,8 +29,7 @@ async function backUpAndRestore({ app, book, shot }: Walk): Promise<void> {
   await shot('reminder')
 }
 
-async function lock(walk: Walk): Promise<void> {
-  const { app, shot } = walk
+async function lock({ app, shot }: Walk): Promise<void> {
   await app.tap(app.byId('settings-pin'))
   await shot('pin-warning')
   await app.tap(app.t('lock.choose'))
