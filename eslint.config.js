@@ -42,7 +42,12 @@ const layerRules = LAYERS.map((layer, index) => ({
         paths: WHOLE_PACKAGES,
         patterns: [
           {
-            group: [...LAYERS.slice(0, index).map((above) => `@/${above}/*`), ...(ALSO_BARRED[layer] ?? []), './*', '../*'],
+            group: [
+              ...LAYERS.slice(0, index).map((above) => `@/${above}/*`),
+              ...(ALSO_BARRED[layer] ?? []),
+              './*',
+              '../*',
+            ],
             message: 'Imports point down the layers in docs/architecture.md, through the @/ alias.',
           },
         ],

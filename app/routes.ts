@@ -9,7 +9,7 @@ import type { FormValues } from '@/domain/parse/parser'
 import type { NamedPeriod } from '@/domain/periods'
 import type { Link, WorkerPayment } from '@/domain/records'
 
-export type TabRoutes = Record<TabName, undefined>
+type TabRoutes = Record<TabName, undefined>
 
 /** Every screen above the tabs, with what it is opened with. A form's `id` is the record to correct. */
 export type Routes = {

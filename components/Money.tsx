@@ -27,12 +27,12 @@ export function Money({ amount, tone, variant = 'amount', testID }: MoneyProps):
 export const STANDING_TONES: Record<Standing, Tone> = { due: 'amber', settled: 'green', advance: 'blue' }
 
 /** A worker's balance in words and colour, and so without a minus sign. */
-export function Balance({ balance, testID }: { balance: Paise; testID?: string }): ReactElement {
+export function Balance({ balance }: { balance: Paise }): ReactElement {
   const { t } = useTranslation()
   const standing = standingOf(balance)
   const tone = STANDING_TONES[standing]
   return (
-    <View testID={testID}>
+    <View>
       {standing !== 'settled' && <Money amount={unsigned(balance)} tone={tone} />}
       <Txt variant="small" ink={tone} align="right">
         {t(`standings.${standing}`)}

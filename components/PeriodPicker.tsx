@@ -40,7 +40,7 @@ function CustomDates({ value, onChange, onWrongDates }: PeriodPickerProps): Reac
   }
   return (
     <Field problem={wrong ? 'endBeforeStart' : undefined}>
-      <Columns least={170}>
+      <Columns least="wide">
         <DayField label={t('periods.from')} value={dates.from} onChange={(from) => change({ ...dates, from })} />
         <DayField label={t('periods.to')} value={dates.to} onChange={(to) => change({ ...dates, to })} />
       </Columns>

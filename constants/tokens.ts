@@ -67,6 +67,9 @@ export const chartSizes = {
   tableColumn: 72,
 } as const
 
+/** Below these, columns go one under another. */
+export const columnWidths = { narrow: 100, usual: 130, wide: 170 } as const
+
 /** About how wide small text is, for laying it out before it is drawn. */
 export const signWidths = { letter: 8, digit: 9, comma: 4 } as const
 

@@ -5,7 +5,7 @@ import { createQueue } from '@/db/queue'
 import { createReader, type Reader } from '@/db/reader'
 
 /** The changes to make, or a function that works them out inside the same transaction. */
-export type Plan = readonly Change[] | ((db: Reader) => Promise<readonly Change[]>)
+type Plan = readonly Change[] | ((db: Reader) => Promise<readonly Change[]>)
 
 /** Told the records that changed: none when only a draft did, and null when any of them may have. */
 type Listener = (receipt: Receipt | null) => void

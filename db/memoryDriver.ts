@@ -2,7 +2,7 @@ import initSqlJs from 'sql.js'
 
 import type { Driver, SqlValue } from '@/db/driver'
 
-export interface MemoryDriver extends Driver {
+interface MemoryDriver extends Driver {
   /** The database file as it stands. It reopens the connection, so take it last. */
   bytes(): Uint8Array
 }

@@ -1,4 +1,4 @@
-export type Queue = <Result>(name: string, job: () => Promise<Result>) => Promise<Result>
+type Queue = <Result>(name: string, job: () => Promise<Result>) => Promise<Result>
 
 /** The benchmark sets this to have each job's time recorded. */
 const tracing = globalThis as { traceQueries?: boolean }

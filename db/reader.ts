@@ -5,7 +5,7 @@ import { NO_PREFERENCES, type Preferences } from '@/domain/preferences'
 import type { Records, Table } from '@/domain/records'
 
 /** The tables that stay small however long the book is kept. Only these may be read whole. */
-export type SmallTable = 'farms' | 'cropCycles' | 'animals' | 'workers' | 'workCategories'
+type SmallTable = 'farms' | 'cropCycles' | 'animals' | 'workers' | 'workCategories'
 
 type Subject = Table | 'preferences'
 

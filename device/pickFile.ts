@@ -5,8 +5,6 @@ import { deleteQuietly } from '@/device/cache'
 import { unlessBusy } from '@/device/dialogs'
 import type { PickedFile, PickFile } from '@/device/types'
 
-export type { PickedFile }
-
 export const pickFile: PickFile = unlessBusy(null, async (): Promise<PickedFile | null> => {
   // Messengers relabel JSON as they like, and the picker greys out whatever does not match the type.
   const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true })

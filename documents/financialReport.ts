@@ -13,7 +13,7 @@ import { dayLabel, periodLabel } from '@/i18n/dates'
 import { totalsFigures } from '@/i18n/figures'
 import { joined, linkLabel, quantityLabel } from '@/i18n/labels'
 
-export interface FinancialReport {
+interface FinancialReport {
   period: NamedPeriod
   /** Null for the whole book. */
   farm: Farm | null

@@ -8,7 +8,7 @@ export interface Column {
   kind: 'date' | 'words' | 'money'
 }
 
-export type Cell = string | { title: string; detail: string }
+type Cell = string | { title: string; detail: string }
 
 export interface TableRow {
   cells: readonly Cell[]
@@ -16,7 +16,7 @@ export interface TableRow {
   look?: 'strong' | 'total'
 }
 
-export interface Table {
+interface Table {
   /** Repeats with the headings, so that a loose page says whose it is. */
   caption?: string
   columns: readonly Column[]

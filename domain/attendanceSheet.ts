@@ -189,7 +189,7 @@ export function sameAsLastTime(day: SavedDay, sheet: Sheet, lastTime: readonly A
   })
 }
 
-export interface Bill {
+interface Bill {
   heads: number
   wagesPaise: Paise
 }

@@ -1,6 +1,6 @@
 const MOST_SECTIONS = 4
 
-export interface Axis {
+interface Axis {
   /** Round values at equal steps, the lowest first. Zero is always one of them. */
   ticks: number[]
   /** Where a value lies, from 0 at the lowest tick to 1 at the highest. */

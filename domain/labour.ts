@@ -47,7 +47,7 @@ export interface Extra {
 export const extrasPay = (extras: readonly Extra[]): Paise => sumPaise(extras, (extra) => extra.amountPaise)
 
 /** The work that names one farm or crop. */
-export interface LabourFacts {
+interface LabourFacts {
   days: readonly DayTally[]
   extras: readonly Extra[]
   isHere: (contract: Worker) => boolean

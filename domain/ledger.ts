@@ -11,7 +11,7 @@ import type { Attendance, Worker, WorkerAdjustment, WorkerPayment } from '@/doma
 import { currentRate, dayPay, rateOn, rateSpans, salaryThrough, type RateSpan } from '@/domain/wages'
 
 /** What a line stands for. A salary line with a rate of 0 is time away. */
-export type LineSource =
+type LineSource =
   | { type: 'day'; day: Attendance; ratePaise: Paise }
   | { type: 'salary'; span: RateSpan; days: number }
   | { type: 'contract' }

@@ -22,7 +22,7 @@ export function linkOf({ scope, farmId, cropCycleId, animalId, species }: Link):
   return { scope, farmId, cropCycleId, animalId, species }
 }
 
-export interface Linkable {
+interface Linkable {
   farms: readonly Farm[]
   cropCycles: readonly CropCycle[]
   animals: readonly Animal[]

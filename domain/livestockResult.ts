@@ -2,7 +2,7 @@ import { CATEGORIES, SPECIES, type Category, type Species } from '@/domain/choic
 import { sumPaise } from '@/domain/money'
 import { totalsOf, type KindSum, type Totals } from '@/domain/totals'
 
-export interface CategorySum extends KindSum {
+interface CategorySum extends KindSum {
   category: Category
 }
 

@@ -17,7 +17,7 @@ export function sumPaise<Item>(items: readonly Item[], amountOf: (item: Item) =>
   return paise(items.reduce((total, item) => total + amountOf(item), 0))
 }
 
-export type AmountResult = { ok: true; paise: Paise } | { ok: false; problem: NumberProblem }
+type AmountResult = { ok: true; paise: Paise } | { ok: false; problem: NumberProblem }
 
 const RUPEE_WORD = '(?:rupees?|rupaye|rs|inr|र[ुू]प(?:ये|ए|या|ैया)|र[ुू])'
 const RUPEES_BEFORE = new RegExp(`^(?:${RUPEE_WORD}[.:॰]?|₹) ?`)

@@ -7,7 +7,7 @@ import { Refusal, type Problem } from '@/domain/parse/parser'
 import { offeredPayment } from '@/domain/payments'
 import type { WorkerPayment } from '@/domain/records'
 
-export interface LastPayment {
+interface LastPayment {
   lastPaidOn: Day | null
   /** Days worked after it, or ever when there was none. A half day counts as 0.5. */
   daysWorked: number

@@ -19,7 +19,7 @@ export interface Period {
 export const ALL_TIME: Period = { from: FIRST_DAY, to: LAST_DAY }
 
 /** A Rabi season belongs to the year in which it starts. */
-export interface SeasonOfYear {
+interface SeasonOfYear {
   season: 'kharif' | 'rabi' | 'zaid'
   year: number
 }
@@ -45,7 +45,7 @@ export function seasonPeriod({ season, year }: SeasonOfYear): Period {
 }
 
 export const PERIOD_KINDS = ['month', 'season', 'year', 'custom', 'all'] as const
-export type PeriodKind = (typeof PERIOD_KINDS)[number]
+type PeriodKind = (typeof PERIOD_KINDS)[number]
 
 /** A period as the farmer picked it. */
 export interface NamedPeriod extends Period {

@@ -27,7 +27,7 @@ function withRateDuring(worker: Worker, { from, to }: Period, ratePaise: Paise):
 }
 
 /** `from: null` corrects the current rate. A day starts a new rate, which holds from then on. */
-export interface RateChange {
+interface RateChange {
   ratePaise: Paise
   from: Day | null
 }

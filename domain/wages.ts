@@ -18,7 +18,7 @@ export function rateOn(worker: Worker, day: Day): Paise {
   return worker.earlierRates.find((rate) => day <= rate.lastDay)?.ratePaise ?? currentRate(worker)
 }
 
-export interface MarkedDay {
+interface MarkedDay {
   date: Day
   status: AttendanceStatus
   ratePaise: Paise | null

@@ -27,7 +27,7 @@ function toastFailure(): void {
  * The action resolves to null when the farmer backed out. The result is null then too, and after a failure.
  * What `onDone` does is drawn in one go with the toast and the new figures.
  */
-export type RunAction = <Result extends Done>(
+type RunAction = <Result extends Done>(
   action: (book: Book) => Promise<Result | null>,
   onDone?: (done: Result) => void,
 ) => Promise<Result | null>

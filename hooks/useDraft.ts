@@ -18,7 +18,7 @@ export function editedRecord(params: object | null | undefined): object | null {
   return workerId && date ? { workerId, date } : null
 }
 
-export interface Draft<Values> {
+interface Draft<Values> {
   key: string
   /** What an earlier run of the app left. */
   found: Values | null

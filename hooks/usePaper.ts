@@ -14,7 +14,7 @@ import type { WritePaper } from '@/services/papers'
 import { showToast } from '@/store/toasts'
 import { currentDay } from '@/store/today'
 
-export interface PaperActions {
+interface PaperActions {
   /** From 0 to 1 while a document is being made, else null. */
   progress: number | null
   share: () => void

@@ -15,7 +15,7 @@ export function workLabel(t: Translate, { id, name }: WorkCategory): string {
   return SEEDED_WORK[seededId] === name ? t(`seededWork.${seededId}`) : name
 }
 
-export function unitLabel(t: Translate, unit: string): string {
+function unitLabel(t: Translate, unit: string): string {
   return isOneOf([...QUANTITY_UNITS, ...AREA_UNITS], unit) ? t(`units.${unit}`) : unit
 }
 

@@ -9,7 +9,7 @@ import type { Translate } from '@/i18n/translator'
 import { rateLabel } from '@/i18n/workerLabels'
 
 /** What a line is, and how its amount came about. Neither holds the line's own date, amount or balance. */
-export interface LineWords {
+interface LineWords {
   title: string
   /** May be empty. */
   detail: string

@@ -13,7 +13,7 @@ import type { Moment } from '@/domain/records'
 import { rowCounter, type OnProgress } from '@/services/progress'
 
 /** A backup in the export cache, which protects nothing until it has left the app. */
-export interface Snapshot {
+interface Snapshot {
   file: ExportFile
   takenAt: Moment
   changeCount: number

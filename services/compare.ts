@@ -9,7 +9,7 @@ import {
 import type { Farm } from '@/domain/records'
 import { readCropTotals } from '@/services/totals'
 
-export interface ComparePage {
+interface ComparePage {
   farms: readonly Farm[]
   /** Null when the chosen farm has no crop. */
   compared: (CompareSubject & Comparison) | null

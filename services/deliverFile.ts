@@ -1,7 +1,7 @@
 import type { ExportFile, SaveToFolder, ShareFile } from '@/device/types'
 
 /** The ways in which a file leaves the app. `device/exportFiles` has both. */
-export interface FileOutlets {
+interface FileOutlets {
   shareFile: ShareFile
   saveToFolder: SaveToFolder
 }

@@ -8,7 +8,7 @@ import type { CropCycle, Farm, Link } from '@/domain/records'
 import { totalsOf, type Totals } from '@/domain/totals'
 import { readCropTotals } from '@/services/totals'
 
-export interface CropResult {
+interface CropResult {
   cycle: CropCycle
   totals: Totals
 }

@@ -17,7 +17,7 @@ export interface FinancialChoice {
   farmId: string | null
 }
 
-export interface FinancialOutline {
+interface FinancialOutline {
   farms: readonly Farm[]
   totals: Totals
   rows: number

@@ -40,14 +40,14 @@ export async function readLedgerTotals(db: Reader, worker: Worker, asked: Period
 }
 
 /** What the farmer has asked to see of a ledger. */
-export interface LedgerView {
+interface LedgerView {
   period: Period
   /** At least this many of the period's latest lines are loaded. */
   leastLines: number
   withTotals: boolean
 }
 
-export interface LedgerPage {
+interface LedgerPage {
   /** Through today, whatever the period. */
   account: Account
   /** The latest whole months of the period, opening on the true balance before them. */

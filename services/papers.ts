@@ -7,7 +7,7 @@ import { translator } from '@/i18n/translator'
 import { readDirectory } from '@/services/directory'
 
 /** How one document is to be written. */
-export interface PaperJob {
+interface PaperJob {
   language: Language
   today: Day
   repeatsHeaders: boolean

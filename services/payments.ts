@@ -48,7 +48,10 @@ class NotAgreed {
 async function readOverpayments(db: Reader, payments: readonly WorkerPayment[], today: Day): Promise<Overpayment[]> {
   const [accounts, replaced] = await Promise.all([
     readAccounts(db, today),
-    selectPayments(db, payments.map(({ id }) => id)),
+    selectPayments(
+      db,
+      payments.map(({ id }) => id),
+    ),
   ])
   return overpaymentsOf(payments, { accounts, replaced, today })
 }

@@ -4,7 +4,7 @@ import { createQueue } from '@/db/queue'
 import type { DeleteSecret, ReadSecret, WriteSecret } from '@/device/types'
 import { LOCK_OUT_MS, MAX_TRIES } from '@/domain/lock'
 
-export interface PinTools {
+interface PinTools {
   readSecret: ReadSecret
   writeSecret: WriteSecret
   deleteSecret: DeleteSecret

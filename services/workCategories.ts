@@ -21,7 +21,7 @@ function namesake(categories: readonly WorkCategory[], category: WorkCategory): 
   return categories.find((other) => other.id !== category.id && keysOf(other).some((key) => keys.includes(key)))
 }
 
-export interface AddedWork {
+interface AddedWork {
   id: string
   how: 'added' | 'alreadyListed' | 'broughtBack'
 }

@@ -4,7 +4,7 @@ import type { Category, TransactionKind } from '@/domain/choices'
 import { ALL_TIME, type NamedPeriod } from '@/domain/periods'
 
 /** What narrows the list of all entries. Null stands for any. */
-export interface EntryFilters {
+interface EntryFilters {
   search: string
   period: NamedPeriod
   kind: TransactionKind | null

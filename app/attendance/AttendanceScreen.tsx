@@ -22,7 +22,6 @@ import { nameMatches } from '@/domain/names'
 import { useQuery } from '@/hooks/useQuery'
 import { readSheet } from '@/services/attendance'
 
-
 const keyOf = ({ worker }: SheetRow): string => worker.id
 
 export function AttendanceScreen({ route }: RouteProps<'Attendance'>): ReactElement {

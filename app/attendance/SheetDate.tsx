@@ -20,14 +20,14 @@ export const SheetDate = memo(function SheetDate({ date, onChange }: SheetDatePr
   const today = useToday()
   const day = yearOf(date) === yearOf(today) ? `${weekdayLabel(t, date)}, ${shortDayLabel(t, date)}` : dayLabel(t, date)
   const face = { label: t('common.attendance'), value: date === today ? t('common.today') : day }
-  const step = (days: number) => (): void => onChange(addDays(date, days))
+  const step = (days: number): void => onChange(addDays(date, days))
   return (
     <View testID="sheet-date" style={styles.line}>
       <View style={styles.picker}>
         <DayPicker face={face} day={date} latest={today} onPick={onChange} />
       </View>
-      <IconButton label={t('periods.previous')} icon="previous" disabled={date <= FIRST_DAY} onPress={step(-1)} />
-      <IconButton label={t('periods.next')} icon="next" disabled={date >= today} onPress={step(1)} />
+      <IconButton label={t('periods.previous')} icon="previous" disabled={date <= FIRST_DAY} onPress={() => step(-1)} />
+      <IconButton label={t('periods.next')} icon="next" disabled={date >= today} onPress={() => step(1)} />
     </View>
   )
 })

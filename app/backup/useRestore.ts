@@ -22,7 +22,7 @@ export interface Preview {
   replaced: Replaced
 }
 
-export type RestoreStep =
+type RestoreStep =
   | { at: 'start' | 'checking' }
   | { at: 'refused'; fault: BackupFault }
   | { at: 'preview'; preview: Preview; failed?: boolean }

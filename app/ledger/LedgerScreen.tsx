@@ -95,7 +95,7 @@ export function LedgerScreen({ route, navigation }: RouteProps<'Ledger'>): React
         { label: t('common.edit'), icon: 'edit', onPress: () => navigation.navigate('WorkerForm', { id: workerId }) },
       ]}
       footer={
-        <Columns least={100}>
+        <Columns least="narrow">
           <Button tall look="soft" icon="plus" label={t('ledger.otherEntry')} onPress={addOtherEntry} />
           <Button
             icon="payment"

@@ -8,7 +8,7 @@ import { locksOnReturn, type Clocks } from '@/domain/lock'
 import type { Book } from '@/services/book'
 import { createPinKeeper, type PinKeeper } from '@/services/pin'
 
-export interface Lock {
+interface Lock {
   /** `failed`: secure storage did not answer, so the app stays shut. */
   stage: 'checking' | 'failed' | 'locked' | 'open'
   hasPin: boolean

@@ -16,7 +16,7 @@ import { translator } from '@/i18n/translator'
 import { eraseEverything } from '@/services/erase'
 import { startNewEdition } from '@/store/edition'
 
-export interface Erase {
+interface Erase {
   typed: string
   setTyped: (typed: string) => void
   stage: 'asking' | 'unconfirmed' | 'erasing' | 'failed'

@@ -23,7 +23,8 @@ interface FigureTableProps {
 const MARGINS = 4 * space.lg + 2 * sizes.hairline
 
 /** A little more than the text needs. */
-const widthOf = (text: string): number => sumBy([...text], (sign) => (',.'.includes(sign) ? signWidths.comma : signWidths.digit))
+const widthOf = (text: string): number =>
+  sumBy([...text], (sign) => (',.'.includes(sign) ? signWidths.comma : signWidths.digit))
 
 interface Column {
   at: number

@@ -44,7 +44,6 @@ interface ChoiceFieldProps<Value> extends Omit<FieldProps<Value | null>, 'onChan
   options: readonly Option<Value>[]
   onChange: (value: Value) => void
   optional?: boolean
-  children?: ReactNode
 }
 
 export function ChoiceField<Value>({ problem, optional, ...chips }: ChoiceFieldProps<Value>): ReactElement {

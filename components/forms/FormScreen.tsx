@@ -9,12 +9,11 @@ import { EmptyState } from '@/components/ui/EmptyState'
 import { Notice } from '@/components/ui/Notice'
 import { Screen, type ScreenProps } from '@/components/ui/Screen'
 import { Txt } from '@/components/ui/Txt'
-import type { Accent } from '@/constants/tokens'
 import type { FormState } from '@/hooks/useForm'
 import { useSteady } from '@/hooks/useSteady'
 import type { Translate } from '@/i18n/translator'
 
-export function confirmLeaving(t: Translate): Promise<boolean> {
+function confirmLeaving(t: Translate): Promise<boolean> {
   return confirm({
     title: t('form.leaveTitle'),
     message: t('form.leaveMessage'),
@@ -57,14 +56,13 @@ interface FormScreenProps extends Omit<ScreenProps, 'footer' | 'tab' | 'add'> {
   form: FilledForm
   onSave: () => void
   saveLabel?: string
-  saveAccent?: Accent
   /** Pinned above Save: a running total, say. */
   summary?: ReactNode
 }
 
 /** A screen with Save pinned above the keyboard. It says what stops a save, and asks before unsaved typing is left. */
 export function FormScreen(props: FormScreenProps): ReactElement {
-  const { form, onSave, saveLabel, saveAccent, summary, children, ...screen } = props
+  const { form, onSave, saveLabel, summary, children, ...screen } = props
   const { t } = useTranslation()
   const navigation = useNavigation()
   const save = useSteady(onSave)
@@ -85,7 +83,7 @@ export function FormScreen(props: FormScreenProps): ReactElement {
           {form.complaint}
         </Txt>
       ) : null}
-      <SaveButton label={saveLabel ?? t('common.save')} accent={saveAccent} icon="check" testID="save" onPress={save} />
+      <SaveButton label={saveLabel ?? t('common.save')} icon="check" testID="save" onPress={save} />
     </>
   )
   return (

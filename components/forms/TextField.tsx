@@ -7,7 +7,7 @@ import { formatMoney, parseAmount } from '@/domain/money'
 import { formatQuantity, parseQuantity } from '@/domain/numbers'
 import type { FieldProps } from '@/hooks/useForm'
 
-export interface TextFieldProps
+interface TextFieldProps
   extends
     Omit<FieldProps<string | null>, 'onChange'>,
     Omit<TextBoxProps, 'aria-label' | 'value' | 'onChange' | 'wrong'> {

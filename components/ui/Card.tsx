@@ -31,7 +31,7 @@ export function LeadCard({ children, testID }: CardProps): ReactElement {
   )
 }
 
-export interface LeadFigureProps {
+interface LeadFigureProps {
   label: string
   value: string
   testID?: string

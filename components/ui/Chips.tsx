@@ -39,7 +39,7 @@ export function Chip({ label, icon, tone, chosen, ...rest }: ChipProps): ReactEl
   )
 }
 
-export interface ChoiceProps<Value> {
+interface ChoiceProps<Value> {
   /** Names the group for screen readers. */
   label: string
   options: readonly Option<Value>[]

@@ -1,7 +1,7 @@
 import { Children, type ReactElement, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { space } from '@/constants/tokens'
+import { columnWidths, space } from '@/constants/tokens'
 import { textScale } from '@/device/textScale'
 
 interface LayoutProps {
@@ -19,11 +19,16 @@ export function Wrap({ gap = 'sm', children }: LayoutProps): ReactElement {
   return <View style={[styles.wrap, { gap: space[gap] }]}>{children}</View>
 }
 
+interface ColumnsProps {
+  least?: keyof typeof columnWidths
+  children: ReactNode
+}
+
 /** Equal columns of at least `least` wide, which go one under another when text is large. */
-export function Columns({ gap = 'sm', least = 130, children }: LayoutProps & { least?: number }): ReactElement {
-  const flexBasis = least * textScale()
+export function Columns({ least = 'usual', children }: ColumnsProps): ReactElement {
+  const flexBasis = columnWidths[least] * textScale()
   return (
-    <View style={[styles.columns, { gap: space[gap] }]}>
+    <View style={styles.columns}>
       {Children.map(children, (child) => child && <View style={[styles.column, { flexBasis }]}>{child}</View>)}
     </View>
   )
@@ -43,7 +48,7 @@ export function Spread({ left, right }: { left: ReactNode; right: ReactNode }): 
 
 const styles = StyleSheet.create({
   wrap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
-  columns: { flexDirection: 'row', flexWrap: 'wrap' },
+  columns: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   column: { flexGrow: 1 },
   spread: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
   left: { flexGrow: 1000, maxWidth: '100%' },

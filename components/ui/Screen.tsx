@@ -100,7 +100,6 @@ export function Screen(props: ScreenProps): ReactElement {
   )
 }
 
-
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colors.page, overflow: 'hidden' },
   fill: { flex: 1 },

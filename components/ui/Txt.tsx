@@ -4,7 +4,7 @@ import { StyleSheet, Text, type TextProps } from 'react-native'
 import { useTextStyle } from '@/components/ui/fonts'
 import { colors, tones, type TextVariant, type Tone } from '@/constants/tokens'
 
-export type Ink = Tone | 'text' | 'heading' | 'secondary' | 'onDark' | 'onDarkSoft' | 'lime'
+type Ink = Tone | 'text' | 'heading' | 'secondary' | 'onDark' | 'onDarkSoft' | 'lime'
 
 export const inkColor = (ink: Ink): string =>
   ink in tones ? tones[ink as Tone].ink : colors[ink as Exclude<Ink, Tone>]

@@ -12,7 +12,7 @@ import { lineHeights, textStyles, type TextVariant, type Weight } from '@/consta
 import { textScale, UNAPPLIED_TEXT_SCALE } from '@/device/textScale'
 import type { Language } from '@/domain/choices'
 
-export type Script = keyof typeof lineHeights
+type Script = keyof typeof lineHeights
 
 export const scriptOf = (language: Language): Script => (language === 'en' ? 'latin' : 'devanagari')
 

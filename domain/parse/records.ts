@@ -122,7 +122,7 @@ export const parseWorkCategory = recordParser<Row.WorkCategory>({
   archived: field.flag,
 })
 
-export const parseAttendance = recordParser<Row.Attendance>({
+const parseAttendance = recordParser<Row.Attendance>({
   id: field.id,
   workerId: field.id,
   date: field.pastDay,

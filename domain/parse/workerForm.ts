@@ -6,7 +6,7 @@ import { parseWorker } from '@/domain/parse/records'
 import { isAway, type DatedRate } from '@/domain/rates'
 import { NO_PLACE, type EarlierRate, type Worker, type WorkerAdjustment } from '@/domain/records'
 
-export type OpeningKind = Extract<AdjustmentKind, 'openingDue' | 'openingAdvance'>
+type OpeningKind = Extract<AdjustmentKind, 'openingDue' | 'openingAdvance'>
 
 export interface WorkerValues extends FormValues<Worker> {
   openingId: string

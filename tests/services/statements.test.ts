@@ -46,7 +46,6 @@ async function statement(tables, workerId, period, job?) {
   return writePaper(book, statementWriter({ workerId, period }), job)
 }
 
-
 test('a statement runs from the balance brought forward to the closing one, in words', async () => {
   const { html, fileName } = await statement(records, sunita.id, JULY)
   expect(fileName).toBe('Sunita - Worker ledger - July 2025.pdf')
