@@ -29,7 +29,7 @@ export function Chip({ label, icon, tone, chosen, ...rest }: ChipProps): ReactEl
       {...rest}
       aria-label={label}
       aria-checked={chosen}
-      style={[styles.chip, chosen && { backgroundColor: ink, borderColor: ink }]}
+      style={[styles.chip, icon && styles.withIcon, chosen && { backgroundColor: ink, borderColor: ink }]}
     >
       {icon && <Icon name={icon} size={sizes.iconSmall} color={chosen ? colors.onDark : ink} />}
       <Txt variant="label" ink={chosen ? 'onDark' : 'heading'} style={styles.label}>
@@ -101,6 +101,7 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  withIcon: { paddingHorizontal: space.sm },
   label: { flexShrink: 1 },
   track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: radii.field, backgroundColor: colors.track },
   segment: {

@@ -37,9 +37,10 @@ function Message({ toast }: { toast: ToastMessage }): ReactElement {
 }
 
 function Messages(): ReactElement {
+  const toasts = useToasts()
   return (
-    <View style={styles.messages}>
-      {useToasts().map((toast) => (
+    <View style={[styles.messages, toasts.some(({ undo }) => undo) && styles.raised]}>
+      {toasts.map((toast) => (
         <Message key={toast.key} toast={toast} />
       ))}
     </View>
@@ -59,14 +60,14 @@ function ShownToasts(): ReactElement {
     <Toast
       config={LAYOUTS}
       topOffset={top + space.sm}
-      bottomOffset={bottom + sizes.dock + sizes.bigTouch + space.xxl + space.xs}
+      bottomOffset={bottom + sizes.dock + space.xl}
       autoHide={false}
       swipeable={false}
     />
   )
 }
 
-/** Above the dock, the add pill and any pinned button. Taps pass through, except on Undo. */
+/** Above the dock and any pinned button. Taps pass through, except on Undo. */
 export function Toasts(): ReactElement | null {
   // Set up once the first screen is drawn, so that neither the start nor the first save waits for the library.
   const [ready, setReady] = useState(false)
@@ -85,6 +86,8 @@ const styles = StyleSheet.create({
     gap: space.sm,
     pointerEvents: 'box-none',
   },
+  // Undo keeps clear of the add pill, which is where the thumb goes next.
+  raised: { paddingBottom: sizes.bigTouch + space.sm },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',
