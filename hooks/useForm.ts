@@ -75,6 +75,7 @@ export function useForm<Values extends object, Row>(options: FormOptions<Values,
   const [tried, setTried] = useState(false)
   const [refused, setRefused] = useState<Refused<Values>>({})
   const finished = useRef(false)
+  const saving = useRef(false)
   const run = useAction(() => setRefused({ complaint: t('common.writeFailed') }))
 
   // The form holds its own copy of the record, and saving would write that over an Undo made beneath it.
@@ -87,7 +88,8 @@ export function useForm<Values extends object, Row>(options: FormOptions<Values,
   const dirty = isDirty ? isDirty(values) : values !== start && JSON.stringify(values) !== JSON.stringify(start)
   const drafted = useRef(fromDraft)
   useEffect(() => {
-    if (finished.current || !(dirty || drafted.current)) return
+    // A draft written behind the save would outlive it, and call the saved record unsaved.
+    if (finished.current || saving.current || !(dirty || drafted.current)) return
     drafted.current = dirty
     draft?.keep(dirty ? values : null)
   }, [draft, dirty, values])
@@ -123,7 +125,10 @@ export function useForm<Values extends object, Row>(options: FormOptions<Values,
     if (finished.current) return
     draft?.flush()
     await run<Finished>(async (book) => {
-      const outcome = await action({ ...book, commit: (plan) => book.commit(plan, draft?.key) })
+      saving.current = true
+      const outcome = await action({ ...book, commit: (plan) => book.commit(plan, draft?.key) }).finally(() => {
+        saving.current = false
+      })
       if (outcome && ('problems' in outcome || 'complaint' in outcome)) {
         setRefused(outcome)
         return null

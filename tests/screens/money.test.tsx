@@ -98,6 +98,18 @@ describe('the entry form', () => {
     ])
   })
 
+  test('a stray tap during a slow save leaves no draft of the saved entry', async () => {
+    const { disk } = await openApp()
+    await fillExpense('500', 'Seed')
+    await wait(1000)
+    disk.slowWhen((sql) => sql.includes('INSERT INTO transactions'))
+    await tap('Save')
+    await tap('Fertilizer')
+    await wait(2000)
+    await seeIn('home-expense', '₹500.00')
+    expect(await disk.memory.all('SELECT key FROM drafts')).toEqual([])
+  })
+
   test('a bad amount and a failed write each say so and keep the form', async () => {
     const { disk } = await openApp()
     await fillExpense('12,50', 'Seed')

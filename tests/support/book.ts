@@ -11,7 +11,9 @@ import { tablesOf } from './records'
 export async function createDisk(file?: Uint8Array) {
   const memory = await openMemoryDriver(file)
   let fails: ((sql: string) => boolean) | null = null
+  let slow: typeof fails = null
   const guarded = (call) => async (sql, values) => {
+    if (slow?.(sql)) await new Promise((resolve) => setTimeout(resolve, 1000))
     if (fails?.(sql)) throw new Error('database or disk is full')
     return call(sql, values)
   }
@@ -31,6 +33,8 @@ export async function createDisk(file?: Uint8Array) {
       ),
     /** Statements for which `test` is true fail from now on; null mends the disk. */
     failWhen: (test: typeof fails) => void (fails = test),
+    /** Statements for which `test` is true take a second from now on. */
+    slowWhen: (test: typeof fails) => void (slow = test),
     rows: (table) => selectRecords(memory, table, 'ORDER BY id'),
     /** Every record, to compare before and after. */
     async dump() {
