@@ -74,7 +74,7 @@ const styles = StyleSheet.create({
   line: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.xs,
+    gap: space.sm,
     paddingVertical: space.xs,
     borderBottomWidth: sizes.hairline,
     borderBottomColor: colors.track,
