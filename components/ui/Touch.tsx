@@ -12,12 +12,12 @@ export interface TouchProps extends Omit<PressableProps, 'style'> {
 
 /** Anything that can be tapped: large enough for a thumb, and it gives under it. */
 export function Touch({ style, role = 'button', disabled, onPress, repeats, ...rest }: TouchProps): ReactElement {
-  const tap = useSingleTap(onPress)
+  const tap = useSingleTap(onPress, repeats)
   return (
     <Pressable
       {...rest}
       role={role}
-      onPress={repeats ? onPress : tap}
+      onPress={tap}
       disabled={disabled}
       style={({ pressed }) => [styles.touch, style, pressed && styles.pressed, disabled && styles.disabled]}
     />

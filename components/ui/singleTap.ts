@@ -21,7 +21,7 @@ const isSecondHalf = (first: Tap, second: Tap): boolean =>
  * The first half of a double tap can put another control under the thumb: a form's Save where Pay was, or whatever
  * lay beneath a dialog's answer. This drops the second half when it lands on such a control.
  */
-export function useSingleTap(onPress: Press | null | undefined): Press {
+export function useSingleTap(onPress: Press | null | undefined, repeats = false): Press {
   const [tapBeforeMount] = useState(last)
   return (event) => {
     // A keyboard's or screen reader's press has no spot.
@@ -29,7 +29,7 @@ export function useSingleTap(onPress: Press | null | undefined): Press {
     if (x && y) {
       const tap = { control: event.currentTarget as Tap['control'], x, y, at: event.timeStamp }
       const isUncovered = tapBeforeMount === last || last?.control.isConnected === false
-      if (last && isUncovered && isSecondHalf(last, tap)) return
+      if (last && !repeats && isUncovered && isSecondHalf(last, tap)) return
       last = tap
     }
     onPress?.(event)

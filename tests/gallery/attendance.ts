@@ -27,7 +27,7 @@ async function sheetWithWorkers({ app, shot }: Walk): Promise<void> {
   await app.tap(t('seededWork.sowing'))
   await shot('work-for-whom')
   await cancel()
-  await app.reach(app.page.getByTestId(/^mark-/).nth(4))
+  await app.reach(app.page.getByTestId(/^mark-/).nth(3))
   await shot('sheet-rows')
   await app.tap(app.page.getByTestId(/^mark-/).getByRole('button'))
   await shot('row')
