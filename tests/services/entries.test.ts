@@ -14,7 +14,18 @@ import { deleteEntry, readEntryStart, saveEntry } from '@/services/entries'
 import { readEntryTotals, watchEntries } from '@/services/entryList'
 import { readHome } from '@/services/home'
 import { openTestBook } from '@/tests/support/book'
-import { aCrop, aDay, aFarm, anAdjustment, anAnimal, anEntry, aPayment, aWorker, rupees, TODAY } from '@/tests/support/records'
+import {
+  aCrop,
+  aDay,
+  aFarm,
+  anAdjustment,
+  anAnimal,
+  anEntry,
+  aPayment,
+  aWorker,
+  rupees,
+  TODAY,
+} from '@/tests/support/records'
 
 const NOW = new Date('2025-07-10T05:00:00.000Z')
 const farm = aFarm()
@@ -135,7 +146,10 @@ describe('the paged list', () => {
     const seen = { loaded: null }
     const onError = (error) => (seen.loaded = error)
     const list = watchEntries(book, filter, { onChange: (loaded) => (seen.loaded = loaded), onError })
-    return { ...list, settled: () => new Promise((resolve) => setTimeout(resolve)).then(() => book.read(async () => seen.loaded)) }
+    return {
+      ...list,
+      settled: () => new Promise((resolve) => setTimeout(resolve)).then(() => book.read(async () => seen.loaded)),
+    }
   }
 
   test('is always the top of the true list, whatever is saved, moved or deleted between pages', async () => {
@@ -150,7 +164,8 @@ describe('the paged list', () => {
       fc.asyncProperty(fc.array(steps, { minLength: 8, maxLength: 16 }), async (plan) => {
         const { book, disk } = await openTestBook({ transactions })
         const list = watch(book, { kind: 'expense' })
-        const truth = async () => newestFirst((await disk.rows('transactions')).filter(({ kind }) => kind === 'expense'))
+        const truth = async () =>
+          newestFirst((await disk.rows('transactions')).filter(({ kind }) => kind === 'expense'))
         for (const { more, gone, moved, back, kind } of plan) {
           if (more) list.loadMore()
           if (gone) await deleteEntry(book, gone.id)
