@@ -101,10 +101,11 @@ test('a half-filled form survives the app being closed, and a double tap saves i
   await app.open()
   await start(app, 'Expense', '750')
   await app.tap('Pesticide')
-  await expect(app.page.getByTestId('draft')).toContainText('₹750.00')
-  await app.page.waitForTimeout(600)
+  // A draft is written within a second of the last change.
+  await app.page.waitForTimeout(2000)
   await app.reopen()
 
+  await expect(app.byId('draft')).toContainText('₹750.00')
   await app.tap('Continue')
   await expect(app.field('Amount')).toHaveValue('750')
   await (await app.reach('Save')).dblclick()
