@@ -2,7 +2,7 @@ import { ThemeProvider } from '@rneui/themed/dist/config/ThemeProvider'
 import { hide as hideSplash } from 'expo-splash-screen'
 import { StatusBar } from 'expo-status-bar'
 import { useEffect, useState, type ReactElement } from 'react'
-import { I18nextProvider } from 'react-i18next'
+import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context'
 
@@ -18,8 +18,9 @@ import { Overlays } from '@/components/ui/Overlays'
 import { theme } from '@/components/ui/theme'
 import { colors, sizes } from '@/constants/tokens'
 import { clearExportFiles } from '@/device/exportFiles'
+import type { Language } from '@/domain/choices'
 import { BookContext, useBook } from '@/hooks/useBook'
-import { useLanguage } from '@/hooks/useLanguage'
+import { LanguageContext } from '@/hooks/useLanguage'
 import { i18n } from '@/i18n/translator'
 import type { Book } from '@/services/book'
 import { tidyAfterLaunch } from '@/services/erase'
@@ -38,7 +39,7 @@ function Pages(): ReactElement | null {
   const book = useBook()
   const [lock] = useState(() => createLock(book))
   const loading = useLanguageStage() === 'loading'
-  const script = scriptOf(useLanguage())
+  const language = useTranslation(undefined, { i18n }).i18n.language as Language
 
   useEffect(() => void loadLanguage(), [])
   useEffect(() => startLock(lock), [lock])
@@ -49,17 +50,19 @@ function Pages(): ReactElement | null {
 
   if (loading) return null
   return (
-    <ScriptContext value={script}>
-      <LockContext value={lock}>
-        <ErrorBoundary>
-          <BookGate>
-            <LockGate>
-              <Screens />
-            </LockGate>
-          </BookGate>
-        </ErrorBoundary>
-      </LockContext>
-    </ScriptContext>
+    <LanguageContext value={language}>
+      <ScriptContext value={scriptOf(language)}>
+        <LockContext value={lock}>
+          <ErrorBoundary>
+            <BookGate>
+              <LockGate>
+                <Screens />
+              </LockGate>
+            </BookGate>
+          </ErrorBoundary>
+        </LockContext>
+      </ScriptContext>
+    </LanguageContext>
   )
 }
 
@@ -67,15 +70,13 @@ export function App({ book }: { book: Book }): ReactElement {
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics} style={styles.window}>
       <StatusBar style="dark" />
-      <I18nextProvider i18n={i18n}>
-        <ThemeProvider theme={theme}>
-          <BookContext value={book}>
-            <View style={styles.app}>
-              <Pages />
-            </View>
-          </BookContext>
-        </ThemeProvider>
-      </I18nextProvider>
+      <ThemeProvider theme={theme}>
+        <BookContext value={book}>
+          <View style={styles.app}>
+            <Pages />
+          </View>
+        </BookContext>
+      </ThemeProvider>
     </SafeAreaProvider>
   )
 }

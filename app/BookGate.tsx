@@ -1,14 +1,14 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { Platform } from 'react-native'
 
 import { Trouble } from '@/components/Trouble'
 import { useBook } from '@/hooks/useBook'
+import { useTranslate } from '@/hooks/useLanguage'
 import { NewerDatabaseError } from '@/services/book'
 
 /** Shows the app while the database opens, and an error with Retry if it will not. */
 export function BookGate({ children }: { children: ReactNode }): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const book = useBook()
   const [failure, setFailure] = useState<{ error: unknown } | null>(null)
 

@@ -2,7 +2,6 @@ import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigat
 import { DefaultTheme, NavigationContainer, useNavigation } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import type { ReactElement, ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 
 import { attendanceScreens } from '@/app/attendance/screens'
 import { documentsScreens } from '@/app/documents/screens'
@@ -19,6 +18,7 @@ import { Dock } from '@/components/navigation/Dock'
 import { STACK_OPTIONS, Stacked } from '@/components/navigation/Stacked'
 import { ErrorBoundary } from '@/components/Trouble'
 import { colors } from '@/constants/tokens'
+import { useTranslate } from '@/hooks/useLanguage'
 
 const TABS: TabScreens = { Home: () => HomeScreen, ...farmsTab, ...livestockTab, ...workersTab, ...reportsTab }
 
@@ -44,7 +44,7 @@ const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: c
 
 /** However a screen breaks, the way back and the way to a backup stay open. */
 function Guarded({ children }: { children: ReactNode }): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const navigation = useNavigation()
   const back = { label: t('common.back'), onPress: () => navigation.goBack() }
   const settings = { label: t('common.settings'), onPress: () => navigation.navigate('Settings') }

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 
 import { Notice } from '@/components/ui/Notice'
+import { useTranslate } from '@/hooks/useLanguage'
 import { useQuery } from '@/hooks/useQuery'
 import { lastBackupLabel } from '@/i18n/backupLabels'
 import { readBackupStatus } from '@/services/backup'
@@ -10,7 +10,7 @@ import { useToday } from '@/store/today'
 
 /** Nothing, unless a backup is due. */
 export function BackupReminder(): ReactElement | null {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const navigation = useNavigation()
   const today = useToday()
   const status = useQuery(readBackupStatus, today)

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 
 import { ListSelector } from '@/components/ui/ListSelector'
 import type { Farm } from '@/domain/records'
+import { useTranslate } from '@/hooks/useLanguage'
 
 interface FarmFilterProps {
   farms: readonly Farm[]
@@ -13,7 +13,7 @@ interface FarmFilterProps {
 
 /** One farm or all of them. Archived farms are offered, since their past figures still count. */
 export function FarmFilter({ farms, value, onChange }: FarmFilterProps): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const options = [
     { value: null, label: t('common.allFarms') },
     ...farms.map(({ id, name }) => ({ value: id, label: name })),

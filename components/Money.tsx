@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import { Txt } from '@/components/ui/Txt'
 import type { TextVariant, Tone } from '@/constants/tokens'
 import { standingOf, type Standing } from '@/domain/accounts'
 import { formatMoney, unsigned, type Paise } from '@/domain/money'
+import { useTranslate } from '@/hooks/useLanguage'
 
 interface MoneyProps {
   amount: Paise
@@ -28,7 +28,7 @@ export const STANDING_TONES: Record<Standing, Tone> = { due: 'amber', settled: '
 
 /** A worker's balance in words and colour, and so without a minus sign. */
 export function Balance({ balance }: { balance: Paise }): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const standing = standingOf(balance)
   const tone = STANDING_TONES[standing]
   return (

@@ -1,5 +1,4 @@
 import { useEffect, useState, type ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 
 import { DayField } from '@/components/forms/DayField'
 import { Field } from '@/components/forms/Field'
@@ -9,6 +8,7 @@ import { pick } from '@/components/ui/pick'
 import { Selector } from '@/components/ui/Selector'
 import { earlierDay } from '@/domain/days'
 import { PERIOD_KINDS, periodAround, stepPeriod, type NamedPeriod, type Period } from '@/domain/periods'
+import { useTranslate } from '@/hooks/useLanguage'
 import { periodLabel, rangeLabel } from '@/i18n/dates'
 import { useToday } from '@/store/today'
 
@@ -21,7 +21,7 @@ interface PeriodPickerProps {
 }
 
 function CustomDates({ value, onChange, onWrongDates }: PeriodPickerProps): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const [dates, setDates] = useState<Period>(value)
   const [given, setGiven] = useState<Period>(value)
   if (given.from !== value.from || given.to !== value.to) {
@@ -51,7 +51,7 @@ function CustomDates({ value, onChange, onWrongDates }: PeriodPickerProps): Reac
 /** A month, season or year with arrows, any two dates, or all time. It always shows the dates that it means. */
 export function PeriodPicker(props: PeriodPickerProps): ReactElement {
   const { value, onChange } = props
-  const { t } = useTranslation()
+  const t = useTranslate()
   const today = useToday()
   const steps = value.kind !== 'custom' && value.kind !== 'all'
 

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 
 import { pick } from '@/components/ui/pick'
 import type { PickerOption } from '@/components/ui/PickerSheet'
 import { Selector } from '@/components/ui/Selector'
 import { latestFirst, placeOnFarm } from '@/domain/crops'
 import { NO_PLACE, type Place } from '@/domain/records'
+import { useTranslate } from '@/hooks/useLanguage'
 import { seasonLabel } from '@/i18n/dates'
 import { joined, placeLabel, type Directory } from '@/i18n/labels'
 import type { Translate } from '@/i18n/translator'
@@ -62,7 +62,7 @@ interface PlaceSelectorProps {
 }
 
 export function PlaceSelector({ directory, value, onChange }: PlaceSelectorProps): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const label = t('common.farmAndCrop')
   async function choose(): Promise<void> {
     const place = await pickPlace(t, directory, value)

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import { IconButton } from '@/components/ui/Button'
 import { space } from '@/constants/tokens'
+import { useTranslate } from '@/hooks/useLanguage'
 
 interface StepperProps {
   onStep: (step: -1 | 1) => void
@@ -15,7 +15,7 @@ interface StepperProps {
 
 /** Arrows to the earlier and the later day or period, on either side of its name. */
 export function Stepper({ onStep, atLatest, onDark, children }: StepperProps): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   return (
     <View style={styles.row}>
       <IconButton label={t('periods.previous')} icon="previous" onDark={onDark} onPress={() => onStep(-1)} />

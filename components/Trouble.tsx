@@ -1,10 +1,10 @@
 import { Component, type ReactElement, type ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet } from 'react-native'
 
 import { Button, type Action } from '@/components/ui/Button'
 import { EmptyState } from '@/components/ui/EmptyState'
 import { colors, space } from '@/constants/tokens'
+import { useTranslate } from '@/hooks/useLanguage'
 
 interface TroubleProps {
   title: string
@@ -16,7 +16,7 @@ interface TroubleProps {
 
 /** A whole page that says what went wrong, with Retry. */
 export function Trouble({ title, message, onRetry, actions }: TroubleProps): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   return (
     <ScrollView style={styles.page} contentContainerStyle={styles.content}>
       <EmptyState
@@ -38,7 +38,7 @@ interface BoundaryProps {
 }
 
 function BrokenScreen(props: Pick<TroubleProps, 'onRetry' | 'actions'>): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   return <Trouble title={t('trouble.screenBroke')} message={t('trouble.recordsSafe')} {...props} />
 }
 

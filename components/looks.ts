@@ -1,6 +1,6 @@
 import type { IconName } from '@/components/ui/icons'
 import type { Tone } from '@/constants/tokens'
-import type { Category, PaymentMode, Species, TransactionKind } from '@/domain/choices'
+import type { AdjustmentKind, Category, PaymentMode, Species, TransactionKind } from '@/domain/choices'
 
 export interface Look {
   icon: IconName
@@ -32,6 +32,14 @@ export const MODE_LOOKS: Record<PaymentMode, Look> = {
   gpay: { icon: 'mobile', tone: 'blue' },
   phonepe: { icon: 'mobile', tone: 'violet' },
   paytm: { icon: 'mobile', tone: 'cyan' },
+}
+
+export const ADJUSTMENT_LOOKS: Record<AdjustmentKind, Look> = {
+  extra: { icon: 'work', tone: 'teal' },
+  deduction: { icon: 'minus', tone: 'red' },
+  repayment: { icon: 'undo', tone: 'violet' },
+  openingDue: { icon: 'notebook', tone: 'slate' },
+  openingAdvance: { icon: 'notebook', tone: 'slate' },
 }
 
 export const SPECIES_LOOKS: Record<Species, Look> = {

@@ -1,11 +1,10 @@
-import groupBy from 'lodash/groupBy'
-
 import { MAX_AMOUNT_PAISE } from '@/constants/limits'
 import { standingOf, type WorkerAccount } from '@/domain/accounts'
 import { balanceWith, balanceWithout } from '@/domain/balances'
 import type { Day } from '@/domain/days'
 import { paise, sumPaise, type Paise } from '@/domain/money'
 import type { Worker, WorkerPayment } from '@/domain/records'
+import { byWorker } from '@/domain/roster'
 
 /** A worker who would be paid more than the balance. */
 export interface Overpayment {
@@ -28,13 +27,14 @@ export const totalPaid = (payments: readonly WorkerPayment[]): Paise => sumPaise
 
 /** The advance flag makes no difference: a slip of the thumb is as likely with it as without. */
 export function overpaymentsOf(payments: readonly WorkerPayment[], facts: PaymentFacts): Overpayment[] {
-  const byWorker = new Map(Object.entries(groupBy(payments, ({ workerId }) => workerId)))
+  const [paymentsOf, replacedOf] = [byWorker(payments), byWorker(facts.replaced)]
   return facts.accounts.flatMap(({ worker, balancePaise: stored }) => {
-    const own = byWorker.get(worker.id)
-    if (!own) return []
-    const balancePaise = facts.replaced
-      .filter(({ workerId }) => workerId === worker.id)
-      .reduce((balance, old) => balanceWithout(balance, { ...old, kind: 'payment' }, facts.today), stored)
+    const own = paymentsOf(worker)
+    if (own.length === 0) return []
+    const balancePaise = replacedOf(worker).reduce(
+      (balance, old) => balanceWithout(balance, { ...old, kind: 'payment' }, facts.today),
+      stored,
+    )
     const left = balanceWith(balancePaise, { kind: 'payment', amountPaise: totalPaid(own) })
     return standingOf(left) === 'advance' ? [{ worker, balancePaise, advancePaise: paise(-left) }] : []
   })

@@ -47,3 +47,9 @@ export function workersNamed(everyone: readonly Worker[], name: string): readonl
   groupedByName.set(everyone, groups)
   return groups.get(nameKey(name)) ?? []
 }
+
+/** Sorts rows by worker once, and then gives any worker's own. */
+export function byWorker<Row extends { workerId: string }>(rows: readonly Row[]): (worker: Worker) => Row[] {
+  const groups = new Map(Object.entries(groupBy(rows, (row) => row.workerId)))
+  return (worker) => groups.get(worker.id) ?? []
+}

@@ -1,10 +1,10 @@
 import { useNavigation, useRoute } from '@react-navigation/native'
 import { useCallback, useEffect, useRef, useState } from 'react'
-import { useTranslation } from 'react-i18next'
 
 import type { Problem, Problems, Source } from '@/domain/parse/parser'
 import { useAction, type Done } from '@/hooks/useAction'
 import { editedRecord, useDraft } from '@/hooks/useDraft'
+import { useTranslate } from '@/hooks/useLanguage'
 import type { Book } from '@/services/book'
 import { endUndosOf } from '@/store/toasts'
 import { currentDay, useToday } from '@/store/today'
@@ -65,7 +65,7 @@ type Refused<Values> = { problems?: Problems<Values>; complaint?: string }
 
 export function useForm<Values extends object, Row>(options: FormOptions<Values, Row>): Form<Values, Row> {
   const { initial, parse, keepDraft = false, isDirty } = options
-  const { t } = useTranslation()
+  const t = useTranslate()
   const navigation = useNavigation()
   const today = useToday()
   const draft = useDraft<Values>(keepDraft)

@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native'
 import { useState } from 'react'
-import { useTranslation } from 'react-i18next'
 
 import { saveToFolder, shareFile } from '@/device/exportFiles'
 import { makePdf, printDocument, REPEATS_TABLE_HEADERS } from '@/device/pdf'
 import { shareText } from '@/device/shareText'
 import type { ExportFile } from '@/device/types'
 import { useAction, type Done } from '@/hooks/useAction'
-import { useLanguage } from '@/hooks/useLanguage'
+import { useLanguage, useTranslate } from '@/hooks/useLanguage'
 import type { Book, Reader } from '@/services/book'
 import { deliverFile, type Delivery } from '@/services/deliverFile'
 import type { WritePaper } from '@/services/papers'
@@ -30,7 +29,7 @@ const WRITING_SHARE = 0.7
 
 /** The ways in which a document goes out. One runs at a time, and only a checked save is announced. */
 export function usePaper(write: WritePaper): PaperActions {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const language = useLanguage()
   const navigation = useNavigation()
   const run = useAction()

@@ -1,4 +1,5 @@
 import { createInstance, type TFunction } from 'i18next'
+import memoize from 'lodash/memoize'
 
 import { LANGUAGES, type Language } from '@/domain/choices'
 import { en } from '@/i18n/en'
@@ -27,6 +28,9 @@ void i18n.init({
   interpolation: { escapeValue: false },
 })
 
-export function translator(language: Language): Translate {
-  return i18n.getFixedT(language)
-}
+/** i18next works through all its options for every text, so those that take no values are looked up once. */
+export const translator = memoize((language: Language): Translate => {
+  const t = i18n.getFixedT(language)
+  const plain = memoize((key: string) => t(key as never))
+  return ((key: string, values?: object) => (values ? t(key as never, values as never) : plain(key))) as Translate
+})

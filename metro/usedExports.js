@@ -7,7 +7,7 @@ module.exports = {
     getSegmentedPathObjects getTopAndLeftForStripAndLabel getXForLineInBar getYForLineInBar pieColors
     pointsWithPaddedRepititions ruleTypes svgPath useAnimatedThreeDBar useBarAndLineChartsWrapper useBarChart
     useLineChart usePieChart useRenderBars useRenderStackBars yAxisSides`,
-  'react-i18next': 'I18nextProvider useTranslation',
+  'react-i18next': 'useTranslation',
   'react-native-gesture-handler': `
     Gesture GestureDetector GestureHandlerRootView State TextInput TouchableHighlight TouchableOpacity
     TouchableWithoutFeedback`,

@@ -1,11 +1,10 @@
-import groupBy from 'lodash/groupBy'
-
 import type { Receipt } from '@/db/changes'
 import type { Reader } from '@/db/reader'
 import { tallyAllDaysThrough, tallyDays, tallyWorkerMoney } from '@/db/tallies'
 import { workerAccount, type Account, type WorkerAccount } from '@/domain/accounts'
 import { FIRST_DAY, type Day } from '@/domain/days'
 import type { Worker } from '@/domain/records'
+import { byWorker } from '@/domain/roster'
 
 const SUBJECTS = ['workers', 'attendance', 'workerPayments', 'workerAdjustments'] as const
 
@@ -38,12 +37,6 @@ export function readAccounts(db: Reader, day: Day): Promise<readonly WorkerAccou
         },
     )
   })
-}
-
-/** Sorts rows by worker once, and then gives any worker's own. */
-export function byWorker<Row extends { workerId: string }>(rows: readonly Row[]): (worker: Worker) => Row[] {
-  const groups = new Map(Object.entries(groupBy(rows, (row) => row.workerId)))
-  return (worker) => groups.get(worker.id) ?? []
 }
 
 /** One worker's account through `day`, at the rates that are stored. */

@@ -4,7 +4,7 @@ import { tallyDays } from '@/db/tallies'
 import { monthRow, monthSheet, type MonthSheet } from '@/domain/monthSheet'
 import type { Period } from '@/domain/periods'
 import type { Worker } from '@/domain/records'
-import { byWorker } from '@/services/accounts'
+import { byWorker } from '@/domain/roster'
 
 export interface MonthFacts extends MonthSheet {
   period: Period

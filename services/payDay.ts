@@ -5,6 +5,7 @@ import type { Reader } from '@/db/reader'
 import type { Day } from '@/domain/days'
 import type { Owed } from '@/domain/payDay'
 import type { Worker } from '@/domain/records'
+import { byWorker } from '@/domain/roster'
 import { DAYS_WORKED } from '@/domain/wages'
 import { readRoster } from '@/services/roster'
 
@@ -22,9 +23,9 @@ export async function readPayDay(db: Reader, today: Day): Promise<PayDay> {
     due.map(({ worker }) => worker.id),
     today,
   )
-  const byWorker = new Map(tallies.map((tally) => [tally.workerId, tally]))
+  const talliesOf = byWorker(tallies)
   const owed = due.map((account) => {
-    const { lastPaidOn = null, present = 0, half = 0 } = byWorker.get(account.worker.id) ?? {}
+    const { lastPaidOn = null, present = 0, half = 0 } = talliesOf(account.worker)[0] ?? {}
     return { ...account, lastPaidOn, daysWorked: present * DAYS_WORKED.present + half * DAYS_WORKED.half }
   })
   return { owed: partition(owed, ({ worker }) => worker.kind === 'daily').flat(), everyone }

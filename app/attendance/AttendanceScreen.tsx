@@ -1,5 +1,4 @@
 import { useCallback, useMemo, useRef, useState, type ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import type { FlatList } from 'react-native'
 
 import { CrewBar } from '@/app/attendance/CrewBar'
@@ -19,13 +18,14 @@ import { Txt } from '@/components/ui/Txt'
 import { SEARCH_FROM } from '@/constants/limits'
 import { billOf, crewOf, sheetRows, type SheetRow } from '@/domain/attendanceSheet'
 import { nameMatches } from '@/domain/names'
+import { useTranslate } from '@/hooks/useLanguage'
 import { useQuery } from '@/hooks/useQuery'
 import { readSheet } from '@/services/attendance'
 
 const keyOf = ({ worker }: SheetRow): string => worker.id
 
 export function AttendanceScreen({ route }: RouteProps<'Attendance'>): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const list = useRef<FlatList<SheetRow>>(null)
   const showChips = (): void => list.current?.scrollToOffset({ offset: 0 })
   const { form, date, save, changeDate } = useSheetForm(route.params?.date, showChips)

@@ -1,5 +1,4 @@
 import { memo, type ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import { askCrewWage } from '@/app/attendance/sheetDialogs'
@@ -10,6 +9,7 @@ import { Tile } from '@/components/work/Tile'
 import { WorkChips } from '@/components/work/WorkChips'
 import { space } from '@/constants/tokens'
 import type { Work } from '@/domain/marks'
+import { useTranslate } from '@/hooks/useLanguage'
 import { placeLabel } from '@/i18n/labels'
 import { rateLabel } from '@/i18n/workerLabels'
 import type { SheetFacts } from '@/services/attendance'
@@ -22,7 +22,7 @@ interface CrewBarProps {
 
 /** The work, place and wage that the next marks take, and the two ways to mark many at once. */
 export const CrewBar = memo(function CrewBar({ facts, crew, actions }: CrewBarProps): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const { directory, lastWages, lastTime } = facts
 
   function change(chosen: Partial<Work> | null): void {

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 
 import type { RouteProps } from '@/app/routes'
 import { FormScreen, PendingScreen } from '@/components/forms/FormScreen'
@@ -11,6 +10,7 @@ import { newId } from '@/device/crypto'
 import type { Day } from '@/domain/days'
 import { parseMark, workValues } from '@/domain/parse/work'
 import { useForm } from '@/hooks/useForm'
+import { useTranslate } from '@/hooks/useLanguage'
 import { useQueryOnce } from '@/hooks/useQuery'
 import { dayLabel, weekdayLabel } from '@/i18n/dates'
 import { joined } from '@/i18n/labels'
@@ -18,7 +18,7 @@ import { namesakeMark } from '@/i18n/workerLabels'
 import { readWorkerDay, saveWorkerDay, type WorkerDay } from '@/services/attendance'
 
 function DayForm({ worker, workers, directory, lastWages, mark, date }: WorkerDay & { date: Day }): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const form = useForm({
     initial: () => ({ ...workValues(mark), status: mark.status, date }),
     labels: { date: t('common.date'), categoryId: t('common.workCategory'), ratePaise: t('attendance.sheet.wage') },
@@ -66,7 +66,7 @@ function DayForm({ worker, workers, directory, lastWages, mark, date }: WorkerDa
 }
 
 export function DayFormScreen({ route }: RouteProps<'DayForm'>): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const { workerId, date } = route.params
   const day = useQueryOnce(readWorkerDay, workerId, date)
   if (!day) return <PendingScreen title={t('common.attendance')} accent="teal" record={day} />

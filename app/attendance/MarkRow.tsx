@@ -1,5 +1,4 @@
 import { memo, type ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import type { SheetActions } from '@/app/attendance/useSheetActions'
@@ -13,6 +12,7 @@ import type { SheetRow } from '@/domain/attendanceSheet'
 import { hasWorked, lacksWork, markPay } from '@/domain/marks'
 import { formatMoneyShort } from '@/domain/money'
 import { rateOn } from '@/domain/wages'
+import { useTranslate } from '@/hooks/useLanguage'
 import { joined, placeLabel, workLabelOf } from '@/i18n/labels'
 import { rateLabel, workerLabel } from '@/i18n/workerLabels'
 import type { SheetFacts } from '@/services/attendance'
@@ -24,7 +24,7 @@ interface MarkRowProps extends SheetRow {
 
 /** It is as tall Absent as worked, so that marking one row does not move the next from under the thumb. */
 export const MarkRow = memo(function MarkRow({ worker, mark, facts, actions }: MarkRowProps): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const { directory, day } = facts
   const worked = hasWorked(mark)
   const name = workerLabel(t, worker, facts.workers)

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native'
 import { useCallback, useLayoutEffect, useRef, type ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { Animated, FlatList, StyleSheet, View, type ScrollView } from 'react-native'
 
 import { DaysLine, WorkerLine } from '@/app/attendance/MonthLines'
 import { useSidewaysScroll } from '@/app/attendance/useSidewaysScroll'
 import type { Day } from '@/domain/days'
 import type { MonthRow } from '@/domain/monthSheet'
+import { useTranslate } from '@/hooks/useLanguage'
 import { workerLabel } from '@/i18n/workerLabels'
 import type { MonthFacts } from '@/services/monthSheet'
 
@@ -14,7 +14,7 @@ const keyOf = ({ worker }: MonthRow): string => worker.id
 
 /** Workers down and days across. Only the rows and columns near the screen are drawn. */
 export function MonthGrid({ rows, columns, workers, textScale }: MonthFacts & { textScale: number }): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const navigation = useNavigation()
   const sideways = useRef<ScrollView>(null)
   const { band, width, farthest, onScroll } = useSidewaysScroll(columns.length, textScale)

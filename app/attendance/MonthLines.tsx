@@ -1,5 +1,4 @@
 import { memo, type ReactElement, type ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { Animated, StyleSheet, View } from 'react-native'
 
 import type { Band } from '@/app/attendance/useSidewaysScroll'
@@ -13,6 +12,7 @@ import { dayOfMonth, type Day } from '@/domain/days'
 import { canBeMarked } from '@/domain/marks'
 import { formatMoneyShort } from '@/domain/money'
 import { statusOn, type MonthColumn, type MonthRow } from '@/domain/monthSheet'
+import { useTranslate } from '@/hooks/useLanguage'
 import { shortDayLabel, weekdayLabel } from '@/i18n/dates'
 import { daysLabel, joined } from '@/i18n/labels'
 import type { Translate } from '@/i18n/translator'
@@ -42,7 +42,7 @@ function Line(props: LineProps & { start: ReactNode; cell: (column: MonthColumn)
 
 export const DaysLine = memo(function DaysLine(props: LineProps & { onOpen: (date: Day) => void }): ReactElement {
   const { onOpen, ...line } = props
-  const { t } = useTranslation()
+  const t = useTranslate()
   const today = useToday()
 
   function cell({ date, heads }: MonthColumn): ReactElement {
@@ -114,7 +114,7 @@ function sameLine(a: WorkerLineProps, b: WorkerLineProps): boolean {
 }
 
 export const WorkerLine = memo(function WorkerLine({ row, name, onOpen, ...line }: WorkerLineProps): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const width = line.band.cellWidth
 
   function cell({ date }: MonthColumn): ReactElement {

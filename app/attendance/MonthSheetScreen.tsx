@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import { MonthGrid } from '@/app/attendance/MonthGrid'
@@ -15,6 +14,7 @@ import { textScale } from '@/device/textScale'
 import { ATTENDANCE_STATUSES } from '@/domain/choices'
 import { addDays, earlierDay, FIRST_DAY, type Day } from '@/domain/days'
 import { monthAround } from '@/domain/periods'
+import { useTranslate } from '@/hooks/useLanguage'
 import { useQuery } from '@/hooks/useQuery'
 import { monthLabel } from '@/i18n/dates'
 import { daysLabel } from '@/i18n/labels'
@@ -22,7 +22,7 @@ import { readMonthSheet, type MonthFacts } from '@/services/monthSheet'
 import { useToday } from '@/store/today'
 
 function Foot({ days, wagesPaise }: MonthFacts): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   return (
     <View>
       <Totals testID="month-total" work={daysLabel(t, days)} wagesPaise={wagesPaise} />
@@ -38,7 +38,7 @@ function Foot({ days, wagesPaise }: MonthFacts): ReactElement {
 }
 
 export function MonthSheetScreen({ navigation }: RouteProps<'MonthSheet'>): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const today = useToday()
   const [chosen, setChosen] = useState<Day | null>(null)
   const month = monthAround(earlierDay(chosen ?? today, today))

@@ -1,11 +1,11 @@
 import { memo, type ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import { IconButton } from '@/components/ui/Button'
 import { DayPicker } from '@/components/ui/DayPicker'
 import { space } from '@/constants/tokens'
 import { addDays, FIRST_DAY, yearOf, type Day } from '@/domain/days'
+import { useTranslate } from '@/hooks/useLanguage'
 import { dayLabel, shortDayLabel, weekdayLabel } from '@/i18n/dates'
 import { useToday } from '@/store/today'
 
@@ -16,7 +16,7 @@ interface SheetDateProps {
 
 /** It stands in the title, so the day being marked is in view however far the list is scrolled. */
 export const SheetDate = memo(function SheetDate({ date, onChange }: SheetDateProps): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const today = useToday()
   const day = yearOf(date) === yearOf(today) ? `${weekdayLabel(t, date)}, ${shortDayLabel(t, date)}` : dayLabel(t, date)
   const face = { label: t('common.attendance'), value: date === today ? t('common.today') : day }

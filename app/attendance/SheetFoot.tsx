@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
 import { memo, type ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import { Money } from '@/components/Money'
@@ -9,13 +8,14 @@ import { Heading } from '@/components/ui/Heading'
 import { Row } from '@/components/ui/Row'
 import { space } from '@/constants/tokens'
 import { markPay } from '@/domain/marks'
+import { useTranslate } from '@/hooks/useLanguage'
 import { joined, workLabelOf } from '@/i18n/labels'
 import { workerLabel } from '@/i18n/workerLabels'
 import type { SheetFacts } from '@/services/attendance'
 
 /** Under the rows: those who count in the bill without being listed, and the ways to add to the sheet. */
 export const SheetFoot = memo(function SheetFoot({ facts }: { facts: SheetFacts }): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const navigation = useNavigation()
   const { date, listed, hidden } = facts.day
   return (

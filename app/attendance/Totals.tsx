@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import { Spread } from '@/components/ui/Layout'
 import { Txt } from '@/components/ui/Txt'
 import { formatMoneyShort, type Paise } from '@/domain/money'
+import { useTranslate } from '@/hooks/useLanguage'
 
 interface TotalsProps {
   /** How much work it was, in words. */
@@ -14,7 +14,7 @@ interface TotalsProps {
 }
 
 export function Totals({ work, wagesPaise, testID }: TotalsProps): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   return (
     <View accessible testID={testID}>
       <Spread

@@ -1,6 +1,5 @@
 import partition from 'lodash/partition'
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 
 import { ask } from '@/components/ui/ask'
 import { Heading } from '@/components/ui/Heading'
@@ -10,12 +9,13 @@ import { Txt } from '@/components/ui/Txt'
 import { askWorkName } from '@/components/work/WorkNameDialog'
 import type { WorkCategory } from '@/domain/records'
 import { useAction } from '@/hooks/useAction'
+import { useTranslate } from '@/hooks/useLanguage'
 import { useQuery } from '@/hooks/useQuery'
 import { workLabel } from '@/i18n/labels'
 import { archiveWorkCategory, readWorkCategories } from '@/services/workCategories'
 
 export function WorkCategoriesScreen(): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const run = useAction()
   const categories = useQuery(readWorkCategories)
   const [archived, inUse] = partition(categories, (category) => category.archived)

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 
 import { AmountField } from '@/components/forms/TextField'
 import { Question } from '@/components/ui/Question'
@@ -9,6 +8,7 @@ import type { SheetRow } from '@/domain/attendanceSheet'
 import type { Work } from '@/domain/marks'
 import { amountText, type Paise } from '@/domain/money'
 import { parseWage, parseWork, workValues } from '@/domain/parse/work'
+import { useTranslate } from '@/hooks/useLanguage'
 import { dayLabel } from '@/i18n/dates'
 import { joined } from '@/i18n/labels'
 import { namesakeMark } from '@/i18n/workerLabels'
@@ -19,7 +19,7 @@ import { useToday } from '@/store/today'
 type Wage = Pick<Work, 'ratePaise'>
 
 function WageDialog({ wage, close }: { wage: Paise | null; close: (wage: Wage | null) => void }): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const [typed, setTyped] = useState(amountText(wage))
   const [tried, setTried] = useState(false)
   const parsed = parseWage({ ratePaise: typed }, { from: 'form', today: useToday() })
@@ -54,7 +54,7 @@ interface RowDialogProps extends SheetRow {
 }
 
 function RowDialog({ worker, mark, facts, close }: RowDialogProps): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const { date } = facts.day
   const [values, setValues] = useState(workValues(mark))
   const [tried, setTried] = useState(false)

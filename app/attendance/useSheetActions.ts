@@ -1,5 +1,4 @@
 import { useMemo } from 'react'
-import { useTranslation } from 'react-i18next'
 
 import { askWhoMoves } from '@/app/attendance/askWhoMoves'
 import { askRowWork } from '@/app/attendance/sheetDialogs'
@@ -17,6 +16,7 @@ import {
 import type { AttendanceStatus } from '@/domain/choices'
 import type { Work } from '@/domain/marks'
 import { useBook } from '@/hooks/useBook'
+import { useTranslate } from '@/hooks/useLanguage'
 import { useSteady } from '@/hooks/useSteady'
 import { readSheet, type SheetFacts } from '@/services/attendance'
 import { showToast } from '@/store/toasts'
@@ -39,7 +39,7 @@ interface Standing {
 
 /** The actions never change, so a mark redraws its own row and the totals, and nothing else. */
 export function useSheetActions(standing: Standing): SheetActions {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const book = useBook()
   const latest = useSteady(() => standing)
 

@@ -1,5 +1,4 @@
 import { useState } from 'react'
-import { useTranslation } from 'react-i18next'
 
 import { ask } from '@/components/ui/ask'
 import { newId } from '@/device/crypto'
@@ -8,6 +7,7 @@ import type { Day } from '@/domain/days'
 import { NO_WORK } from '@/domain/marks'
 import { parseSheetDate } from '@/domain/parse/work'
 import { useForm, type Form } from '@/hooks/useForm'
+import { useTranslate } from '@/hooks/useLanguage'
 import { useSteady } from '@/hooks/useSteady'
 import { dayLabel } from '@/i18n/dates'
 import { saveSheet } from '@/services/attendance'
@@ -26,7 +26,7 @@ interface SheetForm {
 }
 
 export function useSheetForm(openedOn: Day | undefined, onWorkMissing: () => void): SheetForm {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const today = useToday()
   const form = useForm<DatedSheet, { date: Day }>({
     initial: () => ({ date: openedOn ?? null, crew: NO_WORK, changes: [] }),

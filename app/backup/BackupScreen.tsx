@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
 import { useState, type ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 
 import { paced } from '@/app/backup/paced'
 import { confirm } from '@/components/ui/ask'
@@ -13,7 +12,7 @@ import { Screen } from '@/components/ui/Screen'
 import { Txt } from '@/components/ui/Txt'
 import { saveToFolder, shareFile, writeExportFile, type ExportFile } from '@/device/exportFiles'
 import { useAction, type Done } from '@/hooks/useAction'
-import { useLanguage } from '@/hooks/useLanguage'
+import { useLanguage, useTranslate } from '@/hooks/useLanguage'
 import { useQuery } from '@/hooks/useQuery'
 import { lastBackupLabel } from '@/i18n/backupLabels'
 import { countBackup, readBackupStatus, writeBackup } from '@/services/backup'
@@ -21,7 +20,7 @@ import { deliverFile, type Delivery } from '@/services/deliverFile'
 import { useToday } from '@/store/today'
 
 export function BackupScreen(): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const navigation = useNavigation()
   const language = useLanguage()
   const today = useToday()

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import type { Preview } from '@/app/backup/useRestore'
@@ -9,6 +8,7 @@ import { Txt } from '@/components/ui/Txt'
 import { colors, sizes, space } from '@/constants/tokens'
 import { formatQuantity } from '@/domain/numbers'
 import { TABLES } from '@/domain/records'
+import { useTranslate } from '@/hooks/useLanguage'
 import { momentLabel } from '@/i18n/backupLabels'
 import { dayLabel } from '@/i18n/dates'
 import type { RestoreSource } from '@/services/restore'
@@ -30,7 +30,7 @@ function Line({ label, cells, testID }: { label: string; cells: string[]; testID
 
 /** What the backup holds beside what it would replace, and what becomes of that. */
 export function RestorePreview({ preview, from }: { preview: Preview; from: RestoreSource }): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const { backup, contents, replaced } = preview
   const { copy, earlierCopy } = replaced
   const sides = copy === 'none' ? [contents] : [contents, replaced.contents]

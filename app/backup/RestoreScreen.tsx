@@ -1,16 +1,16 @@
 import { usePreventRemove } from '@react-navigation/native'
 import { useEffect, useEffectEvent, type ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 
 import { isWorking, RestoreBody, RestoreButton } from '@/app/backup/RestoreSteps'
 import { useRestore } from '@/app/backup/useRestore'
 import type { RouteProps } from '@/app/routes'
 import { Screen } from '@/components/ui/Screen'
+import { useTranslate } from '@/hooks/useLanguage'
 import { showToast } from '@/store/toasts'
 
 export function RestoreScreen({ route }: RouteProps<'Restore'>): ReactElement {
   const { from } = route.params
-  const { t } = useTranslation()
+  const t = useTranslate()
   const restore = useRestore(from, () =>
     showToast({ text: t(from === 'file' ? 'backup.restored' : 'backup.safetyCopyBack') }),
   )

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 
 import { RestorePreview } from '@/app/backup/RestorePreview'
 import type { Restore } from '@/app/backup/useRestore'
@@ -9,11 +8,12 @@ import { EmptyState } from '@/components/ui/EmptyState'
 import { Notice } from '@/components/ui/Notice'
 import { ProgressBar } from '@/components/ui/ProgressBar'
 import { Txt } from '@/components/ui/Txt'
+import { useTranslate } from '@/hooks/useLanguage'
 import { backupFaultMessage } from '@/i18n/backupFaults'
 
 /** Where a restore stands. The first run and Settings show the same, each in its own frame. */
 export function RestoreBody({ restore: { step, from } }: { restore: Restore }): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   switch (step.at) {
     case 'start':
       return <EmptyState icon="download" title={t('backup.startTitle')} message={t('backup.startMessage')} />
@@ -45,7 +45,7 @@ export const isWorking = ({ step }: Restore): boolean => step.at === 'checking' 
 
 /** The next thing to tap, while no work is under way. */
 export function RestoreButton({ restore: { step, from, check, confirm } }: { restore: Restore }): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   if (step.at !== 'preview') {
     const label = t(from === 'file' ? 'backup.chooseFile' : 'common.retry')
     return <Button label={label} icon="folder" testID="restore-backup" onPress={check} />

@@ -1,16 +1,16 @@
 import { useState, type ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 
 import { PaperScreen } from '@/app/documents/PaperScreen'
 import { FarmFilter } from '@/components/FarmFilter'
 import { Screen } from '@/components/ui/Screen'
+import { useTranslate } from '@/hooks/useLanguage'
 import { useQuery } from '@/hooks/useQuery'
 import { totalsFigures } from '@/i18n/figures'
 import { financialWriter, readFinancialOutline, type FinancialChoice } from '@/services/financialReport'
 import { useReportPeriod } from '@/store/reportPeriod'
 
 export function FinancialReportScreen(): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const reportPeriod = useReportPeriod()
   const [choice, setChoice] = useState<FinancialChoice>({ period: reportPeriod, farmId: null })
   const outline = useQuery(readFinancialOutline, choice)

@@ -1,5 +1,4 @@
 import { useState, type ReactElement, type ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import { PeriodPicker } from '@/components/PeriodPicker'
@@ -15,6 +14,7 @@ import { MAX_PDF_ROWS } from '@/constants/limits'
 import { sizes, type Accent } from '@/constants/tokens'
 import { formatQuantity } from '@/domain/numbers'
 import type { NamedPeriod } from '@/domain/periods'
+import { useTranslate } from '@/hooks/useLanguage'
 import { usePaper } from '@/hooks/usePaper'
 import type { Figure } from '@/i18n/figures'
 import type { Reader } from '@/services/book'
@@ -38,7 +38,7 @@ interface PaperScreenProps {
 /** What every document's screen is: its choices, a summary, and the ways to send it. */
 export function PaperScreen(props: PaperScreenProps): ReactElement {
   const { title, accent, figures, rows, write, readMessage, period, onPeriod, children } = props
-  const { t } = useTranslation()
+  const t = useTranslate()
   const { progress, share, print, save, sendMessage } = usePaper(write)
   const tooLong = isTooLong(rows)
   const [wrongDates, setWrongDates] = useState(false)

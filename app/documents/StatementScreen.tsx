@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 
 import { PaperScreen } from '@/app/documents/PaperScreen'
 import type { RouteProps } from '@/app/routes'
@@ -8,7 +7,7 @@ import { Screen } from '@/components/ui/Screen'
 import { formatMoney } from '@/domain/money'
 import { sortByName } from '@/domain/names'
 import { formatQuantity } from '@/domain/numbers'
-import { useLanguage } from '@/hooks/useLanguage'
+import { useLanguage, useTranslate } from '@/hooks/useLanguage'
 import { useQuery } from '@/hooks/useQuery'
 import { statementFigures, type Figure } from '@/i18n/figures'
 import type { Translate } from '@/i18n/translator'
@@ -32,7 +31,7 @@ function figuresOf(t: Translate, outline: StatementOutline): Figure[] {
 }
 
 export function StatementScreen({ route: { params } }: RouteProps<'Statement'>): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const language = useLanguage()
   const today = useToday()
   const [choice, setChoice] = useState<StatementChoice>({

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 
 import type { RouteProps } from '@/app/routes'
 import { askToDelete, explain } from '@/components/askToDelete'
@@ -20,6 +19,7 @@ import { parseCropCycle } from '@/domain/parse/records'
 import { seasonAt } from '@/domain/periods'
 import type { CropCycle } from '@/domain/records'
 import { useForm, type FieldProps } from '@/hooks/useForm'
+import { useTranslate } from '@/hooks/useLanguage'
 import { useQueryOnce } from '@/hooks/useQuery'
 import { seasonLabel } from '@/i18n/dates'
 import { readCropStart, saveCrop, type CropStart } from '@/services/farms'
@@ -50,7 +50,7 @@ function startingValues({ farm, cycle }: CropStart, today: Day): FormValues<Crop
 
 /** Compare matches crops by name, so a name that was used before is one tap away. */
 function EarlierNames({ names, value, onChange }: FieldProps<string> & { names: string[] }): ReactElement | null {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const offered = names.filter((name) => name !== value && nameMatches(name, value)).slice(0, MOST_NAMES)
   if (offered.length === 0) return null
   return (
@@ -65,7 +65,7 @@ function EarlierNames({ names, value, onChange }: FieldProps<string> & { names: 
 
 function CropForm(start: CropStart): ReactElement {
   const { farm, cycle, earlierNames } = start
-  const { t } = useTranslation()
+  const t = useTranslate()
   const form = useForm<FormValues<CropCycle>, CropCycle>({
     initial: () => startingValues(start, currentDay()),
     labels: {
@@ -145,7 +145,7 @@ function CropForm(start: CropStart): ReactElement {
 }
 
 export function CropFormScreen({ route }: RouteProps<'CropForm'>): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const start = useQueryOnce(readCropStart, route.params)
   return start ? <CropForm {...start} /> : <PendingScreen title={t('common.crop')} record={start} />
 }

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 
 import type { RouteProps } from '@/app/routes'
 import { askToDelete, explain } from '@/components/askToDelete'
@@ -17,6 +16,7 @@ import { parseFarm } from '@/domain/parse/records'
 import type { Farm } from '@/domain/records'
 import type { Done } from '@/hooks/useAction'
 import { useForm } from '@/hooks/useForm'
+import { useTranslate } from '@/hooks/useLanguage'
 import { useQueryOnce } from '@/hooks/useQuery'
 import type { Translate } from '@/i18n/translator'
 import type { Book } from '@/services/book'
@@ -45,7 +45,7 @@ async function deleteOrArchive(t: Translate, book: Book, farm: Farm): Promise<Do
 }
 
 function FarmForm({ farm, navigation }: Navigation & { farm: Farm | null }): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const form = useForm<FormValues<Farm>, Farm>({
     initial: () => startingValues(farm),
     labels: {
@@ -93,7 +93,7 @@ function FarmForm({ farm, navigation }: Navigation & { farm: Farm | null }): Rea
 }
 
 function SavedFarmForm({ id, navigation }: Navigation & { id: string }): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const farm = useQueryOnce(readFarm, id)
   return farm ? (
     <FarmForm farm={farm} navigation={navigation} />

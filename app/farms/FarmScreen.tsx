@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
 import { useState, type ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 
 import { ResultCard, WithoutCrop } from '@/app/farms/ResultCard'
 import type { RouteProps } from '@/app/routes'
@@ -16,6 +15,7 @@ import { Screen } from '@/components/ui/Screen'
 import { Shortcuts } from '@/components/ui/Shortcuts'
 import { Txt } from '@/components/ui/Txt'
 import { useAction } from '@/hooks/useAction'
+import { useTranslate } from '@/hooks/useLanguage'
 import { useQuery } from '@/hooks/useQuery'
 import { seasonLabel } from '@/i18n/dates'
 import { joined, quantityLabel } from '@/i18n/labels'
@@ -26,7 +26,7 @@ const FIRST_CROPS = 3
 const MORE_CROPS = 10
 
 function ArchivedNotice({ id }: { id: string }): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const run = useAction()
   const bringBack = (): void =>
     void run(async (book) => ({ message: t('farms.broughtBack'), undo: await setFarmArchived(book, id, false) }))
@@ -41,7 +41,7 @@ function ArchivedNotice({ id }: { id: string }): ReactElement {
 }
 
 function Crops({ farm, crops, hasEarlier, onEarlier }: FarmPage & { onEarlier: () => void }): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const navigation = useNavigation()
   const add = { label: t('farms.addCrop'), onPress: () => navigation.navigate('CropForm', { farmId: farm.id }) }
   if (crops.length === 0) {
@@ -67,7 +67,7 @@ function Crops({ farm, crops, hasEarlier, onEarlier }: FarmPage & { onEarlier: (
 }
 
 function WithoutCropCard({ id }: { id: string }): ReactElement | null {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const totals = useQuery(readWithoutCrop, [id])?.get(id)
   if (!totals) return null
   return (
@@ -79,7 +79,7 @@ function WithoutCropCard({ id }: { id: string }): ReactElement | null {
 }
 
 export function FarmScreen({ navigation, route }: RouteProps<'Farm'>): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const { id } = route.params
   const [most, setMost] = useState(FIRST_CROPS)
   const page = useQuery(readFarmPage, id, most)

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 
 import { ResultCard } from '@/app/farms/ResultCard'
 import { EmptyState } from '@/components/ui/EmptyState'
@@ -10,6 +9,7 @@ import { List } from '@/components/ui/List'
 import { Row } from '@/components/ui/Row'
 import { Screen } from '@/components/ui/Screen'
 import type { Totals } from '@/domain/totals'
+import { useTranslate } from '@/hooks/useLanguage'
 import { useQuery } from '@/hooks/useQuery'
 import { cropLabel, quantityLabel } from '@/i18n/labels'
 import { readFarms, type FarmSummary } from '@/services/farms'
@@ -17,7 +17,7 @@ import { readCardsWithoutCrop } from '@/services/withoutCrop'
 import { useToday } from '@/store/today'
 
 function FarmItem({ farm, current, withoutCrop }: FarmSummary & { withoutCrop?: Totals }): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const navigation = useNavigation()
   const item = {
     title: farm.name,
@@ -31,7 +31,7 @@ function FarmItem({ farm, current, withoutCrop }: FarmSummary & { withoutCrop?: 
 }
 
 export function FarmsScreen(): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const navigation = useNavigation()
   const farms = useQuery(readFarms)
   // A query of its own, so that the cards do not wait for it.

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import { Money } from '@/components/Money'
@@ -14,6 +13,7 @@ import { colors, space } from '@/constants/tokens'
 import { TRANSACTION_KINDS } from '@/domain/choices'
 import { formatMoney } from '@/domain/money'
 import type { Totals } from '@/domain/totals'
+import { useTranslate } from '@/hooks/useLanguage'
 
 interface ResultCardProps {
   icon: IconName
@@ -28,7 +28,7 @@ interface ResultCardProps {
 }
 
 function Figures({ totals }: { totals: Totals }): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   return (
     <>
       {totals.incomePaise > 0 && (
@@ -55,7 +55,7 @@ function Figures({ totals }: { totals: Totals }): ReactElement {
 
 /** What names a farm but no crop, and so is in no crop's result. */
 export function WithoutCrop({ totals }: { totals: Totals }): ReactElement[] {
-  const { t } = useTranslation()
+  const t = useTranslate()
   return TRANSACTION_KINDS.filter((kind) => totals[`${kind}Paise`] > 0).map((kind) => (
     <Fact key={kind} label={t(`farms.withoutCrop.${kind}`)} testID={`${kind}-without-crop`}>
       {formatMoney(totals[`${kind}Paise`])}

@@ -1,6 +1,5 @@
 import { CommonActions, useIsFocused, useNavigation } from '@react-navigation/native'
 import { memo, useSyncExternalStore, type ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 
 import type { Routes } from '@/app/routes'
 import { confirmDiscard, draftTitle, useDraftCaption } from '@/components/forms/drafts'
@@ -10,6 +9,7 @@ import { formatMoney, parseAmount } from '@/domain/money'
 import { useAction, type Done } from '@/hooks/useAction'
 import { useBook } from '@/hooks/useBook'
 import type { DraftRoute } from '@/hooks/useDraft'
+import { useTranslate } from '@/hooks/useLanguage'
 import { joined } from '@/i18n/labels'
 import type { Translate } from '@/i18n/translator'
 import type { Book } from '@/services/book'
@@ -29,7 +29,7 @@ function formName(t: Translate, screen: keyof Routes, { kind }: Glimpse): string
 }
 
 function UnfinishedForm({ draftKey, json }: { draftKey: string; json: string }): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const navigation = useNavigation()
   const run = useAction()
   const [screen, params]: DraftRoute = JSON.parse(draftKey)

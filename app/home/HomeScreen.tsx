@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
 import { useState, type ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 
 import { DraftNotices } from '@/app/home/DraftNotices'
 import { HomeTiles } from '@/app/home/HomeTiles'
@@ -15,6 +14,7 @@ import { Notice } from '@/components/ui/Notice'
 import { Row } from '@/components/ui/Row'
 import { Screen } from '@/components/ui/Screen'
 import { periodAround, stepPeriod, type NamedPeriod } from '@/domain/periods'
+import { useTranslate } from '@/hooks/useLanguage'
 import { useQuery } from '@/hooks/useQuery'
 import { dayLabel, nearDayLabel, weekdayLabel } from '@/i18n/dates'
 import { joined, linkLabel } from '@/i18n/labels'
@@ -22,7 +22,7 @@ import { readHome, type HomeFigures } from '@/services/home'
 import { useToday } from '@/store/today'
 
 function RecentEntries({ recent, directory }: HomeFigures): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const navigation = useNavigation()
   const today = useToday()
   if (recent.length === 0) {
@@ -46,7 +46,7 @@ function RecentEntries({ recent, directory }: HomeFigures): ReactElement {
 }
 
 export function HomeScreen(): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const navigation = useNavigation()
   const today = useToday()
   // Null follows today, also into a new season at midnight.

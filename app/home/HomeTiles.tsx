@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
 import { memo, type ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import type { Look } from '@/components/looks'
@@ -11,6 +10,7 @@ import { Txt } from '@/components/ui/Txt'
 import { colors, radii, shadows, sizes, space, tones, type Tone } from '@/constants/tokens'
 import { standingOf, type Dues } from '@/domain/accounts'
 import { formatMoneyShort, type Paise } from '@/domain/money'
+import { useTranslate } from '@/hooks/useLanguage'
 import { monthLabel } from '@/i18n/dates'
 import { setLivestockPeriod } from '@/store/livestockPeriod'
 import { useToday } from '@/store/today'
@@ -45,7 +45,7 @@ function Tile({ label, icon, tone, amount, ink, caption, ...touch }: TileProps):
 
 export const HomeTiles = memo(function HomeTiles(figures: Dues & { livestockNetPaise: Paise }): ReactElement {
   const { owedPaise, advancesPaise, livestockNetPaise } = figures
-  const { t } = useTranslation()
+  const t = useTranslate()
   const navigation = useNavigation()
   const today = useToday()
   return (

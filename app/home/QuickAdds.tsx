@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native'
 import { memo, type ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 
 import { entryShortcuts } from '@/components/entryShortcuts'
 import { Shortcuts } from '@/components/ui/Shortcuts'
 import { useChooseWorkerToPay } from '@/components/workers/useChooseWorkerToPay'
+import { useTranslate } from '@/hooks/useLanguage'
 
 export const QuickAdds = memo(function QuickAdds(): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const navigation = useNavigation()
   const chooseWorker = useChooseWorkerToPay()
   const mark = (): void => navigation.navigate('Attendance')

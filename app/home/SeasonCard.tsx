@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 
 import { Stepper } from '@/components/Stepper'
 import { LeadCard, LeadFigure, LeadFigures } from '@/components/ui/Card'
@@ -8,6 +7,7 @@ import { Txt } from '@/components/ui/Txt'
 import { formatMoney } from '@/domain/money'
 import type { NamedPeriod } from '@/domain/periods'
 import type { Totals } from '@/domain/totals'
+import { useTranslate } from '@/hooks/useLanguage'
 import { periodLabel, rangeLabel } from '@/i18n/dates'
 
 interface SeasonCardProps {
@@ -19,7 +19,7 @@ interface SeasonCardProps {
 }
 
 export function SeasonCard({ season, totals, atLatest, onStep }: SeasonCardProps): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const figure = (name: keyof Totals): string => (totals ? formatMoney(totals[name]) : '\u00a0')
   return (
     <LeadCard testID={totals && 'home-ready'}>

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import { LeadCard, LeadFigure, LeadFigures } from '@/components/ui/Card'
@@ -14,6 +13,7 @@ import { formatMoney, unsigned, type Paise } from '@/domain/money'
 import type { Worker } from '@/domain/records'
 import { hasLeft } from '@/domain/roster'
 import { currentRate } from '@/domain/wages'
+import { useTranslate } from '@/hooks/useLanguage'
 import { dayLabel } from '@/i18n/dates'
 import { joined, placeLabel, type Directory } from '@/i18n/labels'
 import { rateLabel } from '@/i18n/workerLabels'
@@ -23,7 +23,7 @@ import { useToday } from '@/store/today'
 const bareAmount = (amount: Paise): string => formatMoney(unsigned(amount))
 
 function CallButton({ phone }: { phone: string }): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   async function call(): Promise<void> {
     if ((await callNumber(phone)) === 'unavailable') showToast({ text: t('ledger.cannotCall'), bad: true })
   }
@@ -38,7 +38,7 @@ function CallButton({ phone }: { phone: string }): ReactElement {
 }
 
 function Terms({ worker, directory }: Omit<AccountCardProps, 'account'>): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const today = useToday()
   const { kind, endDate, note, phone } = worker
   // A contract's amount says its kind already.
@@ -80,7 +80,7 @@ interface AccountCardProps {
 
 /** Today's balance, above the figures that it is made of and the terms on which they were earned. */
 export function AccountCard({ account, ...terms }: AccountCardProps): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const { openingPaise, earnedPaise, paidPaise, balancePaise } = account
   const opening = t(openingPaise < 0 ? 'adjustmentKinds.openingAdvance' : 'adjustmentKinds.openingDue')
   return (

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 
 import { BalanceBefore } from '@/app/ledger/BalanceBefore'
 import { PieceWorkFields, PricingSwitch, UnitSelector, WorkAndPlaceFields } from '@/app/ledger/ExtraWorkFields'
@@ -30,6 +29,7 @@ import type { AdjustmentKind } from '@/domain/choices'
 import { formatMoney } from '@/domain/money'
 import type { WorkerAdjustment } from '@/domain/records'
 import { useForm } from '@/hooks/useForm'
+import { useTranslate } from '@/hooks/useLanguage'
 import { useQueryOnce } from '@/hooks/useQuery'
 import { dayLabel } from '@/i18n/dates'
 import { joined } from '@/i18n/labels'
@@ -39,7 +39,7 @@ import { currentDay, useToday } from '@/store/today'
 
 function AdjustmentForm(props: AdjustmentStart & { newKind: AdjustmentKind }): ReactElement {
   const { worker, everyone, adjustment, balancePaise, directory, newKind } = props
-  const { t } = useTranslation()
+  const t = useTranslate()
   const today = useToday()
   const form = useForm({
     initial: () =>
@@ -136,7 +136,7 @@ function AdjustmentForm(props: AdjustmentStart & { newKind: AdjustmentKind }): R
 
 export function AdjustmentFormScreen({ route }: RouteProps<'AdjustmentForm'>): ReactElement {
   const { workerId, id = null, kind = 'extra' } = route.params
-  const { t } = useTranslation()
+  const t = useTranslate()
   // Fixed, so that midnight does not start the form again.
   const [openedOn] = useState(currentDay)
   const start = useQueryOnce(readAdjustmentStart, workerId, id, openedOn)

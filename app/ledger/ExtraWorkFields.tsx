@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 
 import { Field } from '@/components/forms/Field'
 import { AmountField, NumberField } from '@/components/forms/TextField'
@@ -14,6 +13,7 @@ import type { AdjustmentValues, Pricing } from '@/domain/adjustments'
 import type { Paise } from '@/domain/money'
 import type { WorkerAdjustment } from '@/domain/records'
 import type { Form } from '@/hooks/useForm'
+import { useTranslate } from '@/hooks/useLanguage'
 import { unitOptions, type Directory } from '@/i18n/labels'
 
 interface FieldsProps {
@@ -21,7 +21,7 @@ interface FieldsProps {
 }
 
 export function PricingSwitch({ form }: FieldsProps): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const options = (['amount', 'piece'] as const).map((value) => ({ value, label: t(`ledger.extra.${value}`) }))
   const shown = form.values.pricing === 'piece' ? 'piece' : 'amount'
   return (
@@ -35,13 +35,13 @@ export function PricingSwitch({ form }: FieldsProps): ReactElement {
 }
 
 export function UnitSelector({ form }: FieldsProps): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const options = unitOptions(t, form.values.unit)
   return <ListSelector<string | null> {...form.field('unit')} options={options} />
 }
 
 export function PieceWorkFields({ form, amountPaise }: FieldsProps & { amountPaise: Paise | null }): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   return (
     <>
       <Columns>
@@ -60,7 +60,7 @@ export function PieceWorkFields({ form, amountPaise }: FieldsProps & { amountPai
 
 /** What the work was and where, so that it counts in a crop's labour. */
 export function WorkAndPlaceFields({ form, directory }: FieldsProps & { directory: Directory }): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const { categoryId } = form.values
   return (
     <>

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import { AccountCard } from '@/app/ledger/AccountCard'
@@ -16,6 +15,7 @@ import { Screen } from '@/components/ui/Screen'
 import { PAGE_SIZE } from '@/constants/limits'
 import { space } from '@/constants/tokens'
 import { periodAround, type NamedPeriod } from '@/domain/periods'
+import { useTranslate } from '@/hooks/useLanguage'
 import { useQuery } from '@/hooks/useQuery'
 import { namesakeMark } from '@/i18n/workerLabels'
 import { readLedgerPage } from '@/services/ledger'
@@ -23,7 +23,7 @@ import { useToday } from '@/store/today'
 
 export function LedgerScreen({ route, navigation }: RouteProps<'Ledger'>): ReactElement {
   const { workerId } = route.params
-  const { t } = useTranslation()
+  const t = useTranslate()
   const today = useToday()
   const [period, setPeriod] = useState(() => periodAround('all', today))
   const [leastLines, setLeastLines] = useState(PAGE_SIZE)

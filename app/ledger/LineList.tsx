@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
 import { useCallback, useMemo, type ReactElement, type ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import { BalanceFact } from '@/components/workers/BalanceFact'
@@ -9,6 +8,7 @@ import { Heading } from '@/components/ui/Heading'
 import { List } from '@/components/ui/List'
 import { space } from '@/constants/tokens'
 import type { LedgerLine, WorkerLedger } from '@/domain/ledger'
+import { useTranslate } from '@/hooks/useLanguage'
 import { monthLabel } from '@/i18n/dates'
 import type { Directory } from '@/i18n/labels'
 
@@ -42,7 +42,7 @@ export function LineList({
   bringsForward,
   onEndReached,
 }: LineListProps): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const navigation = useNavigation()
   const { worker, lines, broughtForwardPaise } = ledger
   const workerId = worker.id

@@ -1,8 +1,7 @@
 import { memo, type ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
-import { ADJUSTMENT_LOOKS } from '@/app/ledger/otherEntries'
+import { ADJUSTMENT_LOOKS } from '@/components/looks'
 import { STANDING_TONES } from '@/components/Money'
 import { sameData } from '@/components/sameData'
 import { Touch } from '@/components/ui/Touch'
@@ -13,6 +12,7 @@ import { dayOfMonth } from '@/domain/days'
 import type { LedgerLine } from '@/domain/ledger'
 import { formatMoney } from '@/domain/money'
 import type { Worker } from '@/domain/records'
+import { useTranslate } from '@/hooks/useLanguage'
 import { weekdayLabel } from '@/i18n/dates'
 import type { Directory } from '@/i18n/labels'
 import { balanceLabel, lineWords } from '@/i18n/ledgerLines'
@@ -31,7 +31,7 @@ interface LineRowProps {
 
 /** A line as a notebook has it: the date, what it was, what it added or took, and the balance that it left. */
 function Line({ line, worker, directory, onOpen }: LineRowProps): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const { date, changePaise, balancePaise } = line
   const { title, detail } = lineWords(t, directory, worker, line)
   const change = `${changePaise > 0 ? '+' : ''}${formatMoney(changePaise)}`

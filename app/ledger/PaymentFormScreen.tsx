@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 
 import { BalanceBefore } from '@/app/ledger/BalanceBefore'
 import type { RouteProps, Routes } from '@/app/routes'
@@ -21,6 +20,7 @@ import { parsePayment } from '@/domain/parse/records'
 import { offeredPayment } from '@/domain/payments'
 import type { WorkerPayment } from '@/domain/records'
 import { useForm } from '@/hooks/useForm'
+import { useTranslate } from '@/hooks/useLanguage'
 import { useQueryOnce } from '@/hooks/useQuery'
 import { dayLabel } from '@/i18n/dates'
 import { joined } from '@/i18n/labels'
@@ -44,7 +44,7 @@ function startingValues({ worker, payment, balancePaise }: PaymentStart): FormVa
 
 function PaymentForm(start: PaymentStart & Pick<Routes['PaymentForm'], 'typed'>): ReactElement {
   const { worker, everyone, payment, balancePaise } = start
-  const { t } = useTranslation()
+  const t = useTranslate()
   const [fresh] = useState(() => startingValues(start))
   const form = useForm<FormValues<WorkerPayment>, WorkerPayment>({
     initial: () => ({ ...fresh, ...start.typed }),
@@ -103,7 +103,7 @@ function PaymentForm(start: PaymentStart & Pick<Routes['PaymentForm'], 'typed'>)
 }
 
 export function PaymentFormScreen({ route }: RouteProps<'PaymentForm'>): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   // Fixed, so that midnight does not start the form again.
   const [openedOn] = useState(currentDay)
   const start = useQueryOnce(readPaymentStart, route.params.workerId, route.params.id ?? null, openedOn)

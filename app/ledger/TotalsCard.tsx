@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import { BalanceFact } from '@/components/workers/BalanceFact'
@@ -13,6 +12,7 @@ import type { AdjustmentKind } from '@/domain/choices'
 import type { LedgerTotals } from '@/domain/ledgerTotals'
 import type { Paise } from '@/domain/money'
 import type { Worker } from '@/domain/records'
+import { useTranslate } from '@/hooks/useLanguage'
 import { daysLabel, joined, workLabelOf, type Directory } from '@/i18n/labels'
 
 interface Sum {
@@ -51,7 +51,7 @@ interface TotalsCardProps {
 
 /** The period as one sum, from the balance that it opens on to the one that it closes on. */
 export function TotalsCard({ totals, worker, directory, fromStart }: TotalsCardProps): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const { movement } = totals
   const adjustment = (kind: AdjustmentKind): Sum => ({
     label: t(`adjustmentKinds.${kind}`),

@@ -1,18 +1,10 @@
 import type { Routes } from '@/app/routes'
-import type { Look } from '@/components/looks'
+import { ADJUSTMENT_LOOKS } from '@/components/looks'
 import { pick } from '@/components/ui/pick'
 import { EVERYDAY_KINDS, isOpening } from '@/domain/adjustments'
 import type { AdjustmentKind } from '@/domain/choices'
 import type { Worker } from '@/domain/records'
 import type { Translate } from '@/i18n/translator'
-
-export const ADJUSTMENT_LOOKS: Record<AdjustmentKind, Look> = {
-  extra: { icon: 'work', tone: 'teal' },
-  deduction: { icon: 'minus', tone: 'red' },
-  repayment: { icon: 'undo', tone: 'violet' },
-  openingDue: { icon: 'notebook', tone: 'slate' },
-  openingAdvance: { icon: 'notebook', tone: 'slate' },
-}
 
 /** How a new adjustment is offered: its name, and what it is used for. */
 export function adjustmentWords(

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 
 import type { RouteProps } from '@/app/routes'
 import { askToDelete, explain } from '@/components/askToDelete'
@@ -19,6 +18,7 @@ import type { FormValues } from '@/domain/parse/parser'
 import { parseAnimal } from '@/domain/parse/records'
 import type { Animal } from '@/domain/records'
 import { useForm } from '@/hooks/useForm'
+import { useTranslate } from '@/hooks/useLanguage'
 import { useQueryOnce } from '@/hooks/useQuery'
 import { dayLabel } from '@/i18n/dates'
 import { animalLabel } from '@/i18n/labels'
@@ -47,7 +47,7 @@ function startingValues(animal: Animal | undefined): Values {
 }
 
 function AnimalForm({ animal, purchaseRecorded, navigation }: Navigation & Partial<AnimalStart>): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const today = useToday()
   const form = useForm<Values, Animal>({
     initial: () => startingValues(animal),
@@ -139,7 +139,7 @@ function AnimalForm({ animal, purchaseRecorded, navigation }: Navigation & Parti
 }
 
 function SavedAnimalForm({ id, navigation }: Navigation & { id: string }): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const start = useQueryOnce(readAnimalStart, id)
   if (!start) return <PendingScreen title={t('livestock.edit')} accent="terracotta" record={start} />
   return <AnimalForm {...start} navigation={navigation} />

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 
 import type { RouteProps } from '@/app/routes'
 import { EntryList } from '@/components/entries/EntryList'
@@ -17,13 +16,14 @@ import { animalLink } from '@/domain/links'
 import { formatMoney } from '@/domain/money'
 import { formatQuantity } from '@/domain/numbers'
 import type { Animal } from '@/domain/records'
+import { useTranslate } from '@/hooks/useLanguage'
 import { useQuery } from '@/hooks/useQuery'
 import { dayLabel } from '@/i18n/dates'
 import { animalLabel, joined } from '@/i18n/labels'
 import { readAnimal } from '@/services/livestock'
 
 function Profile({ animal }: { animal: Animal }): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const { species, count, breed, sex, acquiredDate, purchasePaise, status, statusDate, notes } = animal
   const standing = t(`livestock.statuses.${status}`)
   return (
@@ -47,7 +47,7 @@ function Profile({ animal }: { animal: Animal }): ReactElement {
 }
 
 export function AnimalScreen({ navigation, route }: RouteProps<'Animal'>): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const { id } = route.params
   const animal = useQuery(readAnimal, id)
   if (!animal) return <PendingScreen title={t('livestock.species')} accent="terracotta" record={animal} />

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 
 import type { RouteProps } from '@/app/routes'
 import { DayField } from '@/components/forms/DayField'
@@ -14,6 +13,7 @@ import { formatQuantity, parseCount } from '@/domain/numbers'
 import type { FormValues } from '@/domain/parse/parser'
 import type { Animal } from '@/domain/records'
 import { useForm } from '@/hooks/useForm'
+import { useTranslate } from '@/hooks/useLanguage'
 import { useQueryOnce } from '@/hooks/useQuery'
 import { animalLabel } from '@/i18n/labels'
 import type { Translate } from '@/i18n/translator'
@@ -28,7 +28,7 @@ function countHint(t: Translate, animal: Animal, typed: string): string {
 }
 
 function DepartureForm({ animal, saleRecorded }: AnimalStart): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const isGroup = animal.count > 1
   const form = useForm<FormValues<Departure>, Departure>({
     initial: () => ({
@@ -85,7 +85,7 @@ function DepartureForm({ animal, saleRecorded }: AnimalStart): ReactElement {
 }
 
 export function DepartureFormScreen({ route }: RouteProps<'DepartureForm'>): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const start = useQueryOnce(readAnimalStart, route.params.animalId)
   if (!start) return <PendingScreen title={t('livestock.markGone')} accent="terracotta" record={start} />
   return <DepartureForm {...start} />

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import { NetCard } from '@/app/livestock/NetCard'
@@ -18,6 +17,7 @@ import type { TransactionKind } from '@/domain/choices'
 import type { LivestockResult, Result } from '@/domain/livestockResult'
 import type { Paise } from '@/domain/money'
 import { periodAround } from '@/domain/periods'
+import { useTranslate } from '@/hooks/useLanguage'
 import { useQuery } from '@/hooks/useQuery'
 import type { Translate } from '@/i18n/translator'
 import { readLivestockResult } from '@/services/livestock'
@@ -43,7 +43,7 @@ function KindLines({
   total,
   lines,
 }: Pick<Result, 'lines'> & { kind: TransactionKind; total: Paise }): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   return (
     <View style={styles.block}>
       <Spread
@@ -62,7 +62,7 @@ function KindLines({
 }
 
 function SectionCard({ id, title, icon, totals, lines }: Section): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const net = (
     <>
       <Money amount={totals.netPaise} tone="signed" testID={`net-${id}`} />
@@ -81,7 +81,7 @@ function SectionCard({ id, title, icon, totals, lines }: Section): ReactElement 
 }
 
 export function LivestockResultScreen(): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const today = useToday()
   const period = useLivestockPeriod() ?? periodAround('month', today)
   const result = useQuery(readLivestockResult, period)

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
 import { useMemo, type ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 
 import { NetCard } from '@/app/livestock/NetCard'
 import { SPECIES_LOOKS } from '@/components/looks'
@@ -14,6 +13,7 @@ import type { Herd } from '@/domain/herd'
 import { formatQuantity } from '@/domain/numbers'
 import { monthAround } from '@/domain/periods'
 import type { Animal } from '@/domain/records'
+import { useTranslate } from '@/hooks/useLanguage'
 import { useQuery } from '@/hooks/useQuery'
 import { dayLabel } from '@/i18n/dates'
 import { animalLabel, joined } from '@/i18n/labels'
@@ -34,7 +34,7 @@ function itemsOf(t: Translate, { kept, gone }: Herd): Item[] {
 }
 
 function AnimalRow({ animal }: { animal: Animal }): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const navigation = useNavigation()
   const { id, species, count, breed, status, statusDate } = animal
   const { icon, tone } = SPECIES_LOOKS[species]
@@ -56,7 +56,7 @@ function AnimalRow({ animal }: { animal: Animal }): ReactElement {
 }
 
 export function LivestockScreen(): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const navigation = useNavigation()
   const herd = useQuery(readHerd, monthAround(useToday()))
   const items = useMemo(() => (herd ? itemsOf(t, herd) : []), [t, herd])

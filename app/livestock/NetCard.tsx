@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 
 import { LeadCard, LeadFigure, LeadFigures } from '@/components/ui/Card'
 import { formatMoney } from '@/domain/money'
 import type { Totals } from '@/domain/totals'
+import { useTranslate } from '@/hooks/useLanguage'
 
 export function NetCard({ label, totals, testID }: { label: string; totals: Totals; testID: string }): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   return (
     <LeadCard>
       <LeadFigure label={label} value={formatMoney(totals.netPaise)} testID={testID} />

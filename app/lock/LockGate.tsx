@@ -1,5 +1,4 @@
 import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { Keyboard, StyleSheet, View } from 'react-native'
 
 import { useLock } from '@/app/lock/lock'
@@ -9,10 +8,11 @@ import { Coverable } from '@/components/ui/Overlays'
 import { Toasts } from '@/components/ui/Toasts'
 import { colors } from '@/constants/tokens'
 import { useBackButton } from '@/hooks/useBackButton'
+import { useTranslate } from '@/hooks/useLanguage'
 import { useOverlays } from '@/store/overlays'
 
 function Cover(): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const { stage, wasOpen, check } = useLock()
   const overlays = useOverlays()
 

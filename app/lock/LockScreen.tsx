@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 
 import { useLock } from '@/app/lock/lock'
 import { PinCheck } from '@/app/lock/PinCheck'
@@ -9,10 +8,11 @@ import { Button } from '@/components/ui/Button'
 import { Page } from '@/components/ui/Page'
 import { Txt } from '@/components/ui/Txt'
 import { useBackButton } from '@/hooks/useBackButton'
+import { useTranslate } from '@/hooks/useLanguage'
 
 /** Offers no backup, which would hand the records to whoever holds the phone. */
 function ForgottenPin({ onBack }: { onBack: () => void }): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const erase = useErase()
   useBackButton(() => erase.stage !== 'erasing' && onBack())
   const footer = (
@@ -33,7 +33,7 @@ function ForgottenPin({ onBack }: { onBack: () => void }): ReactElement {
 }
 
 export function LockScreen(): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const { open, fail } = useLock()
   const [forgotten, setForgotten] = useState(false)
   if (forgotten) return <ForgottenPin onBack={() => setForgotten(false)} />

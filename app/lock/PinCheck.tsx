@@ -1,8 +1,8 @@
 import { useEffect, useState, type ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 
 import { useLock } from '@/app/lock/lock'
 import { PinPad } from '@/app/lock/PinPad'
+import { useTranslate } from '@/hooks/useLanguage'
 
 interface PinCheckProps {
   title: string
@@ -15,7 +15,7 @@ const TICK_MS = 250
 
 /** Asks for the PIN. The lock, a change and a removal all draw on the same five tries. */
 export function PinCheck({ title, onRight, onFailure }: PinCheckProps): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const { keeper } = useLock()
   const [tries, setTries] = useState(0)
   const [seconds, setSeconds] = useState(keeper.secondsToWait)

@@ -1,5 +1,4 @@
 import { useRef, useState, type ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import { Icon } from '@/components/ui/Icon'
@@ -8,6 +7,7 @@ import { Txt } from '@/components/ui/Txt'
 import { colors, radii, shadows, sizes, space, tones } from '@/constants/tokens'
 import { tapFeedback } from '@/device/haptics'
 import { PIN_LENGTH } from '@/domain/lock'
+import { useTranslate } from '@/hooks/useLanguage'
 
 interface PinPadProps {
   title: string
@@ -21,7 +21,7 @@ const ROWS = ['123', '456', '789']
 
 /** The app's own keypad: larger than a keyboard's, and no keyboard app sees the PIN. */
 export function PinPad({ title, problem, waiting, onEntered }: PinPadProps): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   // Two quick taps can arrive before a render.
   const digits = useRef('')
   const [entered, setEntered] = useState(0)

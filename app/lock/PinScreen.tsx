@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 
 import { useLock } from '@/app/lock/lock'
 import { PinCheck } from '@/app/lock/PinCheck'
@@ -11,10 +10,11 @@ import { Notice } from '@/components/ui/Notice'
 import { Screen } from '@/components/ui/Screen'
 import { Txt } from '@/components/ui/Txt'
 import { useAction } from '@/hooks/useAction'
+import { useTranslate } from '@/hooks/useLanguage'
 import { showToast } from '@/store/toasts'
 
 function NewPin({ onChosen }: { onChosen: (pin: string) => Promise<void> }): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const [first, setFirst] = useState<string | null>(null)
   const [mismatch, setMismatch] = useState(false)
 
@@ -30,7 +30,7 @@ function NewPin({ onChosen }: { onChosen: (pin: string) => Promise<void> }): Rea
 
 export function PinScreen({ navigation, route }: RouteProps<'Pin'>): ReactElement {
   const { to } = route.params
-  const { t } = useTranslation()
+  const t = useTranslate()
   const { keeper, setHasPin } = useLock()
   const [step, setStep] = useState<'warning' | 'current' | 'new'>(to === 'set' ? 'warning' : 'current')
   const fail = (): void => showToast({ text: t('lock.notChanged'), bad: true })

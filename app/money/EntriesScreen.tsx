@@ -1,5 +1,4 @@
 import { useDeferredValue, useEffect, useMemo, useState, type ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import { EntryFilterFields } from '@/app/money/EntryFilterFields'
@@ -16,6 +15,7 @@ import { Txt } from '@/components/ui/Txt'
 import { space } from '@/constants/tokens'
 import type { EntryFilter } from '@/domain/entries'
 import { formatQuantity } from '@/domain/numbers'
+import { useTranslate } from '@/hooks/useLanguage'
 import { useQuery } from '@/hooks/useQuery'
 import { periodLabel } from '@/i18n/dates'
 import { searchTerms } from '@/i18n/entrySearch'
@@ -25,7 +25,7 @@ import { readEntryTotals, type EntryTotals } from '@/services/entryList'
 import { clearEntryFilters, useEntryFilters } from '@/store/entryFilters'
 
 function MatchTotals({ totals }: { totals: EntryTotals }): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   return (
     <Card>
       <Stack gap="xxs">
@@ -45,7 +45,7 @@ function MatchTotals({ totals }: { totals: EntryTotals }): ReactElement {
 }
 
 export function EntriesScreen(): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const { search, period, kind, category, farmId } = useEntryFilters()
   const [unfolded, setUnfolded] = useState(false)
   const directory = useQuery(readDirectory)

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 
 import { categoryOptions, kindOptions } from '@/components/entries/options'
 import { FarmFilter } from '@/components/FarmFilter'
@@ -9,13 +8,14 @@ import { Segments } from '@/components/ui/Chips'
 import { ListSelector } from '@/components/ui/ListSelector'
 import { CATEGORIES, categoriesFor, SCOPES, type Category, type TransactionKind } from '@/domain/choices'
 import type { Farm } from '@/domain/records'
+import { useTranslate } from '@/hooks/useLanguage'
 import { useEntryFilters } from '@/store/entryFilters'
 
 const fits = (category: Category, kind: TransactionKind | null): boolean =>
   kind === null || SCOPES.some((scope) => categoriesFor(scope, kind).includes(category))
 
 export function EntryFilterFields({ farms }: { farms: readonly Farm[] }): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const { period, kind, category, farmId } = useEntryFilters()
   const set = useEntryFilters.setState
   const categories = categoryOptions(

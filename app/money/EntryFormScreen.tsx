@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 
 import type { RouteProps } from '@/app/routes'
 import { LinkSelector } from '@/components/entries/LinkSelector'
@@ -25,6 +24,7 @@ import { parseTransaction } from '@/domain/parse/records'
 import type { Transaction } from '@/domain/records'
 import type { Done } from '@/hooks/useAction'
 import { useForm } from '@/hooks/useForm'
+import { useTranslate } from '@/hooks/useLanguage'
 import { useQueryOnce } from '@/hooks/useQuery'
 import { dayLabel } from '@/i18n/dates'
 import { joined, linkLabel, unitOptions } from '@/i18n/labels'
@@ -36,7 +36,7 @@ interface EntryFormProps extends EntryStart, Pick<RouteProps<'EntryForm'>, 'navi
 }
 
 function EntryForm({ directory, entry, initial, navigation }: EntryFormProps): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const form = useForm<EntryValues, Transaction>({
     initial,
     labels: {
@@ -129,7 +129,7 @@ function EntryForm({ directory, entry, initial, navigation }: EntryFormProps): R
 }
 
 export function EntryFormScreen({ route: { params }, navigation }: RouteProps<'EntryForm'>): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const start = useQueryOnce(readEntryStart, 'id' in params ? params.id : null)
   if (!start) return <PendingScreen title={t('money.entry')} record={undefined} />
 

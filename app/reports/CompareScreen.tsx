@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 
 import { ComparisonChart, ComparisonTable } from '@/app/reports/ComparisonCards'
 import type { RouteProps } from '@/app/routes'
@@ -9,12 +8,13 @@ import { Columns, Stack } from '@/components/ui/Layout'
 import { ListSelector } from '@/components/ui/ListSelector'
 import { Screen } from '@/components/ui/Screen'
 import type { CompareChoice, CompareSubject } from '@/domain/compare'
+import { useTranslate } from '@/hooks/useLanguage'
 import { useQuery } from '@/hooks/useQuery'
 import { readComparison } from '@/services/compare'
 
 function CropAndSeason(props: CompareSubject & { onChange: (change: Partial<CompareChoice>) => void }): ReactElement {
   const { crop, crops, season, seasons, onChange } = props
-  const { t } = useTranslation()
+  const t = useTranslate()
   return (
     <Columns>
       <ListSelector
@@ -34,7 +34,7 @@ function CropAndSeason(props: CompareSubject & { onChange: (change: Partial<Comp
 }
 
 export function CompareScreen({ navigation }: RouteProps<'Compare'>): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const [choice, setChoice] = useState<CompareChoice>({ farmId: null })
   const page = useQuery(readComparison, choice)
   const compared = page?.compared

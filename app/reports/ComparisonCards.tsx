@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 
 import { Bars } from '@/components/charts/Bars'
 import { FigureTable, type TableRow } from '@/components/charts/FigureTable'
@@ -12,6 +11,7 @@ import type { Season, YieldUnit } from '@/domain/choices'
 import type { Comparison, YearResult } from '@/domain/compare'
 import { formatMoneyShort, type Paise } from '@/domain/money'
 import { formatQuantity } from '@/domain/numbers'
+import { useTranslate } from '@/hooks/useLanguage'
 import { seasonYearLabel } from '@/i18n/dates'
 import type { Translate } from '@/i18n/translator'
 
@@ -26,7 +26,7 @@ const costLabel = (t: Translate, unit: YieldUnit): string =>
   unit === 'count' ? t('reports.compare.costPerPiece') : t('reports.compare.costPer', { unit: t(`units.${unit}`) })
 
 export function ComparisonChart({ years, unit, season }: Compared): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const [measure, setMeasure] = useState<(typeof MEASURES)[number]>('money')
   const oldestFirst = [...years].reverse()
   const seriesOf = (label: string, tone: Tone, part: keyof YearResult): Series => ({
@@ -62,7 +62,7 @@ export function ComparisonChart({ years, unit, season }: Compared): ReactElement
 }
 
 export function ComparisonTable({ years, unit, season }: Compared): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const rowOf = (label: string, name: string, cellOf: (year: YearResult) => TableRow['cells'][number]): TableRow => ({
     label,
     cells: years.map((year) => ({ ...cellOf(year), testID: `${name}-${year.year}` })),

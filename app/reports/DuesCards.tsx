@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import { Bars } from '@/components/charts/Bars'
@@ -15,6 +14,7 @@ import { Txt } from '@/components/ui/Txt'
 import { space, tones } from '@/constants/tokens'
 import type { WorkerAccount } from '@/domain/accounts'
 import { formatMoneyShort } from '@/domain/money'
+import { useTranslate } from '@/hooks/useLanguage'
 import { useQuery } from '@/hooks/useQuery'
 import { dayLabel, shortMonthLabel } from '@/i18n/dates'
 import { workerCaption } from '@/i18n/workerLabels'
@@ -23,7 +23,7 @@ import { useReportPeriod } from '@/store/reportPeriod'
 import { useToday } from '@/store/today'
 
 function WorkerDuesCard({ day, ranked, workers }: DuesCharts): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const { navigate } = useNavigation()
   const { largest, others } = ranked
   const caption = t('reports.dues.on', { day: dayLabel(t, day) })
@@ -92,7 +92,7 @@ function WorkerDuesCard({ day, ranked, workers }: DuesCharts): ReactElement {
 }
 
 function MonthEndsCard({ monthEnds }: DuesCharts): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const owed = monthEnds.map((end) => end.owedPaise)
   const hasDues = owed.some((amount) => amount > 0)
   const hasAdvances = monthEnds.some((end) => end.advancesPaise > 0)

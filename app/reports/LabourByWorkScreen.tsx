@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 
 import type { RouteProps } from '@/app/routes'
 import { FarmFilter } from '@/components/FarmFilter'
@@ -13,6 +12,7 @@ import { Txt } from '@/components/ui/Txt'
 import type { LabourReport } from '@/domain/labourReport'
 import { formatMoney } from '@/domain/money'
 import { formatQuantity } from '@/domain/numbers'
+import { useTranslate } from '@/hooks/useLanguage'
 import { useQuery } from '@/hooks/useQuery'
 import { daysLabel, workLabelOf, type Directory } from '@/i18n/labels'
 import { readDirectory } from '@/services/directory'
@@ -20,7 +20,7 @@ import { readLabourReport } from '@/services/labourReport'
 import { setReportPeriod, useReportPeriod } from '@/store/reportPeriod'
 
 function Figures({ report, directory }: { report: LabourReport; directory: Directory }): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   return (
     <>
       <LeadCard>
@@ -69,7 +69,7 @@ function Figures({ report, directory }: { report: LabourReport; directory: Direc
 }
 
 export function LabourByWorkScreen({ navigation }: RouteProps<'LabourByWork'>): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const period = useReportPeriod()
   const [farmId, setFarmId] = useState<string | null>(null)
   const directory = useQuery(readDirectory)

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import { ChartCard } from '@/components/charts/ChartCard'
@@ -16,6 +15,7 @@ import { yearOf } from '@/domain/days'
 import { formatMoneyShort } from '@/domain/money'
 import type { Totals } from '@/domain/totals'
 import type { ExpenseShare } from '@/domain/trends'
+import { useTranslate } from '@/hooks/useLanguage'
 import { shortMonthLabel } from '@/i18n/dates'
 import { joined } from '@/i18n/labels'
 import { percentLabel } from '@/i18n/shortFigures'
@@ -27,7 +27,7 @@ const cellsOf = (totals: Totals, name: string): TableRow['cells'] => [
 ]
 
 export function TrendCard({ totals, trend: { by, steps } }: MoneyCharts): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const title = t(`reports.trend.${by}`)
   if (steps.length === 0) return <ChartCard testID="trend" title={title} caption={t('reports.trend.empty')} />
 
@@ -58,7 +58,7 @@ export function TrendCard({ totals, trend: { by, steps } }: MoneyCharts): ReactE
 }
 
 function ShareLine({ category, amountPaise, share, index }: ExpenseShare & { index: number }): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const name = category === 'wages' ? t('common.wagesPaid') : t(`categories.${category}`)
   return (
     <View accessible testID={`share-${category}`} style={styles.share}>
@@ -78,7 +78,7 @@ function ShareLine({ category, amountPaise, share, index }: ExpenseShare & { ind
 }
 
 export function SharesCard({ totals, shares }: MoneyCharts): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const title = t('reports.shares.title')
   if (shares.length === 0) return <ChartCard testID="shares" title={title} caption={t('reports.shares.empty')} />
 

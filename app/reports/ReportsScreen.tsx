@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
 import { useMemo, type ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 
 import { DuesCards } from '@/app/reports/DuesCards'
 import { SharesCard, TrendCard } from '@/app/reports/MoneyCards'
@@ -8,13 +7,14 @@ import { PeriodPicker } from '@/components/PeriodPicker'
 import { List } from '@/components/ui/List'
 import { Screen } from '@/components/ui/Screen'
 import { Shortcuts } from '@/components/ui/Shortcuts'
+import { useTranslate } from '@/hooks/useLanguage'
 import { useQuery } from '@/hooks/useQuery'
 import { readMoneyCharts } from '@/services/charts'
 import { setReportPeriod, useReportPeriod } from '@/store/reportPeriod'
 import { useToday } from '@/store/today'
 
 function ReportLinks(): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const { navigate } = useNavigation()
   return (
     <Shortcuts
@@ -32,7 +32,7 @@ function ReportLinks(): ReactElement {
 const renderCard = ({ item }: { item: ReactElement }): ReactElement => item
 
 export function ReportsScreen(): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const today = useToday()
   const period = useReportPeriod()
   const money = useQuery(readMoneyCharts, period, today)

@@ -1,13 +1,13 @@
 import { usePreventRemove } from '@react-navigation/native'
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 
 import type { RouteProps } from '@/app/routes'
 import { EraseButton, EraseWarning, useErase } from '@/app/settings/erase'
 import { Screen } from '@/components/ui/Screen'
+import { useTranslate } from '@/hooks/useLanguage'
 
 export function EraseScreen({ navigation }: RouteProps<'Erase'>): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const erase = useErase()
   const erasing = erase.stage === 'erasing'
   const backUp = { label: t('backup.makeFirst'), onPress: () => navigation.navigate('Backup') }

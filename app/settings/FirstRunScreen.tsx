@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 
 import { isWorking, RestoreBody, RestoreButton } from '@/app/backup/RestoreSteps'
@@ -18,7 +17,7 @@ import { Txt } from '@/components/ui/Txt'
 import { colors, radii, shadows, sizes, space, tones } from '@/constants/tokens'
 import { LANGUAGES, type Language } from '@/domain/choices'
 import { useBackButton } from '@/hooks/useBackButton'
-import { useLanguage } from '@/hooks/useLanguage'
+import { useLanguage, useTranslate } from '@/hooks/useLanguage'
 import { LANGUAGE_NAMES, translator } from '@/i18n/translator'
 
 const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }))
@@ -56,7 +55,7 @@ function LanguageButton({ language }: { language: Language }): ReactElement {
 }
 
 function FirstRestore({ restore }: { restore: Restore }): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const language = useLanguage()
   useBackButton(() => !isWorking(restore) && restore.cancel())
   const footer = !isWorking(restore) && (
@@ -77,7 +76,7 @@ function FirstRestore({ restore }: { restore: Restore }): ReactElement {
 }
 
 export function FirstRunScreen(): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const [restored, setRestored] = useState(false)
   const restore = useRestore('file', () => setRestored(true))
 

@@ -1,5 +1,4 @@
 import type { ReactElement, ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 
 import { chooseLanguage } from '@/app/language'
 import { useLock } from '@/app/lock/lock'
@@ -10,7 +9,7 @@ import { Row, RowGroup } from '@/components/ui/Row'
 import { Screen } from '@/components/ui/Screen'
 import { Txt } from '@/components/ui/Txt'
 import { LANGUAGES } from '@/domain/choices'
-import { useLanguage } from '@/hooks/useLanguage'
+import { useLanguage, useTranslate } from '@/hooks/useLanguage'
 import { useQuery } from '@/hooks/useQuery'
 import { lastBackupLabel, momentLabel } from '@/i18n/backupLabels'
 import { LANGUAGE_NAMES } from '@/i18n/translator'
@@ -30,7 +29,7 @@ function Group({ title, children }: { title: string; children: ReactNode }): Rea
 }
 
 export function SettingsScreen({ navigation }: RouteProps<'Settings'>): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const language = useLanguage()
   const { hasPin } = useLock()
   const today = useToday()

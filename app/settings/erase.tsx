@@ -1,5 +1,4 @@
 import { useRef, useState, type ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { Keyboard } from 'react-native'
 
 import { forgetLanguage } from '@/app/language'
@@ -12,6 +11,7 @@ import { clearExportFiles } from '@/device/exportFiles'
 import { LANGUAGES } from '@/domain/choices'
 import { nameKey } from '@/domain/names'
 import { useBook } from '@/hooks/useBook'
+import { useTranslate } from '@/hooks/useLanguage'
 import { translator } from '@/i18n/translator'
 import { eraseEverything } from '@/services/erase'
 import { startNewEdition } from '@/store/edition'
@@ -58,7 +58,7 @@ export function useErase(): Erase {
 }
 
 export function EraseWarning({ erase, actions }: { erase: Erase; actions?: readonly Action[] }): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   return (
     <>
       <Notice
@@ -80,7 +80,7 @@ export function EraseWarning({ erase, actions }: { erase: Erase; actions?: reado
 }
 
 export function EraseButton({ erase: { typed, stage, run } }: { erase: Erase }): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const unconfirmed = stage === 'unconfirmed' && !confirms(typed)
   return (
     <>

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 
 import type { RouteProps } from '@/app/routes'
 import { DayField } from '@/components/forms/DayField'
@@ -26,6 +25,7 @@ import {
 import type { EarlierRate } from '@/domain/records'
 import { balanceAs, type WorkerFile } from '@/domain/workerEdits'
 import { useForm } from '@/hooks/useForm'
+import { useTranslate } from '@/hooks/useLanguage'
 import { useQueryOnce } from '@/hooks/useQuery'
 import { dayLabel } from '@/i18n/dates'
 import { rateLabel } from '@/i18n/workerLabels'
@@ -34,7 +34,7 @@ import { present } from '@/store/overlays'
 import { useToday } from '@/store/today'
 
 function RateForm({ file, rate }: { file: WorkerFile; rate: DatedRate }): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const today = useToday()
   const { worker } = file
   const { lastDay } = rate
@@ -96,7 +96,7 @@ function RateForm({ file, rate }: { file: WorkerFile; rate: DatedRate }): ReactE
 }
 
 export function EarlierRateScreen({ route }: RouteProps<'EarlierRateForm'>): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const today = useToday()
   const { workerId, lastDay } = route.params
   const [openedOn] = useState(today)

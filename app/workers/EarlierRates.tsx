@@ -1,17 +1,17 @@
 import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 
 import { Heading } from '@/components/ui/Heading'
 import { Row, RowGroup } from '@/components/ui/Row'
 import { datedRates, isAway } from '@/domain/rates'
 import type { Worker } from '@/domain/records'
+import { useTranslate } from '@/hooks/useLanguage'
 import { rateDatesLabel, rateLabel } from '@/i18n/workerLabels'
 import { useToday } from '@/store/today'
 
 /** Newest first. Each opens to be corrected or removed. */
 export function EarlierRates({ worker }: { worker: Worker }): ReactElement | null {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const navigation = useNavigation()
   const rates = datedRates(worker, useToday()).reverse()
   if (rates.length === 0) return null

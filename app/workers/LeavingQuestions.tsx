@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 
 import { DayField } from '@/components/forms/DayField'
 import { SwitchField } from '@/components/forms/SwitchField'
@@ -9,6 +8,7 @@ import { BalanceAfter } from '@/components/workers/BalanceFact'
 import type { Day } from '@/domain/days'
 import { afterComingBack, afterLeaving, offeredLastDay, timeAway } from '@/domain/rates'
 import { balanceAs, type WorkerFile } from '@/domain/workerEdits'
+import { useTranslate } from '@/hooks/useLanguage'
 import { rangeLabel } from '@/i18n/dates'
 import { useToday } from '@/store/today'
 
@@ -18,7 +18,7 @@ interface DayQuestionProps {
 }
 
 export function LastDayQuestion({ file, close }: DayQuestionProps): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const today = useToday()
   const { worker } = file
   const [day, setDay] = useState(offeredLastDay(worker, today))
@@ -44,7 +44,7 @@ export function LastDayQuestion({ file, close }: DayQuestionProps): ReactElement
 /** For an annual worker, whose salary starts again on the day given. */
 export function ComingBackQuestion(props: DayQuestionProps & { showsBalance: boolean }): ReactElement {
   const { file, showsBalance, close } = props
-  const { t } = useTranslation()
+  const t = useTranslate()
   const today = useToday()
   const { worker } = file
   const [picked, setPicked] = useState(today)

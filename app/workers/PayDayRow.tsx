@@ -1,5 +1,4 @@
 import { memo, type ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import { Tick } from '@/app/workers/Tick'
@@ -20,6 +19,7 @@ import { yearOf, type Day } from '@/domain/days'
 import { formatMoney, unsigned } from '@/domain/money'
 import type { LineChange, Owed, ReadLine } from '@/domain/payDay'
 import { hasLeft } from '@/domain/roster'
+import { useTranslate } from '@/hooks/useLanguage'
 import { dayLabel, shortDayLabel } from '@/i18n/dates'
 import { daysLabel, joined } from '@/i18n/labels'
 import type { Translate } from '@/i18n/translator'
@@ -45,7 +45,7 @@ function sinceLabel(t: Translate, { worker, lastPaidOn, daysWorked }: Owed, toda
 
 /** What is wrong with the amount, or else how it was understood and what it leaves. Nothing for a payment in full. */
 function Outcome({ owed, read }: Pick<PayDayRowProps, 'owed' | 'read'>): ReactElement | null {
-  const { t } = useTranslation()
+  const t = useTranslate()
   if (read.problem) {
     return (
       <Txt variant="label" ink="red" role="alert">
@@ -65,7 +65,7 @@ function Outcome({ owed, read }: Pick<PayDayRowProps, 'owed' | 'read'>): ReactEl
 }
 
 export const PayDayRow = memo(function PayDayRow({ owed, read, mark, onChange }: PayDayRowProps): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const { line } = read
   const { worker, balancePaise } = owed
   const today = useToday()

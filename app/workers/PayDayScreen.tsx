@@ -1,5 +1,4 @@
 import { useCallback, useMemo, useRef, useState, type ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import type { FlatList } from 'react-native'
 
 import { PayDayRow } from '@/app/workers/PayDayRow'
@@ -31,6 +30,7 @@ import {
 } from '@/domain/payDay'
 import { overpaymentsOf, totalPaid, type Overpayment } from '@/domain/payments'
 import { useForm } from '@/hooks/useForm'
+import { useTranslate } from '@/hooks/useLanguage'
 import { useQueryOnce } from '@/hooks/useQuery'
 import { namesakeMark, workerLabel } from '@/i18n/workerLabels'
 import { readPayDay, type PayDay } from '@/services/payDay'
@@ -44,7 +44,7 @@ interface Values {
 }
 
 function PayDaySheet({ owed, everyone }: PayDay): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const today = useToday()
   const list = useRef<FlatList<Owed>>(null)
   const [offered] = useState(() => owed.map((account) => offeredLine(account, newId())))
@@ -142,7 +142,7 @@ function PayDaySheet({ owed, everyone }: PayDay): ReactElement {
 }
 
 export function PayDayScreen(): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   // Midnight must not empty a sheet that is being filled in.
   const [openedOn] = useState(currentDay)
   const payDay = useQueryOnce(readPayDay, openedOn)

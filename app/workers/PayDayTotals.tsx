@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import { MODE_LOOKS } from '@/components/looks'
@@ -12,12 +11,13 @@ import { paidByMode } from '@/domain/ledger'
 import { formatMoneyShort } from '@/domain/money'
 import { totalPaid } from '@/domain/payments'
 import type { WorkerPayment } from '@/domain/records'
+import { useTranslate } from '@/hooks/useLanguage'
 import { nearDayLabel } from '@/i18n/dates'
 import { useToday } from '@/store/today'
 
 /** How much cash to carry and how much to send by each app, in as few lines as will hold it. */
 export function ModeTotals({ payments }: { payments: readonly WorkerPayment[] }): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   return (
     <View testID="mode-totals" style={styles.totals}>
       {paidByMode(payments).map(({ mode, paidPaise }) => (
@@ -36,7 +36,7 @@ interface PayDayQuestionProps {
 }
 
 export function PayDayQuestion({ payments, date, close }: PayDayQuestionProps): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const today = useToday()
   return (
     <Question

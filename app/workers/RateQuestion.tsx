@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import { Tick } from '@/app/workers/Tick'
@@ -16,6 +15,7 @@ import { reachesEarlierRates } from '@/domain/rates'
 import type { Worker } from '@/domain/records'
 import { currentRate } from '@/domain/wages'
 import { balanceAs, type WorkerFile } from '@/domain/workerEdits'
+import { useTranslate } from '@/hooks/useLanguage'
 import { useToday } from '@/store/today'
 
 interface MeaningProps {
@@ -53,7 +53,7 @@ interface RateQuestionProps {
 
 /** Asks whether a changed rate is a correction or a new rate. Neither is chosen for the farmer. */
 export function RateQuestion({ file, typed, edit, close }: RateQuestionProps): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const today = useToday()
   const [meaning, setMeaning] = useState<'correction' | 'newRate' | null>(null)
   const [day, setDay] = useState(today)

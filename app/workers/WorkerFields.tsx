@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 
 import type { WorkerForm } from '@/app/workers/useWorkerForm'
 import { DayField } from '@/components/forms/DayField'
@@ -15,6 +14,7 @@ import type { Worker } from '@/domain/records'
 import { hasLeft, workersNamed } from '@/domain/roster'
 import { currentRate } from '@/domain/wages'
 import { isKindLocked } from '@/domain/workerEdits'
+import { useTranslate } from '@/hooks/useLanguage'
 import { joined } from '@/i18n/labels'
 import { ownMark, rateLabel } from '@/i18n/workerLabels'
 import type { WorkerFormFacts } from '@/services/workers'
@@ -23,7 +23,7 @@ import { useToday } from '@/store/today'
 const NAMESAKES_SHOWN = 3
 
 function NamesakeNotice({ namesakes }: { namesakes: readonly Worker[] }): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const today = useToday()
   const lines = namesakes.slice(-NAMESAKES_SHOWN).map((worker) => {
     const pay = rateLabel(t, worker.kind, currentRate(worker))
@@ -33,7 +33,7 @@ function NamesakeNotice({ namesakes }: { namesakes: readonly Worker[] }): ReactE
 }
 
 function OpeningFields({ form }: { form: WorkerForm }): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   return (
     <>
       <AmountField optional {...form.field('openingPaise')} />
@@ -60,7 +60,7 @@ const noteLeads = (props: FieldsProps): boolean =>
   props.form.values.kind === 'contract' || namesakesIn(props).length > 0
 
 function NoteField({ form }: { form: WorkerForm }): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const hint = t(form.values.kind === 'contract' ? 'workers.contractNoteHint' : 'workers.noteHint')
   return <TextField optional multiline hint={hint} {...form.field('note')} />
 }
@@ -68,7 +68,7 @@ function NoteField({ form }: { form: WorkerForm }): ReactElement {
 /** All that a daily labourer needs. */
 export function MainFields(props: FieldsProps): ReactElement {
   const { form, file, directory } = props
-  const { t } = useTranslation()
+  const t = useTranslate()
   const { kind } = form.values
   const today = useToday()
   const namesakes = namesakesIn(props)
@@ -95,7 +95,7 @@ export function MainFields(props: FieldsProps): ReactElement {
 
 export function OtherFields(props: FieldsProps): ReactElement {
   const { form, file } = props
-  const { t } = useTranslation()
+  const t = useTranslate()
   const { kind } = form.values
   return (
     <Card>

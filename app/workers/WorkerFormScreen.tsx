@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 
 import type { RouteProps } from '@/app/routes'
 import { EarlierRates } from '@/app/workers/EarlierRates'
@@ -15,6 +14,7 @@ import type { Day } from '@/domain/days'
 import { parseWorkerForm } from '@/domain/parse/workerForm'
 import { hasLeft } from '@/domain/roster'
 import { movedBalance, type WorkerFile } from '@/domain/workerEdits'
+import { useTranslate } from '@/hooks/useLanguage'
 import { useQuery } from '@/hooks/useQuery'
 import { dayLabel } from '@/i18n/dates'
 import { addWorker, readWorkerForm, type WorkerFormFacts } from '@/services/workers'
@@ -28,7 +28,7 @@ function MovedBalance({ form, file }: { form: WorkerForm; file: WorkerFile | nul
 }
 
 function NewWorker({ startDate, ...facts }: WorkerFormFacts & { startDate: Day }): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const form = useWorkerForm(() => newWorker(facts.everyone, startDate))
   const save = (): Promise<void> =>
     form.submit(async (entry, book) => {
@@ -47,7 +47,7 @@ function NewWorker({ startDate, ...facts }: WorkerFormFacts & { startDate: Day }
 function SavedWorker(facts: WorkerFormFacts & { file: WorkerFile }): ReactElement {
   const { file } = facts
   const { worker } = file
-  const { t } = useTranslation()
+  const t = useTranslate()
   const left = hasLeft(worker, useToday())
   const form = useWorkerForm(() => worker)
   const { save, leave, comeBack, remove } = useWorkerActions(form, file)
@@ -71,7 +71,7 @@ function SavedWorker(facts: WorkerFormFacts & { file: WorkerFile }): ReactElemen
 }
 
 export function WorkerFormScreen({ route }: RouteProps<'WorkerForm'>): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const today = useToday()
   const { id = null, startDate = today } = route.params ?? {}
   // Live, because an earlier rate can be corrected on top of this screen.

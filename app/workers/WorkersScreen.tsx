@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
 import { useCallback, useMemo, type ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 
 import { WorkersSummary } from '@/app/workers/WorkersSummary'
 import { Button } from '@/components/ui/Button'
@@ -11,13 +10,14 @@ import { Screen, type ScreenProps } from '@/components/ui/Screen'
 import { SearchBox } from '@/components/ui/SearchBox'
 import { WorkerRow } from '@/components/workers/WorkerRow'
 import { filterAccounts, WORKER_FILTERS } from '@/domain/roster'
+import { useTranslate } from '@/hooks/useLanguage'
 import { useQuery } from '@/hooks/useQuery'
 import { readRoster, type Roster } from '@/services/roster'
 import { useToday } from '@/store/today'
 import { showAllWorkers, useWorkerList } from '@/store/workerList'
 
 function WorkerList({ accounts, everyone }: Roster): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const navigation = useNavigation()
   const today = useToday()
   const { filter, search } = useWorkerList()
@@ -69,7 +69,7 @@ function WorkerList({ accounts, everyone }: Roster): ReactElement {
 }
 
 export function WorkersScreen(): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const navigation = useNavigation()
   const roster = useQuery(readRoster, useToday())
   const searching = useWorkerList(({ search }) => search !== null)

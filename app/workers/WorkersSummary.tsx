@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import { LeadCard, LeadFigure } from '@/components/ui/Card'
@@ -9,10 +8,11 @@ import { Txt } from '@/components/ui/Txt'
 import { colors, radii, space } from '@/constants/tokens'
 import { totalDues, type WorkerAccount } from '@/domain/accounts'
 import { formatMoneyShort } from '@/domain/money'
+import { useTranslate } from '@/hooks/useLanguage'
 
 /** The dues and the three shortcuts, kept low so that workers show beneath them on a small phone. */
 export function WorkersSummary({ accounts }: { accounts: readonly WorkerAccount[] }): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const { navigate } = useNavigation()
   const { owedPaise, advancesPaise } = totalDues(accounts)
   return (

@@ -1,5 +1,4 @@
 import { StackActions, useNavigation } from '@react-navigation/native'
-import { useTranslation } from 'react-i18next'
 
 import { ComingBackQuestion, LastDayQuestion } from '@/app/workers/LeavingQuestions'
 import { RateQuestion } from '@/app/workers/RateQuestion'
@@ -22,6 +21,7 @@ import {
   returnNeedsAsking,
   type WorkerFile,
 } from '@/domain/workerEdits'
+import { useTranslate } from '@/hooks/useLanguage'
 import { changeWorker, deleteWorker } from '@/services/workers'
 import { present } from '@/store/overlays'
 import { currentDay } from '@/store/today'
@@ -30,7 +30,7 @@ type Intent = 'save' | 'leave' | 'comeBack'
 
 /** What can be done to a saved worker. Leaving and coming back save the form's edits too, so none is lost. */
 export function useWorkerActions(form: WorkerForm, file: WorkerFile): Record<Intent | 'remove', () => Promise<void>> {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const navigation = useNavigation()
   const { id, name } = file.worker
 

@@ -1,5 +1,4 @@
 import findLast from 'lodash/findLast'
-import { useTranslation } from 'react-i18next'
 
 import { newId } from '@/device/crypto'
 import type { Day } from '@/domain/days'
@@ -7,6 +6,7 @@ import { amountText } from '@/domain/money'
 import { parseWorkerForm, type WorkerEntry, type WorkerValues } from '@/domain/parse/workerForm'
 import { NO_PLACE, type Worker } from '@/domain/records'
 import { useForm, type Form } from '@/hooks/useForm'
+import { useTranslate } from '@/hooks/useLanguage'
 
 export type WorkerForm = Form<WorkerValues, WorkerEntry>
 
@@ -29,7 +29,7 @@ export function newWorker(everyone: readonly Worker[], startDate: Day): Worker {
 }
 
 export function useWorkerForm(start: () => Worker): WorkerForm {
-  const { t } = useTranslation()
+  const t = useTranslate()
   return useForm<WorkerValues, WorkerEntry>({
     initial: () => {
       const worker = start()

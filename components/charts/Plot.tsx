@@ -1,5 +1,4 @@
 import { useState, type ReactElement, type ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import { Picture } from '@/components/charts/Picture'
@@ -7,6 +6,7 @@ import { Txt } from '@/components/ui/Txt'
 import { chartSizes, colors, signWidths, sizes, space, type Tone } from '@/constants/tokens'
 import { textScale } from '@/device/textScale'
 import { axisFor } from '@/domain/axis'
+import { useTranslate } from '@/hooks/useLanguage'
 import { shortMoneyLabel, shortNumberLabel } from '@/i18n/shortFigures'
 
 export interface Series {
@@ -78,7 +78,7 @@ function FootLabels({ labels, slot }: { labels: readonly string[]; slot: number 
 /** The axes and rules of a line or bar chart, as wide as the room that it has. */
 export function Plot(props: ChartProps & { draw: (drawing: Drawing) => ReactNode }): ReactElement {
   const { labels, series, plain, draw } = props
-  const { t } = useTranslation()
+  const t = useTranslate()
   const [width, setWidth] = useState(0)
   const values = series.flatMap((one) => one.values)
   const { ticks, place } = axisFor(values, plain ? 1 : 100)

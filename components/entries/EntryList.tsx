@@ -1,5 +1,4 @@
 import { useMemo, type ReactElement, type ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 
 import { EntryRow } from '@/components/entries/EntryRow'
@@ -11,6 +10,7 @@ import type { Day } from '@/domain/days'
 import { underDays, type EntryFilter } from '@/domain/entries'
 import type { Transaction } from '@/domain/records'
 import { useEntries } from '@/hooks/useEntries'
+import { useTranslate } from '@/hooks/useLanguage'
 import { useQuery } from '@/hooks/useQuery'
 import { nearDayLabel } from '@/i18n/dates'
 import { linkLabel } from '@/i18n/labels'
@@ -29,7 +29,7 @@ const keyOf = (item: Day | Transaction): string => (typeof item === 'string' ? `
 
 /** Entries under their days, newest first, loaded as they are scrolled to. Give the `Screen` `scroll={false}`. */
 export function EntryList({ among, header, empty }: EntryListProps): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const today = useToday()
   const directory = useQuery(readDirectory)
   const { entries, loadMore } = useEntries(among)

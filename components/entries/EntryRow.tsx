@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
 import { memo, type ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 
 import { CATEGORY_LOOKS, KIND_TONES } from '@/components/looks'
 import { sameData } from '@/components/sameData'
@@ -9,6 +8,7 @@ import { Txt } from '@/components/ui/Txt'
 import { signedAmount } from '@/domain/entries'
 import { formatMoney } from '@/domain/money'
 import type { Transaction } from '@/domain/records'
+import { useTranslate } from '@/hooks/useLanguage'
 import { joined, quantityLabel } from '@/i18n/labels'
 
 interface EntryRowProps {
@@ -27,7 +27,7 @@ function opening(note: string): string {
 
 /** Opens the entry. The sign says income or expense without the colour. */
 export const EntryRow = memo(function EntryRow({ entry, context }: EntryRowProps): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const navigation = useNavigation()
   const { id, kind, category, quantity, unit, note } = entry
   const measure = quantity !== null && quantityLabel(t, quantity, unit)

@@ -1,6 +1,5 @@
 import partition from 'lodash/partition'
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 
 import { SPECIES_LOOKS } from '@/components/looks'
 import { fullPlaceLabel, placeOptions } from '@/components/PlaceSelector'
@@ -11,6 +10,7 @@ import { SPECIES, type Species } from '@/domain/choices'
 import { animalLink, placeLink, speciesLink } from '@/domain/links'
 import { formatQuantity } from '@/domain/numbers'
 import type { Animal, Link, Place } from '@/domain/records'
+import { useTranslate } from '@/hooks/useLanguage'
 import { animalLabel, joined, linkLabel, type Directory } from '@/i18n/labels'
 import type { Translate } from '@/i18n/translator'
 
@@ -56,7 +56,7 @@ interface LinkSelectorProps {
 
 /** What an entry is for: no farm, a farm and its crop, an animal, or a whole species. */
 export function LinkSelector({ directory, value, onChange }: LinkSelectorProps): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const label = t('money.link')
   async function choose(): Promise<void> {
     const picked = await pick({ title: label, options: linkOptions(t, directory, value) })

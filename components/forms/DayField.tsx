@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import { Field } from '@/components/forms/Field'
@@ -8,6 +7,7 @@ import { DayPicker } from '@/components/ui/DayPicker'
 import { space } from '@/constants/tokens'
 import type { Day } from '@/domain/days'
 import type { FieldProps } from '@/hooks/useForm'
+import { useTranslate } from '@/hooks/useLanguage'
 import { nearDayLabel } from '@/i18n/dates'
 import { useToday } from '@/store/today'
 
@@ -21,7 +21,7 @@ interface DayFieldProps extends Omit<FieldProps<Day | null>, 'onChange'> {
 }
 
 export function DayField({ label, value, onChange, onClear, latest, problem, hint }: DayFieldProps): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const today = useToday()
   const shown = value ? nearDayLabel(t, value, today) : t('common.notSet')
   return (

@@ -1,5 +1,4 @@
 import type { ReactElement, ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import { Chips, type Option } from '@/components/ui/Chips'
@@ -7,6 +6,7 @@ import { Txt } from '@/components/ui/Txt'
 import { space } from '@/constants/tokens'
 import type { Problem } from '@/domain/parse/parser'
 import type { FieldProps } from '@/hooks/useForm'
+import { useTranslate } from '@/hooks/useLanguage'
 
 interface FrameProps {
   /** Left out for a control that shows its own. */
@@ -20,7 +20,7 @@ interface FrameProps {
 
 /** A label above a control, and its message below. */
 export function Field({ label, optional, problem, hint, children }: FrameProps): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   return (
     <View style={styles.field}>
       {label ? (

@@ -1,6 +1,5 @@
 import { useNavigation, usePreventRemove, useRoute } from '@react-navigation/native'
 import { memo, type ReactElement, type ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 
 import { confirmDiscard, draftTitle, useDraftCaption } from '@/components/forms/drafts'
 import { confirm } from '@/components/ui/ask'
@@ -10,6 +9,7 @@ import { Notice } from '@/components/ui/Notice'
 import { Screen, type ScreenProps } from '@/components/ui/Screen'
 import { Txt } from '@/components/ui/Txt'
 import type { FormState } from '@/hooks/useForm'
+import { useTranslate } from '@/hooks/useLanguage'
 import { useSteady } from '@/hooks/useSteady'
 import type { Translate } from '@/i18n/translator'
 
@@ -26,7 +26,7 @@ function confirmLeaving(t: Translate): Promise<boolean> {
 type FilledForm = FormState & { values: object }
 
 function FoundDraft({ form }: { form: FilledForm }): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const { params } = useRoute()
   const caption = useDraftCaption(params, form.values)
 
@@ -63,7 +63,7 @@ interface FormScreenProps extends Omit<ScreenProps, 'footer' | 'tab' | 'add'> {
 /** A screen with Save pinned above the keyboard. It says what stops a save, and asks before unsaved typing is left. */
 export function FormScreen(props: FormScreenProps): ReactElement {
   const { form, onSave, saveLabel, summary, children, ...screen } = props
-  const { t } = useTranslation()
+  const t = useTranslate()
   const navigation = useNavigation()
   const save = useSteady(onSave)
 
@@ -96,6 +96,6 @@ export function FormScreen(props: FormScreenProps): ReactElement {
 
 /** Stands in for a screen whose record is still loading (`undefined`) or is no longer there (`null`). */
 export function PendingScreen({ record, ...screen }: ScreenProps & { record: null | undefined }): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   return <Screen {...screen}>{record === null && <EmptyState icon="info" title={t('common.gone')} />}</Screen>
 }

@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next'
-
 import { confirm } from '@/components/ui/ask'
 import type { Day } from '@/domain/days'
 import { editedRecord } from '@/hooks/useDraft'
+import { useTranslate } from '@/hooks/useLanguage'
 import { useQuery } from '@/hooks/useQuery'
 import { dayLabel } from '@/i18n/dates'
 import { animalLabel, joined } from '@/i18n/labels'
@@ -13,7 +12,7 @@ import { readWorkers } from '@/services/workers'
 
 /** Whose a draft is and which day it is for, as far as its screen's params and its values say. */
 export function useDraftCaption(params: object | null | undefined, values: object): string {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const { workerId, date }: { workerId?: string; date?: Day | null } = { ...params, ...values }
   const everyone = useQuery(readWorkers) ?? []
   const worker = everyone.find(({ id }) => id === workerId)

@@ -1,7 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs'
 import { LinearGradient } from 'expo-linear-gradient'
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import { Icon } from '@/components/ui/Icon'
@@ -9,6 +8,7 @@ import type { IconName } from '@/components/ui/icons'
 import { Touch } from '@/components/ui/Touch'
 import { Txt } from '@/components/ui/Txt'
 import { colors, gradients, radii, shadows, sizes, space } from '@/constants/tokens'
+import { useTranslate } from '@/hooks/useLanguage'
 
 const TAB_ICONS = {
   Home: 'home',
@@ -22,7 +22,7 @@ export type TabName = keyof typeof TAB_ICONS
 
 /** The floating capsule that holds the tabs. */
 export function Dock({ state, navigation, insets }: BottomTabBarProps): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   return (
     <>
       <View style={[styles.ground, { height: insets.bottom + space.sm + sizes.dock / 2 }]} />

@@ -1,6 +1,5 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker'
 import { useState, type ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { AppState, Keyboard, Platform } from 'react-native'
 
 import { Button } from '@/components/ui/Button'
@@ -8,6 +7,7 @@ import type { DayPickerProps } from '@/components/ui/dayPicking'
 import { Dialog } from '@/components/ui/Dialog'
 import { Selector } from '@/components/ui/Selector'
 import { dayAt, FIRST_DAY, noonOf, type Day } from '@/domain/days'
+import { useLanguage, useTranslate } from '@/hooks/useLanguage'
 import { present } from '@/store/overlays'
 
 const calendarOf = ({ day, latest }: DayPickerProps): { value: Date; minimumDate: Date; maximumDate: Date } => ({
@@ -17,7 +17,8 @@ const calendarOf = ({ day, latest }: DayPickerProps): { value: Date; minimumDate
 })
 
 function IosCalendar({ close, ...picker }: DayPickerProps & { close: (day: Day | null) => void }): ReactElement {
-  const { t, i18n } = useTranslation()
+  const t = useTranslate()
+  const language = useLanguage()
   const [day, setDay] = useState(picker.day)
   return (
     <Dialog title={picker.face.label} onDismiss={() => close(null)}>
@@ -25,7 +26,7 @@ function IosCalendar({ close, ...picker }: DayPickerProps & { close: (day: Day |
         {...calendarOf({ ...picker, day })}
         display="spinner"
         themeVariant="light"
-        locale={`${i18n.language}_IN@numbers=latn`}
+        locale={`${language}_IN@numbers=latn`}
         onValueChange={(_, moment) => setDay(dayAt(moment))}
       />
       <Button label={t('common.ok')} onPress={() => close(day)} />
@@ -35,7 +36,7 @@ function IosCalendar({ close, ...picker }: DayPickerProps & { close: (day: Day |
 }
 
 export function DayPicker(picker: DayPickerProps): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
 
   async function open(): Promise<void> {
     if (Platform.OS === 'android') {

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 
 import type { IconName } from '@/components/ui/icons'
 import { pick } from '@/components/ui/pick'
 import type { PickerOption } from '@/components/ui/PickerSheet'
 import { Selector } from '@/components/ui/Selector'
+import { useTranslate } from '@/hooks/useLanguage'
 
 interface ListSelectorProps<Value> {
   label: string
@@ -16,7 +16,7 @@ interface ListSelectorProps<Value> {
 
 /** A selector that opens a sheet of its options. */
 export function ListSelector<Value>({ label, icon, options, value, onChange }: ListSelectorProps<Value>): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   async function choose(): Promise<void> {
     const picked = await pick({
       title: label,

@@ -1,7 +1,6 @@
 import BottomSheet, { BottomSheetFlatList } from '@gorhom/bottom-sheet'
 import sumBy from 'lodash/sumBy'
 import { useEffect, useRef, useState, type ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -17,6 +16,7 @@ import { SEARCH_FROM } from '@/constants/limits'
 import { colors, pickerSizes, radii, sizes, space, tones } from '@/constants/tokens'
 import { textScale } from '@/device/textScale'
 import { nameMatches } from '@/domain/names'
+import { useTranslate } from '@/hooks/useLanguage'
 
 export interface PickerOption<Value> extends Pick<RowProps, 'caption' | 'icon' | 'tone' | 'leading' | 'trailing'> {
   value: Value
@@ -36,7 +36,7 @@ export function PickerSheet<Value>(
   props: Picker<Value> & { close: (picked: { value: Value } | null) => void },
 ): ReactElement {
   const { title, options, close } = props
-  const { t } = useTranslation()
+  const t = useTranslate()
   const { top, bottom } = useSafeAreaInsets()
   const { height } = useWindowDimensions()
   const keyboard = useKeyboardHeight()

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 
 import { Button, type Action } from '@/components/ui/Button'
 import { Dialog } from '@/components/ui/Dialog'
+import { useTranslate } from '@/hooks/useLanguage'
 
 interface QuestionProps {
   title: string
@@ -16,7 +16,7 @@ interface QuestionProps {
 
 /** A dialog with figures or fields above its one answer. Show it with `present`. */
 export function Question({ title, message, answer, danger, onCancel, children }: QuestionProps): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   return (
     <Dialog title={title} message={message} onDismiss={onCancel}>
       {children}

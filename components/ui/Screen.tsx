@@ -1,6 +1,5 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native'
 import { useCallback, type ReactElement, type ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { ActivityIndicator, Platform, ScrollView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
@@ -11,6 +10,7 @@ import { AboveKeyboard } from '@/components/ui/keyboard'
 import { BottomRoom, contentStyle, useBottomRoom } from '@/components/ui/room'
 import { Txt } from '@/components/ui/Txt'
 import { colors, opacities, radii, shadows, sizes, space, tones, type Accent } from '@/constants/tokens'
+import { useTranslate } from '@/hooks/useLanguage'
 
 export interface ScreenProps {
   title: string
@@ -34,7 +34,7 @@ export interface ScreenProps {
 }
 
 function Header({ title, subtitle, titleControl, tab, actions }: ScreenProps): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const navigation = useNavigation()
   return (
     <View style={styles.header}>
@@ -57,7 +57,7 @@ function Header({ title, subtitle, titleControl, tab, actions }: ScreenProps): R
 }
 
 function Body({ scroll = true, children }: ScreenProps): ReactNode {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const paddingBottom = useBottomRoom()
   const { ink } = tones[useAccent()]
   if (!children) return <ActivityIndicator aria-label={t('common.loading')} color={ink} style={styles.fill} />

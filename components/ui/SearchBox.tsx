@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 
 import { Icon } from '@/components/ui/Icon'
 import { TextBox } from '@/components/ui/TextBox'
 import { MAX_NAME_LENGTH } from '@/constants/limits'
 import { colors } from '@/constants/tokens'
+import { useTranslate } from '@/hooks/useLanguage'
 
 interface SearchBoxProps {
   value: string
@@ -13,7 +13,7 @@ interface SearchBoxProps {
 }
 
 export function SearchBox({ value, onChange, autoFocus }: SearchBoxProps): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   return (
     <TextBox
       aria-label={t('common.search')}

@@ -1,5 +1,4 @@
 import { useEffect, useState, type ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { AccessibilityInfo, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import Toast from 'react-native-toast-message'
@@ -8,13 +7,14 @@ import { Icon } from '@/components/ui/Icon'
 import { Touch } from '@/components/ui/Touch'
 import { Txt } from '@/components/ui/Txt'
 import { colors, radii, shadows, sizes, space, tones } from '@/constants/tokens'
+import { useTranslate } from '@/hooks/useLanguage'
 import { useOverlays } from '@/store/overlays'
 import { dismissToast, useToasts, type ToastMessage } from '@/store/toasts'
 
 const SET_UP_AFTER_MS = 1000
 
 function Message({ toast }: { toast: ToastMessage }): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const { key, text, bad, undo } = toast
   useEffect(() => AccessibilityInfo.announceForAccessibility(text), [text])
   return (

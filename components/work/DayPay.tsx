@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 
 import { Money } from '@/components/Money'
 import { Fact } from '@/components/ui/Row'
@@ -8,6 +7,7 @@ import type { Day } from '@/domain/days'
 import { parseWage } from '@/domain/parse/work'
 import type { Worker } from '@/domain/records'
 import { dayPay } from '@/domain/wages'
+import { useTranslate } from '@/hooks/useLanguage'
 
 interface DayPayProps {
   worker: Worker
@@ -18,7 +18,7 @@ interface DayPayProps {
 }
 
 export function DayPay({ worker, date, status, wage }: DayPayProps): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const read = parseWage({ ratePaise: status === 'absent' ? '' : wage }, { from: 'form', today: date })
   return (
     <Fact label={t('attendance.sheet.pay')} testID="day-pay">

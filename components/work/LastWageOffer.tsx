@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 
 import { Tile } from '@/components/work/Tile'
 import { formatMoneyShort, type Paise } from '@/domain/money'
+import { useTranslate } from '@/hooks/useLanguage'
 import type { SheetFacts } from '@/services/attendance'
 
 interface LastWageOfferProps extends Pick<SheetFacts, 'lastWages'> {
@@ -13,7 +13,7 @@ interface LastWageOfferProps extends Pick<SheetFacts, 'lastWages'> {
 
 /** Offers the day's wage last used for this work, while none is set. */
 export function LastWageOffer({ lastWages, categoryId, hasWage, onUse }: LastWageOfferProps): ReactElement | null {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const wage = lastWages.find((last) => last.categoryId === categoryId)?.ratePaise
   if (!wage || hasWage) return null
   const label = t('attendance.sheet.useLastWage', { amount: formatMoneyShort(wage) })

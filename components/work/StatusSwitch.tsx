@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 
 import { Segments } from '@/components/ui/Chips'
 import type { Tone } from '@/constants/tokens'
 import { tapFeedback } from '@/device/haptics'
 import { ATTENDANCE_STATUSES, type AttendanceStatus } from '@/domain/choices'
+import { useTranslate } from '@/hooks/useLanguage'
 
 export const STATUS_TONES: Record<AttendanceStatus, Tone> = { present: 'teal', half: 'amber', absent: 'slate' }
 
@@ -16,7 +16,7 @@ interface StatusSwitchProps {
 }
 
 export function StatusSwitch({ label, value, onChange }: StatusSwitchProps): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const options = ATTENDANCE_STATUSES.map((status) => ({
     value: status,
     label: t(`statuses.${status}`),

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 
 import { Chip, Chips } from '@/components/ui/Chips'
 import { askWorkName } from '@/components/work/WorkNameDialog'
 import type { WorkCategory } from '@/domain/records'
+import { useTranslate } from '@/hooks/useLanguage'
 import { useQuery } from '@/hooks/useQuery'
 import { workLabel } from '@/i18n/labels'
 import { readWorkCategories } from '@/services/workCategories'
@@ -17,7 +17,7 @@ interface WorkChipsProps {
 
 /** The work categories and "New". An archived one shows only for the record that came with it. */
 export function WorkChips({ categories = [], value, onChange }: WorkChipsProps): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const [cameWith] = useState(value)
   const options = (useQuery(readWorkCategories) ?? categories)
     .filter(({ id, archived }) => !archived || id === cameWith)

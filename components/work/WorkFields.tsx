@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 
 import { Field } from '@/components/forms/Field'
 import { AmountField } from '@/components/forms/TextField'
@@ -12,6 +11,7 @@ import { amountText, formatMoneyShort } from '@/domain/money'
 import type { FormValues, Problems } from '@/domain/parse/parser'
 import type { Worker } from '@/domain/records'
 import { rateOn } from '@/domain/wages'
+import { useTranslate } from '@/hooks/useLanguage'
 import type { Directory } from '@/i18n/labels'
 import type { SheetFacts } from '@/services/attendance'
 
@@ -27,7 +27,7 @@ interface WorkFieldsProps extends Pick<SheetFacts, 'lastWages'> {
 /** One person's work, place and wage on one day. */
 export function WorkFields(props: WorkFieldsProps): ReactElement {
   const { worker, date, directory, lastWages, values, problems, onChange } = props
-  const { t } = useTranslation()
+  const t = useTranslate()
   return (
     <>
       <Field label={t('common.workCategory')} problem={problems.categoryId}>

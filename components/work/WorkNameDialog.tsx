@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 
 import { TextField } from '@/components/forms/TextField'
 import { Question } from '@/components/ui/Question'
@@ -9,7 +8,7 @@ import type { Problem } from '@/domain/parse/parser'
 import { parseWorkCategory } from '@/domain/parse/records'
 import type { WorkCategory } from '@/domain/records'
 import { useAction, type Done } from '@/hooks/useAction'
-import { useLanguage } from '@/hooks/useLanguage'
+import { useLanguage, useTranslate } from '@/hooks/useLanguage'
 import { workLabel } from '@/i18n/labels'
 import type { Book } from '@/services/book'
 import { addWorkCategory, renameWorkCategory } from '@/services/workCategories'
@@ -23,7 +22,7 @@ interface WorkNameDialogProps {
 }
 
 function WorkNameDialog({ category, close }: WorkNameDialogProps): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const language = useLanguage()
   const [name, setName] = useState(category ? workLabel(t, category) : '')
   const [problem, setProblem] = useState<Problem>()

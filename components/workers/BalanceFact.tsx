@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 
 import { STANDING_TONES } from '@/components/Money'
 import { Fact } from '@/components/ui/Row'
 import { Txt } from '@/components/ui/Txt'
 import { standingOf } from '@/domain/accounts'
 import type { Paise } from '@/domain/money'
+import { useTranslate } from '@/hooks/useLanguage'
 import { balanceLabel } from '@/i18n/ledgerLines'
 
 interface BalanceFactProps {
@@ -16,7 +16,7 @@ interface BalanceFactProps {
 
 /** A balance on one line, in words and colour. */
 export function BalanceFact({ label, balance, testID }: BalanceFactProps): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   return (
     <Fact label={label} testID={testID}>
       <Txt variant="amount" ink={STANDING_TONES[standingOf(balance)]} align="right">
@@ -28,6 +28,6 @@ export function BalanceFact({ label, balance, testID }: BalanceFactProps): React
 
 /** What a change would leave the balance at, shown before it is saved. */
 export function BalanceAfter({ balance, testID = 'balance-after' }: { balance: Paise; testID?: string }): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   return <BalanceFact label={t('ledger.after')} balance={balance} testID={testID} />
 }

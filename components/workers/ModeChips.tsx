@@ -1,6 +1,5 @@
 import chunk from 'lodash/chunk'
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import { Field } from '@/components/forms/Field'
@@ -9,6 +8,7 @@ import { Chip, type Option } from '@/components/ui/Chips'
 import { space } from '@/constants/tokens'
 import { PAYMENT_MODES, type PaymentMode } from '@/domain/choices'
 import type { FieldProps } from '@/hooks/useForm'
+import { useTranslate } from '@/hooks/useLanguage'
 import type { Translate } from '@/i18n/translator'
 
 export function modeOptions(t: Translate): Option<PaymentMode>[] {
@@ -17,7 +17,7 @@ export function modeOptions(t: Translate): Option<PaymentMode>[] {
 
 /** The chips wrap in pairs, so they make one row or two even ones. */
 export function ModeChips({ label, value, problem, onChange }: FieldProps<PaymentMode>): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   return (
     <Field label={label} problem={problem}>
       <View role="radiogroup" aria-label={label} style={styles.row}>

@@ -1,5 +1,4 @@
 import { memo, type ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 
 import { Avatar } from '@/components/Avatar'
 import { Balance } from '@/components/Money'
@@ -8,6 +7,7 @@ import type { WorkerAccount } from '@/domain/accounts'
 import type { Day } from '@/domain/days'
 import type { Worker } from '@/domain/records'
 import { hasLeft } from '@/domain/roster'
+import { useTranslate } from '@/hooks/useLanguage'
 import { joined } from '@/i18n/labels'
 import type { Translate } from '@/i18n/translator'
 import { workerCaption } from '@/i18n/workerLabels'
@@ -36,7 +36,7 @@ interface WorkerRowProps {
 }
 
 export const WorkerRow = memo(function WorkerRow({ account, everyone, onOpen }: WorkerRowProps): ReactElement {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const today = useToday()
   const { id, name } = account.worker
   return (

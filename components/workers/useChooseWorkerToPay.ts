@@ -1,20 +1,20 @@
 import { useNavigation } from '@react-navigation/native'
 import partition from 'lodash/partition'
 import { useRef } from 'react'
-import { useTranslation } from 'react-i18next'
 
 import { confirm } from '@/components/ui/ask'
 import { pick } from '@/components/ui/pick'
 import { workerRowParts } from '@/components/workers/WorkerRow'
 import { isListed } from '@/domain/roster'
 import { useBook } from '@/hooks/useBook'
+import { useTranslate } from '@/hooks/useLanguage'
 import { readRoster } from '@/services/roster'
 import { showToast } from '@/store/toasts'
 import { currentDay } from '@/store/today'
 
 /** Asks who is being paid, those who are owed first, and opens the payment form. With no workers it offers to add one. */
 export function useChooseWorkerToPay(openForm?: (workerId: string) => void): () => void {
-  const { t } = useTranslation()
+  const t = useTranslate()
   const navigation = useNavigation()
   const book = useBook()
   const choosing = useRef(false)
