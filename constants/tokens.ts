@@ -73,6 +73,9 @@ export const columnWidths = { narrow: 100, usual: 130, wide: 170 } as const
 /** About how wide small text is, for laying it out before it is drawn. */
 export const signWidths = { letter: 8, digit: 9, comma: 4 } as const
 
+/** A label beside a figure: the width of a wide letter, how many never wrap, and the fewest on a wrapped line. */
+export const labelSizes = { letter: 11, shortLetters: 10, fewestLetters: 8 } as const
+
 /** `day` is enough for a weekday, before the text is scaled. */
 export const monthSheetSizes = { name: 120, widestName: 170, day: 40 } as const
 

@@ -1,7 +1,7 @@
-import { Children, type ReactElement, type ReactNode } from 'react'
+import { Children, isValidElement, type ReactElement, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { columnWidths, space } from '@/constants/tokens'
+import { columnWidths, labelSizes, space } from '@/constants/tokens'
 import { textScale } from '@/device/textScale'
 
 interface LayoutProps {
@@ -34,13 +34,30 @@ export function Columns({ least = 'usual', children }: ColumnsProps): ReactEleme
   )
 }
 
-/** Words at the left and a figure at the right, which drops to its own line when both do not fit. */
+function textsIn(node: ReactNode): string[] {
+  return Children.toArray(node).flatMap((child) => {
+    if (isValidElement<{ children?: ReactNode }>(child)) return textsIn(child.props.children)
+    return typeof child === 'string' ? [child] : []
+  })
+}
+
+/**
+ * The least room that these words can do with. Short ones take their own width. Longer ones may wrap, and ask for
+ * their longest word, which is reckoned because a phone's layout would sooner break it than measure it.
+ */
+function roomFor(words: ReactNode): number | 'auto' {
+  const texts = textsIn(words)
+  if (texts.length === 0) return columnWidths.usual * textScale()
+  if (texts.every((text) => text.length <= labelSizes.shortLetters || !text.includes(' '))) return 'auto'
+  const lengths = texts.flatMap((text) => text.split(' ').map(({ length }) => length))
+  return Math.max(columnWidths.narrow, Math.max(labelSizes.fewestLetters, ...lengths) * labelSizes.letter * textScale())
+}
+
+/** Words at the left and a figure at the right. When both do not fit, the figure starts under its words. */
 export function Spread({ left, right }: { left: ReactNode; right: ReactNode }): ReactElement {
-  // Larger text needs a larger share, or a long name would break inside a word.
-  const flexBasis = `${Math.min(100, 45 * textScale())}%` as const
   return (
     <View style={styles.spread}>
-      <View style={[styles.left, { flexBasis }]}>{left}</View>
+      <View style={[styles.left, { flexBasis: right ? roomFor(left) : '100%' }]}>{left}</View>
       {right ? <View style={styles.right}>{right}</View> : null}
     </View>
   )
@@ -51,6 +68,6 @@ const styles = StyleSheet.create({
   columns: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   column: { flexGrow: 1 },
   spread: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
-  left: { flexGrow: 1000, maxWidth: '100%' },
-  right: { flexGrow: 1, maxWidth: '100%', alignItems: 'flex-end' },
+  left: { flexGrow: 1, maxWidth: '100%' },
+  right: { maxWidth: '100%', alignItems: 'flex-end' },
 })

@@ -8,6 +8,7 @@ import { Spread } from '@/components/ui/Layout'
 import { Touch, type TouchProps } from '@/components/ui/Touch'
 import { Txt } from '@/components/ui/Txt'
 import { colors, radii, shadows, sizes, space, type Tone } from '@/constants/tokens'
+import { textScale } from '@/device/textScale'
 
 export interface RowProps extends Pick<TouchProps, 'role' | 'aria-checked' | 'testID'> {
   title: string
@@ -93,7 +94,7 @@ export function Fact({
   testID?: string
 }): ReactElement {
   return (
-    <View accessible testID={testID}>
+    <View accessible testID={testID} style={textScale() > 1 && styles.apart}>
       <Spread
         left={<Txt ink="secondary">{label}</Txt>}
         right={
@@ -114,6 +115,8 @@ const styles = StyleSheet.create({
   row: { minHeight: sizes.bigTouch, flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.md },
   card: { backgroundColor: colors.card, borderRadius: radii.row, boxShadow: shadows.row },
   group: { borderRadius: radii.tile },
+  // A figure that drops under its label stays nearer to it than to the next one.
+  apart: { paddingVertical: space.xs },
   words: { flex: 1 },
   hairline: { height: sizes.hairline, marginHorizontal: space.md, backgroundColor: colors.border },
 })
