@@ -23,7 +23,7 @@ import { BookContext, useBook } from '@/hooks/useBook'
 import { LanguageContext } from '@/hooks/useLanguage'
 import { i18n } from '@/i18n/translator'
 import type { Book } from '@/services/book'
-import { tidyAfterLaunch } from '@/services/erase'
+import { tidyAfterLaunch } from '@/services/launch'
 import { useEdition } from '@/store/edition'
 import { watchToday } from '@/store/today'
 

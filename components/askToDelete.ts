@@ -1,5 +1,4 @@
-import { ask, confirmDelete } from '@/components/ui/ask'
-import { i18n } from '@/i18n/translator'
+import { confirmDelete } from '@/components/ui/ask'
 import type { Book, Receipt } from '@/services/book'
 import { deleteUnused, isNamed, type Nameable } from '@/services/deleteUnused'
 
@@ -16,9 +15,4 @@ export async function askToDelete(book: Book, deletion: Deletion): Promise<Recei
   if (await book.read((db) => isNamed(db, table, id))) return 'inUse'
   if (!(await confirmDelete(title, message))) return null
   return (await deleteUnused(book, table, id)) ?? 'inUse'
-}
-
-/** Says why something cannot be done. */
-export function explain(title: string, message: string): Promise<null> {
-  return ask<never>({ title, message, answers: [], cancelLabel: i18n.t('common.ok') })
 }

@@ -2,7 +2,7 @@ import { MAX_AMOUNT_PAISE } from '@/constants/limits'
 import { isOneOf, type AdjustmentKind } from '@/domain/choices'
 import type { Day } from '@/domain/days'
 import { amountText, paise, type Paise } from '@/domain/money'
-import { formatQuantity } from '@/domain/numbers'
+import { quantityText } from '@/domain/numbers'
 import * as field from '@/domain/parse/fields'
 import { recordParser, type FormValues, type Parsed, type Source } from '@/domain/parse/parser'
 import { parseAdjustment } from '@/domain/parse/records'
@@ -11,7 +11,14 @@ import { NO_PLACE, type Moment, type Worker, type WorkerAdjustment } from '@/dom
 export const OPENING_KINDS = ['openingDue', 'openingAdvance'] as const
 export const EVERYDAY_KINDS = ['extra', 'deduction', 'repayment'] as const
 
-export const isOpening = (kind: AdjustmentKind): kind is (typeof OPENING_KINDS)[number] => isOneOf(OPENING_KINDS, kind)
+export type OpeningKind = (typeof OPENING_KINDS)[number]
+
+export const isOpening = (kind: AdjustmentKind): kind is OpeningKind => isOneOf(OPENING_KINDS, kind)
+
+/** A salary or contract is earned from the start date, so only what was paid is missing from the book. */
+export function openingKindFor({ kind }: Pick<Worker, 'kind'>, chosen: OpeningKind = 'openingDue'): OpeningKind {
+  return kind === 'daily' ? chosen : 'openingAdvance'
+}
 
 type PieceWorkPay = { ok: true; paise: Paise } | { ok: false; problem: 'amountTooLarge' | 'zero' }
 
@@ -68,7 +75,7 @@ export function adjustmentValues(adjustment: WorkerAdjustment): AdjustmentValues
     ...adjustment,
     pricing: pricingOf(adjustment),
     amountPaise: amountText(amountPaise),
-    quantity: quantity === null ? '' : formatQuantity(quantity),
+    quantity: quantityText(quantity),
     unit: quantity === null ? USUAL_UNIT : unit,
     ratePaise: amountText(ratePaise),
   }

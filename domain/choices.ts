@@ -12,7 +12,6 @@ export type YieldUnit = (typeof YIELD_UNITS)[number]
 
 /** Offered for an entry's or piece work's quantity. A record may hold any other text as its unit. */
 export const QUANTITY_UNITS = ['kg', 'quintal', 'tonne', 'litre', 'bag', 'hour', 'acre', 'count'] as const
-export type QuantityUnit = (typeof QUANTITY_UNITS)[number]
 
 export const CROP_STATUSES = ['planned', 'growing', 'harvested', 'closed'] as const
 export type CropStatus = (typeof CROP_STATUSES)[number]

@@ -1,7 +1,7 @@
 import findLast from 'lodash/findLast'
 
 import { addDays, earlierDay, FIRST_DAY, LAST_DAY, type Day } from '@/domain/days'
-import { ZERO, type Paise } from '@/domain/money'
+import type { Paise } from '@/domain/money'
 import type { Period } from '@/domain/periods'
 import type { EarlierRate, Worker } from '@/domain/records'
 import { currentRate, rateOn, stepsOf } from '@/domain/wages'
@@ -16,7 +16,7 @@ function withSteps(worker: Worker, steps: readonly EarlierRate[]): Worker {
 }
 
 /** Sets the rate of the days in `period`. Time away stays time away. */
-function withRateDuring(worker: Worker, { from, to }: Period, ratePaise: Paise): Worker {
+export function withRateDuring(worker: Worker, { from, to }: Period, ratePaise: Paise): Worker {
   const dayBefore = from > FIRST_DAY ? [addDays(from, -1)] : []
   const lastDays = [...new Set([...stepsOf(worker).map(({ lastDay }) => lastDay), ...dayBefore, to])].sort()
   const steps = lastDays.map((lastDay) => {
@@ -87,24 +87,4 @@ export function canRemoveRate(worker: Worker, { lastDay, ratePaise }: EarlierRat
 
 export function withoutEarlierRate(worker: Worker, lastDay: Day): Worker {
   return withEarlierRate(worker, lastDay, { lastDay, ratePaise: rateAfter(worker, lastDay) })
-}
-
-export function offeredLastDay({ endDate }: Worker, today: Day): Day {
-  return earlierDay(endDate ?? today, today)
-}
-
-export function afterLeaving(worker: Worker, lastDay: Day): Worker {
-  return { ...worker, active: false, endDate: lastDay }
-}
-
-/** The days between an annual worker's last day and coming back; null when there are none. */
-export function timeAway({ kind, endDate }: Worker, backOn: Day): Period | null {
-  if (kind !== 'annual' || endDate === null) return null
-  const away = { from: addDays(endDate, 1), to: addDays(backOn, -1) }
-  return away.from <= away.to ? away : null
-}
-
-export function afterComingBack(worker: Worker, backOn: Day): Worker {
-  const away = timeAway(worker, backOn)
-  return { ...(away ? withRateDuring(worker, away, ZERO) : worker), active: true, endDate: null }
 }

@@ -2,7 +2,7 @@ import type * as Choice from '@/domain/choices'
 import type { Day } from '@/domain/days'
 import type { Paise } from '@/domain/money'
 
-/** An ISO 8601 moment. It only orders the records of one day. */
+/** An ISO 8601 moment. It orders the records of one day and dates backups; periods go by `Day`. */
 export type Moment = string
 
 /** Where money was spent or work was done. A crop always comes with its farm. */

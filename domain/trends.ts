@@ -1,6 +1,14 @@
 import groupBy from 'lodash/groupBy'
 
-import { accountOf, totalDues, workerAccount, type Dues, type Movement, type WorkerAccount } from '@/domain/accounts'
+import {
+  accountOf,
+  standingOf,
+  totalDues,
+  workerAccount,
+  type Dues,
+  type Movement,
+  type WorkerAccount,
+} from '@/domain/accounts'
 import { CATEGORIES, type Category } from '@/domain/choices'
 import { calendarDay, earlierDay, laterDay, monthOf, yearOf, type Day } from '@/domain/days'
 import { paise, sumPaise, type Paise } from '@/domain/money'
@@ -127,7 +135,9 @@ export interface RankedDues extends Dues {
 }
 
 export function rankDues(accounts: readonly WorkerAccount[], most: number): RankedDues {
-  const owed = accounts.filter(({ balancePaise }) => balancePaise > 0).sort((a, b) => b.balancePaise - a.balancePaise)
+  const owed = accounts
+    .filter(({ balancePaise }) => standingOf(balancePaise) === 'due')
+    .sort((a, b) => b.balancePaise - a.balancePaise)
   const others = owed.slice(most)
   return {
     ...totalDues(accounts),

@@ -1,8 +1,9 @@
 import { workerAccount, type WorkerTallies } from '@/domain/accounts'
 import type { Day } from '@/domain/days'
+import { afterComingBack } from '@/domain/leaving'
 import type { Paise } from '@/domain/money'
 import type { WorkerEntry } from '@/domain/parse/workerForm'
-import { afterComingBack, withRateChange } from '@/domain/rates'
+import { withRateChange } from '@/domain/rates'
 import type { Worker } from '@/domain/records'
 import { currentRate } from '@/domain/wages'
 

@@ -2,6 +2,7 @@ import partition from 'lodash/partition'
 
 import { tallySinceLastPayment } from '@/db/payDay'
 import type { Reader } from '@/db/reader'
+import { standingOf } from '@/domain/accounts'
 import type { Day } from '@/domain/days'
 import type { Owed } from '@/domain/payDay'
 import type { Worker } from '@/domain/records'
@@ -17,7 +18,7 @@ export interface PayDay {
 
 export async function readPayDay(db: Reader, today: Day): Promise<PayDay> {
   const { accounts, everyone } = await readRoster(db, today)
-  const due = accounts.filter(({ balancePaise }) => balancePaise > 0)
+  const due = accounts.filter(({ balancePaise }) => standingOf(balancePaise) === 'due')
   const tallies = await tallySinceLastPayment(
     db,
     due.map(({ worker }) => worker.id),

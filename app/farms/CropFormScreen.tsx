@@ -1,11 +1,12 @@
 import { useState, type ReactElement } from 'react'
 
 import type { RouteProps } from '@/app/routes'
-import { askToDelete, explain } from '@/components/askToDelete'
+import { askToDelete } from '@/components/askToDelete'
 import { DayField } from '@/components/forms/DayField'
 import { ChoiceField } from '@/components/forms/Field'
 import { FormScreen, PendingScreen } from '@/components/forms/FormScreen'
 import { NumberField, TextField } from '@/components/forms/TextField'
+import { explain } from '@/components/ui/ask'
 import { Card } from '@/components/ui/Card'
 import { Chips } from '@/components/ui/Chips'
 import { newId } from '@/device/crypto'

@@ -1,7 +1,7 @@
 import type { Routes } from '@/app/routes'
 import { ADJUSTMENT_LOOKS } from '@/components/looks'
 import { pick } from '@/components/ui/pick'
-import { EVERYDAY_KINDS, isOpening } from '@/domain/adjustments'
+import { EVERYDAY_KINDS, isOpening, openingKindFor } from '@/domain/adjustments'
 import type { AdjustmentKind } from '@/domain/choices'
 import type { Worker } from '@/domain/records'
 import type { Translate } from '@/i18n/translator'
@@ -24,8 +24,7 @@ export async function chooseOtherEntry(
   worker: Worker,
   openingId: string | null,
 ): Promise<Routes['AdjustmentForm'] | null> {
-  // Salary and contracts are earned from the start date, so what the notebook holds for them is money given.
-  const kinds = [...EVERYDAY_KINDS, worker.kind === 'daily' ? 'openingDue' : 'openingAdvance'] as const
+  const kinds = [...EVERYDAY_KINDS, openingKindFor(worker)]
   const options = kinds.map((kind) => {
     const { title, caption } = adjustmentWords(t, worker, kind)
     return { value: kind, label: title, caption, ...ADJUSTMENT_LOOKS[kind] }

@@ -64,6 +64,11 @@ export function confirmDelete(title: string, message?: string): Promise<boolean>
   return confirm({ title, message, label: i18n.t('common.delete'), danger: true })
 }
 
+/** Says why something cannot be done. */
+export function explain(title: string, message: string): Promise<null> {
+  return ask<never>({ title, message, answers: [], cancelLabel: i18n.t('common.ok') })
+}
+
 const styles = StyleSheet.create({
   outlined: { padding: space.md, borderRadius: radii.button, borderWidth: sizes.outline, borderColor: colors.outline },
 })

@@ -5,6 +5,7 @@ import { useRef } from 'react'
 import { confirm } from '@/components/ui/ask'
 import { pick } from '@/components/ui/pick'
 import { workerRowParts } from '@/components/workers/WorkerRow'
+import { standingOf } from '@/domain/accounts'
 import { isListed } from '@/domain/roster'
 import { useBook } from '@/hooks/useBook'
 import { useTranslate } from '@/hooks/useLanguage'
@@ -28,7 +29,7 @@ export function useChooseWorkerToPay(openForm?: (workerId: string) => void): () 
       if (await confirm(question)) navigation.navigate('WorkerForm')
       return
     }
-    const options = partition(listed, ({ balancePaise }) => balancePaise > 0)
+    const options = partition(listed, ({ balancePaise }) => standingOf(balancePaise) === 'due')
       .flat()
       .map((account) => ({
         ...workerRowParts(t, account, everyone, today),

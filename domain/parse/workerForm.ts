@@ -1,12 +1,10 @@
-import type { AdjustmentKind } from '@/domain/choices'
+import { openingKindFor, type OpeningKind } from '@/domain/adjustments'
 import { paise, ZERO } from '@/domain/money'
 import * as field from '@/domain/parse/fields'
 import { recordParser, Refusal, type FormValues, type Parsed, type Problems, type Source } from '@/domain/parse/parser'
 import { parseWorker } from '@/domain/parse/records'
 import { isAway, type DatedRate } from '@/domain/rates'
 import { NO_PLACE, type EarlierRate, type Worker, type WorkerAdjustment } from '@/domain/records'
-
-type OpeningKind = Extract<AdjustmentKind, 'openingDue' | 'openingAdvance'>
 
 export interface WorkerValues extends FormValues<Worker> {
   openingId: string
@@ -41,8 +39,7 @@ export function parseWorkerForm(
     id: values.openingId,
     workerId: worker.id,
     date: worker.startDate,
-    // A salary or contract is earned from the start date, so only what was paid is missing from the book.
-    kind: isDaily ? values.openingKind : 'openingAdvance',
+    kind: openingKindFor(worker, values.openingKind),
     amountPaise: paise(amount),
     quantity: null,
     unit: null,

@@ -85,6 +85,10 @@ describe('the adjustment form', () => {
     expect(parseAdjustmentValues(adjustmentValues(stored), source)).toEqual({ ok: true, record: stored })
   })
 
+  test('shows a stored quantity as it would be typed', () => {
+    expect(adjustmentValues(anAdjustment({ workerId: worker.id, quantity: 1200 })).quantity).toBe('1200')
+  })
+
   test('never reprices a stored amount that its quantity and rate do not give', () => {
     const stored = anAdjustment({ workerId: worker.id, quantity: 3, ratePaise: rupees(33), amountPaise: rupees(100) })
     expect(parseAdjustmentValues(adjustmentValues(stored), source)).toMatchObject({

@@ -1,18 +1,10 @@
 import fc from 'fast-check'
 
 import { addDays } from '@/domain/days'
+import { afterComingBack, afterLeaving, offeredLastDay } from '@/domain/leaving'
 import { parseRateCorrection } from '@/domain/parse/workerForm'
 import { parseWorker } from '@/domain/parse/records'
-import {
-  afterComingBack,
-  afterLeaving,
-  datedRates,
-  offeredLastDay,
-  reachesEarlierRates,
-  withEarlierRate,
-  withoutEarlierRate,
-  withRateChange,
-} from '@/domain/rates'
+import { datedRates, reachesEarlierRates, withEarlierRate, withoutEarlierRate, withRateChange } from '@/domain/rates'
 import { currentRate, rateOn, salaryThrough } from '@/domain/wages'
 import { aWorker, rupees, TODAY } from '@/tests/support/records'
 
