@@ -3,7 +3,6 @@ import type { Day } from '@/domain/days'
 import {
   ABSENT,
   canBeMarked,
-  commonestWork,
   hasAll,
   hasWorked,
   lacksWork,
@@ -13,7 +12,7 @@ import {
   type Work,
 } from '@/domain/marks'
 import { sumPaise, type Paise } from '@/domain/money'
-import { NO_PLACE, type Attendance, type Farm, type Tables, type Worker } from '@/domain/records'
+import { NO_PLACE, type Attendance, type CropCycle, type Farm, type Tables, type Worker } from '@/domain/records'
 import { byWorkerName } from '@/domain/roster'
 
 export interface SheetRow {
@@ -27,14 +26,14 @@ type Nameable = { readonly [Name in 'farms' | 'cropCycles' | 'workCategories']: 
 interface Choices {
   categoriesInUse: ReadonlySet<string>
   farms: ReadonlyMap<string, Farm>
-  farmOfCrop: ReadonlyMap<string, string>
+  crops: ReadonlyMap<string, CropCycle>
 }
 
 export function choicesOf({ farms, cropCycles, workCategories }: Nameable): Choices {
   return {
     categoriesInUse: new Set(workCategories.filter(({ archived }) => !archived).map(({ id }) => id)),
     farms: new Map(farms.map((farm) => [farm.id, farm])),
-    farmOfCrop: new Map(cropCycles.map(({ id, farmId }) => [id, farmId])),
+    crops: new Map(cropCycles.map((cycle) => [cycle.id, cycle])),
   }
 }
 
@@ -76,7 +75,9 @@ function usable<Chosen extends Work>(choices: Choices, work: Chosen, saved: Mark
   const categoryHolds =
     categoryId === null || categoryId === saved.categoryId || choices.categoriesInUse.has(categoryId)
   const placeHolds =
-    cropCycleId === null ? farmId === null || choices.farms.has(farmId) : choices.farmOfCrop.get(cropCycleId) === farmId
+    cropCycleId === null
+      ? farmId === null || choices.farms.has(farmId)
+      : choices.crops.get(cropCycleId)?.farmId === farmId
   if (categoryHolds && placeHolds) return work
   return { ...work, ...(!categoryHolds && { categoryId: null, ratePaise: null }), ...(!placeHolds && NO_PLACE) }
 }
@@ -92,7 +93,7 @@ export function sheetRows(day: SavedDay, { changes }: Pick<Sheet, 'changes'>): S
   })
 }
 
-function remark(day: SavedDay, sheet: Sheet, markFor: (row: SheetRow, saved: Mark) => Mark): Sheet {
+export function remark(day: SavedDay, sheet: Sheet, markFor: (row: SheetRow, saved: Mark) => Mark): Sheet {
   const changes = sheetRows(day, sheet).flatMap((row, index) => {
     const saved = day.listed[index]?.mark ?? ABSENT
     const mark = markFor(row, saved)
@@ -138,6 +139,12 @@ export function changeCrew(day: SavedDay, sheet: Sheet, change: Partial<Work>): 
   return remark(day, { ...sheet, crew }, ({ mark }) => (lacksWork(mark) ? { ...mark, categoryId } : mark))
 }
 
+/** Those of `rows` who are on this work, then all of them; never an empty group or the same one twice. */
+export function crewThenAll(rows: SheetRow[], categoryId: string | null): SheetRow[][] {
+  const ownCrew = rows.filter(({ mark }) => mark.categoryId === categoryId)
+  return (ownCrew.length < rows.length ? [ownCrew, rows] : [rows]).filter((group) => group.length > 0)
+}
+
 /**
  * The groups of marked rows that might be meant by a change to the crew's work, the narrower first. A farm or wage is
  * offered only to those on the chosen work, so that setting up a second crew asks nothing about the first.
@@ -146,14 +153,14 @@ export function movableRows(day: SavedDay, sheet: Sheet, change: Partial<Work>):
   const { categoryId } = crewOf(day, sheet)
   const rows = sheetRows(day, sheet)
   const marked = rows.filter(({ mark }) => hasWorked(mark) && !hasAll(mark, change))
-  const ownCrew = marked.filter(({ mark }) => mark.categoryId === categoryId)
   if (change.categoryId === undefined) {
+    const ownCrew = marked.filter(({ mark }) => mark.categoryId === categoryId)
     const group = ownCrew.length > 0 || categoryId !== null ? ownCrew : marked
     return group.length > 0 ? [group] : []
   }
   // The category was chosen for the rows that lacked one.
   if (rows.some(({ mark }) => lacksWork(mark))) return []
-  return (ownCrew.length < marked.length ? [ownCrew, marked] : [marked]).filter((group) => group.length > 0)
+  return crewThenAll(marked, categoryId)
 }
 
 /** Changes the crew's work and moves these rows along. Rows that go to other work leave their old wage behind. */
@@ -163,30 +170,10 @@ export function moveRows(day: SavedDay, sheet: Sheet, change: Partial<Work>, row
   return changeRows(day, next, ids, change.categoryId ? { ...change, ratePaise: next.crew.ratePaise } : change)
 }
 
-/** An earlier day's work as a new day may take it: never its wage, and nothing that has been archived. */
+/** A saved day's work as a new mark may take it: never its wage, and nothing that has been archived. */
 export function repeated(choices: Choices, day: Mark): Mark {
   const farmIsArchived = day.farmId !== null && choices.farms.get(day.farmId)?.archived
   return usable(choices, { ...markOf(day), ...(farmIsArchived && NO_PLACE), ratePaise: null, status: 'present' })
-}
-
-/**
- * Marks Present the Absent rows of those who worked `lastTime`. With no category chosen, that day's main work becomes
- * the crew's, so that one more person is one more tap.
- */
-export function sameAsLastTime(day: SavedDay, sheet: Sheet, lastTime: readonly Attendance[]): Sheet {
-  const earlier = new Map(lastTime.filter(hasWorked).map((one) => [one.workerId, repeated(day.choices, one)]))
-  const chosen = crewOf(day, sheet)
-  const main = commonestWork(day.listed.flatMap(({ worker }) => earlier.get(worker.id) ?? []))
-  const adopted = chosen.farmId === null ? { ...main, ratePaise: chosen.ratePaise } : { categoryId: main.categoryId }
-  const next = chosen.categoryId === null && main.categoryId !== null ? changeCrew(day, sheet, adopted) : sheet
-  const crew = crewOf(day, next)
-
-  return remark(day, next, ({ worker, mark }) => {
-    const last = earlier.get(worker.id)
-    if (!last || hasWorked(mark)) return mark
-    const categoryId = last.categoryId ?? chosen.categoryId
-    return { ...last, categoryId, ratePaise: categoryId === crew.categoryId ? crew.ratePaise : null }
-  })
 }
 
 interface Bill {

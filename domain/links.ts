@@ -46,11 +46,15 @@ function linkInUse(link: Link, records: Linkable): boolean {
   )
 }
 
-/** Where a new entry starts after `last`. A closed crop gives way to its farm's current crop, or to the farm alone. */
+/** Where new money or work goes after `last`. A closed crop gives way to its farm's current crop, or to the farm alone. */
+export function nextPlace(last: Place, cycles: readonly CropCycle[]): Place {
+  const used = cycles.find(({ id }) => id === last.cropCycleId)
+  if (used?.status !== 'closed') return { farmId: last.farmId, cropCycleId: last.cropCycleId }
+  const open = cycles.filter(({ status }) => status !== 'closed')
+  return placeOnFarm(open, used.farmId)
+}
+
+/** Where a new entry starts after `last`. */
 export function nextLink(last: Link | null, records: Linkable): Link {
-  if (!last || !linkInUse(last, records)) return NO_LINK
-  const used = records.cropCycles.find(({ id }) => id === last.cropCycleId)
-  if (used?.status !== 'closed') return linkOf(last)
-  const open = records.cropCycles.filter(({ status }) => status !== 'closed')
-  return placeLink(placeOnFarm(open, used.farmId))
+  return last && linkInUse(last, records) ? { ...linkOf(last), ...nextPlace(last, records.cropCycles) } : NO_LINK
 }

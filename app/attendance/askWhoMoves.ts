@@ -1,17 +1,21 @@
 import { fullPlaceLabel } from '@/components/PlaceSelector'
 import { ask } from '@/components/ui/ask'
-import { billOf, movableRows, moveRows, sheetRows, type Sheet, type SheetRow } from '@/domain/attendanceSheet'
+import { billOf, moveRows, sheetRows, type Sheet, type SheetRow } from '@/domain/attendanceSheet'
 import { NO_WORK, type Work } from '@/domain/marks'
 import { formatMoneyShort } from '@/domain/money'
-import { workLabelOf, type Directory } from '@/i18n/labels'
+import { joined, workLabelOf, type Directory } from '@/i18n/labels'
 import type { Translate } from '@/i18n/translator'
 import { rateLabel } from '@/i18n/workerLabels'
 import type { SheetFacts } from '@/services/attendance'
 
 function changeLabel(t: Translate, directory: Directory, change: Partial<Work>): string {
-  if (change.categoryId) return workLabelOf(t, directory, change.categoryId)
-  if (change.ratePaise === undefined) return fullPlaceLabel(t, directory, { ...NO_WORK, ...change })
-  return change.ratePaise === null ? t('attendance.sheet.usualRate') : rateLabel(t, 'daily', change.ratePaise)
+  const { categoryId, farmId, ratePaise } = change
+  return joined(
+    categoryId ? workLabelOf(t, directory, categoryId) : null,
+    farmId === undefined ? null : fullPlaceLabel(t, directory, { ...NO_WORK, ...change }),
+    ratePaise === null ? t('attendance.sheet.usualRate') : null,
+    ratePaise ? rateLabel(t, 'daily', ratePaise) : null,
+  )
 }
 
 function groupLabel(t: Translate, directory: Directory, rows: readonly SheetRow[]): string {
@@ -21,17 +25,19 @@ function groupLabel(t: Translate, directory: Directory, rows: readonly SheetRow[
     : t('attendance.sheet.forCrew', { heads: rows.length, work: workLabelOf(t, directory, categoryId) })
 }
 
-/** Which marked rows take a change to the crew's work. It asks only if some could; null when the farmer backs out. */
+/** Which of these groups of marked rows takes the crew's work. With none it asks nothing; null when the farmer backs out. */
 export async function askWhoMoves(
   t: Translate,
   { day, directory }: SheetFacts,
   sheet: Sheet,
   change: Partial<Work>,
+  groups: readonly SheetRow[][],
 ): Promise<readonly SheetRow[] | null> {
-  const groups = movableRows(day, sheet, change)
   if (groups.length === 0) return []
 
-  const dropsWage = change.categoryId && groups.flat().some(({ mark }) => mark.ratePaise !== null)
+  const dropsWage =
+    change.categoryId &&
+    groups.flat().some(({ mark }) => mark.ratePaise !== null && mark.categoryId !== change.categoryId)
   const answers = groups.map((rows) => {
     const { wagesPaise } = billOf(day, sheetRows(day, moveRows(day, sheet, change, rows)))
     const caption = t('attendance.sheet.billAfter', { amount: formatMoneyShort(wagesPaise) })

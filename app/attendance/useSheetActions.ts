@@ -1,4 +1,4 @@
-import { useMemo } from 'react'
+import { useMemo, useRef } from 'react'
 
 import { askWhoMoves } from '@/app/attendance/askWhoMoves'
 import { askRowWork } from '@/app/attendance/sheetDialogs'
@@ -6,14 +6,15 @@ import type { DatedSheet } from '@/app/attendance/useSheetForm'
 import {
   allPresent,
   changeRows,
+  movableRows,
   moveRows,
-  sameAsLastTime,
   setStatus,
   type SavedDay,
   type Sheet,
   type SheetRow,
 } from '@/domain/attendanceSheet'
 import type { AttendanceStatus } from '@/domain/choices'
+import { chosenWork, rowsAtOdds, sameAsLastTime } from '@/domain/lastTime'
 import type { Work } from '@/domain/marks'
 import { useBook } from '@/hooks/useBook'
 import { useTranslate } from '@/hooks/useLanguage'
@@ -42,6 +43,8 @@ export function useSheetActions(standing: Standing): SheetActions {
   const t = useTranslate()
   const book = useBook()
   const latest = useSteady(() => standing)
+  // "Same as last time" fills an empty crew by itself, and that stays for the next date without being a choice.
+  const crewIsAdopted = useRef(false)
 
   return useMemo(() => {
     // Marks take their date with them, so midnight cannot move them to another day. With none, today moves on.
@@ -64,13 +67,22 @@ export function useSheetActions(standing: Standing): SheetActions {
     return {
       setStatus: (workerId, status) => edit((day, sheet) => setStatus(day, sheet, workerId, status)),
       allPresent: () => edit(allPresent),
-      sameAsLastTime() {
-        const { facts } = latest()
+      async sameAsLastTime() {
+        const { facts, sheet: before } = latest()
         if (!facts) return
         const came = new Set(facts.lastTime.map(({ workerId }) => workerId))
-        if (facts.day.listed.some(({ worker }) => came.has(worker.id))) {
-          edit((day, sheet) => sameAsLastTime(day, sheet, facts.lastTime))
-        } else showToast({ text: t('attendance.sheet.nobodyLastTime'), bad: true })
+        if (!facts.day.listed.some(({ worker }) => came.has(worker.id))) {
+          return showToast({ text: t('attendance.sheet.nobodyLastTime'), bad: true })
+        }
+        const chosen = crewIsAdopted.current ? {} : chosenWork(facts.day, before)
+        crewIsAdopted.current = Object.keys(chosen).length === 0
+        const repeat = (day: SavedDay, sheet: Sheet): Sheet => sameAsLastTime(day, sheet, facts.lastTime)
+        edit(repeat)
+
+        const after = repeat(facts.day, before)
+        const rows = await askWhoMoves(t, facts, after, chosen, rowsAtOdds(facts.day, before, after, chosen))
+        if (!rows) edit(() => before)
+        else if (rows.length > 0) edit((day, sheet) => moveRows(day, sheet, chosen, rows))
       },
       async editRow(row) {
         const { facts } = latest()
@@ -79,8 +91,12 @@ export function useSheetActions(standing: Standing): SheetActions {
       },
       async changeCrew(change) {
         const facts = await factsFor(change)
-        const rows = facts && (await askWhoMoves(t, facts, latest().sheet, change))
-        if (rows) edit((day, sheet) => moveRows(day, sheet, change, rows), facts)
+        if (!facts) return
+        const before = latest().sheet
+        const rows = await askWhoMoves(t, facts, before, change, movableRows(facts.day, before, change))
+        if (!rows) return
+        crewIsAdopted.current = false
+        edit((day, sheet) => moveRows(day, sheet, change, rows), facts)
       },
     }
   }, [t, book, latest])

@@ -5,11 +5,11 @@ import {
   crewOf,
   movableRows,
   moveRows,
-  sameAsLastTime,
   savedDay,
   setStatus,
   sheetRows,
 } from '@/domain/attendanceSheet'
+import { chosenWork, rowsAtOdds, sameAsLastTime } from '@/domain/lastTime'
 import { NO_WORK } from '@/domain/marks'
 import { aCrop, aDay, aFarm, aWorker, rupees, tablesOf, TODAY } from '@/tests/support/records'
 
@@ -114,6 +114,33 @@ describe('"Same as last time"', () => {
 
   test('lets one more person join the main work with one tap', () => {
     expect(shown(dayWith(), repeat(lastTime.slice(0, 1)), mark('c', 'present'))[2]).toBe('present spraying north')
+  })
+
+  test('offers what was chosen to the rows that it marked otherwise, and to no others', () => {
+    const day = dayWith()
+    const atOdds = (...steps) => {
+      const before = after(day, ...steps)
+      return rowsAtOdds(day, before, sameAsLastTime(day, before, lastTime), chosenWork(day, before)).map((group) =>
+        group.map(({ worker }) => worker.id).join(''),
+      )
+    }
+    expect(atOdds()).toEqual([])
+    expect(atOdds(work('harvesting'))).toEqual(['ab'])
+    expect(atOdds(work('spraying'), wage(700))).toEqual(['b'])
+    expect(atOdds(work('weeding'), choose(SOY))).toEqual(['b', 'ab'])
+    expect(atOdds(choose(SOY))).toEqual(['b'])
+    expect(atOdds(work('sowing'), mark('a', 'half'), work('harvesting'))).toEqual(['b'])
+  })
+
+  test.each([
+    ['the farm’s current crop', [aCrop({ id: 'wheat', farmId: 'north', season: 'rabi' })], 'wheat'],
+    ['the farm alone', [], null],
+  ])('gives a closed crop’s work to %s', (_, others, cropCycleId) => {
+    const cropCycles = [aCrop({ id: 'soy', farmId: 'north', status: 'closed' }), ...others]
+    const day = savedDay(TODAY, crew, [], { ...choices, cropCycles })
+    const sheet = after(day, repeat(lastTime))
+    expect(sheetRows(day, sheet)[0].mark).toMatchObject({ farmId: 'north', cropCycleId })
+    expect(sheet.crew).toMatchObject({ farmId: 'north', cropCycleId })
   })
 
   test('never gives an archived category or farm', () => {

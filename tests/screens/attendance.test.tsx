@@ -115,6 +115,40 @@ test('a wage and another category chosen after the marks are offered to them, wi
   expect(await saved(disk)).toEqual(['asha present weeding', 'babu present weeding', 'chanda present weeding'])
 })
 
+describe('"Same as last time"', () => {
+  const cropCycles = [...land.cropCycles, aCrop({ id: 'wheat', farmId: 'north', crop: 'Wheat', season: 'rabi' })]
+  const worked = (workerId, fields) =>
+    aDay({ workerId, date: YESTERDAY, farmId: 'north', cropCycleId: 'soy', ...fields })
+
+  test.each([
+    [/Also the 2 marked for Weeding/, ['asha present harvesting wheat 600', 'babu present harvesting wheat 600']],
+    [/Only those I mark next/, ['asha present weeding soy', 'babu present weeding soy']],
+    ['Cancel', ['asha absent', 'babu absent']],
+  ])('asks about a work, crop and wage that were just chosen: %s', async (answer, rows) => {
+    const { disk } = await openSheet({ ...land, cropCycles, attendance: [worked('asha'), worked('babu')] })
+    for (const name of ['Harvesting', 'Farm and crop', /North plot · Wheat/]) await tap(name)
+    await setWage('600')
+    await tap('Same as last time')
+    await see(/^Harvesting · North plot · Wheat.*₹600.*: for whom/)
+    await see('The day’s wages will be ₹1,200.')
+    await tap(answer)
+    await mark('chanda', 'Present')
+    await tap('Save')
+    expect(await saved(disk)).toEqual([...rows, 'chanda present harvesting wheat 600'])
+  })
+
+  test('asks nothing while nothing is chosen, also when two crews are caught up day by day', async () => {
+    const date = '2025-07-08'
+    const attendance = [worked('asha', { date }), worked('babu', { date, categoryId: 'sowing' })]
+    const { disk } = await openSheet({ ...land, attendance })
+    for (const name of ['Earlier', 'Same as last time', 'Later', 'Save, then change the date']) await tap(name)
+    await tap('Same as last time')
+    expect(screen.queryByText(/for whom/)).toBeNull()
+    await tap('Save')
+    expect(await saved(disk)).toEqual(['asha present weeding soy', 'babu present sowing soy', 'chanda absent'])
+  })
+})
+
 test('the wage last used for a category is offered, and applies only when tapped', async () => {
   const earlier = aDay({ workerId: 'asha', date: YESTERDAY, categoryId: 'spraying', ratePaise: rupees(650) })
   await openSheet({ attendance: [earlier] })

@@ -1,17 +1,9 @@
 import fc from 'fast-check'
 import sumBy from 'lodash/sumBy'
 
-import {
-  allPresent,
-  billOf,
-  changeCrew,
-  movableRows,
-  moveRows,
-  sameAsLastTime,
-  setStatus,
-  sheetRows,
-} from '@/domain/attendanceSheet'
+import { allPresent, billOf, changeCrew, movableRows, moveRows, setStatus, sheetRows } from '@/domain/attendanceSheet'
 import { ATTENDANCE_STATUSES } from '@/domain/choices'
+import { sameAsLastTime } from '@/domain/lastTime'
 import { NO_WORK } from '@/domain/marks'
 import { statusOn } from '@/domain/monthSheet'
 import { workLabel } from '@/i18n/labels'
