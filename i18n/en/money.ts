@@ -4,6 +4,7 @@ export const money = {
   link: 'Farm or animal',
   wholeSpecies: 'All animals of this kind',
   bareQuantity: 'Quantity: {{quantity}}',
+  oldCrop: 'This is an old crop. Check the crop and the date.',
   linkGone: 'This farm, crop or animal is no longer there. Choose another.',
   listedWorkerHint: 'Outside labour is for people not listed.',
   payListedWorker: 'Pay a listed worker',

@@ -6,6 +6,7 @@ export const money: typeof english = {
   link: 'खेत या पशु',
   wholeSpecies: 'इस तरह के सभी पशु',
   bareQuantity: 'मात्रा: {{quantity}}',
+  oldCrop: 'यह पुरानी फसल है। फसल और तारीख देख लें।',
   linkGone: 'यह खेत, फसल या पशु अब नहीं है। दूसरा चुनें।',
   listedWorkerHint: 'बाहर के मज़दूर वे हैं जो सूची में नहीं हैं।',
   payListedWorker: 'सूची के मज़दूर को पैसे दें',

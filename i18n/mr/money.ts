@@ -6,6 +6,7 @@ export const money: typeof english = {
   link: 'शेत किंवा जनावर',
   wholeSpecies: 'या प्रकारची सर्व जनावरे',
   bareQuantity: 'प्रमाण: {{quantity}}',
+  oldCrop: 'हे जुने पीक आहे. पीक आणि तारीख तपासा.',
   linkGone: 'हे शेत, पीक किंवा जनावर आता नाही. दुसरे निवडा.',
   listedWorkerHint: 'बाहेरचे मजूर म्हणजे यादीत नसलेले.',
   payListedWorker: 'यादीतील मजुराला पैसे द्या',
