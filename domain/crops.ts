@@ -31,12 +31,21 @@ export function currentCrop(cycles: readonly CropCycle[], farmId: string): CropC
   return own.find(({ status }) => status === 'growing' || status === 'harvested') ?? own[0] ?? null
 }
 
+function seasonStart({ season, year }: Pick<CropCycle, 'season' | 'year'>): Day {
+  return season === 'perennial' ? calendarDay(year, 1, 1) : seasonPeriod({ season, year }).from
+}
+
+/** Whether money on `day` may be meant for a later crop: the farm has one, and this crop's season has come round again. */
+export function isOldCrop(cycles: readonly CropCycle[], cropCycleId: string | null, day: Day): boolean {
+  const cycle = cycles.find(({ id }) => id === cropCycleId)
+  if (!cycle || cycle.season === 'perennial') return false
+  const current = currentCrop(cycles, cycle.farmId) ?? cycle
+  return seasonStart(current) > seasonStart(cycle) && day >= seasonStart({ ...cycle, year: cycle.year + 1 })
+}
+
 /** A farm's card shows money that names no crop from this day: the start of its crop's season or of today's. */
 export function cardStart(current: CropCycle | null, today: Day): Day {
-  if (!current) return FIRST_DAY
-  const { season, year } = current
-  const start = season === 'perennial' ? calendarDay(year, 1, 1) : seasonPeriod({ season, year }).from
-  return earlierDay(start, periodAround('season', today).from)
+  return current ? earlierDay(seasonStart(current), periodAround('season', today).from) : FIRST_DAY
 }
 
 /** Each crop once, as it was last spelt, the latest first. */

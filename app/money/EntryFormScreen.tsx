@@ -12,10 +12,12 @@ import { Button } from '@/components/ui/Button'
 import { Card } from '@/components/ui/Card'
 import { Segments } from '@/components/ui/Chips'
 import { Stack } from '@/components/ui/Layout'
+import { Notice } from '@/components/ui/Notice'
 import { Txt } from '@/components/ui/Txt'
 import { useChooseWorkerToPay } from '@/components/workers/useChooseWorkerToPay'
 import { newId } from '@/device/crypto'
 import { categoriesFor } from '@/domain/choices'
+import { isOldCrop } from '@/domain/crops'
 import { dayAt } from '@/domain/days'
 import { blankValues, refit, valuesOf, type EntryValues } from '@/domain/entries'
 import { linkOf } from '@/domain/links'
@@ -107,6 +109,9 @@ function EntryForm({ directory, entry, initial, navigation }: EntryFormProps): R
     >
       <Card>
         <LinkSelector directory={directory} value={values} onChange={change} />
+        {!entry && isOldCrop(directory.cropCycles, values.cropCycleId, values.date) && (
+          <Notice title={t('money.oldCrop')} />
+        )}
         <AmountField large autoFocus={!entry} {...form.field('amountPaise')} />
         <ChoiceField
           {...form.field('category')}
