@@ -35,12 +35,17 @@ function seasonStart({ season, year }: Pick<CropCycle, 'season' | 'year'>): Day 
   return season === 'perennial' ? calendarDay(year, 1, 1) : seasonPeriod({ season, year }).from
 }
 
+/** A perennial stands through the crops that are sown after it. */
+export function isOfEarlierYear(cycle: CropCycle, other: CropCycle): boolean {
+  return cycle.season !== 'perennial' && cycle.year < other.year
+}
+
 /** Whether money on `day` may be meant for a later crop: the farm has one, and this crop's season has come round again. */
 export function isOldCrop(cycles: readonly CropCycle[], cropCycleId: string | null, day: Day): boolean {
   const cycle = cycles.find(({ id }) => id === cropCycleId)
-  if (!cycle || cycle.season === 'perennial') return false
-  const current = currentCrop(cycles, cycle.farmId) ?? cycle
-  return seasonStart(current) > seasonStart(cycle) && day >= seasonStart({ ...cycle, year: cycle.year + 1 })
+  if (!cycle) return false
+  const sown = cycles.filter(({ farmId, status }) => farmId === cycle.farmId && status !== 'planned')
+  return sown.some((other) => isOfEarlierYear(cycle, other)) && day >= seasonStart({ ...cycle, year: cycle.year + 1 })
 }
 
 /** A farm's card shows money that names no crop from this day: the start of its crop's season or of today's. */

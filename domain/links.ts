@@ -1,5 +1,5 @@
 import type { Species } from '@/domain/choices'
-import { placeOnFarm } from '@/domain/crops'
+import { isOfEarlierYear, placeOnFarm } from '@/domain/crops'
 import { NO_PLACE, type Animal, type CropCycle, type Farm, type Link, type Place } from '@/domain/records'
 
 export function placeLink({ farmId, cropCycleId }: Place): Link {
@@ -50,7 +50,8 @@ function linkInUse(link: Link, records: Linkable): boolean {
 export function nextPlace(last: Place, cycles: readonly CropCycle[]): Place {
   const used = cycles.find(({ id }) => id === last.cropCycleId)
   if (used?.status !== 'closed') return { farmId: last.farmId, cropCycleId: last.cropCycleId }
-  const open = cycles.filter(({ status }) => status !== 'closed')
+  // An earlier year's crop that was never closed is over all the same.
+  const open = cycles.filter((cycle) => cycle.status !== 'closed' && !isOfEarlierYear(cycle, used))
   return placeOnFarm(open, used.farmId)
 }
 

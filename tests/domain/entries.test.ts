@@ -56,6 +56,21 @@ test.each`
   )
 })
 
+test.each`
+  other                                  | takesOver
+  ${{ season: 'rabi', year: 2025 }}      | ${true}
+  ${{ season: 'kharif', year: 2025 }}    | ${true}
+  ${{ season: 'perennial', year: 2020 }} | ${true}
+  ${{ season: 'rabi', year: 2024 }}      | ${false}
+`(
+  'an open crop of $other.season $other.year takes over from a closed Kharif 2025: $takesOver',
+  ({ other, takesOver }) => {
+    const open = aCrop({ farmId: farm.id, ...other })
+    const records = { farms: [farm], cropCycles: [{ ...crop, status: 'closed' }, open], animals: [] }
+    expect(nextLink(cropLink, records)).toEqual(placeLink({ farmId: farm.id, cropCycleId: takesOver ? open.id : null }))
+  },
+)
+
 test('each day has one heading', () => {
   const [a, b, c] = [anEntry(), anEntry(), anEntry({ date: '2025-07-01' })]
   expect(underDays([a, b, c])).toEqual([TODAY, a, b, '2025-07-01', c])

@@ -102,6 +102,6 @@ test.each`
   ${'perennial'} | ${true}  | ${'2026-06-01'} | ${false}
 `('a $season crop of 2024, with a later one: $later, is old on $day: $old', ({ season, later, day, old }) => {
   const cycle = aCrop({ farmId: 'north', season, year: 2024 })
-  const cycles = later ? [cycle, aCrop({ farmId: 'north', year: 2025 })] : [cycle]
+  const cycles = later ? [cycle, aCrop({ farmId: 'north', year: 2025, status: 'closed' })] : [cycle]
   expect(isOldCrop(cycles, cycle.id, day)).toBe(old)
 })
