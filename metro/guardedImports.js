@@ -23,6 +23,12 @@ const GUARDED_IMPORTS = [
     requests: ['expo/devtools'],
     isUnused: inReleases,
   },
+  {
+    // Read only when one of Lucide's components is drawn. The app takes their outlines alone.
+    importer: 'lucide-react-native/dist/esm/createLucideIcon.mjs',
+    requests: ['./Icon.mjs'],
+    isUnused: () => true,
+  },
 ]
 
 function resolveRequest(context, request, platform) {

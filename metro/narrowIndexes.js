@@ -12,10 +12,9 @@ const INDEX_FILES = [
   /^(.+?)\/(?:src|dist|dist\/es|lib\/module)(?:\/index(?:\.[jt]s)?)?$/,
 ]
 
-// These files take a whole package, so the plugin cannot see what they use. tests/bundle.test.ts checks them.
+// This file takes a whole package, so the plugin cannot see what it uses. tests/bundle.test.ts checks it.
 const TAKES_WHOLE = {
   'react-native-reanimated': /^react-native-gesture-handler\/.*\/reanimatedWrapper\.[jt]s$/,
-  'react-native-svg': /^lucide-react-native\/dist\/esm\/Icon\.mjs$/,
 }
 
 const packageOfIndex = (file) => INDEX_FILES.map((pattern) => pattern.exec(libraryPath(file))?.[1]).find(Boolean)

@@ -16,6 +16,6 @@ module.exports = {
     setGestureState useAnimatedProps useAnimatedReaction useAnimatedRef useAnimatedScrollHandler useAnimatedStyle
     useDerivedValue useEvent useReducedMotion useSharedValue withSpring withTiming`,
   'react-native-svg': `
-    default Circle ClipPath Defs Ellipse ForeignObject G Line LinearGradient Mask Path Polygon Polyline
+    default Circle ClipPath Defs ForeignObject G Line LinearGradient Mask Path Polygon
     RadialGradient Rect Stop Svg Text Use`,
 }

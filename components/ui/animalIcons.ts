@@ -1,25 +1,6 @@
-import type { LucideProps } from 'lucide-react-native'
-import type { ComponentType, ReactElement } from 'react'
-import Svg, { Path } from 'react-native-svg'
-
 // Lucide has no farm animals, so these are drawn in its manner: a grid of 24, a stroke of 2, round ends.
 
-function outline(...strokes: string[]): ComponentType<LucideProps> {
-  return function AnimalIcon({ size, color, ...svg }: LucideProps): ReactElement {
-    return (
-      <Svg {...svg} width={size} height={size} viewBox="0 0 24 24">
-        <Path
-          d={strokes.join('')}
-          fill="none"
-          stroke={color}
-          strokeWidth={2}
-          strokeLinecap="round"
-          strokeLinejoin="round"
-        />
-      </Svg>
-    )
-  }
-}
+const outline = (...strokes: string[]): string => strokes.join('')
 
 export const Cow = outline(
   'M7 15V9a3 3 0 0 1 3-3h4a3 3 0 0 1 3 3v6',
