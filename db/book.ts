@@ -2,7 +2,8 @@ import { compare, writePreferences, writeRecords, type Change, type Receipt } fr
 import { inTransaction, type Driver } from '@/db/driver'
 import { migrate } from '@/db/migrate'
 import { createQueue } from '@/db/queue'
-import { createReader, type Reader } from '@/db/reader'
+import { createReader, type Reader, type Written } from '@/db/reader'
+import type { Preferences } from '@/domain/preferences'
 
 /** The changes to make, or a function that works them out inside the same transaction. */
 type Plan = readonly Change[] | ((db: Reader) => Promise<readonly Change[]>)
@@ -72,30 +73,28 @@ export function createBook(openDriver: () => Promise<Driver>, now: () => Date): 
     return enqueue(name, () => job(opened))
   }
 
-  function announce({ outdate }: Connection, receipt: Receipt | null): void {
-    outdate(receipt)
+  function announce({ outdate }: Connection, written: Written | null): void {
+    outdate(written)
     revision += 1
-    for (const listener of listeners) listener(receipt)
+    for (const listener of listeners) listener(written && written.receipt)
   }
 
   async function write(opened: Connection, plan: Plan, draftKey?: string): Promise<Receipt> {
     const { driver, reader } = opened
-    const receipt = await inTransaction(driver, async () => {
+    const written = await inTransaction(driver, async (): Promise<Written> => {
       const changes = typeof plan === 'function' ? await plan(reader) : plan
-      const [changed, { changeCount, firstChangeAt }] = await Promise.all([
-        compare(driver, changes),
-        reader.preferences(),
-      ])
-      await writeRecords(driver, changed)
-      const stamp = { changeCount: changeCount + 1, firstChangeAt: firstChangeAt ?? now().toISOString() }
+      const [receipt, before] = await Promise.all([compare(driver, changes), reader.preferences()])
+      await writeRecords(driver, receipt)
+      const stamp = { changeCount: before.changeCount + 1, firstChangeAt: before.firstChangeAt ?? now().toISOString() }
       const asked = changes.map((change) => ('preferences' in change ? change.preferences : null))
-      await writePreferences(driver, Object.assign(changed.length > 0 ? stamp : {}, ...asked))
+      const preferred: Partial<Preferences> = Object.assign(receipt.length > 0 ? stamp : {}, ...asked)
+      await writePreferences(driver, preferred)
       if (draftKey && drafts.has(draftKey)) await driver.run('DELETE FROM drafts WHERE key = ?', [draftKey])
-      return changed
+      return { receipt, preferences: { ...before, ...preferred } }
     })
     if (draftKey) drafts.delete(draftKey)
-    announce(opened, receipt)
-    return receipt
+    announce(opened, written)
+    return written.receipt
   }
 
   async function undo(opened: Connection, receipt: Receipt): Promise<boolean> {

@@ -1,9 +1,10 @@
 import { inTransaction, type Driver } from '@/db/driver'
 import { DAY_COUNTS } from '@/db/migrations/001-dayCounts'
+import { PAYMENT_SUMS } from '@/db/migrations/001-paymentSums'
 import { RECORDS } from '@/db/migrations/001-records'
 
 /** Append only: a database's `user_version` is how many of these it has been through. */
-const MIGRATIONS: readonly string[] = [RECORDS + DAY_COUNTS]
+const MIGRATIONS: readonly string[] = [RECORDS + DAY_COUNTS + PAYMENT_SUMS]
 
 /** The database was written by a later version of the app, and is left untouched. */
 export class NewerDatabaseError extends Error {}

@@ -16,7 +16,8 @@ export async function selectPacked<Row>(
   values?: readonly SqlValue[],
 ): Promise<Row[]> {
   const members = packing.map(([field, value]) => `'${field}', ${value}`).join(', ')
-  const packed = `SELECT json_group_array(json_object(${members})) AS json FROM (${sql})`
+  // expo-sqlite needs one call to say that there is no row, and three to bring one.
+  const packed = `SELECT json_group_array(json_object(${members})) AS json FROM (${sql}) HAVING count(*) > 0`
   const [row] = await source.all<{ json: string }>(packed, values)
   return JSON.parse(row?.json ?? '[]')
 }

@@ -7,8 +7,6 @@ import type { Records, Table } from '@/domain/records'
 /** The tables that stay small however long the book is kept. Only these may be read whole. */
 type SmallTable = 'farms' | 'cropCycles' | 'animals' | 'workers' | 'workCategories'
 
-type Subject = Table | 'preferences'
-
 /** What a query may do. Results can be shared between screens, so nobody changes them. */
 export interface Reader {
   all: Driver['all']
@@ -23,14 +21,14 @@ export interface Reader {
    * After a write, `load` is given the old result and the changes since, so that it can read only what they touch.
    */
   remember<Result>(
-    memo: { name: string; variant?: string; subjects: readonly Subject[] },
+    memo: { name: string; variant?: string; subjects: readonly Table[] },
     load: (outdated?: { result: Result; changes: Receipt }) => Promise<Result>,
   ): Promise<Result>
 }
 
 interface Memo {
   variant: string | undefined
-  subjects: readonly Subject[]
+  subjects: readonly Table[]
   result: Promise<unknown>
   /** Since `result` was read. */
   changes: Receipt
@@ -39,22 +37,30 @@ interface Memo {
 /** Past this, reading everything anew costs no more, and the changes need not be held. */
 const MOST_CHANGES = 1000
 
-/** Told after each write what it changed; null when anything may have. */
-type Outdate = (receipt: Receipt | null) => void
+/** What a write changed, and the preferences as it left them. */
+export interface Written {
+  receipt: Receipt
+  preferences: Preferences
+}
+
+/** Told after each write; null when anything may have changed. */
+type Outdate = (written: Written | null) => void
+
+async function selectPreferences(driver: Driver): Promise<Preferences> {
+  const rows = await driver.all<{ key: string; json: string }>('SELECT key, json FROM preferences')
+  return { ...NO_PREFERENCES, ...Object.fromEntries(rows.map(({ key, json }) => [key, JSON.parse(json)])) }
+}
 
 export function createReader(driver: Driver): { reader: Reader; outdate: Outdate } {
   const memos = new Map<string, Memo>()
+  let preferences: Preferences | undefined
 
   const reader: Reader = {
     all: (sql, values) => driver.all(sql, values),
     select: (table, clause, values) => selectRecords(driver, table, clause, values),
     get: async (table, id) => (await reader.select(table, 'WHERE id = ?', [id]))[0] ?? null,
     list: (table) => reader.remember({ name: table, subjects: [table] }, () => reader.select(table, 'ORDER BY rowid')),
-    preferences: () =>
-      reader.remember({ name: 'preferences', subjects: ['preferences'] }, async () => {
-        const rows = await driver.all<{ key: string; json: string }>('SELECT key, json FROM preferences')
-        return { ...NO_PREFERENCES, ...Object.fromEntries(rows.map(({ key, json }) => [key, JSON.parse(json)])) }
-      }),
+    preferences: async () => (preferences ??= await selectPreferences(driver)),
     remember: <Result>(
       { name, variant, subjects }: Parameters<Reader['remember']>[0],
       load: (outdated?: { result: Result; changes: Receipt }) => Promise<Result>,
@@ -70,11 +76,11 @@ export function createReader(driver: Driver): { reader: Reader; outdate: Outdate
     },
   }
 
-  const outdate: Outdate = (receipt) => {
+  const outdate: Outdate = (written) => {
+    preferences = written?.preferences
     for (const [name, memo] of memos) {
-      memo.changes = memo.changes.concat(receipt?.filter(({ table }) => memo.subjects.includes(table)) ?? [])
-      // Every write stamps the preferences.
-      if (!receipt || memo.subjects.includes('preferences') || memo.changes.length > MOST_CHANGES) memos.delete(name)
+      memo.changes = memo.changes.concat(written?.receipt.filter(({ table }) => memo.subjects.includes(table)) ?? [])
+      if (!written || memo.changes.length > MOST_CHANGES) memos.delete(name)
     }
   }
 

@@ -62,6 +62,25 @@ export function tallyAllDaysThrough(db: Reader, day: Day, workerId?: readonly st
   )
 }
 
+/** Everyone's money through `day`, or some workers': the running sums of payments less later ones, and adjustments. */
+export function tallyAllMoneyThrough(
+  db: Reader,
+  day: Day,
+  workerId?: readonly string[],
+): Promise<(Movement & Pick<Splits, 'workerId'>)[]> {
+  const { where, values } = whereAmong({ workerId })
+  return selectPacked(
+    db,
+    asNamed(['workerId', 'kind', 'amountPaise']),
+    `SELECT workerId, 'payment' AS kind, amountPaise FROM paymentSums ${where}
+     UNION ALL
+     SELECT workerId, 'payment', -sum(amountPaise) FROM workerPayments ${where} AND date > ? GROUP BY +workerId
+     UNION ALL
+     SELECT workerId, kind, sum(amountPaise) FROM workerAdjustments ${where} AND +date <= ? GROUP BY workerId, kind`,
+    [...values, ...values, day, ...values, day],
+  )
+}
+
 /** Payments, and adjustments by kind. */
 export function tallyWorkerMoney<Split extends 'workerId' | 'month' = never>(
   db: Reader,
@@ -85,7 +104,7 @@ export function tallyWorkerMoney<Split extends 'workerId' | 'month' = never>(
 }
 
 /** Piece work, overtime and bonuses. */
-export function tallyExtras<Split extends 'categoryId' | 'farmId' | 'cropCycleId' | 'month' = never>(
+export function tallyExtras<Split extends 'farmId' | 'cropCycleId' = never>(
   db: Reader,
   among: Among,
   splits: readonly Split[] = [],

@@ -1,6 +1,6 @@
 import type { Receipt } from '@/db/changes'
 import type { Reader } from '@/db/reader'
-import { tallyAllDaysThrough, tallyDays, tallyWorkerMoney } from '@/db/tallies'
+import { tallyAllDaysThrough, tallyAllMoneyThrough, tallyDays, tallyWorkerMoney } from '@/db/tallies'
 import { workerAccount, type Account, type WorkerAccount } from '@/domain/accounts'
 import { FIRST_DAY, type Day } from '@/domain/days'
 import type { Worker } from '@/domain/records'
@@ -25,7 +25,7 @@ export function readAccounts(db: Reader, day: Day): Promise<readonly WorkerAccou
     const [workers, days, money] = await Promise.all([
       db.list('workers'),
       tallyAllDaysThrough(db, day, workerId),
-      tallyWorkerMoney(db, { workerId, period: { from: FIRST_DAY, to: day } }, ['workerId']),
+      tallyAllMoneyThrough(db, day, workerId),
     ])
     const [daysOf, moneyOf] = [byWorker(days), byWorker(money)]
     const kept = new Map(outdated?.result.map((account) => [account.worker.id, account]))
