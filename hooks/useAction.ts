@@ -48,8 +48,7 @@ export function useAction(onFailure: () => void = toastFailure): RunAction {
         const { message = i18n.t('common.saved'), undo } = done
         onDone?.(done)
         successFeedback()
-        const records = undo?.flatMap(({ after }) => after ?? [])
-        showToast({ text: message, undo: undo && (() => void takeBack(book, undo)), records })
+        showToast({ text: message, undo: undo && (() => void takeBack(book, undo)) })
       }
       return done
     } catch {

@@ -11,13 +11,6 @@ const PAUSE_MS = 250
 /** A draft is filed under the screen that it was typed in, so its key is also the way back to it. */
 export type DraftRoute = [name: string, params: object | null]
 
-/** The fields that name the saved record which a form with these params corrects. Null for a new record. */
-export function editedRecord(params: object | null | undefined): object | null {
-  const { id, workerId, date }: { id?: string; workerId?: string; date?: string } = { ...params }
-  if (id) return { id }
-  return workerId && date ? { workerId, date } : null
-}
-
 interface Draft<Values> {
   key: string
   /** What an earlier run of the app left. */

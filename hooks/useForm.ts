@@ -1,12 +1,12 @@
-import { useNavigation, useRoute } from '@react-navigation/native'
+import { useNavigation } from '@react-navigation/native'
 import { useCallback, useEffect, useRef, useState } from 'react'
 
 import type { Problem, Problems, Source } from '@/domain/parse/parser'
 import { useAction, type Done } from '@/hooks/useAction'
-import { editedRecord, useDraft } from '@/hooks/useDraft'
+import { useDraft } from '@/hooks/useDraft'
 import { useTranslate } from '@/hooks/useLanguage'
 import type { Book } from '@/services/book'
-import { endUndosOf } from '@/store/toasts'
+import { holdToasts } from '@/store/toasts'
 import { currentDay, useToday } from '@/store/today'
 
 export interface FieldProps<Value> {
@@ -78,12 +78,7 @@ export function useForm<Values extends object, Row>(options: FormOptions<Values,
   const saving = useRef(false)
   const run = useAction(() => setRefused({ complaint: t('common.writeFailed') }))
 
-  // The form holds its own copy of the record, and saving would write that over an Undo made beneath it.
-  const { params } = useRoute()
-  useEffect(() => {
-    const edited = editedRecord(params)
-    if (edited) endUndosOf(edited)
-  }, [params])
+  useEffect(() => holdToasts(), [])
 
   const dirty = isDirty ? isDirty(values) : values !== start && JSON.stringify(values) !== JSON.stringify(start)
   const drafted = useRef(fromDraft)

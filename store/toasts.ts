@@ -1,4 +1,3 @@
-import isMatch from 'lodash/isMatch'
 import { create } from 'zustand'
 
 import { UNDO_MS } from '@/constants/limits'
@@ -8,14 +7,14 @@ export interface ToastMessage {
   text: string
   bad?: boolean
   undo?: () => void
-  /** The records, as they now stand, that the Undo would change. */
-  records?: readonly object[]
+  /** Out of sight behind a form that opened after it. */
+  held?: boolean
 }
 
 const GOOD_NEWS_MS = 2000
 const BAD_NEWS_MS = 7000
 
-/** The toasts in view. Those with an Undo are the undo buffer. */
+/** The toasts whose time is not up. Those with an Undo are the undo buffer. */
 export const useToasts = create<readonly ToastMessage[]>(() => [])
 
 let lastKey = 0
@@ -35,11 +34,24 @@ export function showToast(toast: Omit<ToastMessage, 'key'>): void {
   setTimeout(() => dismissToast(key), toast.undo ? UNDO_MS : toast.bad ? BAD_NEWS_MS : GOOD_NEWS_MS)
 }
 
-/** Ends each Undo that would change a record with these fields. */
-export function endUndosOf(fields: object): void {
-  for (const { key, records } of useToasts.getState()) {
-    if (records?.some((record) => isMatch(record, fields))) dismissToast(key)
-  }
+/**
+ * Puts the toasts out of sight until the returned function is called. Over a new form, "Saved" would be untrue, and
+ * Undo would take a tap meant for a field and change what the form has read. An Undo's time runs on meanwhile.
+ */
+export function holdToasts(): () => void {
+  const earlier = useToasts.getState()
+  if (earlier.length === 0) return () => undefined
+  const mine = earlier.flatMap(({ key, held }) => (held ? [] : key))
+  const hold = (toasts: readonly ToastMessage[], held: boolean): void =>
+    useToasts.setState(
+      toasts.map((toast) => (mine.includes(toast.key) ? { ...toast, held } : toast)),
+      true,
+    )
+  hold(
+    earlier.filter(({ undo }) => undo),
+    true,
+  )
+  return () => hold(useToasts.getState(), false)
 }
 
 export function clearToasts(): void {

@@ -1,6 +1,5 @@
 import { confirm } from '@/components/ui/ask'
 import type { Day } from '@/domain/days'
-import { editedRecord } from '@/hooks/useDraft'
 import { useTranslate } from '@/hooks/useLanguage'
 import { useQuery } from '@/hooks/useQuery'
 import { dayLabel } from '@/i18n/dates'
@@ -9,6 +8,12 @@ import type { Translate } from '@/i18n/translator'
 import { workerLabel } from '@/i18n/workerLabels'
 import { readAnimal } from '@/services/livestock'
 import { readWorkers } from '@/services/workers'
+
+/** A form with these params corrects a saved record. */
+function isCorrection(params: object | null | undefined): boolean {
+  const { id, workerId, date }: { id?: string; workerId?: string; date?: string } = { ...params }
+  return Boolean(id ?? (workerId && date))
+}
 
 /** Whose a draft is and which day it is for, as far as its screen's params and its values say. */
 export function useDraftCaption(params: object | null | undefined, values: object): string {
@@ -23,11 +28,11 @@ export function useDraftCaption(params: object | null | undefined, values: objec
 
 /** A draft of a correction must not read as a lost entry, or the entry gets made a second time. */
 export function draftTitle(t: Translate, params: object | null | undefined): string {
-  return t(editedRecord(params) ? 'home.editDraftTitle' : 'form.draftTitle')
+  return t(isCorrection(params) ? 'home.editDraftTitle' : 'form.draftTitle')
 }
 
 export function confirmDiscard(t: Translate, params: object | null | undefined): Promise<boolean> {
-  const message = t(editedRecord(params) ? 'home.discardEditMessage' : 'home.discardMessage')
+  const message = t(isCorrection(params) ? 'home.discardEditMessage' : 'home.discardMessage')
   const question = { title: t('home.discardTitle'), message, label: t('home.discard') }
   return confirm({ ...question, danger: true })
 }

@@ -162,7 +162,7 @@ test('correcting the sold part of a flock says that the flock gets none back', a
   await see(/returns none to it/)
 })
 
-test('opening the flock’s form ends the Undo of its sale, which the form would write over', async () => {
+test('opening the flock’s form hides the Undo of its sale, which the form would write over', async () => {
   const { disk } = await openFlock(fed)
   await tap('Mark sold / died')
   await type('How many', '10')

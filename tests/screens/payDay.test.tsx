@@ -63,6 +63,16 @@ test('pays once however fast it is tapped, and one Undo takes it all back', asyn
   expect(await paid()).toEqual([])
 })
 
+test('its Undo is out of reach while another form is open, and back afterwards', async () => {
+  const { paid } = await openPayDay()
+  for (const name of ['Pay ₹1,250', 'Save payments', 'Pay day']) await tap(name)
+  await seeIn('pay-baban', 'Baban')
+  expect(screen.queryByText('Undo')).toBeNull()
+  await tap('Back')
+  await tap('Undo')
+  expect(await paid()).toEqual([])
+})
+
 test('takes a part payment, another mode and another date, and leaves someone out', async () => {
   const { paid } = await openPayDay()
   await type('Amount: Sunita', '500')
