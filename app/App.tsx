@@ -2,7 +2,6 @@ import { ThemeProvider } from '@rneui/themed/dist/config/ThemeProvider'
 import { hide as hideSplash } from 'expo-splash-screen'
 import { StatusBar } from 'expo-status-bar'
 import { useEffect, useState, type ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context'
 
@@ -13,15 +12,12 @@ import { LockGate } from '@/app/lock/LockGate'
 import { Navigator } from '@/app/Navigator'
 import { FirstRunScreen } from '@/app/settings/FirstRunScreen'
 import { ErrorBoundary } from '@/components/Trouble'
-import { ScriptContext, scriptOf } from '@/components/ui/fonts'
+import { Lettering } from '@/components/ui/Lettering'
 import { Overlays } from '@/components/ui/Overlays'
 import { theme } from '@/components/ui/theme'
 import { colors, sizes } from '@/constants/tokens'
 import { clearExportFiles } from '@/device/exportFiles'
-import type { Language } from '@/domain/choices'
 import { BookContext, useBook } from '@/hooks/useBook'
-import { LanguageContext } from '@/hooks/useLanguage'
-import { i18n } from '@/i18n/translator'
 import type { Book } from '@/services/book'
 import { tidyAfterLaunch } from '@/services/launch'
 import { useEdition } from '@/store/edition'
@@ -39,7 +35,6 @@ function Pages(): ReactElement | null {
   const book = useBook()
   const [lock] = useState(() => createLock(book))
   const loading = useLanguageStage() === 'loading'
-  const language = useTranslation(undefined, { i18n }).i18n.language as Language
 
   useEffect(() => void loadLanguage(), [])
   useEffect(() => startLock(lock), [lock])
@@ -50,19 +45,17 @@ function Pages(): ReactElement | null {
 
   if (loading) return null
   return (
-    <LanguageContext value={language}>
-      <ScriptContext value={scriptOf(language)}>
-        <LockContext value={lock}>
-          <ErrorBoundary>
-            <BookGate>
-              <LockGate>
-                <Screens />
-              </LockGate>
-            </BookGate>
-          </ErrorBoundary>
-        </LockContext>
-      </ScriptContext>
-    </LanguageContext>
+    <Lettering>
+      <LockContext value={lock}>
+        <ErrorBoundary>
+          <BookGate>
+            <LockGate>
+              <Screens />
+            </LockGate>
+          </BookGate>
+        </ErrorBoundary>
+      </LockContext>
+    </Lettering>
   )
 }
 

@@ -1,7 +1,7 @@
-import { PixelRatio } from 'react-native'
+import { PixelRatio, useWindowDimensions } from 'react-native'
 
 /** How many times larger than usual the farmer has set the system's text. */
 export const textScale = (): number => PixelRatio.getFontScale()
 
-/** The part of that which the platform leaves to the app: none, on a phone. */
-export const UNAPPLIED_TEXT_SCALE: number = 1
+/** The same, and redraws when the setting changes. */
+export const useTextScale = (): number => useWindowDimensions().fontScale

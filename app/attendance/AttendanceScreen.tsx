@@ -72,9 +72,11 @@ export function AttendanceScreen({ route }: RouteProps<'Attendance'>): ReactElem
 
   const rows = sheetRows(facts.day, { changes })
   const { heads, wagesPaise } = billOf(facts.day, rows)
-  const totals = <Totals testID="wage-bill" work={t('attendance.sheet.heads', { heads })} wagesPaise={wagesPaise} />
+  const totals = (
+    <Totals narrow testID="wage-bill" work={t('attendance.sheet.heads', { heads })} wagesPaise={wagesPaise} />
+  )
   return (
-    <FormScreen {...frame} scroll={false} form={form} onSave={save} summary={totals}>
+    <FormScreen {...frame} scroll={false} form={form} onSave={save} besideSave={totals}>
       <List
         ref={list}
         data={rows.filter((_, index) => found?.[index])}

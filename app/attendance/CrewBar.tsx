@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import { askCrewWage } from '@/app/attendance/sheetDialogs'
 import type { SheetActions } from '@/app/attendance/useSheetActions'
 import { pickPlace } from '@/components/PlaceSelector'
+import { isLargeText } from '@/components/ui/fonts'
 import { LastWageOffer } from '@/components/work/LastWageOffer'
 import { Tile } from '@/components/work/Tile'
 import { WorkChips } from '@/components/work/WorkChips'
@@ -29,8 +30,17 @@ export const CrewBar = memo(function CrewBar({ facts, crew, actions }: CrewBarPr
     if (chosen) actions.changeCrew(chosen)
   }
 
+  const markMany = (
+    <View style={styles.line}>
+      {lastTime.length > 0 && (
+        <Tile label={t('attendance.sheet.sameAsLast')} icon="repeat" look="action" onPress={actions.sameAsLastTime} />
+      )}
+      <Tile label={t('attendance.sheet.allPresent')} icon="checkAll" look="action" onPress={actions.allPresent} />
+    </View>
+  )
   return (
     <View style={styles.bar}>
+      {isLargeText() && markMany}
       <WorkChips
         categories={directory.workCategories}
         value={crew.categoryId}
@@ -60,12 +70,7 @@ export const CrewBar = memo(function CrewBar({ facts, crew, actions }: CrewBarPr
         hasWage={crew.ratePaise !== null}
         onUse={(ratePaise) => change({ ratePaise })}
       />
-      <View style={styles.line}>
-        {lastTime.length > 0 && (
-          <Tile label={t('attendance.sheet.sameAsLast')} icon="repeat" look="action" onPress={actions.sameAsLastTime} />
-        )}
-        <Tile label={t('attendance.sheet.allPresent')} icon="checkAll" look="action" onPress={actions.allPresent} />
-      </View>
+      {!isLargeText() && markMany}
     </View>
   )
 })

@@ -22,7 +22,7 @@ interface MarkRowProps extends SheetRow {
   actions: SheetActions
 }
 
-/** It is as tall Absent as worked, so that marking one row does not move the next from under the thumb. */
+/** While its work fits one line it is as tall Absent as worked, so that a mark does not move the next row. */
 export const MarkRow = memo(function MarkRow({ worker, mark, facts, actions }: MarkRowProps): ReactElement {
   const t = useTranslate()
   const { directory, day } = facts

@@ -34,6 +34,5 @@ export const SheetDate = memo(function SheetDate({ date, onChange }: SheetDatePr
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
-  // The circle in the page's corner has the picker's own tint.
   picker: { flex: 1 },
 })

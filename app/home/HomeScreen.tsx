@@ -8,6 +8,7 @@ import { SeasonCard } from '@/app/home/SeasonCard'
 import { BackupReminder } from '@/components/BackupReminder'
 import { EntryRow } from '@/components/entries/EntryRow'
 import { EmptyState } from '@/components/ui/EmptyState'
+import { isLargeText } from '@/components/ui/fonts'
 import { Heading } from '@/components/ui/Heading'
 import { Stack } from '@/components/ui/Layout'
 import { Notice } from '@/components/ui/Notice'
@@ -69,8 +70,9 @@ export function HomeScreen(): ReactElement {
       {home?.directory.farms.length === 0 && (
         <Row icon="sprout" title={t('home.firstFarm')} onPress={() => navigation.navigate('FarmForm')} />
       )}
+      {isLargeText() && <QuickAdds />}
       <SeasonCard season={home?.season ?? season} totals={home?.totals} atLatest={!earlier} onStep={step} />
-      <QuickAdds />
+      {!isLargeText() && <QuickAdds />}
       {home && (
         <>
           {home.futureDay && (

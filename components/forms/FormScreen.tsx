@@ -1,5 +1,6 @@
 import { useNavigation, usePreventRemove, useRoute } from '@react-navigation/native'
-import { memo, type ReactElement, type ReactNode } from 'react'
+import type { ReactElement, ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
 
 import { confirmDiscard, draftTitle, useDraftCaption } from '@/components/forms/drafts'
 import { confirm } from '@/components/ui/ask'
@@ -8,9 +9,9 @@ import { EmptyState } from '@/components/ui/EmptyState'
 import { Notice } from '@/components/ui/Notice'
 import { Screen, type ScreenProps } from '@/components/ui/Screen'
 import { Txt } from '@/components/ui/Txt'
+import { space } from '@/constants/tokens'
 import type { FormState } from '@/hooks/useForm'
 import { useTranslate } from '@/hooks/useLanguage'
-import { useSteady } from '@/hooks/useSteady'
 import type { Translate } from '@/i18n/translator'
 
 function confirmLeaving(t: Translate): Promise<boolean> {
@@ -49,23 +50,21 @@ export function DraftNotice({ form }: { form: FilledForm }): ReactElement | null
   return form.fromDraft ? <FoundDraft form={form} /> : null
 }
 
-// The gradient button is too costly to redraw at every key or mark.
-const SaveButton = memo(Button)
-
 interface FormScreenProps extends Omit<ScreenProps, 'footer' | 'tab' | 'add'> {
   form: FilledForm
   onSave: () => void
   saveLabel?: string
   /** Pinned above Save: a running total, say. */
   summary?: ReactNode
+  /** Pinned on Save's own line while both fit, which leaves more of a list in view. */
+  besideSave?: ReactNode
 }
 
 /** A screen with Save pinned above the keyboard. It says what stops a save, and asks before unsaved typing is left. */
 export function FormScreen(props: FormScreenProps): ReactElement {
-  const { form, onSave, saveLabel, summary, children, ...screen } = props
+  const { form, onSave, saveLabel, summary, besideSave, children, ...screen } = props
   const t = useTranslate()
   const navigation = useNavigation()
-  const save = useSteady(onSave)
 
   usePreventRemove(form.dirty, async ({ data }) => {
     if (!form.isFinished()) {
@@ -83,7 +82,12 @@ export function FormScreen(props: FormScreenProps): ReactElement {
           {form.complaint}
         </Txt>
       ) : null}
-      <SaveButton label={saveLabel ?? t('common.save')} icon="check" testID="save" onPress={save} />
+      <View style={styles.line}>
+        {besideSave}
+        <View style={styles.save}>
+          <Button label={saveLabel ?? t('common.save')} icon="check" testID="save" onPress={onSave} />
+        </View>
+      </View>
     </>
   )
   return (
@@ -99,3 +103,8 @@ export function PendingScreen({ record, ...screen }: ScreenProps & { record: nul
   const t = useTranslate()
   return <Screen {...screen}>{record === null && <EmptyState icon="info" title={t('common.gone')} />}</Screen>
 }
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm, rowGap: space.xs },
+  save: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
+})

@@ -9,6 +9,7 @@ import type { IconName } from '@/components/ui/icons'
 import { useSingleTap } from '@/components/ui/singleTap'
 import { Touch } from '@/components/ui/Touch'
 import { inkColor, Txt } from '@/components/ui/Txt'
+import { withSteadyPress } from '@/components/ui/withSteadyPress'
 import { colors, gradients, opacities, radii, shadows, sizes, tones, type Accent } from '@/constants/tokens'
 
 export interface Action {
@@ -29,7 +30,7 @@ interface ButtonProps extends Action {
 
 const RIPPLE = { color: colors.shade, foreground: true }
 
-export function Button({
+export const Button = withSteadyPress(function Button({
   label,
   icon,
   look = 'main',
@@ -69,10 +70,10 @@ export function Button({
       </Txt>
     </ThemedButton>
   )
-}
+})
 
 /** A round button with no words of its own, for headers and steppers. */
-export function IconButton({
+export const IconButton = withSteadyPress(function IconButton({
   label,
   icon,
   onDark,
@@ -83,7 +84,7 @@ export function IconButton({
       <Icon name={icon} color={onDark ? colors.onDark : colors.heading} />
     </Touch>
   )
-}
+})
 
 const styles = StyleSheet.create({
   main: { minHeight: sizes.bigTouch },

@@ -6,6 +6,7 @@ import { Icon } from '@/components/ui/Icon'
 import type { IconName } from '@/components/ui/icons'
 import { Touch, type TouchProps } from '@/components/ui/Touch'
 import { Txt } from '@/components/ui/Txt'
+import { withSteadyPress } from '@/components/ui/withSteadyPress'
 import { colors, radii, sizes, space, tones, type Tone } from '@/constants/tokens'
 
 export interface Option<Value> {
@@ -21,7 +22,7 @@ interface ChipProps extends Omit<Option<never>, 'value'>, Pick<TouchProps, 'role
 }
 
 /** Outlined; solid when chosen, so that the choice shows in sunlight and without colour vision. */
-export function Chip({ label, icon, tone, chosen, ...rest }: ChipProps): ReactElement {
+export const Chip = withSteadyPress(function Chip({ label, icon, tone, chosen, ...rest }: ChipProps): ReactElement {
   const accent = useAccent()
   const { ink } = tones[tone ?? accent]
   return (
@@ -37,7 +38,7 @@ export function Chip({ label, icon, tone, chosen, ...rest }: ChipProps): ReactEl
       </Txt>
     </Touch>
   )
-}
+})
 
 interface ChoiceProps<Value> {
   /** Names the group for screen readers. */
@@ -60,29 +61,39 @@ export function Chips<Value>(props: ChoiceProps<Value> & { children?: ReactNode 
   )
 }
 
+interface SegmentProps extends Pick<ChipProps, 'label' | 'tone' | 'onPress'> {
+  chosen: boolean
+  big?: boolean
+}
+
+const Segment = withSteadyPress(function Segment({ label, tone, chosen, big, onPress }: SegmentProps): ReactElement {
+  const accent = useAccent()
+  // Slate is for a choice that means "nothing". It stays hollow, so that the others stand out from it in glare.
+  const hollow = tone === 'slate'
+  const fill = hollow ? styles.hollow : { backgroundColor: tones[tone ?? accent].ink }
+  return (
+    <Touch
+      role="radio"
+      aria-checked={chosen}
+      aria-label={label}
+      onPress={onPress}
+      style={[styles.segment, big && styles.big, chosen && fill]}
+    >
+      <Txt variant="label" align="center" ink={chosen ? (hollow ? 'heading' : 'onDark') : 'secondary'}>
+        {label}
+      </Txt>
+    </Touch>
+  )
+})
+
 /** Two or three choices that share one track. `big` is for the attendance switch. */
 export function Segments<Value>(props: ChoiceProps<Value> & { big?: boolean }): ReactElement {
   const { label, options, value, onChange, big } = props
-  const accent = useAccent()
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
-      {options.map((option) => {
-        const chosen = option.value === value
-        return (
-          <Touch
-            key={String(option.value)}
-            role="radio"
-            aria-checked={chosen}
-            aria-label={option.label}
-            onPress={() => onChange(option.value)}
-            style={[styles.segment, big && styles.big, chosen && { backgroundColor: tones[option.tone ?? accent].ink }]}
-          >
-            <Txt variant="label" align="center" ink={chosen ? 'onDark' : 'secondary'}>
-              {option.label}
-            </Txt>
-          </Touch>
-        )
-      })}
+      {options.map(({ value: own, ...option }) => (
+        <Segment key={String(own)} {...option} big={big} chosen={own === value} onPress={() => onChange(own)} />
+      ))}
     </View>
   )
 }
@@ -108,8 +119,11 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     minWidth: '30%',
     justifyContent: 'center',
-    paddingHorizontal: space.xs,
+    paddingHorizontal: space.xxs,
     borderRadius: radii.field,
+    borderWidth: 2 * sizes.hairline,
+    borderColor: colors.clear,
   },
+  hollow: { borderColor: tones.slate.ink, backgroundColor: colors.card },
   big: { minHeight: sizes.bigTouch },
 })

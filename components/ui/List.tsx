@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode, Ref } from 'react'
+import { memo, type ReactElement, type ReactNode, type Ref } from 'react'
 import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native'
 
 import { contentStyle, useBottomRoom } from '@/components/ui/room'
@@ -12,7 +12,9 @@ interface ListProps<Item> extends FlatListProps<Item> {
   strictMode?: boolean
 }
 
-const Gap = (): ReactElement => <View style={styles.gap} />
+const Gap = memo(function Gap(): ReactElement {
+  return <View style={styles.gap} />
+})
 
 /** A screen's virtualised list. Give the `Screen` `scroll={false}`. */
 export function List<Item>({ header, ...list }: ListProps<Item>): ReactElement {

@@ -33,6 +33,9 @@ export interface ScreenProps {
   children?: ReactNode
 }
 
+// The header does not scroll away, and a long name at full size would fill a third of the screen.
+const MOST_TITLE_SCALE = 1.15
+
 function Header({ title, subtitle, titleControl, tab, actions }: ScreenProps): ReactElement {
   const t = useTranslate()
   const navigation = useNavigation()
@@ -43,7 +46,7 @@ function Header({ title, subtitle, titleControl, tab, actions }: ScreenProps): R
       )}
       <View style={styles.fill}>
         {titleControl ?? (
-          <Txt variant={tab ? 'title' : 'heading'} role="heading">
+          <Txt variant={tab ? 'title' : 'heading'} role="heading" maxFontSizeMultiplier={MOST_TITLE_SCALE}>
             {title}
           </Txt>
         )}

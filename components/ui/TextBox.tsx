@@ -43,6 +43,7 @@ export function TextBox(props: TextBoxProps): ReactElement {
   return (
     <ThemedInput
       autoComplete="off"
+      allowFontScaling={false}
       {...input}
       ref={box as never}
       autoFocus={autoFocus && Platform.OS !== 'web'}

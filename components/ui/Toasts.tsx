@@ -3,6 +3,7 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import Toast from 'react-native-toast-message'
 
+import { isLargeText } from '@/components/ui/fonts'
 import { Icon } from '@/components/ui/Icon'
 import { Touch } from '@/components/ui/Touch'
 import { Txt } from '@/components/ui/Txt'
@@ -19,14 +20,14 @@ function Message({ toast }: { toast: ToastMessage }): ReactElement {
   useEffect(() => AccessibilityInfo.announceForAccessibility(text), [text])
   return (
     <View testID="toast" style={[styles.toast, bad && styles.bad]}>
-      <View role="alert" style={styles.words}>
+      <View role="alert" style={[styles.words, isLargeText() && styles.wholeLine]}>
         <Icon name={bad ? 'warning' : 'check'} color={bad ? colors.onDark : colors.lime} />
         <Txt variant="label" ink="onDark" style={styles.text}>
           {text}
         </Txt>
       </View>
       {undo && (
-        <Touch style={styles.undo} onPress={() => dismissToast(key) && undo()}>
+        <Touch style={[styles.undo, !isLargeText() && styles.beside]} onPress={() => dismissToast(key) && undo()}>
           <Txt variant="amount" ink="lime">
             {t('common.undo')}
           </Txt>
@@ -37,7 +38,7 @@ function Message({ toast }: { toast: ToastMessage }): ReactElement {
 }
 
 function Messages(): ReactElement {
-  const toasts = useToasts()
+  const toasts = useToasts().filter(({ held }) => !held)
   return (
     <View style={[styles.messages, toasts.some(({ undo }) => undo) && styles.raised]}>
       {toasts.map((toast) => (
@@ -58,6 +59,8 @@ function ShownToasts(): ReactElement {
   useEffect(() => Toast.show({ type: 'messages', position }), [position])
   return (
     <Toast
+      // On iOS the library does not move a toast that is already up.
+      key={position}
       config={LAYOUTS}
       topOffset={top + space.sm}
       bottomOffset={bottom + sizes.dock + space.xl}
@@ -90,6 +93,8 @@ const styles = StyleSheet.create({
   raised: { paddingBottom: sizes.bigTouch + space.sm },
   toast: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     alignItems: 'center',
     borderRadius: radii.row,
     backgroundColor: colors.toast,
@@ -98,13 +103,16 @@ const styles = StyleSheet.create({
   },
   bad: { backgroundColor: tones.red.ink },
   words: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: '55%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
     padding: space.md,
     pointerEvents: 'none',
   },
+  wholeLine: { flexBasis: '100%' },
   text: { flex: 1 },
-  undo: { maxWidth: '45%', alignSelf: 'stretch', justifyContent: 'center', paddingHorizontal: space.lg },
+  beside: { maxWidth: '45%' },
+  undo: { alignSelf: 'stretch', justifyContent: 'center', paddingHorizontal: space.lg },
 })

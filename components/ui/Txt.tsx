@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react'
+import { memo, type ReactElement } from 'react'
 import { StyleSheet, Text, type TextProps } from 'react-native'
 
 import { useTextStyle } from '@/components/ui/fonts'
@@ -18,18 +18,12 @@ interface TxtProps extends TextProps {
 }
 
 /** All text goes through this, for the language's font and line height. */
-export function Txt({ variant = 'body', ink, align, style, maxFontSizeMultiplier, ...text }: TxtProps): ReactElement {
+export const Txt = memo(function Txt(props: TxtProps): ReactElement {
+  const { variant = 'body', ink, align, style, maxFontSizeMultiplier, ...text } = props
   const color = inkColor(ink ?? USUAL_INK[variant] ?? 'text')
-  // Android would limit the letters and still enlarge their lines in full.
-  const font = useTextStyle(variant, maxFontSizeMultiplier)
-  return (
-    <Text
-      {...text}
-      allowFontScaling={!maxFontSizeMultiplier}
-      style={[font, { color }, align && styles[align], style]}
-    />
-  )
-}
+  const font = useTextStyle(variant, maxFontSizeMultiplier ?? undefined, text.children)
+  return <Text {...text} allowFontScaling={false} style={[font, { color }, align && styles[align], style]} />
+})
 
 const styles = StyleSheet.create({
   center: { textAlign: 'center' },

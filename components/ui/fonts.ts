@@ -9,7 +9,7 @@ import { createContext, useContext } from 'react'
 import { Platform, StyleSheet, type TextStyle } from 'react-native'
 
 import { lineHeights, textStyles, type TextVariant, type Weight } from '@/constants/tokens'
-import { textScale, UNAPPLIED_TEXT_SCALE } from '@/device/textScale'
+import { textScale } from '@/device/textScale'
 import type { Language } from '@/domain/choices'
 
 type Script = keyof typeof lineHeights
@@ -33,28 +33,40 @@ export async function loadFonts(script: Script): Promise<void> {
 // A phone falls back to its system font by itself, for letters that ours lack.
 const FALLBACK = Platform.OS === 'web' ? ', sans-serif' : ''
 
-const made = new Map<string, Record<TextVariant, TextStyle>>()
-
-function stylesFor(script: Script, scale: number): Record<TextVariant, TextStyle> {
-  const kept = made.get(script + scale)
-  if (kept) return kept
-  const variants = Object.entries(textStyles).map(([variant, { size, weight }]) => [
-    variant,
-    {
-      fontFamily: `${script}-${weight}${FALLBACK}`,
-      fontSize: size * scale,
-      lineHeight: Math.round(size * lineHeights[script]) * scale,
-    },
-  ])
-  const styles = StyleSheet.create(Object.fromEntries(variants))
-  made.set(script + scale, styles)
-  return styles
-}
-
 export const ScriptContext = createContext<Script>('latin')
 
-/** With a `mostScale` the style is already enlarged, up to that limit, and the platform must not enlarge it again. */
-export function useTextStyle(variant: TextVariant, mostScale?: number | null): TextStyle {
+export const TextScaleContext = createContext(1)
+
+const DEVANAGARI = /[\u0900-\u097f]/
+
+/** A name typed in Marathi needs its tall lines in the English app too. */
+const linesFor = (script: Script, text: unknown): Script =>
+  typeof text === 'string' && DEVANAGARI.test(text) ? 'devanagari' : script
+
+const made = new Map<string, TextStyle>()
+
+/**
+ * The style is already as large as the system's text setting asks, up to `mostScale`, and the platform must not enlarge
+ * it again. Android 14 would enlarge the lines less than the letters, which clips vowel marks; a browser not at all.
+ */
+export function useTextStyle(variant: TextVariant, mostScale = Infinity, text?: unknown): TextStyle {
   const script = useContext(ScriptContext)
-  return stylesFor(script, mostScale ? Math.min(textScale(), mostScale) : UNAPPLIED_TEXT_SCALE)[variant]
+  const scale = Math.min(useContext(TextScaleContext), mostScale)
+  const lines = linesFor(script, text)
+  const key = `${variant} ${script} ${lines} ${scale}`
+  const kept = made.get(key)
+  if (kept) return kept
+  const { size, weight } = textStyles[variant]
+  const { style } = StyleSheet.create({
+    style: {
+      fontFamily: `${script}-${weight}${FALLBACK}`,
+      fontSize: size * scale,
+      lineHeight: Math.round(size * lineHeights[lines]) * scale,
+    },
+  })
+  made.set(key, style)
+  return style
 }
+
+/** From here on a small phone's first screen holds little, so what is tapped most moves up. */
+export const isLargeText = (): boolean => textScale() >= 1.3
