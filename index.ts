@@ -5,11 +5,15 @@ import { createElement } from 'react'
 import { App } from '@/app/App'
 import { createBook } from '@/db/book'
 import { openPhoneDriver } from '@/db/phoneDriver'
+import { dayAt } from '@/domain/days'
+import { periodAround } from '@/domain/periods'
+import { readHome } from '@/services/home'
 
 const book = createBook(openPhoneDriver, () => new Date())
 
-// The database opens while the first screen's code loads. `BookGate` reports a failure.
-book.open().catch(() => undefined)
+// The database opens and adds up Home while the first screen's code loads. `BookGate` reports a failure.
+const today = dayAt(new Date())
+book.read((db) => readHome(db, periodAround('season', today), today), readHome.name).catch(() => undefined)
 void preventAutoHideAsync()
 
 registerRootComponent(() => createElement(App, { book }))

@@ -4,7 +4,7 @@ import { totalDues, type Dues } from '@/domain/accounts'
 import { laterDay, type Day } from '@/domain/days'
 import type { Paise } from '@/domain/money'
 import { monthAround, type NamedPeriod } from '@/domain/periods'
-import type { Transaction } from '@/domain/records'
+import { TABLES, type Transaction } from '@/domain/records'
 import type { Totals } from '@/domain/totals'
 import type { Directory } from '@/i18n/labels'
 import { readAccounts } from '@/services/accounts'
@@ -26,7 +26,7 @@ export interface HomeFigures {
   futureDay: Day | null
 }
 
-export async function readHome(db: Reader, season: NamedPeriod, today: Day): Promise<HomeFigures> {
+async function addUpHome(db: Reader, season: NamedPeriod, today: Day): Promise<HomeFigures> {
   const [totals, accounts, livestock, recent, directory, latestDay] = await Promise.all([
     readTotals(db, season),
     readAccounts(db, today),
@@ -45,4 +45,10 @@ export async function readHome(db: Reader, season: NamedPeriod, today: Day): Pro
     directory,
     futureDay: latest > today ? latest : null,
   }
+}
+
+/** Remembered, so that a launch can ask for it before there is a screen to show it. */
+export function readHome(db: Reader, season: NamedPeriod, today: Day): Promise<HomeFigures> {
+  const memo = { name: 'home', variant: `${season.from} ${today}`, subjects: TABLES }
+  return db.remember(memo, () => addUpHome(db, season, today))
 }

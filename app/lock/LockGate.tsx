@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react'
+import { useDeferredValue, useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react'
 import { Keyboard, StyleSheet, View } from 'react-native'
 
 import { useLock } from '@/app/lock/lock'
@@ -35,6 +35,8 @@ function Cover(): ReactElement {
 export function LockGate({ children }: { children: ReactNode }): ReactElement {
   const { stage, wasOpen, away, check } = useLock()
   const covered = stage !== 'open' || away
+  // Deferred, the first screen is built in slices, and the database's answers come in between them.
+  const isDrawn = useDeferredValue(wasOpen, false)
 
   // A check also fails while the database will not open, and this mounts anew once it does.
   const retry = useEffectEvent(() => stage === 'failed' && check())
@@ -42,8 +44,8 @@ export function LockGate({ children }: { children: ReactNode }): ReactElement {
 
   return (
     <>
-      <Coverable covered={covered}>{wasOpen && children}</Coverable>
-      {covered ? <Cover /> : <Toasts />}
+      <Coverable covered={covered}>{isDrawn && children}</Coverable>
+      {covered ? <Cover /> : isDrawn && <Toasts />}
     </>
   )
 }
