@@ -28,6 +28,7 @@ function WageDialog({ wage, close }: { wage: Paise | null; close: (wage: Wage | 
     <Question
       title={t('attendance.sheet.wage')}
       message={t('attendance.sheet.crewWageMessage')}
+      reveal={tried ? 'end' : undefined}
       answer={{ label: t('common.ok'), onPress: submit }}
       onCancel={() => close(null)}
     >
@@ -59,9 +60,11 @@ function RowDialog({ worker, mark, facts, close }: RowDialogProps): ReactElement
   const [values, setValues] = useState(workValues(mark))
   const [tried, setTried] = useState(false)
   const parsed = parseWork(values, { from: 'form', today: useToday() })
+  const problems = tried && !parsed.ok ? parsed.problems : {}
   return (
     <Question
       title={worker.name}
+      reveal={problems.categoryId ? 'start' : problems.ratePaise && 'end'}
       message={joined(namesakeMark(t, worker, facts.workers), t(`statuses.${mark.status}`), dayLabel(t, date))}
       answer={{ label: t('common.ok'), onPress: () => (parsed.ok ? close(parsed.record) : setTried(true)) }}
       onCancel={() => close(null)}
@@ -72,7 +75,7 @@ function RowDialog({ worker, mark, facts, close }: RowDialogProps): ReactElement
         directory={facts.directory}
         lastWages={facts.lastWages}
         values={values}
-        problems={tried && !parsed.ok ? parsed.problems : {}}
+        problems={problems}
         onChange={(change) => setValues((old) => ({ ...old, ...change }))}
       />
       <DayPay worker={worker} date={date} status={mark.status} wage={values.ratePaise} />

@@ -66,7 +66,12 @@ export function RateQuestion({ file, typed, edit, close }: RateQuestionProps): R
     onPress: () => close({ from: meaning === 'newRate' ? day : null }),
   }
   return (
-    <Question title={t('workers.rate.question', amounts)} answer={answer} onCancel={() => close(null)}>
+    <Question
+      title={t('workers.rate.question', amounts)}
+      answer={answer}
+      reveal={meaning === 'newRate' ? 'end' : undefined}
+      onCancel={() => close(null)}
+    >
       <Meaning
         label={t('workers.rate.correct')}
         caption={t('workers.rate.correctHint', amounts)}

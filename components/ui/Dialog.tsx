@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react'
+import { useRef, useState, type ReactElement, type ReactNode } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
@@ -7,23 +7,45 @@ import { Scrim } from '@/components/ui/Scrim'
 import { Txt } from '@/components/ui/Txt'
 import { colors, radii, sizes, space } from '@/constants/tokens'
 
-interface DialogProps {
+export interface DialogProps {
   title: string
   message?: string
   onDismiss: () => void
+  /** The buttons, which stay in view while the rest scrolls. */
+  footer?: ReactNode
+  /** Where to scroll when the content changes, so that a field or a complaint that appears there is seen. */
+  reveal?: 'start' | 'end'
   children: ReactNode
 }
 
 /** A question over the screen, within reach of the thumb and above the keyboard. Show it with `present`. */
-export function Dialog({ title, message, onDismiss, children }: DialogProps): ReactElement {
+export function Dialog({ title, message, onDismiss, footer, reveal, children }: DialogProps): ReactElement {
   const { top, bottom } = useSafeAreaInsets()
+  const scroller = useRef<ScrollView>(null)
+  const [room, setRoom] = useState(Infinity)
+  const [needed, setNeeded] = useState(0)
+
+  function contentChanged(_width: number, height: number): void {
+    setNeeded(height)
+    if (reveal) scroller.current?.scrollTo({ y: reveal === 'end' ? height : 0, animated: false })
+  }
+
   return (
     <AboveKeyboard inset={bottom} style={styles.scrim}>
       <Scrim onPress={onDismiss} />
-      <View role="dialog" aria-modal aria-label={title} style={[styles.panel, { marginTop: top + space.xxl }]}>
+      <View
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        style={[styles.panel, { marginTop: top + space.xxl, paddingBottom: bottom }]}
+      >
         <ScrollView
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.content, { paddingBottom: bottom + space.lg }]}
+          ref={scroller}
+          persistentScrollbar
+          onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}
+          onContentSizeChange={contentChanged}
+          contentContainerStyle={styles.content}
         >
           <Txt variant="figure" ink="heading" role="heading">
             {title}
@@ -31,6 +53,7 @@ export function Dialog({ title, message, onDismiss, children }: DialogProps): Re
           {message ? <Txt ink="secondary">{message}</Txt> : null}
           {children}
         </ScrollView>
+        {footer && <View style={[styles.footer, needed > room + 1 && styles.overContent]}>{footer}</View>}
       </View>
     </AboveKeyboard>
   )
@@ -48,5 +71,13 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
     overflow: 'hidden',
   },
-  content: { padding: space.xl, paddingTop: space.xxl, gap: space.md },
+  content: { padding: space.xl, paddingTop: space.xxl, paddingBottom: space.sm, gap: space.md },
+  footer: {
+    gap: space.sm,
+    paddingHorizontal: space.xl,
+    paddingVertical: space.sm,
+    borderTopWidth: sizes.hairline,
+    borderTopColor: colors.clear,
+  },
+  overContent: { borderTopColor: colors.outline },
 })

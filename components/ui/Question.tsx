@@ -1,27 +1,40 @@
-import type { ReactElement, ReactNode } from 'react'
+import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
 
 import { Button, type Action } from '@/components/ui/Button'
-import { Dialog } from '@/components/ui/Dialog'
+import { Dialog, type DialogProps } from '@/components/ui/Dialog'
+import { useKeyboardHeight } from '@/components/ui/keyboard'
+import { space } from '@/constants/tokens'
+import { textScale } from '@/device/textScale'
 import { useTranslate } from '@/hooks/useLanguage'
 
-interface QuestionProps {
-  title: string
-  message?: string
+interface QuestionProps extends Omit<DialogProps, 'footer' | 'onDismiss'> {
   answer: Action
   /** The answer loses something. */
   danger?: boolean
   onCancel: () => void
-  children: ReactNode
 }
 
 /** A dialog with figures or fields above its one answer. Show it with `present`. */
-export function Question({ title, message, answer, danger, onCancel, children }: QuestionProps): ReactElement {
+export function Question({ answer, danger, onCancel, ...dialog }: QuestionProps): ReactElement {
   const t = useTranslate()
-  return (
-    <Dialog title={title} message={message} onDismiss={onCancel}>
-      {children}
-      <Button {...answer} accent={danger ? 'red' : undefined} />
-      <Button label={t('common.cancel')} look="plain" onPress={onCancel} />
-    </Dialog>
+  const isTight = useKeyboardHeight() > 0 || textScale() > 1
+  const footer = (
+    <View style={[styles.buttons, isTight && styles.sideBySide]}>
+      <View style={styles.button}>
+        <Button {...answer} accent={danger ? 'red' : undefined} />
+      </View>
+      <View style={styles.button}>
+        <Button label={t('common.cancel')} look="plain" tall={isTight} onPress={onCancel} />
+      </View>
+    </View>
   )
+  return <Dialog {...dialog} footer={footer} onDismiss={onCancel} />
 }
+
+const styles = StyleSheet.create({
+  buttons: { gap: space.sm },
+  // The keyboard and large text leave little height, so the buttons share a line if they fit on one.
+  sideBySide: { flexDirection: 'row-reverse', flexWrap: 'wrap', rowGap: 0 },
+  button: { flexGrow: 1, maxWidth: '100%' },
+})

@@ -46,12 +46,22 @@ function answerButton<Value>(answer: Answer<Value>, first: boolean, close: (valu
 
 /** Resolves to the answer's value, or null when the farmer backs out. */
 export function ask<const Value>({ title, message, answers, cancelLabel }: Question<Value>): Promise<Value | null> {
-  return present<Value>((close) => (
-    <Dialog title={title} message={message} onDismiss={() => close(null)}>
-      {answers.map((answer, index) => answerButton(answer, index === 0, close))}
-      <Button label={cancelLabel ?? i18n.t('common.cancel')} look="plain" onPress={() => close(null)} />
-    </Dialog>
-  ))
+  return present<Value>((close) => {
+    const buttons = answers.map((answer, index) => answerButton(answer, index === 0, close))
+    // Several answers could fill the screen, so they scroll with the question.
+    const isPinned = answers.length === 1
+    const footer = (
+      <>
+        {isPinned && buttons}
+        <Button label={cancelLabel ?? i18n.t('common.cancel')} look="plain" onPress={() => close(null)} />
+      </>
+    )
+    return (
+      <Dialog title={title} message={message} footer={footer} onDismiss={() => close(null)}>
+        {!isPinned && buttons}
+      </Dialog>
+    )
+  })
 }
 
 type Confirmation = Omit<Question<true>, 'answers'> & Pick<Answer<true>, 'label' | 'danger'>

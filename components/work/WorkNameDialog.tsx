@@ -56,6 +56,7 @@ function WorkNameDialog({ category, close }: WorkNameDialogProps): ReactElement 
     <Question
       title={t(category ? 'attendance.work.rename' : 'attendance.work.add')}
       answer={{ label: t(category ? 'common.save' : 'common.add'), onPress: submit }}
+      reveal={problem || failed ? 'end' : undefined}
       onCancel={() => close(null)}
     >
       <TextField
