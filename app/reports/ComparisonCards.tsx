@@ -63,9 +63,10 @@ export function ComparisonChart({ years, unit, season }: Compared): ReactElement
 
 export function ComparisonTable({ years, unit, season }: Compared): ReactElement {
   const t = useTranslate()
+  const oldestFirst = [...years].reverse()
   const rowOf = (label: string, name: string, cellOf: (year: YearResult) => TableRow['cells'][number]): TableRow => ({
     label,
-    cells: years.map((year) => ({ ...cellOf(year), testID: `${name}-${year.year}` })),
+    cells: oldestFirst.map((year) => ({ ...cellOf(year), testID: `${name}-${year.year}` })),
   })
   const money = (amount: Paise | null, tone?: Tone): TableRow['cells'][number] => ({
     text: amount === null ? UNKNOWN : formatMoneyShort(amount),
@@ -74,7 +75,7 @@ export function ComparisonTable({ years, unit, season }: Compared): ReactElement
   return (
     <Card testID="compare-table">
       <FigureTable
-        columns={years.map(({ year }) => seasonYearLabel({ season, year }))}
+        columns={oldestFirst.map(({ year }) => seasonYearLabel({ season, year }))}
         rows={[
           rowOf(t('common.labourUsed'), 'labour', (year) => money(year.wagesPaise)),
           rowOf(t('reports.compare.otherExpense'), 'other', (year) => money(year.otherExpensePaise)),
