@@ -40,16 +40,17 @@ function ArchivedNotice({ id }: { id: string }): ReactElement {
   )
 }
 
-function Crops({ farm, crops, hasEarlier, onEarlier }: FarmPage & { onEarlier: () => void }): ReactElement {
+function Crops({ farm, crops, hasEarlier, onEarlier }: FarmPage & { onEarlier: () => void }): ReactElement | null {
   const t = useTranslate()
   const navigation = useNavigation()
   const add = { label: t('farms.addCrop'), onPress: () => navigation.navigate('CropForm', { farmId: farm.id }) }
   if (crops.length === 0) {
+    if (farm.archived) return null
     return <EmptyState icon="sprout" title={t('farms.noCrops')} message={t('farms.noCropsHelp')} action={add} />
   }
   return (
     <>
-      <Heading title={t('farms.crops')} link={add} />
+      <Heading title={t('farms.crops')} link={farm.archived ? undefined : add} />
       {crops.map(({ cycle, totals }) => (
         <ResultCard
           key={cycle.id}
@@ -90,7 +91,9 @@ export function FarmScreen({ navigation, route }: RouteProps<'Farm'>): ReactElem
     <>
       {farm.archived && <ArchivedNotice id={id} />}
       {farm.note ? <Txt variant="caption">{farm.note}</Txt> : null}
-      <Shortcuts items={entryShortcuts(t, (kind) => navigation.navigate('EntryForm', { kind, link }))} />
+      {!farm.archived && (
+        <Shortcuts items={entryShortcuts(t, (kind) => navigation.navigate('EntryForm', { kind, link }))} />
+      )}
       <Crops {...page} onEarlier={() => setMost(most + MORE_CROPS)} />
       <WithoutCropCard id={id} />
       <Heading title={t('common.entries')} />
