@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react'
 
 import { useLock } from '@/app/lock/lock'
 import { PinCheck } from '@/app/lock/PinCheck'
-import { EraseButton, EraseWarning, useErase } from '@/app/settings/erase'
+import { EraseControls, EraseWarning, useErase } from '@/app/settings/erase'
 import { AppMark } from '@/components/AppMark'
 import { Button } from '@/components/ui/Button'
 import { Page } from '@/components/ui/Page'
@@ -17,7 +17,7 @@ function ForgottenPin({ onBack }: { onBack: () => void }): ReactElement {
   useBackButton(() => erase.stage !== 'erasing' && onBack())
   const footer = (
     <>
-      <EraseButton erase={erase} />
+      <EraseControls erase={erase} />
       <Button label={t('common.cancel')} look="plain" disabled={erase.stage === 'erasing'} onPress={onBack} />
     </>
   )
@@ -27,7 +27,7 @@ function ForgottenPin({ onBack }: { onBack: () => void }): ReactElement {
         {t('lock.warningTitle')}
       </Txt>
       <Txt>{t('lock.onlyWay')}</Txt>
-      <EraseWarning erase={erase} />
+      <EraseWarning />
     </Page>
   )
 }

@@ -2,7 +2,7 @@ import { usePreventRemove } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 
 import type { RouteProps } from '@/app/routes'
-import { EraseButton, EraseWarning, useErase } from '@/app/settings/erase'
+import { EraseControls, EraseWarning, useErase } from '@/app/settings/erase'
 import { Screen } from '@/components/ui/Screen'
 import { useTranslate } from '@/hooks/useLanguage'
 
@@ -13,8 +13,8 @@ export function EraseScreen({ navigation }: RouteProps<'Erase'>): ReactElement {
   const backUp = { label: t('backup.makeFirst'), onPress: () => navigation.navigate('Backup') }
   usePreventRemove(erasing, () => undefined)
   return (
-    <Screen title={t('settings.erase.title')} accent="teal" footer={<EraseButton erase={erase} />}>
-      <EraseWarning erase={erase} actions={erasing ? undefined : [backUp]} />
+    <Screen title={t('settings.erase.title')} accent="teal" footer={<EraseControls erase={erase} />}>
+      <EraseWarning actions={erasing ? undefined : [backUp]} />
     </Screen>
   )
 }

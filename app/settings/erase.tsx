@@ -3,9 +3,9 @@ import { Keyboard } from 'react-native'
 
 import { forgetLanguage } from '@/app/language'
 import { useLock } from '@/app/lock/lock'
-import { TextField } from '@/components/forms/TextField'
 import { Button, type Action } from '@/components/ui/Button'
 import { Notice } from '@/components/ui/Notice'
+import { TextBox } from '@/components/ui/TextBox'
 import { Txt } from '@/components/ui/Txt'
 import { clearExportFiles } from '@/device/exportFiles'
 import { LANGUAGES } from '@/domain/choices'
@@ -57,38 +57,43 @@ export function useErase(): Erase {
   return { typed, setTyped, stage, run }
 }
 
-export function EraseWarning({ erase, actions }: { erase: Erase; actions?: readonly Action[] }): ReactElement {
+export function EraseWarning({ actions }: { actions?: readonly Action[] }): ReactElement {
   const t = useTranslate()
   return (
-    <>
-      <Notice
-        tone="red"
-        icon="warning"
-        title={t('settings.erase.warning')}
-        message={t('settings.erase.what')}
-        actions={actions}
-      />
-      <TextField
-        label={t('settings.erase.typeWord')}
-        autoCapitalize="characters"
-        autoCorrect={false}
-        value={erase.typed}
-        onChange={erase.setTyped}
-      />
-    </>
+    <Notice
+      tone="red"
+      icon="warning"
+      title={t('settings.erase.warning')}
+      message={t('settings.erase.what')}
+      actions={actions}
+    />
   )
 }
 
-export function EraseButton({ erase: { typed, stage, run } }: { erase: Erase }): ReactElement {
+/** The box and its button, pinned together so that large text cannot push the box out of sight. */
+export function EraseControls({ erase: { typed, setTyped, stage, run } }: { erase: Erase }): ReactElement {
   const t = useTranslate()
+  const label = t('settings.erase.typeWord')
   const unconfirmed = stage === 'unconfirmed' && !confirms(typed)
   return (
     <>
-      {(unconfirmed || stage === 'failed') && (
-        <Txt variant="label" ink="red" role="alert" testID="complaint">
-          {t(unconfirmed ? 'settings.erase.typeWord' : 'settings.erase.failed')}
+      {unconfirmed || stage === 'failed' ? (
+        <Txt key="complaint" variant="label" ink="red" role="alert" testID="complaint">
+          {unconfirmed ? label : t('settings.erase.failed')}
+        </Txt>
+      ) : (
+        <Txt variant="label" ink="secondary">
+          {label}
         </Txt>
       )}
+      <TextBox
+        aria-label={label}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        value={typed}
+        wrong={unconfirmed}
+        onChangeText={setTyped}
+      />
       <Button
         label={t(stage === 'erasing' ? 'settings.erase.working' : 'settings.erase.confirm')}
         icon="delete"
