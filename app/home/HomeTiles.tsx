@@ -7,7 +7,8 @@ import { STANDING_TONES } from '@/components/Money'
 import { Icon } from '@/components/ui/Icon'
 import { Touch } from '@/components/ui/Touch'
 import { Txt } from '@/components/ui/Txt'
-import { colors, radii, shadows, sizes, space, tones, type Tone } from '@/constants/tokens'
+import { colors, columnWidths, radii, shadows, signWidths, sizes, space, tones, type Tone } from '@/constants/tokens'
+import { textScale } from '@/device/textScale'
 import { standingOf, type Dues } from '@/domain/accounts'
 import { formatMoneyShort, type Paise } from '@/domain/money'
 import { useTranslate } from '@/hooks/useLanguage'
@@ -25,8 +26,10 @@ interface TileProps extends Look {
 }
 
 function Tile({ label, icon, tone, amount, ink, caption, ...touch }: TileProps): ReactElement {
+  const figure = formatMoneyShort(amount)
+  const flexBasis = Math.max(columnWidths.usual, figure.length * signWidths.figure + 2 * space.md) * textScale()
   return (
-    <Touch {...touch} style={styles.tile}>
+    <Touch {...touch} style={[styles.tile, { flexBasis }]}>
       <View style={styles.label}>
         <Icon name={icon} size={sizes.iconSmall} color={tones[tone].ink} />
         <Txt variant="small" ink="heading" style={styles.words}>
@@ -34,7 +37,7 @@ function Tile({ label, icon, tone, amount, ink, caption, ...touch }: TileProps):
         </Txt>
       </View>
       <Txt variant="figure" ink={ink}>
-        {formatMoneyShort(amount)}
+        {figure}
       </Txt>
       <Txt variant="small" ink="secondary">
         {caption}
@@ -78,11 +81,10 @@ export const HomeTiles = memo(function HomeTiles(figures: Dues & { livestockNetP
 })
 
 const styles = StyleSheet.create({
-  // Each tile is as wide as its amount needs, and takes a line of its own rather than cut it.
+  // Each tile is as wide as its amount needs, and takes a line of its own rather than cut it. Its words wrap.
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   tile: {
     flexGrow: 1,
-    minWidth: '40%',
     maxWidth: '100%',
     padding: space.md,
     borderRadius: radii.tile,
