@@ -10,6 +10,14 @@ export interface Walk {
   shot: (name: string) => Promise<void>
 }
 
+/** Photographs the sheet that the selector with this label opens, and closes it. */
+export async function shootList({ app, shot }: Walk, label: string, name: string): Promise<void> {
+  await app.tap(app.page.getByRole('button', { name: `${label}: ` }))
+  await app.page.getByRole('dialog').waitFor()
+  await shot(name)
+  await app.tap(app.t('common.close'))
+}
+
 export interface Feature {
   name: string
   default: (walk: Walk) => Promise<void>

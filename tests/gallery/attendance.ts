@@ -43,6 +43,39 @@ async function openMonthSheet(app: App): Promise<void> {
   await app.tap(app.t('attendance.monthSheet.title'))
 }
 
+async function renameAndBringBack({ app, shot }: Walk): Promise<void> {
+  const { t } = app
+  const answer = (label: string): Promise<void> =>
+    app.tap(app.page.getByRole('dialog').getByText(label, { exact: true }))
+  await answer(t('attendance.work.rename'))
+  await shot('category-rename')
+  await app.tap(t('common.cancel'))
+  await app.tap(t('seededWork.sowing'))
+  await answer(t('attendance.work.archive'))
+  await app.byId('toast').first().waitFor()
+  await shot('categories-archived')
+  await app.tap(t('seededWork.sowing'))
+  await shot('category-bring-back')
+  await answer(t('attendance.work.bringBack'))
+  await app.see(t('attendance.work.broughtBack'))
+}
+
+/** The empty app reaches the month sheet and pay day through a worker who has no days yet. */
+async function nothingYet({ app, shot }: Walk): Promise<void> {
+  const { t } = app
+  await app.goHome()
+  await app.tap(t('tabs.Workers'))
+  await app.tap(t('workers.add'))
+  await app.type(t('common.name'), 'Sunita Pawar')
+  await app.type(t('workers.pay.daily'), '400')
+  await app.tap(t('common.save'))
+  await app.tap(t('workers.payDay.title'))
+  await app.see(t('workers.payDay.nobodyOwed'))
+  await shot('nobody-owed')
+  await openMonthSheet(app)
+  await shot('month-unmarked')
+}
+
 export default async function attendance(walk: Walk): Promise<void> {
   const { app, book, shot } = walk
   const { t } = app
@@ -55,13 +88,13 @@ export default async function attendance(walk: Walk): Promise<void> {
   await shot('categories')
   await app.tap(t('seededWork.sowing'))
   await shot('category')
-  await app.tap(t('common.cancel'))
+  await renameAndBringBack(walk)
   await app.tap(t('attendance.work.add'))
   await app.tap(t('common.add'))
   await shot('category-name')
   await app.tap(t('common.cancel'))
 
-  if (!book) return
+  if (!book) return nothingYet(walk)
   await openMonthSheet(app)
   await shot('month')
   await app.tap(new RegExp(` · ${t('statuses.present')}$`))

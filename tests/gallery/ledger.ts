@@ -1,4 +1,4 @@
-import type { Walk } from '@/scripts/screenshots/walk'
+import { shootList, type Walk } from '@/scripts/screenshots/walk'
 import type { App } from '@/tests/browser/support/app'
 
 async function scrollLines(app: App, top: number): Promise<void> {
@@ -10,7 +10,27 @@ async function leave(app: App): Promise<void> {
   await app.tap(app.t('form.leave'))
 }
 
-async function otherLedgers({ app, book, shot }: Walk): Promise<void> {
+async function anotherJob({ app, shot }: Walk): Promise<void> {
+  await app.tap(app.t('ledger.otherEntry'))
+  await app.tap(new RegExp(`^${app.t('ledger.anotherJob')}`))
+  await app.type(app.t('common.amount'), '8000')
+  await shot('another-job')
+  await leave(app)
+}
+
+async function editAdjustment({ app, shot }: Walk): Promise<void> {
+  const { t } = app
+  await app.tap(app.byId('ledger-line').filter({ hasText: t('adjustmentKinds.deduction') }))
+  await app.field(t('common.amount')).waitFor()
+  await shot('adjustment-edit')
+  await app.tap(t('common.delete'))
+  await shot('adjustment-delete')
+  await app.tap(t('common.cancel'))
+  await app.back()
+}
+
+async function otherLedgers(walk: Walk): Promise<void> {
+  const { app, book, shot } = walk
   const workers = book?.workers ?? []
   const others = {
     'long-name': workers[1],
@@ -27,6 +47,7 @@ async function otherLedgers({ app, book, shot }: Walk): Promise<void> {
     await shot(name)
     await scrollLines(app, 380)
     await shot(`${name}-lines`)
+    if (name === 'contract') await anotherJob(walk)
   }
 }
 
@@ -47,6 +68,12 @@ export default async function ledger(walk: Walk): Promise<void> {
 
   await app.tap(t('ledger.pay'))
   await shot('payment')
+  await app.type(t('common.amount'), '100')
+  await shot('part-payment')
+  const advance = app.page.getByRole('switch', { name: t('common.advance') })
+  await app.tap(advance)
+  await shot('advance')
+  await app.tap(advance)
   await app.type(t('common.amount'), '10000000')
   await app.tap(t('common.save'))
   await shot('overpayment')
@@ -66,8 +93,10 @@ export default async function ledger(walk: Walk): Promise<void> {
   await app.type(t('common.quantity'), '42')
   await app.type(t('ledger.extra.rate'), '10')
   await shot('piece-work')
+  await shootList(walk, t('common.unit'), 'units')
   await app.tap(t('seededWork.harvesting'))
   await shot('piece-work-place')
+  if (book) await shootList(walk, t('common.farmAndCrop'), 'farm-and-crop')
   await app.tap(t('common.save'))
 
   for (const title of ['adjustmentKinds.deduction', 'adjustmentKinds.repayment', 'ledger.opening.title'] as const) {
@@ -81,6 +110,7 @@ export default async function ledger(walk: Walk): Promise<void> {
   await app.byId('toast').first().waitFor({ state: 'hidden' })
   await scrollLines(app, 380)
   await shot('lines')
+  await editAdjustment(walk)
   await app.tap(t('ledger.showTotals'))
   await scrollLines(app, 300)
   await shot('totals')

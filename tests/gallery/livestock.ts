@@ -36,7 +36,10 @@ export default async function livestock({ app, book, shot }: Walk): Promise<void
   await app.tap(t('livestock.markGone'))
   await app.field(t('livestock.salePrice')).waitFor()
   await shot('sold')
+  await app.tap(t('livestock.statuses.dead'))
+  await shot('died')
   if (book) return
+  await app.tap(t('livestock.statuses.sold'))
   await app.type(t('livestock.count'), '60')
   await app.tap(t('common.save'))
   await app.see(t('problems.moreThanKept'))
@@ -48,4 +51,7 @@ export default async function livestock({ app, book, shot }: Walk): Promise<void
   await app.back()
   await app.see(t('livestock.gone'))
   await shot('herd-after-sale')
+  await app.tap(app.byId('animal-row').last())
+  await app.byId('animal-ready').waitFor()
+  await shot('sold-animal')
 }

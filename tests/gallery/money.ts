@@ -1,8 +1,38 @@
-import type { Walk } from '@/scripts/screenshots/walk'
+import { shootList, type Walk } from '@/scripts/screenshots/walk'
 
-export default async function money({ app, book, shot }: Walk): Promise<void> {
+async function income({ app, shot }: Walk): Promise<void> {
+  const { t } = app
+  await app.tap(t('kinds.income'))
+  await app.field(t('common.amount')).waitFor()
+  await shot('income')
+  await app.tap(app.byId('link'))
+  await app.tap(app.page.getByRole('radio', { name: t('species.cow') }).filter({ hasText: t('money.wholeSpecies') }))
+  await app.type(t('common.amount'), '4200')
+  await app.tap(t('categories.milk'))
+  await app.type(t('common.quantity'), '120')
+  await app.tap(t('units.litre'))
+  await shot('milk-sale')
+  await app.back()
+  await app.reach(t('form.leave'))
+  await shot('leave')
+  await app.tap(t('form.leave'))
+}
+
+async function filters(walk: Walk): Promise<void> {
+  const { app, book, shot } = walk
+  const { t } = app
+  await app.tap(t('money.filters'))
+  await shot('filters')
+  await shootList(walk, t('common.category'), 'categories')
+  if (book) await shootList(walk, t('common.farm'), 'farms')
+  await app.tap(t('money.filters'))
+}
+
+export default async function money(walk: Walk): Promise<void> {
+  const { app, book, shot } = walk
   const { t } = app
   await shot('home')
+  await income(walk)
 
   await app.tap(t('kinds.expense'))
   await app.tap(app.byId('save'))
@@ -25,14 +55,14 @@ export default async function money({ app, book, shot }: Walk): Promise<void> {
   await shot('discard')
   await app.tap(t('common.cancel'))
   await app.tap(t('home.continue'))
+  await app.reach(t('form.startAfresh'))
+  await shot('form-draft')
   await app.tap(app.byId('save'))
 
   await app.tap(t('common.seeAll'))
   await app.byId('entries-net').waitFor()
   await shot('entries')
-  await app.tap(t('money.filters'))
-  await shot('filters')
-  await app.tap(t('money.filters'))
+  await filters(walk)
   await app.tap(app.byId('entry').first())
   await app.tap(t('common.delete'))
   await shot('delete')

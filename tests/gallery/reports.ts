@@ -1,6 +1,7 @@
-import type { Walk } from '@/scripts/screenshots/walk'
+import { shootList, type Walk } from '@/scripts/screenshots/walk'
 
-export default async function reports({ app, book, shot }: Walk): Promise<void> {
+export default async function reports(walk: Walk): Promise<void> {
+  const { app, book, shot } = walk
   /** The list draws a card only when the one before it is near. */
   async function showCards(...cards: string[]): Promise<void> {
     for (const card of cards) await app.byId(card).evaluate((element) => element.scrollIntoView())
@@ -12,6 +13,10 @@ export default async function reports({ app, book, shot }: Walk): Promise<void> 
   if (book) {
     await showCards('trend', 'shares', 'dues')
     await shot('dues')
+    await app.tap(app.byId('dues-others'))
+    await app.page.getByRole('dialog').waitFor()
+    await shot('more-workers')
+    await app.tap(app.t('common.close'))
     await showCards('month-ends')
     await shot('month-ends')
     await app.tap(app.byId('period'))
@@ -21,6 +26,11 @@ export default async function reports({ app, book, shot }: Walk): Promise<void> 
 
   await app.tap(app.t('reports.labour.title'))
   await shot('labour-by-work')
+  await app.tap(app.byId('period'))
+  await app.page.getByRole('dialog').waitFor()
+  await shot('periods')
+  await app.tap(app.t('periods.custom'))
+  await shot('choose-dates')
   await app.back()
 
   await app.tap(app.t('reports.compare.title'))
@@ -28,5 +38,9 @@ export default async function reports({ app, book, shot }: Walk): Promise<void> 
   if (book) {
     await app.tap(app.t('reports.compare.yield'))
     await shot('compare-yield')
+    await app.tap(app.t('reports.compare.cost'))
+    await shot('compare-cost')
+    await shootList(walk, app.t('common.crop'), 'crops')
+    await shootList(walk, app.t('periods.season'), 'seasons')
   }
 }

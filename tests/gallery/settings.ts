@@ -19,6 +19,8 @@ async function backUpAndRestore({ app, book, shot }: Walk): Promise<void> {
   await app.tap(app.t('common.settings'))
   if (!book) return
 
+  await app.reach(app.byId('settings-safety-copy'))
+  await shot('list-with-safety-copy')
   await app.tap(app.byId('settings-safety-copy'))
   await app.byId('restore-preview').waitFor()
   await shot('safety-copy')
@@ -29,7 +31,23 @@ async function backUpAndRestore({ app, book, shot }: Walk): Promise<void> {
   await shot('reminder')
 }
 
-async function lock({ app, shot }: Walk): Promise<void> {
+async function changeAndRemovePin({ app, shot }: Walk): Promise<void> {
+  const { t } = app
+  await app.reach(t('lock.remove'))
+  await shot('list-with-pin')
+  await app.tap(app.byId('settings-pin'))
+  await shot('pin-change')
+  await app.enterPin('2580')
+  await app.see(t('lock.enterNew'))
+  await shot('pin-new')
+  await app.back()
+  await app.tap(t('lock.remove'))
+  await shot('pin-remove')
+  await app.back()
+}
+
+async function lock(walk: Walk): Promise<void> {
+  const { app, shot } = walk
   await app.tap(app.byId('settings-pin'))
   await shot('pin-warning')
   await app.tap(app.t('lock.choose'))
@@ -38,6 +56,7 @@ async function lock({ app, shot }: Walk): Promise<void> {
   await shot('pin-again')
   await app.enterPin('80')
   await app.see(app.t('lock.isOn'))
+  await changeAndRemovePin(walk)
   await app.reload()
   await app.enterPin('0000')
   await shot('lock')

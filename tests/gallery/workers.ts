@@ -1,6 +1,31 @@
 import type { Walk } from '@/scripts/screenshots/walk'
 
-export default async function workers({ app, book, shot }: Walk): Promise<void> {
+async function nobodyYet({ app, shot }: Walk): Promise<void> {
+  await app.tap(app.t('common.payment'))
+  await app.reach(app.t('common.cancel'))
+  await shot('nobody-to-pay')
+  await app.tap(app.t('common.cancel'))
+}
+
+async function noDailyWorkers({ app, shot }: Walk): Promise<void> {
+  await app.tap(app.t('attendance.monthSheet.title'))
+  await app.see(app.t('attendance.sheet.noWorkers'))
+  await shot('month-empty')
+  await app.back()
+}
+
+async function timeAway({ app, shot }: Walk): Promise<void> {
+  const { t } = app
+  await app.tap(new RegExp(`^${t('common.away')}`))
+  await shot('away')
+  await app.tap(t('common.delete'))
+  await shot('away-delete')
+  await app.tap(t('common.cancel'))
+  await app.back()
+}
+
+export default async function workers(walk: Walk): Promise<void> {
+  const { app, book, shot } = walk
   const { t } = app
   const openEdit = async (name: string): Promise<void> => {
     await app.tap(t('common.search'))
@@ -10,6 +35,7 @@ export default async function workers({ app, book, shot }: Walk): Promise<void> 
   }
   const setDay = (label: string, day: string): Promise<void> => app.field(new RegExp(`^${label}`)).fill(day)
 
+  if (!book) await nobodyYet(walk)
   await app.tap(t('tabs.Workers'))
   await shot('list')
   await app.tap(t('workers.add'))
@@ -23,6 +49,7 @@ export default async function workers({ app, book, shot }: Walk): Promise<void> 
   await setDay(t('workers.startDate'), '2025-01-01')
   await shot('new-annual')
   await app.tap(t('common.save'))
+  if (!book) await noDailyWorkers(walk)
   await app.tap(t('workers.add'))
   await app.type(t('common.name'), 'Vitthal Jadhav')
   await shot('namesake')
@@ -36,6 +63,8 @@ export default async function workers({ app, book, shot }: Walk): Promise<void> 
   await amounts.first().fill('1,5')
   await app.tap(app.byId('save'))
   await shot('pay-day-problem')
+  await amounts.first().fill('100')
+  await shot('pay-day-part')
   await amounts.first().fill('99999')
   await app.tap(new RegExp(`: ${t('modes.cash')}$`))
   await shot('pay-day-mode')
@@ -79,12 +108,16 @@ export default async function workers({ app, book, shot }: Walk): Promise<void> 
   await shot('earlier-rate-delete')
   await app.tap(t('common.cancel'))
   await app.back()
+  await timeAway(walk)
   await app.tap(t('workers.deleting.label'))
   await shot('delete')
   await app.tap(t('common.cancel'))
   await app.back()
   await app.back()
   await shot('search')
+  await app.type(t('common.search'), 'zzz')
+  await app.see(t('workers.noMatchHint'))
+  await shot('no-matches')
   await app.tap(t('common.close'))
   if (!book) return
 
