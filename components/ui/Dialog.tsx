@@ -42,6 +42,7 @@ export function Dialog({ title, message, onDismiss, footer, reveal, children }: 
         <ScrollView
           keyboardShouldPersistTaps="handled"
           ref={scroller}
+          tabIndex={0}
           persistentScrollbar
           onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}
           onContentSizeChange={contentChanged}

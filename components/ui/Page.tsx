@@ -18,7 +18,7 @@ export function Page({ footer, testID, children }: PageProps): ReactElement {
   return (
     <View testID={testID} style={[styles.page, { paddingTop: top, paddingBottom: bottom }]}>
       <AboveKeyboard style={styles.page}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           {children}
         </ScrollView>
         {footer ? <View style={styles.footer}>{footer}</View> : null}
