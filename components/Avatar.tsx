@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native'
 import { Txt } from '@/components/ui/Txt'
 import { radii, sizes, tones } from '@/constants/tokens'
 
-// A letter with the vowel marks that belong to it, so that सुनीता gives सु.
-const FIRST_LETTER = /[^\s\u093a-\u094f](?:[\u0900-\u0903\u093a-\u094c]*)/u
+// A letter with its vowel marks and the letters joined to it: सुनीता gives सु, and ज्ञानेश्वर gives ज्ञा.
+const FIRST_LETTER = /[^\s\u093a-\u094f](?:\u093c?\u094d\u200d?[\u0915-\u0939])*[\u0900-\u0903\u093a-\u094c]*/u
 
 function initialsOf(name: string): string {
   const words = name.trim().split(/\s+/)

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react'
-import { View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import { Txt } from '@/components/ui/Txt'
-import type { TextVariant, Tone } from '@/constants/tokens'
+import { columnWidths, type TextVariant, type Tone } from '@/constants/tokens'
+import { textScale } from '@/device/textScale'
 import { standingOf, type Standing } from '@/domain/accounts'
 import { formatMoney, unsigned, type Paise } from '@/domain/money'
 import { useTranslate } from '@/hooks/useLanguage'
@@ -32,11 +33,14 @@ export function Balance({ balance }: { balance: Paise }): ReactElement {
   const standing = standingOf(balance)
   const tone = STANDING_TONES[standing]
   return (
-    <View>
+    <View style={styles.balance}>
       {standing !== 'settled' && <Money amount={unsigned(balance)} tone={tone} />}
-      <Txt variant="small" ink={tone} align="right">
+      {/* Left on one line, "Advance outstanding" would push the whole balance under the name. */}
+      <Txt variant="small" ink={tone} align="right" style={{ maxWidth: columnWidths.narrow * textScale() }}>
         {t(`standings.${standing}`)}
       </Txt>
     </View>
   )
 }
+
+const styles = StyleSheet.create({ balance: { alignItems: 'flex-end' } })

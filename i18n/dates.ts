@@ -8,7 +8,7 @@ import type { Translate } from '@/i18n/translator'
 type MonthNumber = 1 | 2 | 3 | 4 | 5 | 6 | 7 | 8 | 9 | 10 | 11 | 12
 type WeekdayNumber = 0 | 1 | 2 | 3 | 4 | 5 | 6
 
-/** Jul */
+/** Jul, for a chart's axis. */
 export const shortMonthLabel = (t: Translate, day: Day): string => t(`shortMonths.${monthOf(day) as MonthNumber}`)
 
 /** July 2025 */
@@ -18,8 +18,11 @@ export const monthLabel = (t: Translate, day: Day): string =>
 /** Thu */
 export const weekdayLabel = (t: Translate, day: Day): string => t(`weekdays.${noonOf(day).getDay() as WeekdayNumber}`)
 
-/** 10 Jul */
-export const shortDayLabel = (t: Translate, day: Day): string => `${dayOfMonth(day)} ${shortMonthLabel(t, day)}`
+/** Jul in English, but in full in Hindi and Marathi, whose short forms are hard to tell apart (जन, जून). */
+export const monthNameLabel = (t: Translate, day: Day): string => t(`monthsInDates.${monthOf(day) as MonthNumber}`)
+
+/** 10 Jul, never split over two lines. */
+export const shortDayLabel = (t: Translate, day: Day): string => `${dayOfMonth(day)}\u00a0${monthNameLabel(t, day)}`
 
 /** 10 Jul 2025 */
 export const dayLabel = (t: Translate, day: Day): string => `${shortDayLabel(t, day)} ${yearOf(day)}`

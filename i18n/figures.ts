@@ -29,10 +29,15 @@ export function statementFigures(
   ]
 }
 
+/** The Hindi and Marathi for "net" mean money left over, which a figure below zero is not. */
+export function netLabel(t: Translate, net: Paise): string {
+  return t(net < 0 ? 'common.netEitherWay' : 'common.net')
+}
+
 export function totalsFigures(t: Translate, totals: Totals): Figure[] {
   return [
     { label: t('kinds.income'), value: formatMoney(totals.incomePaise) },
     { label: t('kinds.expense'), value: formatMoney(totals.expensePaise) },
-    { label: t('common.net'), value: formatMoney(totals.netPaise) },
+    { label: netLabel(t, totals.netPaise), value: formatMoney(totals.netPaise) },
   ]
 }

@@ -1,6 +1,9 @@
+import { dayLabel } from '@/i18n/dates'
 import { en } from '@/i18n/en'
+import { netLabel } from '@/i18n/figures'
 import { hi } from '@/i18n/hi'
 import { mr } from '@/i18n/mr'
+import { translator } from '@/i18n/translator'
 
 const flatten = (table, path = '') =>
   Object.entries(table).flatMap(([key, value]) =>
@@ -28,4 +31,12 @@ describe.each([
   test('leaves no word in English, and writes numbers in Latin digits', () => {
     expect(lines.filter(([, text]) => text === '' || /[a-z०-९]/i.test(text.replace(KEPT_IN_LATIN, '')))).toEqual([])
   })
+})
+
+test.each([
+  ['hi', '5\u00a0जनवरी 2025', 'बचत', 'खर्च काटकर'],
+  ['mr', '5\u00a0जानेवारी 2025', 'शिल्लक', 'खर्च वजा जाता'],
+])('%s spells out a date’s month, and does not call a net below zero savings', (language, date, above, below) => {
+  const t = translator(language)
+  expect([dayLabel(t, '2025-01-05'), netLabel(t, 1), netLabel(t, -1)]).toEqual([date, above, below])
 })

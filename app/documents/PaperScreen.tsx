@@ -77,7 +77,7 @@ export function PaperScreen(props: PaperScreenProps): ReactElement {
       )}
       <Card testID="paper-summary">
         <Stack gap="sm">
-          <Fact label={t('common.entries')}>{rows > 0 ? formatQuantity(rows) : t('common.noEntries')}</Fact>
+          <Fact label={t('common.entries')}>{formatQuantity(rows)}</Fact>
           {figures.map(({ label, value }) => (
             <Fact key={label} label={label}>
               {value}

@@ -35,7 +35,7 @@ async function offerArchiving(t: Translate, book: Book, farm: Farm): Promise<Don
   if (farm.archived) return explain(title, t('farms.inUse'))
   const message = `${t('farms.inUse')}\n\n${t('farms.archiveHelp')}`
   if (!(await confirm({ title, message, label: t('farms.archive') }))) return null
-  return { message: t('farms.isArchived'), undo: await setFarmArchived(book, farm.id, true) }
+  return { message: t('farms.archivedNamed', { name: farm.name }), undo: await setFarmArchived(book, farm.id, true) }
 }
 
 async function deleteOrArchive(t: Translate, book: Book, farm: Farm): Promise<Done | null> {

@@ -14,6 +14,7 @@ import { TRANSACTION_KINDS } from '@/domain/choices'
 import { formatMoney } from '@/domain/money'
 import type { Totals } from '@/domain/totals'
 import { useTranslate } from '@/hooks/useLanguage'
+import { netLabel } from '@/i18n/figures'
 
 interface ResultCardProps {
   icon: IconName
@@ -46,7 +47,7 @@ function Figures({ totals }: { totals: Totals }): ReactElement {
           </Fact>
         </View>
       )}
-      <Fact label={t('common.net')} testID="crop-net">
+      <Fact label={netLabel(t, totals.netPaise)} testID="crop-net">
         <Money amount={totals.netPaise} tone="signed" />
       </Fact>
     </>

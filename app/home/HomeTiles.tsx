@@ -65,7 +65,7 @@ export const HomeTiles = memo(function HomeTiles(figures: Dues & { livestockNetP
       />
       <Tile
         testID="home-livestock"
-        label={t('home.livestockNet')}
+        label={t(livestockNetPaise < 0 ? 'home.livestockLoss' : 'home.livestockNet')}
         icon="livestock"
         tone="terracotta"
         amount={livestockNetPaise}

@@ -16,7 +16,7 @@ export const QuickAdds = memo(function QuickAdds(): ReactElement {
       items={[
         ...entryShortcuts(t, (kind) => navigation.navigate('EntryForm', { kind })),
         { label: t('common.attendance'), icon: 'attendance', tone: 'teal', onPress: mark },
-        { label: t('common.payment'), icon: 'payment', tone: 'amber', onPress: chooseWorker },
+        { label: t('home.payWorker'), icon: 'payment', tone: 'amber', onPress: chooseWorker },
       ]}
     />
   )

@@ -32,7 +32,11 @@ export function SeasonCard({ season, totals, atLatest, onStep }: SeasonCardProps
         </Txt>
       </Stepper>
       <Stack gap="xs">
-        <LeadFigure label={t('common.net')} value={figure('netPaise')} testID="home-net" />
+        <LeadFigure
+          label={t(totals && totals.netPaise < 0 ? 'home.netBelowZero' : 'common.net')}
+          value={figure('netPaise')}
+          testID="home-net"
+        />
         <LeadFigures
           figures={[
             { label: t('kinds.income'), value: figure('incomePaise'), testID: 'home-income' },

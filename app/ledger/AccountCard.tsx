@@ -96,8 +96,8 @@ export function AccountCard({ account, ...terms }: AccountCardProps): ReactEleme
         )}
         <LeadFigures
           figures={[
-            { label: t('common.earned'), value: formatMoney(earnedPaise), testID: 'earned' },
-            { label: t('common.paid'), value: formatMoney(paidPaise), testID: 'paid' },
+            { label: t('ledger.earnedInAll'), value: formatMoney(earnedPaise), testID: 'earned' },
+            { label: t('ledger.paidInAll'), value: formatMoney(paidPaise), testID: 'paid' },
           ]}
         />
       </View>

@@ -72,7 +72,12 @@ function DepartureForm({ animal, saleRecorded }: AnimalStart): ReactElement {
           options={DEPARTURES.map((value) => ({ value, label: t(`livestock.statuses.${value}`) }))}
         />
         {isGroup && (
-          <NumberField {...form.field('count')} inputMode="numeric" hint={countHint(t, animal, form.values.count)} />
+          <NumberField
+            {...form.field('count')}
+            label={t(`livestock.howMany.${form.values.status}`)}
+            inputMode="numeric"
+            hint={countHint(t, animal, form.values.count)}
+          />
         )}
         {saleRecorded && <Notice icon="warning" title={t('livestock.saleRecorded')} />}
         {form.values.status === 'sold' && (

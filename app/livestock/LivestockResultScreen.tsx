@@ -30,6 +30,9 @@ interface Section extends Result {
   icon: IconName
 }
 
+const resultLabel = (t: Translate, { totals }: Pick<Result, 'totals'>): string =>
+  t(totals.netPaise < 0 ? 'livestock.loss' : 'common.net')
+
 function sectionsOf(t: Translate, { all, bySpecies }: LivestockResult): Section[] {
   const sections = bySpecies.map(({ species, ...result }): Section => {
     return { ...result, id: species, title: t(`species.${species}`), icon: SPECIES_LOOKS[species].icon }
@@ -66,7 +69,7 @@ function SectionCard({ id, title, icon, totals, lines }: Section): ReactElement 
   const net = (
     <>
       <Money amount={totals.netPaise} tone="signed" testID={`net-${id}`} />
-      <Txt variant="caption">{t('common.net')}</Txt>
+      <Txt variant="caption">{resultLabel(t, { totals })}</Txt>
     </>
   )
   return (
@@ -96,7 +99,7 @@ export function LivestockResultScreen(): ReactElement {
           header={
             <>
               <PeriodPicker value={period} onChange={setLivestockPeriod} />
-              <NetCard label={t('common.net')} totals={result.all.totals} testID="livestock-net" />
+              <NetCard label={resultLabel(t, result.all)} totals={result.all.totals} testID="livestock-net" />
             </>
           }
           renderItem={({ item }) => <SectionCard {...item} />}

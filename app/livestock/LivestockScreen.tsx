@@ -74,7 +74,11 @@ export function LivestockScreen(): ReactElement {
       {/* An entry may name just a species, so there can be money with no animal listed. */}
       {(!isEmpty || herd.totals.incomePaise > 0 || herd.totals.expensePaise > 0) && (
         <Touch onPress={showThisMonth}>
-          <NetCard label={t('livestock.netThisMonth')} totals={herd.totals} testID="herd-net" />
+          <NetCard
+            label={t(herd.totals.netPaise < 0 ? 'livestock.lossThisMonth' : 'livestock.netThisMonth')}
+            totals={herd.totals}
+            testID="herd-net"
+          />
         </Touch>
       )}
       <Row icon="reports" title={t('livestock.result')} onPress={() => navigation.navigate('LivestockResult')} />

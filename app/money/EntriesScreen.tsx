@@ -19,6 +19,7 @@ import { useTranslate } from '@/hooks/useLanguage'
 import { useQuery } from '@/hooks/useQuery'
 import { periodLabel } from '@/i18n/dates'
 import { searchTerms } from '@/i18n/entrySearch'
+import { netLabel } from '@/i18n/figures'
 import { joined } from '@/i18n/labels'
 import { readDirectory } from '@/services/directory'
 import { readEntryTotals, type EntryTotals } from '@/services/entryList'
@@ -35,7 +36,7 @@ function MatchTotals({ totals }: { totals: EntryTotals }): ReactElement {
         <Fact label={t('kinds.expense')} testID="entries-expense">
           <Money amount={totals.expensePaise} tone="red" />
         </Fact>
-        <Fact label={t('common.net')} testID="entries-net">
+        <Fact label={netLabel(t, totals.netPaise)} testID="entries-net">
           <Money amount={totals.netPaise} tone="signed" />
         </Fact>
         <Txt variant="caption">{t('money.wagesElsewhere')}</Txt>

@@ -84,7 +84,7 @@ export function ComparisonTable({ years, unit, season }: Compared): ReactElement
             strong: true,
           },
           { ...rowOf(t('kinds.income'), 'income', (year) => money(year.incomePaise, 'green')), strong: true },
-          rowOf(t('common.net'), 'net', ({ netPaise }) => money(netPaise, netPaise < 0 ? 'red' : 'green')),
+          rowOf(t('common.netEitherWay'), 'net', ({ netPaise }) => money(netPaise, netPaise < 0 ? 'red' : 'green')),
           rowOf(yieldLabel(t, unit), 'yield', ({ harvest }) => ({
             text: harvest === null ? UNKNOWN : formatQuantity(harvest),
           })),

@@ -16,7 +16,8 @@ import { formatMoneyShort } from '@/domain/money'
 import type { Totals } from '@/domain/totals'
 import type { ExpenseShare } from '@/domain/trends'
 import { useTranslate } from '@/hooks/useLanguage'
-import { shortMonthLabel } from '@/i18n/dates'
+import { monthNameLabel, shortMonthLabel } from '@/i18n/dates'
+import { netLabel } from '@/i18n/figures'
 import { joined } from '@/i18n/labels'
 import { percentLabel } from '@/i18n/shortFigures'
 import type { MoneyCharts } from '@/services/charts'
@@ -31,15 +32,17 @@ export function TrendCard({ totals, trend: { by, steps } }: MoneyCharts): ReactE
   const title = t(`reports.trend.${by}`)
   if (steps.length === 0) return <ChartCard testID="trend" title={title} caption={t('reports.trend.empty')} />
 
-  const nameOf = (day: string, between: string): string =>
-    by === 'year' ? String(yearOf(day)) : `${shortMonthLabel(t, day)}${between}${yearOf(day)}`
+  const nameOf = (day: string, month: string): string => `${by === 'year' ? '' : month}${yearOf(day)}`
   const monthsRepeat = steps.length > 12
-  const rows = steps.map((step) => ({ label: nameOf(step.from, ' '), cells: cellsOf(step, step.from.slice(0, 7)) }))
+  const rows = steps.map((step) => ({
+    label: nameOf(step.from, `${monthNameLabel(t, step.from)} `),
+    cells: cellsOf(step, step.from.slice(0, 7)),
+  }))
   return (
     <ChartCard testID="trend" title={title} caption={t('reports.trend.withWages')}>
       <Lines
         labels={steps.map(({ from }) =>
-          by === 'year' || monthsRepeat ? nameOf(from, '\n') : shortMonthLabel(t, from),
+          by === 'year' || monthsRepeat ? nameOf(from, `${shortMonthLabel(t, from)}\n`) : shortMonthLabel(t, from),
         )}
         series={[
           { label: t('kinds.income'), tone: 'green', values: steps.map((step) => step.incomePaise) },
@@ -50,7 +53,7 @@ export function TrendCard({ totals, trend: { by, steps } }: MoneyCharts): ReactE
         columns={[t('kinds.income'), t('kinds.expense')]}
         rows={[...rows, { label: t('common.total'), cells: cellsOf(totals, 'total'), strong: true }]}
       />
-      <Fact label={t('common.net')} testID="trend-net">
+      <Fact label={netLabel(t, totals.netPaise)} testID="trend-net">
         <Money amount={totals.netPaise} tone="signed" />
       </Fact>
     </ChartCard>

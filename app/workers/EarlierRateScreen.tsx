@@ -41,7 +41,10 @@ function RateForm({ file, rate }: { file: WorkerFile; rate: DatedRate }): ReactE
   const parse = (values: object, source: Source): Parsed<EarlierRate> => parseRateCorrection(rate, values, source)
   const form = useForm<FormValues<EarlierRate>, EarlierRate>({
     initial: () => ({ lastDay, ratePaise: amountText(rate.ratePaise) }),
-    labels: { ratePaise: t(`workers.pay.${worker.kind}`), lastDay: t('periods.to') },
+    labels: {
+      ratePaise: t(`workers.pay.${worker.kind}`),
+      lastDay: t(isAway(rate) ? 'workers.earlier.lastDayAway' : 'workers.earlier.lastDay'),
+    },
     parse,
   })
   const parsed = parse(form.values, { from: 'form', today })

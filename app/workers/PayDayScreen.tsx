@@ -115,7 +115,11 @@ function PayDaySheet({ owed, everyone }: PayDay): ReactElement {
         all: owed.length,
       })}
       summary={payments.length > 0 && <ModeTotals payments={payments} />}
-      saveLabel={t('workers.payDay.pay', { amount: formatMoneyShort(totalPaid(payments)) })}
+      saveLabel={
+        payments.length === 0
+          ? t('ledger.pay')
+          : t('workers.payDay.pay', { amount: formatMoneyShort(totalPaid(payments)) })
+      }
       onSave={pay}
     >
       <List

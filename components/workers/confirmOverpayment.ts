@@ -18,7 +18,11 @@ export function confirmOverpayment(
   return confirm({
     title: t('ledger.payment.overTitle'),
     message: sentences.join('\n'),
-    label: t('ledger.payment.payAnyway', { amount: formatMoney(totalPaid(payments)) }),
+    // A crew's total under one worker's name would read as that worker's pay.
+    label:
+      payments.length > 1
+        ? t('ledger.payment.goOn')
+        : t('ledger.payment.payAnyway', { amount: formatMoney(totalPaid(payments)) }),
     cancelLabel: t('ledger.payment.changeAmount'),
   })
 }

@@ -9,7 +9,7 @@ export const backup = {
   behind: 'New entries are not in any backup',
   upToDate: 'It holds all your records',
   why: 'Your records are only on this phone. If it is lost, a backup brings them back.',
-  how: 'Keep it off this phone: send it to family on WhatsApp, or to Drive. For a folder, choose Documents or a memory card.',
+  how: 'Send the backup on WhatsApp or to Drive, or save it on a memory card. A copy only on this phone is lost with it.',
   notEncrypted: 'The file has no lock. Anyone who has it can read it.',
   send: 'Send the backup',
   writing: 'Making the backup',

@@ -18,6 +18,7 @@ export const farms = {
   archiveHelp: 'An archived farm keeps its records, but is not offered for new ones. It can be brought back.',
   archivedFarms: 'Archived farms',
   isArchived: 'This farm is archived',
+  archivedNamed: '“{{name}}” is archived',
   bringBack: 'Bring back',
   broughtBack: 'The farm is back in the list',
   deleteHelp: 'Any crops on this farm are deleted with it.',

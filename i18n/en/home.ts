@@ -1,9 +1,12 @@
 export const home = {
   firstFarm: 'Create your first farm',
-  wagesInExpense: 'Wages paid, in the expense',
+  netBelowZero: 'Net: more spent than earned',
+  wagesInExpense: 'Expense includes wages paid',
+  payWorker: 'Payment',
   dues: 'Due to workers',
   advances: 'Advances: {{amount}}',
   livestockNet: 'Livestock net',
+  livestockLoss: 'Livestock loss',
   recent: 'Recent entries',
   noEntriesHint: 'Tap Expense or Income above to write the first one.',
   continue: 'Continue',
@@ -15,5 +18,5 @@ export const home = {
   discarded: 'Discarded',
   wrongDateTitle: 'The phone’s date looks wrong',
   wrongDateMessage:
-    'Your records go up to {{latest}}, but the phone says {{today}}. Balances count only up to the phone’s date, so check it in the phone’s settings.',
+    'Your records go up to {{latest}}, but the phone says {{today}}. Workers’ balances count only up to the phone’s date, so check it in the phone’s settings.',
 }

@@ -5,13 +5,15 @@ export const ledger = {
   call: 'Call {{phone}}',
   cannotCall: 'A call cannot be made from this phone',
   lastDay: 'Last day {{date}}',
+  earnedInAll: 'Earned, all time',
+  paidInAll: 'Paid, all time',
   showTotals: 'Show totals',
   hideTotals: 'Hide totals',
-  closing: 'At the end',
+  closing: 'Closing balance',
   nothingYet: 'Mark attendance or make a payment, and it will show here.',
   nothingInPeriod: 'Choose other dates to see more.',
   now: 'Balance now',
-  without: 'Without this',
+  without: 'Balance without this',
   after: 'After this',
   payment: {
     mode: 'Paid by',
@@ -20,6 +22,7 @@ export const ledger = {
     overTitle: 'Pay more than is due?',
     leavesAdvance: 'This leaves {{name}} with an advance of {{advance}}.',
     payAnyway: 'Yes, pay {{amount}}',
+    goOn: 'Yes, continue',
     changeAmount: 'Change the amount',
     deleteTitle: 'Delete this payment?',
     deleted: 'Payment deleted',
@@ -37,7 +40,7 @@ export const ledger = {
   },
   opening: {
     title: 'Old notebook',
-    openingDue: 'Due',
+    openingDue: 'Balance due',
     openingAdvance: 'Advance',
   },
   uses: {
@@ -48,11 +51,11 @@ export const ledger = {
     opening: 'A balance from before this app',
   },
   effects: {
-    extra: 'Adds to earned, so more is due.',
-    deduction: 'Comes off earned, so less is due.',
-    repayment: 'Comes off paid, so an advance shrinks or more is due.',
-    openingDue: 'Owed from before, so more is due.',
-    openingAdvance: 'Given before, so less is due.',
+    extra: 'This is added to the wages.',
+    deduction: 'This is cut from the wages.',
+    repayment: 'The worker gave this money back to you.',
+    openingDue: 'You owe the worker this from before.',
+    openingAdvance: 'You gave the worker this advance before.',
   },
   balances: {
     due: '{{amount}} due',
@@ -60,6 +63,6 @@ export const ledger = {
   },
   lines: {
     salary: 'Salary',
-    ownWage: 'This day’s wage {{rate}}',
+    ownWage: 'Rate this day: {{rate}} a day',
   },
 }

@@ -5,6 +5,8 @@ export const livestock = {
   none: 'No animals yet',
   noneHelp: 'Add one animal, or a whole flock at once, to see what it costs and earns.',
   netThisMonth: 'Net this month',
+  lossThisMonth: 'Net loss this month',
+  loss: 'Net loss',
   result: 'Profit and loss',
   allAnimals: 'All animals',
   noEntriesHelp: 'No livestock income or expense falls in these dates.',
@@ -25,7 +27,7 @@ export const livestock = {
   acquiredDate: 'Born or bought on',
   price: 'Purchase price',
   recordPurchase: 'Record it as an expense too',
-  recordPurchaseHelp: 'The price counts in profit and loss only as an expense. Its date will be {{date}}.',
+  recordPurchaseHelp: 'Turn this on to count the price in profit and loss, on {{date}}.',
   purchaseRecorded: 'The purchase is already an expense. Changing the price here does not change that entry.',
   saleRecorded:
     'A sale is already recorded as income. If this is the same sale, leave the price empty, or it counts twice.',
@@ -42,6 +44,10 @@ export const livestock = {
   markGone: 'Mark sold / died',
   alreadyGone: 'This is already marked as sold or died',
   whatHappened: 'What happened',
+  howMany: {
+    sold: 'How many were sold',
+    dead: 'How many died',
+  },
   outOf: 'There are {{heads}} now',
   staying: '{{staying}} of {{heads}} will be left',
   salePrice: 'Total sale price',

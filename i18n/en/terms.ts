@@ -1,3 +1,18 @@
+const shortMonths = {
+  '1': 'Jan',
+  '2': 'Feb',
+  '3': 'Mar',
+  '4': 'Apr',
+  '5': 'May',
+  '6': 'Jun',
+  '7': 'Jul',
+  '8': 'Aug',
+  '9': 'Sep',
+  '10': 'Oct',
+  '11': 'Nov',
+  '12': 'Dec',
+}
+
 export const terms = {
   months: {
     '1': 'January',
@@ -13,20 +28,8 @@ export const terms = {
     '11': 'November',
     '12': 'December',
   },
-  shortMonths: {
-    '1': 'Jan',
-    '2': 'Feb',
-    '3': 'Mar',
-    '4': 'Apr',
-    '5': 'May',
-    '6': 'Jun',
-    '7': 'Jul',
-    '8': 'Aug',
-    '9': 'Sep',
-    '10': 'Oct',
-    '11': 'Nov',
-    '12': 'Dec',
-  },
+  shortMonths,
+  monthsInDates: shortMonths,
   weekdays: {
     '0': 'Sun',
     '1': 'Mon',

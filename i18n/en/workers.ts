@@ -54,6 +54,8 @@ export const workers = {
   earlier: {
     heading: 'Earlier rates',
     title: 'Earlier rate',
+    lastDay: 'Last day at this rate',
+    lastDayAway: 'Last day away',
     removeRate: 'Delete this rate?',
     removeAway: 'Delete this time away?',
     takesOver: 'These days will count at {{rate}}.',
@@ -91,7 +93,7 @@ export const workers = {
     ticked: '{{ticked}} of {{all}} ticked',
     tickAll: 'Tick all',
     untickAll: 'Untick all',
-    workedSince: '{{days}} since {{date}}',
+    workedSince: '{{days}} worked since the {{date}} payment',
     workedUnpaid: '{{days}}, not paid yet',
     lastPaid: 'Last paid {{date}}',
     neverPaid: 'Not paid yet',

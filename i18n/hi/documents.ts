@@ -10,7 +10,7 @@ export const documents: typeof english = {
   details: 'ब्योरा',
   balance: 'बाकी',
   fromNotebook: 'पुरानी बही से',
-  closingBalance: 'आखिर में हिसाब',
+  closingBalance: 'आखिरी बाकी',
   balanceOn: '{{day}} तक का हिसाब',
   daysByWork: 'किस काम के कितने दिन',
   paymentsByMode: 'पैसे कैसे दिए',

@@ -20,6 +20,7 @@ export const farms: typeof english = {
   archiveHelp: 'अलग रखे खेत का हिसाब बना रहता है, पर वह नई एंट्री की सूची में नहीं आता। उसे फिर चालू कर सकते हैं।',
   archivedFarms: 'अलग रखे खेत',
   isArchived: 'यह खेत अलग रखा है',
+  archivedNamed: 'खेत “{{name}}” अलग रख दिया',
   bringBack: 'फिर चालू करें',
   broughtBack: 'खेत फिर चालू हो गया',
   deleteHelp: 'इस खेत की फसलें भी हट जाएँगी।',

@@ -2,10 +2,13 @@ import type { home as english } from '@/i18n/en/home'
 
 export const home: typeof english = {
   firstFarm: 'अपना पहला खेत जोड़ें',
-  wagesInExpense: 'खर्च में से दी गई मज़दूरी',
+  netBelowZero: 'आमदनी से ज़्यादा खर्च',
+  wagesInExpense: 'दी गई मज़दूरी (खर्च में शामिल)',
+  payWorker: 'मज़दूरी दें',
   dues: 'मज़दूरों को देना बाकी',
   advances: 'एडवांस बाकी: {{amount}}',
   livestockNet: 'पशुओं से बचत',
+  livestockLoss: 'पशुओं में घाटा',
   recent: 'हाल की एंट्री',
   noEntriesHint: 'पहली एंट्री के लिए ऊपर खर्च या आमदनी दबाएँ।',
   continue: 'आगे भरें',
@@ -17,5 +20,5 @@ export const home: typeof english = {
   discarded: 'मिटा दिया',
   wrongDateTitle: 'फ़ोन की तारीख गलत लग रही है',
   wrongDateMessage:
-    'आपकी एंट्री {{latest}} तक हैं, पर फ़ोन में तारीख {{today}} है। हिसाब फ़ोन की तारीख तक ही गिना जाता है। फ़ोन की सेटिंग में तारीख देख लें।',
+    'आपकी एंट्री {{latest}} तक हैं, पर फ़ोन में तारीख {{today}} है। मज़दूरों का हिसाब फ़ोन की तारीख तक ही गिना जाता है। फ़ोन की सेटिंग में तारीख देख लें।',
 }

@@ -10,7 +10,7 @@ export const workers: typeof english = {
   number: 'नं. {{number}}',
   rateOf: {
     daily: '{{amount}} रोज़',
-    annual: '{{amount}} सालाना',
+    annual: '{{amount}} हर साल',
     contract: '{{amount}} का ठेका',
   },
   until: '{{date}} तक',
@@ -47,7 +47,7 @@ export const workers: typeof english = {
   rate: {
     question: '{{old}} से {{new}}: क्या करना है?',
     correct: 'दर की गलती सुधारें',
-    correctHint: '{{old}} वाले पिछले दिन भी {{new}} के हो जाएँगे।',
+    correctHint: 'पिछला हिसाब भी {{old}} की जगह {{new}} से बनेगा।',
     newFrom: 'किसी तारीख से नई दर',
     newFromHint: 'उससे पहले के दिन वैसे ही रहेंगे।',
     firstDay: 'नई दर का पहला दिन',
@@ -56,6 +56,8 @@ export const workers: typeof english = {
   earlier: {
     heading: 'पुरानी दरें',
     title: 'पुरानी दर',
+    lastDay: 'इस दर का आखिरी दिन',
+    lastDayAway: 'काम पर न होने का आखिरी दिन',
     removeRate: 'यह दर हटाएँ?',
     removeAway: 'काम पर न होने की यह एंट्री हटाएँ?',
     takesOver: 'इन दिनों की दर {{rate}} हो जाएगी।',
@@ -92,7 +94,7 @@ export const workers: typeof english = {
     ticked: '{{all}} में से {{ticked}} चुने',
     tickAll: 'सब चुनें',
     untickAll: 'कोई न चुनें',
-    workedSince: '{{date}} के बाद {{days}}',
+    workedSince: '{{date}} को पैसे देने के बाद {{days}} काम',
     workedUnpaid: '{{days}}, पैसे अभी नहीं दिए',
     lastPaid: 'पिछली बार {{date}} को दिए',
     neverPaid: 'पैसे अभी नहीं दिए',

@@ -10,7 +10,7 @@ export const documents: typeof english = {
   details: 'तपशील',
   balance: 'बाकी',
   fromNotebook: 'जुन्या वहीतून',
-  closingBalance: 'शेवटी हिशोब',
+  closingBalance: 'शेवटची बाकी',
   balanceOn: '{{day}} पर्यंतचा हिशोब',
   daysByWork: 'कामानुसार दिवस',
   paymentsByMode: 'पैसे कसे दिले',

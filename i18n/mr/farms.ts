@@ -20,6 +20,7 @@ export const farms: typeof english = {
   archiveHelp: 'बाजूला ठेवलेल्या शेताचा हिशोब तसाच राहतो, पण ते नव्या नोंदीच्या यादीत येत नाही. ते पुन्हा चालू करता येते.',
   archivedFarms: 'बाजूला ठेवलेली शेते',
   isArchived: 'हे शेत बाजूला ठेवले आहे',
+  archivedNamed: '“{{name}}” हे शेत बाजूला ठेवले',
   bringBack: 'पुन्हा चालू करा',
   broughtBack: 'शेत पुन्हा चालू झाले',
   deleteHelp: 'या शेतातील पिकेही काढली जातील.',

@@ -2,10 +2,13 @@ import type { home as english } from '@/i18n/en/home'
 
 export const home: typeof english = {
   firstFarm: 'तुमचे पहिले शेत जोडा',
-  wagesInExpense: 'खर्चापैकी दिलेली मजुरी',
+  netBelowZero: 'उत्पन्नापेक्षा जास्त खर्च',
+  wagesInExpense: 'दिलेली मजुरी (खर्चात धरली)',
+  payWorker: 'मजुरी द्या',
   dues: 'मजुरांना देणे बाकी',
   advances: 'उचल बाकी: {{amount}}',
-  livestockNet: 'जनावरांपासून शिल्लक',
+  livestockNet: 'जनावरे: शिल्लक',
+  livestockLoss: 'जनावरे: तोटा',
   recent: 'अलीकडच्या नोंदी',
   noEntriesHint: 'पहिल्या नोंदीसाठी वर खर्च किंवा उत्पन्न दाबा.',
   continue: 'पुढे भरा',
@@ -17,5 +20,5 @@ export const home: typeof english = {
   discarded: 'पुसून टाकले',
   wrongDateTitle: 'फोनची तारीख चुकीची वाटते',
   wrongDateMessage:
-    'तुमच्या नोंदी {{latest}} पर्यंत आहेत, पण फोनमध्ये तारीख {{today}} आहे. हिशोब फोनच्या तारखेपर्यंतच मोजला जातो. फोनच्या सेटिंगमध्ये तारीख तपासा.',
+    'तुमच्या नोंदी {{latest}} पर्यंत आहेत, पण फोनमध्ये तारीख {{today}} आहे. मजुरांचा हिशोब फोनच्या तारखेपर्यंतच मोजला जातो. फोनच्या सेटिंगमध्ये तारीख तपासा.',
 }

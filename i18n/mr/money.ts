@@ -8,7 +8,7 @@ export const money: typeof english = {
   bareQuantity: 'प्रमाण: {{quantity}}',
   oldCrop: 'हे जुने पीक आहे. पीक आणि तारीख तपासा.',
   linkGone: 'हे शेत, पीक किंवा जनावर आता नाही. दुसरे निवडा.',
-  listedWorkerHint: 'बाहेरचे मजूर म्हणजे यादीत नसलेले.',
+  listedWorkerHint: 'फक्त तुमच्या मजूर यादीत नसलेल्यांसाठी.',
   payListedWorker: 'यादीतील मजुराला पैसे द्या',
   deleted: 'काढून टाकले: {{entry}}',
   allEntries: 'सर्व नोंदी',

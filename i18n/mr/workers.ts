@@ -47,7 +47,7 @@ export const workers: typeof english = {
   rate: {
     question: '{{old}} वरून {{new}}: काय करायचे?',
     correct: 'दराची चूक दुरुस्त करा',
-    correctHint: '{{old}} चे मागील दिवसही {{new}} चे होतील.',
+    correctHint: 'मागचा हिशोबही {{old}} ऐवजी {{new}} प्रमाणे होईल.',
     newFrom: 'ठराविक तारखेपासून नवा दर',
     newFromHint: 'त्याआधीचे दिवस तसेच राहतील.',
     firstDay: 'नव्या दराचा पहिला दिवस',
@@ -56,6 +56,8 @@ export const workers: typeof english = {
   earlier: {
     heading: 'जुने दर',
     title: 'जुना दर',
+    lastDay: 'या दराचा शेवटचा दिवस',
+    lastDayAway: 'कामावर नसल्याचा शेवटचा दिवस',
     removeRate: 'हा दर काढून टाकायचा?',
     removeAway: 'कामावर नसल्याची ही नोंद काढून टाकायची?',
     takesOver: 'या दिवसांचा दर {{rate}} होईल.',
@@ -92,7 +94,7 @@ export const workers: typeof english = {
     ticked: '{{all}} पैकी {{ticked}} निवडले',
     tickAll: 'सर्व निवडा',
     untickAll: 'कोणीच नको',
-    workedSince: '{{date}} नंतर {{days}}',
+    workedSince: '{{date}} ला पैसे दिल्यानंतर {{days}} काम',
     workedUnpaid: '{{days}}, पैसे अजून दिले नाहीत',
     lastPaid: 'मागच्या वेळी {{date}} रोजी दिले',
     neverPaid: 'पैसे अजून दिले नाहीत',

@@ -109,7 +109,7 @@ test('scrolling goes back to the very first day, and a correction there moves ev
 
 test('the four ways to pay stand in one row in Marathi', async ({ app }) => {
   await app.open({ language: 'mr', book: backupOf({ workers: [sunita], attendance: daysBack(sunita.id, 2) }) })
-  await app.tap(app.t('common.payment'))
+  await app.tap(app.t('home.payWorker'))
   await app.tap(/Sunita/)
   await expect(app.control(app.t('modes.paytm'))).toBeVisible()
   const tops = await app.page

@@ -40,15 +40,15 @@ test('of 50 hens 3 die and 10 are sold, which leaves 37, also after a reload', a
   await app.tap(/^Hens/)
   await app.tap('Mark sold / died')
   await app.tap('Died')
-  await app.type('How many', '3')
+  await app.type('How many died', '3')
   await app.tap('Save')
 
   await app.tap('Mark sold / died')
-  await app.type('How many', '48')
+  await app.type('How many were sold', '48')
   await app.type('Total sale price', '4500')
   await app.tap('Save')
   await app.see('That is more than there are in this group')
-  await app.type('How many', '10')
+  await app.type('How many were sold', '10')
   await app.tap('Save')
   await expect(app.byId('animal-count')).toContainText('37')
 

@@ -19,11 +19,11 @@ test('only real calendar days are days', () => {
 })
 
 test.each([
-  ['2025-06-01', 'Kharif 2025', '1 Jun – 31 Oct 2025'],
-  ['2025-10-31', 'Kharif 2025', '1 Jun – 31 Oct 2025'],
-  ['2025-11-01', 'Rabi 2025–26', '1 Nov 2025 – 31 Mar 2026'],
-  ['2026-03-31', 'Rabi 2025–26', '1 Nov 2025 – 31 Mar 2026'],
-  ['2026-04-01', 'Zaid 2026', '1 Apr – 31 May 2026'],
+  ['2025-06-01', 'Kharif 2025', '1\u00a0Jun – 31\u00a0Oct 2025'],
+  ['2025-10-31', 'Kharif 2025', '1\u00a0Jun – 31\u00a0Oct 2025'],
+  ['2025-11-01', 'Rabi 2025–26', '1\u00a0Nov 2025 – 31\u00a0Mar 2026'],
+  ['2026-03-31', 'Rabi 2025–26', '1\u00a0Nov 2025 – 31\u00a0Mar 2026'],
+  ['2026-04-01', 'Zaid 2026', '1\u00a0Apr – 31\u00a0May 2026'],
 ])('%s lies in %s', (day, name, dates) => {
   const season = periodAround('season', day)
   expect([periodLabel(translator('en'), season), rangeLabel(translator('en'), season)]).toEqual([name, dates])

@@ -40,11 +40,11 @@ export default async function livestock({ app, book, shot }: Walk): Promise<void
   await shot('died')
   if (book) return
   await app.tap(t('livestock.statuses.sold'))
-  await app.type(t('livestock.count'), '60')
+  await app.type(t('livestock.howMany.sold'), '60')
   await app.tap(t('common.save'))
   await app.see(t('problems.moreThanKept'))
   await shot('too-many')
-  await app.type(t('livestock.count'), '10')
+  await app.type(t('livestock.howMany.sold'), '10')
   await app.type(t('livestock.salePrice'), '4500')
   await app.tap(t('common.save'))
   await app.byId('animal-ready').waitFor()

@@ -72,7 +72,7 @@ export default async function workers(walk: Walk): Promise<void> {
   await shot('pay-day-changed')
   await app.tap(app.byId('save'))
   await shot('pay-day-overpayment')
-  await app.tap(new RegExp(`^${t('ledger.payment.payAnyway', { amount: '.*' })}$`))
+  await app.tap(book ? t('ledger.payment.goOn') : new RegExp(`^${t('ledger.payment.payAnyway', { amount: '.*' })}$`))
   await shot('pay-day-confirm')
   await app.tap(t('common.cancel'))
   await app.back()
@@ -130,6 +130,6 @@ export default async function workers(walk: Walk): Promise<void> {
   await shot('delete-blocked')
   await app.tap(t('common.cancel'))
   await app.goHome()
-  await app.tap(t('common.payment'))
+  await app.tap(t('home.payWorker'))
   await shot('choose-worker')
 }

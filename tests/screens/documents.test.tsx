@@ -68,7 +68,7 @@ test('from the ledger, four taps share the worker’s last season of work and no
 test('a period chosen in the ledger is the statement’s period', async () => {
   await openApp({ records })
   for (const name of ['Workers', /Ramesh/, 'Period: All time', 'Month', 'Share']) await tap(name)
-  await seeIn('paper-summary', 'No entries')
+  await seeIn('paper-summary', 'Entries0')
   await tap('Share PDF')
   expect(paperText(phone.shared[0].text)).toMatch(/July 2025.*No entries.*₹400.00 due/)
 })

@@ -40,7 +40,7 @@ const tick = (name) => screen.getByRole('checkbox', { name })
 
 test('lists those who are owed with their days, daily workers ticked', async () => {
   await openPayDay()
-  await seeIn('pay-sunita', '2 days since 3 Jul')
+  await seeIn('pay-sunita', '2 days worked since the 3 Jul payment')
   await seeIn('pay-asha', '1.5 days, not paid yet')
   expect(screen.queryByTestId('pay-idle')).toBeNull()
   expect(tick(/Sunita/)).toBeChecked()
@@ -106,7 +106,7 @@ test('with nobody ticked it says what to do', async () => {
   await tap('Tick all')
   await see('3 of 3 ticked')
   await tap('Untick all')
-  await tap('Pay ₹0')
+  await tap('Pay')
   await seeIn('complaint', 'Tick the workers to pay.')
 })
 
@@ -118,7 +118,7 @@ test('an overpayment asks first and says what advance it leaves', async () => {
   await tap('Change the amount')
   expect(await paid()).toEqual([])
   await tap('Pay ₹1,450')
-  await tap(/^Yes, pay/)
+  await tap('Yes, continue')
   await tap('Save payments')
   await seeIn('workers-advances', '₹200')
 })

@@ -279,7 +279,7 @@ describe('a changed rate', () => {
       await type('Phone', '9822011223')
       await tap(/₹300 a day/)
       await type('Daily rate', '320')
-      await pickDay('To', '2025-07-05')
+      await pickDay('Last day at this rate', '2025-07-05')
       await seeIn('balance-after', '₹1,040.00 due')
       await tap('Save')
       await see('Until 5 Jul 2025')

@@ -209,7 +209,7 @@ test('the message gives the same account in a few lines', async () => {
     (await book.read((db) => readStatementMessage(db, sunita, JULY, { language: 'en', today: TODAY }))).split('\n'),
   ).toEqual([
     'Sunita · Worker ledger',
-    'July 2025 · 1 Jul – 10 Jul 2025',
+    'July 2025 · 1\u00a0Jul – 10\u00a0Jul 2025',
     '',
     'Brought forward: ₹400.00 due',
     'Earned: ₹1,000.00',

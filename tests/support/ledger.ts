@@ -40,8 +40,8 @@ export async function addOther(kind: string, amount: string) {
 
 export async function seeAccount({ balance, earned, paid }: Record<'balance' | 'earned' | 'paid', string>) {
   await seeIn('balance', balance.replace(' ₹', '₹'))
-  await seeIn('earned', `Earned${earned}`)
-  await seeIn('paid', `Paid${paid}`)
+  await seeIn('earned', `Earned, all time${earned}`)
+  await seeIn('paid', `Paid, all time${paid}`)
 }
 
 /** The lines from the top, each as its texts. The list is given a screen tall enough to draw them all. */
@@ -54,6 +54,7 @@ export async function ledgerLines() {
     within(line)
       .getAllByText(/./)
       .map((text) => text.props.children)
-      .join(' | '),
+      .join(' | ')
+      .replace(/\u00a0/g, ' '),
   )
 }

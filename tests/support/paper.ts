@@ -2,7 +2,7 @@ import unescape from 'lodash/unescape'
 
 import { TODAY } from './records'
 
-const textOf = (markup: string) => unescape(markup.replace(/<[^>]*>/g, ''))
+const textOf = (markup: string) => unescape(markup.replace(/<[^>]*>/g, '')).replace(/\u00a0/g, ' ')
 
 /** What a reader sees of a document, with spaces and line breaks run together. */
 export const paperText = (html: string) =>
@@ -10,7 +10,7 @@ export const paperText = (html: string) =>
     .replace(/\s+/g, ' ')
     .trim()
 
-/** The cells of every table's rows, headings aside, exactly as they print. */
+/** The cells of every table's rows, headings aside, as they print. */
 export const paperRows = (html: string) =>
   [...html.matchAll(/<tr class="(?!caption)[^>]*>(.*?)<\/tr>/gs)].map(([, row]) =>
     [...row.matchAll(/<td[^>]*>(.*?)<\/td>/gs)].map(([, cell]) => textOf(cell)),
