@@ -24,6 +24,9 @@ export const monthNameLabel = (t: Translate, day: Day): string => t(`monthsInDat
 /** 10 Jul, never split over two lines. */
 export const shortDayLabel = (t: Translate, day: Day): string => `${dayOfMonth(day)}\u00a0${monthNameLabel(t, day)}`
 
+/** 10 Jul, for a place too narrow for a month's full name. */
+export const narrowDayLabel = (t: Translate, day: Day): string => `${dayOfMonth(day)} ${shortMonthLabel(t, day)}`
+
 /** 10 Jul 2025 */
 export const dayLabel = (t: Translate, day: Day): string => `${shortDayLabel(t, day)} ${yearOf(day)}`
 

@@ -6,7 +6,7 @@ import { DayPicker } from '@/components/ui/DayPicker'
 import { space } from '@/constants/tokens'
 import { addDays, FIRST_DAY, yearOf, type Day } from '@/domain/days'
 import { useTranslate } from '@/hooks/useLanguage'
-import { dayLabel, shortDayLabel, weekdayLabel } from '@/i18n/dates'
+import { narrowDayLabel, weekdayLabel } from '@/i18n/dates'
 import { useToday } from '@/store/today'
 
 interface SheetDateProps {
@@ -18,7 +18,8 @@ interface SheetDateProps {
 export const SheetDate = memo(function SheetDate({ date, onChange }: SheetDateProps): ReactElement {
   const t = useTranslate()
   const today = useToday()
-  const day = yearOf(date) === yearOf(today) ? `${weekdayLabel(t, date)}, ${shortDayLabel(t, date)}` : dayLabel(t, date)
+  const short = narrowDayLabel(t, date)
+  const day = yearOf(date) === yearOf(today) ? `${weekdayLabel(t, date)}, ${short}` : `${short} ${yearOf(date)}`
   const face = { label: t('common.attendance'), value: date === today ? t('common.today') : day }
   const step = (days: number): void => onChange(addDays(date, days))
   return (

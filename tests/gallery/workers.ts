@@ -1,7 +1,7 @@
 import type { Walk } from '@/scripts/screenshots/walk'
 
 async function nobodyYet({ app, shot }: Walk): Promise<void> {
-  await app.tap(app.t('common.payment'))
+  await app.tap(app.t('home.payWorker'))
   await app.reach(app.t('common.cancel'))
   await shot('nobody-to-pay')
   await app.tap(app.t('common.cancel'))
