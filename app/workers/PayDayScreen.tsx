@@ -7,7 +7,7 @@ import { DayField } from '@/components/forms/DayField'
 import { DraftNotice, FormScreen } from '@/components/forms/FormScreen'
 import { Button } from '@/components/ui/Button'
 import { EmptyState } from '@/components/ui/EmptyState'
-import { Columns } from '@/components/ui/Layout'
+import { Spread } from '@/components/ui/Layout'
 import { List } from '@/components/ui/List'
 import { Notice } from '@/components/ui/Notice'
 import { Screen } from '@/components/ui/Screen'
@@ -94,14 +94,16 @@ function PayDaySheet({ owed, everyone }: PayDay): ReactElement {
     <>
       <DraftNotice form={form} />
       {isOutdated(offered, values.lines) && <Notice icon="warning" title={t('workers.payDay.outdated')} />}
-      <Columns>
-        <DayField {...form.field('date')} />
-        <Button
-          look="soft"
-          label={t(allTicked ? 'workers.payDay.untickAll' : 'workers.payDay.tickAll')}
-          onPress={() => change({ ticked: !allTicked })}
-        />
-      </Columns>
+      <Spread
+        left={<DayField {...form.field('date')} />}
+        right={
+          <Button
+            look="soft"
+            label={t(allTicked ? 'workers.payDay.untickAll' : 'workers.payDay.tickAll')}
+            onPress={() => change({ ticked: !allTicked })}
+          />
+        }
+      />
     </>
   )
   return (
