@@ -3,6 +3,7 @@ import { inTransaction, type Driver } from '@/db/driver'
 import { migrate } from '@/db/migrate'
 import { createQueue } from '@/db/queue'
 import { createReader, type Reader, type Written } from '@/db/reader'
+import { traced } from '@/db/traced'
 import type { Preferences } from '@/domain/preferences'
 
 /** The changes to make, or a function that works them out inside the same transaction. */
@@ -70,7 +71,7 @@ export function createBook(openDriver: () => Promise<Driver>, now: () => Date): 
 
   async function withConnection<Result>(name: string, job: (opened: Connection) => Promise<Result>): Promise<Result> {
     const opened = await (connection ?? open())
-    return enqueue(name, () => job(opened))
+    return enqueue(() => traced(name, () => job(opened)))
   }
 
   function announce({ outdate }: Connection, written: Written | null): void {

@@ -9,9 +9,11 @@ const MIGRATIONS: readonly string[] = [RECORDS + DAY_COUNTS + PAYMENT_SUMS]
 /** The database was written by a later version of the app, and is left untouched. */
 export class NewerDatabaseError extends Error {}
 
-// FULL makes a confirmed save survive a flat battery. The cache size is a ceiling, reached only by a large restore.
+// FULL makes a confirmed save survive a flat battery. The cache size is a ceiling, reached only by a large restore,
+// which would also leave a log as large as the book on the phone for good, but for the limit.
 const CONNECTION = `
   PRAGMA journal_mode = WAL;
+  PRAGMA journal_size_limit = 4194304;
   PRAGMA synchronous = FULL;
   PRAGMA foreign_keys = ON;
   PRAGMA temp_store = MEMORY;

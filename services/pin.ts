@@ -71,7 +71,7 @@ export function createPinKeeper(book: Book, tools: PinTools): PinKeeper {
       return null
     })
     // Android drops a secret whose key it has lost.
-    if (secret === null) enqueue('pin', async () => stored ?? clearLockId()).catch(() => undefined)
+    if (secret === null) enqueue(async () => stored ?? clearLockId()).catch(() => undefined)
     const lockId = secret === null ? null : await readLockId()
     const pin: StoredPin | null = secret !== null && lockId !== null ? JSON.parse(secret) : null
     hold(pin?.lockId === lockId ? pin : null)
@@ -111,10 +111,10 @@ export function createPinKeeper(book: Book, tools: PinTools): PinKeeper {
 
   return {
     secondsToWait,
-    load: () => enqueue('pin', load),
-    attempt: (pin) => enqueue('pin', () => attempt(pin)),
-    endWait: () => enqueue('pin', endWait),
-    set: (pin) => enqueue('pin', () => set(pin)),
-    remove: () => enqueue('pin', remove),
+    load: () => enqueue(load),
+    attempt: (pin) => enqueue(() => attempt(pin)),
+    endWait: () => enqueue(endWait),
+    set: (pin) => enqueue(() => set(pin)),
+    remove: () => enqueue(remove),
   }
 }

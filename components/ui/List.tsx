@@ -1,4 +1,4 @@
-import { memo, type ReactElement, type ReactNode, type Ref } from 'react'
+import type { ReactElement, ReactNode, Ref } from 'react'
 import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native'
 
 import { contentStyle, useBottomRoom } from '@/components/ui/room'
@@ -12,10 +12,6 @@ interface ListProps<Item> extends FlatListProps<Item> {
   strictMode?: boolean
 }
 
-const Gap = memo(function Gap(): ReactElement {
-  return <View style={styles.gap} />
-})
-
 /** A screen's virtualised list. Give the `Screen` `scroll={false}`. */
 export function List<Item>({ header, ...list }: ListProps<Item>): ReactElement {
   return (
@@ -26,7 +22,7 @@ export function List<Item>({ header, ...list }: ListProps<Item>): ReactElement {
       windowSize={5}
       // On Android, clipping takes the focus from a text box in a row or in the header.
       removeClippedSubviews={false}
-      ItemSeparatorComponent={Gap}
+      ItemSeparatorComponent={GAP as never}
       {...list}
       ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
       contentContainerStyle={[contentStyle, { paddingBottom: useBottomRoom() }]}
@@ -38,3 +34,6 @@ const styles = StyleSheet.create({
   header: { gap: space.md, paddingBottom: space.md },
   gap: { height: space.sm },
 })
+
+// As an element, which FlatList takes though its types do not, it is never redrawn.
+const GAP = <View style={styles.gap} />
