@@ -63,6 +63,7 @@ function RowDialog({ worker, mark, facts, close }: RowDialogProps): ReactElement
   const problems = tried && !parsed.ok ? parsed.problems : {}
   return (
     <Question
+      long
       title={worker.name}
       reveal={problems.categoryId ? 'start' : problems.ratePaise && 'end'}
       message={joined(namesakeMark(t, worker, facts.workers), t(`statuses.${mark.status}`), dayLabel(t, date))}

@@ -67,6 +67,7 @@ export function RateQuestion({ file, typed, edit, close }: RateQuestionProps): R
   }
   return (
     <Question
+      long
       title={t('workers.rate.question', amounts)}
       answer={answer}
       reveal={meaning === 'newRate' ? 'end' : undefined}

@@ -12,13 +12,15 @@ interface QuestionProps extends Omit<DialogProps, 'footer' | 'onDismiss'> {
   answer: Action
   /** The answer loses something. */
   danger?: boolean
+  /** Its content may need the whole screen. */
+  long?: boolean
   onCancel: () => void
 }
 
 /** A dialog with figures or fields above its one answer. Show it with `present`. */
-export function Question({ answer, danger, onCancel, ...dialog }: QuestionProps): ReactElement {
+export function Question({ answer, danger, long, onCancel, ...dialog }: QuestionProps): ReactElement {
   const t = useTranslate()
-  const isTight = useKeyboardHeight() > 0 || textScale() > 1
+  const isTight = useKeyboardHeight() > 0 || textScale() > 1 || long
   const footer = (
     <View style={[styles.buttons, isTight && styles.sideBySide]}>
       <View style={styles.button}>
@@ -34,7 +36,7 @@ export function Question({ answer, danger, onCancel, ...dialog }: QuestionProps)
 
 const styles = StyleSheet.create({
   buttons: { gap: space.sm },
-  // The keyboard and large text leave little height, so the buttons share a line if they fit on one.
+  // Where height is short, the buttons share a line if they fit on one.
   sideBySide: { flexDirection: 'row-reverse', flexWrap: 'wrap', rowGap: 0 },
   button: { flexGrow: 1, maxWidth: '100%' },
 })
