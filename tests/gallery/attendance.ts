@@ -96,6 +96,7 @@ export default async function attendance(walk: Walk): Promise<void> {
 
   if (!book) return nothingYet(walk)
   await openMonthSheet(app)
+  await app.byId('toast').first().waitFor({ state: 'hidden' })
   await shot('month')
   await app.tap(new RegExp(` · ${t('statuses.present')}$`))
   await shot('day')

@@ -19,6 +19,7 @@ async function backUpAndRestore({ app, book, shot }: Walk): Promise<void> {
   await app.tap(app.t('common.settings'))
   if (!book) return
 
+  await app.byId('toast').first().waitFor({ state: 'hidden' })
   await app.reach(app.byId('settings-safety-copy'))
   await shot('list-with-safety-copy')
   await app.tap(app.byId('settings-safety-copy'))
@@ -33,6 +34,7 @@ async function backUpAndRestore({ app, book, shot }: Walk): Promise<void> {
 
 async function changeAndRemovePin({ app, shot }: Walk): Promise<void> {
   const { t } = app
+  await app.byId('toast').first().waitFor({ state: 'hidden' })
   await app.reach(t('lock.remove'))
   await shot('list-with-pin')
   await app.tap(app.byId('settings-pin'))
