@@ -132,7 +132,11 @@ test('after a fortnight, the list, ledgers, month sheet, Home and the PDFs agree
 
   await test.step('a day is corrected from the month sheet', async () => {
     await morningOf(app, 13)
-    await tapAll(app, 'Workers', 'Month sheet', 'Balu · 9 Jul · Present', 'Absent')
+    await tapAll(app, 'Workers', 'Month sheet')
+    // That day starts half under the names.
+    const day = 'Balu · 9 Jul · Present'
+    await app.control(day).evaluate((cell) => cell.scrollIntoView({ inline: 'center' }))
+    await tapAll(app, day, 'Absent')
     await saveAttendance(app)
   })
 
