@@ -2,6 +2,8 @@ import type { ReactNode } from 'react'
 import { Keyboard } from 'react-native'
 import { create } from 'zustand'
 
+import { holdToasts } from '@/store/toasts'
+
 interface Overlay {
   key: number
   content: ReactNode
@@ -17,8 +19,10 @@ export function present<Result>(render: (close: (result: Result | null) => void)
   Keyboard.dismiss()
   return new Promise((resolve) => {
     const key = ++lastKey
+    const releaseToasts = holdToasts()
     function close(result: Result | null): void {
       useOverlays.setState((overlays) => overlays.filter((overlay) => overlay.key !== key), true)
+      releaseToasts()
       resolve(result)
     }
     useOverlays.setState((overlays) => [...overlays, { key, content: render(close), dismiss: () => close(null) }], true)

@@ -7,7 +7,7 @@ export interface ToastMessage {
   text: string
   bad?: boolean
   undo?: () => void
-  /** Out of sight behind a form that opened after it. */
+  /** Out of sight behind a form, sheet or question that opened after it. */
   held?: boolean
 }
 
@@ -35,20 +35,20 @@ export function showToast(toast: Omit<ToastMessage, 'key'>): void {
 }
 
 /**
- * Puts the toasts out of sight until the returned function is called. Over a new form, "Saved" would be untrue, and
- * Undo would take a tap meant for a field and change what the form has read. An Undo's time runs on meanwhile.
+ * Clears the way for a form, sheet or question. Over it, "Saved" would be untrue, and Undo would take a tap meant for
+ * something else and change what it has read. Each Undo is back, if its time is not up, when the result is called.
  */
 export function holdToasts(): () => void {
   const earlier = useToasts.getState()
   if (earlier.length === 0) return () => undefined
-  const mine = earlier.flatMap(({ key, held }) => (held ? [] : key))
+  const mine = earlier.filter(({ undo, held }) => undo && !held).map(({ key }) => key)
   const hold = (toasts: readonly ToastMessage[], held: boolean): void =>
     useToasts.setState(
       toasts.map((toast) => (mine.includes(toast.key) ? { ...toast, held } : toast)),
       true,
     )
   hold(
-    earlier.filter(({ undo }) => undo),
+    earlier.filter(({ undo, bad }) => undo ?? bad),
     true,
   )
   return () => hold(useToasts.getState(), false)

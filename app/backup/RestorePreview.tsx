@@ -74,11 +74,11 @@ const styles = StyleSheet.create({
   line: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.sm,
+    gap: space.md,
     paddingVertical: space.xs,
     borderBottomWidth: sizes.hairline,
     borderBottomColor: colors.track,
   },
-  label: { flex: 4 },
-  cell: { flex: 3 },
+  label: { flex: 7 },
+  cell: { flex: 6 },
 })

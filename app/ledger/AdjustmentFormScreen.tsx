@@ -11,7 +11,6 @@ import { AmountField, NumberField, TextField } from '@/components/forms/TextFiel
 import { confirmDelete } from '@/components/ui/ask'
 import { Card } from '@/components/ui/Card'
 import { Segments } from '@/components/ui/Chips'
-import { Stack } from '@/components/ui/Layout'
 import { Txt } from '@/components/ui/Txt'
 import { BalanceAfter } from '@/components/workers/BalanceFact'
 import { newId } from '@/device/crypto'
@@ -98,10 +97,7 @@ function AdjustmentForm(props: AdjustmentStart & { newKind: AdjustmentKind }): R
       onSave={save}
     >
       <Card>
-        <Stack gap="xs">
-          <BalanceBefore balance={balancePaise} correcting={adjustment !== null} />
-          <Txt variant="caption">{t(`ledger.effects.${kind}`)}</Txt>
-        </Stack>
+        <BalanceBefore balance={balancePaise} correcting={adjustment !== null} />
         {isExtra && <PricingSwitch form={form} />}
         {isOpening(kind) && (
           <Segments
@@ -114,6 +110,7 @@ function AdjustmentForm(props: AdjustmentStart & { newKind: AdjustmentKind }): R
         ) : (
           <AmountField large autoFocus={!adjustment} {...form.field('amountPaise')} />
         )}
+        <Txt variant="caption">{t(`ledger.effects.${kind}`)}</Txt>
         {isExtra && pricing === 'measured' && (
           <>
             <NumberField optional {...form.field('quantity')} />

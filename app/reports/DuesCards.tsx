@@ -110,7 +110,7 @@ function MonthEndsCard({ monthEnds }: DuesCharts): ReactElement {
       )}
       {(hasDues || hasAdvances) && (
         <FigureTable
-          columns={[t('standings.due'), t('common.advance')]}
+          columns={[t('standings.due'), t('standings.advance')]}
           rows={monthEnds.map(({ day, owedPaise, advancesPaise }) => ({
             label: dayLabel(t, day),
             cells: [

@@ -53,9 +53,9 @@ const LAYOUTS = { messages: () => <Messages /> }
 
 function ShownToasts(): ReactElement {
   const { top, bottom } = useSafeAreaInsets()
-  // A dialog's buttons are at the foot, where a tap meant for one must not land on Undo.
+  // A dialog lies at the foot, so what is said while it is open goes above it.
   const covered = useOverlays((overlays) => overlays.length > 0)
-  const position = useToasts((toasts) => covered && toasts.length > 0) ? 'top' : 'bottom'
+  const position = useToasts((toasts) => covered && toasts.some(({ held }) => !held)) ? 'top' : 'bottom'
   useEffect(() => Toast.show({ type: 'messages', position }), [position])
   return (
     <Toast

@@ -28,7 +28,7 @@ export const attendance = {
     useLastWage: 'Use {{amount}}, as last time',
     crewWageMessage: 'For work that pays differently from the usual rate. It holds for this day only.',
     crewWageHint: 'Leave it empty for each worker’s own rate.',
-    ownWageHint: 'Leave it empty for the usual {{amount}}.',
+    ownWageHint: 'For a full day. Leave it empty for the usual {{amount}}.',
     pay: 'Earned this day',
     chooseWork: 'Choose the work',
     workMissing: 'Tap the work at the top, then save.',

@@ -6,7 +6,7 @@ export const money = {
   bareQuantity: 'Quantity: {{quantity}}',
   oldCrop: 'This is an old crop. Check the crop and the date.',
   linkGone: 'This farm, crop or animal is no longer there. Choose another.',
-  listedWorkerHint: 'Only for people not in your Workers list.',
+  listedWorkerHint: 'This expense is only for people not in your Workers list.',
   payListedWorker: 'Pay a listed worker',
   deleted: 'Deleted: {{entry}}',
   allEntries: 'All entries',

@@ -56,7 +56,7 @@ export const ledger: typeof english = {
     extra: 'यह रकम मज़दूरी में जुड़ेगी।',
     deduction: 'यह रकम मज़दूरी से कटेगी।',
     repayment: 'ये पैसे मज़दूर ने आपको लौटाए।',
-    openingDue: 'यह रकम मज़दूर को देना पहले से बाकी है।',
+    openingDue: 'यह पुरानी रकम मज़दूर को देनी बाकी है।',
     openingAdvance: 'यह एडवांस आपने मज़दूर को पहले दिया था।',
   },
   balances: {

@@ -8,7 +8,7 @@ export const money: typeof english = {
   bareQuantity: 'प्रमाण: {{quantity}}',
   oldCrop: 'हे जुने पीक आहे. पीक आणि तारीख तपासा.',
   linkGone: 'हे शेत, पीक किंवा जनावर आता नाही. दुसरे निवडा.',
-  listedWorkerHint: 'फक्त तुमच्या मजूर यादीत नसलेल्यांसाठी.',
+  listedWorkerHint: 'हा खर्च फक्त यादीत नसलेल्या मजुरांसाठी.',
   payListedWorker: 'यादीतील मजुराला पैसे द्या',
   deleted: 'काढून टाकले: {{entry}}',
   allEntries: 'सर्व नोंदी',

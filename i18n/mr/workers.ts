@@ -67,7 +67,7 @@ export const workers: typeof english = {
   leaving: {
     mark: 'काम सोडल्याची नोंद करा',
     question: '{{name}} यांनी काम कधी सोडले?',
-    message: 'हिशोब तसाच राहील. हिशोब पूर्ण होईपर्यंत नाव यादीत दिसेल.',
+    message: 'हिशोब पुसला जाणार नाही. तो पूर्ण होईपर्यंत नाव यादीत दिसेल.',
     done: '{{name}} यांनी काम सोडले',
   },
   back: {
@@ -94,7 +94,7 @@ export const workers: typeof english = {
     ticked: '{{all}} पैकी {{ticked}} निवडले',
     tickAll: 'सर्व निवडा',
     untickAll: 'कोणीच नको',
-    workedSince: '{{date}} ला पैसे दिल्यानंतर {{days}} काम',
+    workedSince: 'पैसे दिल्यापासून ({{date}}) {{days}} काम',
     workedUnpaid: '{{days}}, पैसे अजून दिले नाहीत',
     lastPaid: 'मागच्या वेळी {{date}} रोजी दिले',
     neverPaid: 'पैसे अजून दिले नाहीत',
