@@ -75,6 +75,7 @@ export function ComparisonTable({ years, unit, season }: Compared): ReactElement
   return (
     <Card testID="compare-table">
       <FigureTable
+        fromEnd
         columns={oldestFirst.map(({ year }) => seasonYearLabel({ season, year }))}
         rows={[
           rowOf(t('common.labourUsed'), 'labour', (year) => money(year.wagesPaise)),

@@ -17,6 +17,8 @@ export interface TableRow {
 interface FigureTableProps {
   columns: readonly string[]
   rows: readonly TableRow[]
+  /** The last columns matter most, so the first table is filled with them. */
+  fromEnd?: boolean
 }
 
 /** The page's gutters and the card's padding. */
@@ -42,7 +44,7 @@ function blocksWithin(room: number, columns: readonly Column[]): Column[][] {
 }
 
 /** A table in a card. Columns that do not fit go on in another table beneath, so nothing is cut or scrolls sideways. */
-export function FigureTable({ columns, rows }: FigureTableProps): ReactElement {
+export function FigureTable({ columns, rows, fromEnd }: FigureTableProps): ReactElement {
   const { width } = useWindowDimensions()
   const fontScale = textScale()
   const label = [styles.label, { flexBasis: chartSizes.tableLabel * fontScale }]
@@ -50,7 +52,10 @@ export function FigureTable({ columns, rows }: FigureTableProps): ReactElement {
     const texts = [title, ...rows.map(({ cells }) => cells[at]?.text ?? '')]
     return { at, minWidth: Math.max(chartSizes.tableColumn, ...texts.map(widthOf)) * fontScale }
   })
-  const blocks = blocksWithin(Math.min(width, sizes.maxWidth) - MARGINS - chartSizes.tableLabel * fontScale, measured)
+  const room = Math.min(width, sizes.maxWidth) - MARGINS - chartSizes.tableLabel * fontScale
+  const blocks = fromEnd
+    ? blocksWithin(room, measured.reverse()).map((block) => block.reverse())
+    : blocksWithin(room, measured)
 
   return (
     <Stack gap="xl">
