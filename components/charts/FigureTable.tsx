@@ -49,7 +49,7 @@ export function FigureTable({ columns, rows, fromEnd }: FigureTableProps): React
   const fontScale = textScale()
   const label = [styles.label, { flexBasis: chartSizes.tableLabel * fontScale }]
   const measured = columns.map((title, at) => {
-    const texts = [title, ...rows.map(({ cells }) => cells[at]?.text ?? '')]
+    const texts = [...title.split(' '), ...rows.map(({ cells }) => cells[at]?.text ?? '')]
     return { at, minWidth: Math.max(chartSizes.tableColumn, ...texts.map(widthOf)) * fontScale }
   })
   const room = Math.min(width, sizes.maxWidth) - MARGINS - chartSizes.tableLabel * fontScale
@@ -64,7 +64,7 @@ export function FigureTable({ columns, rows, fromEnd }: FigureTableProps): React
           <View aria-hidden style={styles.row}>
             <View style={label} />
             {block.map(({ at, minWidth }) => (
-              <Txt key={at} variant="label" ink="secondary" align="right" style={{ minWidth }}>
+              <Txt key={at} variant="label" ink="secondary" align="right" style={{ width: minWidth }}>
                 {columns[at]}
               </Txt>
             ))}
