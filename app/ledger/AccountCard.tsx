@@ -82,7 +82,7 @@ interface AccountCardProps {
 export function AccountCard({ account, ...terms }: AccountCardProps): ReactElement {
   const t = useTranslate()
   const { openingPaise, earnedPaise, paidPaise, balancePaise } = account
-  const opening = t(openingPaise < 0 ? 'adjustmentKinds.openingAdvance' : 'adjustmentKinds.openingDue')
+  const opening = t(openingPaise < 0 ? 'ledger.advanceAtStart' : 'ledger.dueAtStart')
   return (
     <LeadCard>
       <LeadFigure

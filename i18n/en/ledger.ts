@@ -5,6 +5,8 @@ export const ledger = {
   call: 'Call {{phone}}',
   cannotCall: 'A call cannot be made from this phone',
   lastDay: 'Last day {{date}}',
+  dueAtStart: 'Due at the start',
+  advanceAtStart: 'Advance at the start',
   earnedInAll: 'Earned, all time',
   paidInAll: 'Paid, all time',
   showTotals: 'Show totals',

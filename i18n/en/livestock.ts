@@ -25,7 +25,7 @@ export const livestock = {
     unknown: 'Not known',
   },
   acquiredDate: 'Born or bought on',
-  price: 'Purchase price',
+  price: 'Total purchase price',
   recordPurchase: 'Record it as an expense too',
   recordPurchaseHelp: 'Turn this on to count the price in profit and loss, on {{date}}.',
   purchaseRecorded: 'The purchase is already an expense. Changing the price here does not change that entry.',

@@ -7,6 +7,8 @@ export const ledger: typeof english = {
   call: '{{phone}} पर फ़ोन करें',
   cannotCall: 'इस फ़ोन से कॉल नहीं लग सकती',
   lastDay: 'आखिरी दिन {{date}}',
+  dueAtStart: 'शुरू में देना बाकी था',
+  advanceAtStart: 'शुरू में एडवांस था',
   earnedInAll: 'शुरू से मज़दूरी बनी',
   paidInAll: 'शुरू से दिए',
   showTotals: 'कुल देखें',

@@ -27,7 +27,7 @@ export const livestock: typeof english = {
     unknown: 'पता नहीं',
   },
   acquiredDate: 'जन्म या खरीद की तारीख',
-  price: 'खरीद की कीमत',
+  price: 'खरीद की कुल कीमत',
   recordPurchase: 'इसे खर्च में भी लिखें',
   recordPurchaseHelp: 'इसे चालू करें तो कीमत {{date}} के मुनाफ़े-घाटे में गिनी जाएगी।',
   purchaseRecorded: 'खरीद पहले से खर्च में लिखी है। यहाँ कीमत बदलने से वह एंट्री नहीं बदलती।',

@@ -94,7 +94,7 @@ export const workers: typeof english = {
     ticked: '{{all}} में से {{ticked}} चुने',
     tickAll: 'सब चुनें',
     untickAll: 'कोई न चुनें',
-    workedSince: '{{date}} को पैसे देने के बाद {{days}} काम',
+    workedSince: 'पिछले भुगतान ({{date}}) के बाद {{days}} काम',
     workedUnpaid: '{{days}}, पैसे अभी नहीं दिए',
     lastPaid: 'पिछली बार {{date}} को दिए',
     neverPaid: 'पैसे अभी नहीं दिए',

@@ -7,6 +7,8 @@ export const ledger: typeof english = {
   call: '{{phone}} वर फोन करा',
   cannotCall: 'या फोनवरून कॉल लावता येत नाही',
   lastDay: 'शेवटचा दिवस {{date}}',
+  dueAtStart: 'सुरुवातीला देणे होते',
+  advanceAtStart: 'सुरुवातीला उचल होती',
   earnedInAll: 'आजवर मजुरी झाली',
   paidInAll: 'आजवर दिले',
   showTotals: 'एकूण पहा',

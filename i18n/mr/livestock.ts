@@ -27,7 +27,7 @@ export const livestock: typeof english = {
     unknown: 'माहीत नाही',
   },
   acquiredDate: 'जन्म किंवा खरेदीची तारीख',
-  price: 'खरेदीची किंमत',
+  price: 'खरेदीची एकूण किंमत',
   recordPurchase: 'याची खर्चातही नोंद करा',
   recordPurchaseHelp: 'हे चालू केले तर किंमत {{date}} च्या नफा-तोट्यात धरली जाईल.',
   purchaseRecorded: 'खरेदीची खर्चात आधीच नोंद आहे. इथे किंमत बदलली तरी ती नोंद बदलत नाही.',

@@ -100,7 +100,7 @@ test('an old advance, a day’s own wage, a raise, piece work, a deduction and m
 
   // Earned 325.25 + 162.63 + 550 + 375 + 309.38 − 120. Paid 700 − 200. The balance is that, less the old 900.
   await seeAccount({ balance: 'Balance due ₹202.26', earned: '₹1,602.26', paid: '₹500.00' })
-  await seeIn('opening', 'Advance from the old notebook₹900.00')
+  await seeIn('opening', 'Advance at the start₹900.00')
   expect(await ledgerLines()).toEqual([
     '10 | Thu | Money returned | +₹200.00 | ₹202.26 due',
     '10 | Thu | Payment · Cash | −₹700.00 | ₹2.26 due',

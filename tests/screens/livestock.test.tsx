@@ -107,7 +107,7 @@ test('a purchase price becomes an expense when asked, and a correction does not 
   await type('Breed', 'Murrah')
   await tap('Female')
   await pickDay('Born or bought on', '2025-07-02')
-  await type('Purchase price', '80,000')
+  await type('Total purchase price', '80,000')
   await tap('Record it as an expense too')
   await tap('Save')
   await seeIn('herd-net', '−₹80,000.00')
