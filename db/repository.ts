@@ -2,6 +2,7 @@ import type { Driver, SqlValue } from '@/db/driver'
 import { selectPacked, type Packing } from '@/db/packed'
 import { PARSERS } from '@/domain/parse/records'
 import type { Records, Table } from '@/domain/records'
+import { sameData } from '@/domain/sameData'
 
 export const FLAG_COLUMNS: Partial<Record<Table, string>> = {
   farms: 'archived',
@@ -21,7 +22,7 @@ function valuesOf<Name extends Table>(table: Name, record: Records[Name]): unkno
 }
 
 export function sameRecord<Name extends Table>(table: Name, a: Records[Name] | null, b: Records[Name] | null): boolean {
-  return JSON.stringify(a && valuesOf(table, a)) === JSON.stringify(b && valuesOf(table, b))
+  return sameData(a && valuesOf(table, a), b && valuesOf(table, b))
 }
 
 function packingOf(table: Table): Packing {

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native'
 import { useCallback, useEffect, useRef, useState } from 'react'
 
 import type { Problem, Problems, Source } from '@/domain/parse/parser'
+import { sameData } from '@/domain/sameData'
 import { useAction, type Done } from '@/hooks/useAction'
 import { useDraft } from '@/hooks/useDraft'
 import { useTranslate } from '@/hooks/useLanguage'
@@ -80,7 +81,7 @@ export function useForm<Values extends object, Row>(options: FormOptions<Values,
 
   useEffect(() => holdToasts(), [])
 
-  const dirty = isDirty ? isDirty(values) : values !== start && JSON.stringify(values) !== JSON.stringify(start)
+  const dirty = isDirty ? isDirty(values) : values !== start && !sameData(values, start)
   const drafted = useRef(fromDraft)
   useEffect(() => {
     // A draft written behind the save would outlive it, and call the saved record unsaved.

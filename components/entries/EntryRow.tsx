@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native'
 import { memo, type ReactElement } from 'react'
 
 import { CATEGORY_LOOKS, KIND_TONES } from '@/components/looks'
-import { sameData } from '@/components/sameData'
 import { Row } from '@/components/ui/Row'
 import { Txt } from '@/components/ui/Txt'
 import { signedAmount } from '@/domain/entries'
 import { formatMoney } from '@/domain/money'
 import type { Transaction } from '@/domain/records'
+import { sameData } from '@/domain/sameData'
 import { useTranslate } from '@/hooks/useLanguage'
 import { joined, quantityLabel } from '@/i18n/labels'
 
