@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { AboveKeyboard } from '@/components/ui/keyboard'
 import { Scrim } from '@/components/ui/Scrim'
+import { SCROLLING } from '@/components/ui/scrolling'
 import { Txt } from '@/components/ui/Txt'
 import { colors, radii, sizes, space } from '@/constants/tokens'
 
@@ -40,9 +41,8 @@ export function Dialog({ title, message, onDismiss, footer, reveal, children }: 
         style={[styles.panel, { marginTop: top + space.xxl, paddingBottom: bottom }]}
       >
         <ScrollView
-          keyboardShouldPersistTaps="handled"
+          {...SCROLLING}
           ref={scroller}
-          tabIndex={0}
           persistentScrollbar
           onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}
           onContentSizeChange={contentChanged}

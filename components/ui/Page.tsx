@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { AboveKeyboard } from '@/components/ui/keyboard'
+import { SCROLLING } from '@/components/ui/scrolling'
 import { colors, space } from '@/constants/tokens'
 
 interface PageProps {
@@ -18,7 +19,7 @@ export function Page({ footer, testID, children }: PageProps): ReactElement {
   return (
     <View testID={testID} style={[styles.page, { paddingTop: top, paddingBottom: bottom }]}>
       <AboveKeyboard style={styles.page}>
-        <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <ScrollView {...SCROLLING} contentContainerStyle={styles.content}>
           {children}
         </ScrollView>
         {footer ? <View style={styles.footer}>{footer}</View> : null}

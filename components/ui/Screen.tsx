@@ -1,6 +1,6 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native'
 import { useCallback, type ReactElement, type ReactNode } from 'react'
-import { ActivityIndicator, Platform, ScrollView, StyleSheet, View } from 'react-native'
+import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { AccentContext, shownScreen, useAccent } from '@/components/ui/accent'
@@ -8,6 +8,7 @@ import { Button, IconButton, type Action } from '@/components/ui/Button'
 import type { IconName } from '@/components/ui/icons'
 import { AboveKeyboard } from '@/components/ui/keyboard'
 import { BottomRoom, contentStyle, useBottomRoom } from '@/components/ui/room'
+import { SCROLLING } from '@/components/ui/scrolling'
 import { Txt } from '@/components/ui/Txt'
 import { colors, opacities, radii, shadows, sizes, space, tones, type Accent } from '@/constants/tokens'
 import { useTranslate } from '@/hooks/useLanguage'
@@ -66,12 +67,7 @@ function Body({ scroll = true, children }: ScreenProps): ReactNode {
   if (!children) return <ActivityIndicator aria-label={t('common.loading')} color={ink} style={styles.fill} />
   if (!scroll) return <View style={styles.fill}>{children}</View>
   return (
-    <ScrollView
-      // A browser's keyboard must be able to scroll a page that holds no control.
-      tabIndex={Platform.OS === 'web' ? 0 : undefined}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[contentStyle, styles.stack, { paddingBottom }]}
-    >
+    <ScrollView {...SCROLLING} contentContainerStyle={[contentStyle, styles.stack, { paddingBottom }]}>
       {children}
     </ScrollView>
   )
