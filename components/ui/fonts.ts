@@ -41,7 +41,7 @@ const DEVANAGARI = /[\u0900-\u097f]/
 
 /** A name typed in Marathi needs its tall lines in the English app too. */
 const linesFor = (script: Script, text: unknown): Script =>
-  typeof text === 'string' && DEVANAGARI.test(text) ? 'devanagari' : script
+  script === 'latin' && typeof text === 'string' && DEVANAGARI.test(text) ? 'devanagari' : script
 
 const made = new Map<string, TextStyle>()
 
