@@ -1,9 +1,9 @@
 import { defineConfig } from '@playwright/test'
 
-import { launchOptions, PHONE } from '@/tests/browser/support/chromium'
+import { launchOptions, PHONE } from '@/tests/support/browser/chromium'
 
 export default defineConfig({
-  testDir: 'tests/browser',
+  testDir: 'tests',
   testMatch: '*.spec.ts',
   outputDir: 'out/browser-tests',
   reporter: 'list',

@@ -7,25 +7,25 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 
 import { BookGate } from '@/app/BookGate'
 import { loadLanguage, useLanguageStage } from '@/app/language'
-import { createLock, LockContext, startLock } from '@/app/lock/lock'
 import { LockGate } from '@/app/lock/LockGate'
+import { createLock, LockContext, startLock } from '@/app/lock/lockState'
 import { Navigator } from '@/app/Navigator'
 import { FirstRunScreen } from '@/app/settings/FirstRunScreen'
-import { ErrorBoundary } from '@/components/Trouble'
-import { Lettering } from '@/components/ui/Lettering'
-import { Overlays } from '@/components/ui/Overlays'
-import { theme } from '@/components/ui/theme'
+import { theme } from '@/components/layout/theme'
+import { ErrorBoundary } from '@/components/layout/Trouble'
+import { Overlays } from '@/components/overlays/Overlays'
+import { TextSettings } from '@/components/text/TextSettings'
 import { colors, sizes } from '@/constants/tokens'
 import { clearExportFiles } from '@/device/exportFiles'
 import { BookContext, useBook } from '@/hooks/useBook'
 import type { Book } from '@/services/book'
 import { tidyAfterLaunch } from '@/services/launch'
-import { useEdition } from '@/store/edition'
+import { useTimesReplaced } from '@/store/bookReplaced'
 import { watchToday } from '@/store/today'
 
 function Screens(): ReactElement {
   const book = useBook()
-  const edition = useEdition()
+  const edition = useTimesReplaced()
   const isFirstRun = useLanguageStage() === 'unchosen'
   useEffect(() => void tidyAfterLaunch(book, clearExportFiles), [book])
   return <Overlays>{isFirstRun ? <FirstRunScreen /> : <Navigator key={edition} />}</Overlays>
@@ -45,7 +45,7 @@ function Pages(): ReactElement | null {
 
   if (loading) return null
   return (
-    <Lettering>
+    <TextSettings>
       <LockContext value={lock}>
         <ErrorBoundary>
           <BookGate>
@@ -55,7 +55,7 @@ function Pages(): ReactElement | null {
           </BookGate>
         </ErrorBoundary>
       </LockContext>
-    </Lettering>
+    </TextSettings>
   )
 }
 

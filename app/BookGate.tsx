@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react'
 import { Platform } from 'react-native'
 
-import { Trouble } from '@/components/Trouble'
+import { Trouble } from '@/components/layout/Trouble'
 import { useBook } from '@/hooks/useBook'
 import { useTranslate } from '@/hooks/useLanguage'
 import { NewerDatabaseError } from '@/services/book'

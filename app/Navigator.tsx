@@ -3,20 +3,19 @@ import { DefaultTheme, NavigationContainer, useNavigation } from '@react-navigat
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import type { ReactElement, ReactNode } from 'react'
 
-import { attendanceScreens } from '@/app/attendance/screens'
-import { documentsScreens } from '@/app/documents/screens'
+import { accountsScreens } from '@/app/accounts/screens'
+import { entriesScreens } from '@/app/entries/screens'
 import { farmsScreens, farmsTab } from '@/app/farms/screens'
 import { HomeScreen } from '@/app/home/HomeScreen'
-import { ledgerScreens } from '@/app/ledger/screens'
 import { livestockScreens, livestockTab } from '@/app/livestock/screens'
-import { moneyScreens } from '@/app/money/screens'
 import { reportsScreens, reportsTab } from '@/app/reports/screens'
 import type { Screens, TabScreens } from '@/app/routes'
 import { settingsScreens } from '@/app/settings/screens'
+import { workScreens } from '@/app/work/screens'
 import { workersScreens, workersTab } from '@/app/workers/screens'
+import { ErrorBoundary } from '@/components/layout/Trouble'
 import { Dock } from '@/components/navigation/Dock'
 import { STACK_OPTIONS, Stacked } from '@/components/navigation/Stacked'
-import { ErrorBoundary } from '@/components/Trouble'
 import { colors } from '@/constants/tokens'
 import { useTranslate } from '@/hooks/useLanguage'
 
@@ -25,14 +24,13 @@ const TABS: TabScreens = { Home: () => HomeScreen, ...farmsTab, ...livestockTab,
 // Forms and detail screens lie in one stack above the tabs, which is how they hide the dock.
 const SCREENS: Screens = {
   Tabs: () => TabNavigator,
-  ...moneyScreens,
+  ...entriesScreens,
   ...farmsScreens,
   ...livestockScreens,
   ...workersScreens,
-  ...ledgerScreens,
-  ...attendanceScreens,
+  ...accountsScreens,
+  ...workScreens,
   ...reportsScreens,
-  ...documentsScreens,
   ...settingsScreens,
 }
 

@@ -1,7 +1,7 @@
 import { Platform } from 'react-native'
 import { create } from 'zustand'
 
-import { loadFonts, scriptOf } from '@/components/ui/fonts'
+import { loadFonts, scriptOf } from '@/components/text/fonts'
 import { clearLanguageChoice, readLanguageChoice, writeLanguageChoice } from '@/device/languageChoice'
 import { isOneOf, LANGUAGES, type Language } from '@/domain/choices'
 import { i18n } from '@/i18n/translator'

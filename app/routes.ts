@@ -3,11 +3,12 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack'
 import type { ComponentType } from 'react'
 
 import type { TabName } from '@/components/navigation/Dock'
-import type { AdjustmentKind, TransactionKind } from '@/domain/choices'
+import type { AdjustmentKind, EntryKind } from '@/domain/choices'
 import type { Day } from '@/domain/days'
-import type { FormValues } from '@/domain/parse/parser'
 import type { NamedPeriod } from '@/domain/periods'
-import type { Link, WorkerPayment } from '@/domain/records'
+import type { Link } from '@/domain/schema/entries'
+import type { FormValues } from '@/domain/schema/parser'
+import type { WorkerPayment } from '@/domain/schema/workers'
 
 type TabRoutes = Record<TabName, undefined>
 
@@ -15,7 +16,7 @@ type TabRoutes = Record<TabName, undefined>
 export type Routes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined
 
-  EntryForm: { id: string } | { kind: TransactionKind; link?: Link }
+  EntryForm: { id: string } | { kind: EntryKind; link?: Link }
   Entries: undefined
 
   Farm: { id: string }

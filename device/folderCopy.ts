@@ -1,4 +1,4 @@
-import { type Directory, File, FileMode } from 'expo-file-system'
+import { File, FileMode, type Directory } from 'expo-file-system'
 
 import { deleteQuietly } from '@/device/cache'
 import { freeFileName } from '@/device/fileName'

@@ -1,11 +1,11 @@
 import { File } from 'expo-file-system'
-import { type FilePrintOptions, printAsync, printToFileAsync } from 'expo-print'
+import { printAsync, printToFileAsync, type FilePrintOptions } from 'expo-print'
 import { Platform } from 'react-native'
 
 import { cachedExport, deleteQuietly } from '@/device/cache'
 import { nullIfDismissed, unlessBusy } from '@/device/dialogs'
 import { safeFileName, withExtension } from '@/device/fileName'
-import { PAPER } from '@/device/paper'
+import { PAPER } from '@/device/pageSize'
 import type { ExportFile, MakePdf, PrintDocument } from '@/device/types'
 
 /** WebKit prints a table's header once and cuts rows at the page's end, so there a template starts a table per page. */

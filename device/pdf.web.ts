@@ -1,4 +1,4 @@
-import { writeExportFile } from '@/device/exportFiles.web'
+import { writeExportFile } from '@/device/exportFiles'
 import { withExtension } from '@/device/fileName'
 import type { MakePdf, PrintDocument } from '@/device/types'
 

@@ -1,14 +1,15 @@
 import sortBy from 'lodash/sortBy'
 
 import type { Html } from '@/documents/html'
-import { paper, type Context, type Paper } from '@/documents/page'
+import { paper, type Context, type Printable } from '@/documents/page'
 import { figures, letterhead, noEntries, periodWithDates, sideBySide } from '@/documents/parts'
 import { longTable, table, type Column, type TableRow } from '@/documents/table'
-import type { Category, TransactionKind } from '@/domain/choices'
+import type { Category, EntryKind } from '@/domain/choices'
 import { formatMoney } from '@/domain/money'
 import type { NamedPeriod } from '@/domain/periods'
-import type { Farm, Transaction } from '@/domain/records'
-import type { KindSum, Totals } from '@/domain/totals'
+import type { KindSum, Totals } from '@/domain/reports/totals'
+import type { Entry } from '@/domain/schema/entries'
+import type { Farm } from '@/domain/schema/farms'
 import { dayLabel, periodLabel } from '@/i18n/dates'
 import { totalsFigures } from '@/i18n/figures'
 import { joined, linkLabel, quantityLabel } from '@/i18n/labels'
@@ -23,7 +24,7 @@ interface FinancialReport {
   entryRows: readonly TableRow[]
 }
 
-export function entryRow({ t, directory }: Context, entry: Transaction): TableRow {
+export function entryRow({ t, directory }: Context, entry: Entry): TableRow {
   const { quantity, unit, note } = entry
   const detail = joined(quantity !== null && quantityLabel(t, quantity, unit), linkLabel(t, directory, entry), note)
   const amount = formatMoney(entry.amountPaise)
@@ -34,7 +35,7 @@ export function entryRow({ t, directory }: Context, entry: Transaction): TableRo
 const wagesLabel = ({ t }: Context, { farm }: FinancialReport): string =>
   t(farm ? 'common.labourUsed' : 'common.wagesPaid')
 
-function categoryTable(context: Context, report: FinancialReport, kind: TransactionKind): Html {
+function categoryTable(context: Context, report: FinancialReport, kind: EntryKind): Html {
   const { t } = context
   const { incomePaise, expensePaise, wagesPaise } = report.totals
   const sums = report.byCategory.filter((sum) => sum.kind === kind)
@@ -72,7 +73,7 @@ function entriesTable(context: Context, report: FinancialReport, title: string):
   return longTable({ caption: joined(title, periodWithDates(t, report.period)), columns, rows }, context.repeatsHeaders)
 }
 
-export function financialPaper(context: Context, report: FinancialReport): Paper {
+export function financialDocument(context: Context, report: FinancialReport): Printable {
   const { t } = context
   const { period, totals } = report
   const kind = t('documents.financialReport')

@@ -15,13 +15,13 @@ export interface Context {
   repeatsHeaders: boolean
 }
 
-export interface Paper {
+export interface Printable {
   html: string
   fileName: string
 }
 
 /** Each section starts a new page. `names` say what the document is, most telling first, and become its file name. */
-export function paper({ language }: Context, names: readonly string[], sections: readonly Content[]): Paper {
+export function paper({ language }: Context, names: readonly string[], sections: readonly Content[]): Printable {
   // A file is searched for with ordinary spaces, not the no-break ones of a date.
   const title = names.join(' - ').replace(/\u00a0/g, ' ')
   const page = html`<!doctype html>

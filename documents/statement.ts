@@ -1,15 +1,15 @@
 import { html, type Html } from '@/documents/html'
-import { paper, type Context, type Paper } from '@/documents/page'
+import { paper, type Context, type Printable } from '@/documents/page'
 import { figures, letterhead, noEntries, periodWithDates, sideBySide } from '@/documents/parts'
 import { longTable, table, type Column, type TableRow } from '@/documents/table'
-import { accountOf } from '@/domain/accounts'
-import type { LedgerLine, WorkerLedger } from '@/domain/ledger'
+import { accountOf } from '@/domain/accounts/accounts'
+import type { LedgerLine, WorkerLedger } from '@/domain/accounts/ledger'
 import { formatMoney, type Paise } from '@/domain/money'
 import type { NamedPeriod } from '@/domain/periods'
 import { dayLabel, periodLabel } from '@/i18n/dates'
+import { broughtForwardLabel, statementFigures } from '@/i18n/figures'
 import { daysLabel, joined, workLabelOf } from '@/i18n/labels'
 import { balanceLabel, lineWords } from '@/i18n/ledgerLines'
-import { broughtForwardLabel, statementFigures } from '@/i18n/figures'
 
 const moneyUnlessZero = (amount: Paise): string => (amount === 0 ? '' : formatMoney(amount))
 
@@ -99,7 +99,12 @@ export function statementSection(context: Context, name: string, ledger: WorkerL
 }
 
 /** `title` is the worker's name, or the words for all of them. */
-export function statementPaper(context: Context, title: string, period: NamedPeriod, sections: readonly Html[]): Paper {
+export function statementDocument(
+  context: Context,
+  title: string,
+  period: NamedPeriod,
+  sections: readonly Html[],
+): Printable {
   const { t } = context
   const kind = t('documents.statement')
   const blank = [letterhead(context, { kind, title, period }), noEntries(t)]

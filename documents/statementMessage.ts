@@ -1,6 +1,6 @@
 import type { Context } from '@/documents/page'
 import { periodWithDates } from '@/documents/parts'
-import type { WorkerLedger } from '@/domain/ledger'
+import type { WorkerLedger } from '@/domain/accounts/ledger'
 import { formatMoney } from '@/domain/money'
 import type { NamedPeriod } from '@/domain/periods'
 import { statementFigures } from '@/i18n/figures'

@@ -16,8 +16,8 @@ export const QUANTITY_UNITS = ['kg', 'quintal', 'tonne', 'litre', 'bag', 'hour',
 export const CROP_STATUSES = ['planned', 'growing', 'harvested', 'closed'] as const
 export type CropStatus = (typeof CROP_STATUSES)[number]
 
-export const TRANSACTION_KINDS = ['expense', 'income'] as const
-export type TransactionKind = (typeof TRANSACTION_KINDS)[number]
+export const ENTRY_KINDS = ['expense', 'income'] as const
+export type EntryKind = (typeof ENTRY_KINDS)[number]
 
 export const SCOPES = ['crop', 'livestock', 'general'] as const
 export type Scope = (typeof SCOPES)[number]
@@ -51,7 +51,7 @@ const LIVESTOCK_CATEGORIES = {
   income: ['milk', 'manure', 'animalSale'],
 } as const
 
-export function categoriesFor(scope: Scope, kind: TransactionKind): readonly Category[] {
+export function categoriesFor(scope: Scope, kind: EntryKind): readonly Category[] {
   return (scope === 'livestock' ? LIVESTOCK_CATEGORIES : CROP_CATEGORIES)[kind]
 }
 

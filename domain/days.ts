@@ -48,3 +48,6 @@ export function countDays(from: Day, to: Day): number {
 
 export const earlierDay = (a: Day, b: Day): Day => (a < b ? a : b)
 export const laterDay = (a: Day, b: Day): Day => (a > b ? a : b)
+
+/** An ISO 8601 moment. It orders the records of one day and dates backups; periods go by `Day`. */
+export type Moment = string

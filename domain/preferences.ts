@@ -1,5 +1,5 @@
-import { countDays, dayAt, type Day } from '@/domain/days'
-import type { Link, Moment } from '@/domain/records'
+import { countDays, dayAt, type Day, type Moment } from '@/domain/days'
+import type { Link } from '@/domain/schema/entries'
 
 /** About the records that the last restore replaced. */
 export interface SafetyCopy {

@@ -1,13 +1,13 @@
 import { useCallback, useEffect, useRef, useState } from 'react'
 
-import type { EntryFilter } from '@/domain/entries'
-import type { Transaction } from '@/domain/records'
+import type { EntryFilter } from '@/domain/entries/entries'
+import type { Entry } from '@/domain/schema/entries'
 import { useBook } from '@/hooks/useBook'
-import { watchEntries, type EntryWatch } from '@/services/entryList'
+import { watchEntries, type EntryWatch } from '@/services/entries/entryList'
 
 interface EntryPages {
   /** Undefined until the first page arrives. After the filter changes, the old entries stay until the new arrive. */
-  entries: readonly Transaction[] | undefined
+  entries: readonly Entry[] | undefined
   loadMore: () => void
 }
 

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native'
 import { useCallback, useEffect, useRef, useState } from 'react'
 
-import type { Problem, Problems, Source } from '@/domain/parse/parser'
 import { sameData } from '@/domain/sameData'
+import type { Problem, Problems, Source } from '@/domain/schema/parser'
 import { useAction, type Done } from '@/hooks/useAction'
 import { useDraft } from '@/hooks/useDraft'
 import { useTranslate } from '@/hooks/useLanguage'

@@ -1,4 +1,4 @@
-import type { BackupFault } from '@/domain/backup'
+import type { BackupFault } from '@/domain/backup/readBackup'
 import type { Translate } from '@/i18n/translator'
 
 export function backupFaultMessage(t: Translate, fault: BackupFault): string {

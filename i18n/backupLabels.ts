@@ -1,6 +1,5 @@
-import { dayAt, type Day } from '@/domain/days'
+import { dayAt, type Day, type Moment } from '@/domain/days'
 import type { BackupStatus } from '@/domain/preferences'
-import type { Moment } from '@/domain/records'
 import { dayLabel, nearDayLabel } from '@/i18n/dates'
 import type { Translate } from '@/i18n/translator'
 

@@ -1,5 +1,5 @@
 import { CATEGORIES, SPECIES } from '@/domain/choices'
-import type { SearchTerm } from '@/domain/entries'
+import type { SearchTerm } from '@/domain/entries/entries'
 import { parseAmount } from '@/domain/money'
 import { nameKey, nameMatches } from '@/domain/names'
 import { animalLabel, type Directory } from '@/i18n/labels'

@@ -1,7 +1,7 @@
 // The figures that head a document, in the words that its screen, its PDF and its message all use.
-import type { WorkerLedger } from '@/domain/ledger'
+import type { WorkerLedger } from '@/domain/accounts/ledger'
 import { formatMoney, type Paise } from '@/domain/money'
-import type { Totals } from '@/domain/totals'
+import type { Totals } from '@/domain/reports/totals'
 import { balanceLabel } from '@/i18n/ledgerLines'
 import type { Translate } from '@/i18n/translator'
 

@@ -1,6 +1,9 @@
 import { AREA_UNITS, isOneOf, QUANTITY_UNITS, SEEDED_WORK } from '@/domain/choices'
 import { formatQuantity } from '@/domain/numbers'
-import type { Animal, CropCycle, Farm, Link, Place, WorkCategory } from '@/domain/records'
+import type { Link } from '@/domain/schema/entries'
+import type { CropCycle, Farm, Place } from '@/domain/schema/farms'
+import type { Animal } from '@/domain/schema/livestock'
+import type { WorkCategory } from '@/domain/schema/workCategories'
 import { seasonLabel } from '@/i18n/dates'
 import type { Translate } from '@/i18n/translator'
 

@@ -3,10 +3,10 @@ import truncate from 'lodash/truncate'
 import { MAX_NAME_LENGTH } from '@/constants/limits'
 import type { WorkerKind } from '@/domain/choices'
 import { formatMoneyShort, type Paise } from '@/domain/money'
-import type { DatedRate } from '@/domain/rates'
-import type { Worker } from '@/domain/records'
-import { workersNamed } from '@/domain/roster'
-import { currentRate } from '@/domain/wages'
+import type { Worker } from '@/domain/schema/workers'
+import type { DatedRate } from '@/domain/workers/rates'
+import { workersNamed } from '@/domain/workers/roster'
+import { currentRate } from '@/domain/workers/wages'
 import { dayLabel, rangeLabel } from '@/i18n/dates'
 import { joined } from '@/i18n/labels'
 import type { Translate } from '@/i18n/translator'
@@ -17,21 +17,21 @@ export function rateLabel(t: Translate, kind: WorkerKind, rate: Paise): string {
 }
 
 /** The note, else the phone number, else the start date. */
-export function ownMark(t: Translate, { note, phone, startDate }: Worker): string {
+export function ownHint(t: Translate, { note, phone, startDate }: Worker): string {
   if (note) return truncate(note.replace(/\s+/g, ' '), { length: MAX_NAME_LENGTH, omission: '…' })
   return phone ?? t('workers.since', { date: dayLabel(t, startDate) })
 }
 
 /** What tells a worker from others of the same name; empty when there are none. `everyone` is in the order added. */
-export function namesakeMark(t: Translate, worker: Worker, everyone: readonly Worker[]): string {
+export function namesakeHint(t: Translate, worker: Worker, everyone: readonly Worker[]): string {
   const namesakes = workersNamed(everyone, worker.name)
   if (namesakes.length < 2) return ''
-  const mark = ownMark(t, worker)
+  const mark = ownHint(t, worker)
   // Start dates are compared as they are stored, which spares a translation for each namesake in each row.
   const isAlike = (other: Worker): boolean =>
     (other.note ?? other.phone) === null
       ? (worker.note ?? worker.phone) === null && other.startDate === worker.startDate
-      : ownMark(t, other) === mark
+      : ownHint(t, other) === mark
   const alike = namesakes.filter(isAlike)
   const number = alike.findIndex(({ id }) => id === worker.id) + 1
   return joined(mark, alike.length > 1 && t('workers.number', { number }))
@@ -39,12 +39,12 @@ export function namesakeMark(t: Translate, worker: Worker, everyone: readonly Wo
 
 /** The name, and for a namesake what tells them apart. */
 export function workerLabel(t: Translate, worker: Worker, everyone: readonly Worker[]): string {
-  return joined(worker.name, namesakeMark(t, worker, everyone))
+  return joined(worker.name, namesakeHint(t, worker, everyone))
 }
 
 /** ₹400 a day, and for a namesake what tells them apart. */
 export function workerCaption(t: Translate, worker: Worker, everyone: readonly Worker[]): string {
-  return joined(rateLabel(t, worker.kind, currentRate(worker)), namesakeMark(t, worker, everyone))
+  return joined(rateLabel(t, worker.kind, currentRate(worker)), namesakeHint(t, worker, everyone))
 }
 
 /** 1 Jun – 4 Jul 2025, or for the oldest rate: Until 31 May 2025 */

@@ -1,14 +1,14 @@
-// Renders every icon in assets/ from assets/mark.svg. Run: npm run icons
+// Renders every icon in assets/ from assets/logo.svg. Run: npm run icons
 import { readFileSync } from 'node:fs'
 import path from 'node:path'
 
 import { chromium } from '@playwright/test'
 
 import { expo } from '@/app.json'
-import { launchOptions } from '@/tests/browser/support/chromium'
+import { launchOptions } from '@/tests/support/browser/chromium'
 
 const ASSETS = path.join(__dirname, '../assets')
-const MARK = readFileSync(path.join(ASSETS, 'mark.svg'), 'utf8').replace(/<\/?svg[^>]*>/g, '')
+const MARK = readFileSync(path.join(ASSETS, 'logo.svg'), 'utf8').replace(/<\/?svg[^>]*>/g, '')
 const GREEN = expo.android.adaptiveIcon.backgroundColor
 
 // The mark is drawn on Android's 108-unit canvas, of which a launcher shows the middle 72.

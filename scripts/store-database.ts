@@ -2,11 +2,11 @@
 // Writes the database that this version makes of a backup beside it, for later versions to be tested against.
 import { readFileSync, writeFileSync } from 'node:fs'
 
-import { createBook } from '@/db/book'
-import { openMemoryDriver } from '@/db/memoryDriver'
-import { readBackup } from '@/domain/backup'
+import { createBook } from '@/db/engine/book'
+import { openMemoryDriver } from '@/db/engine/memoryDriver'
+import { readBackup } from '@/domain/backup/readBackup'
 import { runCommand } from '@/scripts/command-line'
-import { restoreBackup } from '@/services/restore'
+import { restoreBackup } from '@/services/backup/restore'
 
 runCommand(async () => {
   const path = process.argv[2]

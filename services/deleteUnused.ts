@@ -1,6 +1,6 @@
-import type { Book } from '@/db/book'
-import { remove, type Receipt } from '@/db/changes'
-import { isNamed, type Nameable } from '@/db/usage'
+import type { Book } from '@/db/engine/book'
+import { remove, type Receipt } from '@/db/engine/changes'
+import { isNamed, type Nameable } from '@/db/queries/usage'
 
 export { isNamed, type Nameable }
 

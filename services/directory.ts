@@ -1,4 +1,4 @@
-import type { Reader } from '@/db/reader'
+import type { Reader } from '@/db/engine/reader'
 import type { Directory } from '@/i18n/labels'
 
 const SUBJECTS = ['farms', 'cropCycles', 'animals', 'workCategories'] as const

@@ -1,15 +1,16 @@
-import { selectEntries, selectLatestDay } from '@/db/entries'
-import type { Reader } from '@/db/reader'
-import { totalDues, type Dues } from '@/domain/accounts'
+import type { Reader } from '@/db/engine/reader'
+import { selectEntries, selectLatestDay } from '@/db/queries/entries/entries'
+import { totalDues, type Dues } from '@/domain/accounts/accounts'
 import { laterDay, type Day } from '@/domain/days'
 import type { Paise } from '@/domain/money'
 import { monthAround, type NamedPeriod } from '@/domain/periods'
-import { TABLES, type Transaction } from '@/domain/records'
-import type { Totals } from '@/domain/totals'
+import type { Totals } from '@/domain/reports/totals'
+import type { Entry } from '@/domain/schema/entries'
+import { TABLES } from '@/domain/schema/tables'
 import type { Directory } from '@/i18n/labels'
-import { readAccounts } from '@/services/accounts'
+import { readAccounts } from '@/services/accounts/accounts'
 import { readDirectory } from '@/services/directory'
-import { readLivestockTotals, readTotals } from '@/services/totals'
+import { readLivestockTotals, readTotals } from '@/services/reports/totals'
 
 const RECENT_ENTRIES = 5
 
@@ -20,7 +21,7 @@ export interface HomeFigures {
   dues: Dues
   /** This month's. */
   livestockNetPaise: Paise
-  recent: readonly Transaction[]
+  recent: readonly Entry[]
   directory: Directory
   /** No form takes a day after today, so one in the book means that the phone's date has gone back. */
   futureDay: Day | null

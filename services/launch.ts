@@ -1,5 +1,5 @@
-import type { Book } from '@/db/book'
-import { removeTraces } from '@/db/erase'
+import { removeTraces } from '@/db/backup/erase'
+import type { Book } from '@/db/engine/book'
 import type { ClearExportFiles } from '@/device/types'
 
 /** Clears what the last run left behind. It queues behind the first screen's queries, and never rejects. */
@@ -7,5 +7,5 @@ export async function tidyAfterLaunch(book: Book, clearExportFiles: ClearExportF
   const preferences = await book.read((db) => db.preferences(), 'tidy').catch(() => null)
   // The first screen paints first. Waiting longer could take a file that is being shared or restored.
   await new Promise((resolve) => setTimeout(resolve))
-  await Promise.allSettled([clearExportFiles(), preferences?.tracesLeft && book.overhaul(removeTraces)])
+  await Promise.allSettled([clearExportFiles(), preferences?.tracesLeft && book.rewriteAll(removeTraces)])
 }

@@ -1,13 +1,13 @@
 import { create } from 'zustand'
 
-import type { Category, TransactionKind } from '@/domain/choices'
+import type { Category, EntryKind } from '@/domain/choices'
 import { ALL_TIME, type NamedPeriod } from '@/domain/periods'
 
 /** What narrows the list of all entries. Null stands for any. */
 interface EntryFilters {
   search: string
   period: NamedPeriod
-  kind: TransactionKind | null
+  kind: EntryKind | null
   category: Category | null
   farmId: string | null
 }

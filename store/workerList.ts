@@ -1,6 +1,6 @@
 import { create } from 'zustand'
 
-import type { WorkerFilter } from '@/domain/roster'
+import type { WorkerFilter } from '@/domain/workers/roster'
 
 interface WorkerListView {
   filter: WorkerFilter

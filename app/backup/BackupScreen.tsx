@@ -1,21 +1,21 @@
 import { useNavigation } from '@react-navigation/native'
 import { useState, type ReactElement } from 'react'
 
-import { paced } from '@/app/backup/paced'
-import { confirm } from '@/components/ui/ask'
-import { Button } from '@/components/ui/Button'
-import { Card } from '@/components/ui/Card'
-import { Notice } from '@/components/ui/Notice'
-import { ProgressBar } from '@/components/ui/ProgressBar'
-import { Row } from '@/components/ui/Row'
-import { Screen } from '@/components/ui/Screen'
-import { Txt } from '@/components/ui/Txt'
+import { throttleProgress } from '@/app/backup/throttleProgress'
+import { Button } from '@/components/controls/Button'
+import { Card } from '@/components/layout/Card'
+import { Notice } from '@/components/layout/Notice'
+import { ProgressBar } from '@/components/layout/ProgressBar'
+import { Row } from '@/components/layout/Row'
+import { Screen } from '@/components/layout/Screen'
+import { confirm } from '@/components/overlays/ask'
+import { Txt } from '@/components/text/Txt'
 import { saveToFolder, shareFile, writeExportFile, type ExportFile } from '@/device/exportFiles'
 import { useAction, type Done } from '@/hooks/useAction'
 import { useLanguage, useTranslate } from '@/hooks/useLanguage'
 import { useQuery } from '@/hooks/useQuery'
 import { lastBackupLabel } from '@/i18n/backupLabels'
-import { countBackup, readBackupStatus, writeBackup } from '@/services/backup'
+import { countBackup, readBackupStatus, writeBackup } from '@/services/backup/backup'
 import { deliverFile, type Delivery } from '@/services/deliverFile'
 import { useToday } from '@/store/today'
 
@@ -48,7 +48,11 @@ export function BackupScreen(): ReactElement {
     void run(async (book) => {
       setFailed(false)
       setProgress(0)
-      const writing = writeBackup(book, writeExportFile, { now: new Date(), language, onProgress: paced(setProgress) })
+      const writing = writeBackup(book, writeExportFile, {
+        now: new Date(),
+        language,
+        onProgress: throttleProgress(setProgress),
+      })
       const snapshot = await writing.finally(() => setProgress(null))
       // No sheet may open over another screen.
       if (!navigation.isFocused()) return null

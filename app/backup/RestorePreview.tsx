@@ -2,16 +2,16 @@ import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import type { Preview } from '@/app/backup/useRestore'
-import { Card } from '@/components/ui/Card'
-import { Notice } from '@/components/ui/Notice'
-import { Txt } from '@/components/ui/Txt'
+import { Card } from '@/components/layout/Card'
+import { Notice } from '@/components/layout/Notice'
+import { Txt } from '@/components/text/Txt'
 import { colors, sizes, space } from '@/constants/tokens'
 import { formatQuantity } from '@/domain/numbers'
-import { TABLES } from '@/domain/records'
+import { TABLES } from '@/domain/schema/tables'
 import { useTranslate } from '@/hooks/useLanguage'
 import { momentLabel } from '@/i18n/backupLabels'
 import { dayLabel } from '@/i18n/dates'
-import type { RestoreSource } from '@/services/restore'
+import type { RestoreSource } from '@/services/backup/restore'
 
 function Line({ label, cells, testID }: { label: string; cells: string[]; testID?: string }): ReactElement {
   return (

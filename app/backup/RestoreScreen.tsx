@@ -4,7 +4,7 @@ import { useEffect, useEffectEvent, type ReactElement } from 'react'
 import { isWorking, RestoreBody, RestoreButton } from '@/app/backup/RestoreSteps'
 import { useRestore } from '@/app/backup/useRestore'
 import type { RouteProps } from '@/app/routes'
-import { Screen } from '@/components/ui/Screen'
+import { Screen } from '@/components/layout/Screen'
 import { useTranslate } from '@/hooks/useLanguage'
 import { showToast } from '@/store/toasts'
 

@@ -1,10 +1,10 @@
 import { useRef, useState } from 'react'
 
-import { paced } from '@/app/backup/paced'
+import { throttleProgress } from '@/app/backup/throttleProgress'
 import { successFeedback } from '@/device/haptics'
 import { pickFile } from '@/device/pickFile'
-import type { Backup, BackupFault, BackupReading } from '@/domain/backup'
-import { contentsOf, type Contents } from '@/domain/contents'
+import { contentsOf, type Contents } from '@/domain/backup/contents'
+import type { Backup, BackupFault, BackupReading } from '@/domain/backup/readBackup'
 import { useBook } from '@/hooks/useBook'
 import {
   checkBackupFile,
@@ -13,8 +13,8 @@ import {
   restoreBackup,
   type Replaced,
   type RestoreSource,
-} from '@/services/restore'
-import { startNewEdition } from '@/store/edition'
+} from '@/services/backup/restore'
+import { forgetReplacedBook } from '@/store/bookReplaced'
 
 export interface Preview {
   backup: Backup
@@ -70,14 +70,14 @@ export function useRestore(from: RestoreSource, onRestored: () => void): Restore
   async function confirm(): Promise<void> {
     if (step.at !== 'preview' || restoring.current) return
     const { preview } = step
-    const onProgress = paced((done) => setStep({ at: 'restoring', done }))
+    const onProgress = throttleProgress((done) => setStep({ at: 'restoring', done }))
     restoring.current = true
     onProgress(0)
     try {
       await restoreBackup(book, preview.backup, { now: new Date(), from, onProgress })
       successFeedback()
       setStep({ at: 'start' })
-      startNewEdition()
+      forgetReplacedBook()
       onRestored()
     } catch {
       setStep({ at: 'preview', preview, failed: true })

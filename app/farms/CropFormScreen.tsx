@@ -1,29 +1,29 @@
 import { useState, type ReactElement } from 'react'
 
 import type { RouteProps } from '@/app/routes'
-import { askToDelete } from '@/components/askToDelete'
+import { Chips } from '@/components/controls/Chips'
+import { askToDelete } from '@/components/forms/askToDelete'
 import { DayField } from '@/components/forms/DayField'
 import { ChoiceField } from '@/components/forms/Field'
 import { FormScreen, PendingScreen } from '@/components/forms/FormScreen'
 import { NumberField, TextField } from '@/components/forms/TextField'
-import { explain } from '@/components/ui/ask'
-import { Card } from '@/components/ui/Card'
-import { Chips } from '@/components/ui/Chips'
+import { Card } from '@/components/layout/Card'
+import { explain } from '@/components/overlays/ask'
 import { newId } from '@/device/crypto'
 import { CROP_STATUSES, SEASONS, YIELD_UNITS, type Season } from '@/domain/choices'
-import { likelyYear } from '@/domain/crops'
 import type { Day } from '@/domain/days'
+import { likelyYear } from '@/domain/farms/crops'
 import { nameMatches } from '@/domain/names'
 import { parseCount, quantityText } from '@/domain/numbers'
-import type { FormValues } from '@/domain/parse/parser'
-import { parseCropCycle } from '@/domain/parse/records'
 import { seasonAt } from '@/domain/periods'
-import type { CropCycle } from '@/domain/records'
+import type { CropCycle } from '@/domain/schema/farms'
+import type { FormValues } from '@/domain/schema/parser'
+import { SCHEMA } from '@/domain/schema/tables'
 import { useForm, type FieldProps } from '@/hooks/useForm'
 import { useTranslate } from '@/hooks/useLanguage'
 import { useQueryOnce } from '@/hooks/useQuery'
 import { seasonLabel } from '@/i18n/dates'
-import { readCropStart, saveCrop, type CropStart } from '@/services/farms'
+import { readCropStart, saveCrop, type CropStart } from '@/services/farms/farms'
 import { currentDay } from '@/store/today'
 
 const MOST_NAMES = 6
@@ -80,7 +80,7 @@ function CropForm(start: CropStart): ReactElement {
       actualYield: t('farms.actualYield'),
       yieldUnit: t('farms.yieldUnit'),
     },
-    parse: parseCropCycle,
+    parse: SCHEMA.cropCycles.parse,
   })
   const year = parseCount(form.values.year)
   const [yearChosen, setYearChosen] = useState(cycle !== null)

@@ -1,26 +1,26 @@
 import type { ReactElement } from 'react'
 
 import type { RouteProps } from '@/app/routes'
-import { askToDelete } from '@/components/askToDelete'
+import { askToDelete } from '@/components/forms/askToDelete'
 import { ChoiceField } from '@/components/forms/Field'
 import { FormScreen, PendingScreen } from '@/components/forms/FormScreen'
 import { SwitchField } from '@/components/forms/SwitchField'
 import { NumberField, TextField } from '@/components/forms/TextField'
-import { confirm, explain } from '@/components/ui/ask'
-import { Card } from '@/components/ui/Card'
+import { Card } from '@/components/layout/Card'
+import { confirm, explain } from '@/components/overlays/ask'
 import { newId } from '@/device/crypto'
 import { AREA_UNITS } from '@/domain/choices'
 import { quantityText } from '@/domain/numbers'
-import type { FormValues } from '@/domain/parse/parser'
-import { parseFarm } from '@/domain/parse/records'
-import type { Farm } from '@/domain/records'
+import type { Farm } from '@/domain/schema/farms'
+import type { FormValues } from '@/domain/schema/parser'
+import { SCHEMA } from '@/domain/schema/tables'
 import type { Done } from '@/hooks/useAction'
 import { useForm } from '@/hooks/useForm'
 import { useTranslate } from '@/hooks/useLanguage'
 import { useQueryOnce } from '@/hooks/useQuery'
 import type { Translate } from '@/i18n/translator'
 import type { Book } from '@/services/book'
-import { readFarm, saveFarm, setFarmArchived } from '@/services/farms'
+import { readFarm, saveFarm, setFarmArchived } from '@/services/farms/farms'
 
 type Navigation = Pick<RouteProps<'FarmForm'>, 'navigation'>
 
@@ -55,7 +55,7 @@ function FarmForm({ farm, navigation }: Navigation & { farm: Farm | null }): Rea
       note: t('farms.location'),
       archived: t('farms.archive'),
     },
-    parse: parseFarm,
+    parse: SCHEMA.farms.parse,
   })
 
   const save = (): Promise<void> =>

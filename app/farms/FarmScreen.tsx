@@ -3,24 +3,24 @@ import { useState, type ReactElement } from 'react'
 
 import { ResultCard, WithoutCrop } from '@/app/farms/ResultCard'
 import type { RouteProps } from '@/app/routes'
+import { Button } from '@/components/controls/Button'
+import { Shortcuts } from '@/components/controls/Shortcuts'
 import { EntryList } from '@/components/entries/EntryList'
-import { entryShortcuts } from '@/components/entryShortcuts'
+import { entryShortcuts } from '@/components/entries/entryShortcuts'
 import { PendingScreen } from '@/components/forms/FormScreen'
-import { Button } from '@/components/ui/Button'
-import { Card } from '@/components/ui/Card'
-import { EmptyState } from '@/components/ui/EmptyState'
-import { Heading } from '@/components/ui/Heading'
-import { Notice } from '@/components/ui/Notice'
-import { Screen } from '@/components/ui/Screen'
-import { Shortcuts } from '@/components/ui/Shortcuts'
-import { Txt } from '@/components/ui/Txt'
+import { Card } from '@/components/layout/Card'
+import { EmptyState } from '@/components/layout/EmptyState'
+import { Notice } from '@/components/layout/Notice'
+import { Screen } from '@/components/layout/Screen'
+import { Heading } from '@/components/text/Heading'
+import { Txt } from '@/components/text/Txt'
 import { useAction } from '@/hooks/useAction'
 import { useTranslate } from '@/hooks/useLanguage'
 import { useQuery } from '@/hooks/useQuery'
 import { seasonLabel } from '@/i18n/dates'
 import { joined, quantityLabel } from '@/i18n/labels'
-import { readFarmPage, setFarmArchived, type FarmPage } from '@/services/farms'
-import { readWithoutCrop } from '@/services/withoutCrop'
+import { readFarmPage, setFarmArchived, type FarmPage } from '@/services/farms/farms'
+import { readWithoutCrop } from '@/services/farms/withoutCrop'
 
 const FIRST_CROPS = 3
 const MORE_CROPS = 10
@@ -107,7 +107,7 @@ export function FarmScreen({ navigation, route }: RouteProps<'Farm'>): ReactElem
       scroll={false}
       testID="farm-ready"
     >
-      <EntryList among={{ farmId: id }} header={header} />
+      <EntryList rowFilter={{ farmId: id }} header={header} />
     </Screen>
   )
 }

@@ -1,18 +1,18 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { Money } from '@/components/Money'
-import { Card } from '@/components/ui/Card'
-import { Icon, IconSquare } from '@/components/ui/Icon'
-import type { IconName } from '@/components/ui/icons'
-import { Stack } from '@/components/ui/Layout'
-import { Fact } from '@/components/ui/Row'
-import { Touch } from '@/components/ui/Touch'
-import { Txt } from '@/components/ui/Txt'
+import { Touch } from '@/components/controls/Touch'
+import { Icon, IconSquare } from '@/components/icons/Icon'
+import type { IconName } from '@/components/icons/icons'
+import { Card } from '@/components/layout/Card'
+import { Stack } from '@/components/layout/Layout'
+import { Fact } from '@/components/layout/Row'
+import { Money } from '@/components/text/Money'
+import { Txt } from '@/components/text/Txt'
 import { colors, space } from '@/constants/tokens'
-import { TRANSACTION_KINDS } from '@/domain/choices'
+import { ENTRY_KINDS } from '@/domain/choices'
 import { formatMoney } from '@/domain/money'
-import type { Totals } from '@/domain/totals'
+import type { Totals } from '@/domain/reports/totals'
 import { useTranslate } from '@/hooks/useLanguage'
 import { netLabel } from '@/i18n/figures'
 
@@ -57,7 +57,7 @@ function Figures({ totals }: { totals: Totals }): ReactElement {
 /** What names a farm but no crop, and so is in no crop's result. */
 export function WithoutCrop({ totals }: { totals: Totals }): ReactElement[] {
   const t = useTranslate()
-  return TRANSACTION_KINDS.filter((kind) => totals[`${kind}Paise`] > 0).map((kind) => (
+  return ENTRY_KINDS.filter((kind) => totals[`${kind}Paise`] > 0).map((kind) => (
     <Fact key={kind} label={t(`farms.withoutCrop.${kind}`)} testID={`${kind}-without-crop`}>
       {formatMoney(totals[`${kind}Paise`])}
     </Fact>

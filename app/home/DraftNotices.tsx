@@ -2,9 +2,9 @@ import { CommonActions, useIsFocused, useNavigation } from '@react-navigation/na
 import { memo, useSyncExternalStore, type ReactElement } from 'react'
 
 import type { Routes } from '@/app/routes'
-import { confirmDiscard, draftTitle, useDraftCaption } from '@/components/forms/drafts'
-import { Notice } from '@/components/ui/Notice'
-import { isOneOf, TRANSACTION_KINDS } from '@/domain/choices'
+import { confirmDiscard, draftTitle, useDraftCaption } from '@/components/forms/draftWords'
+import { Notice } from '@/components/layout/Notice'
+import { ENTRY_KINDS, isOneOf } from '@/domain/choices'
 import { formatMoney, parseAmount } from '@/domain/money'
 import { useAction, type Done } from '@/hooks/useAction'
 import { useBook } from '@/hooks/useBook'
@@ -21,7 +21,7 @@ interface Glimpse {
 }
 
 function formName(t: Translate, screen: keyof Routes, { kind }: Glimpse): string {
-  if (isOneOf(TRANSACTION_KINDS, kind)) return t(`kinds.${kind}`)
+  if (isOneOf(ENTRY_KINDS, kind)) return t(`kinds.${kind}`)
   if (screen === 'DepartureForm') return t('livestock.gone')
   if (screen === 'Attendance' || screen === 'DayForm') return t('common.attendance')
   if (screen === 'PayDay') return t('workers.payDay.title')

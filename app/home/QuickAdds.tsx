@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native'
 import { memo, type ReactElement } from 'react'
 
-import { entryShortcuts } from '@/components/entryShortcuts'
-import { Shortcuts } from '@/components/ui/Shortcuts'
+import { Shortcuts } from '@/components/controls/Shortcuts'
+import { entryShortcuts } from '@/components/entries/entryShortcuts'
 import { useChooseWorkerToPay } from '@/components/workers/useChooseWorkerToPay'
 import { useTranslate } from '@/hooks/useLanguage'
 

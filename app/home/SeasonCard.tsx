@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react'
 
-import { Stepper } from '@/components/Stepper'
-import { LeadCard, LeadFigure, LeadFigures } from '@/components/ui/Card'
-import { Spread, Stack } from '@/components/ui/Layout'
-import { Txt } from '@/components/ui/Txt'
+import { Stepper } from '@/components/controls/Stepper'
+import { LeadCard, LeadFigure, LeadFigures } from '@/components/layout/Card'
+import { Spread, Stack } from '@/components/layout/Layout'
+import { Txt } from '@/components/text/Txt'
 import { formatMoney } from '@/domain/money'
 import type { NamedPeriod } from '@/domain/periods'
-import type { Totals } from '@/domain/totals'
+import type { Totals } from '@/domain/reports/totals'
 import { useTranslate } from '@/hooks/useLanguage'
 import { periodLabel, rangeLabel } from '@/i18n/dates'
 

@@ -1,29 +1,29 @@
 import type { ReactElement } from 'react'
 
 import type { RouteProps } from '@/app/routes'
-import { askToDelete } from '@/components/askToDelete'
+import { askToDelete } from '@/components/forms/askToDelete'
 import { DayField } from '@/components/forms/DayField'
 import { ChoiceField } from '@/components/forms/Field'
 import { FormScreen, PendingScreen } from '@/components/forms/FormScreen'
 import { SwitchField } from '@/components/forms/SwitchField'
 import { AmountField, NumberField, TextField } from '@/components/forms/TextField'
-import { SPECIES_LOOKS } from '@/components/looks'
-import { explain } from '@/components/ui/ask'
-import { Card } from '@/components/ui/Card'
-import { Txt } from '@/components/ui/Txt'
+import { SPECIES_LOOKS } from '@/components/icons/looks'
+import { Card } from '@/components/layout/Card'
+import { explain } from '@/components/overlays/ask'
+import { Txt } from '@/components/text/Txt'
 import { newId } from '@/device/crypto'
 import { ANIMAL_STATUSES, SEXES, SPECIES, type AnimalStatus } from '@/domain/choices'
-import { purchaseDay } from '@/domain/herd'
+import { purchaseDay } from '@/domain/livestock/herd'
 import { amountText } from '@/domain/money'
-import type { FormValues } from '@/domain/parse/parser'
-import { parseAnimal } from '@/domain/parse/records'
-import type { Animal } from '@/domain/records'
+import type { Animal } from '@/domain/schema/livestock'
+import type { FormValues } from '@/domain/schema/parser'
+import { SCHEMA } from '@/domain/schema/tables'
 import { useForm } from '@/hooks/useForm'
 import { useTranslate } from '@/hooks/useLanguage'
 import { useQueryOnce } from '@/hooks/useQuery'
 import { dayLabel } from '@/i18n/dates'
 import { animalLabel } from '@/i18n/labels'
-import { readAnimalStart, saveAnimal, type AnimalStart } from '@/services/livestock'
+import { readAnimalStart, saveAnimal, type AnimalStart } from '@/services/livestock/livestock'
 import { useToday } from '@/store/today'
 
 type Values = FormValues<Animal> & { recordPurchase: boolean }
@@ -66,7 +66,7 @@ function AnimalForm({ animal, purchaseRecorded, navigation }: Navigation & Parti
       statusDate: t('common.date'),
       notes: t('common.note'),
     },
-    parse: parseAnimal,
+    parse: SCHEMA.animals.parse,
   })
   const { status, statusDate, purchasePaise, recordPurchase } = form.values
   const boughtOn = purchaseDay(form.values, today)

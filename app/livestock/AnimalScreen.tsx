@@ -1,26 +1,26 @@
 import type { ReactElement } from 'react'
 
 import type { RouteProps } from '@/app/routes'
+import { Button } from '@/components/controls/Button'
+import { Shortcuts } from '@/components/controls/Shortcuts'
 import { EntryList } from '@/components/entries/EntryList'
-import { entryShortcuts } from '@/components/entryShortcuts'
+import { entryShortcuts } from '@/components/entries/entryShortcuts'
 import { PendingScreen } from '@/components/forms/FormScreen'
-import { Button } from '@/components/ui/Button'
-import { Card } from '@/components/ui/Card'
-import { Heading } from '@/components/ui/Heading'
-import { Stack } from '@/components/ui/Layout'
-import { Fact } from '@/components/ui/Row'
-import { Screen } from '@/components/ui/Screen'
-import { Shortcuts } from '@/components/ui/Shortcuts'
-import { Txt } from '@/components/ui/Txt'
-import { animalLink } from '@/domain/links'
+import { Card } from '@/components/layout/Card'
+import { Stack } from '@/components/layout/Layout'
+import { Fact } from '@/components/layout/Row'
+import { Screen } from '@/components/layout/Screen'
+import { Heading } from '@/components/text/Heading'
+import { Txt } from '@/components/text/Txt'
+import { animalLink } from '@/domain/entries/links'
 import { formatMoney } from '@/domain/money'
 import { formatQuantity } from '@/domain/numbers'
-import type { Animal } from '@/domain/records'
+import type { Animal } from '@/domain/schema/livestock'
 import { useTranslate } from '@/hooks/useLanguage'
 import { useQuery } from '@/hooks/useQuery'
 import { dayLabel } from '@/i18n/dates'
 import { animalLabel, joined } from '@/i18n/labels'
-import { readAnimal } from '@/services/livestock'
+import { readAnimal } from '@/services/livestock/livestock'
 
 function Profile({ animal }: { animal: Animal }): ReactElement {
   const t = useTranslate()
@@ -78,7 +78,7 @@ export function AnimalScreen({ navigation, route }: RouteProps<'Animal'>): React
       scroll={false}
       testID="animal-ready"
     >
-      <EntryList among={{ animalId: id }} header={header} />
+      <EntryList rowFilter={{ animalId: id }} header={header} />
     </Screen>
   )
 }

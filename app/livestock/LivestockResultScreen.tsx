@@ -2,25 +2,25 @@ import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { NetCard } from '@/app/livestock/NetCard'
-import { SPECIES_LOOKS } from '@/components/looks'
-import { Money } from '@/components/Money'
-import { PeriodPicker } from '@/components/PeriodPicker'
-import { EmptyState } from '@/components/ui/EmptyState'
-import type { IconName } from '@/components/ui/icons'
-import { Spread } from '@/components/ui/Layout'
-import { List } from '@/components/ui/List'
-import { Fact, Row, RowGroup } from '@/components/ui/Row'
-import { Screen } from '@/components/ui/Screen'
-import { Txt } from '@/components/ui/Txt'
+import { PeriodPicker } from '@/components/controls/PeriodPicker'
+import type { IconName } from '@/components/icons/icons'
+import { SPECIES_LOOKS } from '@/components/icons/looks'
+import { EmptyState } from '@/components/layout/EmptyState'
+import { Spread } from '@/components/layout/Layout'
+import { List } from '@/components/layout/List'
+import { Fact, Row, RowGroup } from '@/components/layout/Row'
+import { Screen } from '@/components/layout/Screen'
+import { Money } from '@/components/text/Money'
+import { Txt } from '@/components/text/Txt'
 import { space } from '@/constants/tokens'
-import type { TransactionKind } from '@/domain/choices'
-import type { LivestockResult, Result } from '@/domain/livestockResult'
+import type { EntryKind } from '@/domain/choices'
+import type { LivestockResult, Result } from '@/domain/livestock/livestockResult'
 import type { Paise } from '@/domain/money'
 import { periodAround } from '@/domain/periods'
 import { useTranslate } from '@/hooks/useLanguage'
 import { useQuery } from '@/hooks/useQuery'
 import type { Translate } from '@/i18n/translator'
-import { readLivestockResult } from '@/services/livestock'
+import { readLivestockResult } from '@/services/livestock/livestock'
 import { setLivestockPeriod, useLivestockPeriod } from '@/store/livestockPeriod'
 import { useToday } from '@/store/today'
 
@@ -41,11 +41,7 @@ function sectionsOf(t: Translate, { all, bySpecies }: LivestockResult): Section[
   return [...sections, { ...all, id: 'all', title: t('livestock.allAnimals'), icon: 'list' }]
 }
 
-function KindLines({
-  kind,
-  total,
-  lines,
-}: Pick<Result, 'lines'> & { kind: TransactionKind; total: Paise }): ReactElement {
+function KindLines({ kind, total, lines }: Pick<Result, 'lines'> & { kind: EntryKind; total: Paise }): ReactElement {
   const t = useTranslate()
   return (
     <View style={styles.block}>

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react'
 
-import { LeadCard, LeadFigure, LeadFigures } from '@/components/ui/Card'
+import { LeadCard, LeadFigure, LeadFigures } from '@/components/layout/Card'
 import { formatMoney } from '@/domain/money'
-import type { Totals } from '@/domain/totals'
+import type { Totals } from '@/domain/reports/totals'
 import { useTranslate } from '@/hooks/useLanguage'
 
 export function NetCard({ label, totals, testID }: { label: string; totals: Totals; testID: string }): ReactElement {

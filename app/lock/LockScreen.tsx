@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react'
 
-import { useLock } from '@/app/lock/lock'
+import { useLock } from '@/app/lock/lockState'
 import { PinCheck } from '@/app/lock/PinCheck'
-import { EraseControls, EraseWarning, useErase } from '@/app/settings/erase'
-import { AppMark } from '@/components/AppMark'
-import { Button } from '@/components/ui/Button'
-import { Page } from '@/components/ui/Page'
-import { Txt } from '@/components/ui/Txt'
+import { EraseControls, EraseWarning, useErase } from '@/app/settings/EraseForm'
+import { Button } from '@/components/controls/Button'
+import { AppLogo } from '@/components/icons/AppLogo'
+import { Page } from '@/components/layout/Page'
+import { Txt } from '@/components/text/Txt'
 import { useBackButton } from '@/hooks/useBackButton'
 import { useTranslate } from '@/hooks/useLanguage'
 
@@ -39,7 +39,7 @@ export function LockScreen(): ReactElement {
   if (forgotten) return <ForgottenPin onBack={() => setForgotten(false)} />
   return (
     <Page testID="lock">
-      <AppMark />
+      <AppLogo />
       <PinCheck title={t('lock.enter')} onRight={open} onFailure={fail} />
       <Button label={t('lock.forgot')} look="plain" accent="teal" onPress={() => setForgotten(true)} />
     </Page>

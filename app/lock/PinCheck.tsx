@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react'
 
-import { useLock } from '@/app/lock/lock'
+import { useLock } from '@/app/lock/lockState'
 import { PinPad } from '@/app/lock/PinPad'
 import { useTranslate } from '@/hooks/useLanguage'
 

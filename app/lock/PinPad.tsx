@@ -1,12 +1,12 @@
 import { useRef, useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { Icon } from '@/components/ui/Icon'
-import { Touch } from '@/components/ui/Touch'
-import { Txt } from '@/components/ui/Txt'
+import { Touch } from '@/components/controls/Touch'
+import { Icon } from '@/components/icons/Icon'
+import { Txt } from '@/components/text/Txt'
 import { colors, radii, shadows, sizes, space, tones } from '@/constants/tokens'
 import { tapFeedback } from '@/device/haptics'
-import { PIN_LENGTH } from '@/domain/lock'
+import { PIN_LENGTH } from '@/domain/lock/lockRules'
 import { useTranslate } from '@/hooks/useLanguage'
 
 interface PinPadProps {

@@ -2,15 +2,15 @@ import { useState, type ReactElement } from 'react'
 
 import { ComparisonChart, ComparisonTable } from '@/app/reports/ComparisonCards'
 import type { RouteProps } from '@/app/routes'
-import { FarmFilter } from '@/components/FarmFilter'
-import { EmptyState } from '@/components/ui/EmptyState'
-import { Columns, Stack } from '@/components/ui/Layout'
-import { ListSelector } from '@/components/ui/ListSelector'
-import { Screen } from '@/components/ui/Screen'
-import type { CompareChoice, CompareSubject } from '@/domain/compare'
+import { ListSelector } from '@/components/controls/ListSelector'
+import { FarmFilter } from '@/components/farms/FarmFilter'
+import { EmptyState } from '@/components/layout/EmptyState'
+import { Columns, Stack } from '@/components/layout/Layout'
+import { Screen } from '@/components/layout/Screen'
+import type { CompareChoice, CompareSubject } from '@/domain/farms/compare'
 import { useTranslate } from '@/hooks/useLanguage'
 import { useQuery } from '@/hooks/useQuery'
-import { readComparison } from '@/services/compare'
+import { readComparison } from '@/services/farms/compare'
 
 function CropAndSeason(props: CompareSubject & { onChange: (change: Partial<CompareChoice>) => void }): ReactElement {
   const { crop, crops, season, seasons, onChange } = props

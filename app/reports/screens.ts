@@ -1,8 +1,13 @@
 import { CompareScreen } from '@/app/reports/CompareScreen'
+import { FinancialReportScreen } from '@/app/reports/FinancialReportScreen'
 import { LabourByWorkScreen } from '@/app/reports/LabourByWorkScreen'
 import { ReportsScreen } from '@/app/reports/ReportsScreen'
 import type { Screens, TabScreens } from '@/app/routes'
 
 export const reportsTab: TabScreens = { Reports: () => ReportsScreen }
 
-export const reportsScreens: Screens = { Compare: () => CompareScreen, LabourByWork: () => LabourByWorkScreen }
+export const reportsScreens: Screens = {
+  Compare: () => CompareScreen,
+  LabourByWork: () => LabourByWorkScreen,
+  FinancialReport: () => FinancialReportScreen,
+}

@@ -2,8 +2,8 @@ import { usePreventRemove } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 
 import type { RouteProps } from '@/app/routes'
-import { EraseControls, EraseWarning, useErase } from '@/app/settings/erase'
-import { Screen } from '@/components/ui/Screen'
+import { EraseControls, EraseWarning, useErase } from '@/app/settings/EraseForm'
+import { Screen } from '@/components/layout/Screen'
 import { useTranslate } from '@/hooks/useLanguage'
 
 export function EraseScreen({ navigation }: RouteProps<'Erase'>): ReactElement {

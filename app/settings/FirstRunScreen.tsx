@@ -4,16 +4,16 @@ import { StyleSheet } from 'react-native'
 import { isWorking, RestoreBody, RestoreButton } from '@/app/backup/RestoreSteps'
 import { useRestore, type Restore } from '@/app/backup/useRestore'
 import { chooseLanguage, showLanguage } from '@/app/language'
-import { AppMark } from '@/components/AppMark'
-import { Button } from '@/components/ui/Button'
-import { Segments } from '@/components/ui/Chips'
-import { ScriptContext, scriptOf } from '@/components/ui/fonts'
-import { Icon } from '@/components/ui/Icon'
-import { Stack } from '@/components/ui/Layout'
-import { Notice } from '@/components/ui/Notice'
-import { Page } from '@/components/ui/Page'
-import { Touch } from '@/components/ui/Touch'
-import { Txt } from '@/components/ui/Txt'
+import { Button } from '@/components/controls/Button'
+import { Segments } from '@/components/controls/Chips'
+import { Touch } from '@/components/controls/Touch'
+import { AppLogo } from '@/components/icons/AppLogo'
+import { Icon } from '@/components/icons/Icon'
+import { Stack } from '@/components/layout/Layout'
+import { Notice } from '@/components/layout/Notice'
+import { Page } from '@/components/layout/Page'
+import { ScriptContext, scriptOf } from '@/components/text/fonts'
+import { Txt } from '@/components/text/Txt'
 import { colors, radii, shadows, sizes, space, tones } from '@/constants/tokens'
 import { LANGUAGES, type Language } from '@/domain/choices'
 import { useBackButton } from '@/hooks/useBackButton'
@@ -89,7 +89,7 @@ export function FirstRunScreen(): ReactElement {
   return (
     <Page>
       <Stack gap="xxs">
-        <AppMark />
+        <AppLogo />
         <InEveryLanguage words="common.appName" large />
       </Stack>
       {restored && (

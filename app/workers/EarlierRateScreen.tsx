@@ -1,18 +1,18 @@
 import { useState, type ReactElement } from 'react'
 
 import type { RouteProps } from '@/app/routes'
+import { BalanceAfter } from '@/components/accounts/BalanceFact'
+import { Button } from '@/components/controls/Button'
 import { DayField } from '@/components/forms/DayField'
 import { FormScreen, PendingScreen } from '@/components/forms/FormScreen'
 import { AmountField } from '@/components/forms/TextField'
-import { Button } from '@/components/ui/Button'
-import { Card } from '@/components/ui/Card'
-import { Question } from '@/components/ui/Question'
-import { Fact } from '@/components/ui/Row'
-import { BalanceAfter } from '@/components/workers/BalanceFact'
+import { Card } from '@/components/layout/Card'
+import { Fact } from '@/components/layout/Row'
+import { Question } from '@/components/overlays/Question'
 import { laterDay } from '@/domain/days'
 import { amountText } from '@/domain/money'
-import type { FormValues, Parsed, Source } from '@/domain/parse/parser'
-import { parseRateCorrection } from '@/domain/parse/workerForm'
+import type { FormValues, Parsed, Source } from '@/domain/schema/parser'
+import type { EarlierRate } from '@/domain/schema/workers'
 import {
   canRemoveRate,
   datedRates,
@@ -21,15 +21,15 @@ import {
   withEarlierRate,
   withoutEarlierRate,
   type DatedRate,
-} from '@/domain/rates'
-import type { EarlierRate } from '@/domain/records'
-import { balanceAs, type WorkerFile } from '@/domain/workerEdits'
+} from '@/domain/workers/rates'
+import { balanceAs, type WorkerFile } from '@/domain/workers/workerEdits'
+import { parseRateCorrection } from '@/domain/workers/workerForm'
 import { useForm } from '@/hooks/useForm'
 import { useTranslate } from '@/hooks/useLanguage'
 import { useQueryOnce } from '@/hooks/useQuery'
 import { dayLabel } from '@/i18n/dates'
 import { rateLabel } from '@/i18n/workerLabels'
-import { changeWorker, readWorkerFile } from '@/services/workers'
+import { changeWorker, readWorkerFile } from '@/services/workers/workers'
 import { present } from '@/store/overlays'
 import { useToday } from '@/store/today'
 

@@ -3,19 +3,20 @@ import type { FlatList } from 'react-native'
 
 import { PayDayRow } from '@/app/workers/PayDayRow'
 import { ModeTotals, PayDayQuestion } from '@/app/workers/PayDayTotals'
+import { confirmOverpayment } from '@/components/accounts/confirmOverpayment'
+import { Button } from '@/components/controls/Button'
 import { DayField } from '@/components/forms/DayField'
 import { DraftNotice, FormScreen } from '@/components/forms/FormScreen'
-import { Button } from '@/components/ui/Button'
-import { EmptyState } from '@/components/ui/EmptyState'
-import { Spread } from '@/components/ui/Layout'
-import { List } from '@/components/ui/List'
-import { Notice } from '@/components/ui/Notice'
-import { Screen } from '@/components/ui/Screen'
-import { confirmOverpayment } from '@/components/workers/confirmOverpayment'
+import { EmptyState } from '@/components/layout/EmptyState'
+import { Spread } from '@/components/layout/Layout'
+import { List } from '@/components/layout/List'
+import { Notice } from '@/components/layout/Notice'
+import { Screen } from '@/components/layout/Screen'
 import { newId } from '@/device/crypto'
+import { overpaymentsOf, totalPaid, type Overpayment } from '@/domain/accounts/payments'
 import type { Day } from '@/domain/days'
 import { formatMoneyShort } from '@/domain/money'
-import { parseSheetDate } from '@/domain/parse/work'
+import { parseSheetDate } from '@/domain/work/markForm'
 import {
   changeLines,
   currentLines,
@@ -27,14 +28,13 @@ import {
   type Owed,
   type PayLine,
   type ReadLine,
-} from '@/domain/payDay'
-import { overpaymentsOf, totalPaid, type Overpayment } from '@/domain/payments'
+} from '@/domain/workers/payDay'
 import { useForm } from '@/hooks/useForm'
 import { useTranslate } from '@/hooks/useLanguage'
 import { useQueryOnce } from '@/hooks/useQuery'
-import { namesakeMark, workerLabel } from '@/i18n/workerLabels'
-import { readPayDay, type PayDay } from '@/services/payDay'
-import { recordPayments } from '@/services/payments'
+import { namesakeHint, workerLabel } from '@/i18n/workerLabels'
+import { recordPayments } from '@/services/accounts/payments'
+import { readPayDay, type PayDay } from '@/services/workers/payDay'
 import { present } from '@/store/overlays'
 import { currentDay, useToday } from '@/store/today'
 
@@ -138,7 +138,7 @@ function PayDaySheet({ owed, everyone }: PayDay): ReactElement {
           <PayDayRow
             owed={item}
             read={lines[index] as ReadLine}
-            mark={namesakeMark(t, item.worker, everyone)}
+            mark={namesakeHint(t, item.worker, everyone)}
             onChange={change}
           />
         )}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { Icon } from '@/components/ui/Icon'
+import { Icon } from '@/components/icons/Icon'
 import { colors, radii, sizes, space, tones } from '@/constants/tokens'
 
 /** The picture of a checkbox, or when `round` of a radio button. The control around it takes the tap. */

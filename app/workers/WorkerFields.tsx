@@ -1,23 +1,23 @@
 import type { ReactElement } from 'react'
 
 import type { WorkerForm } from '@/app/workers/useWorkerForm'
+import { Segments } from '@/components/controls/Chips'
+import { PlaceSelector } from '@/components/farms/PlaceSelector'
 import { DayField } from '@/components/forms/DayField'
 import { AmountField, TextField } from '@/components/forms/TextField'
-import { PlaceSelector } from '@/components/PlaceSelector'
-import { Card } from '@/components/ui/Card'
-import { Segments } from '@/components/ui/Chips'
-import { Notice } from '@/components/ui/Notice'
-import { Fact } from '@/components/ui/Row'
+import { Card } from '@/components/layout/Card'
+import { Notice } from '@/components/layout/Notice'
+import { Fact } from '@/components/layout/Row'
 import { WORKER_KINDS } from '@/domain/choices'
 import { LAST_DAY } from '@/domain/days'
-import type { Worker } from '@/domain/records'
-import { hasLeft, workersNamed } from '@/domain/roster'
-import { currentRate } from '@/domain/wages'
-import { isKindLocked } from '@/domain/workerEdits'
+import type { Worker } from '@/domain/schema/workers'
+import { hasLeft, workersNamed } from '@/domain/workers/roster'
+import { currentRate } from '@/domain/workers/wages'
+import { isKindLocked } from '@/domain/workers/workerEdits'
 import { useTranslate } from '@/hooks/useLanguage'
 import { joined } from '@/i18n/labels'
-import { ownMark, rateLabel } from '@/i18n/workerLabels'
-import type { WorkerFormFacts } from '@/services/workers'
+import { ownHint, rateLabel } from '@/i18n/workerLabels'
+import type { WorkerFormFacts } from '@/services/workers/workers'
 import { useToday } from '@/store/today'
 
 const NAMESAKES_SHOWN = 3
@@ -27,7 +27,7 @@ function NamesakeNotice({ namesakes }: { namesakes: readonly Worker[] }): ReactE
   const today = useToday()
   const lines = namesakes.slice(-NAMESAKES_SHOWN).map((worker) => {
     const pay = rateLabel(t, worker.kind, currentRate(worker))
-    return joined(worker.name, pay, ownMark(t, worker), hasLeft(worker, today) && t('workers.left'))
+    return joined(worker.name, pay, ownHint(t, worker), hasLeft(worker, today) && t('workers.left'))
   })
   return <Notice testID="namesakes" title={t('workers.namesake')} message={lines.join('\n')} />
 }

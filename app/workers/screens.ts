@@ -1,4 +1,5 @@
 import type { Screens, TabScreens } from '@/app/routes'
+import { AdjustmentFormScreen } from '@/app/workers/AdjustmentFormScreen'
 import { EarlierRateScreen } from '@/app/workers/EarlierRateScreen'
 import { PayDayScreen } from '@/app/workers/PayDayScreen'
 import { WorkerFormScreen } from '@/app/workers/WorkerFormScreen'
@@ -10,4 +11,5 @@ export const workersScreens: Screens = {
   WorkerForm: () => WorkerFormScreen,
   PayDay: () => PayDayScreen,
   EarlierRateForm: () => EarlierRateScreen,
+  AdjustmentForm: () => AdjustmentFormScreen,
 }

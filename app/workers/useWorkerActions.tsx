@@ -3,13 +3,13 @@ import { StackActions, useNavigation } from '@react-navigation/native'
 import { ComingBackQuestion, LastDayQuestion } from '@/app/workers/LeavingQuestions'
 import { RateQuestion } from '@/app/workers/RateQuestion'
 import type { WorkerForm } from '@/app/workers/useWorkerForm'
-import { confirm, confirmDelete, explain } from '@/components/ui/ask'
-import { standingOf } from '@/domain/accounts'
+import { confirm, confirmDelete, explain } from '@/components/overlays/ask'
+import { standingOf } from '@/domain/accounts/accounts'
 import type { Day } from '@/domain/days'
-import { afterLeaving } from '@/domain/leaving'
 import { formatMoney } from '@/domain/money'
-import type { Worker } from '@/domain/records'
-import { hasLeft } from '@/domain/roster'
+import type { Worker } from '@/domain/schema/workers'
+import { afterLeaving } from '@/domain/workers/leaving'
+import { hasLeft } from '@/domain/workers/roster'
 import {
   balanceAs,
   beforeReturn,
@@ -19,9 +19,9 @@ import {
   returnedWorker,
   returnNeedsAsking,
   type WorkerFile,
-} from '@/domain/workerEdits'
+} from '@/domain/workers/workerEdits'
 import { useTranslate } from '@/hooks/useLanguage'
-import { changeWorker, deleteWorker } from '@/services/workers'
+import { changeWorker, deleteWorker } from '@/services/workers/workers'
 import { present } from '@/store/overlays'
 import { currentDay } from '@/store/today'
 

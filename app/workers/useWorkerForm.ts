@@ -3,12 +3,13 @@ import findLast from 'lodash/findLast'
 import { newId } from '@/device/crypto'
 import type { Day } from '@/domain/days'
 import { amountText } from '@/domain/money'
-import { parseWorkerForm, type WorkerEntry, type WorkerValues } from '@/domain/parse/workerForm'
-import { NO_PLACE, type Worker } from '@/domain/records'
+import { NO_PLACE } from '@/domain/schema/farms'
+import type { Worker } from '@/domain/schema/workers'
+import { parseWorkerForm, type TypedWorker, type WorkerValues } from '@/domain/workers/workerForm'
 import { useForm, type Form } from '@/hooks/useForm'
 import { useTranslate } from '@/hooks/useLanguage'
 
-export type WorkerForm = Form<WorkerValues, WorkerEntry>
+export type WorkerForm = Form<WorkerValues, TypedWorker>
 
 /** A daily labourer at the rate of the last one added, since a crew is mostly paid alike. */
 export function newWorker(everyone: readonly Worker[], startDate: Day): Worker {
@@ -30,7 +31,7 @@ export function newWorker(everyone: readonly Worker[], startDate: Day): Worker {
 
 export function useWorkerForm(start: () => Worker): WorkerForm {
   const t = useTranslate()
-  return useForm<WorkerValues, WorkerEntry>({
+  return useForm<WorkerValues, TypedWorker>({
     initial: () => {
       const worker = start()
       return {

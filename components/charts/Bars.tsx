@@ -4,7 +4,7 @@ import { BarChart } from 'react-native-gifted-charts/dist/BarChart'
 
 import { Legend } from '@/components/charts/Legend'
 import { Plot, type ChartProps, type Series } from '@/components/charts/Plot'
-import { Stack } from '@/components/ui/Layout'
+import { Stack } from '@/components/layout/Layout'
 import { chartSizes, sizes, space, stripes, tones } from '@/constants/tokens'
 
 /** How much of its slot a label's bars take. */

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react'
 import { View } from 'react-native'
 
-import { Card } from '@/components/ui/Card'
-import { Txt } from '@/components/ui/Txt'
+import { Card } from '@/components/layout/Card'
+import { Txt } from '@/components/text/Txt'
 
 interface ChartCardProps {
   title: string

@@ -2,8 +2,8 @@ import sumBy from 'lodash/sumBy'
 import type { ReactElement } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
-import { Stack } from '@/components/ui/Layout'
-import { Txt } from '@/components/ui/Txt'
+import { Stack } from '@/components/layout/Layout'
+import { Txt } from '@/components/text/Txt'
 import { chartSizes, colors, signWidths, sizes, space, type Tone } from '@/constants/tokens'
 import { textScale } from '@/device/textScale'
 

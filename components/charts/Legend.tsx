@@ -2,8 +2,8 @@ import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import type { Series } from '@/components/charts/Plot'
-import { Wrap } from '@/components/ui/Layout'
-import { Txt } from '@/components/ui/Txt'
+import { Wrap } from '@/components/layout/Layout'
+import { Txt } from '@/components/text/Txt'
 import { space } from '@/constants/tokens'
 
 interface LegendProps {

@@ -4,7 +4,7 @@ import { LineChart } from 'react-native-gifted-charts/dist/LineChart'
 
 import { Legend } from '@/components/charts/Legend'
 import { Plot, type ChartProps, type Series } from '@/components/charts/Plot'
-import { Stack } from '@/components/ui/Layout'
+import { Stack } from '@/components/layout/Layout'
 import { chartSizes, colors, radii, space, tones } from '@/constants/tokens'
 
 const DASHES = [6, 4]

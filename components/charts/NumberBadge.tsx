@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { Txt } from '@/components/ui/Txt'
+import { Txt } from '@/components/text/Txt'
 import { chartSizes, radii } from '@/constants/tokens'
 
 /** Ties a line of figures to the slice or bar that has the same number. */

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native'
 import { PieChart } from 'react-native-gifted-charts/dist/PieChart'
 
 import { Picture } from '@/components/charts/Picture'
-import { useTextStyle } from '@/components/ui/fonts'
+import { useTextStyle } from '@/components/text/fonts'
 import { chartSizes, colors, sliceColors, space } from '@/constants/tokens'
 
 /** A thinner slice has no room for its number. */

@@ -2,10 +2,10 @@ import { useState, type ReactElement, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { Picture } from '@/components/charts/Picture'
-import { Txt } from '@/components/ui/Txt'
+import { Txt } from '@/components/text/Txt'
 import { chartSizes, colors, signWidths, sizes, space, type Tone } from '@/constants/tokens'
 import { textScale } from '@/device/textScale'
-import { axisFor } from '@/domain/axis'
+import { axisFor } from '@/domain/reports/axis'
 import { useTranslate } from '@/hooks/useLanguage'
 import { shortMoneyLabel, shortNumberLabel } from '@/i18n/shortFigures'
 

@@ -2,13 +2,13 @@ import { useMemo, type ReactElement, type ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 
 import { EntryRow } from '@/components/entries/EntryRow'
-import { EmptyState } from '@/components/ui/EmptyState'
-import { List } from '@/components/ui/List'
-import { Txt } from '@/components/ui/Txt'
+import { EmptyState } from '@/components/layout/EmptyState'
+import { List } from '@/components/layout/List'
+import { Txt } from '@/components/text/Txt'
 import { space } from '@/constants/tokens'
 import type { Day } from '@/domain/days'
-import { underDays, type EntryFilter } from '@/domain/entries'
-import type { Transaction } from '@/domain/records'
+import { underDays, type EntryFilter } from '@/domain/entries/entries'
+import type { Entry } from '@/domain/schema/entries'
 import { useEntries } from '@/hooks/useEntries'
 import { useTranslate } from '@/hooks/useLanguage'
 import { useQuery } from '@/hooks/useQuery'
@@ -18,25 +18,25 @@ import { readDirectory } from '@/services/directory'
 import { useToday } from '@/store/today'
 
 interface EntryListProps {
-  among: EntryFilter
+  rowFilter: EntryFilter
   /** Scrolls away above the rows. */
   header?: ReactNode
   /** In place of the usual "No entries". */
   empty?: ReactElement
 }
 
-const keyOf = (item: Day | Transaction): string => (typeof item === 'string' ? `day ${item}` : `entry ${item.id}`)
+const keyOf = (item: Day | Entry): string => (typeof item === 'string' ? `day ${item}` : `entry ${item.id}`)
 
 /** Entries under their days, newest first, loaded as they are scrolled to. Give the `Screen` `scroll={false}`. */
-export function EntryList({ among, header, empty }: EntryListProps): ReactElement {
+export function EntryList({ rowFilter, header, empty }: EntryListProps): ReactElement {
   const t = useTranslate()
   const today = useToday()
   const directory = useQuery(readDirectory)
-  const { entries, loadMore } = useEntries(among)
+  const { entries, loadMore } = useEntries(rowFilter)
   const items = useMemo(() => entries && underDays(entries), [entries])
-  const sharedLink = among.animalId !== undefined
+  const sharedLink = rowFilter.animalId !== undefined
 
-  function draw({ item }: { item: Day | Transaction }): ReactElement {
+  function draw({ item }: { item: Day | Entry }): ReactElement {
     return typeof item === 'string' ? (
       <Txt variant="label" ink="secondary" role="heading" style={styles.day}>
         {nearDayLabel(t, item, today)}

@@ -1,18 +1,18 @@
 import { useNavigation } from '@react-navigation/native'
 import { memo, type ReactElement } from 'react'
 
-import { CATEGORY_LOOKS, KIND_TONES } from '@/components/looks'
-import { Row } from '@/components/ui/Row'
-import { Txt } from '@/components/ui/Txt'
-import { signedAmount } from '@/domain/entries'
+import { CATEGORY_LOOKS, KIND_TONES } from '@/components/icons/looks'
+import { Row } from '@/components/layout/Row'
+import { Txt } from '@/components/text/Txt'
+import { signedAmount } from '@/domain/entries/entries'
 import { formatMoney } from '@/domain/money'
-import type { Transaction } from '@/domain/records'
 import { sameData } from '@/domain/sameData'
+import type { Entry } from '@/domain/schema/entries'
 import { useTranslate } from '@/hooks/useLanguage'
 import { joined, quantityLabel } from '@/i18n/labels'
 
 interface EntryRowProps {
-  entry: Transaction
+  entry: Entry
   /** What the screen around it does not say already: its day, or its farm or animal. */
   context: string
 }

@@ -1,10 +1,10 @@
-import { CATEGORY_LOOKS, KIND_TONES } from '@/components/looks'
-import type { Option } from '@/components/ui/Chips'
-import { TRANSACTION_KINDS, type Category, type TransactionKind } from '@/domain/choices'
+import type { Option } from '@/components/controls/Chips'
+import { CATEGORY_LOOKS, KIND_TONES } from '@/components/icons/looks'
+import { ENTRY_KINDS, type Category, type EntryKind } from '@/domain/choices'
 import type { Translate } from '@/i18n/translator'
 
-export function kindOptions(t: Translate): Option<TransactionKind>[] {
-  return TRANSACTION_KINDS.map((value) => ({ value, label: t(`kinds.${value}`), tone: KIND_TONES[value] }))
+export function kindOptions(t: Translate): Option<EntryKind>[] {
+  return ENTRY_KINDS.map((value) => ({ value, label: t(`kinds.${value}`), tone: KIND_TONES[value] }))
 }
 
 export function categoryOptions(t: Translate, categories: readonly Category[]): Option<Category>[] {

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
+import { IconButton } from '@/components/controls/Button'
+import { DayPicker } from '@/components/controls/DayPicker'
 import { Field } from '@/components/forms/Field'
-import { IconButton } from '@/components/ui/Button'
-import { DayPicker } from '@/components/ui/DayPicker'
 import { space } from '@/constants/tokens'
 import type { Day } from '@/domain/days'
 import type { FieldProps } from '@/hooks/useForm'

@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { Chips, type Option } from '@/components/ui/Chips'
-import { Txt } from '@/components/ui/Txt'
+import { Chips, type Option } from '@/components/controls/Chips'
+import { Txt } from '@/components/text/Txt'
 import { space } from '@/constants/tokens'
-import type { Problem } from '@/domain/parse/parser'
+import type { Problem } from '@/domain/schema/parser'
 import type { FieldProps } from '@/hooks/useForm'
 import { useTranslate } from '@/hooks/useLanguage'
 

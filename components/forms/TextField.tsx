@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react'
 
+import { TextBox, type TextBoxProps } from '@/components/controls/TextBox'
 import { Field } from '@/components/forms/Field'
-import { TextBox, type TextBoxProps } from '@/components/ui/TextBox'
-import { Txt } from '@/components/ui/Txt'
+import { Txt } from '@/components/text/Txt'
 import { formatMoney, parseAmount } from '@/domain/money'
 import { formatQuantity, parseQuantity } from '@/domain/numbers'
 import type { FieldProps } from '@/hooks/useForm'

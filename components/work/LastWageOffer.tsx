@@ -3,7 +3,7 @@ import type { ReactElement } from 'react'
 import { Tile } from '@/components/work/Tile'
 import { formatMoneyShort, type Paise } from '@/domain/money'
 import { useTranslate } from '@/hooks/useLanguage'
-import type { SheetFacts } from '@/services/attendance'
+import type { SheetFacts } from '@/services/work/attendance'
 
 interface LastWageOfferProps extends Pick<SheetFacts, 'lastWages'> {
   categoryId: string | null

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 
-import { Segments } from '@/components/ui/Chips'
+import { Segments } from '@/components/controls/Chips'
 import type { Tone } from '@/constants/tokens'
 import { tapFeedback } from '@/device/haptics'
 import { ATTENDANCE_STATUSES, type AttendanceStatus } from '@/domain/choices'

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 
-import { Icon } from '@/components/ui/Icon'
-import type { IconName } from '@/components/ui/icons'
-import { Touch } from '@/components/ui/Touch'
-import { Txt } from '@/components/ui/Txt'
+import { Touch } from '@/components/controls/Touch'
+import { Icon } from '@/components/icons/Icon'
+import type { IconName } from '@/components/icons/icons'
+import { Txt } from '@/components/text/Txt'
 import { colors, radii, sizes, space, tones } from '@/constants/tokens'
 
 interface TileProps {

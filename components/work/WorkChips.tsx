@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react'
 
-import { Chip, Chips } from '@/components/ui/Chips'
+import { Chip, Chips } from '@/components/controls/Chips'
 import { askWorkName } from '@/components/work/WorkNameDialog'
-import type { WorkCategory } from '@/domain/records'
+import type { WorkCategory } from '@/domain/schema/workCategories'
 import { useTranslate } from '@/hooks/useLanguage'
 import { useQuery } from '@/hooks/useQuery'
 import { workLabel } from '@/i18n/labels'
-import { readWorkCategories } from '@/services/workCategories'
+import { readWorkCategories } from '@/services/work/workCategories'
 
 interface WorkChipsProps {
   /** What the screen has read already, shown until the chips have read their own, which follow every change. */

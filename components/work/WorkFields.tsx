@@ -1,19 +1,19 @@
 import type { ReactElement } from 'react'
 
+import { PlaceSelector } from '@/components/farms/PlaceSelector'
 import { Field } from '@/components/forms/Field'
 import { AmountField } from '@/components/forms/TextField'
-import { PlaceSelector } from '@/components/PlaceSelector'
 import { LastWageOffer } from '@/components/work/LastWageOffer'
 import { WorkChips } from '@/components/work/WorkChips'
 import type { Day } from '@/domain/days'
-import type { Work } from '@/domain/marks'
 import { amountText, formatMoneyShort } from '@/domain/money'
-import type { FormValues, Problems } from '@/domain/parse/parser'
-import type { Worker } from '@/domain/records'
-import { rateOn } from '@/domain/wages'
+import type { FormValues, Problems } from '@/domain/schema/parser'
+import type { Worker } from '@/domain/schema/workers'
+import type { Work } from '@/domain/work/marks'
+import { rateOn } from '@/domain/workers/wages'
 import { useTranslate } from '@/hooks/useLanguage'
 import type { Directory } from '@/i18n/labels'
-import type { SheetFacts } from '@/services/attendance'
+import type { SheetFacts } from '@/services/work/attendance'
 
 interface WorkFieldsProps extends Pick<SheetFacts, 'lastWages'> {
   worker: Worker

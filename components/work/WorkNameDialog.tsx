@@ -1,17 +1,17 @@
 import { useState, type ReactElement } from 'react'
 
 import { TextField } from '@/components/forms/TextField'
-import { Question } from '@/components/ui/Question'
-import { Txt } from '@/components/ui/Txt'
+import { Question } from '@/components/overlays/Question'
+import { Txt } from '@/components/text/Txt'
 import { newId } from '@/device/crypto'
-import type { Problem } from '@/domain/parse/parser'
-import { parseWorkCategory } from '@/domain/parse/records'
-import type { WorkCategory } from '@/domain/records'
+import type { Problem } from '@/domain/schema/parser'
+import { SCHEMA } from '@/domain/schema/tables'
+import type { WorkCategory } from '@/domain/schema/workCategories'
 import { useAction, type Done } from '@/hooks/useAction'
 import { useLanguage, useTranslate } from '@/hooks/useLanguage'
 import { workLabel } from '@/i18n/labels'
 import type { Book } from '@/services/book'
-import { addWorkCategory, renameWorkCategory } from '@/services/workCategories'
+import { addWorkCategory, renameWorkCategory } from '@/services/work/workCategories'
 import { present } from '@/store/overlays'
 import { currentDay } from '@/store/today'
 
@@ -41,7 +41,7 @@ function WorkNameDialog({ category, close }: WorkNameDialogProps): ReactElement 
 
   async function submit(): Promise<void> {
     const values = { id: newId(), archived: false, ...category, name }
-    const parsed = parseWorkCategory(values, { from: 'form', today: currentDay() })
+    const parsed = SCHEMA.workCategories.parse(values, { from: 'form', today: currentDay() })
     if (!parsed.ok) return setProblem(parsed.problems.name)
     const done = await run((book) => write(book, parsed.record))
     if (done) close(done.id)

@@ -1,6 +1,6 @@
 // The imaginary farm in the guide's pictures, on a day of the soybean harvest.
 import { addDays } from '@/domain/days'
-import type { Attendance, Backup, CropCycle, Payment, Transaction, Worker } from '@/tests/support/generate/backup'
+import type { Attendance, Backup, CropCycle, Entry, Payment, Worker } from '@/tests/support/generate/backup'
 import { SEEDED_WORK } from '@/tests/support/generate/crew'
 
 export const TODAY = '2025-10-16'
@@ -18,14 +18,14 @@ function soybeanCycle(year: number, actualYield: number, status: string): CropCy
   return { id: `soybean-${year}`, farmId: 'north', ...crop, year, sowingDate: `${year}-06-20`, actualYield, status }
 }
 
-function entry(date: string, category: string, rupees: number, link: Link): Transaction {
+function entry(date: string, category: string, rupees: number, link: Link): Entry {
   const kind = category === 'cropSale' || category === 'milk' ? 'income' : 'expense'
   const scope = link.animalId ? 'livestock' : 'crop'
   const amountPaise = rupees * 100
   return { id: `${date} ${category}`, kind, scope, category, date, amountPaise, ...link, createdAt: CREATED }
 }
 
-const ENTRIES: Transaction[] = [
+const ENTRIES: Entry[] = [
   entry('2023-06-18', 'seed', 16_000, soybean(2023)),
   entry('2023-07-12', 'fertilizer', 22_400, soybean(2023)),
   entry('2023-10-24', 'cropSale', 1_10_400, soybean(2023)),

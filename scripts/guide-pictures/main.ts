@@ -2,17 +2,17 @@
 import { mkdirSync, rmSync, writeFileSync } from 'node:fs'
 import { join } from 'node:path'
 
-import { type Browser, chromium, type Page } from '@playwright/test'
+import { chromium, type Browser, type Page } from '@playwright/test'
 
 import type { Language } from '@/domain/choices'
 import { runCommand } from '@/scripts/command-line'
 import { settle } from '@/scripts/screenshots/in-page'
-import { App } from '@/tests/browser/support/app'
-import { launchOptions, PHONE, SCREEN } from '@/tests/browser/support/chromium'
-import { serveBuild } from '@/tests/browser/support/server'
+import { App } from '@/tests/support/browser/app'
+import { launchOptions, PHONE, SCREEN } from '@/tests/support/browser/chromium'
+import { serveBuild } from '@/tests/support/browser/server'
 
 import { BOOK, TODAY } from './book'
-import { type Tour, TOURS } from './tours'
+import { TOURS, type Tour } from './tours'
 
 const FOLDER = join('docs', 'images')
 /** Sharp at the width that the docs show, and small enough to keep in Git. */

@@ -1,4 +1,4 @@
-import type { App } from '@/tests/browser/support/app'
+import type { App } from '@/tests/support/browser/app'
 
 /** Goes from Home to some of the screens that docs/guide.md shows. */
 export type Tour = (app: App, shot: (file: `${string}.${'png' | 'webp'}`) => Promise<void>) => Promise<void>

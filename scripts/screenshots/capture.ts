@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test'
 import axe from 'axe-core'
 
-import { COVERED_SCREEN } from '@/tests/browser/support/app'
-import { SCREEN } from '@/tests/browser/support/chromium'
+import { COVERED_SCREEN } from '@/tests/support/browser/app'
+import { SCREEN } from '@/tests/support/browser/chromium'
 
 import { hiddenHeight, layoutFaults, settle } from './in-page'
 

@@ -5,7 +5,7 @@ import type { Browser } from '@playwright/test'
 import chunk from 'lodash/chunk'
 import escape from 'lodash/escape'
 
-import { SCREEN } from '@/tests/browser/support/chromium'
+import { SCREEN } from '@/tests/support/browser/chromium'
 
 const COLUMNS = 4
 const GAP = 12

@@ -4,17 +4,17 @@ import { availableParallelism } from 'node:os'
 import { join } from 'node:path'
 import { parseArgs } from 'node:util'
 
-import { type Browser, chromium } from '@playwright/test'
+import { chromium, type Browser } from '@playwright/test'
 import groupBy from 'lodash/groupBy'
 
-import { type Language, LANGUAGES } from '@/domain/choices'
+import { LANGUAGES, type Language } from '@/domain/choices'
 import { chosen, loadFeatures, messageOf, runCommand } from '@/scripts/command-line'
-import { App, TODAY } from '@/tests/browser/support/app'
-import { launchOptions, PHONE } from '@/tests/browser/support/chromium'
-import { serveBuild } from '@/tests/browser/support/server'
+import { App, TODAY } from '@/tests/support/browser/app'
+import { launchOptions, PHONE } from '@/tests/support/browser/chromium'
+import { serveBuild } from '@/tests/support/browser/server'
 import { generateBook } from '@/tests/support/generateBook'
 
-import { type Capture, capture } from './capture'
+import { capture, type Capture } from './capture'
 import { drawSheets } from './contact-sheets'
 import type { Feature } from './walk'
 

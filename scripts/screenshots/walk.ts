@@ -1,4 +1,4 @@
-import type { App } from '@/tests/browser/support/app'
+import type { App } from '@/tests/support/browser/app'
 import type { Backup } from '@/tests/support/generateBook'
 
 /** What the default export of a file in tests/gallery/ is given. It starts on Home, on an install of its own. */

@@ -1,5 +1,5 @@
 import type { Walk } from '@/scripts/screenshots/walk'
-import type { App } from '@/tests/browser/support/app'
+import type { App } from '@/tests/support/browser/app'
 
 async function sheetWithWorkers({ app, shot }: Walk): Promise<void> {
   const { t } = app

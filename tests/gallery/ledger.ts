@@ -1,5 +1,5 @@
 import { shootList, type Walk } from '@/scripts/screenshots/walk'
-import type { App } from '@/tests/browser/support/app'
+import type { App } from '@/tests/support/browser/app'
 
 async function scrollLines(app: App, top: number): Promise<void> {
   await app.byId('ledger-lines').evaluate((list, to) => (list.scrollTop = to), top)

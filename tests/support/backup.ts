@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs'
 import { join } from 'node:path'
 
-import { readBackup } from '@/domain/backup'
-import { writeBackup } from '@/services/backup'
+import { readBackup } from '@/domain/backup/readBackup'
+import { writeBackup } from '@/services/backup/backup'
 
 export const fixture = (name: string) => readFileSync(join(__dirname, '../fixtures', name))
 

@@ -1,9 +1,9 @@
-import { createBook } from '@/db/book'
-import { inTransaction } from '@/db/driver'
-import { openMemoryDriver } from '@/db/memoryDriver'
-import { replaceRecords } from '@/db/replaceRecords'
-import { selectRecords } from '@/db/repository'
-import { TABLES, type Tables } from '@/domain/records'
+import { replaceAllRecords } from '@/db/backup/replaceAllRecords'
+import { createBook } from '@/db/engine/book'
+import { inTransaction } from '@/db/engine/driver'
+import { openMemoryDriver } from '@/db/engine/memoryDriver'
+import { selectRecords } from '@/db/engine/repository'
+import { TABLES, type Tables } from '@/domain/schema/tables'
 
 import { tablesOf } from './records'
 
@@ -50,6 +50,7 @@ export async function openTestBook(records?: Partial<Tables>) {
   const disk = await createDisk()
   const book = disk.openBook()
   await book.open()
-  if (records) await book.overhaul((driver) => inTransaction(driver, () => replaceRecords(driver, tablesOf(records))))
+  if (records)
+    await book.rewriteAll((driver) => inTransaction(driver, () => replaceAllRecords(driver, tablesOf(records))))
   return { book, disk }
 }

@@ -1,4 +1,4 @@
-import type { Departure } from '@/domain/herd'
+import type { Departure } from '@/domain/livestock/herd'
 
 import { TODAY } from './records'
 

@@ -6,7 +6,7 @@ import { makeAnimals } from './generate/herd'
 import { makeCropCycles, makeFarms } from './generate/land'
 import { largestEntry, makeTransactions } from './generate/money'
 import { makeAdjustments, makePayments } from './generate/pay'
-import { type BookSize, momentOn, planBook } from './generate/plan'
+import { momentOn, planBook, type BookSize } from './generate/plan'
 
 export { type Backup, type BookSize }
 export { BOOK_SIZES } from './generate/plan'

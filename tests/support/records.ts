@@ -2,7 +2,8 @@
 import { SEEDED_WORK } from '@/domain/choices'
 import { addDays } from '@/domain/days'
 import { paise } from '@/domain/money'
-import { NO_PLACE, TABLES, type Records, type Tables } from '@/domain/records'
+import { NO_PLACE } from '@/domain/schema/farms'
+import { TABLES, type Records, type Tables } from '@/domain/schema/tables'
 
 export const TODAY = '2025-07-10'
 const CREATED = '2025-06-01T06:00:00.000Z'
@@ -78,7 +79,7 @@ export const aWorker = builder('workers', {
   active: true,
 })
 
-export const aDay = builder('attendance', {
+export const anAttendance = builder('attendance', {
   date: TODAY,
   categoryId: 'weeding',
   status: 'present',
@@ -88,7 +89,7 @@ export const aDay = builder('attendance', {
 
 /** A run of days worked that ends today. */
 export const daysBack = (workerId: string, length: number) =>
-  Array.from({ length }, (_, back) => aDay({ workerId, date: addDays(TODAY, -back) }))
+  Array.from({ length }, (_, back) => anAttendance({ workerId, date: addDays(TODAY, -back) }))
 
 export const aPayment = builder('workerPayments', {
   amountPaise: rupees(100),

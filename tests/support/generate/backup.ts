@@ -45,7 +45,7 @@ export interface Adjustment extends Payment {
   kind: 'extra' | 'deduction' | 'repayment' | 'openingDue' | 'openingAdvance'
 }
 
-export interface Transaction extends Row {
+export interface Entry extends Row {
   date: string
   amountPaise: number
 }
@@ -55,7 +55,7 @@ export interface Backup {
   exportedAt: string
   farms: Farm[]
   cropCycles: CropCycle[]
-  transactions: Transaction[]
+  transactions: Entry[]
   animals: Animal[]
   workers: Worker[]
   workCategories: Row[]

@@ -1,4 +1,4 @@
-import type { Animal, CropCycle, Transaction } from './backup'
+import type { Animal, CropCycle, Entry } from './backup'
 import { cyclesOn, GROWING_DAYS, linkTo } from './land'
 import { addDays, dayBetween, momentOn, type Plan } from './plan'
 import type { Random } from './random'
@@ -60,9 +60,9 @@ function generalEntry(random: Random): Details {
   return { scope: 'general', ...details }
 }
 
-export function makeTransactions(plan: Plan, cycles: CropCycle[], animals: Animal[]): Transaction[] {
+export function makeTransactions(plan: Plan, cycles: CropCycle[], animals: Animal[]): Entry[] {
   const { counts, random, firstDay, today } = plan
-  const entry = (date: string, details: Details): Transaction => ({
+  const entry = (date: string, details: Details): Entry => ({
     id: random.id(),
     date,
     note: random.chance(25) ? random.pick(NOTES) : undefined,
@@ -89,7 +89,7 @@ export function makeTransactions(plan: Plan, cycles: CropCycle[], animals: Anima
 }
 
 /** The largest amount that the app takes, for the screens to fit. */
-export function largestEntry({ random, today }: Plan, cycles: CropCycle[]): Transaction {
+export function largestEntry({ random, today }: Plan, cycles: CropCycle[]): Entry {
   const cycle = cyclesOn(cycles, today).at(-1)
   const link = { scope: cycle ? 'crop' : 'general', ...linkTo(cycle) }
   const details = {

@@ -1,5 +1,5 @@
 import { nameOf } from './fileSystem'
-import { CACHE, type Fault, type FileSeen, FOLDERS, type Slow, state } from './state'
+import { CACHE, FOLDERS, state, type Fault, type FileSeen, type Slow } from './state'
 
 function filesWhere(matches: (path: string) => boolean): FileSeen[] {
   return [...state.files]

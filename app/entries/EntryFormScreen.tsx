@@ -1,0 +1,149 @@
+import type { ReactElement } from 'react'
+
+import type { RouteProps } from '@/app/routes'
+import { Button } from '@/components/controls/Button'
+import { Segments } from '@/components/controls/Chips'
+import { LinkSelector } from '@/components/entries/LinkSelector'
+import { categoryOptions, kindOptions } from '@/components/entries/options'
+import { DayField } from '@/components/forms/DayField'
+import { ChoiceField } from '@/components/forms/Field'
+import { FormScreen, PendingScreen } from '@/components/forms/FormScreen'
+import { AmountField, NumberField, TextField } from '@/components/forms/TextField'
+import { Card } from '@/components/layout/Card'
+import { Stack } from '@/components/layout/Layout'
+import { Notice } from '@/components/layout/Notice'
+import { confirmDelete } from '@/components/overlays/ask'
+import { Txt } from '@/components/text/Txt'
+import { useChooseWorkerToPay } from '@/components/workers/useChooseWorkerToPay'
+import { newId } from '@/device/crypto'
+import { categoriesFor } from '@/domain/choices'
+import { dayAt } from '@/domain/days'
+import { blankValues, refit, valuesOf, type EntryValues } from '@/domain/entries/entries'
+import { linkOf } from '@/domain/entries/links'
+import { isOldCrop } from '@/domain/farms/crops'
+import { formatMoney } from '@/domain/money'
+import type { Entry } from '@/domain/schema/entries'
+import { SCHEMA } from '@/domain/schema/tables'
+import type { Done } from '@/hooks/useAction'
+import { useForm } from '@/hooks/useForm'
+import { useTranslate } from '@/hooks/useLanguage'
+import { useQueryOnce } from '@/hooks/useQuery'
+import { dayLabel } from '@/i18n/dates'
+import { joined, linkLabel, unitOptions } from '@/i18n/labels'
+import type { Book } from '@/services/book'
+import { deleteEntry, readEntryStart, saveEntry, type EntryStart } from '@/services/entries/entries'
+
+interface EntryFormProps extends EntryStart, Pick<RouteProps<'EntryForm'>, 'navigation'> {
+  initial: () => EntryValues
+}
+
+function EntryForm({ directory, entry, initial, navigation }: EntryFormProps): ReactElement {
+  const t = useTranslate()
+  const form = useForm<EntryValues, Entry>({
+    initial,
+    labels: {
+      amountPaise: t('common.amount'),
+      category: t('common.category'),
+      date: t('common.date'),
+      quantity: t('common.quantity'),
+      unit: t('common.unit'),
+      note: t('common.note'),
+    },
+    parse: SCHEMA.transactions.parse,
+    keepDraft: true,
+  })
+  const { values } = form
+  const change = (some: Partial<EntryValues>): void => form.set((old) => refit(old, some))
+
+  // The payment takes this form's place, so that the same money cannot be saved as an expense too.
+  const payListedWorker = useChooseWorkerToPay((workerId) => {
+    const { amountPaise, date, note } = values
+    form.abandon()
+    navigation.replace('PaymentForm', { workerId, typed: { date, note, ...(amountPaise ? { amountPaise } : null) } })
+  })
+
+  async function save(record: Entry, book: Book): Promise<Done | { complaint: string }> {
+    return (await saveEntry(book, record, new Date())) ? {} : { complaint: t('money.linkGone') }
+  }
+
+  async function remove(stored: Entry, book: Book): Promise<Done | null> {
+    const name = joined(t(`categories.${stored.category}`), formatMoney(stored.amountPaise))
+    const details = joined(name, dayLabel(t, stored.date), linkLabel(t, directory, stored))
+    if (!(await confirmDelete(t('common.deleteEntry'), details))) return null
+    return { message: t('money.deleted', { entry: name }), undo: await deleteEntry(book, stored.id) }
+  }
+
+  return (
+    <FormScreen
+      form={form}
+      title={t(`kinds.${values.kind}`)}
+      titleControl={
+        <Segments
+          label={t('money.entry')}
+          options={kindOptions(t)}
+          value={values.kind}
+          onChange={(kind) => change({ kind })}
+        />
+      }
+      actions={
+        entry
+          ? [{ label: t('common.delete'), icon: 'delete', onPress: () => form.finish((book) => remove(entry, book)) }]
+          : []
+      }
+      summary={
+        values.category === 'labour' &&
+        !entry && (
+          <Stack gap="xs">
+            <Txt variant="caption">{t('money.listedWorkerHint')}</Txt>
+            <Button
+              look="soft"
+              accent="teal"
+              icon="payment"
+              label={t('money.payListedWorker')}
+              onPress={payListedWorker}
+            />
+          </Stack>
+        )
+      }
+      onSave={() => form.submit(save)}
+    >
+      <Card>
+        <LinkSelector directory={directory} value={values} onChange={change} />
+        {!entry && isOldCrop(directory.cropCycles, values.cropCycleId, values.date) && (
+          <Notice title={t('money.oldCrop')} />
+        )}
+        <AmountField large autoFocus={!entry} {...form.field('amountPaise')} />
+        <ChoiceField
+          {...form.field('category')}
+          options={categoryOptions(t, categoriesFor(values.scope, values.kind))}
+        />
+        <DayField {...form.field('date')} />
+        <NumberField optional {...form.field('quantity')} />
+        {values.quantity !== '' && (
+          <ChoiceField
+            optional
+            {...form.field('unit')}
+            options={unitOptions(t, entry?.unit ?? null)}
+            onChange={(unit) => form.set({ unit: unit === values.unit ? null : unit })}
+          />
+        )}
+        <TextField optional multiline {...form.field('note')} />
+      </Card>
+    </FormScreen>
+  )
+}
+
+export function EntryFormScreen({ route: { params }, navigation }: RouteProps<'EntryForm'>): ReactElement {
+  const t = useTranslate()
+  const start = useQueryOnce(readEntryStart, 'id' in params ? params.id : null)
+  if (!start) return <PendingScreen title={t('money.entry')} record={undefined} />
+
+  const { entry, usualLink } = start
+  if (entry) return <EntryForm {...start} navigation={navigation} initial={() => valuesOf(entry)} />
+  if ('id' in params) return <PendingScreen title={t('money.entry')} record={null} />
+
+  const { kind, link = usualLink } = params
+  const blank = (): EntryValues =>
+    blankValues({ id: newId(), kind, date: dayAt(new Date()), createdAt: new Date().toISOString() }, linkOf(link))
+  return <EntryForm {...start} navigation={navigation} initial={blank} />
+}

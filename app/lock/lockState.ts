@@ -1,0 +1,74 @@
+import { createContext, useContext } from 'react'
+import { AppState } from 'react-native'
+import { createStore, useStore, type StoreApi } from 'zustand'
+
+import { newId, sha256 } from '@/device/crypto'
+import { deleteSecret, readSecret, writeSecret } from '@/device/secrets'
+import { locksOnReturn, type Clocks } from '@/domain/lock/lockRules'
+import type { Book } from '@/services/book'
+import { createPinKeeper, type PinKeeper } from '@/services/lock/pin'
+
+interface Lock {
+  /** `failed`: secure storage did not answer, so the app stays shut. */
+  stage: 'checking' | 'failed' | 'locked' | 'open'
+  hasPin: boolean
+  /** It has been open, so there are screens to keep. */
+  wasOpen: boolean
+  /** In the background with a PIN set. The cover goes up on leaving, to be there in the first frame on return. */
+  away: boolean
+  keeper: PinKeeper
+  check: () => Promise<void>
+  open: () => void
+  fail: () => void
+  setHasPin: (hasPin: boolean) => void
+}
+
+const OPEN = { stage: 'open', wasOpen: true } as const
+
+const readClocks = (): Clocks => ({ wall: Date.now(), steady: performance.now() })
+
+export function createLock(book: Book): StoreApi<Lock> {
+  const steadyNow = (): number => readClocks().steady
+  const keeper = createPinKeeper(book, { readSecret, writeSecret, deleteSecret, sha256, newId, steadyNow })
+  return createStore<Lock>((set, get) => ({
+    stage: 'checking',
+    hasPin: false,
+    wasOpen: false,
+    away: false,
+    keeper,
+    check: () => {
+      set({ stage: 'checking' })
+      const found = (hasPin: boolean): void => set(hasPin ? { hasPin, stage: 'locked' } : { hasPin, ...OPEN })
+      return keeper.load().then(found, get().fail)
+    },
+    open: () => set(OPEN),
+    fail: () => set({ stage: 'failed' }),
+    setHasPin: (hasPin) => set({ hasPin }),
+  }))
+}
+
+/** Looks for a PIN, and locks again after time away. Timers sleep in the background, so it compares clocks. */
+export function startLock(lock: StoreApi<Lock>): () => void {
+  let left: Clocks | null = null
+  void lock.getState().check()
+  const appState = AppState.addEventListener('change', (state) => {
+    const { hasPin, stage } = lock.getState()
+    if (state !== 'active') {
+      left ??= readClocks()
+      if (hasPin) lock.setState({ away: true })
+    } else if (left) {
+      const locks = hasPin && stage === 'open' && locksOnReturn(left, readClocks())
+      left = null
+      lock.setState({ away: false, stage: locks ? 'locked' : stage })
+    }
+  })
+  return () => appState.remove()
+}
+
+export const LockContext = createContext<StoreApi<Lock> | null>(null)
+
+export function useLock(): Lock {
+  const lock = useContext(LockContext)
+  if (!lock) throw new Error('No lock is provided')
+  return useStore(lock)
+}

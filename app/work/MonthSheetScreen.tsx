@@ -1,0 +1,85 @@
+import { useState, type ReactElement } from 'react'
+import { View } from 'react-native'
+
+import type { RouteProps } from '@/app/routes'
+import { MonthGrid } from '@/app/work/MonthGrid'
+import { SIGNS } from '@/app/work/MonthLines'
+import { Totals } from '@/app/work/WageTotals'
+import { EmptyState } from '@/components/layout/EmptyState'
+import { Wrap } from '@/components/layout/Layout'
+import { Screen } from '@/components/layout/Screen'
+import { Txt } from '@/components/text/Txt'
+import { STATUS_TONES } from '@/components/work/StatusSwitch'
+import { textScale } from '@/device/textScale'
+import { ATTENDANCE_STATUSES } from '@/domain/choices'
+import { addDays, earlierDay, FIRST_DAY, type Day } from '@/domain/days'
+import { monthAround } from '@/domain/periods'
+import { useTranslate } from '@/hooks/useLanguage'
+import { useQuery } from '@/hooks/useQuery'
+import { monthLabel } from '@/i18n/dates'
+import { daysLabel } from '@/i18n/labels'
+import { readMonthSheet, type MonthFacts } from '@/services/work/monthSheet'
+import { useToday } from '@/store/today'
+
+function Foot({ days, wagesPaise }: MonthFacts): ReactElement {
+  const t = useTranslate()
+  return (
+    <View>
+      <Totals testID="month-total" work={daysLabel(t, days)} wagesPaise={wagesPaise} />
+      <Wrap gap="md">
+        {ATTENDANCE_STATUSES.map((status) => (
+          <Txt key={status} variant="small" ink={STATUS_TONES[status]}>
+            {`${SIGNS[status]} ${t(`statuses.${status}`)}`}
+          </Txt>
+        ))}
+      </Wrap>
+    </View>
+  )
+}
+
+export function MonthSheetScreen({ navigation }: RouteProps<'MonthSheet'>): ReactElement {
+  const t = useTranslate()
+  const today = useToday()
+  const [chosen, setChosen] = useState<Day | null>(null)
+  const month = monthAround(earlierDay(chosen ?? today, today))
+  // Days after today are left off, so they cannot be marked and the sheet ends on today.
+  const sheet = useQuery(readMonthSheet, { from: month.from, to: earlierDay(month.to, today) })
+
+  const frame = {
+    title: monthLabel(t, month.from),
+    subtitle: t('attendance.monthSheet.title'),
+    accent: 'teal',
+    actions: [
+      {
+        label: t('periods.previous'),
+        icon: 'previous',
+        disabled: month.from <= FIRST_DAY,
+        onPress: () => setChosen(addDays(month.from, -1)),
+      },
+      {
+        label: t('periods.next'),
+        icon: 'next',
+        disabled: month.to >= today,
+        onPress: () => setChosen(addDays(month.to, 1)),
+      },
+    ],
+  } as const
+  if (!sheet) return <Screen {...frame} />
+  if (sheet.rows.length === 0) {
+    return (
+      <Screen {...frame}>
+        <EmptyState
+          icon="workers"
+          title={t('attendance.sheet.noWorkers')}
+          message={t('attendance.sheet.noWorkersHint')}
+          action={{ label: t('workers.add'), onPress: () => navigation.navigate('WorkerForm') }}
+        />
+      </Screen>
+    )
+  }
+  return (
+    <Screen {...frame} scroll={false} footer={<Foot {...sheet} />}>
+      <MonthGrid key={sheet.period.to} {...sheet} textScale={textScale()} />
+    </Screen>
+  )
+}

@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native'
+import { memo, type ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { Button } from '@/components/controls/Button'
+import { Row } from '@/components/layout/Row'
+import { Heading } from '@/components/text/Heading'
+import { Money } from '@/components/text/Money'
+import { space } from '@/constants/tokens'
+import { markPay } from '@/domain/work/marks'
+import { useTranslate } from '@/hooks/useLanguage'
+import { joined, workLabelOf } from '@/i18n/labels'
+import { workerLabel } from '@/i18n/workerLabels'
+import type { SheetFacts } from '@/services/work/attendance'
+
+/** Under the rows: those who count in the bill without being listed, and the ways to add to the sheet. */
+export const SheetFoot = memo(function SheetFoot({ facts }: { facts: SheetFacts }): ReactElement {
+  const t = useTranslate()
+  const navigation = useNavigation()
+  const { date, listed, hidden } = facts.saved
+  return (
+    <View style={styles.foot}>
+      {hidden.length > 0 && <Heading title={t('attendance.sheet.leftButMarked')} />}
+      {hidden.map(({ worker, mark }) => (
+        <Row
+          key={worker.id}
+          title={workerLabel(t, worker, facts.workers)}
+          caption={joined(t(`statuses.${mark.status}`), workLabelOf(t, facts.directory, mark.categoryId))}
+          trailing={<Money amount={markPay(worker, date, mark)} />}
+          onPress={() => navigation.navigate('DayForm', { workerId: worker.id, date })}
+        />
+      ))}
+      <Button
+        label={t('workers.add')}
+        icon="addWorker"
+        look={listed.length > 0 ? 'soft' : 'main'}
+        onPress={() => navigation.navigate('WorkerForm', { startDate: date })}
+      />
+      <Button label={t('attendance.work.title')} look="plain" onPress={() => navigation.navigate('WorkCategories')} />
+    </View>
+  )
+})
+
+const styles = StyleSheet.create({ foot: { gap: space.sm, paddingTop: space.md } })

@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { Spread } from '@/components/layout/Layout'
+import { Txt } from '@/components/text/Txt'
+import { formatMoneyShort, type Paise } from '@/domain/money'
+import { useTranslate } from '@/hooks/useLanguage'
+
+interface TotalsProps {
+  /** How much work it was, in words. */
+  work: string
+  wagesPaise: Paise
+  /** One under the other, to stand beside a button. */
+  narrow?: boolean
+  testID: string
+}
+
+export function Totals({ work, wagesPaise, narrow, testID }: TotalsProps): ReactElement {
+  const t = useTranslate()
+  const bill = (
+    <Txt variant="amount" ink="teal" align={narrow ? undefined : 'right'}>
+      {t('attendance.sheet.bill', { amount: formatMoneyShort(wagesPaise) })}
+    </Txt>
+  )
+  const done = <Txt variant={narrow ? 'label' : 'strong'}>{work}</Txt>
+  return (
+    <View accessible testID={testID} style={narrow && styles.narrow}>
+      {narrow ? (
+        <>
+          {done}
+          {bill}
+        </>
+      ) : (
+        <Spread left={done} right={bill} />
+      )}
+    </View>
+  )
+}
+
+// Wide enough for most bills, so that the button beside it keeps its place as the bill grows.
+const styles = StyleSheet.create({ narrow: { minWidth: '45%', maxWidth: '100%' } })

@@ -1,0 +1,28 @@
+import { confirm } from '@/components/overlays/ask'
+import { totalPaid, type Overpayment } from '@/domain/accounts/payments'
+import { formatMoney } from '@/domain/money'
+import type { Worker, WorkerPayment } from '@/domain/schema/workers'
+import type { Translate } from '@/i18n/translator'
+import { workerLabel } from '@/i18n/workerLabels'
+
+/** Says what advance the payments would leave with each worker who gets more than is due. */
+export function confirmOverpayment(
+  t: Translate,
+  payments: readonly WorkerPayment[],
+  overpayments: readonly Overpayment[],
+  everyone: readonly Worker[],
+): Promise<boolean> {
+  const sentences = overpayments.map(({ worker, advancePaise }) =>
+    t('ledger.payment.leavesAdvance', { name: workerLabel(t, worker, everyone), advance: formatMoney(advancePaise) }),
+  )
+  return confirm({
+    title: t('ledger.payment.overTitle'),
+    message: sentences.join('\n'),
+    // A crew's total under one worker's name would read as that worker's pay.
+    label:
+      payments.length > 1
+        ? t('ledger.payment.goOn')
+        : t('ledger.payment.payAnyway', { amount: formatMoney(totalPaid(payments)) }),
+    cancelLabel: t('ledger.payment.changeAmount'),
+  })
+}

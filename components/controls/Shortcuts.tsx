@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import type { Action } from '@/components/controls/Button'
+import { Touch } from '@/components/controls/Touch'
+import { IconSquare } from '@/components/icons/Icon'
+import type { IconName } from '@/components/icons/icons'
+import { Txt } from '@/components/text/Txt'
+import { colors, radii, shadows, space, type Tone } from '@/constants/tokens'
+
+export interface Shortcut extends Action {
+  icon: IconName
+  tone: Tone
+}
+
+/** A row of white tiles, each a tinted icon above its word. They wrap when text is large; `pairs` sets two a row. */
+export function Shortcuts({ items, pairs }: { items: readonly Shortcut[]; pairs?: boolean }): ReactElement {
+  return (
+    <View style={styles.row}>
+      {items.map(({ label, icon, tone, ...rest }) => (
+        <Touch key={label} {...rest} aria-label={label} style={[styles.tile, pairs && styles.half]}>
+          <IconSquare name={icon} tone={tone} />
+          <Txt variant="small" align="center">
+            {label}
+          </Txt>
+        </Touch>
+      ))}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  tile: {
+    flexGrow: 1,
+    minWidth: '21%',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.xs,
+    paddingTop: space.md,
+    paddingBottom: space.sm,
+    borderRadius: radii.tile,
+    backgroundColor: colors.card,
+    boxShadow: shadows.row,
+  },
+  half: { flexBasis: '40%' },
+})

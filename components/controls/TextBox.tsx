@@ -1,0 +1,74 @@
+import ThemedInput from '@rneui/themed/dist/Input'
+import { useEffect, useRef, useState, type ReactElement } from 'react'
+import { Platform, StyleSheet, type TextInput, type TextInputProps } from 'react-native'
+
+import { useAccent } from '@/components/layout/accent'
+import { useTextStyle } from '@/components/text/fonts'
+import { sizes, space, tones, type TextVariant } from '@/constants/tokens'
+
+export interface TextBoxProps extends Omit<TextInputProps, 'style'> {
+  'aria-label': string
+  variant?: TextVariant
+  before?: ReactElement<object>
+  wrong?: boolean
+}
+
+// `selectTextOnFocus` selects late: after a timer in the browser, and at the next layout on Android. By then the first
+// digit may be in, and the second would replace it.
+function selectAll(input: TextInput, length: number): void {
+  if (Platform.OS === 'web') (input as unknown as HTMLInputElement).select()
+  else input.setSelection(0, length)
+}
+
+/** The bare box that text is typed in. Forms use the fields in `components/forms`, which add a label and a message. */
+export function TextBox(props: TextBoxProps): ReactElement {
+  const { variant = 'body', before, wrong, autoFocus, selectTextOnFocus, onFocus, onBlur, ...input } = props
+  // With a line height, a one-line input sets its text too low on iOS.
+  const { fontFamily, fontSize } = useTextStyle(variant)
+  const [hasFocus, setHasFocus] = useState(false)
+  const { ink } = tones[useAccent()]
+  const box = useRef<{ input: TextInput }>(null)
+  // The browser's box puts its caret back as it settles, which turns a quickly typed 480 into 804. So it settles first.
+  const focusLate = useRef(autoFocus && Platform.OS === 'web')
+  useEffect(() => {
+    if (focusLate.current) box.current?.input.focus()
+  }, [])
+
+  const focused: TextInputProps['onFocus'] = (event) => {
+    if (selectTextOnFocus && input.value && box.current) selectAll(box.current.input, input.value.length)
+    setHasFocus(true)
+    onFocus?.(event)
+  }
+
+  return (
+    <ThemedInput
+      autoComplete="off"
+      allowFontScaling={false}
+      {...input}
+      ref={box as never}
+      autoFocus={autoFocus && Platform.OS !== 'web'}
+      onFocus={focused}
+      onBlur={(event) => {
+        setHasFocus(false)
+        onBlur?.(event)
+      }}
+      leftIcon={before}
+      inputStyle={[
+        styles.input,
+        { fontFamily, fontSize },
+        input.multiline && styles.lines,
+        variant === 'lead' && styles.large,
+      ]}
+      // An undefined style would replace the theme's own.
+      inputContainerStyle={[hasFocus && { borderColor: ink, boxShadow: `0 0 0 1px ${ink}` }, wrong && styles.wrong]}
+    />
+  )
+}
+
+const styles = StyleSheet.create({
+  // The whole box shows the focus, the ₹ included, in place of the browser's ring.
+  input: { outlineStyle: 'solid', outlineWidth: 0 },
+  lines: { paddingVertical: space.md, textAlignVertical: 'top' },
+  large: { minHeight: sizes.bigTouch, paddingVertical: space.xs },
+  wrong: { borderColor: tones.red.ink, backgroundColor: tones.red.wash },
+})

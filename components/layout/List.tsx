@@ -1,0 +1,39 @@
+import type { ReactElement, ReactNode, Ref } from 'react'
+import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native'
+
+import { contentStyle, useBottomPadding } from '@/components/layout/contentPadding'
+import { space } from '@/constants/tokens'
+
+interface ListProps<Item> extends FlatListProps<Item> {
+  /** Scrolls away above the rows. */
+  header?: ReactNode
+  ref?: Ref<FlatList<Item>>
+  /** Redraws only the rows whose item changed, given a steady `renderItem`. FlatList has it, but its types do not. */
+  strictMode?: boolean
+}
+
+/** A screen's virtualised list. Give the `Screen` `scroll={false}`. */
+export function List<Item>({ header, ...list }: ListProps<Item>): ReactElement {
+  return (
+    <FlatList
+      keyboardShouldPersistTaps="handled"
+      initialNumToRender={6}
+      maxToRenderPerBatch={6}
+      windowSize={5}
+      // On Android, clipping takes the focus from a text box in a row or in the header.
+      removeClippedSubviews={false}
+      ItemSeparatorComponent={GAP as never}
+      {...list}
+      ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
+      contentContainerStyle={[contentStyle, { paddingBottom: useBottomPadding() }]}
+    />
+  )
+}
+
+const styles = StyleSheet.create({
+  header: { gap: space.md, paddingBottom: space.md },
+  gap: { height: space.sm },
+})
+
+// As an element, which FlatList takes though its types do not, it is never redrawn.
+const GAP = <View style={styles.gap} />

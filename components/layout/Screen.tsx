@@ -1,0 +1,138 @@
+import { useFocusEffect, useNavigation } from '@react-navigation/native'
+import { useCallback, type ReactElement, type ReactNode } from 'react'
+import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import { Button, IconButton, type Action } from '@/components/controls/Button'
+import type { IconName } from '@/components/icons/icons'
+import { AccentContext, shownScreen, useAccent } from '@/components/layout/accent'
+import { BottomPadding, contentStyle, useBottomPadding } from '@/components/layout/contentPadding'
+import { AboveKeyboard } from '@/components/layout/keyboard'
+import { SCROLLING } from '@/components/layout/scrollProps'
+import { Txt } from '@/components/text/Txt'
+import { colors, opacities, radii, shadows, sizes, space, tones, type Accent } from '@/constants/tokens'
+import { useTranslate } from '@/hooks/useLanguage'
+
+export interface ScreenProps {
+  title: string
+  subtitle?: string
+  /** Stands in the title's place: a switch that says as much, say. */
+  titleControl?: ReactNode
+  accent?: Accent
+  /** One of the five tabs: a large title, no back button, and room for the dock. */
+  tab?: boolean
+  /** Round buttons at the right of the title. */
+  actions?: readonly (Action & { icon: IconName })[]
+  /** Pinned at the foot, above the keyboard. */
+  footer?: ReactNode
+  /** A floating pill at the bottom right. */
+  add?: Action
+  /** False when the content scrolls by itself, as a `List` does. */
+  scroll?: boolean
+  testID?: string
+  /** Nothing yet shows as loading. */
+  children?: ReactNode
+}
+
+// The header does not scroll away, and a long name at full size would fill a third of the screen.
+const MOST_TITLE_SCALE = 1.15
+
+function Header({ title, subtitle, titleControl, tab, actions }: ScreenProps): ReactElement {
+  const t = useTranslate()
+  const navigation = useNavigation()
+  return (
+    <View style={styles.header}>
+      {!tab && (
+        <IconButton label={t('common.back')} icon="back" testID="back" repeats onPress={() => navigation.goBack()} />
+      )}
+      <View style={styles.fill}>
+        {titleControl ?? (
+          <Txt variant={tab ? 'title' : 'heading'} role="heading" maxFontSizeMultiplier={MOST_TITLE_SCALE}>
+            {title}
+          </Txt>
+        )}
+        {subtitle ? <Txt variant="caption">{subtitle}</Txt> : null}
+      </View>
+      {actions?.map((action) => (
+        <IconButton key={action.icon} {...action} />
+      ))}
+    </View>
+  )
+}
+
+function Body({ scroll = true, children }: ScreenProps): ReactNode {
+  const t = useTranslate()
+  const paddingBottom = useBottomPadding()
+  const { ink } = tones[useAccent()]
+  if (!children) return <ActivityIndicator aria-label={t('common.loading')} color={ink} style={styles.fill} />
+  if (!scroll) return <View style={styles.fill}>{children}</View>
+  return (
+    <ScrollView {...SCROLLING} contentContainerStyle={[contentStyle, styles.stack, { paddingBottom }]}>
+      {children}
+    </ScrollView>
+  )
+}
+
+export function Screen(props: ScreenProps): ReactElement {
+  const { accent = 'green', tab, footer, add, testID } = props
+  const insets = useSafeAreaInsets()
+  useFocusEffect(useCallback(() => void (shownScreen.accent = accent), [accent]))
+  const underContent = footer ? 0 : insets.bottom + (tab ? sizes.dock + space.sm : 0)
+  return (
+    <AccentContext value={accent}>
+      <BottomPadding value={underContent + space.lg + (add ? sizes.bigTouch + space.md : 0)}>
+        <View testID={testID} style={[styles.page, { paddingTop: insets.top }]}>
+          <View style={[styles.circle, { backgroundColor: tones[accent].wash }]} />
+          <AboveKeyboard inset={footer ? insets.bottom : 0} style={styles.fill}>
+            <Header {...props} />
+            <Body {...props} />
+            {footer ? <View style={[styles.footer, { paddingBottom: insets.bottom + space.sm }]}>{footer}</View> : null}
+          </AboveKeyboard>
+          {add && (
+            <View style={[styles.add, { bottom: underContent + space.md }]}>
+              <Button icon="plus" {...add} />
+            </View>
+          )}
+        </View>
+      </BottomPadding>
+    </AccentContext>
+  )
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: colors.page, overflow: 'hidden' },
+  fill: { flex: 1 },
+  circle: {
+    position: 'absolute',
+    top: -sizes.circle / 2,
+    right: -sizes.circle / 3,
+    width: sizes.circle,
+    height: sizes.circle,
+    borderRadius: radii.round,
+    opacity: opacities.circle,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm + space.xxs,
+    minHeight: sizes.touch + space.lg,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+  },
+  stack: { gap: space.md },
+  footer: {
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingTop: space.sm,
+    borderTopWidth: sizes.hairline,
+    borderTopColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  add: {
+    position: 'absolute',
+    right: space.lg,
+    maxWidth: '90%',
+    borderRadius: radii.button,
+    boxShadow: shadows.floating,
+  },
+})

@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { Txt } from '@/components/text/Txt'
+import { columnWidths, type TextVariant, type Tone } from '@/constants/tokens'
+import { textScale } from '@/device/textScale'
+import { standingOf, type Standing } from '@/domain/accounts/accounts'
+import { formatMoney, unsigned, type Paise } from '@/domain/money'
+import { useTranslate } from '@/hooks/useLanguage'
+
+interface MoneyProps {
+  amount: Paise
+  /** `signed` colours a gain green and a loss red. */
+  tone?: Tone | 'signed'
+  variant?: TextVariant
+  testID?: string
+}
+
+export function Money({ amount, tone, variant = 'amount', testID }: MoneyProps): ReactElement {
+  const ink = tone === 'signed' ? (amount < 0 ? 'red' : 'green') : tone
+  return (
+    <Txt variant={variant} ink={ink} align="right" testID={testID}>
+      {formatMoney(amount)}
+    </Txt>
+  )
+}
+
+export const STANDING_TONES: Record<Standing, Tone> = { due: 'amber', settled: 'green', advance: 'blue' }
+
+/** A worker's balance in words and colour, and so without a minus sign. */
+export function Balance({ balance }: { balance: Paise }): ReactElement {
+  const t = useTranslate()
+  const standing = standingOf(balance)
+  const tone = STANDING_TONES[standing]
+  return (
+    <View style={styles.balance}>
+      {standing !== 'settled' && <Money amount={unsigned(balance)} tone={tone} />}
+      {/* Left on one line, "Advance outstanding" would push the whole balance under the name. */}
+      <Txt variant="small" ink={tone} align="right" style={{ maxWidth: columnWidths.narrow * textScale() }}>
+        {t(`standings.${standing}`)}
+      </Txt>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({ balance: { alignItems: 'flex-end' } })

@@ -1,0 +1,103 @@
+import type { SqlValue } from '@/db/engine/driver'
+import type { Reader } from '@/db/engine/reader'
+import { IN_LIST } from '@/db/engine/repository'
+import { rowFilterSql, type RowFilter } from '@/db/queries/rowFilterSql'
+import { DATED_TABLES } from '@/domain/backup/contents'
+import type { Day } from '@/domain/days'
+import { ENTRY_ORDER, type EntryFilter, type EntryPosition, type SearchTerm } from '@/domain/entries/entries'
+import type { KindSum } from '@/domain/reports/totals'
+import type { Entry } from '@/domain/schema/entries'
+
+type Condition = [sql: string, ...values: SqlValue[]]
+
+const POSITION = `(${ENTRY_ORDER.join(', ')})`
+const NEWEST_FIRST = `ORDER BY ${ENTRY_ORDER.map((column) => `${column} DESC`).join(', ')}`
+
+// Keyboards differ in the joiners that they leave, and people in whether they dot a letter, so a search sees neither.
+const UNSEEN = /[\u200c\u200d\u093c]/g
+const PLAIN_NOTE = "replace(replace(replace(note, char(0x200c), ''), char(0x200d), ''), char(0x93c), '')"
+const DOTTED_LETTERS = [...'\u0929\u0931\u0934\u0958\u0959\u095a\u095b\u095c\u095d\u095e\u095f']
+
+const plain = (text: string): string => text.normalize('NFD').replace(UNSEEN, '').normalize('NFC')
+
+/** A GLOB pattern, since LIKE folds the case of English letters only. Each character stands for itself alone. */
+function holding(text: string): string {
+  const characters = [...plain(text)].map((character) => {
+    const twins = [character.toLowerCase(), character.toUpperCase()].filter((twin) => [...twin].length === 1)
+    const dotted = DOTTED_LETTERS.filter((letter) => plain(letter) === character)
+    const forms = new Set([character, ...twins, ...dotted])
+    return forms.size > 1 || '*?['.includes(character) ? `[${[...forms].join('')}]` : character
+  })
+  return `*${characters.join('')}*`
+}
+
+function join(conditions: readonly Condition[], word: 'AND' | 'OR'): Condition {
+  return [conditions.map(([sql]) => `(${sql})`).join(` ${word} `), ...conditions.flatMap(([, ...values]) => values)]
+}
+
+function matching({ inNote, amountPaise, ...lists }: SearchTerm): Condition {
+  const named = Object.entries(lists)
+    .filter(([, list]) => list.length > 0)
+    .map(([column, list]): Condition => [`${column} ${IN_LIST}`, JSON.stringify(list)])
+  const noted: Condition = [`note IS NOT NULL AND ${PLAIN_NOTE} GLOB ?`, holding(inNote)]
+  return join([...named, ['amountPaise = ?', amountPaise], noted], 'OR')
+}
+
+function whereEntries({ search = [], ...rowFilter }: EntryFilter, more: readonly Condition[] = []): Condition {
+  const { where, values } = rowFilterSql(rowFilter)
+  const [sql, ...own] = join([...more, ...search.map(matching)], 'AND')
+  return [sql ? `${where} AND ${sql}` : where, ...values, ...own]
+}
+
+function beside(comparison: '<' | '>=', position: EntryPosition | null): Condition[] {
+  return position ? [[`${POSITION} ${comparison} (?, ?, ?)`, ...ENTRY_ORDER.map((column) => position[column])]] : []
+}
+
+/** The newest `limit` entries that come after `end` in the list. */
+export function selectEntries(
+  db: Reader,
+  filter: EntryFilter,
+  limit: number,
+  end: EntryPosition | null = null,
+): Promise<Entry[]> {
+  const [where, ...values] = whereEntries(filter, beside('<', end))
+  return db.select('transactions', `${where} ${NEWEST_FIRST} LIMIT ?`, [...values, limit])
+}
+
+/** Those of `ids` that belong in the list, no further down it than `end`. */
+export function selectEntriesById(
+  db: Reader,
+  filter: EntryFilter,
+  ids: readonly string[],
+  end: EntryPosition | null,
+): Promise<Entry[]> {
+  const [where, ...values] = whereEntries(filter, [[`id ${IN_LIST}`, JSON.stringify(ids)], ...beside('>=', end)])
+  return db.select('transactions', where, values)
+}
+
+export function selectOldestEntries(db: Reader, rowFilter: RowFilter, skip: number, take: number): Promise<Entry[]> {
+  const { where, values } = rowFilterSql(rowFilter)
+  const clause = `${where} ORDER BY ${ENTRY_ORDER.join(', ')} LIMIT ? OFFSET ?`
+  return db.select('transactions', clause, [...values, take, skip])
+}
+
+export async function selectLastLinkedEntry(db: Reader): Promise<Entry | null> {
+  // Left to itself, SQLite reads and sorts the whole table.
+  const clause = `INDEXED BY transactionsByDate WHERE scope <> 'general' ${NEWEST_FIRST} LIMIT 1`
+  return (await db.select('transactions', clause))[0] ?? null
+}
+
+export function tallyMatches(db: Reader, filter: EntryFilter): Promise<(KindSum & { count: number })[]> {
+  const [where, ...values] = whereEntries(filter)
+  return db.all(
+    `SELECT kind, sum(amountPaise) AS amountPaise, count(*) AS count FROM transactions ${where} GROUP BY kind`,
+    values,
+  )
+}
+
+/** The last day on which any money or work is recorded. */
+export async function selectLatestDay(db: Reader): Promise<Day | null> {
+  const latest = DATED_TABLES.map((table) => `SELECT max(date) AS date FROM ${table}`)
+  const [row] = await db.all<{ date: Day | null }>(`SELECT max(date) AS date FROM (${latest.join(' UNION ALL ')})`)
+  return row?.date ?? null
+}

@@ -1,0 +1,140 @@
+import type { Reader } from '@/db/engine/reader'
+import { asNamed, selectAsJson } from '@/db/engine/selectAsJson'
+import { rowFilterSql, type RowFilter } from '@/db/queries/rowFilterSql'
+import type { Movement } from '@/domain/accounts/accounts'
+import type { Category, Species } from '@/domain/choices'
+import type { Day } from '@/domain/days'
+import type { Paise } from '@/domain/money'
+import type { KindSum } from '@/domain/reports/totals'
+import type { AttendanceTally } from '@/domain/workers/wages'
+
+// The named counts and sums that figures are made from. They add integers only: the domain does the pricing.
+
+/** What a tally can be split by, and the type that each split adds to its rows. */
+interface Splits {
+  workerId: string
+  categoryId: string
+  farmId: string
+  cropCycleId: string
+  category: Category
+  species: Species
+  /** `YYYY-MM` */
+  month: string
+}
+
+function splitBy(splits: readonly (keyof Splits)[]): { columns: string; groups: string } {
+  return {
+    columns: splits.map((split) => (split === 'month' ? 'substr(date, 1, 7) AS month, ' : `${split}, `)).join(''),
+    groups: splits.map((split) => `${split}, `).join(''),
+  }
+}
+
+const ATTENDANCE_TALLY = ['workerId', 'date', 'status', 'ratePaise', 'count']
+
+/** Days worked, in groups that are priced alike. */
+export function tallyAttendance<Split extends 'categoryId' | 'farmId' | 'cropCycleId' | 'month' = never>(
+  db: Reader,
+  rowFilter: RowFilter,
+  splits: readonly Split[] = [],
+): Promise<(AttendanceTally & Pick<Splits, Split>)[]> {
+  const { where, values } = rowFilterSql(rowFilter)
+  const { columns, groups } = splitBy(splits)
+  return selectAsJson(
+    db,
+    asNamed([...splits, ...ATTENDANCE_TALLY]),
+    `SELECT ${columns} workerId, rateEnd AS date, status, ratePaise, count(*) AS count
+     FROM workedDays ${where} GROUP BY ${groups} workerId, rateEnd, status, ratePaise`,
+    values,
+  )
+}
+
+/** Everyone's days through `day`, or those of some workers: the running counts, less the days that are dated later. */
+export function tallyAllAttendanceThrough(
+  db: Reader,
+  day: Day,
+  workerId?: readonly string[],
+): Promise<AttendanceTally[]> {
+  const { where, values } = rowFilterSql({ workerId })
+  return selectAsJson(
+    db,
+    asNamed(ATTENDANCE_TALLY),
+    `SELECT workerId, rateEnd AS date, status, nullif(ownPaise, 0) AS ratePaise, count FROM dayCounts ${where}
+     UNION ALL
+     SELECT workerId, rateEnd, status, ratePaise, -count(*) FROM workedDays
+     ${where} AND date > ? GROUP BY +workerId, rateEnd, status, ratePaise`,
+    [...values, ...values, day],
+  )
+}
+
+/** Everyone's money through `day`, or some workers': the running sums of payments less later ones, and adjustments. */
+export function tallyAllMoneyThrough(
+  db: Reader,
+  day: Day,
+  workerId?: readonly string[],
+): Promise<(Movement & Pick<Splits, 'workerId'>)[]> {
+  const { where, values } = rowFilterSql({ workerId })
+  return selectAsJson(
+    db,
+    asNamed(['workerId', 'kind', 'amountPaise']),
+    `SELECT workerId, 'payment' AS kind, amountPaise FROM paymentSums ${where}
+     UNION ALL
+     SELECT workerId, 'payment', -sum(amountPaise) FROM workerPayments ${where} AND date > ? GROUP BY +workerId
+     UNION ALL
+     SELECT workerId, kind, sum(amountPaise) FROM workerAdjustments ${where} AND +date <= ? GROUP BY workerId, kind`,
+    [...values, ...values, day, ...values, day],
+  )
+}
+
+/** Payments, and adjustments by kind. */
+export function tallyWorkerMoney<Split extends 'workerId' | 'month' = never>(
+  db: Reader,
+  rowFilter: Pick<RowFilter, 'period' | 'workerId'>,
+  splits: readonly Split[] = [],
+): Promise<(Movement & Pick<Splits, Split>)[]> {
+  const { where, values } = rowFilterSql(rowFilter)
+  const { columns, groups } = splitBy(splits)
+  const paymentGroups = splits.length > 0 ? `GROUP BY ${splits.join(', ')}` : ''
+  // This index holds the payments in groups already. Left to itself, SQLite goes by date and sorts them all.
+  const index = splits[0] === 'workerId' ? 'INDEXED BY paymentsByWorker' : ''
+  return selectAsJson(
+    db,
+    asNamed([...splits, 'kind', 'amountPaise']),
+    `SELECT ${columns} 'payment' AS kind, coalesce(sum(amountPaise), 0) AS amountPaise
+     FROM workerPayments ${index} ${where} ${paymentGroups}
+     UNION ALL
+     SELECT ${columns} kind, sum(amountPaise) FROM workerAdjustments ${where} GROUP BY ${groups} kind`,
+    [...values, ...values],
+  )
+}
+
+/** Piece work, overtime and bonuses. */
+export function tallyExtras<Split extends 'farmId' | 'cropCycleId' = never>(
+  db: Reader,
+  rowFilter: RowFilter,
+  splits: readonly Split[] = [],
+): Promise<({ amountPaise: Paise } & { [Name in Split]: Splits[Name] | null })[]> {
+  return sumsByKind(db, 'workerAdjustments', { ...rowFilter, kind: 'extra' }, splits)
+}
+
+/** Income and expense entries. */
+export function tallyEntries<Split extends 'category' | 'species' | 'farmId' | 'cropCycleId' | 'month' = never>(
+  db: Reader,
+  rowFilter: RowFilter,
+  splits: readonly Split[] = [],
+): Promise<(KindSum & Pick<Splits, Split>)[]> {
+  return sumsByKind(db, 'transactions', rowFilter, splits)
+}
+
+function sumsByKind<Row>(
+  db: Reader,
+  table: 'transactions' | 'workerAdjustments',
+  rowFilter: RowFilter,
+  splits: readonly (keyof Splits)[],
+): Promise<Row[]> {
+  const { where, values } = rowFilterSql(rowFilter)
+  const { columns, groups } = splitBy(splits)
+  return db.all(
+    `SELECT ${columns} kind, sum(amountPaise) AS amountPaise FROM ${table} ${where} GROUP BY ${groups} kind`,
+    values,
+  )
+}

@@ -1,0 +1,65 @@
+import type { Reader } from '@/db/engine/reader'
+import { IN_LIST } from '@/db/engine/repository'
+import { rowFilterSql } from '@/db/queries/rowFilterSql'
+import type { LedgerFacts } from '@/domain/accounts/ledger'
+import type { Day } from '@/domain/days'
+import type { Period } from '@/domain/periods'
+import type { WorkerPayment } from '@/domain/schema/workers'
+
+/** What one worker's lines in a period are made from. */
+export async function selectLedgerRecords(
+  db: Reader,
+  workerId: string,
+  period: Period,
+): Promise<Pick<LedgerFacts, 'attendance' | 'payments' | 'adjustments'>> {
+  const { where, values } = rowFilterSql({ workerId, period })
+  const [attendance, payments, adjustments] = await Promise.all([
+    db.select('attendance', where, values),
+    db.select('workerPayments', where, values),
+    db.select('workerAdjustments', where, values),
+  ])
+  return { attendance, payments, adjustments }
+}
+
+export function selectPayments(db: Reader, ids: readonly string[]): Promise<WorkerPayment[]> {
+  return db.select('workerPayments', `WHERE id ${IN_LIST}`, [JSON.stringify(ids)])
+}
+
+/**
+ * The date of the line that has `count` later ones in the period, in one worker's ledger or else in everyone's.
+ * Null when there are no more than `count`.
+ */
+export async function findDateBehind(
+  db: Reader,
+  workerId: string | undefined,
+  period: Period,
+  count: number,
+): Promise<Day | null> {
+  const { where, values } = rowFilterSql({ workerId, period })
+  const [row] = await db.all<{ date: Day }>(
+    `SELECT date FROM attendance ${where} AND status <> 'absent'
+     UNION ALL SELECT date FROM workerPayments ${where}
+     UNION ALL SELECT date FROM workerAdjustments ${where}
+     ORDER BY date DESC LIMIT 1 OFFSET ?`,
+    [...values, ...values, ...values, count],
+  )
+  return row?.date ?? null
+}
+
+export function tallyModes(
+  db: Reader,
+  workerId: string,
+  period: Period,
+): Promise<Pick<WorkerPayment, 'mode' | 'amountPaise'>[]> {
+  const { where, values } = rowFilterSql({ workerId, period })
+  return db.all(`SELECT mode, sum(amountPaise) AS amountPaise FROM workerPayments ${where} GROUP BY mode`, values)
+}
+
+/** The id of the balance that was carried over from the old notebook, if one was. */
+export async function findOpeningId(db: Reader, workerId: string): Promise<string | null> {
+  const [row] = await db.all<{ id: string }>(
+    `SELECT id FROM workerAdjustments WHERE workerId = ? AND kind IN ('openingDue', 'openingAdvance') LIMIT 1`,
+    [workerId],
+  )
+  return row?.id ?? null
+}

@@ -1,0 +1,72 @@
+import orderBy from 'lodash/orderBy'
+
+import { categoriesFor, type Category, type EntryKind, type Species } from '@/domain/choices'
+import type { Day } from '@/domain/days'
+import { amountText, paise, type Paise } from '@/domain/money'
+import { quantityText } from '@/domain/numbers'
+import type { Period } from '@/domain/periods'
+import type { Entry, Link } from '@/domain/schema/entries'
+import type { FormValues } from '@/domain/schema/parser'
+
+export type EntryValues = FormValues<Entry>
+
+/** Applies a change of kind or link. A category that no longer fits is dropped, and nothing else. */
+export function refit(values: EntryValues, change: Partial<EntryValues>): EntryValues {
+  const next = { ...values, ...change }
+  const fits = next.category !== null && categoriesFor(next.scope, next.kind).includes(next.category)
+  return fits ? next : { ...next, category: null }
+}
+
+export function valuesOf(entry: Entry): EntryValues {
+  const quantity = quantityText(entry.quantity)
+  return { ...entry, amountPaise: amountText(entry.amountPaise), quantity, note: entry.note ?? '' }
+}
+
+export function blankValues(start: Pick<EntryValues, 'id' | 'kind' | 'date' | 'createdAt'>, link: Link): EntryValues {
+  return { ...start, ...link, category: null, amountPaise: '', quantity: '', unit: null, note: '' }
+}
+
+/** An expense counts below zero. */
+export function signedAmount({ kind, amountPaise }: Pick<Entry, 'kind' | 'amountPaise'>): Paise {
+  return paise(kind === 'expense' ? -amountPaise : amountPaise)
+}
+
+/** One word of a search, with everything that it could mean. An entry needs to match only one meaning. */
+export interface SearchTerm {
+  inNote: string
+  amountPaise: Paise | null
+  category: readonly Category[]
+  species: readonly Species[]
+  farmId: readonly string[]
+  cropCycleId: readonly string[]
+  animalId: readonly string[]
+}
+
+/** Each given field narrows the entries, as does each term of the search. */
+export interface EntryFilter {
+  period?: Period
+  kind?: EntryKind
+  category?: Category
+  farmId?: string
+  animalId?: string
+  search?: readonly SearchTerm[]
+}
+
+/** An entry's place in every list: the greatest comes first. */
+export const ENTRY_ORDER = ['date', 'createdAt', 'id'] as const
+export type EntryPosition = Pick<Entry, (typeof ENTRY_ORDER)[number]>
+
+/** The top of a list, read through `end`. With a null `end` it is the whole list. */
+export interface LoadedEntries {
+  entries: readonly Entry[]
+  end: EntryPosition | null
+}
+
+export function newestFirst(entries: readonly Entry[]): Entry[] {
+  return orderBy(entries, ENTRY_ORDER, ['desc', 'desc', 'desc'])
+}
+
+/** The entries, each day's under its date. */
+export function underDays(entries: readonly Entry[]): (Day | Entry)[] {
+  return entries.flatMap((entry, index) => (entry.date === entries[index - 1]?.date ? [entry] : [entry.date, entry]))
+}

@@ -1,0 +1,73 @@
+import sortBy from 'lodash/sortBy'
+import uniqBy from 'lodash/uniqBy'
+
+import type { Season } from '@/domain/choices'
+import { calendarDay, earlierDay, FIRST_DAY, monthOf, yearOf, type Day } from '@/domain/days'
+import { paise, type Paise } from '@/domain/money'
+import { nameKey } from '@/domain/names'
+import { periodAround, seasonPeriod } from '@/domain/periods'
+import type { CropCycle, Place } from '@/domain/schema/farms'
+
+// The order in which the seasons of one year start.
+const SEASON_ORDER: readonly Season[] = ['perennial', 'zaid', 'kharif', 'rabi']
+
+/** The year that a crop added today most likely belongs to. Until March that is last Kharif, and until May last Rabi. */
+export function likelyYear(season: Season, today: Day): number {
+  const lastMonthOfOld = { kharif: 3, rabi: 5, zaid: 0, perennial: 0 }[season]
+  return yearOf(today) - (monthOf(today) <= lastMonthOfOld ? 1 : 0)
+}
+
+export function latestFirst(cycles: readonly CropCycle[]): CropCycle[] {
+  return sortBy(cycles, [
+    (cycle) => cycle.year,
+    (cycle) => SEASON_ORDER.indexOf(cycle.season),
+    (cycle) => cycle.sowingDate ?? '',
+  ]).reverse()
+}
+
+/** A farm's latest cycle that is growing or harvested, else its latest. */
+export function currentCrop(cycles: readonly CropCycle[], farmId: string): CropCycle | null {
+  const own = latestFirst(cycles.filter((cycle) => cycle.farmId === farmId))
+  return own.find(({ status }) => status === 'growing' || status === 'harvested') ?? own[0] ?? null
+}
+
+function seasonStart({ season, year }: Pick<CropCycle, 'season' | 'year'>): Day {
+  return season === 'perennial' ? calendarDay(year, 1, 1) : seasonPeriod({ season, year }).from
+}
+
+/** A perennial stands through the crops that are sown after it. */
+export function isOfEarlierYear(cycle: CropCycle, other: CropCycle): boolean {
+  return cycle.season !== 'perennial' && cycle.year < other.year
+}
+
+/** Whether money on `day` may be meant for a later crop: the farm has one, and this crop's season has come round again. */
+export function isOldCrop(cycles: readonly CropCycle[], cropCycleId: string | null, day: Day): boolean {
+  const cycle = cycles.find(({ id }) => id === cropCycleId)
+  if (!cycle) return false
+  const sown = cycles.filter(({ farmId, status }) => farmId === cycle.farmId && status !== 'planned')
+  return sown.some((other) => isOfEarlierYear(cycle, other)) && day >= seasonStart({ ...cycle, year: cycle.year + 1 })
+}
+
+/** A farm's card shows money that names no crop from this day: the start of its crop's season or of today's. */
+export function cardStart(current: CropCycle | null, today: Day): Day {
+  return current ? earlierDay(seasonStart(current), periodAround('season', today).from) : FIRST_DAY
+}
+
+/** Each crop once, as it was last spelt, the latest first. */
+export function cropNames(cycles: readonly CropCycle[]): string[] {
+  return uniqBy(
+    latestFirst(cycles).map(({ crop }) => crop),
+    nameKey,
+  )
+}
+
+/** Choosing a farm chooses its current crop. */
+export function placeOnFarm(cycles: readonly CropCycle[], farmId: string): Place {
+  return { farmId, cropCycleId: currentCrop(cycles, farmId)?.id ?? null }
+}
+
+/** Rounded to the paisa; null when the yield is missing or nothing. */
+export function costPerUnit(expensePaise: Paise, harvest: number | null): Paise | null {
+  const cost = harvest ? Math.round((expensePaise * 1000) / (harvest * 1000)) : NaN
+  return Number.isSafeInteger(cost) ? paise(cost) : null
+}

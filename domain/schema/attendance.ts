@@ -1,0 +1,23 @@
+import { ATTENDANCE_STATUSES } from '@/domain/choices'
+import { defineTable, refersTo, type RowOf } from '@/domain/schema/defineTable'
+import { placeFields } from '@/domain/schema/farms'
+import * as field from '@/domain/schema/fields'
+import { optional } from '@/domain/schema/fields'
+import { workCategories } from '@/domain/schema/workCategories'
+import { workers } from '@/domain/schema/workers'
+
+export const attendance = defineTable(
+  'attendance',
+  {
+    workerId: refersTo(workers),
+    date: field.pastDay,
+    categoryId: refersTo(workCategories),
+    status: field.oneOf(ATTENDANCE_STATUSES),
+    ...placeFields,
+    /** That day's own wage, in place of the worker's rate. */
+    ratePaise: optional(field.amount),
+  },
+  { unique: ['date', 'workerId'], isOnlyFiled: ({ status }) => status === 'absent' },
+)
+
+export type Attendance = RowOf<typeof attendance>

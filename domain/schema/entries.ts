@@ -1,0 +1,38 @@
+import { CATEGORIES, categoriesFor, ENTRY_KINDS, SCOPES, SPECIES } from '@/domain/choices'
+import { defineTable, refersTo, type RowOf } from '@/domain/schema/defineTable'
+import { placeFields } from '@/domain/schema/farms'
+import * as field from '@/domain/schema/fields'
+import { optional } from '@/domain/schema/fields'
+import { animals } from '@/domain/schema/livestock'
+
+/** Income and expense entries, under the name that the backup format gives them. */
+export const transactions = defineTable(
+  'transactions',
+  {
+    kind: field.oneOf(ENTRY_KINDS),
+    amountPaise: field.amount,
+    category: field.oneOf(CATEGORIES),
+    date: field.pastDay,
+    scope: field.oneOf(SCOPES),
+    ...placeFields,
+    animalId: optional(refersTo(animals, 'species')),
+    species: optional(field.oneOf(SPECIES)),
+    quantity: optional(field.quantity),
+    unit: optional(field.name),
+    note: optional(field.note),
+    createdAt: field.moment,
+  },
+  {
+    together: ({ scope, kind, category, species, animalId, farmId, cropCycleId }, { from }) => {
+      if (scope === 'livestock' && species === null && animalId === null) return { species: 'notChosen' }
+      if (scope === 'crop' && farmId === null && cropCycleId === null) return { farmId: 'notChosen' }
+      const offList = from === 'form' && scope && kind && category && !categoriesFor(scope, kind).includes(category)
+      return offList ? { category: 'notChosen' } : null
+    },
+  },
+)
+
+export type Entry = RowOf<typeof transactions>
+
+/** What an entry is for. An animal always comes with its species. */
+export type Link = Pick<Entry, 'scope' | 'farmId' | 'cropCycleId' | 'animalId' | 'species'>

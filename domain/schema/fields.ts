@@ -1,0 +1,132 @@
+import {
+  FIRST_YEAR,
+  LAST_YEAR,
+  MAX_AMOUNT_PAISE,
+  MAX_NAME_LENGTH,
+  MAX_NOTE_LENGTH,
+  MAX_PHONE_LENGTH,
+  MAX_QUANTITY,
+  MAX_STORED_TEXT_LENGTH,
+} from '@/constants/limits'
+import { isOneOf } from '@/domain/choices'
+import { isDay, yearOf, type Day } from '@/domain/days'
+import { parseAmount, type Paise } from '@/domain/money'
+import { parseCount, parseQuantity, tidyTyped, type NumberResult } from '@/domain/numbers'
+import { Invalid, type FieldRule, type FieldTraits, type Problem } from '@/domain/schema/parser'
+
+const isBlank = (value: unknown): boolean =>
+  value === undefined || value === null || (typeof value === 'string' && value.trim() === '')
+
+const invalid = (value: unknown, problem: Problem): Invalid => new Invalid(isBlank(value) ? 'required' : problem)
+
+/** A copy of `rule` that also has `traits`. */
+export function withTraits<Value>(rule: FieldRule<Value>, traits: FieldTraits): FieldRule<Value> {
+  const copy: FieldRule<Value> = (value, source) => rule(value, source)
+  return Object.assign(copy, rule, traits)
+}
+
+export function optional<Value>(rule: FieldRule<Value>): FieldRule<Value | null> {
+  return withTraits((value, source) => (isBlank(value) ? null : rule(value, source)), rule)
+}
+
+/** For a yield or quantity, where nothing at all is a true answer. */
+export function orZero(rule: FieldRule<number>): FieldRule<number> {
+  return (value, source) => {
+    const read = value === 0 ? 0 : rule(value, source)
+    return read instanceof Invalid && read.problem === 'zero' ? 0 : read
+  }
+}
+
+// Control characters other than line breaks and tabs, and halves of a character: SQLite's text cannot hold them all.
+const UNSTORABLE = /[\0-\x08\x0b\x0c\x0e-\x1f\ud800-\udfff]/gu
+
+export const id: FieldRule<string> = (value) => {
+  if (isBlank(value)) return new Invalid('notChosen')
+  const fits = typeof value === 'string' && value.length <= MAX_STORED_TEXT_LENGTH && value.search(UNSTORABLE) < 0
+  return fits ? value : new Invalid('badValue')
+}
+
+export const flag: FieldRule<boolean> = withTraits(
+  (value) => (typeof value === 'boolean' ? value : invalid(value, 'badValue')),
+  { stored: 'flag' },
+)
+
+export function oneOf<Choice extends string>(choices: readonly Choice[]): FieldRule<Choice> {
+  return (value) => (isOneOf(choices, value) ? value : new Invalid(isBlank(value) ? 'notChosen' : 'badValue'))
+}
+
+function text(most: { form: number; backup: number }, tooLong: Problem): FieldRule<string> {
+  return (value, source) => {
+    if (typeof value !== 'string') return invalid(value, 'badValue')
+    if (value.length > MAX_STORED_TEXT_LENGTH) return new Invalid(tooLong)
+    const storable = value.replace(UNSTORABLE, '')
+    if (isBlank(storable)) return new Invalid('required')
+    const kept = source.from === 'form' ? storable.trim() : storable
+    return kept.length > most[source.from] && [...kept].length > most[source.from] ? new Invalid(tooLong) : kept
+  }
+}
+
+export const name = text({ form: MAX_NAME_LENGTH, backup: MAX_STORED_TEXT_LENGTH }, 'nameTooLong')
+export const farmName = text({ form: MAX_NAME_LENGTH, backup: MAX_NAME_LENGTH }, 'nameTooLong')
+export const note = text({ form: MAX_NOTE_LENGTH, backup: MAX_STORED_TEXT_LENGTH }, 'noteTooLong')
+
+export const phone: FieldRule<string> = (value, source) => {
+  if (source.from === 'backup' || typeof value !== 'string') return name(value, source)
+  const tidy = tidyTyped(value)
+  const fits = tidy.length <= MAX_PHONE_LENGTH && /^\+?\d{6,15}$/.test(tidy.replace(/[ ().-]/g, ''))
+  return fits ? tidy : new Invalid('notAPhone')
+}
+
+function storedNumber(value: unknown, most: number, whole: boolean): NumberResult {
+  if (typeof value !== 'number' || !Number.isFinite(value)) {
+    return { ok: false, problem: isBlank(value) ? 'required' : 'notANumber' }
+  }
+  if (whole && !Number.isInteger(value)) return { ok: false, problem: 'tooManyDecimals' }
+  if (value <= 0) return { ok: false, problem: value === 0 ? 'zero' : 'negative' }
+  return value > most ? { ok: false, problem: 'tooLarge' } : { ok: true, value }
+}
+
+function number(
+  typed: (text: string) => NumberResult,
+  stored: (value: unknown) => NumberResult,
+  reworded: Partial<Record<Problem, Problem>> = {},
+): FieldRule<number> {
+  return (value, source) => {
+    const read = source.from === 'form' && typeof value === 'string' ? typed(value) : stored(value)
+    return read.ok ? read.value : new Invalid(reworded[read.problem] ?? read.problem)
+  }
+}
+
+function typedAmount(typed: string): NumberResult {
+  const read = parseAmount(typed)
+  return read.ok ? { ok: true, value: read.paise } : read
+}
+
+export const amount = number(typedAmount, (value) => storedNumber(value, MAX_AMOUNT_PAISE, true), {
+  tooLarge: 'amountTooLarge',
+  tooManyDecimals: 'amountDecimals',
+}) as FieldRule<Paise>
+
+export const quantity = number(parseQuantity, (value) => storedNumber(value, MAX_QUANTITY, false))
+
+export const count = number(parseCount, (value) => storedNumber(value, MAX_QUANTITY, true), {
+  tooManyDecimals: 'notWhole',
+})
+
+export const year: FieldRule<number> = (value, source) => {
+  const read = count(value, source)
+  // A crop may be planned for next year.
+  const last = source.from === 'form' ? yearOf(source.today) + 1 : LAST_YEAR
+  return read instanceof Invalid || read < FIRST_YEAR || read > last ? invalid(value, 'notAYear') : read
+}
+
+export const anyDay: FieldRule<Day> = (value) => (isDay(value) ? value : invalid(value, 'notADay'))
+
+/** A backup's days are not held against today, since the phone's clock may be the one that is wrong. */
+export const pastDay: FieldRule<Day> = (value, source) =>
+  source.from === 'form' && isDay(value) && value > source.today ? new Invalid('futureDay') : anyDay(value, source)
+
+export const moment: FieldRule<string> = (value) =>
+  typeof value === 'string' && /^\d{4}-\d\d-\d\d[\d:.+TZ -]{0,30}$/.test(value) && !Number.isNaN(Date.parse(value))
+    ? value
+    : invalid(value, 'badValue')

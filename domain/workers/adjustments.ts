@@ -1,0 +1,119 @@
+import { MAX_AMOUNT_PAISE } from '@/constants/limits'
+import { isOneOf, type AdjustmentKind } from '@/domain/choices'
+import type { Day, Moment } from '@/domain/days'
+import { amountText, paise, type Paise } from '@/domain/money'
+import { quantityText } from '@/domain/numbers'
+import { NO_PLACE } from '@/domain/schema/farms'
+import * as field from '@/domain/schema/fields'
+import { recordParser, type FormValues, type Parsed, type Source } from '@/domain/schema/parser'
+import { SCHEMA } from '@/domain/schema/tables'
+import type { Worker, WorkerAdjustment } from '@/domain/schema/workers'
+
+export const OPENING_KINDS = ['openingDue', 'openingAdvance'] as const
+export const EVERYDAY_KINDS = ['extra', 'deduction', 'repayment'] as const
+
+export type OpeningKind = (typeof OPENING_KINDS)[number]
+
+export const isOpening = (kind: AdjustmentKind): kind is OpeningKind => isOneOf(OPENING_KINDS, kind)
+
+/** A salary or contract is earned from the start date, so only what was paid is missing from the book. */
+export function openingKindFor({ kind }: Pick<Worker, 'kind'>, chosen: OpeningKind = 'openingDue'): OpeningKind {
+  return kind === 'daily' ? chosen : 'openingAdvance'
+}
+
+type PieceWorkPay = { ok: true; paise: Paise } | { ok: false; problem: 'amountTooLarge' | 'zero' }
+
+/** Quantity × rate, rounded half up to the paisa. A quantity has three decimals, so thousandths keep it whole. */
+export function pieceWorkPay(quantity: number, ratePaise: Paise): PieceWorkPay {
+  const thousandths = Math.round(quantity * 1000) * ratePaise + 500
+  // A product too large to be exact is far past the limit too.
+  if (thousandths >= (MAX_AMOUNT_PAISE + 1) * 1000) return { ok: false, problem: 'amountTooLarge' }
+  const amount = (thousandths - (thousandths % 1000)) / 1000
+  return amount === 0 ? { ok: false, problem: 'zero' } : { ok: true, paise: paise(amount) }
+}
+
+/** `measured` is a plain amount with a quantity beside it, which only a backup can bring. */
+export type Pricing = 'amount' | 'piece' | 'measured'
+
+export interface AdjustmentValues extends FormValues<WorkerAdjustment> {
+  pricing: Pricing
+}
+
+const USUAL_UNIT = 'kg'
+
+/** The old notebook's balance is dated at the worker's start, so that it heads the ledger. */
+export function newAdjustmentValues(
+  worker: Worker,
+  kind: AdjustmentKind,
+  made: { id: string; today: Day; createdAt: Moment },
+): AdjustmentValues {
+  return {
+    id: made.id,
+    workerId: worker.id,
+    kind,
+    pricing: 'amount',
+    amountPaise: '',
+    quantity: '',
+    unit: USUAL_UNIT,
+    ratePaise: '',
+    date: isOpening(kind) && worker.startDate < made.today ? worker.startDate : made.today,
+    note: null,
+    categoryId: null,
+    ...NO_PLACE,
+    createdAt: made.createdAt,
+  }
+}
+
+function pricingOf({ quantity, ratePaise, amountPaise }: WorkerAdjustment): Pricing {
+  if (quantity === null) return 'amount'
+  const pay = ratePaise === null ? null : pieceWorkPay(quantity, ratePaise)
+  return pay?.ok && pay.paise === amountPaise ? 'piece' : 'measured'
+}
+
+export function adjustmentValues(adjustment: WorkerAdjustment): AdjustmentValues {
+  const { amountPaise, quantity, unit, ratePaise } = adjustment
+  return {
+    ...adjustment,
+    pricing: pricingOf(adjustment),
+    amountPaise: amountText(amountPaise),
+    quantity: quantityText(quantity),
+    unit: quantity === null ? USUAL_UNIT : unit,
+    ratePaise: amountText(ratePaise),
+  }
+}
+
+const parsePiece = recordParser<{ quantity: number; ratePaise: Paise }>({
+  quantity: field.quantity,
+  ratePaise: field.amount,
+})
+
+const parsePlainAmount = recordParser<{ amountPaise: Paise }>({ amountPaise: field.amount })
+
+/** The amount as it stands, typed or worked out, whatever the rest of the form holds. */
+export function adjustmentAmount(values: AdjustmentValues, source: Source): Parsed<{ amountPaise: Paise }> {
+  if (values.kind !== 'extra' || values.pricing !== 'piece') return parsePlainAmount(values, source)
+  const piece = parsePiece(values, source)
+  if (!piece.ok) return piece as Parsed<never>
+  const pay = pieceWorkPay(piece.record.quantity, piece.record.ratePaise)
+  return pay.ok
+    ? { ok: true, record: { amountPaise: pay.paise } }
+    : { ok: false, problems: { amountPaise: pay.problem } }
+}
+
+/** What was typed in fields that are no longer shown is neither checked nor saved. */
+function shownValues(values: AdjustmentValues): object {
+  const noPiece = { quantity: null, unit: null, ratePaise: null }
+  if (values.kind !== 'extra') return { ...values, ...noPiece, categoryId: null, ...NO_PLACE }
+  if (values.pricing === 'piece') return values
+  return values.pricing === 'measured' && values.quantity.trim() !== ''
+    ? { ...values, ratePaise: null }
+    : { ...values, ...noPiece }
+}
+
+export function parseAdjustmentValues(values: AdjustmentValues, source: Source): Parsed<WorkerAdjustment> {
+  const amount = adjustmentAmount(values, source)
+  const parsed = SCHEMA.workerAdjustments.parse({ ...shownValues(values), ...(amount.ok && amount.record) }, source)
+  if (amount.ok) return parsed
+  // Piece work has no typed amount to find fault with.
+  return { ok: false, problems: { ...(!parsed.ok && parsed.problems), amountPaise: undefined, ...amount.problems } }
+}

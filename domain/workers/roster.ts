@@ -1,0 +1,55 @@
+import groupBy from 'lodash/groupBy'
+
+import type { WorkerAccount } from '@/domain/accounts/accounts'
+import type { Day } from '@/domain/days'
+import { nameKey, nameMatches, sortByName } from '@/domain/names'
+import type { Worker } from '@/domain/schema/workers'
+
+export function hasLeft({ active, endDate }: Worker, today: Day): boolean {
+  return !active || (endDate !== null && endDate < today)
+}
+
+/** A worker who left stays in the list until the account is settled. */
+export function isListed({ worker, balancePaise }: WorkerAccount, today: Day): boolean {
+  return !hasLeft(worker, today) || balancePaise !== 0
+}
+
+export const WORKER_FILTERS = ['all', 'daily', 'fixedPay', 'left'] as const
+export type WorkerFilter = (typeof WORKER_FILTERS)[number]
+
+/** A search also finds those who left and were settled, since the farmer is asking for them by name. */
+export function filterAccounts(
+  accounts: readonly WorkerAccount[],
+  { filter, search }: { filter: WorkerFilter; search: string },
+  today: Day,
+): WorkerAccount[] {
+  const searching = search.trim() !== ''
+  return accounts.filter((account) => {
+    const { kind, name, note, phone } = account.worker
+    if (searching && ![name, note, phone].some((text) => text && nameMatches(text, search))) return false
+    if (filter === 'left') return hasLeft(account.worker, today)
+    const ofKind = filter === 'all' || (kind === 'daily') === (filter === 'daily')
+    return ofKind && (searching || isListed(account, today))
+  })
+}
+
+export function byWorkerName<Item extends { worker: Worker }>(items: readonly Item[]): Item[] {
+  return sortByName(items, ({ worker }) => worker.name)
+}
+
+// Every row of a list asks about the same workers, so they are grouped once.
+const groupedByName = new WeakMap<readonly Worker[], Map<string, Worker[]>>()
+
+/** Those of `everyone` who go by this name, in the order given. */
+export function workersNamed(everyone: readonly Worker[], name: string): readonly Worker[] {
+  const groups =
+    groupedByName.get(everyone) ?? new Map(Object.entries(groupBy(everyone, (worker) => nameKey(worker.name))))
+  groupedByName.set(everyone, groups)
+  return groups.get(nameKey(name)) ?? []
+}
+
+/** Sorts rows by worker once, and then gives any worker's own. */
+export function byWorker<Row extends { workerId: string }>(rows: readonly Row[]): (worker: Worker) => Row[] {
+  const groups = new Map(Object.entries(groupBy(rows, (row) => row.workerId)))
+  return (worker) => groups.get(worker.id) ?? []
+}

@@ -1,0 +1,90 @@
+import { useNavigation } from '@react-navigation/native'
+import { useState } from 'react'
+
+import { saveToFolder, shareFile } from '@/device/exportFiles'
+import { makePdf, printDocument, REPEATS_TABLE_HEADERS } from '@/device/pdf'
+import { shareText } from '@/device/shareText'
+import type { ExportFile } from '@/device/types'
+import { useAction, type Done } from '@/hooks/useAction'
+import { useLanguage, useTranslate } from '@/hooks/useLanguage'
+import type { Book, Reader } from '@/services/book'
+import { deliverFile, type Delivery } from '@/services/deliverFile'
+import type { WriteDocument } from '@/services/reports/documents'
+import { showToast } from '@/store/toasts'
+import { currentDay } from '@/store/today'
+
+interface DocumentActions {
+  /** From 0 to 1 while a document is being made, else null. */
+  progress: number | null
+  share: () => void
+  save: () => void
+  print: () => void
+  sendMessage: (read: (db: Reader) => Promise<string>) => void
+}
+
+type Failure = 'tooLong' | 'makeFailed' | 'saveFailed' | 'printFailed' | 'messageFailed'
+
+// The rest of the bar is the phone laying out the pages, which tells nothing until it is done.
+const WRITING_SHARE = 0.7
+
+/** The ways in which a document goes out. One runs at a time, and only a checked save is announced. */
+export function useDocumentActions(write: WriteDocument): DocumentActions {
+  const t = useTranslate()
+  const language = useLanguage()
+  const navigation = useNavigation()
+  const run = useAction()
+  const [progress, setProgress] = useState<number | null>(null)
+
+  function fail(failure: Failure): null {
+    showToast({ text: t(`documents.${failure}`), bad: true })
+    return null
+  }
+
+  /** Null after a failure, and when the farmer has left, so that no sheet opens over another screen. */
+  async function prepare<Ready>(
+    book: Book,
+    finish: (html: string, fileName: string) => Promise<Ready>,
+  ): Promise<Ready | null> {
+    const onProgress = (done: number): void => setProgress(done * WRITING_SHARE)
+    const job = { language, today: currentDay(), repeatsHeaders: REPEATS_TABLE_HEADERS, onProgress }
+    try {
+      onProgress(0)
+      const paper = await book.read((db) => write(db, job), 'writePaper')
+      if (paper === 'tooLong') return fail(paper)
+      const ready = await finish(paper.html, paper.fileName)
+      return navigation.isFocused() ? ready : null
+    } catch {
+      return fail('makeFailed')
+    } finally {
+      setProgress(null)
+    }
+  }
+
+  function sendPdf(send: (file: ExportFile) => Promise<Delivery>): void {
+    void run<Done>(async (book) => {
+      const file = await prepare(book, makePdf)
+      const delivery = file && (await send(file).catch(() => fail('saveFailed')))
+      return delivery === 'saved' ? { message: t('common.savedToFiles') } : null
+    })
+  }
+
+  return {
+    progress,
+    share: () => sendPdf((file) => deliverFile({ shareFile, saveToFolder }, file, t('documents.sharePdf'))),
+    save: () => sendPdf(saveToFolder),
+    print: () =>
+      void run(async (book) => {
+        const html = await prepare(book, async (written) => written)
+        if (html !== null) await printDocument(html).catch(() => fail('printFailed'))
+        return null
+      }),
+    sendMessage: (read) =>
+      void run<Done>(async (book) => {
+        const outcome = await book
+          .read(read)
+          .then(shareText)
+          .catch(() => fail('messageFailed'))
+        return outcome === 'copied' ? { message: t('documents.copied') } : null
+      }),
+  }
+}

@@ -1,0 +1,110 @@
+import type { Book } from '@/db/engine/book'
+import { prefer, save, type Receipt } from '@/db/engine/changes'
+import type { Reader } from '@/db/engine/reader'
+import { placeLink } from '@/domain/entries/links'
+import { cropNames, currentCrop, latestFirst, placeOnFarm } from '@/domain/farms/crops'
+import { sortByName } from '@/domain/names'
+import { totalsOf, type Totals } from '@/domain/reports/totals'
+import type { Link } from '@/domain/schema/entries'
+import type { CropCycle, Farm } from '@/domain/schema/farms'
+import { readCropTotals } from '@/services/reports/totals'
+
+interface CropResult {
+  cycle: CropCycle
+  totals: Totals
+}
+
+async function withResults(db: Reader, cycles: readonly CropCycle[]): Promise<CropResult[]> {
+  const totals = await readCropTotals(
+    db,
+    cycles.map(({ id }) => id),
+  )
+  return cycles.map((cycle) => ({ cycle, totals: totals.get(cycle.id) ?? totalsOf([]) }))
+}
+
+export interface FarmSummary {
+  farm: Farm
+  /** Null for a farm with no crop, and for an archived one. */
+  current: CropResult | null
+}
+
+/** By name, with the archived farms last. */
+export async function readFarms(db: Reader): Promise<FarmSummary[]> {
+  const [farms, cycles] = await Promise.all([db.list('farms'), db.list('cropCycles')])
+  const byName = sortByName(farms, ({ name }) => name)
+  const worked = byName.filter(({ archived }) => !archived)
+  const results = await withResults(
+    db,
+    worked.flatMap(({ id }) => currentCrop(cycles, id) ?? []),
+  )
+  return [...worked, ...byName.filter(({ archived }) => archived)].map((farm) => ({
+    farm,
+    current: results.find(({ cycle }) => cycle.farmId === farm.id) ?? null,
+  }))
+}
+
+export interface FarmPage {
+  farm: Farm
+  /** The latest `most` cycles. */
+  crops: CropResult[]
+  hasEarlier: boolean
+  /** Where a new entry starts: on the farm and its current crop. */
+  link: Link
+}
+
+export async function readFarmPage(db: Reader, id: string, most: number): Promise<FarmPage | null> {
+  const [farm, cycles] = await Promise.all([readFarm(db, id), db.list('cropCycles')])
+  if (!farm) return null
+  const own = latestFirst(cycles.filter(({ farmId }) => farmId === id))
+  return {
+    farm,
+    crops: await withResults(db, own.slice(0, most)),
+    hasEarlier: own.length > most,
+    link: placeLink(placeOnFarm(own, id)),
+  }
+}
+
+export function readFarm(db: Reader, id: string): Promise<Farm | null> {
+  return db.get('farms', id)
+}
+
+export function saveFarm(book: Book, farm: Farm): Promise<Receipt> {
+  return book.commit([save('farms', farm)])
+}
+
+export function setFarmArchived(book: Book, id: string, archived: boolean): Promise<Receipt> {
+  return book.commit(async (db) => {
+    const farm = await readFarm(db, id)
+    return farm ? [save('farms', { ...farm, archived })] : []
+  })
+}
+
+export interface CropStart {
+  farm: Farm
+  /** Null for a new one. */
+  cycle: CropCycle | null
+  earlierNames: string[]
+}
+
+export async function readCropStart(db: Reader, of: { id: string } | { farmId: string }): Promise<CropStart | null> {
+  const [farms, cycles] = await Promise.all([db.list('farms'), db.list('cropCycles')])
+  const cycle = 'id' in of ? (cycles.find(({ id }) => id === of.id) ?? null) : null
+  const farmId = 'farmId' in of ? of.farmId : cycle?.farmId
+  const farm = farms.find(({ id }) => id === farmId)
+  return farm ? { farm, cycle, earlierNames: cropNames(cycles) } : null
+}
+
+/**
+ * A new crop is where the next entry starts; one that is already over leaves that to its farm's current crop.
+ * A saved one stays on its farm, as its entries and days do.
+ */
+export function saveCrop(book: Book, cycle: CropCycle): Promise<Receipt> {
+  return book.commit(async (db) => {
+    const stored = await db.get('cropCycles', cycle.id)
+    if (stored) return [save('cropCycles', { ...cycle, farmId: stored.farmId })]
+    const isOver = cycle.status === 'harvested' || cycle.status === 'closed'
+    const rivals = isOver ? await db.list('cropCycles') : []
+    const lastLink = placeLink(placeOnFarm([...rivals, cycle], cycle.farmId))
+    return [save('cropCycles', cycle), prefer({ lastLink })]
+  })
+}

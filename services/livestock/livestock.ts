@@ -1,0 +1,92 @@
+import type { Book } from '@/db/engine/book'
+import { prefer, save, type Change, type Receipt } from '@/db/engine/changes'
+import type { Reader } from '@/db/engine/reader'
+import { hasTradeEntry, selectAnimalEntries } from '@/db/queries/livestock/animalEntries'
+import { tallyEntries } from '@/db/queries/tallies'
+import { animalLink } from '@/domain/entries/links'
+import {
+  afterDeparture,
+  departureProblems,
+  herdOf,
+  tradeEntry,
+  type Departure,
+  type Herd,
+  type Trade,
+} from '@/domain/livestock/herd'
+import { livestockResult, type LivestockResult } from '@/domain/livestock/livestockResult'
+import type { Period } from '@/domain/periods'
+import type { Totals } from '@/domain/reports/totals'
+import type { Animal } from '@/domain/schema/livestock'
+import type { Problems } from '@/domain/schema/parser'
+import { readLivestockTotals } from '@/services/reports/totals'
+
+export async function readHerd(db: Reader, period: Period): Promise<Herd & { totals: Totals }> {
+  const [animals, totals] = await Promise.all([db.list('animals'), readLivestockTotals(db, period)])
+  return { ...herdOf(animals), totals: totals.all }
+}
+
+export async function readLivestockResult(db: Reader, period: Period): Promise<LivestockResult> {
+  return livestockResult(await tallyEntries(db, { period, scope: 'livestock' }, ['species', 'category']))
+}
+
+export function readAnimal(db: Reader, id: string): Promise<Animal | null> {
+  return db.get('animals', id)
+}
+
+export interface AnimalStart {
+  animal: Animal
+  purchaseRecorded: boolean
+  saleRecorded: boolean
+}
+
+export async function readAnimalStart(db: Reader, id: string): Promise<AnimalStart | null> {
+  const [animal, purchaseRecorded, saleRecorded] = await Promise.all([
+    readAnimal(db, id),
+    hasTradeEntry(db, id, 'animalPurchase'),
+    hasTradeEntry(db, id, 'animalSale'),
+  ])
+  return animal && { animal, purchaseRecorded, saleRecorded }
+}
+
+/** All that names an animal names its species too, and has to change with it. */
+async function followSpecies(db: Reader, animal: Animal): Promise<Change[]> {
+  const [entries, { lastLink }] = await Promise.all([selectAnimalEntries(db, animal.id), db.preferences()])
+  const changes = entries.map((entry) => save('transactions', { ...entry, species: animal.species }))
+  return lastLink?.animalId === animal.id ? [...changes, prefer({ lastLink: animalLink(animal) })] : changes
+}
+
+/** With `purchase`, the price becomes an expense too, unless the animal has such an entry already. */
+export function saveAnimal(book: Book, animal: Animal, purchase: Trade | null): Promise<Receipt> {
+  return book.commit(async (db) => {
+    const stored = await readAnimal(db, animal.id)
+    const changes = stored && stored.species !== animal.species ? await followSpecies(db, animal) : []
+    changes.push(save('animals', animal))
+    if (!stored && animal.status === 'active') changes.push(prefer({ lastLink: animalLink(animal) }))
+    if (purchase && animal.purchasePaise !== null && !(await hasTradeEntry(db, animal.id, 'animalPurchase'))) {
+      changes.push(save('transactions', tradeEntry(animal, 'expense', animal.purchasePaise, purchase)))
+    }
+    return changes
+  })
+}
+
+type DepartureRefusal = { problems: Problems<Departure> } | { alreadyGone: true }
+
+/** The animal's row, the part that left a group and the sale are saved together, and undone together. */
+export async function recordDeparture(book: Book, departure: Departure): Promise<{ undo: Receipt } | DepartureRefusal> {
+  let refusal: DepartureRefusal | undefined
+  const undo = await book.commit(async (db) => {
+    const [animal, part] = await Promise.all([readAnimal(db, departure.animalId), readAnimal(db, departure.partId)])
+    if (animal?.status !== 'active' || part) {
+      refusal = { alreadyGone: true }
+      return []
+    }
+    const problems = departureProblems(animal, departure)
+    if (problems) {
+      refusal = { problems }
+      return []
+    }
+    const { animals, sale } = afterDeparture(animal, departure)
+    return [...animals.map((row) => save('animals', row)), ...(sale ? [save('transactions', sale)] : [])]
+  })
+  return refusal ?? { undo }
+}

@@ -1,0 +1,26 @@
+import type { Reader } from '@/db/engine/reader'
+import type { WorkerAccount } from '@/domain/accounts/accounts'
+import type { Day } from '@/domain/days'
+import { sortByName } from '@/domain/names'
+import type { Worker } from '@/domain/schema/workers'
+import { readAccounts } from '@/services/accounts/accounts'
+
+export interface Roster {
+  /** By name. */
+  accounts: readonly WorkerAccount[]
+  /** In the order added, which is what numbers namesakes. */
+  everyone: readonly Worker[]
+}
+
+/** Kept between payments, since comparing hundreds of names is slow on a phone. */
+function readIdsByName(db: Reader): Promise<string[]> {
+  return db.remember({ name: 'workersByName', subjects: ['workers'] }, async () =>
+    sortByName(await db.list('workers'), ({ name }) => name).map(({ id }) => id),
+  )
+}
+
+export async function readRoster(db: Reader, today: Day): Promise<Roster> {
+  const [accounts, everyone, ids] = await Promise.all([readAccounts(db, today), db.list('workers'), readIdsByName(db)])
+  const byId = new Map(accounts.map((account) => [account.worker.id, account]))
+  return { accounts: ids.flatMap((id) => byId.get(id) ?? []), everyone }
+}

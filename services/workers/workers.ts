@@ -1,0 +1,72 @@
+import type { Book } from '@/db/engine/book'
+import { remove, save, type Change, type Receipt } from '@/db/engine/changes'
+import type { Reader } from '@/db/engine/reader'
+import { tallyWorkerMoney } from '@/db/queries/tallies'
+import { countHistory, selectAttendanceIds, tallyAttendanceByDate } from '@/db/queries/workers/history'
+import { FIRST_DAY, type Day } from '@/domain/days'
+import type { Worker } from '@/domain/schema/workers'
+import { canDelete, isKindLocked, type WorkerFile } from '@/domain/workers/workerEdits'
+import type { TypedWorker } from '@/domain/workers/workerForm'
+import type { Directory } from '@/i18n/labels'
+import { readDirectory } from '@/services/directory'
+
+export function readWorkers(db: Reader): Promise<readonly Worker[]> {
+  return db.list('workers')
+}
+
+export async function readWorkerFile(db: Reader, workerId: string, today: Day): Promise<WorkerFile | null> {
+  const [worker, days, money, history] = await Promise.all([
+    db.get('workers', workerId),
+    tallyAttendanceByDate(db, workerId, today),
+    tallyWorkerMoney(db, { workerId, period: { from: FIRST_DAY, to: today } }),
+    countHistory(db, workerId),
+  ])
+  return worker && { worker, tallies: { days, money }, history }
+}
+
+export interface WorkerFormFacts {
+  /** Null for a new worker. */
+  file: WorkerFile | null
+  everyone: readonly Worker[]
+  directory: Directory
+}
+
+/** Null when the worker is no longer there. */
+export async function readWorkerForm(db: Reader, id: string | null, today: Day): Promise<WorkerFormFacts | null> {
+  const [file, everyone, directory] = await Promise.all([
+    id === null ? null : readWorkerFile(db, id, today),
+    db.list('workers'),
+    readDirectory(db),
+  ])
+  return id !== null && !file ? null : { file, everyone, directory }
+}
+
+export function addWorker(book: Book, { worker, opening }: TypedWorker): Promise<Receipt> {
+  return book.commit([save('workers', worker), ...(opening ? [save('workerAdjustments', opening)] : [])])
+}
+
+async function removeAttendance(db: Reader, workerId: string): Promise<Change[]> {
+  return (await selectAttendanceIds(db, workerId)).map((id) => remove('attendance', id))
+}
+
+/** `change` gets the worker as stored at the moment of writing, so a form left open overwrites no rate. */
+export function changeWorker(book: Book, id: string, change: (stored: Worker) => Worker, today: Day): Promise<Receipt> {
+  return book.commit(async (db) => {
+    const stored = await db.get('workers', id)
+    if (!stored) throw new Error('The worker is gone')
+    const changed = change(stored)
+    if (changed.kind === stored.kind) return [save('workers', changed)]
+    if (isKindLocked(stored, await countHistory(db, id), today))
+      throw new Error('A worker with history keeps their kind')
+    // Only absences are left, which the attendance sheet wrote by itself.
+    return [save('workers', changed), ...(await removeAttendance(db, id))]
+  })
+}
+
+/** Takes the worker's attendance too. */
+export function deleteWorker(book: Book, id: string): Promise<Receipt> {
+  return book.commit(async (db) => {
+    if (!canDelete(await countHistory(db, id))) throw new Error('A worker with payments or adjustments stays')
+    return [remove('workers', id), ...(await removeAttendance(db, id))]
+  })
+}

@@ -1,0 +1,75 @@
+import fc from 'fast-check'
+
+import { CATEGORIES, categoriesFor, ENTRY_KINDS } from '@/domain/choices'
+import { refit, underDays, valuesOf } from '@/domain/entries/entries'
+import { animalLink, nextLink, NO_LINK, placeLink, speciesLink } from '@/domain/entries/links'
+import { paise } from '@/domain/money'
+import { SCHEMA } from '@/domain/schema/tables'
+import { aCrop, aFarm, anAnimal, anEntry, TODAY } from '@/tests/support/records'
+
+const SEEDED = { seed: 7 }
+const farm = aFarm()
+const crop = aCrop({ farmId: farm.id })
+const cow = anAnimal()
+const cropLink = placeLink({ farmId: farm.id, cropCycleId: crop.id })
+
+test('a change of kind or link drops only a category that no longer fits', () => {
+  const links = fc.constantFrom(NO_LINK, cropLink, speciesLink('goat'), animalLink(cow))
+  fc.assert(
+    fc.property(fc.constantFrom(...CATEGORIES), fc.constantFrom(...ENTRY_KINDS), links, (category, kind, link) => {
+      const values = valuesOf(anEntry({ category, note: 'Shop', quantity: 2, unit: 'bag' }))
+      const fits = categoriesFor(link.scope, kind).includes(category)
+      expect(refit(values, { kind, ...link })).toEqual({ ...values, kind, ...link, category: fits ? category : null })
+    }),
+    SEEDED,
+  )
+})
+
+test('an entry that is opened and saved untouched stays the same', () => {
+  const amounts = fc.integer({ min: 1, max: 1e9 })
+  fc.assert(
+    fc.property(amounts, fc.option(amounts), (amount, thousandths) => {
+      const entry = anEntry({ amountPaise: paise(amount), quantity: thousandths && thousandths / 1000 })
+      expect(SCHEMA.transactions.parse(valuesOf(entry), { from: 'form', today: TODAY })).toEqual({
+        ok: true,
+        record: entry,
+      })
+    }),
+    SEEDED,
+  )
+})
+
+test.each`
+  what                         | link               | change                                       | inUse
+  ${'a crop'}                  | ${cropLink}        | ${{}}                                        | ${true}
+  ${'an animal'}               | ${animalLink(cow)} | ${{}}                                        | ${true}
+  ${'an archived farm'}        | ${cropLink}        | ${{ farms: [{ ...farm, archived: true }] }}  | ${false}
+  ${'a deleted crop'}          | ${cropLink}        | ${{ cropCycles: [] }}                        | ${false}
+  ${'a sold animal'}           | ${animalLink(cow)} | ${{ animals: [{ ...cow, status: 'sold' }] }} | ${false}
+  ${'a dead animal'}           | ${animalLink(cow)} | ${{ animals: [{ ...cow, status: 'dead' }] }} | ${false}
+  ${'a cow that became a pig'} | ${animalLink(cow)} | ${{ animals: [{ ...cow, species: 'pig' }] }} | ${false}
+`('a link to $what is in use: $inUse', ({ link, change, inUse }) => {
+  expect(nextLink(link, { farms: [farm], cropCycles: [crop], animals: [cow], ...change })).toEqual(
+    inUse ? link : NO_LINK,
+  )
+})
+
+test.each`
+  other                                  | takesOver
+  ${{ season: 'rabi', year: 2025 }}      | ${true}
+  ${{ season: 'kharif', year: 2025 }}    | ${true}
+  ${{ season: 'perennial', year: 2020 }} | ${true}
+  ${{ season: 'rabi', year: 2024 }}      | ${false}
+`(
+  'an open crop of $other.season $other.year takes over from a closed Kharif 2025: $takesOver',
+  ({ other, takesOver }) => {
+    const open = aCrop({ farmId: farm.id, ...other })
+    const records = { farms: [farm], cropCycles: [{ ...crop, status: 'closed' }, open], animals: [] }
+    expect(nextLink(cropLink, records)).toEqual(placeLink({ farmId: farm.id, cropCycleId: takesOver ? open.id : null }))
+  },
+)
+
+test('each day has one heading', () => {
+  const [a, b, c] = [anEntry(), anEntry(), anEntry({ date: '2025-07-01' })]
+  expect(underDays([a, b, c])).toEqual([TODAY, a, b, '2025-07-01', c])
+})

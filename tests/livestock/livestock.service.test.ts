@@ -1,0 +1,111 @@
+import { animalLink, speciesLink } from '@/domain/entries/links'
+import { ALL_TIME, monthAround } from '@/domain/periods'
+import { deleteUnused } from '@/services/deleteUnused'
+import { readHerd, readLivestockResult, recordDeparture, saveAnimal } from '@/services/livestock/livestock'
+import { openTestBook } from '@/tests/support/book'
+import { aDeparture } from '@/tests/support/departure'
+import { anAnimal, anEntry, rupees, TODAY } from '@/tests/support/records'
+
+const flock = anAnimal({ id: 'flock', species: 'poultry', name: 'Hens', count: 50 })
+const feed = anEntry({ ...animalLink(flock), category: 'feed' })
+const records = { animals: [flock], transactions: [feed] }
+const purchase = (id) => ({ id, date: TODAY, createdAt: `${TODAY}T06:00:00.000Z` })
+const lastLink = async (book) => (await book.read((db) => db.preferences())).lastLink
+
+test('of 50 hens 3 die and 10 are sold: 37 keep the past entries, and the sold part takes the sale', async () => {
+  const { book, disk } = await openTestBook(records)
+  const sale = aDeparture({ count: 10, salePaise: rupees(4500) })
+
+  await recordDeparture(book, aDeparture({ status: 'dead', count: 3 }))
+  await recordDeparture(book, sale)
+
+  const herd = await book.read((db) => readHerd(db, ALL_TIME))
+  expect(herd.kept).toEqual([{ species: 'poultry', heads: 37, animals: [{ ...flock, count: 37 }] }])
+  expect(herd.gone.map(({ status, count }) => `${count} ${status}`)).toEqual(['10 sold', '3 dead'])
+  expect(herd.totals.netPaise).toBe(rupees(4000))
+  expect(await disk.rows('transactions')).toMatchObject([
+    { animalId: sale.partId, category: 'animalSale', quantity: 10, amountPaise: rupees(4500) },
+    feed,
+  ])
+})
+
+test('one undo takes back the split and its sale', async () => {
+  const { book, disk } = await openTestBook(records)
+  const before = await disk.dump()
+
+  const outcome = await recordDeparture(book, aDeparture({ count: 10, salePaise: rupees(4500) }))
+
+  expect('undo' in outcome && (await book.undo(outcome.undo))).toBe(true)
+  expect(await disk.dump()).toEqual(before)
+})
+
+test.each([10, 50])('the same sale of %i, saved twice, counts once', async (count) => {
+  const { book, disk } = await openTestBook(records)
+  const sale = aDeparture({ count, salePaise: rupees(4500) })
+  await recordDeparture(book, sale)
+  const once = await disk.dump()
+
+  expect(await recordDeparture(book, sale)).toEqual({ alreadyGone: true })
+  expect(await disk.dump()).toEqual(once)
+})
+
+test('when the sale cannot be written, the flock stays whole', async () => {
+  const { book, disk } = await openTestBook(records)
+  const before = await disk.dump()
+  disk.failWhen((sql) => sql.includes('INSERT INTO transactions'))
+
+  await expect(recordDeparture(book, aDeparture({ count: 10, salePaise: rupees(4500) }))).rejects.toThrow()
+  expect(await disk.dump()).toEqual(before)
+})
+
+test('a purchase price counts only once it is recorded, and is never recorded twice', async () => {
+  const { book } = await openTestBook()
+  const cow = anAnimal({ purchasePaise: rupees(55_000) })
+  const expense = async () => (await book.read((db) => readLivestockResult(db, ALL_TIME))).all.totals.expensePaise
+
+  await saveAnimal(book, cow, null)
+  expect(await expense()).toBe(0)
+
+  await saveAnimal(book, cow, purchase('first'))
+  await saveAnimal(book, { ...cow, purchasePaise: rupees(60_000) }, purchase('second'))
+  expect(await expense()).toBe(rupees(55_000))
+})
+
+test('a corrected species takes the entries and the last link along', async () => {
+  const { book, disk } = await openTestBook(records)
+  const cow = anAnimal({ purchasePaise: rupees(55_000) })
+  await saveAnimal(book, cow, purchase('bought'))
+  expect(await lastLink(book)).toEqual(animalLink(cow))
+
+  await saveAnimal(book, { ...cow, species: 'buffalo' }, null)
+
+  expect(await disk.rows('transactions')).toMatchObject([{ animalId: cow.id, species: 'buffalo' }, feed])
+  expect(await lastLink(book)).toMatchObject({ animalId: cow.id, species: 'buffalo' })
+})
+
+test('profit and loss takes the livestock entries of its period, with or without an animal', async () => {
+  const { book } = await openTestBook({
+    animals: [{ ...flock, status: 'sold' }],
+    transactions: [
+      { ...feed, date: '2025-07-01' },
+      anEntry({ ...speciesLink('cow'), kind: 'income', category: 'milk', amountPaise: rupees(900) }),
+      anEntry({ ...speciesLink('cow'), category: 'vet', date: '2025-06-30' }),
+      anEntry({ category: 'other' }),
+    ],
+  })
+
+  const { all, bySpecies } = await book.read((db) => readLivestockResult(db, monthAround(TODAY)))
+
+  expect(all.totals.netPaise).toBe(rupees(400))
+  expect(bySpecies).toMatchObject([
+    { species: 'cow', lines: [{ category: 'milk', amountPaise: rupees(900) }] },
+    { species: 'poultry', lines: [{ category: 'feed', amountPaise: rupees(500) }] },
+  ])
+})
+
+test('an animal that an entry names is not deleted', async () => {
+  const { book, disk } = await openTestBook(records)
+
+  expect(await deleteUnused(book, 'animals', flock.id)).toBeNull()
+  expect(await disk.rows('animals')).toEqual([flock])
+})
