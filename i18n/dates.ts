@@ -30,8 +30,13 @@ export const narrowDayLabel = (t: Translate, day: Day): string => `${dayOfMonth(
 /** 10 Jul 2025 */
 export const dayLabel = (t: Translate, day: Day): string => `${shortDayLabel(t, day)} ${yearOf(day)}`
 
-/** Today, Yesterday, or 8 Jul 2025 */
+/** Marks a record that is dated after today, which only a wrong clock can cause. Empty for any other. */
+export const afterTodayLabel = (t: Translate, day: Day, today: Day): string =>
+  day > today ? t('common.afterToday') : ''
+
+/** A record's date: Today, Yesterday, 8 Jul 2025, or 11 Jul 2025 · After today */
 export function nearDayLabel(t: Translate, day: Day, today: Day): string {
+  if (day > today) return `${dayLabel(t, day)} · ${afterTodayLabel(t, day, today)}`
   if (day === today) return t('common.today')
   return day === addDays(today, -1) ? t('common.yesterday') : dayLabel(t, day)
 }

@@ -15,6 +15,7 @@ import { useTranslate } from '@/hooks/useLanguage'
 import { monthLabel } from '@/i18n/dates'
 import { setLivestockPeriod } from '@/store/livestockPeriod'
 import { useToday } from '@/store/today'
+import { showAllWorkers } from '@/store/workerList'
 
 interface TileProps extends Look {
   label: string
@@ -61,7 +62,10 @@ export const HomeTiles = memo(function HomeTiles(figures: Dues & { livestockNetP
         amount={owedPaise}
         ink={STANDING_TONES[standingOf(owedPaise)]}
         caption={t('home.advances', { amount: formatMoneyShort(advancesPaise) })}
-        onPress={() => navigation.navigate('Tabs', { screen: 'Workers' })}
+        onPress={() => {
+          showAllWorkers()
+          navigation.navigate('Tabs', { screen: 'Workers' })
+        }}
       />
       <Tile
         testID="home-livestock"

@@ -5,10 +5,10 @@ import { IconButton } from '@/components/controls/Button'
 import { DayPicker } from '@/components/controls/DayPicker'
 import { Field } from '@/components/forms/Field'
 import { space } from '@/constants/tokens'
-import type { Day } from '@/domain/days'
+import { LAST_DAY, type Day } from '@/domain/days'
 import type { FieldProps } from '@/hooks/useForm'
 import { useTranslate } from '@/hooks/useLanguage'
-import { nearDayLabel } from '@/i18n/dates'
+import { dayLabel, nearDayLabel } from '@/i18n/dates'
 import { useToday } from '@/store/today'
 
 interface DayFieldProps extends Omit<FieldProps<Day | null>, 'onChange'> {
@@ -23,7 +23,9 @@ interface DayFieldProps extends Omit<FieldProps<Day | null>, 'onChange'> {
 export function DayField({ label, value, onChange, onClear, latest, problem, hint }: DayFieldProps): ReactElement {
   const t = useTranslate()
   const today = useToday()
-  const shown = value ? nearDayLabel(t, value, today) : t('common.notSet')
+  // A day to come is nothing odd in a field that takes one, such as a worker's last day.
+  const isPlanned = value !== null && value > today && latest === LAST_DAY
+  const shown = !value ? t('common.notSet') : isPlanned ? dayLabel(t, value) : nearDayLabel(t, value, today)
   return (
     <Field problem={problem} hint={hint}>
       <View style={styles.row}>

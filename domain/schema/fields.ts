@@ -122,9 +122,11 @@ export const year: FieldRule<number> = (value, source) => {
 
 export const anyDay: FieldRule<Day> = (value) => (isDay(value) ? value : invalid(value, 'notADay'))
 
-/** A backup's days are not held against today, since the phone's clock may be the one that is wrong. */
+/** A saved record keeps its date, in a form or a backup, since the phone's clock may be the one that is wrong. */
 export const pastDay: FieldRule<Day> = (value, source) =>
-  source.from === 'form' && isDay(value) && value > source.today ? new Invalid('futureDay') : anyDay(value, source)
+  source.from === 'form' && isDay(value) && value > source.today && !source.savedDays?.includes(value)
+    ? new Invalid('futureDay')
+    : anyDay(value, source)
 
 export const moment: FieldRule<string> = (value) =>
   typeof value === 'string' && /^\d{4}-\d\d-\d\d[\d:.+TZ -]{0,30}$/.test(value) && !Number.isNaN(Date.parse(value))

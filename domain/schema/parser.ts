@@ -23,8 +23,11 @@ export type Problem =
 export type Problems<Row> = { [Field in keyof Row]?: Problem }
 export type Parsed<Row> = { ok: true; record: Row } | { ok: false; problems: Problems<Row> }
 
-/** A form gives numbers as typed text and may not date things after today. A backup gives stored values. */
-export type Source = { from: 'form'; today: Day } | { from: 'backup' }
+/**
+ * A form gives numbers as typed text, and may not date things after today, but for the `savedDays` that it opened with.
+ * A backup gives stored values.
+ */
+export type Source = { from: 'form'; today: Day; savedDays?: readonly Day[] } | { from: 'backup' }
 
 /** A record while it is being typed: numbers are text, and a choice may not be made yet. */
 export type FormValues<Row> = {

@@ -31,6 +31,7 @@ export const general = {
     category: 'Category',
     optional: '{{label}} (optional)',
     today: 'Today',
+    afterToday: 'After today',
     yesterday: 'Yesterday',
     net: 'Net',
     netEitherWay: 'Net',

@@ -33,6 +33,7 @@ export const general: typeof english = {
     category: 'किस चीज़ का',
     optional: '{{label}} (चाहें तो)',
     today: 'आज',
+    afterToday: 'आज के बाद की तारीख',
     yesterday: 'बीता कल',
     net: 'बचत',
     netEitherWay: 'खर्च काटकर',

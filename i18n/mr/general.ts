@@ -33,6 +33,7 @@ export const general: typeof english = {
     category: 'कशाचे',
     optional: '{{label}} (हवे असल्यास)',
     today: 'आज',
+    afterToday: 'आजच्या पुढची तारीख',
     yesterday: 'काल',
     net: 'शिल्लक',
     netEitherWay: 'खर्च वजा जाता',
