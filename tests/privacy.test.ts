@@ -51,14 +51,16 @@ async function permissionsOf(buildType: string) {
   return { granted: [...granted], removed: [...removed] }
 }
 
-test('a release build asks for no permission at all', async () => {
+test('a release build has no network, storage or media permission', async () => {
   const { granted, removed } = await permissionsOf('release')
 
-  expect(granted).toEqual([])
+  // Android grants this one unasked. From Android 14, expo-screen-capture fails at launch without it.
+  expect(granted).toEqual(['DETECT_SCREEN_CAPTURE'])
   // Libraries that only Gradle fetches cannot bring these back either.
   expect(removed).toEqual(
     expect.arrayContaining(['INTERNET', 'READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE', 'SYSTEM_ALERT_WINDOW']),
   )
+  expect(removed).toContain('READ_MEDIA_IMAGES')
 })
 
 test.each(['debug', 'debugOptimized'])('a %s build can reach the bundler', async (buildType) => {
