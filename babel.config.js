@@ -1,5 +1,2 @@
-module.exports = (api) => ({
-  presets: ['expo/internal/babel-preset'],
-  // Jest's mocks need the whole packages.
-  plugins: api.env('test') ? [] : ['./metro/narrowIndexes'],
-})
+// Metro finds this preset by itself. Jest's Android preset needs it named.
+module.exports = { presets: ['expo/internal/babel-preset'] }

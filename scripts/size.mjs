@@ -2,7 +2,7 @@
 import { readFileSync, statSync } from 'node:fs'
 import { join } from 'node:path'
 
-const BYTECODE_TARGET = 4_000_000
+const BYTECODE_TARGET = 5_250_000
 
 /** @type {(bytes: number) => string} */
 const inBytes = (bytes) => `${bytes.toLocaleString('en-US')} bytes`

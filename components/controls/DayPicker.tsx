@@ -1,6 +1,6 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker'
 import { useState, type ReactElement } from 'react'
-import { AppState, Keyboard, Platform } from 'react-native'
+import { AppState, Keyboard, Platform, type NativeEventSubscription } from 'react-native'
 
 import { Button } from '@/components/controls/Button'
 import type { DayPickerProps } from '@/components/controls/dayPickerProps'
@@ -35,25 +35,33 @@ function IosCalendar({ close, ...picker }: DayPickerProps & { close: (day: Day |
   )
 }
 
+let waitingForReturn: NativeEventSubscription | undefined
+
+/**
+ * Android's calendar is a window of its own, which would stay on top of the lock. It is closed when the app comes back,
+ * because closing it while the app is stopped throws, and after that no calendar opens until a restart.
+ */
+function closeCalendarOnReturn(): void {
+  waitingForReturn?.remove()
+  waitingForReturn = AppState.addEventListener('change', (state) => {
+    if (state !== 'active') return
+    waitingForReturn?.remove()
+    DateTimePickerAndroid.dismiss('date').catch(() => false)
+  })
+}
+
 export function DayPicker(picker: DayPickerProps): ReactElement {
   const t = useTranslate()
 
   async function open(): Promise<void> {
     if (Platform.OS === 'android') {
       Keyboard.dismiss()
-      // The calendar is a window of its own, which would stay on top of the lock.
-      const leaving = AppState.addEventListener('change', () =>
-        DateTimePickerAndroid.dismiss('date').catch(() => false),
-      )
+      closeCalendarOnReturn()
       DateTimePickerAndroid.open({
         ...calendarOf(picker),
         positiveButton: { label: t('common.ok') },
         negativeButton: { label: t('common.cancel') },
-        onDismiss: () => leaving.remove(),
-        onValueChange: (_, moment) => {
-          leaving.remove()
-          picker.onPick(dayAt(moment))
-        },
+        onValueChange: (_, moment) => picker.onPick(dayAt(moment)),
       })
       return
     }

@@ -1,33 +1,20 @@
-import { DateTimePickerAndroid } from '@react-native-community/datetimepicker'
 import { act } from '@testing-library/react-native'
-import { AppState, BackHandler, Platform } from 'react-native'
+import { BackHandler } from 'react-native'
 
 import { confirm } from '@/components/overlays/ask'
 import { showToast } from '@/store/toasts'
-import { control, openApp, screen, see, tap, type, wait } from '@/tests/support/app'
+import { control, moveAppTo, openApp, screen, see, tap, type, wait } from '@/tests/support/app'
 import { phone } from '@/tests/support/phone'
 import { aFarm, aWorker, tablesOf } from '@/tests/support/records'
 
 const MINUTE = 60_000
 const records = { farms: [aFarm()], workers: [aWorker()] }
 
-let appStateListeners: Set<(state: string) => void>
-
-beforeEach(() => {
-  appStateListeners = new Set()
-  jest.spyOn(AppState, 'addEventListener').mockImplementation((event, listener) => {
-    if (event === 'change') appStateListeners.add(listener)
-    return { remove: () => appStateListeners.delete(listener) }
-  })
-})
-
-const moveTo = (state) => act(async () => appStateListeners.forEach((listener) => listener(state)))
-
 /** The phone sleeps meanwhile, so only the wall clock moves. */
 async function leaveFor(ms) {
-  await moveTo('background')
+  await moveAppTo('background')
   jest.setSystemTime(Date.now() + ms)
-  await moveTo('active')
+  await moveAppTo('active')
 }
 
 async function enter(pin) {
@@ -119,9 +106,9 @@ test('five wrong tries lock entry for 60 seconds, which neither a restart nor th
 test('the app is covered while away, and locks after five minutes or when the clock went back', async () => {
   await openLocked()
   await enter('2580')
-  await moveTo('inactive')
+  await moveAppTo('inactive')
   expect(isOpen()).toBe(false)
-  await moveTo('active')
+  await moveAppTo('active')
   await leaveFor(5 * MINUTE - 1)
   expect(isOpen()).toBe(true)
 
@@ -149,14 +136,12 @@ test('a form, a dialog and a toast behind the lock are out of reach, and the for
   await enter('2580')
   await tap('Expense')
   await type('Amount', '4321')
-  const android = jest.replaceProperty(Platform, 'OS', 'android')
   await leaveFor(5 * MINUTE)
   await act(async () => {
     void confirm({ title: 'Pay Sunita?', label: 'Pay' })
     showToast({ text: 'Paid Sunita' })
   })
   await act(async () => void backListeners.some((listener) => listener()))
-  android.restore()
 
   expect(screen.queryByText(/Sunita|4,321/)).toBeNull()
   expect(screen.queryByText('Paid Sunita', { includeHiddenElements: true })).toBeNull()
@@ -165,19 +150,6 @@ test('a form, a dialog and a toast behind the lock are out of reach, and the for
   await see('Pay Sunita?')
   await tap('Cancel')
   expect(screen.getByDisplayValue('4321')).toBeOnTheScreen()
-})
-
-test('Android’s calendar closes when the app is left, since the lock could not cover it', async () => {
-  await openApp({ records })
-  await tap('Expense')
-  const android = jest.replaceProperty(Platform, 'OS', 'android')
-  jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation(() => {})
-  const dismiss = jest.spyOn(DateTimePickerAndroid, 'dismiss').mockResolvedValue(true)
-  await tap(/^Date: /)
-  expect(dismiss).not.toHaveBeenCalled()
-  await moveTo('background')
-  android.restore()
-  expect(dismiss).toHaveBeenCalledWith('date')
 })
 
 test('changing and removing the PIN need the present one, under the same limit of tries', async () => {

@@ -6,12 +6,12 @@ import { useLanguageStage } from '@/app/language'
 import { writeLanguageChoice } from '@/device/languageChoice'
 import { noonOf } from '@/domain/days'
 import type { Tables } from '@/domain/schema/tables'
-import { i18n } from '@/i18n/translator'
 import { useOverlays } from '@/store/overlays'
 import { clearToasts } from '@/store/toasts'
 import { currentDay } from '@/store/today'
 
 import { openTestBook } from './book'
+import { phone } from './phone'
 import { TODAY } from './records'
 
 export { screen, within }
@@ -85,11 +85,12 @@ export async function type(label: string, text: string) {
 /** Chooses a day in the calendar of the date field with this label. */
 export async function pickDay(label: string, day: string) {
   await tap(new RegExp(`^${label}: `))
-  act(() =>
-    screen.UNSAFE_getByProps({ display: 'spinner', themeVariant: 'light' }).props.onValueChange({}, noonOf(day)),
-  )
-  await tap(i18n.t('common.ok'))
+  act(() => phone.chooseInCalendar(day))
+  await wait()
 }
+
+/** Sends the app to the background, or brings it back. */
+export const moveAppTo = (appState: 'active' | 'background' | 'inactive') => act(async () => phone.moveAppTo(appState))
 
 export async function see(text: string | RegExp) {
   await waitFor(() => screen.getAllByText(text))

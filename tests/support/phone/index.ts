@@ -1,3 +1,4 @@
+import { chooseInCalendar, moveAppTo } from './activity'
 import { nameOf } from './fileSystem'
 import { CACHE, FOLDERS, state, type Fault, type FileSeen, type Slow } from './state'
 
@@ -38,7 +39,12 @@ export const phone = {
     state.holds.set(part, { released, release })
     return release
   },
+  moveAppTo,
+  chooseInCalendar,
 
+  get showsCalendar() {
+    return state.calendar !== null
+  },
   /** Files given to the share sheet. A PDF's `text` is the HTML that it was made from. */
   get shared() {
     return state.shared

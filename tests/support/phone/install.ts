@@ -1,5 +1,6 @@
-import { Linking, Share } from 'react-native'
+import { AppState, Linking, Share } from 'react-native'
 
+import * as mockActivity from './activity'
 import * as mockFileSystem from './fileSystem'
 import * as mockLibraries from './libraries'
 import { failIf, resetState, state } from './state'
@@ -13,9 +14,15 @@ jest.mock('expo-secure-store', () => mockLibraries.secureStore)
 jest.mock('expo-crypto', () => mockLibraries.crypto)
 jest.mock('expo-haptics', () => mockLibraries.haptics)
 jest.mock('@react-native-async-storage/async-storage', () => mockLibraries.asyncStorage)
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: mockActivity.dateTimePickerAndroid,
+}))
 
 beforeEach(() => {
   resetState()
+  jest.spyOn(AppState, 'addEventListener').mockImplementation(mockActivity.addAppStateListener)
   jest.spyOn(Share, 'share').mockImplementation(async ({ message = '' }) => {
     failIf('shareText')
     state.sharedTexts.push(message)

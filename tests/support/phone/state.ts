@@ -42,6 +42,11 @@ const fresh = () => ({
   haptics: [] as string[],
   secrets: new Map<string, string>(),
   storage: new Map<string, string>(),
+  appState: 'active',
+  appStateListeners: new Set<(appState: string) => void>(),
+  /** The options of the calendar on show. */
+  calendar: null,
+  isCalendarStuck: false,
   faults: new Set<Fault>(),
   holds: new Map<Slow, { released: Promise<void>; release: () => void }>(),
   busy: new Set<Slow>(),

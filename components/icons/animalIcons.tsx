@@ -1,6 +1,19 @@
+import type { LucideProps } from 'lucide-react-native'
+import type { ComponentType } from 'react'
+import Svg, { Path } from 'react-native-svg'
+
 // Lucide has no farm animals, so these are drawn in its manner: a grid of 24, a stroke of 2, round ends.
 
-const outline = (...strokes: string[]): string => strokes.join('')
+function outline(...strokes: string[]): ComponentType<LucideProps> {
+  const path = strokes.join('')
+  return function AnimalIcon({ color, size, ...rest }) {
+    return (
+      <Svg {...rest} width={size} height={size} viewBox="0 0 24 24">
+        <Path d={path} fill="none" stroke={color} strokeWidth={2} strokeLinecap="round" strokeLinejoin="round" />
+      </Svg>
+    )
+  }
+}
 
 export const Cow = outline(
   'M7 15V9a3 3 0 0 1 3-3h4a3 3 0 0 1 3 3v6',
