@@ -1,7 +1,7 @@
 import type { SqlValue } from '@/db/engine/driver'
 import type { Reader } from '@/db/engine/reader'
-import { BATCH_ROWS } from '@/db/engine/repository'
-import { BACKUP_VERSION } from '@/domain/backup/readBackup'
+import { BATCH_ROWS, orderColumn } from '@/db/engine/repository'
+import { BACKUP_VERSION } from '@/domain/backup/upgrade'
 import type { Language } from '@/domain/choices'
 import type { Moment } from '@/domain/days'
 import type { FieldTraits } from '@/domain/schema/parser'
@@ -35,12 +35,9 @@ function member(field: string, { stored }: FieldTraits): string {
   return `coalesce(',"${field}":' || ${value}, '')`
 }
 
-/** Attendance has no rowid, and goes by whole days. */
-const keyOf = (table: Table): string => (table === 'attendance' ? 'date' : 'rowid')
-
 /** Cuts a table into pages: the rows whose key is above `after`, up to `last`. */
 function pagesQuery(table: Table): string {
-  const key = keyOf(table)
+  const key = orderColumn(table)
   return `SELECT * FROM (
     WITH RECURSIVE pages (after, last) AS (
       SELECT NULL, 0 UNION ALL
@@ -54,7 +51,7 @@ function pagesQuery(table: Table): string {
 
 /** Some leading text, then the rows between two keys as JSON, one to a line. */
 function textQuery(table: Table): string {
-  const key = keyOf(table)
+  const key = orderColumn(table)
   const members = Object.entries<FieldTraits>(SCHEMA[table].rules).flatMap(([field, traits]) =>
     field === 'id' ? [] : member(field, traits),
   )

@@ -1,3 +1,4 @@
+import { buildDerived, dropDerived } from '@/db/derived/install'
 import type { Driver } from '@/db/engine/driver'
 import { saveRecords } from '@/db/engine/repository'
 import { TABLES, type Tables } from '@/domain/schema/tables'
@@ -8,6 +9,9 @@ export async function replaceAllRecords(
   tables: Tables,
   onSaved?: (rows: number) => void,
 ): Promise<void> {
+  // Counting once at the end is quicker than a trigger for each row.
+  await dropDerived(driver)
   await driver.exec(['drafts', ...[...TABLES].reverse()].map((table) => `DELETE FROM ${table};`).join(''))
   for (const table of TABLES) await saveRecords(driver, table, tables[table], onSaved)
+  await buildDerived(driver)
 }

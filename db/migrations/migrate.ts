@@ -1,10 +1,12 @@
+import { buildDerived, dropDerived, refreshDerived } from '@/db/derived/install'
 import { inTransaction, type Driver } from '@/db/engine/driver'
 import { DAY_COUNTS } from '@/db/migrations/001-dayCounts'
 import { PAYMENT_SUMS } from '@/db/migrations/001-paymentSums'
 import { RECORDS } from '@/db/migrations/001-records'
-
+import { MIGRATION_2 } from '@/db/migrations/002'
+import { runStep, type Step } from '@/db/migrations/steps'
 /** Append only: a database's `user_version` is how many of these it has been through. */
-const MIGRATIONS: readonly string[] = [RECORDS + DAY_COUNTS + PAYMENT_SUMS]
+const MIGRATIONS: readonly (readonly Step[])[] = [[RECORDS, DAY_COUNTS, PAYMENT_SUMS], MIGRATION_2]
 
 /** The database was written by a later version of the app, and is left untouched. */
 export class NewerDatabaseError extends Error {}
@@ -19,6 +21,24 @@ const CONNECTION = `
   PRAGMA temp_store = MEMORY;
   PRAGMA cache_size = -65536;`
 
+/** Runs every migration after `version` in one transaction, so a kill leaves the old version or the newest. */
+async function upgrade(driver: Driver, version: number): Promise<void> {
+  // Rebuilding drops tables that others refer to, and SQLite ignores this pragma inside a transaction.
+  await driver.exec('PRAGMA foreign_keys = OFF')
+  try {
+    await inTransaction(driver, async () => {
+      await dropDerived(driver)
+      for (const step of MIGRATIONS.slice(version).flat()) await runStep(driver, step)
+      const [broken] = await driver.all<{ table: string }>('SELECT * FROM pragma_foreign_key_check LIMIT 1')
+      if (broken) throw new Error(`A migration broke a reference in ${broken.table}`)
+      await buildDerived(driver)
+      await driver.exec(`PRAGMA user_version = ${MIGRATIONS.length}`)
+    })
+  } finally {
+    await driver.exec('PRAGMA foreign_keys = ON')
+  }
+}
+
 /** Sets up a connection and brings its database up to date. */
 export async function migrate(driver: Driver): Promise<void> {
   const [row] = await driver.all<{ user_version: number }>('PRAGMA user_version')
@@ -26,7 +46,5 @@ export async function migrate(driver: Driver): Promise<void> {
   if (version > MIGRATIONS.length) throw new NewerDatabaseError(`Database version ${version}`)
 
   await driver.exec(CONNECTION)
-  for (const [index, sql] of MIGRATIONS.entries()) {
-    if (index >= version) await inTransaction(driver, () => driver.exec(`${sql} PRAGMA user_version = ${index + 1};`))
-  }
+  await (version < MIGRATIONS.length ? upgrade(driver, version) : refreshDerived(driver))
 }

@@ -43,7 +43,7 @@ export function tallyAttendance<Split extends 'categoryId' | 'farmId' | 'cropCyc
     db,
     asNamed([...splits, ...ATTENDANCE_TALLY]),
     `SELECT ${columns} workerId, rateEnd AS date, status, ratePaise, count(*) AS count
-     FROM workedDays ${where} GROUP BY ${groups} workerId, rateEnd, status, ratePaise`,
+     FROM derived_workedAttendance ${where} GROUP BY ${groups} workerId, rateEnd, status, ratePaise`,
     values,
   )
 }
@@ -58,15 +58,15 @@ export function tallyAllAttendanceThrough(
   return selectAsJson(
     db,
     asNamed(ATTENDANCE_TALLY),
-    `SELECT workerId, rateEnd AS date, status, nullif(ownPaise, 0) AS ratePaise, count FROM dayCounts ${where}
+    `SELECT workerId, rateEnd AS date, status, nullif(ownPaise, 0) AS ratePaise, count FROM derived_attendanceCounts ${where}
      UNION ALL
-     SELECT workerId, rateEnd, status, ratePaise, -count(*) FROM workedDays
+     SELECT workerId, rateEnd, status, ratePaise, -count(*) FROM derived_workedAttendance
      ${where} AND date > ? GROUP BY +workerId, rateEnd, status, ratePaise`,
     [...values, ...values, day],
   )
 }
 
-/** Everyone's money through `day`, or some workers': the running sums of payments less later ones, and adjustments. */
+/** Everyone's money through `day`, or some workers': payments, and adjustments by kind. */
 export function tallyAllMoneyThrough(
   db: Reader,
   day: Day,
@@ -76,12 +76,11 @@ export function tallyAllMoneyThrough(
   return selectAsJson(
     db,
     asNamed(['workerId', 'kind', 'amountPaise']),
-    `SELECT workerId, 'payment' AS kind, amountPaise FROM paymentSums ${where}
-     UNION ALL
-     SELECT workerId, 'payment', -sum(amountPaise) FROM workerPayments ${where} AND date > ? GROUP BY +workerId
+    `SELECT workerId, 'payment' AS kind, sum(amountPaise) AS amountPaise
+     FROM workerPayments INDEXED BY paymentsByWorker ${where} AND +date <= ? GROUP BY workerId
      UNION ALL
      SELECT workerId, kind, sum(amountPaise) FROM workerAdjustments ${where} AND +date <= ? GROUP BY workerId, kind`,
-    [...values, ...values, day, ...values, day],
+    [...values, day, ...values, day],
   )
 }
 

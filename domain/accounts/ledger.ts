@@ -9,7 +9,14 @@ import type { Attendance } from '@/domain/schema/attendance'
 import type { Worker, WorkerAdjustment, WorkerPayment } from '@/domain/schema/workers'
 import { labourByWork, type WorkTotal } from '@/domain/work/labour'
 import { isAway } from '@/domain/workers/rates'
-import { attendancePay, currentRate, rateOn, rateSpans, salaryThrough, type RateSpan } from '@/domain/workers/wages'
+import {
+  attendancePay,
+  attendanceWage,
+  currentRate,
+  rateSpans,
+  salaryThrough,
+  type RateSpan,
+} from '@/domain/workers/wages'
 
 /** What a line stands for. A salary line with a rate of 0 is time away. */
 type LineSource =
@@ -115,7 +122,7 @@ function fixedPayMovements(facts: LedgerFacts, period: Period): DatedMovement[] 
 }
 
 function attendanceMovement(worker: Worker, day: Attendance): DatedMovement {
-  const ratePaise = day.ratePaise ?? rateOn(worker, day.date)
+  const ratePaise = attendanceWage(worker, day)
   const amountPaise = attendancePay(worker, day)
   return { type: 'day', kind: 'work', key: `day:${day.id}`, date: day.date, day, ratePaise, amountPaise }
 }

@@ -1,5 +1,5 @@
 import type { Day } from '@/domain/days'
-import { TABLES, type Table, type Tables } from '@/domain/schema/tables'
+import { SCHEMA, TABLES, type Records, type Table, type Tables } from '@/domain/schema/tables'
 
 /** What a book or a backup holds, for setting one beside the other. */
 export interface Contents {
@@ -8,7 +8,10 @@ export interface Contents {
   lastDay: Day | null
 }
 
-export const DATED_TABLES = ['transactions', 'attendance', 'workerPayments', 'workerAdjustments'] as const
+type DatedTable = { [Name in Table]: 'date' extends keyof Records[Name] ? Name : never }[Table]
+
+/** The tables whose every record happened on a day, its `date`. */
+export const DATED_TABLES = TABLES.filter((table): table is DatedTable => 'date' in SCHEMA[table].rules)
 
 export function contentsOf(tables: Tables): Contents {
   let lastDay: Day | null = null

@@ -1,10 +1,12 @@
+import difference from 'lodash/difference'
+
+import { checkLinks, type RowFault } from '@/domain/backup/checkLinks'
+import { BACKUP_VERSION, tablesRequiredIn, upgradeRow } from '@/domain/backup/upgrade'
 import { isOneOf, LANGUAGES, type Language } from '@/domain/choices'
 import { dayAt, isDay, type Moment } from '@/domain/days'
 import { moment } from '@/domain/schema/fields'
 import { Invalid, type Source } from '@/domain/schema/parser'
-import { SCHEMA, TABLES, type Records, type Table, type Tables } from '@/domain/schema/tables'
-
-export const BACKUP_VERSION = 1
+import { SCHEMA, TABLES, type Table, type Tables } from '@/domain/schema/tables'
 
 export interface Backup {
   exportedAt: Moment | null
@@ -17,8 +19,7 @@ export interface Backup {
 export type BackupFault =
   | { cause: 'tooLarge' | 'unreadable' | 'notText' | 'cutShort' | 'notOurs' | 'newer' | 'badSettings' }
   | { cause: 'missingTable'; table: Table }
-  | { cause: 'badValue' | 'danglingReference'; table: Table; row: number; field: string }
-  | { cause: 'repeatedId' | 'repeatedDay'; table: Table; row: number }
+  | RowFault
 
 export type BackupReading = { ok: true; backup: Backup } | { ok: false; fault: BackupFault }
 
@@ -28,49 +29,14 @@ const isObject = (value: unknown): value is Record<string, unknown> =>
   typeof value === 'object' && value !== null && !Array.isArray(value)
 
 type Row = Record<string, unknown>
-type RowsById = Partial<Record<Table, Map<unknown, Row>>>
-
-/** `shares` is a field that a row takes from what it refers to: a crop's farm, an animal's species. */
-const REFERENCES: readonly { field: string; table: Table; shares?: string }[] = [
-  { field: 'cropCycleId', table: 'cropCycles', shares: 'farmId' },
-  { field: 'farmId', table: 'farms' },
-  { field: 'animalId', table: 'animals', shares: 'species' },
-  { field: 'workerId', table: 'workers' },
-  { field: 'categoryId', table: 'workCategories' },
-]
-
-function followReferences(
-  record: Row,
-  known: RowsById,
-): { cause: 'badValue' | 'danglingReference'; field: string } | null {
-  for (const { field, table, shares } of REFERENCES) {
-    if (record[field] === undefined || record[field] === null) continue
-    const target = known[table]?.get(record[field])
-    if (!target) return { cause: 'danglingReference', field }
-    if (shares && (record[shares] ??= target[shares]) !== target[shares]) return { cause: 'badValue', field: shares }
-  }
-  return null
-}
 
 /** Replaces each row by its record where it stands, so that a large file is not held twice. */
-function checkTable(table: Table, rows: unknown[], known: RowsById): BackupFault | null {
-  const byId = new Map<unknown, Row>()
-  const markedDays = new Set<string>()
+function checkTable(table: Table, rows: unknown[], version: number): BackupFault | null {
   for (const [index, input] of rows.entries()) {
-    const row = index + 1
-    const parsed = SCHEMA[table].parse(isObject(input) ? input : {}, FROM_BACKUP)
-    if (!parsed.ok) return { cause: 'badValue', table, row, field: Object.keys(parsed.problems)[0] ?? '' }
-    const record = parsed.record as Records[Table] & Row
-    const broken = followReferences(record, known)
-    if (broken) return { ...broken, table, row }
-    if (byId.has(record.id)) return { cause: 'repeatedId', table, row }
-    if (table === 'attendance' && markedDays.add(`${record.date}${record.workerId}`).size < row) {
-      return { cause: 'repeatedDay', table, row }
-    }
-    byId.set(record.id, record)
-    rows[index] = record
+    const parsed = SCHEMA[table].parse(upgradeRow(table, isObject(input) ? input : {}, version), FROM_BACKUP)
+    if (!parsed.ok) return { cause: 'badValue', table, row: index + 1, field: Object.keys(parsed.problems)[0] ?? '' }
+    rows[index] = parsed.record
   }
-  if (REFERENCES.some((reference) => reference.table === table)) known[table] = byId
   return null
 }
 
@@ -81,17 +47,17 @@ function faultIn(file: Row): BackupFault | null {
   }
   if (schemaVersion > BACKUP_VERSION) return { cause: 'newer' }
 
+  if (!TABLES.some((table) => Array.isArray(file[table]))) return { cause: 'notOurs' }
+  for (const table of difference(TABLES, tablesRequiredIn(schemaVersion))) file[table] ??= []
   const missing = TABLES.filter((table) => !Array.isArray(file[table]))
-  if (missing.length === TABLES.length) return { cause: 'notOurs' }
   if (missing[0]) return { cause: 'missingTable', table: missing[0] }
   if (!isObject(settings) || !isOneOf(LANGUAGES, settings.language ?? 'en')) return { cause: 'badSettings' }
 
-  const known: RowsById = {}
   for (const table of TABLES) {
-    const fault = checkTable(table, file[table] as unknown[], known)
+    const fault = checkTable(table, file[table] as unknown[], schemaVersion)
     if (fault) return fault
   }
-  return null
+  return checkLinks(file as Tables)
 }
 
 /** When the file was made only informs, so one that makes no sense is dropped and does not cost the records. */

@@ -17,7 +17,7 @@ export const attendance = defineTable(
     /** That day's own wage, in place of the worker's rate. */
     ratePaise: optional(field.amount),
   },
-  { unique: ['date', 'workerId'], isOnlyFiled: ({ status }) => status === 'absent' },
+  { unique: ['date', 'workerId'], storedByUnique: true, isOnlyFiled: ({ status }) => status === 'absent' },
 )
 
 export type Attendance = RowOf<typeof attendance>

@@ -12,10 +12,14 @@ import {
 interface TableOptions<Row> {
   /** The format version that added the table; 1 unless given. A backup of an earlier version gets it empty. */
   since?: number
+  /** A backup of any version may lack the table, which is then empty. */
+  mayBeMissing?: boolean
   /** Checks fields against each other. */
   together?: CrossCheck<Row>
   /** Fields whose values, taken together, no two rows share. */
   unique?: readonly (keyof Row & string)[]
+  /** The table is stored in the order of `unique`, and has no `position` column for the order of adding. */
+  storedByUnique?: boolean
   /** True for a row that is only filed under what it refers to, and so may name something archived. */
   isOnlyFiled?: (row: Row) => boolean
 }

@@ -4,7 +4,7 @@ import * as field from '@/domain/schema/fields'
 import { optional } from '@/domain/schema/fields'
 
 export const farms = defineTable('farms', {
-  name: field.farmName,
+  name: field.name,
   area: field.quantity,
   areaUnit: field.oneOf(AREA_UNITS),
   note: optional(field.note),

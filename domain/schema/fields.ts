@@ -11,6 +11,7 @@ import {
 import { isOneOf } from '@/domain/choices'
 import { isDay, yearOf, type Day } from '@/domain/days'
 import { parseAmount, type Paise } from '@/domain/money'
+import { cleanName, cleanNote, shownName } from '@/domain/names'
 import { parseCount, parseQuantity, tidyTyped, type NumberResult } from '@/domain/numbers'
 import { Invalid, type FieldRule, type FieldTraits, type Problem } from '@/domain/schema/parser'
 
@@ -26,7 +27,13 @@ export function withTraits<Value>(rule: FieldRule<Value>, traits: FieldTraits): 
 }
 
 export function optional<Value>(rule: FieldRule<Value>): FieldRule<Value | null> {
-  return withTraits((value, source) => (isBlank(value) ? null : rule(value, source)), rule)
+  const read: FieldRule<Value | null> = (value, source) => {
+    const parsed = isBlank(value) ? null : rule(value, source)
+    // Text can turn out blank only after its rule has cleaned it.
+    return isBlank(parsed) || (parsed instanceof Invalid && parsed.problem === 'required') ? null : parsed
+  }
+  const { shown } = rule
+  return withTraits(read, { ...rule, shown: shown && ((stored) => (cleanName(stored) === '' ? null : shown(stored))) })
 }
 
 /** For a yield or quantity, where nothing at all is a true answer. */
@@ -55,27 +62,41 @@ export function oneOf<Choice extends string>(choices: readonly Choice[]): FieldR
   return (value) => (isOneOf(choices, value) ? value : new Invalid(isBlank(value) ? 'notChosen' : 'badValue'))
 }
 
-function text(most: { form: number; backup: number }, tooLong: Problem): FieldRule<string> {
+/** A form's text is cleaned and must fit. A backup's is kept as it is, but for what SQLite cannot hold. */
+function text(clean: (typed: string) => string, most: number, tooLong: Problem): FieldRule<string> {
   return (value, source) => {
     if (typeof value !== 'string') return invalid(value, 'badValue')
-    if (value.length > MAX_STORED_TEXT_LENGTH) return new Invalid(tooLong)
     const storable = value.replace(UNSTORABLE, '')
-    if (isBlank(storable)) return new Invalid('required')
-    const kept = source.from === 'form' ? storable.trim() : storable
-    return kept.length > most[source.from] && [...kept].length > most[source.from] ? new Invalid(tooLong) : kept
+    if (source.from === 'backup') return storable
+    const kept = clean(storable).trim()
+    if (kept === '') return new Invalid('required')
+    return kept.length > most && [...kept].length > most ? new Invalid(tooLong) : kept
   }
 }
 
-export const name = text({ form: MAX_NAME_LENGTH, backup: MAX_STORED_TEXT_LENGTH }, 'nameTooLong')
-export const farmName = text({ form: MAX_NAME_LENGTH, backup: MAX_NAME_LENGTH }, 'nameTooLong')
-export const note = text({ form: MAX_NOTE_LENGTH, backup: MAX_STORED_TEXT_LENGTH }, 'noteTooLong')
+/** Stands for a stored name of which nothing can be seen. */
+const NAMELESS = '—'
 
-export const phone: FieldRule<string> = (value, source) => {
+export const name = withTraits(text(cleanName, MAX_NAME_LENGTH, 'nameTooLong'), {
+  shown: (stored) => shownName(stored) || NAMELESS,
+})
+
+const noteText = text(cleanNote, MAX_NOTE_LENGTH, 'noteTooLong')
+
+export const note: FieldRule<string> = withTraits(
+  (value, source) =>
+    typeof value === 'string' && value.length > MAX_STORED_TEXT_LENGTH
+      ? new Invalid('noteTooLong')
+      : noteText(value, source),
+  { shown: cleanNote },
+)
+
+export const phone: FieldRule<string> = withTraits((value, source) => {
   if (source.from === 'backup' || typeof value !== 'string') return name(value, source)
-  const tidy = tidyTyped(value)
+  const tidy = tidyTyped(cleanName(value))
   const fits = tidy.length <= MAX_PHONE_LENGTH && /^\+?\d{6,15}$/.test(tidy.replace(/[ ().-]/g, ''))
   return fits ? tidy : new Invalid('notAPhone')
-}
+}, name)
 
 function storedNumber(value: unknown, most: number, whole: boolean): NumberResult {
   if (typeof value !== 'number' || !Number.isFinite(value)) {

@@ -56,6 +56,8 @@ export interface Reference {
 export interface FieldTraits {
   stored?: 'flag' | 'json'
   references?: readonly Reference[]
+  /** Turns stored text into what screens and documents are given. Null when nothing is left of an optional text. */
+  shown?: (stored: string) => string | null
 }
 
 /** Reads one field's value from a form or a backup. */

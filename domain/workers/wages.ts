@@ -26,9 +26,14 @@ interface PricedAttendance {
 
 export const DAYS_WORKED: Record<AttendanceStatus, number> = { present: 1, half: 0.5, absent: 0 }
 
+/** What a full day of this attendance earns. A salary or a contract already pays for its worker's days. */
+export function attendanceWage(worker: Worker, { date, ratePaise }: Omit<PricedAttendance, 'status'>): Paise {
+  return worker.kind === 'daily' ? (ratePaise ?? rateOn(worker, date)) : ZERO
+}
+
 /** A half day is rounded by itself, half up, so that lines always add up to totals. */
-export function attendancePay(worker: Worker, { date, status, ratePaise }: PricedAttendance): Paise {
-  return paise(Math.round((ratePaise ?? rateOn(worker, date)) * DAYS_WORKED[status]))
+export function attendancePay(worker: Worker, attendance: PricedAttendance): Paise {
+  return paise(Math.round(attendanceWage(worker, attendance) * DAYS_WORKED[attendance.status]))
 }
 
 /** A number of one worker's days that are all priced alike. `date` is any day under the same rate. */

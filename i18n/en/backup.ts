@@ -72,6 +72,6 @@ export const backup = {
     badValue: '{{table}}, row {{row}}: the value of “{{field}}” is not valid.',
     danglingReference: '{{table}}, row {{row}}: “{{field}}” names a record that is not in the backup.',
     repeatedId: '{{table}}, row {{row}}: the same id appears twice.',
-    repeatedDay: '{{table}}, row {{row}}: one worker is marked twice on the same day.',
+    repeatedValues: '{{table}}, row {{row}}: one worker is marked twice on the same day.',
   },
 }

@@ -73,6 +73,6 @@ export const backup: typeof english = {
     badValue: '{{table}}, लाइन {{row}}: “{{field}}” में गलत जानकारी है।',
     danglingReference: '{{table}}, लाइन {{row}}: “{{field}}” में लिखी एंट्री बैकअप में नहीं है।',
     repeatedId: '{{table}}, लाइन {{row}}: एक ही id दो बार है।',
-    repeatedDay: '{{table}}, लाइन {{row}}: एक मज़दूर की हाज़िरी एक ही दिन दो बार लगी है।',
+    repeatedValues: '{{table}}, लाइन {{row}}: एक मज़दूर की हाज़िरी एक ही दिन दो बार लगी है।',
   },
 }

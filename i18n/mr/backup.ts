@@ -73,6 +73,6 @@ export const backup: typeof english = {
     badValue: '{{table}}, ओळ {{row}}: “{{field}}” मधील माहिती चुकीची आहे.',
     danglingReference: '{{table}}, ओळ {{row}}: “{{field}}” मध्ये सांगितलेली नोंद बॅकअपमध्ये नाही.',
     repeatedId: '{{table}}, ओळ {{row}}: एकच id दोनदा आहे.',
-    repeatedDay: '{{table}}, ओळ {{row}}: एका मजुराची एकाच दिवशी दोनदा हजेरी आहे.',
+    repeatedValues: '{{table}}, ओळ {{row}}: एका मजुराची एकाच दिवशी दोनदा हजेरी आहे.',
   },
 }

@@ -15,7 +15,7 @@ test.each([
   ['a PDF', '%PDF-1.7', { cause: 'notOurs' }],
   ['a list', '[]', { cause: 'notOurs' }],
   ['another app’s JSON', '{"schemaVersion":1,"notes":[]}', { cause: 'notOurs' }],
-  ['a newer version', changed((file) => (file.schemaVersion = 2)), { cause: 'newer' }],
+  ['a newer version', changed((file) => (file.schemaVersion = 3)), { cause: 'newer' }],
   ['no settings', changed((file) => delete file.settings), { cause: 'badSettings' }],
   ['a missing table', changed((file) => delete file.animals), { cause: 'missingTable', table: 'animals' }],
   [
@@ -41,7 +41,7 @@ test.each([
   [
     'a repeated day',
     changed((file) => (file.attendance[1].date = file.attendance[0].date)),
-    { cause: 'repeatedDay', table: 'attendance', row: 2 },
+    { cause: 'repeatedValues', table: 'attendance', row: 2 },
   ],
   [
     'a reference to nothing',

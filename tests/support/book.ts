@@ -2,7 +2,7 @@ import { replaceAllRecords } from '@/db/backup/replaceAllRecords'
 import { createBook } from '@/db/engine/book'
 import { inTransaction } from '@/db/engine/driver'
 import { openMemoryDriver } from '@/db/engine/memoryDriver'
-import { selectRecords } from '@/db/engine/repository'
+import { selectStoredRecords } from '@/db/engine/repository'
 import { TABLES, type Tables } from '@/domain/schema/tables'
 
 import { tablesOf } from './records'
@@ -35,7 +35,8 @@ export async function createDisk(file?: Uint8Array) {
     failWhen: (test: typeof fails) => void (fails = test),
     /** Statements for which `test` is true take a second from now on. */
     slowWhen: (test: typeof fails) => void (slow = test),
-    rows: (table) => selectRecords(memory, table, 'ORDER BY id'),
+    rows: async (table, order = 'id') =>
+      (await selectStoredRecords(memory, table, `ORDER BY ${order}`)).map(({ position, ...record }) => record),
     /** Every record, to compare before and after. */
     async dump() {
       return Object.fromEntries(

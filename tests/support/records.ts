@@ -1,4 +1,5 @@
 // Records with ordinary values, so that a test spells out only what it is about.
+import { BACKUP_VERSION } from '@/domain/backup/upgrade'
 import { SEEDED_WORK } from '@/domain/choices'
 import { addDays } from '@/domain/days'
 import { paise } from '@/domain/money'
@@ -126,5 +127,5 @@ export function tablesOf(some: Partial<Tables> = {}): Tables {
 /** The same as a backup file's content, which browser tests open the app with. */
 export function backupOf(some: Partial<Tables> = {}) {
   const settings = { language: 'en', pinHash: null, lastBackupAt: null }
-  return { schemaVersion: 1, exportedAt: `${TODAY}T06:00:00.000Z`, ...tablesOf(some), settings }
+  return { schemaVersion: BACKUP_VERSION, exportedAt: `${TODAY}T06:00:00.000Z`, ...tablesOf(some), settings }
 }

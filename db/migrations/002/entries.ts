@@ -1,0 +1,31 @@
+import { amount, choice, day, KEYS, PLACE, refers } from '@/db/migrations/002/columns'
+import type { Step } from '@/db/migrations/steps'
+export const ENTRY_STEPS: readonly Step[] = [
+  {
+    rebuild: 'transactions',
+    as: `(
+      ${KEYS},
+      ${choice('kind', 'income expense')} NOT NULL,
+      ${choice('scope', 'crop livestock general')} NOT NULL,
+      category TEXT NOT NULL,
+      ${amount('amountPaise')} NOT NULL,
+      ${day('date')} NOT NULL,
+      quantity REAL CHECK (quantity > 0),
+      unit TEXT,
+      note TEXT,
+      createdAt TEXT NOT NULL,
+      animalId TEXT,
+      species TEXT,
+      ${PLACE},
+      CHECK (species IS NOT NULL OR (animalId IS NULL AND scope <> 'livestock')),
+      CHECK (farmId IS NOT NULL OR scope <> 'crop'),
+      FOREIGN KEY (animalId, species) ${refers('animals', 'id, species')}
+    ) STRICT`,
+  },
+  'CREATE INDEX transactionsByDate ON transactions (date, createdAt, kind, scope, category, species, amountPaise)',
+  `CREATE INDEX transactionsByFarm ON transactions (farmId, date, createdAt, kind, category, amountPaise)
+   WHERE farmId IS NOT NULL`,
+  'CREATE INDEX transactionsByCrop ON transactions (cropCycleId, kind, amountPaise) WHERE cropCycleId IS NOT NULL',
+  `CREATE INDEX transactionsByAnimal ON transactions (animalId, date, createdAt, kind, amountPaise)
+   WHERE animalId IS NOT NULL`,
+]
