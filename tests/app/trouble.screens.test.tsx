@@ -47,7 +47,8 @@ test('a database from a newer version is left untouched, with a message', async 
 test('a broken screen offers Retry, and does not hide the backup', async () => {
   const logged = jest.spyOn(console, 'error').mockImplementation(() => {})
   const disk = await storedDisk()
-  disk.failWhen((sql) => sql.includes('FROM derived_attendanceCounts'))
+  await disk.openBook().open()
+  disk.failWhen((sql) => sql.includes('derived_attendanceCounts'))
   await launch(disk)
   await see('This page could not be shown')
   await tap('Settings')
