@@ -67,10 +67,13 @@ export type AnimalStatus = (typeof ANIMAL_STATUSES)[number]
 export const WORKER_KINDS = ['daily', 'annual', 'contract'] as const
 export type WorkerKind = (typeof WORKER_KINDS)[number]
 
+export const SALARY_PERIODS = ['year', 'month'] as const
+export type SalaryPeriod = (typeof SALARY_PERIODS)[number]
+
 export const ATTENDANCE_STATUSES = ['present', 'half', 'absent'] as const
 export type AttendanceStatus = (typeof ATTENDANCE_STATUSES)[number]
 
-export const PAYMENT_MODES = ['cash', 'gpay', 'phonepe', 'paytm'] as const
+export const PAYMENT_MODES = ['cash', 'gpay', 'phonepe', 'paytm', 'bank'] as const
 export type PaymentMode = (typeof PAYMENT_MODES)[number]
 
 export const ADJUSTMENT_KINDS = ['extra', 'deduction', 'repayment', 'openingDue', 'openingAdvance'] as const

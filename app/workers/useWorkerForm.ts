@@ -19,6 +19,7 @@ export function newWorker(everyone: readonly Worker[], startDate: Day): Worker {
     kind: 'daily',
     dailyRatePaise: findLast(everyone, ({ kind }) => kind === 'daily')?.dailyRatePaise ?? null,
     salaryPaise: null,
+    salaryPer: null,
     earlierRates: [],
     startDate,
     endDate: null,

@@ -23,6 +23,7 @@ import House from 'lucide-react-native/icons/house'
 import IndianRupee from 'lucide-react-native/icons/indian-rupee'
 import Info from 'lucide-react-native/icons/info'
 import LandPlot from 'lucide-react-native/icons/land-plot'
+import Landmark from 'lucide-react-native/icons/landmark'
 import Languages from 'lucide-react-native/icons/languages'
 import Leaf from 'lucide-react-native/icons/leaf'
 import List from 'lucide-react-native/icons/list'
@@ -78,6 +79,7 @@ export const ICONS = {
   calendar: () => CalendarDays,
   call: () => Phone,
   cart: () => ShoppingCart,
+  bank: () => Landmark,
   cash: () => Banknote,
   check: () => Check,
   checkAll: () => CheckCheck,

@@ -32,6 +32,7 @@ export const MODE_LOOKS: Record<PaymentMode, Look> = {
   gpay: { icon: 'mobile', tone: 'blue' },
   phonepe: { icon: 'mobile', tone: 'violet' },
   paytm: { icon: 'mobile', tone: 'cyan' },
+  bank: { icon: 'bank', tone: 'slate' },
 }
 
 export const ADJUSTMENT_LOOKS: Record<AdjustmentKind, Look> = {

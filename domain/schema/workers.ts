@@ -1,4 +1,4 @@
-import { ADJUSTMENT_KINDS, PAYMENT_MODES, WORKER_KINDS } from '@/domain/choices'
+import { ADJUSTMENT_KINDS, PAYMENT_MODES, SALARY_PERIODS, WORKER_KINDS } from '@/domain/choices'
 import type { Day } from '@/domain/days'
 import { ZERO, type Paise } from '@/domain/money'
 import { defineTable, nested, refersTo, type RowOf } from '@/domain/schema/defineTable'
@@ -8,7 +8,7 @@ import { optional } from '@/domain/schema/fields'
 import { Invalid, type FieldRule, type Source } from '@/domain/schema/parser'
 import { workCategories } from '@/domain/schema/workCategories'
 
-/** The daily rate or yearly salary that held through `lastDay`; 0 for an annual worker's time away. */
+/** The daily rate or salary that held through `lastDay`; 0 for an annual worker's time away. */
 export interface EarlierRate {
   lastDay: Day
   ratePaise: Paise
@@ -37,8 +37,10 @@ export const workers = defineTable(
   {
     name: field.name,
     kind: field.oneOf(WORKER_KINDS),
-    /** The yearly salary, or a contract's total. */
+    /** The salary, or a contract's total. */
     salaryPaise: optional(field.amount),
+    /** What the salary and its earlier rates are for. Null means a year. */
+    salaryPer: optional(field.oneOf(SALARY_PERIODS)),
     dailyRatePaise: optional(field.amount),
     earlierRates: field.withTraits(earlierRates, { stored: 'json' }),
     startDate: field.pastDay,

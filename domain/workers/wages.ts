@@ -3,8 +3,9 @@ import { addDays, countDays, FIRST_DAY, LAST_DAY, type Day } from '@/domain/days
 import { paise, ZERO, type Paise } from '@/domain/money'
 import { overlap, type Period } from '@/domain/periods'
 import type { EarlierRate, Worker } from '@/domain/schema/workers'
+import { monthlyPay } from '@/domain/workers/salaryMonths'
 
-/** Today's daily rate, yearly salary or contract total. */
+/** The latest daily rate, salary or contract total. */
 export function currentRate(worker: Worker): Paise {
   return (worker.kind === 'daily' ? worker.dailyRatePaise : worker.salaryPaise) ?? ZERO
 }
@@ -61,9 +62,13 @@ export function rateSpans(worker: Worker, period: Period): RateSpan[] {
   })
 }
 
+export const isMonthly = ({ kind, salaryPer }: Pick<Worker, 'kind' | 'salaryPer'>): boolean =>
+  kind === 'annual' && salaryPer === 'month'
+
 /** An annual worker's salary from the start through `day`, rounded to the rupee once. */
 export function salaryThrough(worker: Worker, day: Day): Paise {
   const spans = rateSpans(worker, { from: FIRST_DAY, to: day })
+  if (isMonthly(worker)) return paise(Math.round(monthlyPay(worker.startDate, spans) / 100) * 100)
   const paiseDays = spans.reduce((total, span) => total + span.ratePaise * countDays(span.from, span.to), 0)
   return paise(Math.round(paiseDays / 36_500) * 100)
 }

@@ -102,6 +102,7 @@ export const terms = {
     gpay: 'GPay',
     phonepe: 'PhonePe',
     paytm: 'Paytm',
+    bank: 'Bank or cheque',
   },
   standings: {
     due: 'Balance due',

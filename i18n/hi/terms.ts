@@ -104,6 +104,7 @@ export const terms: typeof english = {
     gpay: 'GPay',
     phonepe: 'PhonePe',
     paytm: 'Paytm',
+    bank: 'बैंक या चेक',
   },
   standings: {
     due: 'देना बाकी',

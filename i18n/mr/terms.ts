@@ -104,6 +104,7 @@ export const terms: typeof english = {
     gpay: 'GPay',
     phonepe: 'PhonePe',
     paytm: 'Paytm',
+    bank: 'बँक किंवा चेक',
   },
   standings: {
     due: 'देणे बाकी',

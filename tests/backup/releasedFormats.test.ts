@@ -1,5 +1,5 @@
 import { ALL_TIME } from '@/domain/periods'
-import { SCHEMA, TABLES } from '@/domain/schema/tables'
+import { TABLES } from '@/domain/schema/tables'
 import { readAccounts } from '@/services/accounts/accounts'
 import { checkSafetyCopy, restoreBackup } from '@/services/backup/restore'
 import { readTotals } from '@/services/reports/totals'
@@ -23,7 +23,11 @@ async function expectKnownFigures(book) {
 
 test('the version 1 backup uses every field, and gives its known figures', async () => {
   const file = JSON.parse(SAMPLE)
-  const unused = TABLES.flatMap((table) => SCHEMA[table].fields.filter((key) => !file[table].some((row) => key in row)))
+  const { memory } = await createDisk(fixture('version-1.db'))
+  const columns = await memory.all('SELECT t.name AS owner, c.name FROM sqlite_schema t, pragma_table_info(t.name) c')
+  const fields = columns.filter(({ owner }) => TABLES.includes(owner))
+  const unused = fields.filter(({ owner, name }) => !file[owner].some((row) => name in row))
+  expect(fields.length).toBeGreaterThan(80)
   expect(unused).toEqual([])
 
   const { book } = await openTestBook()

@@ -71,6 +71,7 @@ export const aWorker = builder('workers', {
   kind: 'daily',
   dailyRatePaise: rupees(400),
   salaryPaise: null,
+  salaryPer: null,
   earlierRates: [],
   startDate: '2025-06-01',
   endDate: null,

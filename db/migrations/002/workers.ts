@@ -8,6 +8,7 @@ export const WORKER_STEPS: readonly Step[] = [
       name TEXT NOT NULL,
       ${choice('kind', 'annual contract daily')} NOT NULL,
       ${amount('salaryPaise')},
+      ${choice('salaryPer', 'year month')},
       ${amount('dailyRatePaise')},
       earlierRates TEXT NOT NULL CHECK (json_type(earlierRates) = 'array'),
       ${day('startDate')} NOT NULL,
