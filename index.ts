@@ -13,7 +13,7 @@ const book = createBook(openPhoneDriver, () => new Date())
 
 // The database opens and adds up Home while the first screen's code loads. `BookGate` reports a failure.
 const today = dayAt(new Date())
-book.read((db) => readHome(db, periodAround('season', today), today), readHome.name).catch(() => undefined)
+book.read((db) => readHome(db, periodAround('season', today), today)).catch(() => undefined)
 void preventAutoHideAsync()
 
 registerRootComponent(() => createElement(App, { book }))

@@ -12,43 +12,41 @@ export interface Done {
   message?: string
   /** Offers to take the change back. */
   undo?: Receipt
-}
-
-async function takeBack(book: Book, receipt: Receipt): Promise<void> {
-  const undone = await book.undo(receipt).catch(() => false)
-  showToast(undone ? { text: i18n.t('common.undone') } : { text: i18n.t('common.undoFailed'), bad: true })
+  /** Runs just before the toast shows, so that both are drawn together. */
+  next?: () => void
 }
 
 function toastFailure(): void {
   showToast({ text: i18n.t('common.writeFailed'), bad: true })
 }
 
-/**
- * The action resolves to null when the farmer backed out. The result is null then too, and after a failure.
- * What `onDone` does is drawn in one go with the toast and the new figures.
- */
-type RunAction = <Result extends Done>(
-  action: (book: Book) => Promise<Result | null>,
-  onDone?: (done: Result) => void,
-) => Promise<Result | null>
+function takeBack(book: Book, receipt: Receipt): void {
+  book
+    .undo(receipt)
+    .then(
+      ({ saved }) => showToast({ text: i18n.t(saved ? 'common.undone' : 'refusals.movedOn'), bad: !saved }),
+      toastFailure,
+    )
+}
 
-/** Runs one write at a time, so that a double tap acts once, and tells the farmer how it went. */
+/** The action resolves to null when the farmer backed out. The result is null then too, and after a failure. */
+type RunAction = <Result extends Done>(action: (book: Book) => Promise<Result | null>) => Promise<Result | null>
+
+/** Runs one action at a time, so that a double tap acts once, and tells the farmer how it went. */
 export function useAction(onFailure: () => void = toastFailure): RunAction {
   const book = useBook()
   const running = useRef(false)
 
-  return async (action, onDone) => {
+  return async (action) => {
     if (running.current) return null
     running.current = true
     try {
       const done = await action(book)
       if (done) {
-        // Behind the screens' own queries.
-        await book.read(async () => undefined, 'caughtUp')
-        const { message = i18n.t('common.saved'), undo } = done
-        onDone?.(done)
+        const { message = i18n.t('common.saved'), undo, next } = done
+        next?.()
         successFeedback()
-        showToast({ text: message, undo: undo && (() => void takeBack(book, undo)) })
+        showToast({ text: message, undo: undo && (() => takeBack(book, undo)) })
       }
       return done
     } catch {

@@ -49,7 +49,7 @@ export function useDocumentActions(write: WriteDocument): DocumentActions {
     const job = { language, today: currentDay(), repeatsHeaders: REPEATS_TABLE_HEADERS, onProgress }
     try {
       onProgress(0)
-      const paper = await book.read((db) => write(db, job), 'writePaper')
+      const paper = await book.read((db) => write(db, job))
       if (paper === 'tooLong') return fail(paper)
       const ready = await finish(paper.html, paper.fileName)
       return navigation.isFocused() ? ready : null

@@ -1,11 +1,15 @@
 import { useNavigation } from '@react-navigation/native'
+import uniqBy from 'lodash/uniqBy'
 import { useCallback, useEffect, useRef, useState } from 'react'
 
+import type { Refusal } from '@/domain/refusals'
 import { sameData } from '@/domain/sameData'
 import type { Problem, Problems, Source } from '@/domain/schema/parser'
-import { useAction, type Done } from '@/hooks/useAction'
-import { useDraft } from '@/hooks/useDraft'
+import type { RecordKey } from '@/domain/schema/references'
+import { useDraft, type ScopeOf } from '@/hooks/useDraft'
 import { useTranslate } from '@/hooks/useLanguage'
+import { useWrite, type PrepareWrite } from '@/hooks/useWrite'
+import { refusalMessage } from '@/i18n/refusalMessage'
 import type { Book } from '@/services/book'
 import { holdToasts } from '@/store/toasts'
 import { currentDay, useToday } from '@/store/today'
@@ -24,18 +28,18 @@ interface FormOptions<Values, Row> {
   initial: () => Values
   /** The fields' names, in the order in which they stand on the screen. */
   labels: Labels<Values> | ((values: Values) => Labels<Values>)
-  parse: (values: Values, source: Source) => { ok: true; record: Row } | { ok: false; problems: Problems<Values> }
-  /** Survives the app being killed. For money forms and the attendance sheet. */
-  keepDraft?: boolean
+  /** `complaint` is for what stops a save and lies in no one field. */
+  parse: (
+    values: Values,
+    source: Source,
+  ) => { ok: true; record: Row } | { ok: false; problems: Problems<Values>; complaint?: string }
+  /** Given this, the form keeps a draft, which survives the app being killed. */
+  draft?: ScopeOf<Values>
+  /** Called when a save is stopped, by the parser or for `reason`, so that the screen can scroll to the cause. */
+  onStopped?: (reason?: Refusal) => void
   /** Whether there is anything to lose. Unless given, any difference from the start counts. */
   isDirty?: (values: Values) => boolean
 }
-
-/** `next` takes the place of going back. */
-type Finished = Done & { next?: () => void }
-
-/** Finished; or refused, with problems or a sentence to show; or null when the farmer backed out of a question. */
-type Outcome<Values> = Finished | { problems: Problems<Values> } | { complaint: string } | null
 
 /** What a form's frame needs to know, whatever its fields. */
 export interface FormState {
@@ -43,6 +47,8 @@ export interface FormState {
   /** What stands in the way of saving, in words. */
   complaint: string | null
   fromDraft: boolean
+  /** The records chosen in a found draft, to check that they can still be chosen. */
+  draftNames: readonly RecordKey[]
   startAfresh: () => void
   /** Drops the draft, for leaving without saving. */
   abandon: () => void
@@ -56,35 +62,55 @@ export interface Form<Values, Row> extends FormState {
   /** Starts again from `values`, which count as saved. A form that has been saved can then be used again. */
   reset: (values: Values) => void
   field: <Field extends keyof Values>(name: Field) => FieldProps<Values[Field]>
-  /** Parses, then saves. A commit on the given book clears the draft. Ending well shows a toast and goes back. */
-  submit: (save: (record: Row, book: Book) => Promise<Outcome<Values>>) => Promise<void>
+  /** Parses, then commits the write. A save ends the draft, shows a toast and goes back, unless the write has a `next`. */
+  submit: <Question = never>(prepare: (record: Row, book: Book) => ReturnType<PrepareWrite<Question>>) => Promise<void>
   /** The same without parsing: for Delete. */
-  finish: (action: (book: Book) => Promise<Outcome<Values>>) => Promise<void>
+  finish: <Question = never>(prepare: PrepareWrite<Question>) => Promise<void>
 }
 
-type Refused<Values> = { problems?: Problems<Values>; complaint?: string }
+/** What the last try at saving ran into. It shows until the form is changed. */
+type Obstacle<Values> = { problems?: Problems<Values>; complaint?: string }
+
+/** The records that `values` name and `start` does not. */
+function chosenSince<Values>(scopeOf: ScopeOf<Values>, start: Values, values: Values): RecordKey[] {
+  const keyOf = ({ table, id }: RecordKey): string => `${table} ${id}`
+  const atStart = new Set(scopeOf(start).names.map(keyOf))
+  return uniqBy(scopeOf(values).names, keyOf)
+    .filter((key) => !atStart.has(keyOf(key)))
+    .map(({ table, id }) => ({ table, id }))
+}
 
 export function useForm<Values extends object, Row>(options: FormOptions<Values, Row>): Form<Values, Row> {
-  const { initial, parse, keepDraft = false, isDirty } = options
+  const { initial, parse, draft: scopeOf, isDirty, onStopped } = options
   const t = useTranslate()
   const navigation = useNavigation()
   const today = useToday()
-  const draft = useDraft<Values>(keepDraft)
   const [start, setStart] = useState(initial)
+  const draft = useDraft(start, scopeOf)
   const [values, setValues] = useState<Values>(() => (draft?.found ? { ...start, ...draft.found } : start))
   const [fromDraft, setFromDraft] = useState(Boolean(draft?.found))
   const [tried, setTried] = useState(false)
-  const [refused, setRefused] = useState<Refused<Values>>({})
+  const [obstacle, setObstacle] = useState<Obstacle<Values>>({})
   const finished = useRef(false)
   const saving = useRef(false)
-  const run = useAction(() => setRefused({ complaint: t('common.writeFailed') }))
+  const write = useWrite({
+    draftKey: draft?.key,
+    onFailure: () => setObstacle({ complaint: t('common.writeFailed') }),
+    onRefused: (reason) => {
+      const isAtFields = reason.cause === 'badFields'
+      setObstacle(
+        isAtFields ? { problems: reason.problems as Problems<Values> } : { complaint: refusalMessage(t, reason) },
+      )
+      onStopped?.(reason)
+    },
+  })
 
   useEffect(() => holdToasts(), [])
 
   const dirty = isDirty ? isDirty(values) : values !== start && !sameData(values, start)
   const drafted = useRef(fromDraft)
   useEffect(() => {
-    // A draft written behind the save would outlive it, and call the saved record unsaved.
+    // A draft written while the save is under way would outlive it, and Home would call the saved record unsaved.
     if (finished.current || saving.current || !(dirty || drafted.current)) return
     drafted.current = dirty
     draft?.keep(dirty ? values : null)
@@ -92,14 +118,15 @@ export function useForm<Values extends object, Row>(options: FormOptions<Values,
 
   const labels = typeof options.labels === 'function' ? options.labels(values) : options.labels
   const parsed = tried ? parse(values, { from: 'form', today }) : null
-  const problems: Problems<Values> = { ...(parsed && !parsed.ok ? parsed.problems : null), ...refused.problems }
+  const unparsed = parsed?.ok === false ? parsed : null
+  const problems: Problems<Values> = { ...unparsed?.problems, ...obstacle.problems }
   const wrong = ([...Object.keys(labels), ...Object.keys(problems)] as (keyof Values)[]).find((name) => problems[name])
   const problem = wrong && t(`problems.${problems[wrong] as Problem}`)
   const label = wrong && labels[wrong]
 
   const set: Form<Values, Row>['set'] = useCallback((change) => {
     setValues((old) => ({ ...old, ...(typeof change === 'function' ? change(old) : change) }))
-    setRefused((old) => (old.problems || old.complaint ? {} : old))
+    setObstacle((old) => (old.problems || old.complaint ? {} : old))
   }, [])
 
   function reset(fresh: Values): void {
@@ -108,30 +135,25 @@ export function useForm<Values extends object, Row>(options: FormOptions<Values,
     setValues(fresh)
     setFromDraft(false)
     setTried(false)
-    setRefused({})
+    setObstacle({})
   }
 
-  function leave({ next }: Finished): void {
+  function leave(next: (() => void) | undefined): void {
+    finished.current = true
     draft?.cancel()
     if (next) next()
     else if (navigation.isFocused()) navigation.goBack()
   }
 
-  const finish: Form<Values, Row>['finish'] = async (action) => {
-    if (finished.current) return
+  const finish: Form<Values, Row>['finish'] = async (prepare) => {
+    if (finished.current || saving.current) return
     draft?.flush()
-    await run<Finished>(async (book) => {
-      saving.current = true
-      const outcome = await action({ ...book, commit: (plan) => book.commit(plan, draft?.key) }).finally(() => {
-        saving.current = false
-      })
-      if (outcome && ('problems' in outcome || 'complaint' in outcome)) {
-        setRefused(outcome)
-        return null
-      }
-      finished.current = outcome !== null
-      return outcome
-    }, leave)
+    saving.current = true
+    await write(async (book) => {
+      const prepared = await prepare(book)
+      return prepared && { ...prepared, next: () => leave(prepared.next) }
+    })
+    saving.current = false
   }
 
   return {
@@ -139,7 +161,11 @@ export function useForm<Values extends object, Row>(options: FormOptions<Values,
     problems,
     dirty,
     fromDraft,
-    complaint: refused.complaint ?? (label ? t('form.problemAt', { field: label, problem }) : (problem ?? null)),
+    draftNames: fromDraft && scopeOf ? chosenSince(scopeOf, start, values) : [],
+    complaint:
+      obstacle.complaint ??
+      unparsed?.complaint ??
+      (label ? t('form.problemAt', { field: label, problem }) : (problem ?? null)),
     set,
     reset,
     finish,
@@ -156,10 +182,11 @@ export function useForm<Values extends object, Row>(options: FormOptions<Values,
       problem: problems[name],
       onChange: (value) => set({ [name]: value } as unknown as Partial<Values>),
     }),
-    submit: async (save) => {
+    submit: async (prepare) => {
       const result = parse(values, { from: 'form', today: currentDay() })
-      if (result.ok) await finish((book) => save(result.record, book))
-      else setTried(true)
+      if (result.ok) return finish((book) => prepare(result.record, book))
+      setTried(true)
+      onStopped?.()
     },
   }
 }

@@ -1,9 +1,4 @@
-import {
-  NavigationContext,
-  NavigationRouteContext,
-  type NavigationProp,
-  type ParamListBase,
-} from '@react-navigation/native'
+import { NavigationContext } from '@react-navigation/native'
 import { useContext, useEffect, useState } from 'react'
 
 import { useBook } from '@/hooks/useBook'
@@ -14,60 +9,40 @@ type Query<Args extends unknown[], Result> = (db: Reader, ...args: Args) => Prom
 
 type Answer<Result> = { argsKey: string } & ({ result: Result } | { error: unknown })
 
-/** In view, or what going back would show. A form's save is then already on that screen when the form closes. */
-function isInReach(navigation: NavigationProp<ParamListBase>, routeKey: string): boolean {
-  const { routes, index } = navigation.getState()
-  const stack = navigation.getParent()
-  // The tabs lie at the bottom of the stack.
-  if (stack) return routes[index]?.key === routeKey && stack.getState().index <= 1
-  return routes.slice(-2).some(({ key }) => key === routeKey)
-}
-
-const rereads = { running: 0, answers: [] as (() => void)[] }
-
-/** Hands over the answers that one write calls for all at once, so that they cost one redraw and always agree. */
-async function answerTogether(reread: Promise<() => void>): Promise<void> {
-  rereads.running += 1
-  rereads.answers.push(await reread)
-  rereads.running -= 1
-  if (rereads.running === 0) for (const answer of rereads.answers.splice(0)) answer()
-}
-
 function useAnswer<Args extends unknown[], Result>(
   query: Query<Args, Result>,
   args: Args,
   live: boolean,
 ): { result: Result; isCurrent: boolean } | undefined {
   const book = useBook()
+  // Dialogs lie outside the navigator, and are always shown.
   const navigation = useContext(NavigationContext)
-  const routeKey = useContext(NavigationRouteContext)?.key
   const argsKey = JSON.stringify(args)
   const [answer, setAnswer] = useState<Answer<Result>>()
 
   useEffect(() => {
     let wanted = true
-    let askedAt: number | undefined
-    function refresh(): void {
-      if (askedAt === book.revision()) return
-      const isFirst = askedAt === undefined
-      if (!isFirst && navigation && routeKey && !isInReach(navigation, routeKey)) return
-      askedAt = book.revision()
-      const reading = book
-        .read((db) => query(db, ...args), query.name)
+    let readAt: number
+    function read(): void {
+      readAt = book.revision()
+      book
+        .read((db) => query(db, ...args))
         .then(
-          (result) => () => wanted && setAnswer({ argsKey, result }),
-          (error: unknown) => () => wanted && setAnswer({ argsKey, error }),
+          (result) => wanted && setAnswer({ argsKey, result }),
+          (error: unknown) => wanted && setAnswer({ argsKey, error }),
         )
-      void (isFirst ? reading.then((answer) => answer()) : answerTogether(reading))
     }
-    refresh()
-    const stops = live ? [book.subscribe(refresh), navigation?.addListener('focus', refresh)] : []
+    function catchUp(): void {
+      if (readAt !== book.revision() && (navigation?.isFocused() ?? true)) read()
+    }
+    read()
+    const stops = live ? [book.subscribe(catchUp), navigation?.addListener('focus', catchUp)] : []
     return () => {
       wanted = false
       for (const stop of stops) stop?.()
     }
     // eslint-disable-next-line react-hooks/exhaustive-deps -- `argsKey` stands for `args`
-  }, [book, navigation, routeKey, query, argsKey, live])
+  }, [book, navigation, query, argsKey, live])
 
   // The screen's error boundary shows it, with Retry.
   if (answer && 'error' in answer) throw answer.error
@@ -75,7 +50,7 @@ function useAnswer<Args extends unknown[], Result>(
 }
 
 /**
- * Reads again after each write while the screen is in reach, and otherwise catches up when it is shown.
+ * Reads again whenever the screen is shown and the book has been written since it last read.
  * Undefined until the first answer; after the arguments change, the last answer stays until the next arrives.
  */
 export function useQuery<Args extends unknown[], Result>(

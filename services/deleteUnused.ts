@@ -1,17 +1,24 @@
-import type { Book } from '@/db/engine/book'
-import { remove, type Receipt } from '@/db/engine/changes'
-import { isNamed, type Nameable } from '@/db/queries/usage'
+import type { Plan } from '@/db/engine/commit'
+import type { Reader } from '@/db/engine/reader'
+import { deletesNamedRecord } from '@/db/engine/referenceChecks'
+import type { RecordKey } from '@/domain/schema/references'
 
-export { isNamed, type Nameable }
+export type Deletable = 'farms' | 'cropCycles' | 'animals'
 
-/** Null, with nothing changed, when something names the record. A farm takes its empty crop cycles with it. */
-export async function deleteUnused(book: Book, table: Nameable, id: string): Promise<Receipt | null> {
-  let named = false
-  const receipt = await book.commit(async (db) => {
-    named = await isNamed(db, table, id)
-    if (named) return []
-    const cycles = table === 'farms' ? (await db.list('cropCycles')).filter(({ farmId }) => farmId === id) : []
-    return [remove(table, id), ...cycles.map((cycle) => remove('cropCycles', cycle.id))]
-  })
-  return named ? null : receipt
+async function deletionsFor(db: Reader, table: Deletable, id: string): Promise<(RecordKey & { after: null })[]> {
+  const cycles = table === 'farms' ? (await db.list('cropCycles')).filter(({ farmId }) => farmId === id) : []
+  return [
+    { table, id, after: null },
+    ...cycles.map((cycle) => ({ table: 'cropCycles' as const, id: cycle.id, after: null })),
+  ]
+}
+
+/** A farm takes its empty crop cycles with it. The commit is refused if any other record names what would go. */
+export function deleteUnused(table: Deletable, id: string): Plan {
+  return (db) => deletionsFor(db, table, id)
+}
+
+/** Whether `deleteUnused` would be refused. */
+export async function isInUse(db: Reader, table: Deletable, id: string): Promise<boolean> {
+  return deletesNamedRecord(db, await deletionsFor(db, table, id))
 }

@@ -1,11 +1,11 @@
 import type { Reader } from '@/db/engine/reader'
 import type { Directory } from '@/i18n/labels'
 
-const SUBJECTS = ['farms', 'cropCycles', 'animals', 'workCategories'] as const
+const NAMED_TABLES = ['farms', 'cropCycles', 'animals', 'workCategories'] as const
 
 /** The same object until one of its tables is written, so rows that name its records need not be redrawn. */
 export function readDirectory(db: Reader): Promise<Directory> {
-  return db.remember({ name: 'directory', subjects: SUBJECTS }, async () => {
+  return db.remember({ name: 'directory', from: NAMED_TABLES }, async () => {
     const [farms, cropCycles, animals, workCategories] = await Promise.all([
       db.list('farms'),
       db.list('cropCycles'),

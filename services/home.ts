@@ -50,6 +50,6 @@ async function addUpHome(db: Reader, season: NamedPeriod, today: Day): Promise<H
 
 /** Remembered, so that a launch can ask for it before there is a screen to show it. */
 export function readHome(db: Reader, season: NamedPeriod, today: Day): Promise<HomeFigures> {
-  const memo = { name: 'home', variant: `${season.from} ${today}`, subjects: TABLES }
+  const memo = { name: 'home', variant: `${season.from} ${today}`, from: TABLES }
   return db.remember(memo, () => addUpHome(db, season, today))
 }

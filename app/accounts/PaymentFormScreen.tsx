@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react'
 import type { RouteProps, Routes } from '@/app/routes'
 import { BalanceBefore } from '@/components/accounts/BalanceBefore'
 import { BalanceAfter } from '@/components/accounts/BalanceFact'
-import { confirmOverpayment } from '@/components/accounts/confirmOverpayment'
+import { payAsking } from '@/components/accounts/confirmOverpayment'
 import { ModeChips } from '@/components/accounts/ModeChips'
 import { DayField } from '@/components/forms/DayField'
 import { FormScreen, PendingScreen } from '@/components/forms/FormScreen'
@@ -14,6 +14,7 @@ import { confirmDelete } from '@/components/overlays/ask'
 import { newId } from '@/device/crypto'
 import { balanceWith } from '@/domain/accounts/balances'
 import { offeredPayment } from '@/domain/accounts/payments'
+import { draftOf } from '@/domain/drafts'
 import { amountText, formatMoney, parseAmount } from '@/domain/money'
 import { sameData } from '@/domain/sameData'
 import type { FormValues } from '@/domain/schema/parser'
@@ -25,7 +26,7 @@ import { useQueryOnce } from '@/hooks/useQuery'
 import { dayLabel } from '@/i18n/dates'
 import { joined } from '@/i18n/labels'
 import { workerLabel } from '@/i18n/workerLabels'
-import { deletePayment, readPaymentStart, recordPayments, type PaymentStart } from '@/services/accounts/payments'
+import { deletePayment, readPaymentStart, type PaymentStart } from '@/services/accounts/payments'
 import { currentDay } from '@/store/today'
 
 function startingValues({ worker, payment, balancePaise }: PaymentStart): FormValues<WorkerPayment> {
@@ -58,24 +59,24 @@ function PaymentForm(start: PaymentStart & Pick<Routes['PaymentForm'], 'typed'>)
       note: t('common.note'),
     },
     parse: SCHEMA.workerPayments.parse,
-    keepDraft: true,
+    draft: (values) => draftOf('workerPayments', values, ['id', 'workerId']),
   })
   const typed = parseAmount(form.values.amountPaise)
 
   const save = (): Promise<void> =>
-    form.submit(async (record, book) => {
-      const undo = await recordPayments(book, [record], currentDay(), (over) =>
-        confirmOverpayment(t, [record], over, everyone),
-      )
-      const paid = t('ledger.payment.paid', { name: worker.name, amount: formatMoney(record.amountPaise) })
-      return undo && (payment ? {} : { undo, message: paid })
-    })
+    form.submit((record) => ({
+      ...payAsking(t, [record], everyone),
+      message: payment
+        ? undefined
+        : t('ledger.payment.paid', { name: worker.name, amount: formatMoney(record.amountPaise) }),
+      undoable: !payment,
+    }))
 
   const remove = ({ id, amountPaise, mode, date }: WorkerPayment): Promise<void> =>
-    form.finish(async (book) => {
+    form.finish(async () => {
       const which = joined(formatMoney(amountPaise), t(`modes.${mode}`), dayLabel(t, date))
       if (!(await confirmDelete(t('ledger.payment.deleteTitle'), which))) return null
-      return { message: t('ledger.payment.deleted'), undo: await deletePayment(book, id) }
+      return { plan: deletePayment(id), message: t('ledger.payment.deleted'), undoable: true }
     })
 
   return (

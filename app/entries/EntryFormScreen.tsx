@@ -18,19 +18,19 @@ import { useChooseWorkerToPay } from '@/components/workers/useChooseWorkerToPay'
 import { newId } from '@/device/crypto'
 import { categoriesFor } from '@/domain/choices'
 import { dayAt } from '@/domain/days'
+import { draftOf } from '@/domain/drafts'
 import { blankValues, refit, valuesOf, type EntryValues } from '@/domain/entries/entries'
 import { linkOf } from '@/domain/entries/links'
 import { isOldCrop } from '@/domain/farms/crops'
 import { formatMoney } from '@/domain/money'
 import type { Entry } from '@/domain/schema/entries'
 import { SCHEMA } from '@/domain/schema/tables'
-import type { Done } from '@/hooks/useAction'
 import { useForm } from '@/hooks/useForm'
 import { useTranslate } from '@/hooks/useLanguage'
 import { useQueryOnce } from '@/hooks/useQuery'
+import type { Write } from '@/hooks/useWrite'
 import { dayLabel } from '@/i18n/dates'
 import { joined, linkLabel, unitOptions } from '@/i18n/labels'
-import type { Book } from '@/services/book'
 import { deleteEntry, readEntryStart, saveEntry, type EntryStart } from '@/services/entries/entries'
 
 interface EntryFormProps extends EntryStart, Pick<RouteProps<'EntryForm'>, 'navigation'> {
@@ -50,7 +50,7 @@ function EntryForm({ directory, entry, initial, navigation }: EntryFormProps): R
       note: t('common.note'),
     },
     parse: SCHEMA.transactions.parse,
-    keepDraft: true,
+    draft: (typed) => draftOf('transactions', typed, ['id']),
   })
   const { values } = form
   const change = (some: Partial<EntryValues>): void => form.set((old) => refit(old, some))
@@ -62,15 +62,11 @@ function EntryForm({ directory, entry, initial, navigation }: EntryFormProps): R
     navigation.replace('PaymentForm', { workerId, typed: { date, note, ...(amountPaise ? { amountPaise } : null) } })
   })
 
-  async function save(record: Entry, book: Book): Promise<Done | { complaint: string }> {
-    return (await saveEntry(book, record, new Date())) ? {} : { complaint: t('money.linkGone') }
-  }
-
-  async function remove(stored: Entry, book: Book): Promise<Done | null> {
+  async function remove(stored: Entry): Promise<Write | null> {
     const name = joined(t(`categories.${stored.category}`), formatMoney(stored.amountPaise))
     const details = joined(name, dayLabel(t, stored.date), linkLabel(t, directory, stored))
     if (!(await confirmDelete(t('common.deleteEntry'), details))) return null
-    return { message: t('money.deleted', { entry: name }), undo: await deleteEntry(book, stored.id) }
+    return { plan: deleteEntry(stored.id), message: t('money.deleted', { entry: name }), undoable: true }
   }
 
   return (
@@ -86,9 +82,7 @@ function EntryForm({ directory, entry, initial, navigation }: EntryFormProps): R
         />
       }
       actions={
-        entry
-          ? [{ label: t('common.delete'), icon: 'delete', onPress: () => form.finish((book) => remove(entry, book)) }]
-          : []
+        entry ? [{ label: t('common.delete'), icon: 'delete', onPress: () => form.finish(() => remove(entry)) }] : []
       }
       summary={
         values.category === 'labour' &&
@@ -105,7 +99,7 @@ function EntryForm({ directory, entry, initial, navigation }: EntryFormProps): R
           </Stack>
         )
       }
-      onSave={() => form.submit(save)}
+      onSave={() => form.submit((record) => ({ plan: saveEntry(record, new Date()) }))}
     >
       <Card>
         <LinkSelector directory={directory} value={values} onChange={change} />

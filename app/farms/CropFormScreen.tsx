@@ -94,13 +94,13 @@ function CropForm(start: CropStart): ReactElement {
     form.set({ year: typed })
   }
 
-  const save = (): Promise<void> => form.submit((record, book) => saveCrop(book, record).then(() => ({})))
+  const save = (): Promise<void> => form.submit((record) => ({ plan: saveCrop(record) }))
 
   const remove = ({ id, crop }: CropCycle): Promise<void> =>
     form.finish(async (book) => {
-      const undo = await askToDelete(book, { table: 'cropCycles', id, title: t('common.deleteNamed', { name: crop }) })
-      if (undo === 'inUse') return explain(t('farms.cannotDeleteCrop'), t('farms.cropInUse'))
-      return undo && { message: t('farms.cropDeleted'), undo }
+      const plan = await askToDelete(book, { table: 'cropCycles', id, title: t('common.deleteNamed', { name: crop }) })
+      if (plan === 'inUse') return explain(t('farms.cannotDeleteCrop'), t('farms.cropInUse'))
+      return plan && { plan, message: t('farms.cropDeleted'), undoable: true }
     })
 
   return (

@@ -14,10 +14,10 @@ import { quantityText } from '@/domain/numbers'
 import type { Farm } from '@/domain/schema/farms'
 import type { FormValues } from '@/domain/schema/parser'
 import { SCHEMA } from '@/domain/schema/tables'
-import type { Done } from '@/hooks/useAction'
 import { useForm } from '@/hooks/useForm'
 import { useTranslate } from '@/hooks/useLanguage'
 import { useQueryOnce } from '@/hooks/useQuery'
+import type { Write } from '@/hooks/useWrite'
 import type { Translate } from '@/i18n/translator'
 import type { Book } from '@/services/book'
 import { readFarm, saveFarm, setFarmArchived } from '@/services/farms/farms'
@@ -30,18 +30,22 @@ function startingValues(farm: Farm | null): FormValues<Farm> {
   return { id: newId(), name: '', area: '', areaUnit: 'acre', note: null, archived: false, createdAt }
 }
 
-async function offerArchiving(t: Translate, book: Book, farm: Farm): Promise<Done | null> {
+async function offerArchiving(t: Translate, farm: Farm): Promise<Write | null> {
   const title = t('farms.cannotDelete')
   if (farm.archived) return explain(title, t('farms.inUse'))
   const message = `${t('farms.inUse')}\n\n${t('farms.archiveHelp')}`
   if (!(await confirm({ title, message, label: t('farms.archive') }))) return null
-  return { message: t('farms.archivedNamed', { name: farm.name }), undo: await setFarmArchived(book, farm.id, true) }
+  return {
+    message: t('farms.archivedNamed', { name: farm.name }),
+    plan: setFarmArchived(farm.id, true),
+    undoable: true,
+  }
 }
 
-async function deleteOrArchive(t: Translate, book: Book, farm: Farm): Promise<Done | null> {
+async function deleteOrArchive(t: Translate, book: Book, farm: Farm): Promise<Write | null> {
   const title = t('common.deleteNamed', { name: farm.name })
-  const undo = await askToDelete(book, { table: 'farms', id: farm.id, title, message: t('farms.deleteHelp') })
-  return undo === 'inUse' ? offerArchiving(t, book, farm) : undo && { message: t('farms.deleted'), undo }
+  const plan = await askToDelete(book, { table: 'farms', id: farm.id, title, message: t('farms.deleteHelp') })
+  return plan === 'inUse' ? offerArchiving(t, farm) : plan && { plan, message: t('farms.deleted'), undoable: true }
 }
 
 function FarmForm({ farm, navigation }: Navigation & { farm: Farm | null }): ReactElement {
@@ -59,16 +63,16 @@ function FarmForm({ farm, navigation }: Navigation & { farm: Farm | null }): Rea
   })
 
   const save = (): Promise<void> =>
-    form.submit(async (record, book) => {
-      await saveFarm(book, record)
-      return farm ? {} : { next: () => navigation.replace('Farm', { id: record.id }) }
-    })
+    form.submit((record) => ({
+      plan: saveFarm(record),
+      next: farm ? undefined : () => navigation.replace('Farm', { id: record.id }),
+    }))
 
   const remove = (stored: Farm): Promise<void> =>
     form.finish(async (book) => {
-      const done = await deleteOrArchive(t, book, stored)
+      const write = await deleteOrArchive(t, book, stored)
       // The farm's own page lies beneath this form, and goes with it.
-      return done && { ...done, next: () => navigation.popToTop() }
+      return write && { ...write, next: () => navigation.popToTop() }
     })
 
   return (

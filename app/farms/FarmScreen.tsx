@@ -14,9 +14,9 @@ import { Notice } from '@/components/layout/Notice'
 import { Screen } from '@/components/layout/Screen'
 import { Heading } from '@/components/text/Heading'
 import { Txt } from '@/components/text/Txt'
-import { useAction } from '@/hooks/useAction'
 import { useTranslate } from '@/hooks/useLanguage'
 import { useQuery } from '@/hooks/useQuery'
+import { useWrite } from '@/hooks/useWrite'
 import { seasonLabel } from '@/i18n/dates'
 import { joined, quantityLabel } from '@/i18n/labels'
 import { readFarmPage, setFarmArchived, type FarmPage } from '@/services/farms/farms'
@@ -27,9 +27,9 @@ const MORE_CROPS = 10
 
 function ArchivedNotice({ id }: { id: string }): ReactElement {
   const t = useTranslate()
-  const run = useAction()
+  const write = useWrite()
   const bringBack = (): void =>
-    void run(async (book) => ({ message: t('farms.broughtBack'), undo: await setFarmArchived(book, id, false) }))
+    void write(() => ({ plan: setFarmArchived(id, false), message: t('farms.broughtBack'), undoable: true }))
   return (
     <Notice
       icon="archive"

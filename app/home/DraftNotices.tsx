@@ -64,11 +64,8 @@ function UnfinishedForm({ draftKey, json }: { draftKey: string; json: string }):
 /** One notice for each form that was left half filled when the app was killed. */
 export const DraftNotices = memo(function DraftNotices(): ReactElement[] {
   const book = useBook()
-  // The form that lies over Home writes its own draft as it is typed in.
+  // While a form lies over Home, the draft that it keeps writing is no news.
   const isShown = useIsFocused()
-  // As text, because the book changes its map in place.
-  const drafts: [string, string][] = JSON.parse(
-    useSyncExternalStore(book.subscribe, () => JSON.stringify(isShown ? [...book.drafts()] : [])),
-  )
-  return drafts.map(([key, json]) => <UnfinishedForm key={key} draftKey={key} json={json} />)
+  const drafts = useSyncExternalStore(book.subscribe, () => (isShown ? book.drafts() : null))
+  return [...(drafts ?? [])].map(([key, { json }]) => <UnfinishedForm key={key} draftKey={key} json={json} />)
 })

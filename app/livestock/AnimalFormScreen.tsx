@@ -78,19 +78,18 @@ function AnimalForm({ animal, purchaseRecorded, navigation }: Navigation & Parti
   }
 
   const save = (): Promise<void> =>
-    form.submit(async (record, book) => {
+    form.submit((record) => {
       const purchase = { id: newId(), date: boughtOn, createdAt: new Date().toISOString() }
-      await saveAnimal(book, record, recordPurchase ? purchase : null)
-      return {}
+      return { plan: saveAnimal(record, recordPurchase ? purchase : null) }
     })
 
   const remove = (stored: Animal): Promise<void> =>
     form.finish(async (book) => {
       const title = t('common.deleteNamed', { name: animalLabel(t, stored) })
-      const undo = await askToDelete(book, { table: 'animals', id: stored.id, title, message: goneHelp })
-      if (undo === 'inUse') return explain(t('livestock.cannotDelete'), t('livestock.inUse'))
+      const plan = await askToDelete(book, { table: 'animals', id: stored.id, title, message: goneHelp })
+      if (plan === 'inUse') return explain(t('livestock.cannotDelete'), t('livestock.inUse'))
       // The animal's own page lies beneath this form, and goes with it.
-      return undo && { message: t('livestock.deleted'), undo, next: () => navigation.popToTop() }
+      return plan && { plan, message: t('livestock.deleted'), undoable: true, next: () => navigation.popToTop() }
     })
 
   return (

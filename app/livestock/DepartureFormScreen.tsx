@@ -8,6 +8,7 @@ import { AmountField, NumberField } from '@/components/forms/TextField'
 import { Card } from '@/components/layout/Card'
 import { Notice } from '@/components/layout/Notice'
 import { newId } from '@/device/crypto'
+import { draftOf } from '@/domain/drafts'
 import { DEPARTURES, parseDeparture, type Departure } from '@/domain/livestock/herd'
 import { formatQuantity, parseCount } from '@/domain/numbers'
 import type { Animal } from '@/domain/schema/livestock'
@@ -17,7 +18,7 @@ import { useTranslate } from '@/hooks/useLanguage'
 import { useQueryOnce } from '@/hooks/useQuery'
 import { animalLabel } from '@/i18n/labels'
 import type { Translate } from '@/i18n/translator'
-import { readAnimalStart, recordDeparture, type AnimalStart } from '@/services/livestock/livestock'
+import { readAnimalStart, saveDeparture, type AnimalStart } from '@/services/livestock/livestock'
 import { currentDay } from '@/store/today'
 
 function countHint(t: Translate, animal: Animal, typed: string): string {
@@ -49,14 +50,10 @@ function DepartureForm({ animal, saleRecorded }: AnimalStart): ReactElement {
       date: t('common.date'),
     },
     parse: (values, source) => parseDeparture(values.status === 'sold' ? values : { ...values, salePaise: '' }, source),
-    keepDraft: true,
+    draft: () => draftOf('animals', animal, ['id']),
   })
 
-  const save = (): Promise<void> =>
-    form.submit(async (departure, book) => {
-      const outcome = await recordDeparture(book, departure)
-      return 'alreadyGone' in outcome ? { complaint: t('livestock.alreadyGone') } : outcome
-    })
+  const save = (): Promise<void> => form.submit((departure) => ({ plan: saveDeparture(departure), undoable: true }))
 
   return (
     <FormScreen

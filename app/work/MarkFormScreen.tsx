@@ -8,6 +8,7 @@ import { StatusSwitch } from '@/components/work/StatusSwitch'
 import { WorkFields } from '@/components/work/WorkFields'
 import { newId } from '@/device/crypto'
 import type { Day } from '@/domain/days'
+import { draftOf } from '@/domain/drafts'
 import { parseMark, workValues } from '@/domain/work/markForm'
 import { useForm } from '@/hooks/useForm'
 import { useTranslate } from '@/hooks/useLanguage'
@@ -23,16 +24,16 @@ function MarkForm({ worker, workers, directory, lastWages, mark, date }: MarkSta
     initial: () => ({ ...workValues(mark), status: mark.status, date }),
     labels: { date: t('common.date'), categoryId: t('common.workCategory'), ratePaise: t('attendance.sheet.wage') },
     parse: parseMark,
-    keepDraft: true,
+    draft: (typed) => draftOf('attendance', { ...typed, workerId: worker.id }, ['date', 'workerId']),
   })
   const { values } = form
 
+  // No Undo: it would lie over the month sheet's cells and take the next tap. The cell itself corrects the day.
   const save = (): Promise<void> =>
-    form.submit(async (record, book) => {
-      const saved = await saveMark(book, { workerId: worker.id, date, mark: record }, newId)
-      // No Undo: it would lie over the month sheet's cells and take the next tap. The cell itself corrects the day.
-      return saved ? { message: t('attendance.sheet.saved') } : { complaint: t('attendance.sheet.workMissing') }
-    })
+    form.submit((record) => ({
+      plan: saveMark({ workerId: worker.id, date, mark: record }, newId),
+      message: t('attendance.sheet.saved'),
+    }))
 
   return (
     <FormScreen

@@ -8,15 +8,15 @@ import { Heading } from '@/components/text/Heading'
 import { Txt } from '@/components/text/Txt'
 import { askWorkName } from '@/components/work/WorkNameDialog'
 import type { WorkCategory } from '@/domain/schema/workCategories'
-import { useAction } from '@/hooks/useAction'
 import { useTranslate } from '@/hooks/useLanguage'
 import { useQuery } from '@/hooks/useQuery'
+import { useWrite } from '@/hooks/useWrite'
 import { workLabel } from '@/i18n/labels'
 import { archiveWorkCategory, readWorkCategories } from '@/services/work/workCategories'
 
 export function WorkCategoriesScreen(): ReactElement {
   const t = useTranslate()
-  const run = useAction()
+  const write = useWrite()
   const categories = useQuery(readWorkCategories)
   const [archived, inUse] = partition(categories, (category) => category.archived)
 
@@ -33,9 +33,10 @@ export function WorkCategoriesScreen(): ReactElement {
     })
     if (answer === 'rename') await askWorkName(category)
     if (answer === 'move') {
-      await run(async (book) => ({
+      await write(() => ({
         message: t(`attendance.work.${moved}`),
-        undo: await archiveWorkCategory(book, category, !category.archived),
+        plan: archiveWorkCategory(category, !category.archived),
+        undoable: true,
       }))
     }
   }

@@ -3,6 +3,8 @@ import { useState } from 'react'
 import { ask } from '@/components/overlays/ask'
 import { newId } from '@/device/crypto'
 import type { Day } from '@/domain/days'
+import type { DraftScope } from '@/domain/drafts'
+import { namedBy } from '@/domain/schema/references'
 import type { Sheet } from '@/domain/work/attendanceSheet'
 import { parseSheetDate } from '@/domain/work/markForm'
 import { NO_WORK } from '@/domain/work/marks'
@@ -25,6 +27,15 @@ interface SheetForm {
   changeDate: (date: Day) => void
 }
 
+/** A sheet's draft belongs to its date, so it ends when that date is saved from any screen. */
+function sheetScope({ date, crew, changes }: DatedSheet): DraftScope {
+  const rows = [crew, ...changes.map(([workerId, mark]) => ({ ...mark, workerId }))]
+  return {
+    belongsTo: { table: 'attendance', where: { date: date ?? currentDay() } },
+    names: rows.flatMap((row) => namedBy('attendance', row)),
+  }
+}
+
 export function useSheetForm(openedOn: Day | undefined, onWorkMissing: () => void): SheetForm {
   const t = useTranslate()
   const today = useToday()
@@ -33,7 +44,8 @@ export function useSheetForm(openedOn: Day | undefined, onWorkMissing: () => voi
     labels: { date: t('common.date') },
     parse: (values, source) => parseSheetDate({ date: values.date ?? today }, source),
     isDirty: ({ changes }) => changes.length > 0,
-    keepDraft: true,
+    draft: sheetScope,
+    onStopped: (reason) => reason?.cause === 'workMissing' && onWorkMissing(),
   })
   const date = form.values.date ?? today
 
@@ -45,16 +57,13 @@ export function useSheetForm(openedOn: Day | undefined, onWorkMissing: () => voi
   }
 
   function save(next?: () => void): Promise<void> {
-    return form.submit(async (record, book) => {
-      const undo = await saveSheet(book, record.date, form.values, newId)
+    return form.submit((record) => {
       const message =
         record.date === currentDay()
           ? t('attendance.sheet.saved')
           : t('attendance.sheet.savedFor', { date: dayLabel(t, record.date) })
       // When the sheet stays open, Undo would lie over the next day's rows and take a tap meant for them.
-      if (undo) return next ? { message, next } : { message, undo }
-      onWorkMissing()
-      return { complaint: t('attendance.sheet.workMissing') }
+      return { plan: saveSheet(record.date, form.values, newId), message, undoable: !next, next }
     })
   }
 

@@ -16,6 +16,7 @@ import { Txt } from '@/components/text/Txt'
 import { newId } from '@/device/crypto'
 import { balanceWith } from '@/domain/accounts/balances'
 import type { AdjustmentKind } from '@/domain/choices'
+import { draftOf } from '@/domain/drafts'
 import { formatMoney } from '@/domain/money'
 import type { WorkerAdjustment } from '@/domain/schema/workers'
 import {
@@ -36,7 +37,7 @@ import { workerLabel } from '@/i18n/workerLabels'
 import {
   deleteAdjustment,
   readAdjustmentStart,
-  recordAdjustment,
+  saveAdjustment,
   type AdjustmentStart,
 } from '@/services/workers/adjustments'
 import { currentDay, useToday } from '@/store/today'
@@ -64,7 +65,7 @@ function AdjustmentForm(props: AdjustmentStart & { newKind: AdjustmentKind }): R
       kind: t('ledger.adjustment.kind'),
     },
     parse: parseAdjustmentValues,
-    keepDraft: true,
+    draft: (values) => draftOf('workerAdjustments', values, ['id', 'workerId']),
   })
   const { kind, pricing } = form.values
   const isExtra = kind === 'extra'
@@ -72,21 +73,17 @@ function AdjustmentForm(props: AdjustmentStart & { newKind: AdjustmentKind }): R
   const amountPaise = amount.ok ? amount.record.amountPaise : null
   const words = adjustmentWords(t, worker, kind)
 
-  const save = (): Promise<void> =>
-    form.submit(async (record, book) => {
-      await recordAdjustment(book, record)
-      return {}
-    })
+  const save = (): Promise<void> => form.submit((record) => ({ plan: saveAdjustment(record) }))
 
   const remove = (stored: WorkerAdjustment): Promise<void> =>
-    form.finish(async (book) => {
+    form.finish(async () => {
       const which = joined(
         t(`adjustmentKinds.${stored.kind}`),
         formatMoney(stored.amountPaise),
         dayLabel(t, stored.date),
       )
       if (!(await confirmDelete(t('common.deleteEntry'), which))) return null
-      return { message: t('ledger.adjustment.deleted'), undo: await deleteAdjustment(book, stored.id) }
+      return { plan: deleteAdjustment(stored.id), message: t('ledger.adjustment.deleted'), undoable: true }
     })
 
   return (

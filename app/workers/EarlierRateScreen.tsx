@@ -50,12 +50,13 @@ function RateForm({ file, rate }: { file: WorkerFile; rate: DatedRate }): ReactE
   const parsed = parse(form.values, { from: 'form', today })
 
   const save = (): Promise<void> =>
-    form.submit(async (corrected, book) => ({
-      undo: await changeWorker(book, worker.id, (stored) => withEarlierRate(stored, lastDay, corrected), today),
+    form.submit((corrected) => ({
+      undoable: true,
+      plan: changeWorker(worker.id, (stored) => withEarlierRate(stored, lastDay, corrected), today),
     }))
 
   const remove = (): Promise<void> =>
-    form.finish(async (book) => {
+    form.finish(async () => {
       const agreed = await present<true>((close) => (
         <Question
           danger
@@ -71,8 +72,8 @@ function RateForm({ file, rate }: { file: WorkerFile; rate: DatedRate }): ReactE
         </Question>
       ))
       if (!agreed) return null
-      const undo = await changeWorker(book, worker.id, (stored) => withoutEarlierRate(stored, lastDay), today)
-      return { message: t('workers.earlier.removed'), undo }
+      const plan = changeWorker(worker.id, (stored) => withoutEarlierRate(stored, lastDay), today)
+      return { message: t('workers.earlier.removed'), plan, undoable: true }
     })
 
   return (

@@ -3,7 +3,7 @@ import type { FlatList } from 'react-native'
 
 import { PayDayRow } from '@/app/workers/PayDayRow'
 import { ModeTotals, PayDayQuestion } from '@/app/workers/PayDayTotals'
-import { confirmOverpayment } from '@/components/accounts/confirmOverpayment'
+import { confirmOverpayment, payAsking } from '@/components/accounts/confirmOverpayment'
 import { Button } from '@/components/controls/Button'
 import { DayField } from '@/components/forms/DayField'
 import { DraftNotice, FormScreen } from '@/components/forms/FormScreen'
@@ -13,7 +13,7 @@ import { List } from '@/components/layout/List'
 import { Notice } from '@/components/layout/Notice'
 import { Screen } from '@/components/layout/Screen'
 import { newId } from '@/device/crypto'
-import { overpaymentsOf, totalPaid, type Overpayment } from '@/domain/accounts/payments'
+import { overpaymentsOf, totalPaid } from '@/domain/accounts/payments'
 import type { Day } from '@/domain/days'
 import { formatMoneyShort } from '@/domain/money'
 import { parseSheetDate } from '@/domain/work/markForm'
@@ -33,7 +33,6 @@ import { useForm } from '@/hooks/useForm'
 import { useTranslate } from '@/hooks/useLanguage'
 import { useQueryOnce } from '@/hooks/useQuery'
 import { namesakeHint, workerLabel } from '@/i18n/workerLabels'
-import { recordPayments } from '@/services/accounts/payments'
 import { readPayDay, type PayDay } from '@/services/workers/payDay'
 import { present } from '@/store/overlays'
 import { currentDay, useToday } from '@/store/today'
@@ -43,22 +42,41 @@ interface Values {
   lines: readonly PayLine[]
 }
 
+const isWrong = ({ line, problem }: ReadLine): boolean => line.ticked && problem !== undefined
+
 function PayDaySheet({ owed, everyone }: PayDay): ReactElement {
   const t = useTranslate()
   const today = useToday()
   const list = useRef<FlatList<Owed>>(null)
   const [offered] = useState(() => owed.map((account) => offeredLine(account, newId())))
+  const readLines = useCallback(
+    (typed: Pick<Values, 'lines'>) => currentLines(offered, typed.lines).map((line) => readLine(line, today)),
+    [offered, today],
+  )
+
+  function complaintAbout(read: readonly ReadLine[]): string | null {
+    const index = read.findIndex(isWrong)
+    const [problem, worker] = [read[index]?.problem, owed[index]?.worker]
+    if (!problem || !worker) return read.some(({ line }) => line.ticked) ? null : t('workers.payDay.nobodyTicked')
+    return t('form.problemAt', { field: workerLabel(t, worker, everyone), problem: t(`problems.${problem}`) })
+  }
+
   const form = useForm<Values, { date: Day }>({
     initial: () => ({ date: today, lines: offered }),
     labels: { date: t('common.date') },
-    parse: parseSheetDate,
-    keepDraft: true,
+    parse: (typed, source) => {
+      const complaint = complaintAbout(readLines(typed))
+      return complaint ? { ok: false, problems: {}, complaint } : parseSheetDate(typed, source)
+    },
+    // Each line is held against the balance of the moment, so no other write ends this draft.
+    draft: () => ({ belongsTo: null, names: [] }),
+    onStopped: () => {
+      const index = lines.findIndex(isWrong)
+      if (index >= 0) list.current?.scrollToIndex({ index })
+    },
   })
   const { values, set } = form
-  const lines = useMemo(
-    () => currentLines(offered, values.lines).map((line) => readLine(line, today)),
-    [offered, values.lines, today],
-  )
+  const lines = useMemo(() => readLines({ lines: values.lines }), [readLines, values.lines])
   const payments = payDayPayments(lines, { date: values.date, createdAt: null })
   const allTicked = lines.every(({ line }) => line.ticked)
   const change = useCallback(
@@ -66,28 +84,18 @@ function PayDaySheet({ owed, everyone }: PayDay): ReactElement {
     [offered, set],
   )
 
-  function complaint(): string | null {
-    const index = lines.findIndex(({ line, problem }) => line.ticked && problem)
-    const [problem, worker] = [lines[index]?.problem, owed[index]?.worker]
-    if (!problem || !worker) return payments.length === 0 ? t('workers.payDay.nobodyTicked') : null
-    list.current?.scrollToIndex({ index })
-    const field = workerLabel(t, worker, everyone)
-    return t('form.problemAt', { field, problem: t(`problems.${problem}`) })
-  }
-
   const pay = (): Promise<void> =>
-    form.submit(async ({ date }, book) => {
-      const refused = complaint()
-      if (refused) return { complaint: refused }
+    form.submit(async ({ date }) => {
       const paying = payDayPayments(lines, { date, createdAt: new Date().toISOString() })
-      const agree = (over: readonly Overpayment[]): Promise<boolean> => confirmOverpayment(t, paying, over, everyone)
       // Asked before the totals: asked after them, a double tap on their button would answer it unread.
       const over = overpaymentsOf(paying, { accounts: owed, replaced: [], today })
-      if (over.length > 0 && !(await agree(over))) return null
+      if (over.length > 0 && !(await confirmOverpayment(t, paying, over, everyone))) return null
       if (!(await present<true>((close) => <PayDayQuestion payments={paying} date={date} close={close} />))) return null
-      const undo = await recordPayments(book, paying, currentDay(), agree, over)
-      const amount = formatMoneyShort(totalPaid(paying))
-      return undo && { message: t('workers.payDay.done', { count: paying.length, amount }), undo }
+      return {
+        ...payAsking(t, paying, everyone, over),
+        message: t('workers.payDay.done', { count: paying.length, amount: formatMoneyShort(totalPaid(paying)) }),
+        undoable: true,
+      }
     })
 
   const header = (

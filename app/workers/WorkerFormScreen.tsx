@@ -30,11 +30,7 @@ function MovedBalance({ form, file }: { form: WorkerForm; file: WorkerFile | nul
 function NewWorker({ startDate, ...facts }: WorkerFormFacts & { startDate: Day }): ReactElement {
   const t = useTranslate()
   const form = useWorkerForm(() => newWorker(facts.everyone, startDate))
-  const save = (): Promise<void> =>
-    form.submit(async (entry, book) => {
-      await addWorker(book, entry)
-      return {}
-    })
+  const save = (): Promise<void> => form.submit((typed) => ({ plan: addWorker(typed) }))
   const summary = <MovedBalance form={form} file={null} />
   return (
     <FormScreen form={form} accent="teal" title={t('workers.add')} summary={summary} onSave={save}>

@@ -44,7 +44,7 @@ export function useWorkerActions(form: WorkerForm, file: WorkerFile): Record<Int
 
   // The day back is asked before the rate, whose choices each show a balance that depends on it.
   function saveWith(intent: Intent): Promise<void> {
-    return form.submit(async ({ worker: typed }, book) => {
+    return form.submit(async ({ worker: typed }) => {
       const today = currentDay()
       const returns = intent === 'comeBack' || returnNeedsAsking(file.worker, typed, today)
       const backOn = returns ? await askDayBack(typed, today) : null
@@ -62,15 +62,15 @@ export function useWorkerActions(form: WorkerForm, file: WorkerFile): Record<Int
         : { from: null }
       if (!rate) return null
       if (intent !== 'leave') {
-        const undo = await changeWorker(book, id, (stored) => edit(stored, rate.from), today)
-        return { message: returns ? t('workers.back.done', { name }) : undefined, undo }
+        const plan = changeWorker(id, (stored) => edit(stored, rate.from), today)
+        return { message: returns ? t('workers.back.done', { name }) : undefined, plan, undoable: true }
       }
 
       const edited = { ...file, worker: edit(file.worker, rate.from) }
       const lastDay = await present<Day>((close) => <LastDayQuestion file={edited} close={close} />)
       if (!lastDay) return null
-      const undo = await changeWorker(book, id, (stored) => afterLeaving(edit(stored, rate.from), lastDay), today)
-      return { message: t('workers.leaving.done', { name }), undo }
+      const plan = changeWorker(id, (stored) => afterLeaving(edit(stored, rate.from), lastDay), today)
+      return { message: t('workers.leaving.done', { name }), plan, undoable: true }
     })
   }
 
@@ -88,7 +88,7 @@ export function useWorkerActions(form: WorkerForm, file: WorkerFile): Record<Int
 
   function remove(): Promise<void> {
     if (!canDelete(file.history)) return offerLeaving()
-    return form.finish(async (book) => {
+    return form.finish(async () => {
       const count = file.history.daysMarked
       const balance = balanceAs(file.worker, file, currentDay())
       const losses = [
@@ -97,8 +97,12 @@ export function useWorkerActions(form: WorkerForm, file: WorkerFile): Record<Int
       ]
       if (!(await confirmDelete(t('workers.deleting.question', { name }), losses.filter(Boolean).join('\n'))))
         return null
-      const undo = await deleteWorker(book, id)
-      return { message: t('workers.deleting.done', { name }), undo, next: closeWorkersScreens }
+      return {
+        message: t('workers.deleting.done', { name }),
+        plan: deleteWorker(id),
+        undoable: true,
+        next: closeWorkersScreens,
+      }
     })
   }
 

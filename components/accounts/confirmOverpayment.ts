@@ -4,6 +4,9 @@ import { formatMoney } from '@/domain/money'
 import type { Worker, WorkerPayment } from '@/domain/schema/workers'
 import type { Translate } from '@/i18n/translator'
 import { workerLabel } from '@/i18n/workerLabels'
+import { savePayments } from '@/services/accounts/payments'
+import type { AskingPlan } from '@/services/commitAsking'
+import { currentDay } from '@/store/today'
 
 /** Says what advance the payments would leave with each worker who gets more than is due. */
 export function confirmOverpayment(
@@ -25,4 +28,18 @@ export function confirmOverpayment(
         : t('ledger.payment.payAnyway', { amount: formatMoney(totalPaid(payments)) }),
     cancelLabel: t('ledger.payment.changeAmount'),
   })
+}
+
+/** Saves the payments, and asks about each advance that they would leave beyond those already `agreed`. */
+export function payAsking(
+  t: Translate,
+  payments: readonly WorkerPayment[],
+  everyone: readonly Worker[],
+  agreed: readonly Overpayment[] = [],
+): AskingPlan<Overpayment[]> {
+  return {
+    plan: savePayments(payments, currentDay(), agreed),
+    ask: async (over) =>
+      (await confirmOverpayment(t, payments, over, everyone)) ? savePayments(payments, currentDay(), over) : null,
+  }
 }

@@ -1,20 +1,21 @@
-import { useMemo, type ReactElement, type ReactNode } from 'react'
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 
 import { EntryRow } from '@/components/entries/EntryRow'
 import { EmptyState } from '@/components/layout/EmptyState'
 import { List } from '@/components/layout/List'
 import { Txt } from '@/components/text/Txt'
+import { PAGE_SIZE } from '@/constants/limits'
 import { space } from '@/constants/tokens'
 import type { Day } from '@/domain/days'
 import { underDays, type EntryFilter } from '@/domain/entries/entries'
 import type { Entry } from '@/domain/schema/entries'
-import { useEntries } from '@/hooks/useEntries'
 import { useTranslate } from '@/hooks/useLanguage'
 import { useQuery } from '@/hooks/useQuery'
 import { nearDayLabel } from '@/i18n/dates'
 import { linkLabel } from '@/i18n/labels'
 import { readDirectory } from '@/services/directory'
+import { readEntries } from '@/services/entries/entryList'
 import { useToday } from '@/store/today'
 
 interface EntryListProps {
@@ -32,7 +33,8 @@ export function EntryList({ rowFilter, header, empty }: EntryListProps): ReactEl
   const t = useTranslate()
   const today = useToday()
   const directory = useQuery(readDirectory)
-  const { entries, loadMore } = useEntries(rowFilter)
+  const [most, setMost] = useState(PAGE_SIZE)
+  const entries = useQuery(readEntries, rowFilter, most)
   const items = useMemo(() => entries && underDays(entries), [entries])
   const sharedLink = rowFilter.animalId !== undefined
 
@@ -55,7 +57,7 @@ export function EntryList({ rowFilter, header, empty }: EntryListProps): ReactEl
       keyExtractor={keyOf}
       renderItem={draw}
       ListEmptyComponent={directory && items ? nothing : null}
-      onEndReached={loadMore}
+      onEndReached={() => setMost(Math.max(PAGE_SIZE, 2 * (entries?.length ?? 0)))}
     />
   )
 }

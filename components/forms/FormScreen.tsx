@@ -12,7 +12,10 @@ import { Txt } from '@/components/text/Txt'
 import { space } from '@/constants/tokens'
 import type { FormState } from '@/hooks/useForm'
 import { useTranslate } from '@/hooks/useLanguage'
+import { useQuery } from '@/hooks/useQuery'
+import { refusalMessage } from '@/i18n/refusalMessage'
 import type { Translate } from '@/i18n/translator'
+import { findUnusable } from '@/services/book'
 
 function confirmLeaving(t: Translate): Promise<boolean> {
   return confirm({
@@ -30,6 +33,8 @@ function FoundDraft({ form }: { form: FilledForm }): ReactElement {
   const t = useTranslate()
   const { params } = useRoute()
   const caption = useDraftCaption(params, form.values)
+  const unusable = useQuery(findUnusable, form.draftNames) ?? []
+  const changed = [...new Set(unusable.map((reason) => refusalMessage(t, reason)))]
 
   async function startAfresh(): Promise<void> {
     if (await confirmDiscard(t, params)) form.startAfresh()
@@ -39,7 +44,7 @@ function FoundDraft({ form }: { form: FilledForm }): ReactElement {
     <Notice
       testID="form-draft"
       title={draftTitle(t, params)}
-      message={[caption, t('form.draftMessage')].filter(Boolean).join('\n')}
+      message={[caption, ...(changed.length > 0 ? changed : [t('form.draftMessage')])].filter(Boolean).join('\n')}
       actions={[{ label: t('form.startAfresh'), onPress: startAfresh }]}
     />
   )

@@ -1,18 +1,16 @@
 import { confirmDelete } from '@/components/overlays/ask'
-import type { Book, Receipt } from '@/services/book'
-import { deleteUnused, isNamed, type Nameable } from '@/services/deleteUnused'
+import type { Book, Plan } from '@/services/book'
+import { deleteUnused, isInUse, type Deletable } from '@/services/deleteUnused'
 
 interface Deletion {
-  table: Nameable
+  table: Deletable
   id: string
   title: string
   message?: string
 }
 
-/** Asks, then deletes a farm, crop or animal. One that is in use is refused before anything is asked. */
-export async function askToDelete(book: Book, deletion: Deletion): Promise<Receipt | 'inUse' | null> {
-  const { table, id, title, message } = deletion
-  if (await book.read((db) => isNamed(db, table, id))) return 'inUse'
-  if (!(await confirmDelete(title, message))) return null
-  return (await deleteUnused(book, table, id)) ?? 'inUse'
+/** Gives the plan that deletes a farm, crop or animal, once the farmer agrees. One in use is not asked about. */
+export async function askToDelete(book: Book, { table, id, title, message }: Deletion): Promise<Plan | 'inUse' | null> {
+  if (await book.read((db) => isInUse(db, table, id))) return 'inUse'
+  return (await confirmDelete(title, message)) ? deleteUnused(table, id) : null
 }

@@ -7,11 +7,11 @@ import { newId } from '@/device/crypto'
 import type { Problem } from '@/domain/schema/parser'
 import { SCHEMA } from '@/domain/schema/tables'
 import type { WorkCategory } from '@/domain/schema/workCategories'
-import { useAction, type Done } from '@/hooks/useAction'
 import { useLanguage, useTranslate } from '@/hooks/useLanguage'
+import { useWrite, type Write } from '@/hooks/useWrite'
 import { workLabel } from '@/i18n/labels'
 import type { Book } from '@/services/book'
-import { addWorkCategory, renameWorkCategory } from '@/services/work/workCategories'
+import { archiveWorkCategory, findNamesake, saveWorkCategory } from '@/services/work/workCategories'
 import { present } from '@/store/overlays'
 import { currentDay } from '@/store/today'
 
@@ -27,24 +27,28 @@ function WorkNameDialog({ category, close }: WorkNameDialogProps): ReactElement 
   const [name, setName] = useState(category ? workLabel(t, category) : '')
   const [problem, setProblem] = useState<Problem>()
   const [failed, setFailed] = useState(false)
-  const run = useAction(() => setFailed(true))
+  const write = useWrite({
+    onFailure: () => setFailed(true),
+    onRefused: (reason) => setProblem(reason.cause === 'badFields' ? reason.problems.name : 'badValue'),
+  })
 
-  async function write(book: Book, record: WorkCategory): Promise<(Done & { id: string }) | null> {
-    if (!category) {
-      const { id, how } = await addWorkCategory(book, record)
-      return { id, message: t(`attendance.work.${how}`) }
+  // Adding a name that is already known gives that category, and brings it back if it was archived.
+  async function prepare(book: Book, record: WorkCategory): Promise<Write> {
+    const known = category ? undefined : await book.read((db) => findNamesake(db, record))
+    const next = (): void => close((known ?? record).id)
+    if (!known) {
+      const message = category ? undefined : t('attendance.work.added')
+      return { plan: saveWorkCategory(record, language), message, undoable: category !== undefined, next }
     }
-    const undo = await renameWorkCategory(book, record, language)
-    if (!undo) setProblem('nameTaken')
-    return undo && { id: record.id, undo }
+    const message = t(known.archived ? 'attendance.work.broughtBack' : 'attendance.work.alreadyListed')
+    return { plan: archiveWorkCategory(known, false), message, next }
   }
 
   async function submit(): Promise<void> {
     const values = { id: newId(), archived: false, ...category, name }
     const parsed = SCHEMA.workCategories.parse(values, { from: 'form', today: currentDay() })
     if (!parsed.ok) return setProblem(parsed.problems.name)
-    const done = await run((book) => write(book, parsed.record))
-    if (done) close(done.id)
+    await write((book) => prepare(book, parsed.record))
   }
 
   function change(text: string): void {

@@ -22,7 +22,7 @@ export function useChooseWorkerToPay(openForm?: (workerId: string) => void): () 
 
   async function choose(): Promise<void> {
     const today = currentDay()
-    const { accounts, everyone } = await book.read((db) => readRoster(db, today), readRoster.name)
+    const { accounts, everyone } = await book.read((db) => readRoster(db, today))
     const listed = accounts.filter((account) => isListed(account, today))
     if (listed.length === 0) {
       const question = { title: t('workers.emptyTitle'), message: t('workers.emptyMessage'), label: t('workers.add') }

@@ -1,88 +1,78 @@
-import type { Receipt } from '@/db/engine/changes'
 import type { Driver, SqlValue } from '@/db/engine/driver'
-import { selectRecords } from '@/db/engine/repository'
+import { IN_LIST, selectRecords } from '@/db/engine/repository'
 import { NO_PREFERENCES, type Preferences } from '@/domain/preferences'
-import type { Records, Table } from '@/domain/schema/tables'
+import { SCHEMA, type Records, type Table } from '@/domain/schema/tables'
 
-/** The tables that stay small however long the book is kept. Only these may be read whole. */
-type SmallTable = 'farms' | 'cropCycles' | 'animals' | 'workers' | 'workCategories'
+/** The tables whose rows have no date, and so stay small however long the book is kept. */
+type SmallTable = { [Name in Table]: 'date' extends keyof Records[Name] ? never : Name }[Table]
+
+const isSmall = (table: Table): table is SmallTable => !('date' in SCHEMA[table].rules)
+
+/** What a remembered result can be made from. */
+export type MemoSource = Table | 'preferences'
 
 /** What a query may do. Results can be shared between screens, so nobody changes them. */
 export interface Reader {
   all: Driver['all']
   get<Name extends Table>(table: Name, id: string): Promise<Records[Name] | null>
-  /** In the order in which they were added. */
+  /** Leaves out the ids that name nothing. */
+  getAll<Name extends Table>(table: Name, ids: readonly string[]): Promise<Records[Name][]>
+  /** A whole table, in the order in which its records were added. */
   list<Name extends SmallTable>(table: Name): Promise<readonly Records[Name][]>
   /** `clause` follows `FROM table`. */
   select<Name extends Table>(table: Name, clause: string, values?: readonly SqlValue[]): Promise<Records[Name][]>
   preferences(): Promise<Preferences>
-  /**
-   * Keeps the latest result under `name` until `variant` differs or one of `subjects` is written.
-   * After a write, `load` is given the old result and the changes since, so that it can read only what they touch.
-   */
-  remember<Result>(
-    memo: { name: string; variant?: string; subjects: readonly Table[] },
-    load: (outdated?: { result: Result; changes: Receipt }) => Promise<Result>,
-  ): Promise<Result>
+  /** Keeps the latest result under `name`, until `variant` differs or one of the tables in `from` is written. */
+  remember<Result>(memo: MemoKey, load: () => Promise<Result>): Promise<Result>
 }
 
-interface Memo {
-  variant: string | undefined
-  subjects: readonly Table[]
-  result: Promise<unknown>
-  /** Since `result` was read. */
-  changes: Receipt
+interface MemoKey {
+  name: string
+  variant?: string
+  from: readonly MemoSource[]
 }
 
-/** Past this, reading everything anew costs no more, and the changes need not be held. */
-const MOST_CHANGES = 1000
-
-/** What a write changed, and the preferences as it left them. */
-export interface Written {
-  receipt: Receipt
-  preferences: Preferences
-}
-
-/** Told after each write; null when anything may have changed. */
-type Outdate = (written: Written | null) => void
+/** Drops what was remembered from these tables, or with no argument from any. */
+export type Forget = (written?: readonly MemoSource[]) => void
 
 async function selectPreferences(driver: Driver): Promise<Preferences> {
   const rows = await driver.all<{ key: string; json: string }>('SELECT key, json FROM preferences')
   return { ...NO_PREFERENCES, ...Object.fromEntries(rows.map(({ key, json }) => [key, JSON.parse(json)])) }
 }
 
-export function createReader(driver: Driver): { reader: Reader; outdate: Outdate } {
-  const memos = new Map<string, Memo>()
-  let preferences: Preferences | undefined
+export function createReader(driver: Driver): { reader: Reader; forget: Forget } {
+  const memos = new Map<string, MemoKey & { result: Promise<unknown> }>()
 
-  const reader: Reader = {
-    all: (sql, values) => driver.all(sql, values),
-    select: (table, clause, values) => selectRecords(driver, table, clause, values),
-    get: async (table, id) => (await reader.select(table, 'WHERE id = ?', [id]))[0] ?? null,
-    list: (table) => reader.remember({ name: table, subjects: [table] }, () => reader.select(table, 'ORDER BY rowid')),
-    preferences: async () => (preferences ??= await selectPreferences(driver)),
-    remember: <Result>(
-      { name, variant, subjects }: Parameters<Reader['remember']>[0],
-      load: (outdated?: { result: Result; changes: Receipt }) => Promise<Result>,
-    ) => {
-      const found = memos.get(name)
-      const kept = found?.variant === variant ? found : undefined
-      const old = kept?.result as Promise<Result> | undefined
-      if (old && kept?.changes.length === 0) return old
-      const result = old && kept ? old.then((result) => load({ result, changes: kept.changes })) : load()
-      memos.set(name, { variant, subjects, result, changes: [] })
-      result.catch(() => memos.delete(name))
-      return result
-    },
+  function remember<Result>(key: MemoKey, load: () => Promise<Result>): Promise<Result> {
+    const kept = memos.get(key.name)
+    if (kept && kept.variant === key.variant) return kept.result as Promise<Result>
+    const result = load()
+    memos.set(key.name, { ...key, result })
+    result.catch(() => memos.delete(key.name))
+    return result
   }
 
-  const outdate: Outdate = (written) => {
-    preferences = written?.preferences
-    for (const [name, memo] of memos) {
-      memo.changes = memo.changes.concat(written?.receipt.filter(({ table }) => memo.subjects.includes(table)) ?? [])
-      if (!written || memo.changes.length > MOST_CHANGES) memos.delete(name)
+  async function getAll<Name extends Table>(table: Name, ids: readonly string[]): Promise<Records[Name][]> {
+    if (!isSmall(table)) return reader.select(table, `WHERE id ${IN_LIST}`, [JSON.stringify(ids)])
+    const wanted = new Set(ids)
+    return (await reader.list(table)).filter(({ id }) => wanted.has(id))
+  }
+
+  const reader: Reader = {
+    remember,
+    getAll,
+    all: (sql, values) => driver.all(sql, values),
+    select: (table, clause, values) => selectRecords(driver, table, clause, values),
+    get: async (table, id) => (await getAll(table, [id]))[0] ?? null,
+    list: (table) => remember({ name: table, from: [table] }, () => reader.select(table, 'ORDER BY rowid')),
+    preferences: () => remember({ name: 'preferences', from: ['preferences'] }, () => selectPreferences(driver)),
+  }
+
+  const forget: Forget = (written) => {
+    for (const { name, from } of memos.values()) {
+      if (!written || from.some((source) => written.includes(source))) memos.delete(name)
     }
   }
 
-  return { reader, outdate }
+  return { reader, forget }
 }

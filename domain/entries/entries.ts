@@ -1,5 +1,3 @@
-import orderBy from 'lodash/orderBy'
-
 import { categoriesFor, type Category, type EntryKind, type Species } from '@/domain/choices'
 import type { Day } from '@/domain/days'
 import { amountText, paise, type Paise } from '@/domain/money'
@@ -50,20 +48,6 @@ export interface EntryFilter {
   farmId?: string
   animalId?: string
   search?: readonly SearchTerm[]
-}
-
-/** An entry's place in every list: the greatest comes first. */
-export const ENTRY_ORDER = ['date', 'createdAt', 'id'] as const
-export type EntryPosition = Pick<Entry, (typeof ENTRY_ORDER)[number]>
-
-/** The top of a list, read through `end`. With a null `end` it is the whole list. */
-export interface LoadedEntries {
-  entries: readonly Entry[]
-  end: EntryPosition | null
-}
-
-export function newestFirst(entries: readonly Entry[]): Entry[] {
-  return orderBy(entries, ENTRY_ORDER, ['desc', 'desc', 'desc'])
 }
 
 /** The entries, each day's under its date. */

@@ -31,7 +31,7 @@ interface Linkable {
 }
 
 /** Whether all that the link names is still in the book, as the link describes it. */
-export function linkExists({ farmId, cropCycleId, animalId, species }: Link, records: Linkable): boolean {
+function linkExists({ farmId, cropCycleId, animalId, species }: Link, records: Linkable): boolean {
   return (
     (farmId === null || records.farms.some(({ id }) => id === farmId)) &&
     (cropCycleId === null || records.cropCycles.some((cycle) => cycle.id === cropCycleId && cycle.farmId === farmId)) &&

@@ -31,7 +31,6 @@ export const attendance = {
     ownWageHint: 'For a full day. Leave it empty for the usual {{amount}}.',
     pay: 'Earned this day',
     chooseWork: 'Choose the work',
-    workMissing: 'Tap the work at the top, then save.',
     heads: '{{heads}} at work',
     bill: 'Wages {{amount}}',
     saved: 'Attendance saved',

@@ -66,7 +66,6 @@ export const general = {
     days_one: '{{days}} day',
     days_other: '{{days}} days',
     undone: 'Undone',
-    undoFailed: 'This can no longer be undone. Nothing was changed.',
     writeFailed: 'Not saved. Check that the phone has free space, then try again.',
     gone: 'This record is no longer there',
   },

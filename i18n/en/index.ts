@@ -8,6 +8,7 @@ import { ledger } from '@/i18n/en/ledger'
 import { livestock } from '@/i18n/en/livestock'
 import { lock } from '@/i18n/en/lock'
 import { money } from '@/i18n/en/money'
+import { refusals } from '@/i18n/en/refusals'
 import { reports } from '@/i18n/en/reports'
 import { settings } from '@/i18n/en/settings'
 import { terms } from '@/i18n/en/terms'
@@ -25,6 +26,7 @@ export const en = {
   livestock,
   lock,
   money,
+  refusals,
   reports,
   settings,
   workers,

@@ -42,7 +42,6 @@ export const livestock = {
   cannotDelete: 'This animal cannot be deleted',
   inUse: 'Income or expense is recorded on it. If it has gone, mark it as sold or died.',
   markGone: 'Mark sold / died',
-  alreadyGone: 'This is already marked as sold or died',
   whatHappened: 'What happened',
   howMany: {
     sold: 'How many were sold',

@@ -5,7 +5,6 @@ export const money = {
   wholeSpecies: 'All animals of this kind',
   bareQuantity: 'Quantity: {{quantity}}',
   oldCrop: 'This is an old crop. Check the crop and the date.',
-  linkGone: 'This farm, crop or animal is no longer there. Choose another.',
   listedWorkerHint: 'This expense is only for people not in your Workers list.',
   payListedWorker: 'Pay a listed worker',
   deleted: 'Deleted: {{entry}}',

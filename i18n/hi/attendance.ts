@@ -33,7 +33,6 @@ export const attendance: typeof english = {
     ownWageHint: 'खाली छोड़ें तो रोज़ के {{amount}} लगेंगे।',
     pay: 'इस दिन मज़दूरी बनी',
     chooseWork: 'काम चुनें',
-    workMissing: 'ऊपर से काम चुनें, फिर सेव करें।',
     heads: '{{heads}} मज़दूर काम पर',
     bill: 'मज़दूरी {{amount}}',
     saved: 'हाज़िरी सेव हो गई',

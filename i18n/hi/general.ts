@@ -68,7 +68,6 @@ export const general: typeof english = {
     days_one: '{{days}}\u00a0दिन',
     days_other: '{{days}}\u00a0दिन',
     undone: 'पहले जैसा हो गया',
-    undoFailed: 'अब यह पहले जैसा नहीं हो सकता। कुछ नहीं बदला।',
     writeFailed: 'सेव नहीं हुआ। देखें कि फ़ोन में जगह है, और फिर कोशिश करें।',
     gone: 'यह एंट्री अब नहीं है',
   },

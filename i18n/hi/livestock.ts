@@ -42,7 +42,6 @@ export const livestock: typeof english = {
   cannotDelete: 'यह पशु हटाया नहीं जा सकता',
   inUse: 'इस पर आमदनी या खर्च की एंट्री है। पशु अब नहीं है तो “बेचा” या “मर गया” चुनें।',
   markGone: 'बेचा / मर गया लिखें',
-  alreadyGone: 'इसके बिकने या मरने की एंट्री पहले से है',
   whatHappened: 'क्या हुआ',
   howMany: {
     sold: 'कितने बेचे',

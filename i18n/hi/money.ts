@@ -7,7 +7,6 @@ export const money: typeof english = {
   wholeSpecies: 'इस तरह के सभी पशु',
   bareQuantity: 'मात्रा: {{quantity}}',
   oldCrop: 'यह पुरानी फसल है। फसल और तारीख देख लें।',
-  linkGone: 'यह खेत, फसल या पशु अब नहीं है। दूसरा चुनें।',
   listedWorkerHint: 'यह खर्च सिर्फ़ उनके लिए है जो आपकी मज़दूर सूची में नहीं हैं।',
   payListedWorker: 'सूची के मज़दूर को पैसे दें',
   deleted: 'हटाया: {{entry}}',

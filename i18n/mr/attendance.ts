@@ -33,7 +33,6 @@ export const attendance: typeof english = {
     ownWageHint: 'रिकामे ठेवले तर रोजचे {{amount}} लागतील.',
     pay: 'या दिवशी मजुरी झाली',
     chooseWork: 'काम निवडा',
-    workMissing: 'वरून काम निवडा, मग सेव्ह करा.',
     heads: '{{heads}} मजूर कामावर',
     bill: 'मजुरी {{amount}}',
     saved: 'हजेरी सेव्ह झाली',

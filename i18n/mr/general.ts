@@ -68,7 +68,6 @@ export const general: typeof english = {
     days_one: '{{days}}\u00a0दिवस',
     days_other: '{{days}}\u00a0दिवस',
     undone: 'होते तसे केले',
-    undoFailed: 'हे आता होते तसे करता येत नाही. काहीही बदलले नाही.',
     writeFailed: 'सेव्ह झाले नाही. फोनमध्ये जागा आहे का पहा, मग पुन्हा प्रयत्न करा.',
     gone: 'ही नोंद आता नाही',
   },

@@ -8,6 +8,7 @@ import { ledger } from '@/i18n/mr/ledger'
 import { livestock } from '@/i18n/mr/livestock'
 import { lock } from '@/i18n/mr/lock'
 import { money } from '@/i18n/mr/money'
+import { refusals } from '@/i18n/mr/refusals'
 import { reports } from '@/i18n/mr/reports'
 import { settings } from '@/i18n/mr/settings'
 import { terms } from '@/i18n/mr/terms'
@@ -25,6 +26,7 @@ export const mr = {
   livestock,
   lock,
   money,
+  refusals,
   reports,
   settings,
   workers,

@@ -42,7 +42,6 @@ export const livestock: typeof english = {
   cannotDelete: 'हे जनावर काढता येत नाही',
   inUse: 'यावर उत्पन्नाची किंवा खर्चाची नोंद आहे. जनावर आता नसेल तर “विकले” किंवा “मेले” निवडा.',
   markGone: 'विकले / मेले नोंदवा',
-  alreadyGone: 'विकल्याची किंवा मेल्याची नोंद आधीच आहे',
   whatHappened: 'काय झाले',
   howMany: {
     sold: 'किती विकली',

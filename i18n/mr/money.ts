@@ -7,7 +7,6 @@ export const money: typeof english = {
   wholeSpecies: 'या प्रकारची सर्व जनावरे',
   bareQuantity: 'प्रमाण: {{quantity}}',
   oldCrop: 'हे जुने पीक आहे. पीक आणि तारीख तपासा.',
-  linkGone: 'हे शेत, पीक किंवा जनावर आता नाही. दुसरे निवडा.',
   listedWorkerHint: 'हा खर्च फक्त यादीत नसलेल्या मजुरांसाठी.',
   payListedWorker: 'यादीतील मजुराला पैसे द्या',
   deleted: 'काढून टाकले: {{entry}}',

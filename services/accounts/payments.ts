@@ -1,11 +1,11 @@
-import type { Book } from '@/db/engine/book'
-import { remove, save, type Receipt } from '@/db/engine/changes'
+import { remove, save } from '@/db/engine/changes'
+import type { Plan } from '@/db/engine/commit'
 import type { Reader } from '@/db/engine/reader'
-import { selectPayments } from '@/db/queries/workers/ledgerRecords'
 import { balanceWithout } from '@/domain/accounts/balances'
 import { overpaymentsOf, type Overpayment } from '@/domain/accounts/payments'
 import type { Day } from '@/domain/days'
 import type { Paise } from '@/domain/money'
+import { askFirst, type Unconfirmed } from '@/domain/refusals'
 import type { Worker, WorkerPayment } from '@/domain/schema/workers'
 import { readAccount, readAccounts } from '@/services/accounts/accounts'
 
@@ -40,16 +40,11 @@ export async function readPaymentStart(
   }
 }
 
-/** Stops a commit, so that nothing is written and the form's draft stays. */
-class NotAgreed {
-  constructor(readonly overpayments: readonly Overpayment[]) {}
-}
-
 async function readOverpayments(db: Reader, payments: readonly WorkerPayment[], today: Day): Promise<Overpayment[]> {
   const [accounts, replaced] = await Promise.all([
     readAccounts(db, today),
-    selectPayments(
-      db,
+    db.getAll(
+      'workerPayments',
       payments.map(({ id }) => id),
     ),
   ])
@@ -57,33 +52,22 @@ async function readOverpayments(db: Reader, payments: readonly WorkerPayment[], 
 }
 
 /**
- * Saves new or corrected payments, all or none. If any is above its worker's balance, `agree` is asked first, and
- * asked again should the advance have grown by the time of the answer. Null when it says no.
+ * Saves new or corrected payments, all or none. It asks first about any that is above its worker's balance, unless the
+ * farmer has `agreed` to an advance at least as large.
  */
-export async function recordPayments(
-  book: Book,
+export function savePayments(
   payments: readonly WorkerPayment[],
   today: Day,
-  agree: (overpayments: readonly Overpayment[]) => Promise<boolean>,
-  agreedAlready: readonly Overpayment[] = [],
-): Promise<Receipt | null> {
-  async function attempt(agreed: readonly Overpayment[]): Promise<Receipt | null> {
-    const isAgreed = ({ worker, advancePaise }: Overpayment): boolean =>
-      agreed.some((one) => one.worker.id === worker.id && advancePaise <= one.advancePaise)
-    try {
-      return await book.commit(async (db) => {
-        const overpayments = await readOverpayments(db, payments, today)
-        if (!overpayments.every(isAgreed)) throw new NotAgreed(overpayments)
-        return payments.map((payment) => save('workerPayments', payment))
-      })
-    } catch (error) {
-      if (!(error instanceof NotAgreed)) throw error
-      return (await agree(error.overpayments)) ? attempt(error.overpayments) : null
-    }
+  agreed: readonly Overpayment[] = [],
+): Plan<Unconfirmed<Overpayment[]>> {
+  const isAgreed = ({ worker, advancePaise }: Overpayment): boolean =>
+    agreed.some((one) => one.worker.id === worker.id && advancePaise <= one.advancePaise)
+  return async (db) => {
+    const overpayments = await readOverpayments(db, payments, today)
+    return overpayments.every(isAgreed)
+      ? payments.map((payment) => save('workerPayments', payment))
+      : askFirst(overpayments)
   }
-  return attempt(agreedAlready)
 }
 
-export function deletePayment(book: Book, id: string): Promise<Receipt> {
-  return book.commit([remove('workerPayments', id)])
-}
+export const deletePayment = (id: string): Plan => [remove('workerPayments', id)]

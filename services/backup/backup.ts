@@ -43,7 +43,7 @@ export function writeBackup(
       }),
     )
     return { file, takenAt, changeCount, tooLarge: size > MAX_BACKUP_BYTES }
-  }, 'writeBackup')
+  })
 }
 
 /** For a snapshot that is known to be saved or sent. What was entered after it still needs a backup. */

@@ -1,8 +1,8 @@
-import type { Book } from '@/db/engine/book'
-import { prefer, remove, save, type Receipt } from '@/db/engine/changes'
+import { prefer, remove, save } from '@/db/engine/changes'
+import type { Plan } from '@/db/engine/commit'
 import type { Reader } from '@/db/engine/reader'
 import { selectLastLinkedEntry } from '@/db/queries/entries/entries'
-import { linkExists, linkOf, nextLink } from '@/domain/entries/links'
+import { linkOf, nextLink } from '@/domain/entries/links'
 import type { Entry, Link } from '@/domain/schema/entries'
 import type { Directory } from '@/i18n/labels'
 import { readDirectory } from '@/services/directory'
@@ -26,25 +26,15 @@ export async function readEntryStart(db: Reader, id: string | null): Promise<Ent
   return { directory, entry, usualLink: nextLink(last, directory) }
 }
 
-/** False, with nothing saved, when the entry's farm, crop or animal is gone, as can happen to a draft. */
-export async function saveEntry(book: Book, entry: Entry, now: Date): Promise<boolean> {
-  const gone = new Error('The link is gone')
-  try {
-    await book.commit(async (db) => {
-      const [stored, directory] = await Promise.all([db.get('transactions', entry.id), readDirectory(db)])
-      if (!linkExists(entry, directory)) throw gone
-      const unit = entry.quantity === null ? null : entry.unit
-      const change = save('transactions', { ...entry, unit, createdAt: stored?.createdAt ?? now.toISOString() })
-      // Correcting an old entry says nothing of what the farmer is busy with now.
-      return stored || entry.scope === 'general' ? [change] : [change, prefer({ lastLink: linkOf(entry) })]
-    })
-    return true
-  } catch (error) {
-    if (error === gone) return false
-    throw error
+/** A new entry is stamped with `now`, and its link is where the next one starts. */
+export function saveEntry(entry: Entry, now: Date): Plan {
+  return async (db) => {
+    const stored = await db.get('transactions', entry.id)
+    const unit = entry.quantity === null ? null : entry.unit
+    const change = save('transactions', { ...entry, unit, createdAt: stored?.createdAt ?? now.toISOString() })
+    // Correcting an old entry says nothing of what the farmer is busy with now.
+    return stored || entry.scope === 'general' ? [change] : [change, prefer({ lastLink: linkOf(entry) })]
   }
 }
 
-export function deleteEntry(book: Book, id: string): Promise<Receipt> {
-  return book.commit([remove('transactions', id)])
-}
+export const deleteEntry = (id: string): Plan => [remove('transactions', id)]

@@ -1,9 +1,10 @@
-import type { Book } from '@/db/engine/book'
-import { prefer, save, type Receipt } from '@/db/engine/changes'
+import { prefer, save } from '@/db/engine/changes'
+import type { Plan } from '@/db/engine/commit'
 import type { Reader } from '@/db/engine/reader'
 import { placeLink } from '@/domain/entries/links'
 import { cropNames, currentCrop, latestFirst, placeOnFarm } from '@/domain/farms/crops'
 import { sortByName } from '@/domain/names'
+import { refuse } from '@/domain/refusals'
 import { totalsOf, type Totals } from '@/domain/reports/totals'
 import type { Link } from '@/domain/schema/entries'
 import type { CropCycle, Farm } from '@/domain/schema/farms'
@@ -68,15 +69,13 @@ export function readFarm(db: Reader, id: string): Promise<Farm | null> {
   return db.get('farms', id)
 }
 
-export function saveFarm(book: Book, farm: Farm): Promise<Receipt> {
-  return book.commit([save('farms', farm)])
-}
+export const saveFarm = (farm: Farm): Plan => [save('farms', farm)]
 
-export function setFarmArchived(book: Book, id: string, archived: boolean): Promise<Receipt> {
-  return book.commit(async (db) => {
+export function setFarmArchived(id: string, archived: boolean): Plan {
+  return async (db) => {
     const farm = await readFarm(db, id)
-    return farm ? [save('farms', { ...farm, archived })] : []
-  })
+    return farm ? [save('farms', { ...farm, archived })] : refuse({ cause: 'gone', table: 'farms' })
+  }
 }
 
 export interface CropStart {
@@ -98,13 +97,13 @@ export async function readCropStart(db: Reader, of: { id: string } | { farmId: s
  * A new crop is where the next entry starts; one that is already over leaves that to its farm's current crop.
  * A saved one stays on its farm, as its entries and days do.
  */
-export function saveCrop(book: Book, cycle: CropCycle): Promise<Receipt> {
-  return book.commit(async (db) => {
+export function saveCrop(cycle: CropCycle): Plan {
+  return async (db) => {
     const stored = await db.get('cropCycles', cycle.id)
     if (stored) return [save('cropCycles', { ...cycle, farmId: stored.farmId })]
     const isOver = cycle.status === 'harvested' || cycle.status === 'closed'
     const rivals = isOver ? await db.list('cropCycles') : []
     const lastLink = placeLink(placeOnFarm([...rivals, cycle], cycle.farmId))
     return [save('cropCycles', cycle), prefer({ lastLink })]
-  })
+  }
 }

@@ -20,7 +20,7 @@ export async function readWithoutCrop(
     tallyEntries(db, rowFilter, ['farmId']),
     tallyExtras(db, rowFilter, ['farmId']),
     // Days have no index by farm, so one pass serves all farms until attendance or a rate changes.
-    db.remember({ name: `daysWithoutCrop ${from}`, subjects: ['attendance', 'workers'] }, () =>
+    db.remember({ name: `daysWithoutCrop ${from}`, from: ['attendance', 'workers'] }, () =>
       tallyAttendance(db, everyFarm, ['farmId']),
     ),
   ])

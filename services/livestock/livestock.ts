@@ -1,5 +1,5 @@
-import type { Book } from '@/db/engine/book'
-import { prefer, save, type Change, type Receipt } from '@/db/engine/changes'
+import { prefer, save, type Change } from '@/db/engine/changes'
+import type { Plan } from '@/db/engine/commit'
 import type { Reader } from '@/db/engine/reader'
 import { hasTradeEntry, selectAnimalEntries } from '@/db/queries/livestock/animalEntries'
 import { tallyEntries } from '@/db/queries/tallies'
@@ -15,9 +15,9 @@ import {
 } from '@/domain/livestock/herd'
 import { livestockResult, type LivestockResult } from '@/domain/livestock/livestockResult'
 import type { Period } from '@/domain/periods'
+import { refuse } from '@/domain/refusals'
 import type { Totals } from '@/domain/reports/totals'
 import type { Animal } from '@/domain/schema/livestock'
-import type { Problems } from '@/domain/schema/parser'
 import { readLivestockTotals } from '@/services/reports/totals'
 
 export async function readHerd(db: Reader, period: Period): Promise<Herd & { totals: Totals }> {
@@ -56,8 +56,8 @@ async function followSpecies(db: Reader, animal: Animal): Promise<Change[]> {
 }
 
 /** With `purchase`, the price becomes an expense too, unless the animal has such an entry already. */
-export function saveAnimal(book: Book, animal: Animal, purchase: Trade | null): Promise<Receipt> {
-  return book.commit(async (db) => {
+export function saveAnimal(animal: Animal, purchase: Trade | null): Plan {
+  return async (db) => {
     const stored = await readAnimal(db, animal.id)
     const changes = stored && stored.species !== animal.species ? await followSpecies(db, animal) : []
     changes.push(save('animals', animal))
@@ -66,27 +66,17 @@ export function saveAnimal(book: Book, animal: Animal, purchase: Trade | null): 
       changes.push(save('transactions', tradeEntry(animal, 'expense', animal.purchasePaise, purchase)))
     }
     return changes
-  })
+  }
 }
 
-type DepartureRefusal = { problems: Problems<Departure> } | { alreadyGone: true }
-
 /** The animal's row, the part that left a group and the sale are saved together, and undone together. */
-export async function recordDeparture(book: Book, departure: Departure): Promise<{ undo: Receipt } | DepartureRefusal> {
-  let refusal: DepartureRefusal | undefined
-  const undo = await book.commit(async (db) => {
+export function saveDeparture(departure: Departure): Plan {
+  return async (db) => {
     const [animal, part] = await Promise.all([readAnimal(db, departure.animalId), readAnimal(db, departure.partId)])
-    if (animal?.status !== 'active' || part) {
-      refusal = { alreadyGone: true }
-      return []
-    }
+    if (animal?.status !== 'active' || part) return refuse({ cause: 'alreadyGone' })
     const problems = departureProblems(animal, departure)
-    if (problems) {
-      refusal = { problems }
-      return []
-    }
+    if (problems) return refuse({ cause: 'badFields', problems })
     const { animals, sale } = afterDeparture(animal, departure)
     return [...animals.map((row) => save('animals', row)), ...(sale ? [save('transactions', sale)] : [])]
-  })
-  return refusal ?? { undo }
+  }
 }

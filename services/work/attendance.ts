@@ -1,8 +1,9 @@
-import type { Book } from '@/db/engine/book'
-import { save, type Receipt } from '@/db/engine/changes'
+import { save, type Change } from '@/db/engine/changes'
+import type { Plan } from '@/db/engine/commit'
 import type { Reader } from '@/db/engine/reader'
 import { selectAttendanceOn, selectLastCrew, selectLastWages, type LastWage } from '@/db/queries/work/attendance'
 import type { Day } from '@/domain/days'
+import { refuse, type Refused } from '@/domain/refusals'
 import type { Attendance } from '@/domain/schema/attendance'
 import type { Worker } from '@/domain/schema/workers'
 import {
@@ -15,6 +16,7 @@ import {
   type Sheet,
 } from '@/domain/work/attendanceSheet'
 import {
+  canBeMarked,
   commonestWork,
   filingCategory,
   hasAll,
@@ -57,41 +59,34 @@ export async function readSheet(db: Reader, date: Day): Promise<SheetFacts> {
   return { directory, workers, saved: savedSheet(date, workers, records, directory), lastTime, lastWages }
 }
 
-class WorkMissing extends Error {}
-
-/** Writes each mark over the record that the worker already has for the date, so that there is only ever one. */
-async function saveMarks(
-  book: Book,
-  date: Day,
-  newId: () => string,
-  choose: (facts: DateFacts) => { marks: Sheet['changes']; chosenId: string | null },
-): Promise<Receipt | null> {
-  try {
-    return await book.commit(async (db) => {
-      const facts = await readDateFacts(db, date)
-      const { marks, chosenId } = choose(facts)
-      const categoryId = filingCategory(facts.directory.workCategories, chosenId)
-      if (categoryId === null || marks.some(([, mark]) => lacksWork(mark))) throw new WorkMissing()
-      const savedOf = new Map(facts.records.map((record) => [record.workerId, record]))
-      return marks.flatMap(([workerId, mark]) => {
-        const saved = savedOf.get(workerId)
-        if (saved && hasAll(markOf(saved), markOf(mark))) return []
-        return save('attendance', recordOf(saved ?? { id: newId(), workerId, date, categoryId }, mark))
-      })
-    })
-  } catch (error) {
-    if (error instanceof WorkMissing) return null
-    throw error
-  }
+interface Marking {
+  date: Day
+  marks: Sheet['changes']
+  /** The work that Absent rows are filed under, if one is chosen. */
+  chosenId: string | null
+  newId: () => string
 }
 
-/** One row for each listed worker. Null, with nothing written, when someone worked at no category. */
-export function saveSheet(book: Book, date: Day, sheet: Sheet, newId: () => string): Promise<Receipt | null> {
-  return saveMarks(book, date, newId, ({ directory, workers, records }) => {
-    const saved = savedSheet(date, workers, records, directory)
-    const marks = sheetRows(saved, sheet).map(({ worker, mark }) => [worker.id, mark] as const)
-    return { marks, chosenId: crewOf(saved, sheet).categoryId }
+/** Writes each mark over the record that the worker already has for the date, so that there is only ever one. */
+function changesFor({ directory, records }: DateFacts, { date, marks, chosenId, newId }: Marking): Change[] | Refused {
+  const categoryId = filingCategory(directory.workCategories, chosenId)
+  if (categoryId === null || marks.some(([, mark]) => lacksWork(mark))) return refuse({ cause: 'workMissing' })
+  const savedOf = new Map(records.map((record) => [record.workerId, record]))
+  return marks.flatMap(([workerId, mark]) => {
+    const saved = savedOf.get(workerId)
+    if (saved && hasAll(markOf(saved), markOf(mark))) return []
+    return save('attendance', recordOf(saved ?? { id: newId(), workerId, date, categoryId }, mark))
   })
+}
+
+/** One row for each worker who can be marked on `date`. */
+export function saveSheet(date: Day, sheet: Sheet, newId: () => string): Plan {
+  return async (db) => {
+    const facts = await readDateFacts(db, date)
+    const saved = savedSheet(date, facts.workers, facts.records, facts.directory)
+    const marks = sheetRows(saved, sheet).map(({ worker, mark }) => [worker.id, mark] as const)
+    return changesFor(facts, { date, marks, chosenId: crewOf(saved, sheet).categoryId, newId })
+  }
 }
 
 export interface MarkStart extends Omit<DateFacts, 'records'> {
@@ -112,11 +107,19 @@ export async function readMarkStart(db: Reader, workerId: string, date: Day): Pr
   return { directory, workers, lastWages, worker, mark: { ...own, ...others } }
 }
 
-/** Null, with nothing written, when the day was worked at no category. */
+/** One worker's attendance on one date. A day already worked can be corrected even after the worker has left. */
 export function saveMark(
-  book: Book,
   { workerId, date, mark }: { workerId: string; date: Day; mark: Mark },
   newId: () => string,
-): Promise<Receipt | null> {
-  return saveMarks(book, date, newId, () => ({ marks: [[workerId, mark]], chosenId: mark.categoryId }))
+): Plan {
+  return async (db) => {
+    const facts = await readDateFacts(db, date)
+    const worker = facts.workers.find(({ id }) => id === workerId)
+    if (worker && hasWorked(mark) && !canBeMarked(worker, date)) {
+      if (worker.kind !== 'daily') return refuse({ cause: 'notDaily' })
+      const hadWorked = facts.records.some((record) => record.workerId === workerId && hasWorked(record))
+      if (!hadWorked) return refuse({ cause: 'notEmployed' })
+    }
+    return changesFor(facts, { date, marks: [[workerId, mark]], chosenId: mark.categoryId, newId })
+  }
 }

@@ -1,5 +1,5 @@
-import type { Book } from '@/db/engine/book'
-import { remove, save, type Receipt } from '@/db/engine/changes'
+import { remove, save } from '@/db/engine/changes'
+import type { Plan } from '@/db/engine/commit'
 import type { Reader } from '@/db/engine/reader'
 import { balanceWithout } from '@/domain/accounts/balances'
 import type { Day } from '@/domain/days'
@@ -43,10 +43,6 @@ export async function readAdjustmentStart(
   }
 }
 
-export function recordAdjustment(book: Book, adjustment: WorkerAdjustment): Promise<Receipt> {
-  return book.commit([save('workerAdjustments', adjustment)])
-}
+export const saveAdjustment = (adjustment: WorkerAdjustment): Plan => [save('workerAdjustments', adjustment)]
 
-export function deleteAdjustment(book: Book, id: string): Promise<Receipt> {
-  return book.commit([remove('workerAdjustments', id)])
-}
+export const deleteAdjustment = (id: string): Plan => [remove('workerAdjustments', id)]

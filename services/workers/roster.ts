@@ -14,7 +14,7 @@ export interface Roster {
 
 /** Kept between payments, since comparing hundreds of names is slow on a phone. */
 function readIdsByName(db: Reader): Promise<string[]> {
-  return db.remember({ name: 'workersByName', subjects: ['workers'] }, async () =>
+  return db.remember({ name: 'workersByName', from: ['workers'] }, async () =>
     sortByName(await db.list('workers'), ({ name }) => name).map(({ id }) => id),
   )
 }

@@ -1,11 +1,12 @@
-import type { Book } from '@/db/engine/book'
-import { remove, save, type Change, type Receipt } from '@/db/engine/changes'
+import { remove, save, type Change } from '@/db/engine/changes'
+import type { Plan } from '@/db/engine/commit'
 import type { Reader } from '@/db/engine/reader'
 import { tallyWorkerMoney } from '@/db/queries/tallies'
 import { countHistory, selectAttendanceIds, tallyAttendanceByDate } from '@/db/queries/workers/history'
 import { FIRST_DAY, type Day } from '@/domain/days'
+import { refuse } from '@/domain/refusals'
 import type { Worker } from '@/domain/schema/workers'
-import { canDelete, isKindLocked, type WorkerFile } from '@/domain/workers/workerEdits'
+import { isKindLocked, type WorkerFile } from '@/domain/workers/workerEdits'
 import type { TypedWorker } from '@/domain/workers/workerForm'
 import type { Directory } from '@/i18n/labels'
 import { readDirectory } from '@/services/directory'
@@ -41,8 +42,8 @@ export async function readWorkerForm(db: Reader, id: string | null, today: Day):
   return id !== null && !file ? null : { file, everyone, directory }
 }
 
-export function addWorker(book: Book, { worker, opening }: TypedWorker): Promise<Receipt> {
-  return book.commit([save('workers', worker), ...(opening ? [save('workerAdjustments', opening)] : [])])
+export function addWorker({ worker, opening }: TypedWorker): Plan {
+  return [save('workers', worker), ...(opening ? [save('workerAdjustments', opening)] : [])]
 }
 
 async function removeAttendance(db: Reader, workerId: string): Promise<Change[]> {
@@ -50,23 +51,19 @@ async function removeAttendance(db: Reader, workerId: string): Promise<Change[]>
 }
 
 /** `change` gets the worker as stored at the moment of writing, so a form left open overwrites no rate. */
-export function changeWorker(book: Book, id: string, change: (stored: Worker) => Worker, today: Day): Promise<Receipt> {
-  return book.commit(async (db) => {
+export function changeWorker(id: string, change: (stored: Worker) => Worker, today: Day): Plan {
+  return async (db) => {
     const stored = await db.get('workers', id)
-    if (!stored) throw new Error('The worker is gone')
+    if (!stored) return refuse({ cause: 'gone', table: 'workers' })
     const changed = change(stored)
     if (changed.kind === stored.kind) return [save('workers', changed)]
-    if (isKindLocked(stored, await countHistory(db, id), today))
-      throw new Error('A worker with history keeps their kind')
-    // Only absences are left, which the attendance sheet wrote by itself.
+    if (isKindLocked(stored, await countHistory(db, id), today)) return refuse({ cause: 'kindLocked' })
+    // A worker with no history can still have Absent rows, which the attendance sheet wrote by itself.
     return [save('workers', changed), ...(await removeAttendance(db, id))]
-  })
+  }
 }
 
-/** Takes the worker's attendance too. */
-export function deleteWorker(book: Book, id: string): Promise<Receipt> {
-  return book.commit(async (db) => {
-    if (!canDelete(await countHistory(db, id))) throw new Error('A worker with payments or adjustments stays')
-    return [remove('workers', id), ...(await removeAttendance(db, id))]
-  })
+/** Takes the worker's attendance too. The commit is refused if a payment or adjustment names the worker. */
+export function deleteWorker(id: string): Plan {
+  return async (db) => [remove('workers', id), ...(await removeAttendance(db, id))]
 }

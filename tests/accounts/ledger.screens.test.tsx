@@ -5,6 +5,7 @@ import { App } from '@/app/App'
 import { addDays } from '@/domain/days'
 import { deleteWorker } from '@/services/workers/workers'
 import { openApp, pickDay, screen, see, seeIn, tap, type, wait } from '@/tests/support/app'
+import { committed } from '@/tests/support/book'
 import { addOther, addWorker, ledgerLines, markDays, openLedger, seeAccount } from '@/tests/support/ledger'
 import { aCrop, aFarm, anAdjustment, anAttendance, aPayment, aWorker, rupees } from '@/tests/support/records'
 
@@ -248,6 +249,6 @@ test('a ledger whose worker has gone says so', async () => {
   await openApp({ records: { workers: [sunita] } })
   await openLedger('Sunita')
   const { book } = screen.UNSAFE_root.findByType(App).props
-  await act(() => deleteWorker(book, sunita.id))
+  await act(() => committed(book, deleteWorker(sunita.id)))
   await see('This record is no longer there')
 })

@@ -1,14 +1,21 @@
 import { MAX_AMOUNT_PAISE } from '@/constants/limits'
 import { offeredPayment } from '@/domain/accounts/payments'
 import { paise } from '@/domain/money'
-import { deletePayment, readPaymentStart, recordPayments } from '@/services/accounts/payments'
-import { openTestBook } from '@/tests/support/book'
+import { deletePayment, readPaymentStart, savePayments } from '@/services/accounts/payments'
+import { commitAsking } from '@/services/commitAsking'
+import { committed, openTestBook } from '@/tests/support/book'
 import { anAttendance, aPayment, aWorker, rupees, TODAY } from '@/tests/support/records'
 
 const sunita = aWorker()
 const ramesh = aWorker({ name: 'Ramesh' })
 const pay = (worker, amount, fields = {}) => aPayment({ workerId: worker.id, amountPaise: rupees(amount), ...fields })
 const asker = (answer) => jest.fn(async (_overpayments) => answer)
+
+/** Pays as a form does, with `agree` in place of its question. */
+function payAgreeing(book, payments, agree) {
+  const ask = async (over) => ((await agree(over)) ? savePayments(payments, TODAY, over) : null)
+  return commitAsking(book, { plan: savePayments(payments, TODAY), ask })
+}
 
 /** Each has earned ₹400. */
 const open = (workerPayments = []) =>
@@ -22,7 +29,7 @@ test('paying the whole balance asks nothing, whatever the payment’s date', asy
   const { book, disk } = await open()
   const agree = asker(false)
   const payment = pay(sunita, 400, { date: '2025-07-01' })
-  await recordPayments(book, [payment], TODAY, agree)
+  await payAgreeing(book, [payment], agree)
   expect(agree).not.toHaveBeenCalled()
   expect(await disk.rows('workerPayments')).toEqual([payment])
 })
@@ -30,7 +37,7 @@ test('paying the whole balance asks nothing, whatever the payment’s date', asy
 test.each([false, true])('a paisa more asks first, with the advance flag %s', async (isAdvance) => {
   const { book, disk } = await open()
   const agree = asker(false)
-  expect(await recordPayments(book, [pay(sunita, 400.01, { isAdvance })], TODAY, agree)).toBeNull()
+  expect(await payAgreeing(book, [pay(sunita, 400.01, { isAdvance })], agree)).toBeNull()
   expect(agree.mock.calls).toEqual([[[{ worker: sunita, balancePaise: rupees(400), advancePaise: 1 }]]])
   expect(await disk.rows('workerPayments')).toEqual([])
 })
@@ -39,9 +46,9 @@ test('an edited payment’s old amount does not count against it', async () => {
   const old = pay(sunita, 300)
   const { book } = await open([old])
   const agree = asker(true)
-  await recordPayments(book, [{ ...old, amountPaise: rupees(400) }], TODAY, agree)
+  await payAgreeing(book, [{ ...old, amountPaise: rupees(400) }], agree)
   expect(agree).not.toHaveBeenCalled()
-  await recordPayments(book, [{ ...old, amountPaise: rupees(450) }], TODAY, agree)
+  await payAgreeing(book, [{ ...old, amountPaise: rupees(450) }], agree)
   expect(agree.mock.calls[0][0]).toMatchObject([{ advancePaise: rupees(50) }])
 })
 
@@ -51,31 +58,29 @@ test('a payment dated after the phone’s today is not taken out of a balance th
   expect(await book.read((db) => readPaymentStart(db, sunita.id, ahead.id, TODAY))).toMatchObject({
     balancePaise: rupees(400),
   })
-  expect(
-    await recordPayments(book, [{ ...ahead, date: TODAY, amountPaise: rupees(500) }], TODAY, asker(false)),
-  ).toBeNull()
+  expect(await payAgreeing(book, [{ ...ahead, date: TODAY, amountPaise: rupees(500) }], asker(false))).toBeNull()
 })
 
 test('many payments ask once, are saved together, and go back with one undo', async () => {
   const { book, disk } = await open()
   const payments = [pay(sunita, 250), pay(sunita, 250), pay(ramesh, 400)]
-  expect(await recordPayments(book, payments, TODAY, asker(false))).toBeNull()
+  expect(await payAgreeing(book, payments, asker(false))).toBeNull()
   expect(await disk.rows('workerPayments')).toEqual([])
 
   const agree = asker(true)
-  const receipt = await recordPayments(book, payments, TODAY, agree)
+  const { receipt } = await payAgreeing(book, payments, agree)
   expect(agree.mock.calls).toMatchObject([[[{ worker: sunita, advancePaise: rupees(100) }]]])
   expect(await disk.rows('workerPayments')).toHaveLength(3)
-  expect(await book.undo(receipt)).toBe(true)
+  expect(await book.undo(receipt)).toMatchObject({ saved: true })
   expect(await disk.rows('workerPayments')).toEqual([])
 })
 
 test('it asks again when the advance grew while the question was open', async () => {
   const earlier = pay(sunita, 200)
   const { book } = await open([earlier])
-  const deleted = await deletePayment(book, earlier.id)
+  const deleted = await committed(book, deletePayment(earlier.id))
   const agree = asker(true).mockImplementationOnce(() => book.undo(deleted))
-  await recordPayments(book, [pay(sunita, 500)], TODAY, agree)
+  await payAgreeing(book, [pay(sunita, 500)], agree)
   expect(agree.mock.calls.map(([[{ advancePaise }]]) => advancePaise)).toEqual([rupees(100), rupees(300)])
 })
 

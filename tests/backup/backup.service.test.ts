@@ -7,7 +7,7 @@ import { readAccounts } from '@/services/accounts/accounts'
 import { countBackup, readBackupStatus } from '@/services/backup/backup'
 import { checkBackupFile, checkSafetyCopy, readSafetyCopy, restoreBackup } from '@/services/backup/restore'
 import { backUp, checked, SAMPLE } from '@/tests/support/backup'
-import { openTestBook } from '@/tests/support/book'
+import { aDraft, openTestBook } from '@/tests/support/book'
 import { generateBook } from '@/tests/support/generateBook'
 import { aFarm, anEntry, backupOf, TODAY } from '@/tests/support/records'
 
@@ -140,7 +140,7 @@ describe('a restore', () => {
     await restore(book, farmNamed('First'))
     await restore(book, generateBook({ size: 'small', seed: 2, today: TODAY }))
     await book.commit([save('farms', aFarm())])
-    await book.keepDraft('form', '{}')
+    await book.keepDraft('form', aDraft())
     const everything = async () =>
       JSON.stringify([
         await disk.dump(),

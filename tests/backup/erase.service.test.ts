@@ -8,7 +8,7 @@ import { restoreBackup } from '@/services/backup/restore'
 import { tidyAfterLaunch } from '@/services/launch'
 import { createPinKeeper } from '@/services/lock/pin'
 import { checked, SAMPLE } from '@/tests/support/backup'
-import { openTestBook } from '@/tests/support/book'
+import { aDraft, openTestBook } from '@/tests/support/book'
 import { phone } from '@/tests/support/phone'
 import { aWorker, tablesOf } from '@/tests/support/records'
 
@@ -24,7 +24,7 @@ const tracesIn = (disk) => {
 async function usedPhone() {
   const { book, disk } = await openTestBook({ workers: [aWorker({ name: 'In the safety copy' })] })
   await restoreBackup(book, checked(SAMPLE), { now: new Date() })
-  await book.keepDraft('form', '"In a draft"')
+  await book.keepDraft('form', aDraft('"In a draft"'))
   await writeBackup(book, writeExportFile, { now: new Date(), language: 'en' })
   const keeper = keeperOf(book)
   await keeper.set('2580')

@@ -5,7 +5,7 @@ import { addDays } from '@/domain/days'
 import { sumPaise } from '@/domain/money'
 import { attendancePay } from '@/domain/workers/wages'
 import { readAccounts } from '@/services/accounts/accounts'
-import { openTestBook } from '@/tests/support/book'
+import { committed, openTestBook } from '@/tests/support/book'
 import { anAttendance, aWorker } from '@/tests/support/records'
 
 const aDate = fc.nat(12).map((days) => addDays('2025-07-01', days))
@@ -59,7 +59,7 @@ test('after any history, balances from the running counts equal the days priced 
       const { book, disk } = await openTestBook({ workers: [aWorker({ id: 'lata' }), aWorker({ id: '__proto__' })] })
       let receipt = []
       for (const step of steps) {
-        if (step.do !== 'undo') receipt = await book.commit(changesFor(step, await disk.rows('attendance')))
+        if (step.do !== 'undo') receipt = await committed(book, changesFor(step, await disk.rows('attendance')))
         if (step.do === 'undo' || step.do === 'deleteAndUndo') await book.undo(receipt)
 
         const days = await disk.rows('attendance')

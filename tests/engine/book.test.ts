@@ -1,6 +1,7 @@
-import { prefer, remove, save } from '@/db/engine/changes'
+import { prefer, remove, save, writeRecords } from '@/db/engine/changes'
+import { inTransaction } from '@/db/engine/driver'
 import { NewerDatabaseError } from '@/db/migrations/migrate'
-import { createDisk, openTestBook } from '@/tests/support/book'
+import { aDraft, committed, createDisk, openTestBook } from '@/tests/support/book'
 import { aCrop, aFarm, anAttendance, anEntry, aPayment, aWorker, rupees } from '@/tests/support/records'
 
 const sunita = aWorker({ name: `Sunita'); DROP TABLE workers; -- "<b>" 🌾` })
@@ -47,30 +48,34 @@ test.each([
   }
   const { book, disk } = await openTestBook(records)
   const before = await disk.dump()
-  await expect(book.commit([save('farms', aFarm()), change])).rejects.toThrow()
+  // Past commit's own checks, which would refuse some of these first.
+  const write = (driver) => inTransaction(driver, () => writeRecords(driver, [save('farms', aFarm()), change]))
+  await expect(book.rewriteAll(write)).rejects.toThrow()
   expect(await disk.dump()).toEqual(before)
 })
 
 describe('undo', () => {
   test('brings back the same record', async () => {
     const { book, disk } = await openTestBook({ workers: [sunita], workerPayments: [payment] })
-    expect(await book.undo(await book.commit([remove('workerPayments', payment.id)]))).toBe(true)
+    expect(await book.undo(await committed(book, [remove('workerPayments', payment.id)]))).toMatchObject({
+      saved: true,
+    })
     expect(await disk.rows('workerPayments')).toEqual([payment])
   })
 
   test('changes nothing once the record has been corrected', async () => {
     const { book, disk } = await openTestBook({ workers: [sunita] })
-    const receipt = await book.commit([save('workerPayments', payment)])
+    const receipt = await committed(book, [save('workerPayments', payment)])
     await book.commit([save('workerPayments', { ...payment, mode: 'gpay' })])
-    expect(await book.undo(receipt)).toBe(false)
+    expect(await book.undo(receipt)).toMatchObject({ saved: false })
     expect(await disk.rows('workerPayments')).toEqual([{ ...payment, mode: 'gpay' }])
   })
 
   test('changes nothing once the worker has gone', async () => {
     const { book, disk } = await openTestBook({ workers: [sunita], workerPayments: [payment] })
-    const receipt = await book.commit([remove('workerPayments', payment.id)])
+    const receipt = await committed(book, [remove('workerPayments', payment.id)])
     await book.commit([remove('workers', sunita.id)])
-    expect(await book.undo(receipt)).toBe(false)
+    expect(await book.undo(receipt)).toMatchObject({ saved: false })
     expect(await disk.rows('workerPayments')).toEqual([])
   })
 })
@@ -79,7 +84,7 @@ test('a failure at any statement of a save leaves none of it, and keeps the draf
   const entry = anEntry()
   for (let nth = 1; ; nth += 1) {
     const { book, disk } = await openTestBook({ workers: [sunita], workerPayments: [payment] })
-    await book.keepDraft('form', '{}')
+    await book.keepDraft('form', aDraft())
     const before = await disk.dump()
     const changes = [save('transactions', entry), remove('workerPayments', payment.id), prefer({ lastLink: entry })]
     const run = failAt(disk, nth)

@@ -2,7 +2,7 @@ import { placeLink } from '@/domain/entries/links'
 import { deleteUnused } from '@/services/deleteUnused'
 import { readEntryStart } from '@/services/entries/entries'
 import { readCropStart, readFarmPage, readFarms, saveCrop } from '@/services/farms/farms'
-import { openTestBook } from '@/tests/support/book'
+import { committed, openTestBook, refusedFor } from '@/tests/support/book'
 import { aCrop, aFarm, anAdjustment, anAttendance, anEntry, aWorker, rupees } from '@/tests/support/records'
 
 const farm = aFarm()
@@ -42,8 +42,8 @@ test('a new crop is where the next entry starts; a corrected one is not, and kee
   const { book, disk } = await openTestBook({ ...land, farms: [farm, other] })
   const cotton = aCrop({ farmId: other.id, crop: 'Cotton' })
 
-  await saveCrop(book, cotton)
-  await saveCrop(book, { ...crop, farmId: other.id, variety: 'JS 335' })
+  await committed(book, saveCrop(cotton))
+  await committed(book, saveCrop({ ...crop, farmId: other.id, variety: 'JS 335' }))
 
   expect((await book.read((db) => db.preferences())).lastLink).toMatchObject({ cropCycleId: cotton.id })
   expect(await disk.rows('cropCycles')).toContainEqual({ ...crop, variety: 'JS 335' })
@@ -68,8 +68,8 @@ test.each([
   const { book, disk } = await openTestBook({ ...land, ...naming })
   const before = await disk.dump()
 
-  expect(await deleteUnused(book, 'farms', farm.id)).toBeNull()
-  expect(await deleteUnused(book, 'cropCycles', crop.id)).toBeNull()
+  expect(await book.commit(deleteUnused('farms', farm.id))).toEqual(refusedFor('inUse'))
+  expect(await book.commit(deleteUnused('cropCycles', crop.id))).toEqual(refusedFor('inUse'))
   expect(await disk.dump()).toEqual(before)
 })
 
@@ -79,7 +79,7 @@ test('an unused farm takes its own crops with it, and undo brings them back', as
   const { book, disk } = await openTestBook({ farms: [farm, other], cropCycles: [crop, otherCrop] })
   const before = await disk.dump()
 
-  const receipt = await deleteUnused(book, 'farms', farm.id)
+  const receipt = await committed(book, deleteUnused('farms', farm.id))
   expect(await disk.dump()).toMatchObject({ farms: [other], cropCycles: [otherCrop] })
 
   await book.undo(receipt)
@@ -92,17 +92,17 @@ test('a crop that is over does not take new entries from the one that is growing
   const { book } = await openTestBook({ farms: [plot] })
   const usual = async () => (await book.read((db) => readEntryStart(db, null))).usualLink
 
-  await saveCrop(book, aCrop({ farmId: plot.id, year: 2022, status: 'closed' }))
+  await committed(book, saveCrop(aCrop({ farmId: plot.id, year: 2022, status: 'closed' })))
   expect(await usual()).toMatchObject({ farmId: plot.id, cropCycleId: null })
-  await saveCrop(book, growing)
+  await committed(book, saveCrop(growing))
   for (const status of ['closed', 'harvested']) {
-    await saveCrop(book, aCrop({ farmId: plot.id, year: 2024, status }))
+    await committed(book, saveCrop(aCrop({ farmId: plot.id, year: 2024, status })))
     expect(await usual()).toMatchObject({ cropCycleId: growing.id })
   }
 
   const next = aCrop({ farmId: plot.id, season: 'rabi', status: 'planned' })
-  await saveCrop(book, next)
+  await committed(book, saveCrop(next))
   expect(await usual()).toMatchObject({ cropCycleId: next.id })
-  await saveCrop(book, { ...next, status: 'closed' })
+  await committed(book, saveCrop({ ...next, status: 'closed' }))
   expect(await usual()).toMatchObject({ cropCycleId: growing.id })
 })

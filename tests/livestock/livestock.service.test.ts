@@ -1,8 +1,8 @@
 import { animalLink, speciesLink } from '@/domain/entries/links'
 import { ALL_TIME, monthAround } from '@/domain/periods'
 import { deleteUnused } from '@/services/deleteUnused'
-import { readHerd, readLivestockResult, recordDeparture, saveAnimal } from '@/services/livestock/livestock'
-import { openTestBook } from '@/tests/support/book'
+import { readHerd, readLivestockResult, saveAnimal, saveDeparture } from '@/services/livestock/livestock'
+import { committed, openTestBook, refusedFor } from '@/tests/support/book'
 import { aDeparture } from '@/tests/support/departure'
 import { anAnimal, anEntry, rupees, TODAY } from '@/tests/support/records'
 
@@ -16,8 +16,8 @@ test('of 50 hens 3 die and 10 are sold: 37 keep the past entries, and the sold p
   const { book, disk } = await openTestBook(records)
   const sale = aDeparture({ count: 10, salePaise: rupees(4500) })
 
-  await recordDeparture(book, aDeparture({ status: 'dead', count: 3 }))
-  await recordDeparture(book, sale)
+  await committed(book, saveDeparture(aDeparture({ status: 'dead', count: 3 })))
+  await committed(book, saveDeparture(sale))
 
   const herd = await book.read((db) => readHerd(db, ALL_TIME))
   expect(herd.kept).toEqual([{ species: 'poultry', heads: 37, animals: [{ ...flock, count: 37 }] }])
@@ -33,19 +33,19 @@ test('one undo takes back the split and its sale', async () => {
   const { book, disk } = await openTestBook(records)
   const before = await disk.dump()
 
-  const outcome = await recordDeparture(book, aDeparture({ count: 10, salePaise: rupees(4500) }))
+  const receipt = await committed(book, saveDeparture(aDeparture({ count: 10, salePaise: rupees(4500) })))
 
-  expect('undo' in outcome && (await book.undo(outcome.undo))).toBe(true)
+  expect(await book.undo(receipt)).toMatchObject({ saved: true })
   expect(await disk.dump()).toEqual(before)
 })
 
 test.each([10, 50])('the same sale of %i, saved twice, counts once', async (count) => {
   const { book, disk } = await openTestBook(records)
   const sale = aDeparture({ count, salePaise: rupees(4500) })
-  await recordDeparture(book, sale)
+  await committed(book, saveDeparture(sale))
   const once = await disk.dump()
 
-  expect(await recordDeparture(book, sale)).toEqual({ alreadyGone: true })
+  expect(await book.commit(saveDeparture(sale))).toEqual(refusedFor('alreadyGone'))
   expect(await disk.dump()).toEqual(once)
 })
 
@@ -54,7 +54,7 @@ test('when the sale cannot be written, the flock stays whole', async () => {
   const before = await disk.dump()
   disk.failWhen((sql) => sql.includes('INSERT INTO transactions'))
 
-  await expect(recordDeparture(book, aDeparture({ count: 10, salePaise: rupees(4500) }))).rejects.toThrow()
+  await expect(book.commit(saveDeparture(aDeparture({ count: 10, salePaise: rupees(4500) })))).rejects.toThrow()
   expect(await disk.dump()).toEqual(before)
 })
 
@@ -63,21 +63,21 @@ test('a purchase price counts only once it is recorded, and is never recorded tw
   const cow = anAnimal({ purchasePaise: rupees(55_000) })
   const expense = async () => (await book.read((db) => readLivestockResult(db, ALL_TIME))).all.totals.expensePaise
 
-  await saveAnimal(book, cow, null)
+  await committed(book, saveAnimal(cow, null))
   expect(await expense()).toBe(0)
 
-  await saveAnimal(book, cow, purchase('first'))
-  await saveAnimal(book, { ...cow, purchasePaise: rupees(60_000) }, purchase('second'))
+  await committed(book, saveAnimal(cow, purchase('first')))
+  await committed(book, saveAnimal({ ...cow, purchasePaise: rupees(60_000) }, purchase('second')))
   expect(await expense()).toBe(rupees(55_000))
 })
 
 test('a corrected species takes the entries and the last link along', async () => {
   const { book, disk } = await openTestBook(records)
   const cow = anAnimal({ purchasePaise: rupees(55_000) })
-  await saveAnimal(book, cow, purchase('bought'))
+  await committed(book, saveAnimal(cow, purchase('bought')))
   expect(await lastLink(book)).toEqual(animalLink(cow))
 
-  await saveAnimal(book, { ...cow, species: 'buffalo' }, null)
+  await committed(book, saveAnimal({ ...cow, species: 'buffalo' }, null))
 
   expect(await disk.rows('transactions')).toMatchObject([{ animalId: cow.id, species: 'buffalo' }, feed])
   expect(await lastLink(book)).toMatchObject({ animalId: cow.id, species: 'buffalo' })
@@ -106,6 +106,6 @@ test('profit and loss takes the livestock entries of its period, with or without
 test('an animal that an entry names is not deleted', async () => {
   const { book, disk } = await openTestBook(records)
 
-  expect(await deleteUnused(book, 'animals', flock.id)).toBeNull()
+  expect(await book.commit(deleteUnused('animals', flock.id))).toEqual(refusedFor('inUse'))
   expect(await disk.rows('animals')).toEqual([flock])
 })

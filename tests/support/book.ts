@@ -55,3 +55,15 @@ export async function openTestBook(records?: Partial<Tables>) {
     await book.rewriteAll((driver) => inTransaction(driver, () => replaceAllRecords(driver, tablesOf(records))))
   return { book, disk }
 }
+
+/** Commits a plan that must be saved, and gives its receipt. */
+export async function committed(book, plan) {
+  const outcome = await book.commit(plan)
+  if (!outcome.saved) throw new Error(`Refused: ${JSON.stringify(outcome.reason)}`)
+  return outcome.receipt
+}
+
+export const refusedFor = (cause, more = {}) => ({ saved: false, reason: { cause, ...more } })
+
+/** A draft that belongs to no record. */
+export const aDraft = (json = '{}') => ({ json, belongsTo: null })

@@ -19,8 +19,8 @@ import { translator } from '@/i18n/translator'
 import { readAccounts } from '@/services/accounts/accounts'
 import { readSheet, saveSheet } from '@/services/work/attendance'
 import { readMonthSheet } from '@/services/work/monthSheet'
-import { addWorkCategory, renameWorkCategory } from '@/services/work/workCategories'
-import { openTestBook } from '@/tests/support/book'
+import { archiveWorkCategory, findNamesake, saveWorkCategory } from '@/services/work/workCategories'
+import { committed, openTestBook, refusedFor } from '@/tests/support/book'
 import { aFarm, anAttendance, aWorker, rupees, TODAY } from '@/tests/support/records'
 
 let lastId = 0
@@ -41,7 +41,7 @@ test('an absent row keeps its id and a category, but no place or wage, and a hid
   const { book, disk } = await openTestBook({ workers, farms: [aFarm({ id: 'north' })], attendance: [hidden, worked] })
   const { saved: day } = await sheetOn(book)
   const crew = { ...NO_WORK, categoryId: 'sowing', farmId: 'north', ratePaise: rupees(500) }
-  await saveSheet(book, TODAY, setStatus(day, { crew, changes: [] }, 'a', 'absent'), newId)
+  await committed(book, saveSheet(TODAY, setStatus(day, { crew, changes: [] }, 'a', 'absent'), newId))
 
   const rows = await disk.rows('attendance')
   expect(rows).toHaveLength(4)
@@ -56,7 +56,7 @@ test('two sheets of one day, saved together, keep each other’s marks', async (
   const { book } = await openTestBook({ workers })
   const { saved: day } = await sheetOn(book)
   const marking = (id) => setStatus(day, changeCrew(day, FRESH, { categoryId: 'sowing' }), id, 'present')
-  await Promise.all(['a', 'b'].map((id) => saveSheet(book, TODAY, marking(id), newId)))
+  await Promise.all(['a', 'b'].map((id) => committed(book, saveSheet(TODAY, marking(id), newId))))
   expect((await sheetOn(book)).saved.listed.map(({ mark }) => mark.status)).toEqual(['present', 'present', 'absent'])
 })
 
@@ -119,7 +119,7 @@ test('whatever is tapped, balances and the month sheet move by the change in the
         { categoryId: 'spraying' },
       )
       const bill = billOf(day, sheetRows(day, sheet))
-      const receipt = await saveSheet(book, TODAY, sheet, newId)
+      const receipt = await committed(book, saveSheet(TODAY, sheet, newId))
 
       const rise = bill.wagesPaise - before.bill.wagesPaise
       const { wagesPaise, columns } = await month()
@@ -159,14 +159,16 @@ describe('work categories', () => {
 
   test.each(['WEEDING', 'weed ing', 'निराई', 'खुरपणी'])('"%s" is the seeded Weeding', async (name) => {
     const { book, disk } = await openTestBook()
-    expect(await addWorkCategory(book, named(name))).toEqual({ id: 'weeding', how: 'alreadyListed' })
-    expect(await renameWorkCategory(book, named(name, 'sowing'), 'en')).toBeNull()
+    expect(await book.read((db) => findNamesake(db, named(name)))).toMatchObject({ id: 'weeding' })
+    expect(await book.commit(saveWorkCategory(named(name, 'sowing'), 'en'))).toEqual(
+      refusedFor('badFields', { problems: { name: 'nameTaken' } }),
+    )
     expect(await disk.rows('workCategories')).toHaveLength(4)
   })
 
   test('adding an archived name brings it back', async () => {
     const { book, disk } = await openTestBook({ workCategories: [{ id: 'gin', name: 'Ginning', archived: true }] })
-    expect(await addWorkCategory(book, named('ginning'))).toEqual({ id: 'gin', how: 'broughtBack' })
+    await committed(book, archiveWorkCategory(await book.read((db) => findNamesake(db, named('ginning'))), false))
     expect(await disk.rows('workCategories')).toContainEqual(named('Ginning', 'gin'))
   })
 
@@ -174,9 +176,9 @@ describe('work categories', () => {
     const { book } = await openTestBook()
     const inHindi = async () =>
       workLabel(translator('hi'), await book.read((db) => db.get('workCategories', 'weeding')))
-    await renameWorkCategory(book, named('खुरपणी', 'weeding'), 'mr')
+    await committed(book, saveWorkCategory(named('खुरपणी', 'weeding'), 'mr'))
     expect(await inHindi()).toBe('निराई')
-    await renameWorkCategory(book, named('निंदणी', 'weeding'), 'mr')
+    await committed(book, saveWorkCategory(named('निंदणी', 'weeding'), 'mr'))
     expect(await inHindi()).toBe('निंदणी')
   })
 })

@@ -4,10 +4,10 @@ import { addDays } from '@/domain/days'
 import { offeredLine, payDayPayments, readLine } from '@/domain/workers/payDay'
 import { balanceAs, editedWorker } from '@/domain/workers/workerEdits'
 import { readAccounts } from '@/services/accounts/accounts'
-import { recordPayments } from '@/services/accounts/payments'
+import { savePayments } from '@/services/accounts/payments'
 import { readPayDay } from '@/services/workers/payDay'
 import { changeWorker, deleteWorker, readWorkerFile } from '@/services/workers/workers'
-import { openTestBook } from '@/tests/support/book'
+import { committed, openTestBook, refusedFor } from '@/tests/support/book'
 import { anAdjustment, anAttendance, aPayment, aWorker, rupees, TODAY } from '@/tests/support/records'
 
 const SEEDED = { seed: 7, numRuns: 40 }
@@ -40,7 +40,7 @@ test('the balance shown before a change of rate is the balance after saving it',
         const file = (await book.read((db) => readWorkerFile(db, worker.id, TODAY)))!
         const edit = (stored) => editedWorker(stored, { ...workerOf(kind, pay), id: worker.id }, from, TODAY)
         const shown = balanceAs(edit(file.worker), file, TODAY)
-        await changeWorker(book, worker.id, edit, TODAY)
+        await committed(book, changeWorker(worker.id, edit, TODAY))
         expect(await balances(book)).toEqual([shown])
       }
     }),
@@ -57,11 +57,11 @@ test('deleting a worker and undoing it changes nothing', async () => {
       const { book, disk } = await openTestBook({ workers: [other, worker], attendance })
       const before = [await disk.dump(), await balances(book)]
 
-      const receipt = await deleteWorker(book, worker.id)
+      const receipt = await committed(book, deleteWorker(worker.id))
       expect(await disk.rows('workers')).toEqual([other])
       expect(await disk.rows('attendance')).toHaveLength(othersDays.length)
 
-      expect(await book.undo(receipt)).toBe(true)
+      expect(await book.undo(receipt)).toMatchObject({ saved: true })
       expect([await disk.dump(), await balances(book)]).toEqual(before)
     }),
     SEEDED,
@@ -74,15 +74,20 @@ test.each([
 ])('%s keeps a worker from being deleted or changing kind', async (_, records) => {
   const { book, disk } = await openTestBook({ workers: [aWorker({ id: 'w' })], ...records })
   const before = await disk.dump()
-  await expect(deleteWorker(book, 'w')).rejects.toThrow('stays')
-  await expect(changeWorker(book, 'w', () => ({ ...workerOf('annual', 100), id: 'w' }), TODAY)).rejects.toThrow('kind')
+  expect(await book.commit(deleteWorker('w'))).toEqual(refusedFor('inUse'))
+  expect(await book.commit(changeWorker('w', () => ({ ...workerOf('annual', 100), id: 'w' }), TODAY))).toEqual(
+    refusedFor('kindLocked'),
+  )
   expect(await disk.dump()).toEqual(before)
 })
 
 test('absences do not lock the kind, and go when it changes', async () => {
   const attendance = [anAttendance({ workerId: 'w', status: 'absent' })]
   const { book, disk } = await openTestBook({ workers: [aWorker({ id: 'w' })], attendance })
-  await changeWorker(book, 'w', () => ({ ...workerOf('annual', 100), id: 'w' }), TODAY)
+  await committed(
+    book,
+    changeWorker('w', () => ({ ...workerOf('annual', 100), id: 'w' }), TODAY),
+  )
   expect(await disk.dump()).toMatchObject({ workers: [{ kind: 'annual' }], attendance: [] })
 })
 
@@ -128,7 +133,7 @@ test('pay day in full settles exactly those ticked, and one undo takes it all ba
         lines.map((line) => readLine(line, TODAY)),
         { date: TODAY, createdAt: null },
       )
-      const receipt = await recordPayments(book, payments, TODAY, async () => false)
+      const receipt = await committed(book, savePayments(payments, TODAY))
 
       expect(await balances(book)).toEqual(before.map((was, index) => (people[index]!.ticked && was > 0 ? 0 : was)))
       await book.undo(receipt!)

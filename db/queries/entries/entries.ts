@@ -4,13 +4,14 @@ import { IN_LIST } from '@/db/engine/repository'
 import { rowFilterSql, type RowFilter } from '@/db/queries/rowFilterSql'
 import { DATED_TABLES } from '@/domain/backup/contents'
 import type { Day } from '@/domain/days'
-import { ENTRY_ORDER, type EntryFilter, type EntryPosition, type SearchTerm } from '@/domain/entries/entries'
+import type { EntryFilter, SearchTerm } from '@/domain/entries/entries'
 import type { KindSum } from '@/domain/reports/totals'
 import type { Entry } from '@/domain/schema/entries'
 
 type Condition = [sql: string, ...values: SqlValue[]]
 
-const POSITION = `(${ENTRY_ORDER.join(', ')})`
+/** An entry's place in every list: the greatest comes first. */
+const ENTRY_ORDER = ['date', 'createdAt', 'id']
 const NEWEST_FIRST = `ORDER BY ${ENTRY_ORDER.map((column) => `${column} DESC`).join(', ')}`
 
 // Keyboards differ in the joiners that they leave, and people in whether they dot a letter, so a search sees neither.
@@ -43,36 +44,16 @@ function matching({ inNote, amountPaise, ...lists }: SearchTerm): Condition {
   return join([...named, ['amountPaise = ?', amountPaise], noted], 'OR')
 }
 
-function whereEntries({ search = [], ...rowFilter }: EntryFilter, more: readonly Condition[] = []): Condition {
+function whereEntries({ search = [], ...rowFilter }: EntryFilter): Condition {
   const { where, values } = rowFilterSql(rowFilter)
-  const [sql, ...own] = join([...more, ...search.map(matching)], 'AND')
+  const [sql, ...own] = join(search.map(matching), 'AND')
   return [sql ? `${where} AND ${sql}` : where, ...values, ...own]
 }
 
-function beside(comparison: '<' | '>=', position: EntryPosition | null): Condition[] {
-  return position ? [[`${POSITION} ${comparison} (?, ?, ?)`, ...ENTRY_ORDER.map((column) => position[column])]] : []
-}
-
-/** The newest `limit` entries that come after `end` in the list. */
-export function selectEntries(
-  db: Reader,
-  filter: EntryFilter,
-  limit: number,
-  end: EntryPosition | null = null,
-): Promise<Entry[]> {
-  const [where, ...values] = whereEntries(filter, beside('<', end))
+/** The newest `limit` entries that match. */
+export function selectEntries(db: Reader, filter: EntryFilter, limit: number): Promise<Entry[]> {
+  const [where, ...values] = whereEntries(filter)
   return db.select('transactions', `${where} ${NEWEST_FIRST} LIMIT ?`, [...values, limit])
-}
-
-/** Those of `ids` that belong in the list, no further down it than `end`. */
-export function selectEntriesById(
-  db: Reader,
-  filter: EntryFilter,
-  ids: readonly string[],
-  end: EntryPosition | null,
-): Promise<Entry[]> {
-  const [where, ...values] = whereEntries(filter, [[`id ${IN_LIST}`, JSON.stringify(ids)], ...beside('>=', end)])
-  return db.select('transactions', where, values)
 }
 
 export function selectOldestEntries(db: Reader, rowFilter: RowFilter, skip: number, take: number): Promise<Entry[]> {

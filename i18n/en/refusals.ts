@@ -1,0 +1,15 @@
+export const refusals = {
+  gone: 'Something chosen here has been deleted. Choose another.',
+  gone_farms: 'This farm is no longer there. Choose another.',
+  gone_cropCycles: 'This crop is no longer there. Choose another.',
+  gone_animals: 'This animal is no longer there. Choose another.',
+  gone_workers: 'A worker named here has been deleted.',
+  archived: '“{{name}}” has been archived. Choose another.',
+  inUse: 'This cannot be deleted, since money or work is recorded on it.',
+  notDaily: 'Not saved. This worker is no longer on a daily wage, so days are not marked.',
+  notEmployed: 'Not saved. This worker had left by this date.',
+  kindLocked: 'Work or money is recorded for this worker, so the kind cannot change.',
+  movedOn: 'This can no longer be undone. Nothing was changed.',
+  workMissing: 'Tap the work at the top, then save.',
+  alreadyGone: 'This is already marked as sold or died',
+}
