@@ -39,7 +39,7 @@ export type Routes = {
   AdjustmentForm: { workerId: string; id?: string; kind?: AdjustmentKind }
 
   Attendance: { date: Day } | undefined
-  DayForm: { workerId: string; date: Day }
+  MarkForm: { workerId: string; date: Day }
   MonthSheet: undefined
   WorkCategories: undefined
 

@@ -50,7 +50,7 @@ export function LineList({
 
   const open = useCallback(
     (line: LedgerLine): void => {
-      if (line.type === 'day') navigation.navigate('DayForm', { workerId, date: line.date })
+      if (line.type === 'day') navigation.navigate('MarkForm', { workerId, date: line.date })
       else if (line.type === 'payment') navigation.navigate('PaymentForm', { workerId, id: line.payment.id })
       else if (line.type === 'adjustment') navigation.navigate('AdjustmentForm', { workerId, id: line.adjustment.id })
       else navigation.navigate('WorkerForm', { id: workerId })

@@ -23,7 +23,7 @@ interface Glimpse {
 function formName(t: Translate, screen: keyof Routes, { kind }: Glimpse): string {
   if (isOneOf(ENTRY_KINDS, kind)) return t(`kinds.${kind}`)
   if (screen === 'DepartureForm') return t('livestock.gone')
-  if (screen === 'Attendance' || screen === 'DayForm') return t('common.attendance')
+  if (screen === 'Attendance' || screen === 'MarkForm') return t('common.attendance')
   if (screen === 'PayDay') return t('workers.payDay.title')
   return screen === 'PaymentForm' ? t('common.payment') : t('common.ledger')
 }

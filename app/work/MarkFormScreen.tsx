@@ -66,7 +66,7 @@ function MarkForm({ worker, workers, directory, lastWages, mark, date }: MarkSta
   )
 }
 
-export function MarkFormScreen({ route }: RouteProps<'DayForm'>): ReactElement {
+export function MarkFormScreen({ route }: RouteProps<'MarkForm'>): ReactElement {
   const t = useTranslate()
   const { workerId, date } = route.params
   const start = useQueryOnce(readMarkStart, workerId, date)

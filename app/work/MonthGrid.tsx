@@ -24,7 +24,7 @@ export function MonthGrid({ rows, columns, workers, textScale }: MonthFacts & { 
 
   const openSheet = useCallback((date: Day) => navigation.navigate('Attendance', { date }), [navigation])
   const openDay = useCallback(
-    (workerId: string, date: Day) => navigation.navigate('DayForm', { workerId, date }),
+    (workerId: string, date: Day) => navigation.navigate('MarkForm', { workerId, date }),
     [navigation],
   )
 

@@ -27,7 +27,7 @@ export const SheetFoot = memo(function SheetFoot({ facts }: { facts: SheetFacts 
           title={workerLabel(t, worker, facts.workers)}
           caption={joined(t(`statuses.${mark.status}`), workLabelOf(t, facts.directory, mark.categoryId))}
           trailing={<Money amount={markPay(worker, date, mark)} />}
-          onPress={() => navigation.navigate('DayForm', { workerId: worker.id, date })}
+          onPress={() => navigation.navigate('MarkForm', { workerId: worker.id, date })}
         />
       ))}
       <Button

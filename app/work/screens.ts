@@ -6,7 +6,7 @@ import { WorkCategoriesScreen } from '@/app/work/WorkCategoriesScreen'
 
 export const workScreens: Screens = {
   Attendance: () => AttendanceScreen,
-  DayForm: () => MarkFormScreen,
+  MarkForm: () => MarkFormScreen,
   MonthSheet: () => MonthSheetScreen,
   WorkCategories: () => WorkCategoriesScreen,
 }

@@ -1,4 +1,4 @@
-import { compare, writePreferences, writeRecords, type Change, type Receipt } from '@/db/engine/changes'
+import { compare, inverseOf, writePreferences, writeRecords, type Change, type Receipt } from '@/db/engine/changes'
 import type { Driver } from '@/db/engine/driver'
 import type { Reader } from '@/db/engine/reader'
 import { refuse, type Refusal, type Refused } from '@/domain/refusals'
@@ -51,6 +51,6 @@ export async function writePlan<Asks>(
 export function undoPlan(driver: Driver, receipt: Receipt): Plan {
   return async () => {
     if ((await compare(driver, receipt)).length > 0) return refuse({ cause: 'movedOn' })
-    return receipt.map(({ table, id, before }) => ({ table, id, after: before }))
+    return inverseOf(receipt)
   }
 }

@@ -1,5 +1,6 @@
 import { act } from '@testing-library/react-native'
 
+import { App } from '@/app/App'
 import { afterLeaving } from '@/domain/workers/leaving'
 import { deleteUnused } from '@/services/deleteUnused'
 import { deleteEntry } from '@/services/entries/entries'
@@ -8,7 +9,7 @@ import { archiveWorkCategory } from '@/services/work/workCategories'
 import { changeWorker, deleteWorker } from '@/services/workers/workers'
 import { openApp, screen, see, seeIn, tap, type, wait } from '@/tests/support/app'
 import { committed } from '@/tests/support/book'
-import { aFarm, anAnimal, anEntry, aWorker, rupees } from '@/tests/support/records'
+import { aFarm, anAnimal, anEntry, aWorker, rupees, TODAY } from '@/tests/support/records'
 
 const asha = aWorker({ id: 'asha', name: 'Asha', startDate: TODAY })
 const babu = aWorker({ id: 'babu', name: 'Babu', dailyRatePaise: rupees(500) })

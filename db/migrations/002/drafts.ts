@@ -1,4 +1,7 @@
-const belongsTo = (table: string, where: string): string => `json_object('table', '${table}', 'where', json_object(${where}))`
+import type { Step } from '@/db/migrations/steps'
+
+const belongsTo = (table: string, where: string): string =>
+  `json_object('table', '${table}', 'where', json_object(${where}))`
 
 const OWN_ID = "'id', json ->> 'id'"
 const OWN_DATE = "'date', json ->> 'date'"

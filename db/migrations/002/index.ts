@@ -1,4 +1,5 @@
 import { ACCOUNT_STEPS } from '@/db/migrations/002/accounts'
+import { DRAFT_STEPS } from '@/db/migrations/002/drafts'
 import { ENTRY_STEPS } from '@/db/migrations/002/entries'
 import { FARM_STEPS } from '@/db/migrations/002/farms'
 import { LIVESTOCK_STEPS } from '@/db/migrations/002/livestock'
@@ -20,4 +21,5 @@ export const MIGRATION_2: readonly Step[] = [
   ...WORKER_STEPS,
   ...WORK_STEPS,
   ...ACCOUNT_STEPS,
+  ...DRAFT_STEPS,
 ]
