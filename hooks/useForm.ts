@@ -36,7 +36,7 @@ interface FormOptions<Values, Row> {
   /** Given this, the form keeps a draft, which survives the app being killed. */
   draft?: ScopeOf<Values>
   /** Called when a save is stopped, by the parser or for `reason`, so that the screen can scroll to the cause. */
-  onStopped?: (reason?: Refusal) => void
+  onStopped?: (values: Values, reason?: Refusal) => void
   /** Whether there is anything to lose. Unless given, any difference from the start counts. */
   isDirty?: (values: Values) => boolean
 }
@@ -101,7 +101,7 @@ export function useForm<Values extends object, Row>(options: FormOptions<Values,
       setObstacle(
         isAtFields ? { problems: reason.problems as Problems<Values> } : { complaint: refusalMessage(t, reason) },
       )
-      onStopped?.(reason)
+      onStopped?.(values, reason)
     },
   })
 
@@ -186,7 +186,7 @@ export function useForm<Values extends object, Row>(options: FormOptions<Values,
       const result = parse(values, { from: 'form', today: currentDay() })
       if (result.ok) return finish((book) => prepare(result.record, book))
       setTried(true)
-      onStopped?.()
+      onStopped?.(values)
     },
   }
 }

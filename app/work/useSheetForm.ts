@@ -45,7 +45,7 @@ export function useSheetForm(openedOn: Day | undefined, onWorkMissing: () => voi
     parse: (values, source) => parseSheetDate({ date: values.date ?? today }, source),
     isDirty: ({ changes }) => changes.length > 0,
     draft: sheetScope,
-    onStopped: (reason) => reason?.cause === 'workMissing' && onWorkMissing(),
+    onStopped: (_, reason) => reason?.cause === 'workMissing' && onWorkMissing(),
   })
   const date = form.values.date ?? today
 

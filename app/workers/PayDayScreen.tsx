@@ -70,8 +70,8 @@ function PayDaySheet({ owed, everyone }: PayDay): ReactElement {
     },
     // Each line is held against the balance of the moment, so no other write ends this draft.
     draft: () => ({ belongsTo: null, names: [] }),
-    onStopped: () => {
-      const index = lines.findIndex(isWrong)
+    onStopped: (typed) => {
+      const index = readLines(typed).findIndex(isWrong)
       if (index >= 0) list.current?.scrollToIndex({ index })
     },
   })
