@@ -1,4 +1,4 @@
-import ThemedButton from '@rneui/themed/dist/Button'
+import { Button as ThemedButton } from '@rneui/themed'
 import { LinearGradient } from 'expo-linear-gradient'
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'

@@ -1,4 +1,4 @@
-import ThemedInput from '@rneui/themed/dist/Input'
+import { Input as ThemedInput } from '@rneui/themed'
 import { useEffect, useRef, useState, type ReactElement } from 'react'
 import { Platform, StyleSheet, type TextInput, type TextInputProps } from 'react-native'
 
