@@ -18,12 +18,12 @@ export interface Site {
   close: () => void
 }
 
-/** Serves the exported web build on a free port. Nothing is cached, so every start is a cold one. */
-export async function serveBuild(beforeWorker = ''): Promise<Site> {
+/** Serves an exported web build, on a free port unless one is given. Nothing is cached, so every start is a cold one. */
+export async function serveBuild({ folder = 'dist', port = 0, beforeWorker = '' } = {}): Promise<Site> {
   const server = createServer(async (request, response) => {
     try {
       const path = posix.normalize(decodeURIComponent(new URL(request.url ?? '/', `http://${HOST}`).pathname))
-      const file = join('dist', path === '/' ? 'index.html' : path)
+      const file = join(folder, path === '/' ? 'index.html' : path)
       const stored = await readFile(file)
       const body = /worker-\w+\.js$/.test(file) ? beforeWorker + stored : stored
       const type = TYPES[extname(file)] ?? 'application/octet-stream'
@@ -32,7 +32,7 @@ export async function serveBuild(beforeWorker = ''): Promise<Site> {
       response.writeHead(request.url === '/favicon.ico' ? 204 : 404).end()
     }
   })
-  await once(server.listen(0, HOST), 'listening')
+  await once(server.listen(port, HOST), 'listening')
   return {
     url: `http://${HOST}:${(server.address() as AddressInfo).port}/`,
     close: () => server.close().closeAllConnections(),
