@@ -76,6 +76,10 @@ export type AttendanceStatus = (typeof ATTENDANCE_STATUSES)[number]
 export const PAYMENT_MODES = ['cash', 'gpay', 'phonepe', 'paytm', 'bank'] as const
 export type PaymentMode = (typeof PAYMENT_MODES)[number]
 
+/** Which way money went between the farmer and a party, as the farmer would say it. */
+export const PAYMENT_DIRECTIONS = ['paid', 'received'] as const
+export type PaymentDirection = (typeof PAYMENT_DIRECTIONS)[number]
+
 export const ADJUSTMENT_KINDS = ['extra', 'deduction', 'repayment', 'openingDue', 'openingAdvance'] as const
 export type AdjustmentKind = (typeof ADJUSTMENT_KINDS)[number]
 

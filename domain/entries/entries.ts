@@ -21,7 +21,17 @@ export function valuesOf(entry: Entry): EntryValues {
 }
 
 export function blankValues(start: Pick<EntryValues, 'id' | 'kind' | 'date' | 'createdAt'>, link: Link): EntryValues {
-  return { ...start, ...link, category: null, amountPaise: '', quantity: '', unit: null, note: '' }
+  return {
+    ...start,
+    ...link,
+    category: null,
+    amountPaise: '',
+    quantity: '',
+    unit: null,
+    note: '',
+    partyId: null,
+    billId: null,
+  }
 }
 
 /** An expense counts below zero. */

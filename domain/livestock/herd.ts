@@ -57,6 +57,8 @@ export function tradeEntry(animal: Animal, kind: Entry['kind'], amountPaise: Pai
     quantity: isGroup ? animal.count : null,
     unit: isGroup ? 'count' : null,
     note: null,
+    partyId: null,
+    billId: null,
   }
 }
 

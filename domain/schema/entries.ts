@@ -4,6 +4,7 @@ import { placeFields } from '@/domain/schema/farms'
 import * as field from '@/domain/schema/fields'
 import { optional } from '@/domain/schema/fields'
 import { animals } from '@/domain/schema/livestock'
+import { parties } from '@/domain/schema/parties'
 
 /** Income and expense entries, under the name that the backup format gives them. */
 export const transactions = defineTable(
@@ -20,6 +21,10 @@ export const transactions = defineTable(
     quantity: optional(field.quantity),
     unit: optional(field.name),
     note: optional(field.note),
+    /** The account that the entry is on. Without one, its money changed hands at once. */
+    partyId: optional(refersTo(parties)),
+    /** Shared by the entries and payments that make up one bill. */
+    billId: optional(field.id),
     createdAt: field.moment,
   },
   {

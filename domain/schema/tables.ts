@@ -5,6 +5,7 @@ import type { RowOf, TableDefinition } from '@/domain/schema/defineTable'
 import { transactions } from '@/domain/schema/entries'
 import { cropCycles, farms } from '@/domain/schema/farms'
 import { animals } from '@/domain/schema/livestock'
+import { parties, partyPayments } from '@/domain/schema/parties'
 import { workCategories } from '@/domain/schema/workCategories'
 import { workerAdjustments, workerPayments, workers } from '@/domain/schema/workers'
 
@@ -18,6 +19,8 @@ const DEFINITIONS = [
   attendance,
   workerPayments,
   workerAdjustments,
+  parties,
+  partyPayments,
 ] as const
 
 /** Each table's record, by the table's name. */

@@ -59,6 +59,8 @@ export const backup = {
     attendance: 'Attendance',
     workerPayments: 'Payments',
     workerAdjustments: 'Extras and deductions',
+    parties: 'Shops and traders',
+    partyPayments: 'Payments with shops and traders',
   },
   faults: {
     tooLarge: 'The file is larger than 100 MB.',

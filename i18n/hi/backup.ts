@@ -60,6 +60,8 @@ export const backup: typeof english = {
     attendance: 'हाज़िरी',
     workerPayments: 'भुगतान',
     workerAdjustments: 'अलग काम और कटौती',
+    parties: 'दुकान और व्यापारी',
+    partyPayments: 'दुकान और व्यापारी से लेन-देन',
   },
   faults: {
     tooLarge: 'फ़ाइल 100 MB से बड़ी है।',

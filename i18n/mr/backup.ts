@@ -60,6 +60,8 @@ export const backup: typeof english = {
     attendance: 'हजेरी',
     workerPayments: 'दिलेले पैसे',
     workerAdjustments: 'जादा काम आणि कपात',
+    parties: 'दुकाने आणि व्यापारी',
+    partyPayments: 'दुकान आणि व्यापाऱ्यांशी देवाणघेवाण',
   },
   faults: {
     tooLarge: 'फाइल 100 MB पेक्षा मोठी आहे.',

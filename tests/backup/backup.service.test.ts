@@ -50,7 +50,7 @@ describe('a backup', () => {
     const { book } = await openTestBook(checked(SAMPLE).tables)
     const { text, snapshot } = await backUp(book, { now: new Date('2025-07-09T23:30:00Z') })
     const [written, sample] = [JSON.parse(text), JSON.parse(SAMPLE)]
-    for (const table of TABLES) expect(written[table]).toEqual(sample[table])
+    for (const table of TABLES) expect(written[table]).toEqual(sample[table] ?? [])
     expect(written.settings).toEqual({ language: 'en', pinHash: null, lastBackupAt: null })
     expect(snapshot.file.name).toBe('khet-bahi-backup-2025-07-10.json')
   })
@@ -71,7 +71,7 @@ describe('a backup', () => {
     await countBackup(book, snapshot)
 
     const { tables } = checked(text)
-    for (const table of TABLES) expect(tables[table]).toHaveLength(file[table].length)
+    for (const table of TABLES) expect(tables[table]).toHaveLength(file[table]?.length ?? 0)
     expect(Math.max(...pieces.map((piece) => piece.length))).toBeLessThan(text.length / 4)
     expect(progress).toEqual([...progress].sort((a, b) => a - b))
     expect(progress.at(-1)).toBe(1)
@@ -90,7 +90,7 @@ describe('a restore', () => {
 
   test('gives the same balances with the rows in any order', async () => {
     const file = JSON.parse(SAMPLE)
-    for (const table of TABLES) file[table].reverse()
+    for (const table of TABLES) file[table]?.reverse()
     const [usual, reversed] = [await openTestBook(checked(SAMPLE).tables), await openTestBook()]
     await restore(reversed.book, file)
     expect(await reversed.disk.dump()).toEqual(await usual.disk.dump())
@@ -101,10 +101,11 @@ describe('a restore', () => {
   const badBytes = fc
     .tuple(place, fc.nat(40), fc.string({ maxLength: 3 }))
     .map(([at, length, put]) => SAMPLE.slice(0, at) + put + SAMPLE.slice(at + (length % 4 ? put.length : length)))
-  const likelyValues = TABLES.flatMap((table) => JSON.parse(SAMPLE)[table].flatMap(Object.values))
+  const sampleTables = TABLES.filter((table) => table in JSON.parse(SAMPLE))
+  const likelyValues = sampleTables.flatMap((table) => JSON.parse(SAMPLE)[table].flatMap(Object.values))
   const badValue = fc
     .tuple(
-      fc.constantFrom(...TABLES),
+      fc.constantFrom(...sampleTables),
       fc.nat(),
       fc.nat(),
       fc.oneof(fc.jsonValue(), fc.constantFrom(undefined, ...likelyValues)),

@@ -63,7 +63,28 @@ export const anEntry = builder('transactions', {
   quantity: null,
   unit: null,
   note: null,
+  partyId: null,
+  billId: null,
   createdAt: CREATED,
+})
+
+export const aParty = builder('parties', {
+  name: 'Krishi Kendra',
+  phone: null,
+  note: null,
+  openingPaise: null,
+  archived: false,
+})
+
+export const aPartyPayment = builder('partyPayments', {
+  direction: 'paid',
+  amountPaise: rupees(100),
+  date: TODAY,
+  mode: 'cash',
+  isLoan: null,
+  note: null,
+  billId: null,
+  createdAt: null,
 })
 
 export const aWorker = builder('workers', {

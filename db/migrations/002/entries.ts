@@ -16,16 +16,20 @@ export const ENTRY_STEPS: readonly Step[] = [
       createdAt TEXT NOT NULL,
       animalId TEXT,
       species TEXT,
+      partyId TEXT ${refers('parties')},
+      billId TEXT,
       ${PLACE},
       CHECK (species IS NOT NULL OR (animalId IS NULL AND scope <> 'livestock')),
       CHECK (farmId IS NOT NULL OR scope <> 'crop'),
       FOREIGN KEY (animalId, species) ${refers('animals', 'id, species')}
     ) STRICT`,
   },
-  'CREATE INDEX transactionsByDate ON transactions (date, createdAt, kind, scope, category, species, amountPaise)',
+  'CREATE INDEX transactionsByDate ON transactions (date, createdAt, kind, scope, category, species, amountPaise, partyId)',
   `CREATE INDEX transactionsByFarm ON transactions (farmId, date, createdAt, kind, category, amountPaise)
    WHERE farmId IS NOT NULL`,
   'CREATE INDEX transactionsByCrop ON transactions (cropCycleId, kind, amountPaise) WHERE cropCycleId IS NOT NULL',
   `CREATE INDEX transactionsByAnimal ON transactions (animalId, date, createdAt, kind, amountPaise)
    WHERE animalId IS NOT NULL`,
+  'CREATE INDEX transactionsByParty ON transactions (partyId, kind, date, amountPaise) WHERE partyId IS NOT NULL',
+  'CREATE INDEX transactionsByBill ON transactions (billId) WHERE billId IS NOT NULL',
 ]

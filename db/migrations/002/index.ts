@@ -3,6 +3,7 @@ import { DRAFT_STEPS } from '@/db/migrations/002/drafts'
 import { ENTRY_STEPS } from '@/db/migrations/002/entries'
 import { FARM_STEPS } from '@/db/migrations/002/farms'
 import { LIVESTOCK_STEPS } from '@/db/migrations/002/livestock'
+import { PARTY_STEPS } from '@/db/migrations/002/parties'
 import { WORK_STEPS } from '@/db/migrations/002/work'
 import { WORKER_STEPS } from '@/db/migrations/002/workers'
 import type { Step } from '@/db/migrations/steps'
@@ -17,6 +18,7 @@ export const MIGRATION_2: readonly Step[] = [
   DROP_COUNTS,
   ...FARM_STEPS,
   ...LIVESTOCK_STEPS,
+  ...PARTY_STEPS,
   ...ENTRY_STEPS,
   ...WORKER_STEPS,
   ...WORK_STEPS,
