@@ -1,5 +1,5 @@
 import { countDays, dayAt, type Day, type Moment } from '@/domain/days'
-import type { Link } from '@/domain/schema/entries'
+import type { LinkUse } from '@/domain/entries/firstLink'
 
 /** About the records that the last restore replaced. */
 export interface SafetyCopy {
@@ -10,8 +10,8 @@ export interface SafetyCopy {
 
 /** What the app remembers beside the records. */
 export interface Preferences {
-  /** The crop or animal last used or created. */
-  lastLink: Link | null
+  /** The crops and animals lately used or added, the latest first. */
+  linkUses: readonly LinkUse[]
   /** Rises with every change to the records, so "anything new since?" needs no clock. */
   changeCount: number
   firstChangeAt: Moment | null
@@ -28,7 +28,7 @@ export interface Preferences {
 }
 
 export const NO_PREFERENCES: Preferences = {
-  lastLink: null,
+  linkUses: [],
   changeCount: 0,
   firstChangeAt: null,
   lastBackupAt: null,

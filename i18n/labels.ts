@@ -38,8 +38,9 @@ export function daysLabel(t: Translate, days: number): string {
   return t('common.days', { count: days, days: formatQuantity(days) })
 }
 
-/** Soybean · Kharif 2025 */
-export const cropLabel = (t: Translate, cycle: CropCycle): string => joined(cycle.crop, seasonLabel(t, cycle))
+/** Soybean · JS 335 · Kharif 2025 */
+export const cropLabel = (t: Translate, cycle: CropCycle): string =>
+  joined(cycle.crop, cycle.variety, seasonLabel(t, cycle))
 
 export const animalLabel = (t: Translate, animal: Animal): string =>
   joined(animal.name, animal.tag) || t(`species.${animal.species}`)

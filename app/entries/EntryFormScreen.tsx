@@ -5,6 +5,7 @@ import { Button } from '@/components/controls/Button'
 import { Segments } from '@/components/controls/Chips'
 import { LinkSelector } from '@/components/entries/LinkSelector'
 import { categoryOptions, kindOptions } from '@/components/entries/options'
+import { askWhichCrop } from '@/components/farms/askWhichCrop'
 import { DayField } from '@/components/forms/DayField'
 import { ChoiceField } from '@/components/forms/Field'
 import { FormScreen, PendingScreen } from '@/components/forms/FormScreen'
@@ -20,7 +21,6 @@ import { categoriesFor } from '@/domain/choices'
 import { dayAt } from '@/domain/days'
 import { draftOf } from '@/domain/drafts'
 import { blankValues, refit, valuesOf, type EntryValues } from '@/domain/entries/entries'
-import { linkOf } from '@/domain/entries/links'
 import { isOldCrop } from '@/domain/farms/crops'
 import { formatMoney } from '@/domain/money'
 import type { Entry } from '@/domain/schema/entries'
@@ -62,6 +62,11 @@ function EntryForm({ directory, entry, initial, navigation }: EntryFormProps): R
     navigation.replace('PaymentForm', { workerId, typed: { date, note, ...(amountPaise ? { amountPaise } : null) } })
   })
 
+  async function save(record: Entry): Promise<Write | null> {
+    const place = values.appChoseCrop ? await askWhichCrop(t, directory, record, record.date) : {}
+    return place && { plan: saveEntry({ ...record, ...place }, new Date()) }
+  }
+
   async function remove(stored: Entry): Promise<Write | null> {
     const name = joined(t(`categories.${stored.category}`), formatMoney(stored.amountPaise))
     const details = joined(name, dayLabel(t, stored.date), linkLabel(t, directory, stored))
@@ -99,10 +104,14 @@ function EntryForm({ directory, entry, initial, navigation }: EntryFormProps): R
           </Stack>
         )
       }
-      onSave={() => form.submit((record) => ({ plan: saveEntry(record, new Date()) }))}
+      onSave={() => form.submit(save)}
     >
       <Card>
-        <LinkSelector directory={directory} value={values} onChange={change} />
+        <LinkSelector
+          directory={directory}
+          value={values}
+          onChange={(link) => change({ ...link, appChoseCrop: false })}
+        />
         {!entry && isOldCrop(directory.cropCycles, values.cropCycleId, values.date) && (
           <Notice title={t('money.oldCrop')} />
         )}
@@ -129,15 +138,14 @@ function EntryForm({ directory, entry, initial, navigation }: EntryFormProps): R
 
 export function EntryFormScreen({ route: { params }, navigation }: RouteProps<'EntryForm'>): ReactElement {
   const t = useTranslate()
-  const start = useQueryOnce(readEntryStart, 'id' in params ? params.id : null)
+  const start = useQueryOnce(readEntryStart, params)
   if (!start) return <PendingScreen title={t('money.entry')} record={undefined} />
 
-  const { entry, usualLink } = start
+  const { entry, first } = start
   if (entry) return <EntryForm {...start} navigation={navigation} initial={() => valuesOf(entry)} />
-  if ('id' in params) return <PendingScreen title={t('money.entry')} record={null} />
+  if ('id' in params || !first) return <PendingScreen title={t('money.entry')} record={null} />
 
-  const { kind, link = usualLink } = params
   const blank = (): EntryValues =>
-    blankValues({ id: newId(), kind, date: dayAt(new Date()), createdAt: new Date().toISOString() }, linkOf(link))
+    blankValues({ id: newId(), kind: params.kind, date: dayAt(new Date()), createdAt: new Date().toISOString() }, first)
   return <EntryForm {...start} navigation={navigation} initial={blank} />
 }

@@ -14,6 +14,7 @@ import { Notice } from '@/components/layout/Notice'
 import { Screen } from '@/components/layout/Screen'
 import { Heading } from '@/components/text/Heading'
 import { Txt } from '@/components/text/Txt'
+import { placeLink } from '@/domain/entries/links'
 import { useTranslate } from '@/hooks/useLanguage'
 import { useQuery } from '@/hooks/useQuery'
 import { useWrite } from '@/hooks/useWrite'
@@ -86,7 +87,8 @@ export function FarmScreen({ navigation, route }: RouteProps<'Farm'>): ReactElem
   const page = useQuery(readFarmPage, id, most)
   if (!page) return <PendingScreen title={t('common.farm')} record={page} />
 
-  const { farm, link } = page
+  const { farm } = page
+  const link = placeLink({ farmId: id, cropCycleId: null })
   const header = (
     <>
       {farm.archived && <ArchivedNotice id={id} />}

@@ -1,12 +1,13 @@
 import { categoriesFor, type Category, type EntryKind, type Species } from '@/domain/choices'
 import type { Day } from '@/domain/days'
+import type { FirstLink } from '@/domain/entries/firstLink'
 import { amountText, paise, type Paise } from '@/domain/money'
 import { quantityText } from '@/domain/numbers'
 import type { Period } from '@/domain/periods'
-import type { Entry, Link } from '@/domain/schema/entries'
+import type { Entry } from '@/domain/schema/entries'
 import type { FormValues } from '@/domain/schema/parser'
 
-export type EntryValues = FormValues<Entry>
+export type EntryValues = FormValues<Entry> & Pick<FirstLink, 'appChoseCrop'>
 
 /** Applies a change of kind or link. A category that no longer fits is dropped, and nothing else. */
 export function refit(values: EntryValues, change: Partial<EntryValues>): EntryValues {
@@ -17,13 +18,17 @@ export function refit(values: EntryValues, change: Partial<EntryValues>): EntryV
 
 export function valuesOf(entry: Entry): EntryValues {
   const quantity = quantityText(entry.quantity)
-  return { ...entry, amountPaise: amountText(entry.amountPaise), quantity, note: entry.note ?? '' }
+  return { ...entry, amountPaise: amountText(entry.amountPaise), quantity, note: entry.note ?? '', appChoseCrop: false }
 }
 
-export function blankValues(start: Pick<EntryValues, 'id' | 'kind' | 'date' | 'createdAt'>, link: Link): EntryValues {
+export function blankValues(
+  start: Pick<EntryValues, 'id' | 'kind' | 'date' | 'createdAt'>,
+  { link, appChoseCrop }: FirstLink,
+): EntryValues {
   return {
     ...start,
     ...link,
+    appChoseCrop,
     category: null,
     amountPaise: '',
     quantity: '',

@@ -25,15 +25,21 @@ export function latestFirst(cycles: readonly CropCycle[]): CropCycle[] {
   ]).reverse()
 }
 
+export const isOpenCrop = ({ status }: Pick<CropCycle, 'status'>): boolean =>
+  status === 'growing' || status === 'harvested'
+
 /** A farm's latest cycle that is growing or harvested, else its latest. */
 export function currentCrop(cycles: readonly CropCycle[], farmId: string): CropCycle | null {
   const own = latestFirst(cycles.filter((cycle) => cycle.farmId === farmId))
-  return own.find(({ status }) => status === 'growing' || status === 'harvested') ?? own[0] ?? null
+  return own.find(isOpenCrop) ?? own[0] ?? null
 }
 
 function seasonStart({ season, year }: Pick<CropCycle, 'season' | 'year'>): Day {
   return season === 'perennial' ? calendarDay(year, 1, 1) : seasonPeriod({ season, year }).from
 }
+
+/** The day that a crop began: its sowing date or, without one, the start of its season. */
+export const cropStart = (cycle: CropCycle): Day => cycle.sowingDate ?? seasonStart(cycle)
 
 /** A perennial stands through the crops that are sown after it. */
 export function isOfEarlierYear(cycle: CropCycle, other: CropCycle): boolean {

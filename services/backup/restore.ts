@@ -74,7 +74,7 @@ export function restoreBackup(
       await replaceAllRecords(driver, backup.tables, count)
       await writePreferences(driver, {
         ...afterRestore(old, backup, from),
-        lastLink: null,
+        linkUses: [],
         firstChangeAt: old.firstChangeAt ?? takenAt,
         safetyCopy: copying ? { takenAt, lastBackupAt: old.lastBackupAt } : old.safetyCopy,
       })

@@ -1,29 +1,28 @@
-import { prefer, remove, save } from '@/db/engine/changes'
+import { remove, save } from '@/db/engine/changes'
 import type { Plan } from '@/db/engine/commit'
 import type { Reader } from '@/db/engine/reader'
-import { selectLastLinkedEntry } from '@/db/queries/entries/entries'
-import { linkOf, nextLink } from '@/domain/entries/links'
+import type { EntryKind } from '@/domain/choices'
+import type { FirstLink } from '@/domain/entries/firstLink'
 import type { Entry, Link } from '@/domain/schema/entries'
 import type { Directory } from '@/i18n/labels'
 import { readDirectory } from '@/services/directory'
+import { readFirstLink, rememberLink } from '@/services/farms/firstLink'
 
 export interface EntryStart {
   directory: Directory
   /** Null for a new entry, and for one that is gone. */
   entry: Entry | null
-  /** What a new entry is for, unless its form was opened from something else. */
-  usualLink: Link
+  /** What a new entry starts on. */
+  first: FirstLink | null
 }
 
-export async function readEntryStart(db: Reader, id: string | null): Promise<EntryStart> {
-  const [directory, { lastLink }, entry] = await Promise.all([
-    readDirectory(db),
-    db.preferences(),
-    id === null ? null : db.get('transactions', id),
-  ])
-  // A restored book remembers no link, but its entries show which was last used.
-  const last = lastLink ?? entry ?? (await selectLastLinkedEntry(db))
-  return { directory, entry, usualLink: nextLink(last, directory) }
+export async function readEntryStart(
+  db: Reader,
+  of: { id: string } | { kind: EntryKind; link?: Link },
+): Promise<EntryStart> {
+  const directory = await readDirectory(db)
+  if ('id' in of) return { directory, entry: await db.get('transactions', of.id), first: null }
+  return { directory, entry: null, first: await readFirstLink(db, of.kind, of.link) }
 }
 
 /** A new entry is stamped with `now`, and its link is where the next one starts. */
@@ -33,7 +32,7 @@ export function saveEntry(entry: Entry, now: Date): Plan {
     const unit = entry.quantity === null ? null : entry.unit
     const change = save('transactions', { ...entry, unit, createdAt: stored?.createdAt ?? now.toISOString() })
     // Correcting an old entry says nothing of what the farmer is busy with now.
-    return stored || entry.scope === 'general' ? [change] : [change, prefer({ lastLink: linkOf(entry) })]
+    return stored ? [change] : [change, ...(await rememberLink(db, entry.kind, entry))]
   }
 }
 

@@ -1,13 +1,13 @@
-import { prefer, save } from '@/db/engine/changes'
+import { save } from '@/db/engine/changes'
 import type { Plan } from '@/db/engine/commit'
 import type { Reader } from '@/db/engine/reader'
-import { placeLink } from '@/domain/entries/links'
-import { cropNames, currentCrop, latestFirst, placeOnFarm } from '@/domain/farms/crops'
+import { cropLink } from '@/domain/entries/links'
+import { cropNames, currentCrop, isOpenCrop, latestFirst } from '@/domain/farms/crops'
 import { sortByName } from '@/domain/names'
 import { refuse } from '@/domain/refusals'
 import { totalsOf, type Totals } from '@/domain/reports/totals'
-import type { Link } from '@/domain/schema/entries'
 import type { CropCycle, Farm } from '@/domain/schema/farms'
+import { rememberLink } from '@/services/farms/firstLink'
 import { readCropTotals } from '@/services/reports/totals'
 
 interface CropResult {
@@ -49,8 +49,6 @@ export interface FarmPage {
   /** The latest `most` cycles. */
   crops: CropResult[]
   hasEarlier: boolean
-  /** Where a new entry starts: on the farm and its current crop. */
-  link: Link
 }
 
 export async function readFarmPage(db: Reader, id: string, most: number): Promise<FarmPage | null> {
@@ -61,7 +59,6 @@ export async function readFarmPage(db: Reader, id: string, most: number): Promis
     farm,
     crops: await withResults(db, own.slice(0, most)),
     hasEarlier: own.length > most,
-    link: placeLink(placeOnFarm(own, id)),
   }
 }
 
@@ -93,17 +90,12 @@ export async function readCropStart(db: Reader, of: { id: string } | { farmId: s
   return farm ? { farm, cycle, earlierNames: cropNames(cycles) } : null
 }
 
-/**
- * A new crop is where the next entry starts; one that is already over leaves that to its farm's current crop.
- * A saved one stays on its farm, as its entries and days do.
- */
-export function saveCrop(cycle: CropCycle): Plan {
+/** A crop that opens, as it is added or later, is where the next forms start. A saved crop stays on its farm. */
+export function saveCrop(typed: CropCycle): Plan {
   return async (db) => {
-    const stored = await db.get('cropCycles', cycle.id)
-    if (stored) return [save('cropCycles', { ...cycle, farmId: stored.farmId })]
-    const isOver = cycle.status === 'harvested' || cycle.status === 'closed'
-    const rivals = isOver ? await db.list('cropCycles') : []
-    const lastLink = placeLink(placeOnFarm([...rivals, cycle], cycle.farmId))
-    return [save('cropCycles', cycle), prefer({ lastLink })]
+    const stored = await db.get('cropCycles', typed.id)
+    const cycle = { ...typed, farmId: stored?.farmId ?? typed.farmId }
+    const opens = isOpenCrop(cycle) && (!stored || stored.status === 'planned')
+    return [save('cropCycles', cycle), ...(opens ? await rememberLink(db, 'added', cropLink(cycle)) : [])]
   }
 }

@@ -1,4 +1,4 @@
-import { prefer, save, type Change } from '@/db/engine/changes'
+import { save, type Change } from '@/db/engine/changes'
 import type { Plan } from '@/db/engine/commit'
 import type { Reader } from '@/db/engine/reader'
 import { hasTradeEntry, selectAnimalEntries } from '@/db/queries/livestock/animalEntries'
@@ -18,6 +18,7 @@ import type { Period } from '@/domain/periods'
 import { refuse } from '@/domain/refusals'
 import type { Totals } from '@/domain/reports/totals'
 import type { Animal } from '@/domain/schema/livestock'
+import { rememberLink } from '@/services/farms/firstLink'
 import { readLivestockTotals } from '@/services/reports/totals'
 
 export async function readHerd(db: Reader, period: Period): Promise<Herd & { totals: Totals }> {
@@ -50,9 +51,8 @@ export async function readAnimalStart(db: Reader, id: string): Promise<AnimalSta
 
 /** All that names an animal names its species too, and has to change with it. */
 async function followSpecies(db: Reader, animal: Animal): Promise<Change[]> {
-  const [entries, { lastLink }] = await Promise.all([selectAnimalEntries(db, animal.id), db.preferences()])
-  const changes = entries.map((entry) => save('transactions', { ...entry, species: animal.species }))
-  return lastLink?.animalId === animal.id ? [...changes, prefer({ lastLink: animalLink(animal) })] : changes
+  const entries = await selectAnimalEntries(db, animal.id)
+  return entries.map((entry) => save('transactions', { ...entry, species: animal.species }))
 }
 
 /** With `purchase`, the price becomes an expense too, unless the animal has such an entry already. */
@@ -61,7 +61,7 @@ export function saveAnimal(animal: Animal, purchase: Trade | null): Plan {
     const stored = await readAnimal(db, animal.id)
     const changes = stored && stored.species !== animal.species ? await followSpecies(db, animal) : []
     changes.push(save('animals', animal))
-    if (!stored && animal.status === 'active') changes.push(prefer({ lastLink: animalLink(animal) }))
+    if (!stored && animal.status === 'active') changes.push(...(await rememberLink(db, 'added', animalLink(animal))))
     if (purchase && animal.purchasePaise !== null && !(await hasTradeEntry(db, animal.id, 'animalPurchase'))) {
       changes.push(save('transactions', tradeEntry(animal, 'expense', animal.purchasePaise, purchase)))
     }

@@ -86,7 +86,7 @@ test('a failure at any statement of a save leaves none of it, and keeps the draf
     const { book, disk } = await openTestBook({ workers: [sunita], workerPayments: [payment] })
     await book.keepDraft('form', aDraft())
     const before = await disk.dump()
-    const changes = [save('transactions', entry), remove('workerPayments', payment.id), prefer({ lastLink: entry })]
+    const changes = [save('transactions', entry), remove('workerPayments', payment.id), prefer({ linkUses: [] })]
     const run = failAt(disk, nth)
     const saved = await book.commit(changes, 'form').then(
       () => true,

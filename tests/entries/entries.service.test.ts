@@ -5,7 +5,7 @@ import { PAGE_SIZE } from '@/constants/limits'
 import { save } from '@/db/engine/changes'
 import { selectEntries } from '@/db/queries/entries/entries'
 import { addDays } from '@/domain/days'
-import { animalLink, NO_LINK, placeLink } from '@/domain/entries/links'
+import { animalLink, placeLink } from '@/domain/entries/links'
 import { periodAround } from '@/domain/periods'
 import { searchTerms } from '@/i18n/entrySearch'
 import { translator } from '@/i18n/translator'
@@ -33,7 +33,7 @@ const crop = aCrop({ farmId: farm.id })
 const cow = anAnimal({ tag: 'MH-41' })
 const land = { farms: [farm], cropCycles: [crop], animals: [cow] }
 const cropLink = placeLink({ farmId: farm.id, cropCycleId: crop.id })
-const usualLink = async (book) => (await book.read((db) => readEntryStart(db, null))).usualLink
+const usualLink = async (book) => (await book.read((db) => readEntryStart(db, { kind: 'expense' }))).first.link
 const home = (book) => book.read((db) => readHome(db, periodAround('season', TODAY), TODAY))
 
 // Many share a day and a moment, so that pages end in the middle of a tie.
@@ -62,7 +62,7 @@ describe('saving', () => {
     expect(await usualLink(book)).toEqual(animalLink(cow))
 
     await book.commit([save('animals', { ...cow, status: 'sold', statusDate: TODAY })])
-    expect(await usualLink(book)).toEqual(NO_LINK)
+    expect(await usualLink(book)).toEqual(cropLink)
   })
 
   test('an entry for a crop that is gone is refused, and its draft is kept', async () => {

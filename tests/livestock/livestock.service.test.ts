@@ -1,6 +1,7 @@
 import { animalLink, speciesLink } from '@/domain/entries/links'
 import { ALL_TIME, monthAround } from '@/domain/periods'
 import { deleteUnused } from '@/services/deleteUnused'
+import { readFirstLink } from '@/services/farms/firstLink'
 import { readHerd, readLivestockResult, saveAnimal, saveDeparture } from '@/services/livestock/livestock'
 import { committed, openTestBook, refusedFor } from '@/tests/support/book'
 import { aDeparture } from '@/tests/support/departure'
@@ -10,7 +11,7 @@ const flock = anAnimal({ id: 'flock', species: 'poultry', name: 'Hens', count: 5
 const feed = anEntry({ ...animalLink(flock), category: 'feed' })
 const records = { animals: [flock], transactions: [feed] }
 const purchase = (id) => ({ id, date: TODAY, createdAt: `${TODAY}T06:00:00.000Z` })
-const lastLink = async (book) => (await book.read((db) => db.preferences())).lastLink
+const lastLink = async (book) => (await book.read((db) => readFirstLink(db, 'expense'))).link
 
 test('of 50 hens 3 die and 10 are sold: 37 keep the past entries, and the sold part takes the sale', async () => {
   const { book, disk } = await openTestBook(records)

@@ -30,4 +30,6 @@ export const FARM_STEPS: readonly Step[] = [
       UNIQUE (id, farmId)
     ) STRICT`,
   },
+  // One link served every form. Each job's own is found again from its records.
+  "DELETE FROM preferences WHERE key = 'lastLink'",
 ]

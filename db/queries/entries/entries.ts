@@ -62,12 +62,6 @@ export function selectOldestEntries(db: Reader, rowFilter: RowFilter, skip: numb
   return db.select('transactions', clause, [...values, take, skip])
 }
 
-export async function selectLastLinkedEntry(db: Reader): Promise<Entry | null> {
-  // Left to itself, SQLite reads and sorts the whole table.
-  const clause = `INDEXED BY transactionsByDate WHERE scope <> 'general' ${NEWEST_FIRST} LIMIT 1`
-  return (await db.select('transactions', clause))[0] ?? null
-}
-
 export function tallyMatches(db: Reader, filter: EntryFilter): Promise<(KindSum & { count: number })[]> {
   const [where, ...values] = whereEntries(filter)
   return db.all(
