@@ -4,8 +4,8 @@ export const MAX_QUANTITY = 10_000_000
 export const MAX_NAME_LENGTH = 40
 export const MAX_NOTE_LENGTH = 500
 export const MAX_PHONE_LENGTH = 20
-/** No typed number is longer than this, so longer text is refused unread. */
-export const MAX_NUMBER_LENGTH = 60
+/** No typed number or sum is longer than this, so longer text is refused unread. */
+export const MAX_NUMBER_LENGTH = 250
 /** The longest text that a backup may hold in one field. */
 export const MAX_STORED_TEXT_LENGTH = 10_000
 

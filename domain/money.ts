@@ -1,5 +1,12 @@
-import { MAX_AMOUNT_PAISE, MAX_NUMBER_LENGTH } from '@/constants/limits'
-import { groupDigits, readScaled, tidyTyped, type NumberProblem } from '@/domain/numbers'
+import { MAX_AMOUNT_PAISE } from '@/constants/limits'
+import {
+  groupDigits,
+  readFigure,
+  readSum,
+  type NumberKind,
+  type NumberProblem,
+  type NumberResult,
+} from '@/domain/numbers'
 
 export type Paise = number & { readonly unit: 'paise' }
 
@@ -26,18 +33,24 @@ const RUPEES_AFTER = new RegExp(
   `(?:${CLOSING_STROKE})?(?: ?(?:${RUPEE_WORD}[.॰]?|₹))?(?:${CLOSING_STROKE})?(?: only)?$`,
 )
 
-/** Reads an amount as people type it. Whatever could mean two amounts is refused with its cause. */
-export function parseAmount(text: string): AmountResult {
-  if (text.length > MAX_NUMBER_LENGTH) return { ok: false, problem: 'tooLarge' }
-  const tidy = tidyTyped(text)
+function readRupees(text: string, decimals: number): NumberResult {
   // Some write ₹.50 for fifty rupees, others for fifty paise.
-  if (/^(₹ ?|[^\d.]+ )\.\d/.test(tidy)) return { ok: false, problem: 'unclearPoint' }
-  const figure = tidy
+  if (/^(₹ ?|[^\d.]+ )\.\d/.test(text)) return { ok: false, problem: 'unclearPoint' }
+  const figure = text
     .replace(/^([-−–]) ?(\D*)/, '$2$1')
     .replace(/^₹\. /, '₹')
     .replace(RUPEES_BEFORE, '')
     .replace(RUPEES_AFTER, '')
-  const read = readScaled(figure, 2, MAX_AMOUNT_PAISE)
+  // A weight of 12.125 may be multiplied, but the point in 1.500 could be meant as a comma.
+  if (/^[1-9]\d{0,2}\.\d\d0$/.test(figure)) return { ok: false, problem: 'tooManyDecimals' }
+  return readFigure(figure, decimals)
+}
+
+const AMOUNT: NumberKind = { decimals: 2, factorDecimals: 3, most: MAX_AMOUNT_PAISE, readFigure: readRupees }
+
+/** Reads an amount, or a sum with + and ×, as people type it. Whatever could mean two amounts is refused with its cause. */
+export function parseAmount(text: string): AmountResult {
+  const read = readSum(text, AMOUNT)
   return read.ok ? { ok: true, paise: paise(read.value) } : read
 }
 

@@ -1,3 +1,5 @@
+import findLast from 'lodash/findLast'
+
 import { MAX_NUMBER_LENGTH, MAX_QUANTITY } from '@/constants/limits'
 
 export type NumberProblem =
@@ -5,6 +7,9 @@ export type NumberProblem =
   | 'notANumber'
   | 'noDigits'
   | 'twoNumbers'
+  | 'unclearRest'
+  | 'unfinishedSum'
+  | 'otherSign'
   | 'unclearComma'
   | 'unclearPoint'
   | 'tooManyDecimals'
@@ -22,6 +27,8 @@ const POWER_WORDS: readonly (readonly [words: RegExp, power: number])[] = [
   [/^(लाख|लक्ष|lakhs?|laakh|lacs?)$/, 5],
   [/^(करोड़?|कोटी|crores?|cr)$/, 7],
 ]
+
+const TIMES = /[×x*✕✖]/
 
 const INDIAN_GROUPS = /^[1-9]\d?(,\d\d)*,\d{3}$/
 const WESTERN_GROUPS = /^[1-9]\d{0,2}(,\d{3})+$/
@@ -48,19 +55,26 @@ function readDigits(digits: string, shift: number): NumberResult {
   return { ok: true, value: Number(whole.replace(/,/g, '') + fraction.padEnd(shift, '0')) }
 }
 
+/** "1 lakh 20" may mean 20 rupees more or 20 thousand, and "2 thousand 5" may mean 5 hundred. */
+function couldLackWord(rest: number, room: number, powerBefore: number): boolean {
+  const lowerPower = findLast(POWER_WORDS, ([, power]) => power < powerBefore)?.[1]
+  return lowerPower !== undefined && rest * 10 ** lowerPower < room
+}
+
 /**
- * Reads tidied text as a whole number of 10^-decimals units: `12.5` with two decimals is 1250.
+ * Reads one tidied figure as a whole number of 10^-decimals units: `12.5` with two decimals is 1250.
  * It takes falling multiples too, as in `1 lakh 20 thousand 500`.
  */
-export function readScaled(text: string, decimals: number, most: number): NumberResult {
+export function readFigure(text: string, decimals: number): NumberResult {
   if (text === '') return refuse('required')
-  if (text.length > MAX_NUMBER_LENGTH) return refuse('tooLarge')
   if (!/\d/.test(text)) return refuse('noDigits')
   if (/^[-−–] ?[\d.]/.test(text)) return refuse('negative')
   if (/^[^\d.,]/.test(text)) return refuse('notANumber')
+  if (/\d ?[-−–/÷] ?\d/.test(text)) return refuse('otherSign')
 
   let total = 0
   let room = Infinity
+  let powerBefore = 0
   for (const [, digits = '', rest = ''] of text.matchAll(/([\d.,]+)([^\d.,]*)/g)) {
     const word = rest.trim()
     const power = word === '' ? 0 : POWER_WORDS.find(([words]) => words.test(word))?.[1]
@@ -68,21 +82,82 @@ export function readScaled(text: string, decimals: number, most: number): Number
     const part = readDigits(digits, decimals + power)
     if (!part.ok) return digits.endsWith(',') && rest === ' ' ? refuse('twoNumbers') : part
     if (part.value >= room) return refuse('twoNumbers')
+    if (power === 0 && couldLackWord(part.value, room, powerBefore)) return refuse('unclearRest')
     total += part.value
     room = power === 0 || digits.includes('.') ? 0 : 10 ** (decimals + power)
+    powerBefore = power
+  }
+  return Number.isSafeInteger(total) ? { ok: true, value: total } : refuse('tooLarge')
+}
+
+/** The product of whole numbers, without its last `drop` digits, rounded half up. */
+export function roundedProduct(factors: readonly number[], drop: number): number {
+  const product = factors.reduce((total, factor) => total * BigInt(factor), BigInt(1))
+  const divisor = BigInt('1'.padEnd(drop + 1, '0'))
+  return Number((product + divisor / BigInt(2)) / divisor)
+}
+
+/** What one kind of number field takes. */
+export interface NumberKind {
+  decimals: number
+  /** A figure that is multiplied may have more, as a weight has in an amount. */
+  factorDecimals: number
+  /** In 10^-decimals units. */
+  most: number
+  readFigure: (text: string, decimals: number) => NumberResult
+}
+
+function readTerm(factors: readonly string[], kind: NumberKind): NumberResult {
+  const decimals = factors.length === 1 ? kind.decimals : kind.factorDecimals
+  const values: number[] = []
+  for (const factor of factors) {
+    const read = kind.readFigure(factor, decimals)
+    if (!read.ok) return read
+    values.push(read.value)
+  }
+  return { ok: true, value: roundedProduct(values, decimals * values.length - kind.decimals) }
+}
+
+/** Reads a figure, or a sum of them with + and ×, as whole 10^-decimals units. Each product is rounded half up. */
+export function readSum(text: string, kind: NumberKind): NumberResult {
+  if (text.length > MAX_NUMBER_LENGTH) return refuse('tooLarge')
+  const tidy = tidyTyped(text)
+  if (/^0x/.test(tidy)) return refuse('notANumber')
+  const terms = tidy.split('+').map((term) => term.split(TIMES).map((factor) => factor.trim()))
+  if (/\d/.test(tidy) && terms.flat().includes('')) return refuse('unfinishedSum')
+
+  let total = 0
+  for (const factors of terms) {
+    const term = readTerm(factors, kind)
+    if (!term.ok) return term
+    total += term.value
   }
   if (total === 0) return refuse('zero')
-  return total > most ? refuse('tooLarge') : { ok: true, value: total }
+  return total > kind.most ? refuse('tooLarge') : { ok: true, value: total }
 }
+
+export type Sign = '+' | '×'
+
+const LAST_SIGN = /\s*[+×x*]\s*$/i
+
+export const endsInSign = (text: string): boolean => LAST_SIGN.test(text)
+
+/** What a field holds after its + or × key. A second sign replaces the first, and a sum cannot start with one. */
+export function withSign(text: string, sign: Sign): string {
+  return text.trim() === '' ? text : text.replace(LAST_SIGN, '') + sign
+}
+
+const QUANTITY: NumberKind = { decimals: 3, factorDecimals: 3, most: MAX_QUANTITY * 1000, readFigure }
+const COUNT: NumberKind = { decimals: 0, factorDecimals: 0, most: MAX_QUANTITY, readFigure }
 
 /** An area, yield or weight, to three decimals (grams in a kilo). */
 export function parseQuantity(text: string): NumberResult {
-  const read = readScaled(tidyTyped(text), 3, MAX_QUANTITY * 1000)
+  const read = readSum(text, QUANTITY)
   return read.ok ? { ok: true, value: read.value / 1000 } : read
 }
 
 export function parseCount(text: string): NumberResult {
-  return readScaled(tidyTyped(text), 0, MAX_QUANTITY)
+  return readSum(text, COUNT)
 }
 
 /** `1234567` becomes `12,34,567`. Written by hand because a phone's own `mr-IN` data groups in thousands. */

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
+import { CHIP_GAP } from '@/components/controls/chipRows'
 import { Touch, type TouchProps } from '@/components/controls/Touch'
 import { withSteadyPress } from '@/components/controls/withSteadyPress'
 import { Icon } from '@/components/icons/Icon'
@@ -40,7 +41,7 @@ export const Chip = withSteadyPress(function Chip({ label, icon, tone, chosen, .
   )
 })
 
-interface ChoiceProps<Value> {
+export interface ChoiceProps<Value> {
   /** Names the group for screen readers. */
   label: string
   options: readonly Option<Value>[]
@@ -99,7 +100,7 @@ export function Segments<Value>(props: ChoiceProps<Value> & { big?: boolean }): 
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs + space.xxs },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: CHIP_GAP },
   chip: {
     maxWidth: '100%',
     flexDirection: 'row',

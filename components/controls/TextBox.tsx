@@ -5,24 +5,37 @@ import { Platform, StyleSheet, type TextInput, type TextInputProps } from 'react
 import { useAccent } from '@/components/layout/accent'
 import { useTextStyle } from '@/components/text/fonts'
 import { sizes, space, tones, type TextVariant } from '@/constants/tokens'
+import { useStableCallback } from '@/hooks/useStableCallback'
 
 export interface TextBoxProps extends Omit<TextInputProps, 'style'> {
   'aria-label': string
   variant?: TextVariant
   before?: ReactElement<object>
   wrong?: boolean
+  /** Each time this rises, the box takes the focus with the caret after its text. */
+  resumeCount?: number
 }
 
 // `selectTextOnFocus` selects late: after a timer in the browser, and at the next layout on Android. By then the first
 // digit may be in, and the second would replace it.
-function selectAll(input: TextInput, length: number): void {
-  if (Platform.OS === 'web') (input as unknown as HTMLInputElement).select()
-  else input.setSelection(0, length)
+function select(input: TextInput, from: number, to: number): void {
+  if (Platform.OS === 'web') (input as unknown as HTMLInputElement).setSelectionRange(from, to)
+  else input.setSelection(from, to)
 }
 
 /** The bare box that text is typed in. Forms use the fields in `components/forms`, which add a label and a message. */
 export function TextBox(props: TextBoxProps): ReactElement {
-  const { variant = 'body', before, wrong, autoFocus, selectTextOnFocus, onFocus, onBlur, ...input } = props
+  const {
+    variant = 'body',
+    before,
+    wrong,
+    resumeCount,
+    autoFocus,
+    selectTextOnFocus,
+    onFocus,
+    onBlur,
+    ...input
+  } = props
   // With a line height, a one-line input sets its text too low on iOS.
   const { fontFamily, fontSize } = useTextStyle(variant)
   const [hasFocus, setHasFocus] = useState(false)
@@ -34,8 +47,17 @@ export function TextBox(props: TextBoxProps): ReactElement {
     if (focusLate.current) box.current?.input.focus()
   }, [])
 
+  const resume = useStableCallback(() => {
+    const end = input.value?.length ?? 0
+    box.current?.input.focus()
+    if (box.current) select(box.current.input, end, end)
+  })
+  useEffect(() => {
+    if (resumeCount) resume()
+  }, [resumeCount, resume])
+
   const focused: TextInputProps['onFocus'] = (event) => {
-    if (selectTextOnFocus && input.value && box.current) selectAll(box.current.input, input.value.length)
+    if (selectTextOnFocus && input.value && box.current) select(box.current.input, 0, input.value.length)
     setHasFocus(true)
     onFocus?.(event)
   }

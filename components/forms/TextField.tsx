@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react'
 
+import { SumBox, type SumBoxProps } from '@/components/controls/SumBox'
 import { TextBox, type TextBoxProps } from '@/components/controls/TextBox'
 import { Field } from '@/components/forms/Field'
 import { Txt } from '@/components/text/Txt'
@@ -24,20 +25,35 @@ export function TextField({ label, value, onChange, problem, optional, hint, ...
   )
 }
 
+function SumField({
+  label,
+  value,
+  onChange,
+  problem,
+  optional,
+  hint,
+  ...box
+}: TextFieldProps & Pick<SumBoxProps, 'keys'>): ReactElement {
+  return (
+    <Field label={label} optional={optional} problem={problem} hint={hint}>
+      <SumBox {...box} aria-label={label} value={value ?? ''} onChangeText={onChange} wrong={problem !== undefined} />
+    </Field>
+  )
+}
+
 /** Never rewrites what is being typed: the number as it is understood shows beneath. */
 export function NumberField({ hint, ...field }: TextFieldProps): ReactElement {
   const read = parseQuantity(field.value ?? '')
   const understood = read.ok && String(read.value) !== field.value ? formatQuantity(read.value) : hint
-  return <TextField inputMode="decimal" selectTextOnFocus hint={understood} {...field} />
+  return <SumField hint={understood} {...field} />
 }
 
-/** An offered amount is selected on focus, so that typing replaces it. `large` is a money form's own amount. */
+/** `large` is a money form's own amount. */
 export function AmountField({ large, hint, ...field }: TextFieldProps & { large?: boolean }): ReactElement {
   const read = parseAmount(field.value ?? '')
   return (
-    <TextField
-      inputMode="decimal"
-      selectTextOnFocus
+    <SumField
+      keys={large ? 'always' : 'inUse'}
       variant={large ? 'lead' : 'strong'}
       before={
         <Txt aria-hidden variant={large ? 'figure' : 'strong'} ink="secondary">

@@ -46,6 +46,18 @@ describe('parseAmount', () => {
     ['1 करोड़', 10000000],
     ['1 लाख 20 हजार 500', 120500],
     ['5 सौ', 500],
+    ['5 सौ 5', 505],
+    ['2 lakh 500', 200500],
+    ['3 हजार 50', 3050],
+    ['750+250', 1000],
+    ['750+0', 750],
+    ['१२×₹३५०', 4200],
+    ['12 X 350/-', 4200],
+    ['3*1,250 + Rs 60', 3810],
+    ['2×3×1.5k', 9000],
+    ['12.125×4600', 55775],
+    ['0.5×0.01 + 0.5×0.01', 0.02],
+    ['1.005×1', 1.01],
   ])('reads %j as ₹%d', (text, rupees) => {
     expect(parseAmount(text)).toEqual({ ok: true, paise: Math.round(rupees * 100) })
   })
@@ -70,9 +82,20 @@ describe('parseAmount', () => {
     ['750, 250', 'twoNumbers'],
     ['2 hazar 5 lakh', 'twoNumbers'],
     ['1.5 lakh 20 thousand', 'twoNumbers'],
-    ['750+250', 'notANumber'],
-    ['750-800', 'notANumber'],
-    ['1/2', 'notANumber'],
+    ['2 lakh 40', 'unclearRest'],
+    ['3 हजार 5', 'unclearRest'],
+    ['750+', 'unfinishedSum'],
+    ['×750', 'unfinishedSum'],
+    ['750+×2', 'unfinishedSum'],
+    ['750+-250', 'negative'],
+    ['750-800', 'otherSign'],
+    ['1/2', 'otherSign'],
+    ['0x1f', 'notANumber'],
+    ['3×1.250', 'tooManyDecimals'],
+    ['750+1.125', 'tooManyDecimals'],
+    ['0.01×0.01', 'zero'],
+    ['5000×5000', 'tooLarge'],
+    ['9999999999×'.repeat(20) + '9', 'tooLarge'],
     ['2e4', 'notANumber'],
     ['7S0', 'notANumber'],
     ['$750', 'notANumber'],
@@ -103,8 +126,19 @@ describe('parseAmount', () => {
     )
   })
 
+  test('a sum is its products, each rounded half up to the paisa', () => {
+    const line = fc.tuple(fc.integer({ min: 10, max: 9999 }), fc.integer({ min: 100, max: 99_999 }))
+    fc.assert(
+      fc.property(fc.array(line, { minLength: 1, maxLength: 9 }), fc.constantFrom('×', ' x ', '*'), (lines, times) => {
+        const text = lines.map(([tenths, rate]) => formatQuantity(tenths / 10) + times + amountText(paise(rate)))
+        const total = lines.reduce((sum, [tenths, rate]) => sum + Math.floor((tenths * rate + 5) / 10), 0)
+        expect(parseAmount(text.join('+'))).toEqual({ ok: true, paise: total })
+      }),
+    )
+  })
+
   test('any text gives either a refusal or whole paise within the limit', () => {
-    const pieces = fc.constantFrom(...'0159.,-/ ₹e५', 'Rs', 'लाख', 'k')
+    const pieces = fc.constantFrom(...'0159.,-/ ₹e५+×x', 'Rs', 'लाख', 'k')
     fc.assert(
       fc.property(fc.oneof(fc.string({ unit: pieces }), fc.string({ unit: 'binary' })), (text) => {
         const read = parseAmount(text)
@@ -133,6 +167,9 @@ test('a fraction of a paisa cannot be made', () => {
 test('quantities and counts are read as amounts are', () => {
   expect(parseQuantity(' १,२५०.१२५ ')).toEqual({ ok: true, value: 1250.125 })
   expect(parseQuantity('2,5')).toEqual({ ok: false, problem: 'unclearComma' })
+  expect(parseQuantity('0.1+0.2')).toEqual({ ok: true, value: 0.3 })
+  expect(parseQuantity('3×12.5+0.125×0.1')).toEqual({ ok: true, value: 37.513 })
+  expect(parseCount('2×12+3')).toEqual({ ok: true, value: 27 })
   expect(parseCount('५०')).toEqual({ ok: true, value: 50 })
   expect(parseCount('2.5')).toEqual({ ok: false, problem: 'tooManyDecimals' })
   fc.assert(
