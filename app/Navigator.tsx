@@ -3,7 +3,6 @@ import { DefaultTheme, NavigationContainer, useNavigation } from '@react-navigat
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import type { ReactElement, ReactNode } from 'react'
 
-import { accountsScreens } from '@/app/accounts/screens'
 import { entriesScreens } from '@/app/entries/screens'
 import { farmsScreens, farmsTab } from '@/app/farms/screens'
 import { HomeScreen } from '@/app/home/HomeScreen'
@@ -28,7 +27,6 @@ const SCREENS: Screens = {
   ...farmsScreens,
   ...livestockScreens,
   ...workersScreens,
-  ...accountsScreens,
   ...workScreens,
   ...reportsScreens,
   ...settingsScreens,

@@ -36,7 +36,7 @@ export type Routes = {
   Ledger: { workerId: string }
   /** `typed` is what was already entered for it as an expense. */
   PaymentForm: { workerId: string; id?: string; typed?: Partial<FormValues<WorkerPayment>> }
-  AdjustmentForm: { workerId: string; id?: string; kind?: AdjustmentKind }
+  AdjustmentForm: { workerId: string; id?: string; kind?: AdjustmentKind; pricing?: 'daysOff' }
 
   Attendance: { date: Day } | undefined
   MarkForm: { workerId: string; date: Day }

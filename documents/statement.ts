@@ -2,111 +2,125 @@ import { html, type Html } from '@/documents/html'
 import { paper, type Context, type Printable } from '@/documents/page'
 import { figures, letterhead, noEntries, periodWithDates, sideBySide } from '@/documents/parts'
 import { longTable, table, type Column, type TableRow } from '@/documents/table'
-import { accountOf } from '@/domain/accounts/accounts'
-import type { LedgerLine, WorkerLedger } from '@/domain/accounts/ledger'
-import { formatMoney, type Paise } from '@/domain/money'
+import type { Part } from '@/domain/accounts/accounts'
+import type { Ledger, LedgerLine } from '@/domain/accounts/ledger'
+import type { LedgerTotals } from '@/domain/accounts/totals'
+import type { Day } from '@/domain/days'
+import { formatMoney, unsigned } from '@/domain/money'
 import type { NamedPeriod } from '@/domain/periods'
+import {
+  broughtForwardLabel,
+  closingLabel,
+  holderLabel,
+  lineWords,
+  statementFigures,
+  subtotalLabel,
+  type Worded,
+} from '@/i18n/accountWording'
 import { dayLabel, periodLabel } from '@/i18n/dates'
-import { broughtForwardLabel, statementFigures } from '@/i18n/figures'
-import { daysLabel, joined, workLabelOf } from '@/i18n/labels'
-import { balanceLabel, lineWords } from '@/i18n/ledgerLines'
+import { joined } from '@/i18n/labels'
 
-const moneyUnlessZero = (amount: Paise): string => (amount === 0 ? '' : formatMoney(amount))
+/** A document's context, with whose account it shows and in what words. */
+type Statement<Holder, Detail> = Context & Worded<Holder, Detail>
 
-function lineRow({ t, directory }: Context, { worker }: WorkerLedger, line: LedgerLine): TableRow {
-  const { title, detail } = lineWords(t, directory, worker, line)
-  const { openingPaise, earnedPaise, paidPaise } = accountOf([line])
+function lineRow<Holder, Detail>(statement: Statement<Holder, Detail>, line: LedgerLine<Detail>): TableRow {
+  const { t, today, wording } = statement
+  const { title, detail } = lineWords(statement, line, today)
+  const amountIn = (part: Part): string =>
+    line.part === part && line.amountPaise !== 0 ? formatMoney(line.amountPaise) : ''
   // A balance from the old notebook is neither earned nor paid, so it has no column.
-  const words = { title: joined(title, openingPaise !== 0 && formatMoney(line.amountPaise)), detail }
-  const amounts = [earnedPaise, paidPaise].map(moneyUnlessZero)
-  return { cells: [dayLabel(t, line.date), words, ...amounts, balanceLabel(t, line.balancePaise)] }
+  const words = { title: joined(title, line.part === 'opening' && formatMoney(unsigned(line.amountPaise))), detail }
+  const balance = wording.balance(line.balancePaise, line.undatedPaise)
+  return { cells: [dayLabel(t, line.date), words, amountIn('earned'), amountIn('paid'), balance] }
 }
 
-function linesTable(context: Context, ledger: WorkerLedger, caption: string): Html {
-  const { t } = context
+function linesTable<Holder, Detail>(
+  statement: Statement<Holder, Detail>,
+  ledger: Ledger<Detail>,
+  caption: string,
+): Html {
+  const { t, wording } = statement
   const { earnedPaise, paidPaise } = ledger.movement
   const columns: Column[] = [
     { heading: t('common.date'), kind: 'date' },
     { heading: t('documents.details'), kind: 'words' },
-    { heading: t('common.earned'), kind: 'money' },
-    { heading: t('common.paid'), kind: 'money' },
+    { heading: wording.parts.earned, kind: 'money' },
+    { heading: wording.parts.paid, kind: 'money' },
     { heading: t('documents.balance'), kind: 'money' },
   ]
-  const totals = [formatMoney(earnedPaise), formatMoney(paidPaise), balanceLabel(t, ledger.closingPaise)]
+  const totals = [formatMoney(earnedPaise), formatMoney(paidPaise), closingLabel(statement, ledger)]
   const rows: TableRow[] = [
-    {
-      look: 'strong',
-      cells: ['', t('common.broughtForward'), '', '', broughtForwardLabel(t, ledger.broughtForwardPaise)],
-    },
-    ...ledger.lines.map((line) => lineRow(context, ledger, line)),
+    { look: 'strong', cells: ['', t('common.broughtForward'), '', '', broughtForwardLabel(statement, ledger)] },
+    ...ledger.lines.map((line) => lineRow(statement, line)),
     { look: 'total', cells: ['', t('common.total'), ...totals] },
   ]
-  return longTable({ caption, columns, rows }, context.repeatsHeaders)
+  return longTable({ caption, columns, rows }, statement.repeatsHeaders)
 }
 
-function totalsTables({ t, directory }: Context, { byWork, byMode }: WorkerLedger): Html {
-  const work = table({
-    columns: [
-      { heading: t('documents.daysByWork'), kind: 'words' },
-      { heading: t('common.attendance'), kind: 'money' },
-      { heading: t('common.earned'), kind: 'money' },
-    ],
-    rows: byWork.map(({ categoryId, days, earnedPaise }) => ({
-      cells: [workLabelOf(t, directory, categoryId), daysLabel(t, days), formatMoney(earnedPaise)],
-    })),
-  })
-  const modes = table({
-    columns: [
-      { heading: t('documents.paymentsByMode'), kind: 'words' },
-      { heading: t('common.paid'), kind: 'money' },
-    ],
-    rows: byMode.map(({ mode, paidPaise }) => ({ cells: [t(`modes.${mode}`), formatMoney(paidPaise)] })),
-  })
-  return sideBySide([byWork.length > 0 && work, byMode.length > 0 && modes])
+/** What makes up earned, or paid. */
+function subtotalsTable<Holder, Detail>(
+  statement: Statement<Holder, Detail>,
+  { subtotals }: LedgerTotals,
+  part: 'earned' | 'paid',
+): Html | false {
+  const rows = subtotals
+    .filter((subtotal) => subtotal.part === part)
+    .map((subtotal) => ({ cells: [subtotalLabel(statement, subtotal), formatMoney(subtotal.amountPaise)] }))
+  const columns: Column[] = [
+    { heading: statement.wording.parts[part], kind: 'words' },
+    { heading: statement.t('common.amount'), kind: 'money' },
+  ]
+  return rows.length > 0 && table({ columns, rows })
 }
 
 /** A signature is only ever on the same page as the name, the period and the balance that it agrees to. */
-function signedBalance({ t }: Context, ledger: WorkerLedger, caption: string): Html {
+function signedBalance<Holder, Detail>(
+  statement: Statement<Holder, Detail>,
+  totals: LedgerTotals,
+  day: Day,
+  caption: string,
+): Html {
+  const { t, holder, wording } = statement
+  const caveat = wording.caveat(holder, totals)
   return html`<div class="together">
     <div class="across verdict">
       <div>
-        <b>${t('documents.balanceOn', { day: dayLabel(t, ledger.period.to) })}</b>
+        <b>${t('documents.balanceOn', { day: dayLabel(t, day) })}</b>
         <p class="typed">${caption}</p>
       </div>
-      <b>${balanceLabel(t, ledger.closingPaise)}</b>
+      <b>${closingLabel(statement, totals)}</b>
     </div>
+    ${caveat ? html`<p>${caveat}</p>` : null}
     <div class="across halves signatures">
-      <p>${t('documents.workerSigns')}</p>
+      <p>${wording.labels.signs}</p>
       <p>${t('documents.farmerSigns')}</p>
     </div>
   </div>`
 }
 
-/** One worker's pages, made from that worker's ledger alone. `name` tells them from any namesake. */
-export function statementSection(context: Context, name: string, ledger: WorkerLedger, period: NamedPeriod): Html {
-  const { t } = context
-  const { worker } = ledger
-  const caption = joined(name, periodWithDates(t, period))
-  const about = joined(
-    t(`workerKinds.${worker.kind}`),
-    t('workers.since', { date: dayLabel(t, worker.startDate) }),
-    worker.phone,
-  )
-  return html`${letterhead(context, { kind: t('documents.statement'), title: name, about, period })}
-    ${figures(statementFigures(t, ledger))}
-    ${ledger.lines.length > 0 ? linesTable(context, ledger, caption) : noEntries(t)}
-    <div class="together">${totalsTables(context, ledger)}${signedBalance(context, ledger, caption)}</div>`
+/** One account's pages, made from its ledger alone. */
+export function statementSection<Holder extends { name: string }, Detail>(
+  statement: Statement<Holder, Detail>,
+  ledger: Ledger<Detail>,
+  period: NamedPeriod,
+): Html {
+  const { t, holder, wording } = statement
+  const title = holderLabel(statement)
+  const caption = joined(title, periodWithDates(t, period))
+  const subtotals = sideBySide([subtotalsTable(statement, ledger, 'earned'), subtotalsTable(statement, ledger, 'paid')])
+  return html`${letterhead(statement, { kind: wording.labels.statement, title, about: wording.about(holder), period })}
+    ${figures(statementFigures(statement, ledger))}
+    ${ledger.lines.length > 0 ? linesTable(statement, ledger, caption) : noEntries(t)}
+    <div class="together">${subtotals}${signedBalance(statement, ledger, period.to, caption)}</div>`
 }
 
-/** `title` is the worker's name, or the words for all of them. */
+/** `title` is the holder's name, or the words for all of them. */
 export function statementDocument(
   context: Context,
-  title: string,
-  period: NamedPeriod,
+  { kind, title, period }: { kind: string; title: string; period: NamedPeriod },
   sections: readonly Html[],
 ): Printable {
   const { t } = context
-  const kind = t('documents.statement')
   const blank = [letterhead(context, { kind, title, period }), noEntries(t)]
   return paper(context, [title, kind, periodLabel(t, period)], sections.length > 0 ? sections : [blank])
 }

@@ -1,29 +1,31 @@
-import type { Context } from '@/documents/page'
 import { periodWithDates } from '@/documents/parts'
-import type { WorkerLedger } from '@/domain/accounts/ledger'
+import type { Ledger } from '@/domain/accounts/ledger'
 import { formatMoney } from '@/domain/money'
 import type { NamedPeriod } from '@/domain/periods'
-import { statementFigures } from '@/i18n/figures'
-import { daysLabel, joined, workLabelOf } from '@/i18n/labels'
+import { holderLabel, statementFigures, subtotalLabel, type Worded } from '@/i18n/accountWording'
+import { joined } from '@/i18n/labels'
 
-/** The statement without its lines, for a worker whose phone cannot open a PDF. */
-export function statementMessage(
-  { t, directory }: Pick<Context, 't' | 'directory'>,
-  name: string,
-  ledger: WorkerLedger,
+/** The statement in sums, for someone whose phone cannot open a PDF. Under each figure stands what makes it up. */
+export function statementMessage<Holder extends { name: string }, Detail>(
+  worded: Worded<Holder, Detail>,
+  ledger: Ledger<Detail>,
   period: NamedPeriod,
 ): string {
-  const days = ledger.byWork.map(
-    ({ categoryId, days }) => `${workLabelOf(t, directory, categoryId)} ${daysLabel(t, days)}`,
-  )
-  const modes = ledger.byMode.map(({ mode, paidPaise }) => `${t(`modes.${mode}`)} ${formatMoney(paidPaise)}`)
+  const { t, holder, wording } = worded
+  const sums = statementFigures(worded, ledger).flatMap(({ label, value, part }) => [
+    `${label}: ${value}`,
+    ...ledger.subtotals
+      .filter((subtotal) => subtotal.part === part)
+      .map((subtotal) => `• ${subtotalLabel(worded, subtotal)}: ${formatMoney(subtotal.amountPaise)}`),
+  ])
   const paragraphs = [
-    [joined(name, t('documents.statement')), periodWithDates(t, period)],
-    statementFigures(t, ledger).map(({ label, value }) => `${label}: ${value}`),
-    [joined(...days), joined(...modes), ledger.lines.length === 0 && t('common.noEntries')],
+    [joined(holderLabel(worded), wording.labels.statement), periodWithDates(t, period)],
+    sums,
+    [wording.caveat(holder, ledger)],
+    ledger.lines.length > 0 ? wording.postscript(ledger.lines) : [t('common.noEntries')],
   ]
   return paragraphs
-    .map((lines) => lines.filter(Boolean).join('\n'))
+    .map((lines) => lines.join('\n'))
     .filter(Boolean)
     .join('\n\n')
 }

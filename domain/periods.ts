@@ -83,11 +83,11 @@ export function untilToday<Asked extends Period>(period: Asked, today: Day): Ask
 
 export const holds = (period: Period, day: Day): boolean => period.from <= day && day <= period.to
 
-/** The period cut at each month's end. */
-export function splitByMonth(period: Period): Period[] {
+/** The period cut at each month's end. `around` gives the month that holds a day. */
+export function splitByMonth(period: Period, around = monthAround): Period[] {
   const parts: Period[] = []
-  for (let from = period.from; from <= period.to; from = addDays(monthAround(from).to, 1)) {
-    parts.push(overlap(period, monthAround(from)))
+  for (let from = period.from; from <= period.to; from = addDays(around(from).to, 1)) {
+    parts.push(overlap(period, around(from)))
   }
   return parts
 }

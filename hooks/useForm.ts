@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native'
 import uniqBy from 'lodash/uniqBy'
 import { useCallback, useEffect, useRef, useState } from 'react'
 
+import { isDay } from '@/domain/days'
 import type { Refusal } from '@/domain/refusals'
 import { sameData } from '@/domain/sameData'
 import type { Problem, Problems, Source } from '@/domain/schema/parser'
@@ -57,6 +58,8 @@ export interface FormState {
 
 export interface Form<Values, Row> extends FormState {
   values: Values
+  /** What the form's parser is given, for a screen that reads the values as they are typed. */
+  source: Source
   problems: Problems<Values>
   set: (change: Partial<Values> | ((values: Values) => Partial<Values>)) => void
   /** Starts again from `values`, which count as saved. A form that has been saved can then be used again. */
@@ -117,7 +120,9 @@ export function useForm<Values extends object, Row>(options: FormOptions<Values,
   }, [draft, dirty, values])
 
   const labels = typeof options.labels === 'function' ? options.labels(values) : options.labels
-  const parsed = tried ? parse(values, { from: 'form', today }) : null
+  const savedDays = Object.values(start).filter(isDay)
+  const source: Source = { from: 'form', today, savedDays }
+  const parsed = tried ? parse(values, source) : null
   const unparsed = parsed?.ok === false ? parsed : null
   const problems: Problems<Values> = { ...unparsed?.problems, ...obstacle.problems }
   const wrong = ([...Object.keys(labels), ...Object.keys(problems)] as (keyof Values)[]).find((name) => problems[name])
@@ -158,6 +163,7 @@ export function useForm<Values extends object, Row>(options: FormOptions<Values,
 
   return {
     values,
+    source,
     problems,
     dirty,
     fromDraft,
@@ -183,7 +189,7 @@ export function useForm<Values extends object, Row>(options: FormOptions<Values,
       onChange: (value) => set({ [name]: value } as unknown as Partial<Values>),
     }),
     submit: async (prepare) => {
-      const result = parse(values, { from: 'form', today: currentDay() })
+      const result = parse(values, { ...source, today: currentDay() })
       if (result.ok) return finish((book) => prepare(result.record, book))
       setTried(true)
       onStopped?.(values)

@@ -1,19 +1,33 @@
 import truncate from 'lodash/truncate'
 
 import { MAX_NAME_LENGTH } from '@/constants/limits'
-import type { WorkerKind } from '@/domain/choices'
+import { addDays, type Day } from '@/domain/days'
 import { formatMoneyShort, type Paise } from '@/domain/money'
 import type { Worker } from '@/domain/schema/workers'
-import type { DatedRate } from '@/domain/workers/rates'
+import { isAway, type DatedRate } from '@/domain/workers/rates'
 import { workersNamed } from '@/domain/workers/roster'
-import { currentRate } from '@/domain/workers/wages'
+import { isMonthly, payKindOf, stepsOf, type PayKind } from '@/domain/workers/wages'
 import { dayLabel, rangeLabel } from '@/i18n/dates'
 import { joined } from '@/i18n/labels'
 import type { Translate } from '@/i18n/translator'
 
 /** ₹400 a day */
-export function rateLabel(t: Translate, kind: WorkerKind, rate: Paise): string {
+export function rateLabel(t: Translate, kind: PayKind, rate: Paise): string {
   return t(`workers.rateOf.${kind}`, { amount: formatMoneyShort(rate) })
+}
+
+export const kindLabel = (t: Translate, worker: Worker): string =>
+  isMonthly(worker) ? t('workers.monthly') : t(`workerKinds.${worker.kind}`)
+
+/** Today's rate, and any that a wrong clock has dated later: ₹400 a day · ₹450 a day from 11 Jul 2026 · After today */
+export function payLabel(t: Translate, worker: Worker, today: Day): string {
+  const steps = stepsOf(worker).filter(({ lastDay }) => lastDay >= today)
+  const labels = steps.map((step, index) => {
+    const rate = isAway(step) ? t('common.away') : rateLabel(t, payKindOf(worker), step.ratePaise)
+    const before = steps[index - 1]
+    return before ? t('workers.rateFrom', { rate, date: dayLabel(t, addDays(before.lastDay, 1)) }) : rate
+  })
+  return joined(...labels, steps.length > 1 && t('common.afterToday'))
 }
 
 /** The note, else the phone number, else the start date. */
@@ -43,8 +57,8 @@ export function workerLabel(t: Translate, worker: Worker, everyone: readonly Wor
 }
 
 /** ₹400 a day, and for a namesake what tells them apart. */
-export function workerCaption(t: Translate, worker: Worker, everyone: readonly Worker[]): string {
-  return joined(rateLabel(t, worker.kind, currentRate(worker)), namesakeHint(t, worker, everyone))
+export function workerCaption(t: Translate, worker: Worker, everyone: readonly Worker[], today: Day): string {
+  return joined(payLabel(t, worker, today), namesakeHint(t, worker, everyone))
 }
 
 /** 1 Jun – 4 Jul 2025, or for the oldest rate: Until 31 May 2025 */

@@ -13,9 +13,9 @@ import { costPerUnit } from '@/domain/farms/crops'
 import { ALL_TIME, type Period } from '@/domain/periods'
 import { backupFaultMessage } from '@/i18n/backupFaults'
 import { translator } from '@/i18n/translator'
-import { readAccounts } from '@/services/accounts/accounts'
 import { checkBackupFile, restoreBackup } from '@/services/backup/restore'
 import { readCropTotals, readLabourByWork, readLivestockTotals, readTotals } from '@/services/reports/totals'
+import { readAccounts } from '@/services/workers/accounts'
 
 const USAGE = 'Usage: npm run -s inspect -- FILE [--today YYYY-MM-DD] [--from YYYY-MM-DD] [--to YYYY-MM-DD]'
 const t = translator('en')

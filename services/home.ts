@@ -8,9 +8,9 @@ import type { Totals } from '@/domain/reports/totals'
 import type { Entry } from '@/domain/schema/entries'
 import { TABLES } from '@/domain/schema/tables'
 import type { Directory } from '@/i18n/labels'
-import { readAccounts } from '@/services/accounts/accounts'
 import { readDirectory } from '@/services/directory'
 import { readLivestockTotals, readTotals } from '@/services/reports/totals'
+import { readAccounts } from '@/services/workers/accounts'
 
 const RECENT_ENTRIES = 5
 

@@ -1,80 +1,73 @@
-import { useNavigation } from '@react-navigation/native'
-import { useCallback, useMemo, type ReactElement, type ReactNode } from 'react'
+import { useMemo, type ReactElement, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { LineRow } from '@/app/accounts/LineRow'
 import { BalanceFact } from '@/components/accounts/BalanceFact'
 import { List } from '@/components/layout/List'
-import { Heading } from '@/components/text/Heading'
-import { space } from '@/constants/tokens'
-import type { LedgerLine, WorkerLedger } from '@/domain/accounts/ledger'
-import { useTranslate } from '@/hooks/useLanguage'
+import { Txt } from '@/components/text/Txt'
+import { space, type Tone } from '@/constants/tokens'
+import { standingOf } from '@/domain/accounts/accounts'
+import type { Ledger, LedgerLine } from '@/domain/accounts/ledger'
+import { useStableCallback } from '@/hooks/useStableCallback'
+import { broughtForwardLabel, lineWords, type Worded } from '@/i18n/accountWording'
 import { monthLabel } from '@/i18n/dates'
-import type { Directory } from '@/i18n/labels'
+import { useToday } from '@/store/today'
 
-interface Item {
-  line: LedgerLine
-  opensMonth: boolean
-}
-
-function newestFirst(lines: readonly LedgerLine[]): Item[] {
-  return lines
-    .map((line, index) => ({ line, opensMonth: line.date.slice(0, 7) !== lines[index + 1]?.date.slice(0, 7) }))
-    .reverse()
-}
-
-interface LineListProps {
-  ledger: WorkerLedger
-  directory: Directory
+interface LineListProps<Holder, Detail> {
+  worded: Worded<Holder, Detail>
+  ledger: Ledger<Detail>
   header: ReactNode
   empty: ReactElement
   /** The oldest line shown is not the first of all. */
   bringsForward: boolean
+  toneOf: (line: LedgerLine<Detail>) => Tone
+  onOpen: (line: LedgerLine<Detail>) => void
   onEndReached: () => void
 }
 
-/** Lines newest first under month headings. Tapping one opens the record that it comes from. */
-export function LineList({
-  ledger,
-  directory,
-  header,
-  empty,
-  bringsForward,
-  onEndReached,
-}: LineListProps): ReactElement {
-  const t = useTranslate()
-  const navigation = useNavigation()
-  const { worker, lines, broughtForwardPaise } = ledger
-  const workerId = worker.id
-  const items = useMemo(() => newestFirst(lines), [lines])
-
-  const open = useCallback(
-    (line: LedgerLine): void => {
-      if (line.type === 'day') navigation.navigate('MarkForm', { workerId, date: line.date })
-      else if (line.type === 'payment') navigation.navigate('PaymentForm', { workerId, id: line.payment.id })
-      else if (line.type === 'adjustment') navigation.navigate('AdjustmentForm', { workerId, id: line.adjustment.id })
-      else navigation.navigate('WorkerForm', { id: workerId })
-    },
-    [navigation, workerId],
-  )
+/** Lines newest first under month headings. */
+export function LineList<Holder, Detail>(props: LineListProps<Holder, Detail>): ReactElement {
+  const { worded, ledger, header, empty, bringsForward, toneOf, onOpen, onEndReached } = props
+  const { t, wording } = worded
+  const today = useToday()
+  const lines = useMemo(() => [...ledger.lines].reverse(), [ledger.lines])
+  const open = useStableCallback((key: string) => onOpen(lines.find((line) => line.key === key) as LedgerLine<Detail>))
 
   return (
     <List
       testID="ledger-lines"
-      data={items}
+      data={lines}
       header={header}
-      keyExtractor={({ line }) => line.key}
-      renderItem={({ item: { line, opensMonth } }) => (
-        <View style={styles.item}>
-          {opensMonth && <Heading title={monthLabel(t, line.date)} />}
-          <LineRow line={line} worker={worker} directory={directory} onOpen={open} />
-        </View>
+      keyExtractor={({ key }) => key}
+      renderItem={({ item: line, index }) => (
+        <>
+          {line.date.slice(0, 7) !== lines[index - 1]?.date.slice(0, 7) && (
+            <Txt variant="label" ink="heading" role="heading">
+              {monthLabel(t, line.date)}
+            </Txt>
+          )}
+          <LineRow
+            {...lineWords(worded, line, today)}
+            lineKey={line.key}
+            date={line.date}
+            tone={toneOf(line)}
+            changePaise={line.changePaise}
+            balance={wording.balance(line.balancePaise, line.undatedPaise)}
+            standing={standingOf(line.balancePaise)}
+            onOpen={open}
+          />
+        </>
       )}
       ListEmptyComponent={empty}
       ListFooterComponent={
         bringsForward && lines.length > 0 ? (
           <View style={styles.foot}>
-            <BalanceFact label={t('common.broughtForward')} balance={broughtForwardPaise} testID="brought-forward" />
+            <BalanceFact
+              label={t('common.broughtForward')}
+              balance={ledger.broughtForwardPaise}
+              words={broughtForwardLabel(worded, ledger)}
+              testID="brought-forward"
+            />
           </View>
         ) : null
       }
@@ -83,7 +76,4 @@ export function LineList({
   )
 }
 
-const styles = StyleSheet.create({
-  item: { gap: space.sm },
-  foot: { padding: space.md },
-})
+const styles = StyleSheet.create({ foot: { padding: space.md } })

@@ -2,43 +2,34 @@ import { memo, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { Touch } from '@/components/controls/Touch'
-import { ADJUSTMENT_LOOKS } from '@/components/icons/looks'
 import { STANDING_TONES } from '@/components/text/Money'
 import { Txt } from '@/components/text/Txt'
 import { colors, radii, shadows, sizes, space, tones, type Tone } from '@/constants/tokens'
-import { standingOf } from '@/domain/accounts/accounts'
-import type { LedgerLine } from '@/domain/accounts/ledger'
-import { dayOfMonth } from '@/domain/days'
-import { formatMoney } from '@/domain/money'
-import { sameData } from '@/domain/sameData'
-import type { Worker } from '@/domain/schema/workers'
+import type { Standing } from '@/domain/accounts/accounts'
+import { dayOfMonth, type Day } from '@/domain/days'
+import { formatMoney, type Paise } from '@/domain/money'
 import { useTranslate } from '@/hooks/useLanguage'
+import type { LineWords } from '@/i18n/accountWording'
 import { weekdayLabel } from '@/i18n/dates'
-import type { Directory } from '@/i18n/labels'
-import { balanceLabel, lineWords } from '@/i18n/ledgerLines'
 
-function toneOf({ kind }: LedgerLine): Tone {
-  if (kind === 'work') return 'teal'
-  return kind === 'payment' ? 'red' : ADJUSTMENT_LOOKS[kind].tone
-}
-
-interface LineRowProps {
-  line: LedgerLine
-  worker: Worker
-  directory: Directory
-  onOpen: (line: LedgerLine) => void
+interface LineRowProps extends LineWords {
+  lineKey: string
+  date: Day
+  tone: Tone
+  changePaise: Paise
+  /** The balance that the line left, in words. */
+  balance: string
+  standing: Standing
+  onOpen: (lineKey: string) => void
 }
 
 /** A line as a notebook has it: the date, what it was, what it added or took, and the balance that it left. */
-function Line({ line, worker, directory, onOpen }: LineRowProps): ReactElement {
+export const LineRow = memo(function LineRow(props: LineRowProps): ReactElement {
+  const { lineKey, date, tone, title, detail, changePaise, balance, standing, onOpen } = props
   const t = useTranslate()
-  const { date, changePaise, balancePaise } = line
-  const { title, detail } = lineWords(t, directory, worker, line)
   const change = `${changePaise > 0 ? '+' : ''}${formatMoney(changePaise)}`
-  const balance = balanceLabel(t, balancePaise)
-  const tone = toneOf(line)
   return (
-    <Touch testID="ledger-line" onPress={() => onOpen(line)} style={styles.row}>
+    <Touch testID="ledger-line" onPress={() => onOpen(lineKey)} style={styles.row}>
       <View style={[styles.date, { backgroundColor: tones[tone].wash }]}>
         <Txt variant="amount" ink={tone}>
           {dayOfMonth(date)}
@@ -62,20 +53,14 @@ function Line({ line, worker, directory, onOpen }: LineRowProps): ReactElement {
               {detail}
             </Txt>
           ) : null}
-          <Txt variant="small" ink={STANDING_TONES[standingOf(balancePaise)]} align="right" style={styles.figure}>
+          <Txt variant="small" ink={STANDING_TONES[standing]} align="right" style={styles.figure}>
             {balance}
           </Txt>
         </View>
       </View>
     </Touch>
   )
-}
-
-// Each save reads the lines anew, so they are compared by what they hold.
-export const LineRow = memo(
-  Line,
-  (a, b) => a.directory === b.directory && sameData([a.line, a.worker], [b.line, b.worker]),
-)
+})
 
 const styles = StyleSheet.create({
   row: {

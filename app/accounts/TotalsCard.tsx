@@ -8,32 +8,34 @@ import { Fact } from '@/components/layout/Row'
 import { Money } from '@/components/text/Money'
 import { Txt } from '@/components/text/Txt'
 import { colors, sizes, space } from '@/constants/tokens'
-import type { LedgerTotals } from '@/domain/accounts/ledgerTotals'
-import type { AdjustmentKind } from '@/domain/choices'
-import type { Paise } from '@/domain/money'
-import type { Worker } from '@/domain/schema/workers'
-import { useTranslate } from '@/hooks/useLanguage'
-import { daysLabel, joined, workLabelOf, type Directory } from '@/i18n/labels'
+import type { LedgerTotals } from '@/domain/accounts/totals'
+import { broughtForwardLabel, closingLabel, subtotalLabel, type Worded } from '@/i18n/accountWording'
 
-interface Sum {
-  label: string
-  amount: Paise
-  testID: string
+interface TotalsProps<Holder, Detail> {
+  worded: Worded<Holder, Detail>
+  totals: LedgerTotals
 }
 
-/** A total above its parts. Parts that come to nothing are left out. */
-function Section({ total, parts }: { total: Sum; parts: readonly Sum[] }): ReactElement {
+/** Earned or paid, above what makes it up. */
+function Section<Holder, Detail>({
+  worded,
+  totals,
+  part,
+}: TotalsProps<Holder, Detail> & { part: 'earned' | 'paid' }): ReactElement {
   return (
     <View style={styles.section}>
-      <View accessible testID={total.testID}>
-        <Spread left={<Txt variant="strong">{total.label}</Txt>} right={<Money amount={total.amount} />} />
+      <View accessible testID={`total-${part}`}>
+        <Spread
+          left={<Txt variant="strong">{worded.wording.parts[part]}</Txt>}
+          right={<Money amount={totals.movement[`${part}Paise`]} />}
+        />
       </View>
       <View style={styles.parts}>
-        {parts
-          .filter(({ amount }) => amount !== 0)
-          .map(({ label, amount, testID }) => (
-            <Fact key={testID} label={label} testID={testID}>
-              <Money amount={amount} variant="body" />
+        {totals.subtotals
+          .filter((subtotal) => subtotal.part === part)
+          .map((subtotal) => (
+            <Fact key={subtotal.heading} label={subtotalLabel(worded, subtotal)} testID={`total-${subtotal.heading}`}>
+              <Money amount={subtotal.amountPaise} variant="body" />
             </Fact>
           ))}
       </View>
@@ -41,56 +43,42 @@ function Section({ total, parts }: { total: Sum; parts: readonly Sum[] }): React
   )
 }
 
-interface TotalsCardProps {
-  totals: LedgerTotals
-  worker: Worker
-  directory: Directory
-  /** All time has nothing before it. */
-  fromStart: boolean
-}
-
-/** The period as one sum, from the balance that it opens on to the one that it closes on. */
-export function TotalsCard({ totals, worker, directory, fromStart }: TotalsCardProps): ReactElement {
-  const t = useTranslate()
-  const { movement } = totals
-  const adjustment = (kind: AdjustmentKind): Sum => ({
-    label: t(`adjustmentKinds.${kind}`),
-    amount: totals.adjustments[kind],
-    testID: `total-${kind}`,
-  })
-  const days = totals.byWork.map(({ categoryId, days: count, earnedPaise }) => ({
-    label: joined(workLabelOf(t, directory, categoryId), daysLabel(t, count)),
-    amount: earnedPaise,
-    testID: `total-work-${categoryId}`,
-  }))
-  const fixed = {
-    label: t(worker.kind === 'contract' ? 'workerKinds.contract' : 'ledger.lines.salary'),
-    amount: totals.fixedPaise,
-    testID: 'total-fixed',
-  }
-  const modes = totals.byMode.map(({ mode, paidPaise }) => ({
-    label: t(`modes.${mode}`),
-    amount: paidPaise,
-    testID: `total-${mode}`,
-  }))
-
+/** The period as one sum, from the balance that it opens on to the one that it closes on. All time has none before it. */
+export function TotalsCard<Holder, Detail>({
+  worded,
+  totals,
+  fromStart,
+}: TotalsProps<Holder, Detail> & { fromStart: boolean }): ReactElement {
+  const { t, holder, wording } = worded
+  const { openingPaise } = totals.movement
+  const caveat = wording.caveat(holder, totals)
   return (
     <Card testID="totals">
       {!fromStart && (
-        <BalanceFact label={t('common.broughtForward')} balance={totals.broughtForwardPaise} testID="total-before" />
+        <BalanceFact
+          label={t('common.broughtForward')}
+          balance={totals.broughtForwardPaise}
+          words={broughtForwardLabel(worded, totals)}
+          testID="total-before"
+        />
       )}
-      {movement.openingPaise !== 0 && (
-        <BalanceFact label={t('ledger.opening.title')} balance={movement.openingPaise} testID="total-opening" />
+      {openingPaise !== 0 && (
+        <BalanceFact
+          label={t('ledger.opening.title')}
+          balance={openingPaise}
+          words={wording.balance(openingPaise)}
+          testID="total-opening"
+        />
       )}
-      <Section
-        total={{ label: t('common.earned'), amount: movement.earnedPaise, testID: 'total-earned' }}
-        parts={[...days, fixed, adjustment('extra'), adjustment('deduction')]}
+      <Section worded={worded} totals={totals} part="earned" />
+      <Section worded={worded} totals={totals} part="paid" />
+      <BalanceFact
+        label={t('ledger.closing')}
+        balance={totals.closingPaise}
+        words={closingLabel(worded, totals)}
+        testID="total-after"
       />
-      <Section
-        total={{ label: t('common.paid'), amount: movement.paidPaise, testID: 'total-paid' }}
-        parts={[...modes, adjustment('repayment')]}
-      />
-      <BalanceFact label={t('ledger.closing')} balance={totals.closingPaise} testID="total-after" />
+      {caveat ? <Txt variant="caption">{caveat}</Txt> : null}
     </Card>
   )
 }

@@ -12,15 +12,15 @@ import { pick } from '@/components/overlays/pick'
 import { Money } from '@/components/text/Money'
 import { Txt } from '@/components/text/Txt'
 import { space, tones } from '@/constants/tokens'
-import type { WorkerAccount } from '@/domain/accounts/accounts'
 import { formatMoneyShort } from '@/domain/money'
+import type { WorkerAccount } from '@/domain/workers/account'
 import { useTranslate } from '@/hooks/useLanguage'
 import { useQuery } from '@/hooks/useQuery'
 import { dayLabel, shortMonthLabel } from '@/i18n/dates'
 import { workerCaption } from '@/i18n/workerLabels'
 import { readDuesCharts, type DuesCharts } from '@/services/reports/charts'
 import { useReportPeriod } from '@/store/reportPeriod'
-import { useToday } from '@/store/today'
+import { currentDay, useToday } from '@/store/today'
 
 function WorkerDuesCard({ day, ranked, workers }: DuesCharts): ReactElement {
   const t = useTranslate()
@@ -29,7 +29,7 @@ function WorkerDuesCard({ day, ranked, workers }: DuesCharts): ReactElement {
   const caption = t('reports.dues.on', { day: dayLabel(t, day) })
   const othersTitle = t('reports.dues.others', { count: others.length })
   const factsOf = ({ worker, balancePaise }: WorkerAccount): { caption: string; trailing: ReactElement } => ({
-    caption: workerCaption(t, worker, workers),
+    caption: workerCaption(t, worker, workers, currentDay()),
     trailing: <Money amount={balancePaise} tone="amber" />,
   })
 

@@ -1,10 +1,15 @@
 import { useState, type ReactElement } from 'react'
 
 import type { RouteProps } from '@/app/routes'
-import { adjustmentWords } from '@/app/workers/adjustmentChoices'
-import { PieceWorkFields, PricingSwitch, UnitSelector, WorkAndPlaceFields } from '@/app/workers/ExtraWorkFields'
-import { BalanceBefore } from '@/components/accounts/BalanceBefore'
-import { BalanceAfter } from '@/components/accounts/BalanceFact'
+import { adjustAsking, adjustmentWords } from '@/app/workers/adjustmentChoices'
+import {
+  DaysOffFields,
+  PieceWorkFields,
+  PricingSwitch,
+  UnitSelector,
+  WorkAndPlaceFields,
+} from '@/app/workers/ExtraWorkFields'
+import { BalanceAfter, BalanceBefore } from '@/components/accounts/BalanceFact'
 import { Segments } from '@/components/controls/Chips'
 import { DayField } from '@/components/forms/DayField'
 import { ChoiceField } from '@/components/forms/Field'
@@ -14,19 +19,24 @@ import { Card } from '@/components/layout/Card'
 import { confirmDelete } from '@/components/overlays/ask'
 import { Txt } from '@/components/text/Txt'
 import { newId } from '@/device/crypto'
-import { balanceWith } from '@/domain/accounts/balances'
+import { balanceWith } from '@/domain/accounts/accounts'
 import type { AdjustmentKind } from '@/domain/choices'
 import { draftOf } from '@/domain/drafts'
 import { formatMoney } from '@/domain/money'
 import type { WorkerAdjustment } from '@/domain/schema/workers'
+import { isAlreadyPaid, movementOf } from '@/domain/workers/account'
 import {
   adjustmentAmount,
   adjustmentValues,
   EVERYDAY_KINDS,
+  isDaysOff,
   isOpening,
   newAdjustmentValues,
   OPENING_KINDS,
   parseAdjustmentValues,
+  pricesDaysOff,
+  type AdjustmentValues,
+  type Pricing,
 } from '@/domain/workers/adjustments'
 import { useForm } from '@/hooks/useForm'
 import { useTranslate } from '@/hooks/useLanguage'
@@ -34,51 +44,53 @@ import { useQueryOnce } from '@/hooks/useQuery'
 import { dayLabel } from '@/i18n/dates'
 import { joined } from '@/i18n/labels'
 import { workerLabel } from '@/i18n/workerLabels'
-import {
-  deleteAdjustment,
-  readAdjustmentStart,
-  saveAdjustment,
-  type AdjustmentStart,
-} from '@/services/workers/adjustments'
-import { currentDay, useToday } from '@/store/today'
+import { adjustmentLabel } from '@/i18n/workerWording'
+import { deleteAdjustment, readAdjustmentStart, type AdjustmentStart } from '@/services/workers/adjustments'
+import { currentDay } from '@/store/today'
 
-function AdjustmentForm(props: AdjustmentStart & { newKind: AdjustmentKind }): ReactElement {
-  const { worker, everyone, adjustment, balancePaise, directory, newKind } = props
+function AdjustmentForm(props: AdjustmentStart & { newKind: AdjustmentKind; newPricing?: Pricing }): ReactElement {
+  const { worker, everyone, adjustment, balancePaise, directory, newKind, newPricing } = props
   const t = useTranslate()
-  const today = useToday()
-  const form = useForm({
+  const form = useForm<AdjustmentValues, WorkerAdjustment>({
     initial: () =>
       adjustment
-        ? adjustmentValues(adjustment)
-        : newAdjustmentValues(worker, newKind, {
-            id: newId(),
-            today: currentDay(),
-            createdAt: new Date().toISOString(),
-          }),
-    labels: {
-      quantity: t('common.quantity'),
+        ? adjustmentValues(adjustment, worker)
+        : newAdjustmentValues(
+            worker,
+            newKind,
+            {
+              id: newId(),
+              today: currentDay(),
+              createdAt: new Date().toISOString(),
+            },
+            newPricing,
+          ),
+    labels: (values) => ({
+      quantity: t(values.kind === 'deduction' ? 'ledger.daysOff.days' : 'common.quantity'),
       ratePaise: t('ledger.extra.rate'),
       unit: t('common.unit'),
       amountPaise: t('common.amount'),
       note: t('common.note'),
       date: t('common.date'),
       kind: t('ledger.adjustment.kind'),
-    },
-    parse: parseAdjustmentValues,
+    }),
+    parse: (values, source) => parseAdjustmentValues(values, source, worker),
     draft: (values) => draftOf('workerAdjustments', values, ['id', 'workerId']),
   })
   const { kind, pricing } = form.values
   const isExtra = kind === 'extra'
-  const amount = adjustmentAmount(form.values, { from: 'form', today })
+  const amount = adjustmentAmount(form.values, form.source, worker)
   const amountPaise = amount.ok ? amount.record.amountPaise : null
   const words = adjustmentWords(t, worker, kind)
+  const keepsDaysOff = pricing === 'measured' && isDaysOff(form.values)
+  const title = adjustment && !isOpening(kind) ? adjustmentLabel(t, worker, kind) : words.title
 
-  const save = (): Promise<void> => form.submit((record) => ({ plan: saveAdjustment(record) }))
+  const save = (): Promise<void> => form.submit((record) => adjustAsking(t, record))
 
   const remove = (stored: WorkerAdjustment): Promise<void> =>
     form.finish(async () => {
       const which = joined(
-        t(`adjustmentKinds.${stored.kind}`),
+        adjustmentLabel(t, worker, stored.kind),
         formatMoney(stored.amountPaise),
         dayLabel(t, stored.date),
       )
@@ -90,18 +102,22 @@ function AdjustmentForm(props: AdjustmentStart & { newKind: AdjustmentKind }): R
     <FormScreen
       form={form}
       accent="teal"
-      title={adjustment && !isOpening(kind) ? t(`adjustmentKinds.${kind}`) : words.title}
+      title={pricesDaysOff(form.values) || keepsDaysOff ? t('ledger.lines.daysOff') : title}
       subtitle={workerLabel(t, worker, everyone)}
       actions={
         adjustment ? [{ label: t('common.delete'), icon: 'delete', onPress: () => remove(adjustment) }] : undefined
       }
-      summary={amountPaise !== null && <BalanceAfter balance={balanceWith(balancePaise, { kind, amountPaise })} />}
+      summary={
+        amountPaise !== null && (
+          <BalanceAfter balance={balanceWith(balancePaise, movementOf(worker, { kind, amountPaise }))} />
+        )
+      }
       onSave={save}
     >
       <Card>
         <BalanceBefore balance={balancePaise} correcting={adjustment !== null} />
         {isExtra && <PricingSwitch form={form} />}
-        {isOpening(kind) && (
+        {isOpening(kind) && worker.kind === 'daily' && (
           <Segments
             {...form.field('kind')}
             options={OPENING_KINDS.map((value) => ({ value, label: t(`ledger.opening.${value}`) }))}
@@ -109,10 +125,13 @@ function AdjustmentForm(props: AdjustmentStart & { newKind: AdjustmentKind }): R
         )}
         {isExtra && pricing === 'piece' ? (
           <PieceWorkFields form={form} amountPaise={amountPaise} />
+        ) : pricesDaysOff(form.values) ? (
+          <DaysOffFields form={form} amountPaise={amountPaise} />
         ) : (
           <AmountField large autoFocus={!adjustment} {...form.field('amountPaise')} />
         )}
-        <Txt variant="caption">{t(`ledger.effects.${kind}`)}</Txt>
+        <Txt variant="caption">{isAlreadyPaid(worker, kind) ? words.caption : t(`ledger.effects.${kind}`)}</Txt>
+        {keepsDaysOff && <NumberField {...form.field('quantity')} />}
         {isExtra && pricing === 'measured' && (
           <>
             <NumberField optional {...form.field('quantity')} />
@@ -120,12 +139,12 @@ function AdjustmentForm(props: AdjustmentStart & { newKind: AdjustmentKind }): R
           </>
         )}
         <TextField optional hint={isExtra ? words.caption : undefined} {...form.field('note')} />
-        <DayField {...form.field('date')} />
+        {!isOpening(kind) && <DayField {...form.field('date')} />}
         {isExtra && <WorkAndPlaceFields form={form} directory={directory} />}
         {adjustment && !isOpening(kind) && (
           <ChoiceField
             {...form.field('kind')}
-            options={EVERYDAY_KINDS.map((value) => ({ value, label: t(`adjustmentKinds.${value}`) }))}
+            options={EVERYDAY_KINDS.map((value) => ({ value, label: adjustmentLabel(t, worker, value) }))}
           />
         )}
       </Card>
@@ -134,11 +153,11 @@ function AdjustmentForm(props: AdjustmentStart & { newKind: AdjustmentKind }): R
 }
 
 export function AdjustmentFormScreen({ route }: RouteProps<'AdjustmentForm'>): ReactElement {
-  const { workerId, id = null, kind = 'extra' } = route.params
+  const { workerId, id = null, kind = 'extra', pricing } = route.params
   const t = useTranslate()
   // Fixed, so that midnight does not start the form again.
   const [openedOn] = useState(currentDay)
   const start = useQueryOnce(readAdjustmentStart, workerId, id, openedOn)
   if (!start) return <PendingScreen record={start} accent="teal" title={t('ledger.otherEntry')} />
-  return <AdjustmentForm {...start} newKind={kind} />
+  return <AdjustmentForm {...start} newKind={kind} newPricing={pricing} />
 }

@@ -3,9 +3,13 @@ import type { ReactElement } from 'react'
 
 import { Row, RowGroup } from '@/components/layout/Row'
 import { Heading } from '@/components/text/Heading'
+import { addDays } from '@/domain/days'
 import type { Worker } from '@/domain/schema/workers'
 import { datedRates, isAway } from '@/domain/workers/rates'
+import { payKindOf } from '@/domain/workers/wages'
 import { useTranslate } from '@/hooks/useLanguage'
+import { afterTodayLabel } from '@/i18n/dates'
+import { joined } from '@/i18n/labels'
 import { rateDatesLabel, rateLabel } from '@/i18n/workerLabels'
 import { useToday } from '@/store/today'
 
@@ -13,7 +17,8 @@ import { useToday } from '@/store/today'
 export function EarlierRates({ worker }: { worker: Worker }): ReactElement | null {
   const t = useTranslate()
   const navigation = useNavigation()
-  const rates = datedRates(worker, useToday()).reverse()
+  const today = useToday()
+  const rates = datedRates(worker, today).reverse()
   if (rates.length === 0) return null
   return (
     <>
@@ -25,8 +30,8 @@ export function EarlierRates({ worker }: { worker: Worker }): ReactElement | nul
             flat
             icon={isAway(rate) ? 'clock' : 'rupee'}
             tone={isAway(rate) ? 'slate' : 'teal'}
-            title={isAway(rate) ? t('common.away') : rateLabel(t, worker.kind, rate.ratePaise)}
-            caption={rateDatesLabel(t, rate)}
+            title={isAway(rate) ? t('common.away') : rateLabel(t, payKindOf(worker), rate.ratePaise)}
+            caption={joined(rateDatesLabel(t, rate), afterTodayLabel(t, addDays(rate.lastDay, 1), today))}
             onPress={() => navigation.navigate('EarlierRateForm', { workerId: worker.id, lastDay: rate.lastDay })}
           />
         ))}

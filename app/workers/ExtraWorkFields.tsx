@@ -40,8 +40,20 @@ export function UnitSelector({ form }: FieldsProps): ReactElement {
   return <ListSelector<string | null> {...form.field('unit')} options={options} />
 }
 
-export function PieceWorkFields({ form, amountPaise }: FieldsProps & { amountPaise: Paise | null }): ReactElement {
+type PricedProps = FieldsProps & { amountPaise: Paise | null }
+
+function ComesTo({ form, amountPaise }: PricedProps): ReactElement {
   const t = useTranslate()
+  return (
+    <Field problem={form.problems.amountPaise}>
+      <Fact label={t('ledger.extra.comesTo')} testID="piece-work-pay">
+        {amountPaise === null ? '—' : <Money amount={amountPaise} variant="figure" />}
+      </Fact>
+    </Field>
+  )
+}
+
+export function PieceWorkFields({ form, amountPaise }: PricedProps): ReactElement {
   return (
     <>
       <Columns>
@@ -49,11 +61,16 @@ export function PieceWorkFields({ form, amountPaise }: FieldsProps & { amountPai
         <AmountField {...form.field('ratePaise')} />
       </Columns>
       <UnitSelector form={form} />
-      <Field problem={form.problems.amountPaise}>
-        <Fact label={t('ledger.extra.comesTo')} testID="piece-work-pay">
-          {amountPaise === null ? '—' : <Money amount={amountPaise} variant="figure" />}
-        </Fact>
-      </Field>
+      <ComesTo form={form} amountPaise={amountPaise} />
+    </>
+  )
+}
+
+export function DaysOffFields({ form, amountPaise }: PricedProps): ReactElement {
+  return (
+    <>
+      <NumberField autoFocus={form.values.quantity === ''} {...form.field('quantity')} />
+      <ComesTo form={form} amountPaise={amountPaise} />
     </>
   )
 }

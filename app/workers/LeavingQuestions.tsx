@@ -3,10 +3,11 @@ import { useState, type ReactElement } from 'react'
 import { BalanceAfter } from '@/components/accounts/BalanceFact'
 import { DayField } from '@/components/forms/DayField'
 import { SwitchField } from '@/components/forms/SwitchField'
+import { Notice } from '@/components/layout/Notice'
 import { Question } from '@/components/overlays/Question'
 import { Txt } from '@/components/text/Txt'
 import type { Day } from '@/domain/days'
-import { afterComingBack, afterLeaving, offeredLastDay, timeAway } from '@/domain/workers/leaving'
+import { afterComingBack, afterLeaving, offeredLastDay, startDateFor, timeAway } from '@/domain/workers/leaving'
 import { balanceAs, type WorkerFile } from '@/domain/workers/workerEdits'
 import { useTranslate } from '@/hooks/useLanguage'
 import { rangeLabel } from '@/i18n/dates'
@@ -22,7 +23,9 @@ export function LastDayQuestion({ file, close }: DayQuestionProps): ReactElement
   const today = useToday()
   const { worker } = file
   const [day, setDay] = useState(offeredLastDay(worker, today))
-  const tooEarly = day < worker.startDate
+  const startDate = startDateFor(file, day)
+  const tooEarly = day < startDate
+  const laterDays = file.tallies.days.filter(({ date }) => date > day).length
   return (
     <Question
       title={t('workers.leaving.question', { name: worker.name })}
@@ -36,7 +39,12 @@ export function LastDayQuestion({ file, close }: DayQuestionProps): ReactElement
         onChange={setDay}
         problem={tooEarly ? 'endBeforeStart' : undefined}
       />
-      {!tooEarly && <BalanceAfter balance={balanceAs(afterLeaving(worker, day), file, today)} testID="balance-left" />}
+      {!tooEarly && laterDays > 0 && (
+        <Notice icon="warning" title={t('workers.leaving.laterDays', { count: laterDays })} />
+      )}
+      {!tooEarly && (
+        <BalanceAfter balance={balanceAs(afterLeaving(worker, day, startDate), file, today)} testID="balance-left" />
+      )}
     </Question>
   )
 }

@@ -13,8 +13,7 @@ import { Balance, STANDING_TONES } from '@/components/text/Money'
 import { Txt } from '@/components/text/Txt'
 import { colors, radii, shadows, sizes, space, tones } from '@/constants/tokens'
 import { tapFeedback } from '@/device/haptics'
-import { standingOf } from '@/domain/accounts/accounts'
-import { balanceWith } from '@/domain/accounts/balances'
+import { balanceWith, standingOf } from '@/domain/accounts/accounts'
 import { yearOf, type Day } from '@/domain/days'
 import { formatMoney, unsigned } from '@/domain/money'
 import type { LineChange, Owed, ReadLine } from '@/domain/workers/payDay'
@@ -23,6 +22,7 @@ import { useTranslate } from '@/hooks/useLanguage'
 import { dayLabel, shortDayLabel } from '@/i18n/dates'
 import { daysLabel, joined } from '@/i18n/labels'
 import type { Translate } from '@/i18n/translator'
+import { kindLabel } from '@/i18n/workerLabels'
 import { useToday } from '@/store/today'
 
 interface PayDayRowProps {
@@ -40,7 +40,7 @@ function sinceLabel(t: Translate, { worker, lastPaidOn, daysWorked }: Owed, toda
     return date ? t('workers.payDay.workedSince', { days, date }) : t('workers.payDay.workedUnpaid', { days })
   }
   const paid = date ? t('workers.payDay.lastPaid', { date }) : t('workers.payDay.neverPaid')
-  return joined(worker.kind !== 'daily' && t(`workerKinds.${worker.kind}`), paid)
+  return joined(worker.kind !== 'daily' && kindLabel(t, worker), paid)
 }
 
 /** What is wrong with the amount, or else how it was understood and what it leaves. Nothing for a payment in full. */
@@ -53,7 +53,7 @@ function Outcome({ owed, read }: Pick<PayDayRowProps, 'owed' | 'read'>): ReactEl
       </Txt>
     )
   }
-  const left = balanceWith(owed.balancePaise, { kind: 'payment', amountPaise: read.paise })
+  const left = balanceWith(owed.balancePaise, { part: 'paid', amountPaise: read.paise })
   const standing = standingOf(left)
   if (standing === 'settled') return null
   const amounts = { amount: formatMoney(read.paise), left: formatMoney(unsigned(left)) }

@@ -3,7 +3,6 @@ import type { FlatList } from 'react-native'
 
 import { PayDayRow } from '@/app/workers/PayDayRow'
 import { ModeTotals, PayDayQuestion } from '@/app/workers/PayDayTotals'
-import { confirmOverpayment, payAsking } from '@/components/accounts/confirmOverpayment'
 import { Button } from '@/components/controls/Button'
 import { DayField } from '@/components/forms/DayField'
 import { DraftNotice, FormScreen } from '@/components/forms/FormScreen'
@@ -12,11 +11,13 @@ import { Spread } from '@/components/layout/Layout'
 import { List } from '@/components/layout/List'
 import { Notice } from '@/components/layout/Notice'
 import { Screen } from '@/components/layout/Screen'
+import { confirmOverpayment, payAsking } from '@/components/workers/confirmOverpayment'
 import { newId } from '@/device/crypto'
-import { overpaymentsOf, totalPaid } from '@/domain/accounts/payments'
+import { totalPaid } from '@/domain/accounts/payments'
 import type { Day } from '@/domain/days'
 import { formatMoneyShort } from '@/domain/money'
 import { parseSheetDate } from '@/domain/work/markForm'
+import { overpaymentsOf } from '@/domain/workers/overpayments'
 import {
   changeLines,
   currentLines,
@@ -88,7 +89,7 @@ function PayDaySheet({ owed, everyone }: PayDay): ReactElement {
     form.submit(async ({ date }) => {
       const paying = payDayPayments(lines, { date, createdAt: new Date().toISOString() })
       // Asked before the totals: asked after them, a double tap on their button would answer it unread.
-      const over = overpaymentsOf(paying, { accounts: owed, replaced: [], today })
+      const over = overpaymentsOf(paying, owed)
       if (over.length > 0 && !(await confirmOverpayment(t, paying, over, everyone))) return null
       if (!(await present<true>((close) => <PayDayQuestion payments={paying} date={date} close={close} />))) return null
       return {

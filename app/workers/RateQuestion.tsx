@@ -46,17 +46,19 @@ interface RateQuestionProps {
   file: WorkerFile
   /** The worker as the form has it, with the changed rate. */
   typed: Worker
+  /** The first day of a new rate, until another is picked. */
+  offeredDay: Day
   /** The worker as an answer would save them. */
   edit: (stored: Worker, rateFrom: Day | null) => Worker
   close: (answer: { from: Day | null } | null) => void
 }
 
 /** Asks whether a changed rate is a correction or a new rate. Neither is chosen for the farmer. */
-export function RateQuestion({ file, typed, edit, close }: RateQuestionProps): ReactElement {
+export function RateQuestion({ file, typed, offeredDay, edit, close }: RateQuestionProps): ReactElement {
   const t = useTranslate()
   const today = useToday()
   const [meaning, setMeaning] = useState<'correction' | 'newRate' | null>(null)
-  const [day, setDay] = useState(today)
+  const [day, setDay] = useState(offeredDay)
   const amounts = { old: formatMoneyShort(currentRate(file.worker)), new: formatMoneyShort(currentRate(typed)) }
   const balanceWith = (from: Day | null): Paise => balanceAs(edit(file.worker, from), file, today)
 

@@ -4,19 +4,19 @@ import type { WorkerForm } from '@/app/workers/useWorkerForm'
 import { Segments } from '@/components/controls/Chips'
 import { PlaceSelector } from '@/components/farms/PlaceSelector'
 import { DayField } from '@/components/forms/DayField'
+import { Field } from '@/components/forms/Field'
 import { AmountField, TextField } from '@/components/forms/TextField'
 import { Card } from '@/components/layout/Card'
 import { Notice } from '@/components/layout/Notice'
 import { Fact } from '@/components/layout/Row'
-import { WORKER_KINDS } from '@/domain/choices'
+import { SALARY_PERIODS, WORKER_KINDS } from '@/domain/choices'
 import { LAST_DAY } from '@/domain/days'
 import type { Worker } from '@/domain/schema/workers'
 import { hasLeft, workersNamed } from '@/domain/workers/roster'
-import { currentRate } from '@/domain/workers/wages'
 import { isKindLocked } from '@/domain/workers/workerEdits'
 import { useTranslate } from '@/hooks/useLanguage'
 import { joined } from '@/i18n/labels'
-import { ownHint, rateLabel } from '@/i18n/workerLabels'
+import { ownHint, payLabel } from '@/i18n/workerLabels'
 import type { WorkerFormFacts } from '@/services/workers/workers'
 import { useToday } from '@/store/today'
 
@@ -26,7 +26,7 @@ function NamesakeNotice({ namesakes }: { namesakes: readonly Worker[] }): ReactE
   const t = useTranslate()
   const today = useToday()
   const lines = namesakes.slice(-NAMESAKES_SHOWN).map((worker) => {
-    const pay = rateLabel(t, worker.kind, currentRate(worker))
+    const pay = payLabel(t, worker, today)
     return joined(worker.name, pay, ownHint(t, worker), hasLeft(worker, today) && t('workers.left'))
   })
   return <Notice testID="namesakes" title={t('workers.namesake')} message={lines.join('\n')} />
@@ -84,6 +84,15 @@ export function MainFields(props: FieldsProps): ReactElement {
       )}
       <TextField autoFocus={!file} autoCapitalize="words" autoCorrect={false} {...form.field('name')} />
       {namesakes.length > 0 && <NamesakeNotice namesakes={namesakes} />}
+      {kind === 'annual' && (
+        <Field problem={form.problems.salaryPer}>
+          <Segments
+            {...form.field('salaryPer')}
+            value={form.values.salaryPer ?? 'year'}
+            options={SALARY_PERIODS.map((value) => ({ value, label: t(`workers.salaryPer.${value}`) }))}
+          />
+        </Field>
+      )}
       <AmountField {...form.field(kind === 'daily' ? 'dailyRatePaise' : 'salaryPaise')} />
       {noteLeads(props) && <NoteField form={form} />}
       {kind === 'contract' && directory.farms.length > 0 && (

@@ -22,7 +22,7 @@ import { useToday } from '@/store/today'
 
 function MovedBalance({ form, file }: { form: WorkerForm; file: WorkerFile | null }): ReactElement | null {
   const today = useToday()
-  const parsed = parseWorkerForm(form.values, { from: 'form', today })
+  const parsed = parseWorkerForm(form.values, form.source, file)
   const balance = parsed.ok ? movedBalance(file, parsed.record, today) : null
   return balance === null ? null : <BalanceAfter balance={balance} />
 }
@@ -45,7 +45,7 @@ function SavedWorker(facts: WorkerFormFacts & { file: WorkerFile }): ReactElemen
   const { worker } = file
   const t = useTranslate()
   const left = hasLeft(worker, useToday())
-  const form = useWorkerForm(() => worker)
+  const form = useWorkerForm(() => worker, file)
   const { save, leave, comeBack, remove } = useWorkerActions(form, file)
   const summary = <MovedBalance form={form} file={file} />
   return (
@@ -71,7 +71,7 @@ export function WorkerFormScreen({ route }: RouteProps<'WorkerForm'>): ReactElem
   const today = useToday()
   const { id = null, startDate = today } = route.params ?? {}
   // Live, because an earlier rate can be corrected on top of this screen.
-  const facts = useQuery(readWorkerForm, id, today)
+  const facts = useQuery(readWorkerForm, id)
   if (!facts) return <PendingScreen record={facts} accent="teal" title={t(id ? 'workers.edit' : 'workers.add')} />
   return facts.file ? <SavedWorker {...facts} file={facts.file} /> : <NewWorker {...facts} startDate={startDate} />
 }

@@ -6,8 +6,9 @@ import { Shortcuts } from '@/components/controls/Shortcuts'
 import { LeadCard, LeadFigure } from '@/components/layout/Card'
 import { Txt } from '@/components/text/Txt'
 import { colors, radii, space } from '@/constants/tokens'
-import { totalDues, type WorkerAccount } from '@/domain/accounts/accounts'
+import { totalDues } from '@/domain/accounts/accounts'
 import { formatMoneyShort } from '@/domain/money'
+import type { WorkerAccount } from '@/domain/workers/account'
 import { useTranslate } from '@/hooks/useLanguage'
 
 /** The dues and the three shortcuts, kept low so that workers show beneath them on a small phone. */

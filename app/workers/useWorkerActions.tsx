@@ -8,7 +8,7 @@ import { standingOf } from '@/domain/accounts/accounts'
 import type { Day } from '@/domain/days'
 import { formatMoney } from '@/domain/money'
 import type { Worker } from '@/domain/schema/workers'
-import { afterLeaving } from '@/domain/workers/leaving'
+import { afterLeaving, startDateFor } from '@/domain/workers/leaving'
 import { hasLeft } from '@/domain/workers/roster'
 import {
   balanceAs,
@@ -57,7 +57,7 @@ export function useWorkerActions(form: WorkerForm, file: WorkerFile): Record<Int
 
       const rate = rateNeedsAsking(file, typed)
         ? await present<{ from: Day | null }>((close) => (
-            <RateQuestion file={file} typed={typed} edit={edit} close={close} />
+            <RateQuestion file={file} typed={typed} offeredDay={backOn ?? today} edit={edit} close={close} />
           ))
         : { from: null }
       if (!rate) return null
@@ -69,7 +69,11 @@ export function useWorkerActions(form: WorkerForm, file: WorkerFile): Record<Int
       const edited = { ...file, worker: edit(file.worker, rate.from) }
       const lastDay = await present<Day>((close) => <LastDayQuestion file={edited} close={close} />)
       if (!lastDay) return null
-      const plan = changeWorker(id, (stored) => afterLeaving(edit(stored, rate.from), lastDay), today)
+      const plan = changeWorker(
+        id,
+        (stored) => afterLeaving(edit(stored, rate.from), lastDay, startDateFor(edited, lastDay)),
+        today,
+      )
       return { message: t('workers.leaving.done', { name }), plan, undoable: true }
     })
   }

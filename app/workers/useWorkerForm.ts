@@ -5,6 +5,8 @@ import type { Day } from '@/domain/days'
 import { amountText } from '@/domain/money'
 import { NO_PLACE } from '@/domain/schema/farms'
 import type { Worker } from '@/domain/schema/workers'
+import { payKindOf } from '@/domain/workers/wages'
+import type { WorkerFile } from '@/domain/workers/workerEdits'
 import { parseWorkerForm, type TypedWorker, type WorkerValues } from '@/domain/workers/workerForm'
 import { useForm, type Form } from '@/hooks/useForm'
 import { useTranslate } from '@/hooks/useLanguage'
@@ -30,7 +32,7 @@ export function newWorker(everyone: readonly Worker[], startDate: Day): Worker {
   }
 }
 
-export function useWorkerForm(start: () => Worker): WorkerForm {
+export function useWorkerForm(start: () => Worker, file: WorkerFile | null = null): WorkerForm {
   const t = useTranslate()
   return useForm<WorkerValues, TypedWorker>({
     initial: () => {
@@ -48,7 +50,8 @@ export function useWorkerForm(start: () => Worker): WorkerForm {
       kind: t('workers.kind'),
       name: t('common.name'),
       dailyRatePaise: t('workers.pay.daily'),
-      salaryPaise: t(`workers.pay.${values.kind}`),
+      salaryPer: t('workers.salaryPer.label'),
+      salaryPaise: t(`workers.pay.${payKindOf(values)}`),
       startDate: t('workers.startDate'),
       openingPaise: t(values.kind === 'daily' ? 'workers.opening.balance' : 'workers.opening.alreadyPaid'),
       openingKind: t('workers.opening.which'),
@@ -56,6 +59,6 @@ export function useWorkerForm(start: () => Worker): WorkerForm {
       phone: t('workers.phone'),
       note: t('common.note'),
     }),
-    parse: parseWorkerForm,
+    parse: (values, source) => parseWorkerForm(values, source, file),
   })
 }

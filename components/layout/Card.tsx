@@ -16,14 +16,14 @@ export function Card({ children, testID }: CardProps): ReactElement {
   return <ThemedCard {...{ testID }}>{children}</ThemedCard>
 }
 
-/** The one gradient card that leads a main screen, in the screen's accent. */
-export function LeadCard({ children, testID }: CardProps): ReactElement {
+/** The one gradient card that leads a main screen, in the screen's accent. `short` leaves room for a list. */
+export function LeadCard({ children, testID, short }: CardProps & { short?: boolean }): ReactElement {
   return (
     <LinearGradient
       colors={gradients[useAccent()].lead}
       start={{ x: 0, y: 0 }}
       end={{ x: 1, y: 1 }}
-      style={styles.lead}
+      style={[styles.lead, short && styles.short]}
       testID={testID}
     >
       {children}
@@ -72,6 +72,7 @@ export function LeadFigures({ figures }: { figures: readonly LeadFigureProps[] }
 
 const styles = StyleSheet.create({
   lead: { borderRadius: radii.lead, padding: space.lg, gap: space.md, boxShadow: shadows.lead },
+  short: { borderRadius: radii.tile, paddingVertical: space.sm, gap: 0 },
   figures: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   figure: {
     flexGrow: 1,

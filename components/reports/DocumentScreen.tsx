@@ -10,6 +10,7 @@ import { Notice } from '@/components/layout/Notice'
 import { ProgressBar } from '@/components/layout/ProgressBar'
 import { Fact } from '@/components/layout/Row'
 import { Screen } from '@/components/layout/Screen'
+import { Txt } from '@/components/text/Txt'
 import { MAX_PDF_ROWS } from '@/constants/limits'
 import { sizes, type Accent } from '@/constants/tokens'
 import { formatQuantity } from '@/domain/numbers'
@@ -25,6 +26,8 @@ interface DocumentScreenProps {
   accent: Accent
   /** What will go out. */
   figures: readonly Figure[]
+  /** What a reader must be told about the figures. */
+  caveat?: string
   rows: number
   write: WriteDocument
   /** The same as a text message, where there is one. */
@@ -37,7 +40,7 @@ interface DocumentScreenProps {
 
 /** What every document's screen is: its choices, a summary, and the ways to send it. */
 export function DocumentScreen(props: DocumentScreenProps): ReactElement {
-  const { title, accent, figures, rows, write, readMessage, period, onPeriod, children } = props
+  const { title, accent, figures, caveat, rows, write, readMessage, period, onPeriod, children } = props
   const t = useTranslate()
   const { progress, share, print, save, sendMessage } = useDocumentActions(write)
   const tooLong = isTooLong(rows)
@@ -83,6 +86,7 @@ export function DocumentScreen(props: DocumentScreenProps): ReactElement {
               {value}
             </Fact>
           ))}
+          {caveat ? <Txt variant="caption">{caveat}</Txt> : null}
         </Stack>
       </Card>
       <Shortcuts items={ways} />

@@ -3,9 +3,9 @@ import { memo, type ReactElement } from 'react'
 import { Avatar } from '@/components/icons/Avatar'
 import { Row, type RowProps } from '@/components/layout/Row'
 import { Balance } from '@/components/text/Money'
-import type { WorkerAccount } from '@/domain/accounts/accounts'
 import type { Day } from '@/domain/days'
 import type { Worker } from '@/domain/schema/workers'
+import type { WorkerAccount } from '@/domain/workers/account'
 import { hasLeft } from '@/domain/workers/roster'
 import { useTranslate } from '@/hooks/useLanguage'
 import { joined } from '@/i18n/labels'
@@ -22,7 +22,7 @@ export function workerRowParts(
 ): Pick<RowProps, 'caption' | 'leading' | 'trailing'> {
   const left = hasLeft(worker, today)
   return {
-    caption: joined(left && t('workers.left'), workerCaption(t, worker, everyone)),
+    caption: joined(left && t('workers.left'), workerCaption(t, worker, everyone, today)),
     leading: <Avatar name={worker.name} faded={left} />,
     trailing: <Balance balance={balancePaise} />,
   }

@@ -1,11 +1,10 @@
 import type { Reader } from '@/db/engine/reader'
 import { asNamed, selectAsJson } from '@/db/engine/selectAsJson'
 import { rowFilterSql, type RowFilter } from '@/db/queries/rowFilterSql'
-import type { Movement } from '@/domain/accounts/accounts'
 import type { Category, Species } from '@/domain/choices'
-import type { Day } from '@/domain/days'
 import type { Paise } from '@/domain/money'
 import type { KindSum } from '@/domain/reports/totals'
+import type { WorkerMoney } from '@/domain/workers/account'
 import type { AttendanceTally } from '@/domain/workers/wages'
 
 // The named counts and sums that figures are made from. They add integers only: the domain does the pricing.
@@ -29,7 +28,7 @@ function splitBy(splits: readonly (keyof Splits)[]): { columns: string; groups: 
   }
 }
 
-const ATTENDANCE_TALLY = ['workerId', 'date', 'status', 'ratePaise', 'count']
+export const ATTENDANCE_TALLY = ['workerId', 'date', 'status', 'ratePaise', 'count']
 
 /** Days worked, in groups that are priced alike. */
 export function tallyAttendance<Split extends 'categoryId' | 'farmId' | 'cropCycleId' | 'month' = never>(
@@ -48,58 +47,20 @@ export function tallyAttendance<Split extends 'categoryId' | 'farmId' | 'cropCyc
   )
 }
 
-/** Everyone's days through `day`, or those of some workers: the running counts, less the days that are dated later. */
-export function tallyAllAttendanceThrough(
-  db: Reader,
-  day: Day,
-  workerId?: readonly string[],
-): Promise<AttendanceTally[]> {
-  const { where, values } = rowFilterSql({ workerId })
-  return selectAsJson(
-    db,
-    asNamed(ATTENDANCE_TALLY),
-    `SELECT workerId, rateEnd AS date, status, nullif(ownPaise, 0) AS ratePaise, count FROM derived_attendanceCounts ${where}
-     UNION ALL
-     SELECT workerId, rateEnd, status, ratePaise, -count(*) FROM derived_workedAttendance
-     ${where} AND date > ? GROUP BY +workerId, rateEnd, status, ratePaise`,
-    [...values, ...values, day],
-  )
-}
-
-/** Everyone's money through `day`, or some workers': payments, and adjustments by kind. */
-export function tallyAllMoneyThrough(
-  db: Reader,
-  day: Day,
-  workerId?: readonly string[],
-): Promise<(Movement & Pick<Splits, 'workerId'>)[]> {
-  const { where, values } = rowFilterSql({ workerId })
-  return selectAsJson(
-    db,
-    asNamed(['workerId', 'kind', 'amountPaise']),
-    `SELECT workerId, 'payment' AS kind, sum(amountPaise) AS amountPaise
-     FROM workerPayments INDEXED BY paymentsByWorker ${where} AND +date <= ? GROUP BY workerId
-     UNION ALL
-     SELECT workerId, kind, sum(amountPaise) FROM workerAdjustments ${where} AND +date <= ? GROUP BY workerId, kind`,
-    [...values, day, ...values, day],
-  )
-}
-
 /** Payments, and adjustments by kind. */
-export function tallyWorkerMoney<Split extends 'workerId' | 'month' = never>(
+export function tallyWorkerMoney<Split extends 'month' = never>(
   db: Reader,
   rowFilter: Pick<RowFilter, 'period' | 'workerId'>,
   splits: readonly Split[] = [],
-): Promise<(Movement & Pick<Splits, Split>)[]> {
+): Promise<(WorkerMoney & Pick<Splits, Split>)[]> {
   const { where, values } = rowFilterSql(rowFilter)
   const { columns, groups } = splitBy(splits)
   const paymentGroups = splits.length > 0 ? `GROUP BY ${splits.join(', ')}` : ''
-  // This index holds the payments in groups already. Left to itself, SQLite goes by date and sorts them all.
-  const index = splits[0] === 'workerId' ? 'INDEXED BY paymentsByWorker' : ''
   return selectAsJson(
     db,
     asNamed([...splits, 'kind', 'amountPaise']),
     `SELECT ${columns} 'payment' AS kind, coalesce(sum(amountPaise), 0) AS amountPaise
-     FROM workerPayments ${index} ${where} ${paymentGroups}
+     FROM workerPayments ${where} ${paymentGroups}
      UNION ALL
      SELECT ${columns} kind, sum(amountPaise) FROM workerAdjustments ${where} GROUP BY ${groups} kind`,
     [...values, ...values],

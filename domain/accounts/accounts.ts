@@ -1,10 +1,6 @@
-import type { AdjustmentKind } from '@/domain/choices'
-import type { Day } from '@/domain/days'
 import { paise, sumPaise, ZERO, type Paise } from '@/domain/money'
-import type { Worker } from '@/domain/schema/workers'
-import { fixedPayThrough, tallyPay, type AttendanceTally } from '@/domain/workers/wages'
 
-/** Balance = opening + earned − paid. It is always derived, never stored. */
+/** Balance = opening + earned − paid, above zero when the farmer owes. It is always derived, never stored. */
 export interface Account {
   openingPaise: Paise
   earnedPaise: Paise
@@ -12,46 +8,27 @@ export interface Account {
   balancePaise: Paise
 }
 
-/** Everything that can move a worker's balance. `work` is a day, salary or a contract. */
-export type MovementKind = 'work' | 'payment' | AdjustmentKind
+export const PARTS = ['opening', 'earned', 'paid'] as const
+export type Part = (typeof PARTS)[number]
 
+/** Anything that moves a balance. An amount below zero takes from its part, as money handed back takes from paid. */
 export interface Movement {
-  kind: MovementKind
+  part: Part
   amountPaise: Paise
 }
 
-const EFFECTS: Record<MovementKind, readonly [part: Exclude<keyof Account, 'balancePaise'>, sign: 1 | -1]> = {
-  work: ['earnedPaise', 1],
-  extra: ['earnedPaise', 1],
-  deduction: ['earnedPaise', -1],
-  payment: ['paidPaise', 1],
-  repayment: ['paidPaise', -1],
-  openingDue: ['openingPaise', 1],
-  openingAdvance: ['openingPaise', -1],
-}
+/** What a movement adds to the balance. */
+export const changeOf = ({ part, amountPaise }: Movement): Paise => paise(part === 'paid' ? -amountPaise : amountPaise)
 
-export function accountOf(movements: readonly Movement[]): Account {
-  const parts = { openingPaise: ZERO, earnedPaise: ZERO, paidPaise: ZERO }
-  for (const { kind, amountPaise } of movements) {
-    const [part, sign] = EFFECTS[kind]
-    parts[part] = paise(parts[part] + sign * amountPaise)
-  }
-  return { ...parts, balancePaise: paise(parts.openingPaise + parts.earnedPaise - parts.paidPaise) }
-}
+export const balanceWith = (balance: Paise, movement: Movement): Paise => paise(balance + changeOf(movement))
 
-/** One worker's days and money, counted through some day. */
-export interface WorkerTallies {
-  days: readonly AttendanceTally[]
-  money: readonly Movement[]
-}
+export const balanceWithout = (balance: Paise, movement: Movement): Paise => paise(balance - changeOf(movement))
 
-export function workerAccount(worker: Worker, { days, money }: WorkerTallies, through: Day): Account {
-  const workPaise = paise(fixedPayThrough(worker, through) + sumPaise(days, (tally) => tallyPay(worker, tally)))
-  return accountOf([{ kind: 'work', amountPaise: workPaise }, ...money])
-}
-
-export interface WorkerAccount extends Account {
-  worker: Worker
+export function sumMovements(movements: readonly Movement[]): Account {
+  const sums = { opening: ZERO, earned: ZERO, paid: ZERO }
+  for (const { part, amountPaise } of movements) sums[part] = paise(sums[part] + amountPaise)
+  const { opening, earned, paid } = sums
+  return { openingPaise: opening, earnedPaise: earned, paidPaise: paid, balancePaise: paise(opening + earned - paid) }
 }
 
 export type Standing = 'due' | 'settled' | 'advance'
@@ -65,7 +42,7 @@ export interface Dues {
   advancesPaise: Paise
 }
 
-/** Kept apart, so that one worker's advance never hides what another is owed. */
+/** Kept apart, so that one person's advance never hides what another is owed. */
 export function totalDues(accounts: readonly Pick<Account, 'balancePaise'>[]): Dues {
   return {
     owedPaise: sumPaise(accounts, ({ balancePaise }) => Math.max(balancePaise, 0)),

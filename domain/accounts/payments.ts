@@ -1,43 +1,29 @@
 import { MAX_AMOUNT_PAISE } from '@/constants/limits'
-import { standingOf, type WorkerAccount } from '@/domain/accounts/accounts'
-import { balanceWith, balanceWithout } from '@/domain/accounts/balances'
+import { standingOf } from '@/domain/accounts/accounts'
+import { PAYMENT_MODES, type PaymentMode } from '@/domain/choices'
 import type { Day } from '@/domain/days'
 import { paise, sumPaise, type Paise } from '@/domain/money'
-import type { Worker, WorkerPayment } from '@/domain/schema/workers'
-import { byWorker } from '@/domain/workers/roster'
+import type { Records, Table } from '@/domain/schema/tables'
 
-/** A worker who would be paid more than the balance. */
-export interface Overpayment {
-  worker: Worker
-  /** The balance without the payments in question. */
-  balancePaise: Paise
-  /** The advance outstanding after them. */
-  advancePaise: Paise
+/** What every account's payments have. */
+export interface Payment {
+  id: string
+  amountPaise: Paise
+  date: Day
+  mode: PaymentMode
+  note: string | null
 }
 
-interface PaymentFacts {
-  /** Through today. */
-  accounts: readonly WorkerAccount[]
-  /** What the payments would overwrite. Those amounts do not count against the new ones. */
-  replaced: readonly WorkerPayment[]
-  today: Day
-}
+export type PaymentTable = { [Name in Table]: Records[Name] extends Payment ? Name : never }[Table]
 
-export const totalPaid = (payments: readonly WorkerPayment[]): Paise => sumPaise(payments, (one) => one.amountPaise)
+export const totalPaid = (payments: readonly Payment[]): Paise => sumPaise(payments, (one) => one.amountPaise)
 
-/** The advance flag makes no difference: a slip of the thumb is as likely with it as without. */
-export function overpaymentsOf(payments: readonly WorkerPayment[], facts: PaymentFacts): Overpayment[] {
-  const [paymentsOf, replacedOf] = [byWorker(payments), byWorker(facts.replaced)]
-  return facts.accounts.flatMap(({ worker, balancePaise: stored }) => {
-    const own = paymentsOf(worker)
-    if (own.length === 0) return []
-    const balancePaise = replacedOf(worker).reduce(
-      (balance, old) => balanceWithout(balance, { ...old, kind: 'payment' }, facts.today),
-      stored,
-    )
-    const left = balanceWith(balancePaise, { kind: 'payment', amountPaise: totalPaid(own) })
-    return standingOf(left) === 'advance' ? [{ worker, balancePaise, advancePaise: paise(-left) }] : []
-  })
+/** Leaves out the modes that were not used. */
+export function paidByMode(payments: readonly Payment[]): { mode: PaymentMode; paidPaise: Paise }[] {
+  return PAYMENT_MODES.map((mode) => ({
+    mode,
+    paidPaise: totalPaid(payments.filter((payment) => payment.mode === mode)),
+  })).filter(({ paidPaise }) => paidPaise > 0)
 }
 
 /** What a payment form offers: all that is due, as far as one payment can hold it. */

@@ -1,20 +1,13 @@
 import groupBy from 'lodash/groupBy'
 
-import {
-  accountOf,
-  standingOf,
-  totalDues,
-  workerAccount,
-  type Dues,
-  type Movement,
-  type WorkerAccount,
-} from '@/domain/accounts/accounts'
+import { standingOf, totalDues, type Dues } from '@/domain/accounts/accounts'
 import { CATEGORIES, type Category } from '@/domain/choices'
-import { calendarDay, earlierDay, laterDay, monthOf, yearOf, type Day } from '@/domain/days'
+import { addDays, calendarDay, earlierDay, laterDay, monthOf, yearOf, type Day } from '@/domain/days'
 import { paise, sumPaise, type Paise } from '@/domain/money'
 import { overlap, splitByMonth, type Period } from '@/domain/periods'
 import { totalsOf, type KindSum, type Totals } from '@/domain/reports/totals'
-import { fixedPayThrough, type AttendanceTally } from '@/domain/workers/wages'
+import { accountOf, workerAccount, type WorkerAccount, type WorkerMoney } from '@/domain/workers/account'
+import type { AttendanceTally } from '@/domain/workers/wages'
 
 /** More months than this cannot be told apart on a phone, so they are added up by year. */
 const MOST_MONTHS = 24
@@ -31,7 +24,7 @@ export interface MoneyTrend {
 
 /** Income and expense, wages paid included, from the period's first record to today or the period's end. */
 export function moneyTrend(
-  { entries, workerMoney }: { entries: readonly Monthly<KindSum>[]; workerMoney: readonly Monthly<Movement>[] },
+  { entries, workerMoney }: { entries: readonly Monthly<KindSum>[]; workerMoney: readonly Monthly<WorkerMoney>[] },
   period: Period,
   today: Day,
 ): MoneyTrend {
@@ -98,16 +91,19 @@ export interface MonthEndDues extends Dues {
 }
 
 /**
- * Dues on each of `ends`, which are those of `monthEnds`. It starts from the accounts on the last of them and takes
+ * Dues on each of `ends`, which are those of `monthEnds`. It starts from the accounts `through` a day, and takes
  * back a month at a time, so `tallies` need to cover only the days after the first.
  */
 export function duesAtMonthEnds(
   closing: readonly WorkerAccount[],
-  tallies: { days: readonly Monthly<AttendanceTally>[]; money: readonly Monthly<Movement & { workerId: string }>[] },
+  tallies: { days: readonly Monthly<AttendanceTally>[]; money: readonly Monthly<WorkerMoney & { workerId: string }>[] },
   ends: readonly Day[],
+  through: Day,
 ): MonthEndDues[] {
-  const days = groupBy(tallies.days, (tally) => tally.month + tally.workerId)
-  const money = groupBy(tallies.money, (tally) => tally.month + tally.workerId)
+  // What a wrong clock dated after the last month counts in that month.
+  const lastMonth = ends.at(-1)?.slice(0, 7) ?? ''
+  const keyOf = ({ month, workerId }: Monthly<{ workerId: string }>): string => earlierDay(month, lastMonth) + workerId
+  const [days, money] = [groupBy(tallies.days, keyOf), groupBy(tallies.money, keyOf)]
   let balances: readonly Pick<WorkerAccount, 'worker' | 'balancePaise'>[] = closing
 
   const newestFirst = [...ends].reverse()
@@ -116,9 +112,9 @@ export function duesAtMonthEnds(
     if (nextEnd) {
       balances = balances.map(({ worker, balancePaise }) => {
         const key = nextEnd.slice(0, 7) + worker.id
-        // This account holds that month's days and money, but salary and contract from the very start.
-        const account = workerAccount(worker, { days: days[key] ?? [], money: money[key] ?? [] }, nextEnd)
-        return { worker, balancePaise: paise(balancePaise - account.balancePaise + fixedPayThrough(worker, day)) }
+        const month = { from: addDays(day, 1), to: index === 1 ? through : nextEnd }
+        const account = workerAccount(worker, { days: days[key] ?? [], money: money[key] ?? [] }, nextEnd, month)
+        return { worker, balancePaise: paise(balancePaise - account.balancePaise) }
       })
     }
     return { day, ...totalDues(balances) }

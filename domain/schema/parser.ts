@@ -18,6 +18,8 @@ export type Problem =
   | 'moreThanKept'
   | 'beforeAcquired'
   | 'nameTaken'
+  | 'noSalary'
+  | 'hasEarlierRates'
   | 'badValue'
 
 export type Problems<Row> = { [Field in keyof Row]?: Problem }

@@ -67,6 +67,8 @@ export const workerPayments = defineTable('workerPayments', {
   date: field.pastDay,
   mode: field.oneOf(PAYMENT_MODES),
   isAdvance: field.flag,
+  /** What pay day kept back from the wages to recover an advance. It moves no balance, and is offered next time. */
+  keptPaise: optional(field.orZero(field.amount) as FieldRule<Paise>),
   note: optional(field.note),
   createdAt: optional(field.moment),
 })

@@ -1,6 +1,7 @@
 import { MAX_AMOUNT_PAISE } from '@/constants/limits'
+import { DAY_UNIT } from '@/domain/accounts/totals'
 import { isOneOf, type AdjustmentKind } from '@/domain/choices'
-import type { Day, Moment } from '@/domain/days'
+import { countDays, type Day, type Moment } from '@/domain/days'
 import { amountText, paise, type Paise } from '@/domain/money'
 import { quantityText } from '@/domain/numbers'
 import { NO_PLACE } from '@/domain/schema/farms'
@@ -8,6 +9,9 @@ import * as field from '@/domain/schema/fields'
 import { recordParser, type FormValues, type Parsed, type Source } from '@/domain/schema/parser'
 import { SCHEMA } from '@/domain/schema/tables'
 import type { Worker, WorkerAdjustment } from '@/domain/schema/workers'
+import { isAway } from '@/domain/workers/rates'
+import { salaryMonthAround } from '@/domain/workers/salaryMonths'
+import { isMonthly, rateSpans } from '@/domain/workers/wages'
 
 export const OPENING_KINDS = ['openingDue', 'openingAdvance'] as const
 export const EVERYDAY_KINDS = ['extra', 'deduction', 'repayment'] as const
@@ -32,8 +36,19 @@ export function pieceWorkPay(quantity: number, ratePaise: Paise): PieceWorkPay {
   return amount === 0 ? { ok: false, problem: 'zero' } : { ok: true, paise: paise(amount) }
 }
 
-/** `measured` is a plain amount with a quantity beside it, which only a backup can bring. */
-export type Pricing = 'amount' | 'piece' | 'measured'
+/** What `days` off cost at the salary of `date`, rounded to the rupee. */
+export function daysOffPay(worker: Worker, date: Day, days: number): Paise {
+  const month = salaryMonthAround(worker.startDate, date)
+  const daysPaidFor = isMonthly(worker) ? countDays(month.from, month.to) : 365
+  const [span] = rateSpans(worker, { from: date, to: date })
+  return paise(Math.round(((span?.ratePaise ?? 0) * Math.round(days * 1000)) / (daysPaidFor * 100_000)) * 100)
+}
+
+export const isDaysOff = ({ kind, unit }: Pick<WorkerAdjustment, 'kind' | 'unit'>): boolean =>
+  kind === 'deduction' && unit === DAY_UNIT
+
+/** `measured` is a plain amount with a quantity beside it: from a backup, or days off at a salary since corrected. */
+export type Pricing = 'amount' | 'piece' | 'daysOff' | 'measured'
 
 export interface AdjustmentValues extends FormValues<WorkerAdjustment> {
   pricing: Pricing
@@ -41,17 +56,18 @@ export interface AdjustmentValues extends FormValues<WorkerAdjustment> {
 
 const USUAL_UNIT = 'kg'
 
-/** The old notebook's balance is dated at the worker's start, so that it heads the ledger. */
+/** The old notebook's balance is dated at the worker's start, and a contract's next job starts on its crop. */
 export function newAdjustmentValues(
   worker: Worker,
   kind: AdjustmentKind,
   made: { id: string; today: Day; createdAt: Moment },
+  pricing: Pricing = 'amount',
 ): AdjustmentValues {
   return {
     id: made.id,
     workerId: worker.id,
     kind,
-    pricing: 'amount',
+    pricing,
     amountPaise: '',
     quantity: '',
     unit: USUAL_UNIT,
@@ -59,22 +75,24 @@ export function newAdjustmentValues(
     date: isOpening(kind) && worker.startDate < made.today ? worker.startDate : made.today,
     note: null,
     categoryId: null,
-    ...NO_PLACE,
+    ...(kind === 'extra' ? { farmId: worker.farmId, cropCycleId: worker.cropCycleId } : NO_PLACE),
     createdAt: made.createdAt,
   }
 }
 
-function pricingOf({ quantity, ratePaise, amountPaise }: WorkerAdjustment): Pricing {
+function pricingOf(adjustment: WorkerAdjustment, worker: Worker): Pricing {
+  const { quantity, ratePaise, amountPaise, date } = adjustment
   if (quantity === null) return 'amount'
+  if (isDaysOff(adjustment)) return daysOffPay(worker, date, quantity) === amountPaise ? 'daysOff' : 'measured'
   const pay = ratePaise === null ? null : pieceWorkPay(quantity, ratePaise)
   return pay?.ok && pay.paise === amountPaise ? 'piece' : 'measured'
 }
 
-export function adjustmentValues(adjustment: WorkerAdjustment): AdjustmentValues {
+export function adjustmentValues(adjustment: WorkerAdjustment, worker: Worker): AdjustmentValues {
   const { amountPaise, quantity, unit, ratePaise } = adjustment
   return {
     ...adjustment,
-    pricing: pricingOf(adjustment),
+    pricing: pricingOf(adjustment, worker),
     amountPaise: amountText(amountPaise),
     quantity: quantityText(quantity),
     unit: quantity === null ? USUAL_UNIT : unit,
@@ -89,8 +107,27 @@ const parsePiece = recordParser<{ quantity: number; ratePaise: Paise }>({
 
 const parsePlainAmount = recordParser<{ amountPaise: Paise }>({ amountPaise: field.amount })
 
+const parseDaysOff = recordParser<{ quantity: number; date: Day }>({ quantity: field.quantity, date: field.anyDay })
+
+export const pricesDaysOff = ({ kind, pricing }: AdjustmentValues): boolean =>
+  kind === 'deduction' && pricing === 'daysOff'
+
+function daysOffAmount(values: AdjustmentValues, source: Source, worker: Worker): Parsed<{ amountPaise: Paise }> {
+  const days = parseDaysOff(values, source)
+  if (!days.ok) return days as Parsed<never>
+  const amountPaise = daysOffPay(worker, days.record.date, days.record.quantity)
+  if (amountPaise > 0 && amountPaise <= MAX_AMOUNT_PAISE) return { ok: true, record: { amountPaise } }
+  const hasSalary = rateSpans(worker, { from: values.date, to: values.date }).some((span) => !isAway(span))
+  return { ok: false, problems: { amountPaise: !hasSalary ? 'noSalary' : amountPaise > 0 ? 'amountTooLarge' : 'zero' } }
+}
+
 /** The amount as it stands, typed or worked out, whatever the rest of the form holds. */
-export function adjustmentAmount(values: AdjustmentValues, source: Source): Parsed<{ amountPaise: Paise }> {
+export function adjustmentAmount(
+  values: AdjustmentValues,
+  source: Source,
+  worker: Worker,
+): Parsed<{ amountPaise: Paise }> {
+  if (pricesDaysOff(values)) return daysOffAmount(values, source, worker)
   if (values.kind !== 'extra' || values.pricing !== 'piece') return parsePlainAmount(values, source)
   const piece = parsePiece(values, source)
   if (!piece.ok) return piece as Parsed<never>
@@ -103,17 +140,24 @@ export function adjustmentAmount(values: AdjustmentValues, source: Source): Pars
 /** What was typed in fields that are no longer shown is neither checked nor saved. */
 function shownValues(values: AdjustmentValues): object {
   const noPiece = { quantity: null, unit: null, ratePaise: null }
-  if (values.kind !== 'extra') return { ...values, ...noPiece, categoryId: null, ...NO_PLACE }
+  const plain = { ...values, ...noPiece, categoryId: null, ...NO_PLACE }
+  if (pricesDaysOff(values) || (values.pricing === 'measured' && isDaysOff(values)))
+    return { ...plain, quantity: values.quantity, unit: DAY_UNIT }
+  if (values.kind !== 'extra') return plain
   if (values.pricing === 'piece') return values
   return values.pricing === 'measured' && values.quantity.trim() !== ''
     ? { ...values, ratePaise: null }
     : { ...values, ...noPiece }
 }
 
-export function parseAdjustmentValues(values: AdjustmentValues, source: Source): Parsed<WorkerAdjustment> {
-  const amount = adjustmentAmount(values, source)
+export function parseAdjustmentValues(
+  values: AdjustmentValues,
+  source: Source,
+  worker: Worker,
+): Parsed<WorkerAdjustment> {
+  const amount = adjustmentAmount(values, source, worker)
   const parsed = SCHEMA.workerAdjustments.parse({ ...shownValues(values), ...(amount.ok && amount.record) }, source)
   if (amount.ok) return parsed
-  // Piece work has no typed amount to find fault with.
+  // Piece work and days off have no typed amount to find fault with.
   return { ok: false, problems: { ...(!parsed.ok && parsed.problems), amountPaise: undefined, ...amount.problems } }
 }

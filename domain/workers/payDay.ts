@@ -1,4 +1,3 @@
-import type { WorkerAccount } from '@/domain/accounts/accounts'
 import { offeredPayment } from '@/domain/accounts/payments'
 import type { PaymentMode } from '@/domain/choices'
 import type { Day } from '@/domain/days'
@@ -6,6 +5,7 @@ import { amountText, type Paise } from '@/domain/money'
 import { amount } from '@/domain/schema/fields'
 import { Invalid, type Problem } from '@/domain/schema/parser'
 import type { WorkerPayment } from '@/domain/schema/workers'
+import type { WorkerAccount } from '@/domain/workers/account'
 
 interface LastPayment {
   lastPaidOn: Day | null
@@ -90,6 +90,8 @@ export function payDayPayments(
   when: Pick<WorkerPayment, 'date' | 'createdAt'>,
 ): WorkerPayment[] {
   return lines.flatMap(({ line: { id, workerId, mode, ticked }, paise: amountPaise }) =>
-    ticked && amountPaise ? [{ id, workerId, amountPaise, mode, isAdvance: false, note: null, ...when }] : [],
+    ticked && amountPaise
+      ? [{ id, workerId, amountPaise, mode, isAdvance: false, keptPaise: null, note: null, ...when }]
+      : [],
   )
 }

@@ -1,7 +1,7 @@
 import findLast from 'lodash/findLast'
 
 import { addDays, earlierDay, FIRST_DAY, LAST_DAY, type Day } from '@/domain/days'
-import type { Paise } from '@/domain/money'
+import { ZERO, type Paise } from '@/domain/money'
 import type { Period } from '@/domain/periods'
 import type { EarlierRate, Worker } from '@/domain/schema/workers'
 import { currentRate, rateOn, stepsOf } from '@/domain/workers/wages'
@@ -87,4 +87,31 @@ export function canRemoveRate(worker: Worker, { lastDay, ratePaise }: EarlierRat
 
 export function withoutEarlierRate(worker: Worker, lastDay: Day): Worker {
   return withEarlierRate(worker, lastDay, { lastDay, ratePaise: rateAfter(worker, lastDay) })
+}
+
+/** Pays a time away again: its days before `cut` at the rate that came before it, and the rest at the rate after it. */
+function withAwayPaid(worker: Worker, away: Period, cut: Day): Worker {
+  const paid = withoutEarlierRate(worker, away.to)
+  const before = findLast(worker.earlierRates, (rate) => rate.lastDay < away.from && !isAway(rate))
+  if (!before || cut <= away.from) return paid
+  return withRateDuring(paid, { from: away.from, to: earlierDay(away.to, addDays(cut, -1)) }, before.ratePaise)
+}
+
+function timesAway(worker: Worker): Period[] {
+  return datedRates(worker, LAST_DAY)
+    .filter(isAway)
+    .map(({ firstDay, lastDay }) => ({ from: firstDay ?? FIRST_DAY, to: lastDay }))
+}
+
+/** Removes every time away that shares a day with `period`. */
+export function withoutTimesAway(worker: Worker, period: Period): Worker {
+  return timesAway(worker)
+    .filter(({ from, to }) => from <= period.to && period.from <= to)
+    .reduce((changed, away) => withAwayPaid(changed, away, period.from), worker)
+}
+
+/** Gives the time away that ends on `lastDay` other dates. Its old days are paid again. */
+export function withAwayMoved(worker: Worker, lastDay: Day, dates: Period): Worker {
+  const old = timesAway(worker).find(({ to }) => to === lastDay)
+  return withRateDuring(old ? withAwayPaid(worker, old, dates.from) : worker, dates, ZERO)
 }

@@ -1,9 +1,9 @@
 import groupBy from 'lodash/groupBy'
 
-import type { WorkerAccount } from '@/domain/accounts/accounts'
 import type { Day } from '@/domain/days'
 import { nameKey, nameMatches, sortByName } from '@/domain/names'
 import type { Worker } from '@/domain/schema/workers'
+import type { WorkerAccount } from '@/domain/workers/account'
 
 export function hasLeft({ active, endDate }: Worker, today: Day): boolean {
   return !active || (endDate !== null && endDate < today)

@@ -1,4 +1,4 @@
-import type { AttendanceStatus } from '@/domain/choices'
+import type { AttendanceStatus, WorkerKind } from '@/domain/choices'
 import { addDays, countDays, FIRST_DAY, LAST_DAY, type Day } from '@/domain/days'
 import { paise, ZERO, type Paise } from '@/domain/money'
 import { overlap, type Period } from '@/domain/periods'
@@ -64,6 +64,12 @@ export function rateSpans(worker: Worker, period: Period): RateSpan[] {
 
 export const isMonthly = ({ kind, salaryPer }: Pick<Worker, 'kind' | 'salaryPer'>): boolean =>
   kind === 'annual' && salaryPer === 'month'
+
+/** What a worker's rates are for: a day, a month, a year or the whole contract. */
+export type PayKind = WorkerKind | 'monthly'
+
+export const payKindOf = (worker: Pick<Worker, 'kind' | 'salaryPer'>): PayKind =>
+  isMonthly(worker) ? 'monthly' : worker.kind
 
 /** An annual worker's salary from the start through `day`, rounded to the rupee once. */
 export function salaryThrough(worker: Worker, day: Day): Paise {

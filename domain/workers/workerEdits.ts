@@ -1,10 +1,10 @@
-import { workerAccount, type WorkerTallies } from '@/domain/accounts/accounts'
 import type { Day } from '@/domain/days'
 import type { Paise } from '@/domain/money'
 import type { Worker } from '@/domain/schema/workers'
+import { workerAccount, type WorkerTallies } from '@/domain/workers/account'
 import { afterComingBack } from '@/domain/workers/leaving'
 import { withRateChange } from '@/domain/workers/rates'
-import { currentRate } from '@/domain/workers/wages'
+import { currentRate, isMonthly, payKindOf } from '@/domain/workers/wages'
 import type { TypedWorker } from '@/domain/workers/workerForm'
 
 /** How many records of a worker there are, whatever their dates. */
@@ -35,9 +35,17 @@ export function isKindLocked(worker: Worker, { daysMarked, moneyLines }: WorkerH
 
 export const canDelete = ({ moneyLines }: WorkerHistory): boolean => moneyLines === 0
 
-/** Whether the farmer has to say if a changed rate is a correction or a new rate. A contract is only ever corrected. */
+/** Earlier rates are by the year or the month as the salary is, so they would be misread after a change between the two. */
+export function breaksEarlierRates(stored: Worker, changed: Worker): boolean {
+  return isMonthly(stored) !== isMonthly(changed) && stored.earlierRates.length > 0
+}
+
+/**
+ * Whether the farmer has to say if a changed rate is a correction or a new rate. A contract is only ever corrected,
+ * and so is a salary that changes between yearly and monthly.
+ */
 export function rateNeedsAsking({ worker, history }: WorkerFile, typed: Worker): boolean {
-  if (typed.kind !== worker.kind || currentRate(typed) === currentRate(worker)) return false
+  if (payKindOf(typed) !== payKindOf(worker) || currentRate(typed) === currentRate(worker)) return false
   return worker.kind === 'annual' || (worker.kind === 'daily' && history.daysMarked > 0)
 }
 
@@ -46,7 +54,7 @@ export function editedWorker(stored: Worker, typed: Worker, rateFrom: Day | null
   // Taking the last day away, or putting it off, says that the worker has not left after all.
   const staysOn = typed.endDate !== stored.endDate && (typed.endDate === null || typed.endDate > today)
   const edited = { ...typed, earlierRates: stored.earlierRates, active: stored.active || staysOn }
-  if (typed.kind !== stored.kind || currentRate(typed) === currentRate(stored)) return edited
+  if (payKindOf(typed) !== payKindOf(stored) || currentRate(typed) === currentRate(stored)) return edited
   const atOldRate = { ...edited, dailyRatePaise: stored.dailyRatePaise, salaryPaise: stored.salaryPaise }
   return withRateChange(atOldRate, { ratePaise: currentRate(typed), from: rateFrom })
 }

@@ -1,11 +1,16 @@
-import { paise, ZERO } from '@/domain/money'
+import { laterDay } from '@/domain/days'
+import { paise } from '@/domain/money'
+import type { Period } from '@/domain/periods'
 import { NO_PLACE } from '@/domain/schema/farms'
 import * as field from '@/domain/schema/fields'
 import { Invalid, recordParser, type FormValues, type Parsed, type Problems, type Source } from '@/domain/schema/parser'
 import { SCHEMA } from '@/domain/schema/tables'
 import type { EarlierRate, Worker, WorkerAdjustment } from '@/domain/schema/workers'
 import { openingKindFor, type OpeningKind } from '@/domain/workers/adjustments'
-import { isAway, type DatedRate } from '@/domain/workers/rates'
+import { startDateFor } from '@/domain/workers/leaving'
+import type { DatedRate } from '@/domain/workers/rates'
+import { isMonthly } from '@/domain/workers/wages'
+import { breaksEarlierRates, type WorkerFile } from '@/domain/workers/workerEdits'
 
 export interface WorkerValues extends FormValues<Worker> {
   openingId: string
@@ -21,20 +26,27 @@ export interface TypedWorker {
 
 const openingAmount = field.optional(field.orZero(field.amount))
 
-/** What was typed for another kind of worker is left out, mistakes and all. */
+/** What was typed for another kind of worker is left out, mistakes and all. `file` is the saved worker's. */
 export function parseWorkerForm(
   values: WorkerValues,
   source: Source,
+  file: WorkerFile | null = null,
 ): { ok: true; record: TypedWorker } | { ok: false; problems: Problems<WorkerValues> } {
   const isDaily = values.kind === 'daily'
   const unused = { [isDaily ? 'salaryPaise' : 'dailyRatePaise']: null, ...(values.kind !== 'contract' && NO_PLACE) }
-  const parsed = SCHEMA.workers.parse({ ...values, ...unused }, source)
+  const startDate =
+    file && values.endDate ? startDateFor({ ...file, worker: values }, values.endDate) : values.startDate
+  const parsed = SCHEMA.workers.parse(
+    { ...values, ...unused, startDate, salaryPer: isMonthly(values) ? 'month' : null },
+    source,
+  )
   const amount = openingAmount(values.openingPaise, source)
   const problems = parsed.ok ? {} : parsed.problems
   if (amount instanceof Invalid) return { ok: false, problems: { ...problems, openingPaise: amount.problem } }
   if (!parsed.ok) return { ok: false, problems }
 
   const worker = parsed.record
+  if (file && breaksEarlierRates(file.worker, worker)) return { ok: false, problems: { salaryPer: 'hasEarlierRates' } }
   if (!amount) return { ok: true, record: { worker, opening: null } }
   const opening: WorkerAdjustment = {
     id: values.openingId,
@@ -53,14 +65,19 @@ export function parseWorkerForm(
   return { ok: true, record: { worker, opening } }
 }
 
-/** A corrected earlier rate stays between its neighbours, and time away stays unpaid. */
+/** A corrected earlier rate stays between its neighbours. */
 export function parseRateCorrection(rate: DatedRate, values: object, source: Source): Parsed<EarlierRate> {
-  return recordParser<EarlierRate>(
-    { ratePaise: isAway(rate) ? () => ZERO : field.amount, lastDay: field.anyDay },
-    ({ lastDay }) => {
-      if (!lastDay || lastDay === rate.lastDay) return null
-      if (rate.firstDay && lastDay < rate.firstDay) return { lastDay: 'endBeforeStart' }
-      return lastDay > rate.latestLastDay ? { lastDay: 'badValue' } : null
-    },
-  )(values, source)
+  return recordParser<EarlierRate>({ ratePaise: field.amount, lastDay: field.anyDay }, ({ lastDay }) => {
+    if (!lastDay || lastDay === rate.lastDay) return null
+    if (rate.firstDay && lastDay < rate.firstDay) return { lastDay: 'endBeforeStart' }
+    return lastDay > laterDay(rate.lastDay, rate.latestLastDay) ? { lastDay: 'badValue' } : null
+  })(values, source)
+}
+
+/** A corrected time away may lie anywhere from the start date on. */
+export function parseTimeAway({ startDate }: Worker, values: object, source: Source): Parsed<Period> {
+  return recordParser<Period>({ from: field.pastDay, to: field.pastDay }, ({ from, to }) => {
+    if (from && from < startDate) return { from: 'endBeforeStart' }
+    return from && to && to < from ? { to: 'endBeforeStart' } : null
+  })(values, source)
 }

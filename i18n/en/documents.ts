@@ -10,8 +10,6 @@ export const documents = {
   fromNotebook: 'From the old notebook',
   closingBalance: 'Closing balance',
   balanceOn: 'Balance on {{day}}',
-  daysByWork: 'Days by work',
-  paymentsByMode: 'Payments by mode',
   workerSigns: 'Worker’s signature or thumbprint',
   farmerSigns: 'Farmer’s signature or thumbprint',
   sharePdf: 'Share PDF',

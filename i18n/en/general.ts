@@ -137,6 +137,8 @@ export const general = {
     moreThanKept: 'That is more than there are in this group',
     beforeAcquired: 'This is before the date of birth or purchase',
     nameTaken: 'This name is already in the list',
+    noSalary: 'No salary is earned on this date',
+    hasEarlierRates: 'This cannot change while there are earlier rates. Delete them first.',
     badValue: 'This cannot be used',
   },
 }

@@ -18,5 +18,5 @@ export const home = {
   discarded: 'Discarded',
   wrongDateTitle: 'The phone’s date looks wrong',
   wrongDateMessage:
-    'Your records go up to {{latest}}, but the phone says {{today}}. Workers’ balances count only up to the phone’s date, so check it in the phone’s settings.',
+    'Your records go up to {{latest}}, but the phone says {{today}}. Every record still counts, but salaries stop at the phone’s date. Check that date in the phone’s settings. If it is right, correct the records marked “After today”.',
 }

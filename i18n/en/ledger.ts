@@ -17,6 +17,9 @@ export const ledger = {
   now: 'Balance now',
   without: 'Balance without this',
   after: 'After this',
+  datesWorked: 'Dates worked',
+  paidAheadWhy:
+    'Paid ahead: {{amount}} was already paid before this ledger was kept. Its dates were not written down, so all of it is counted on {{date}}, ahead of the wages that it paid for.',
   payment: {
     mode: 'Paid by',
     advanceHint: 'Given ahead of the work',
@@ -33,6 +36,14 @@ export const ledger = {
     kind: 'Kind of entry',
     deleted: 'Entry deleted',
   },
+  excess: {
+    deductionTitle: 'Cut more than was earned?',
+    deduction: 'This cuts {{amount}}, but only {{total}} has been earned.',
+    repaymentTitle: 'More returned than was paid?',
+    repayment: 'This returns {{amount}}, but only {{total}} has been paid.',
+    save: 'Yes, save {{amount}}',
+  },
+  daysOff: { days: 'Number of days' },
   extra: {
     pricing: 'How it is paid',
     amount: 'Fixed amount',
@@ -47,8 +58,10 @@ export const ledger = {
   },
   uses: {
     extra: 'Piece work, overtime, a bonus',
+    daysOff: 'Cut from the salary, by the day',
+    alreadyPaid: 'Paid since the start date, before this app',
     job: 'More work at an agreed price',
-    deduction: 'Grain taken, damage, leave',
+    deduction: 'Grain taken, damage',
     repayment: 'Money handed back to you',
     opening: 'A balance from before this app',
   },
@@ -60,10 +73,14 @@ export const ledger = {
     openingAdvance: 'You gave the worker this advance before.',
   },
   balances: {
+    paidAhead: 'Paid ahead {{amount}}',
     due: '{{amount}} due',
     advance: '{{amount}} advance',
   },
   lines: {
+    alreadyPaid: 'Already paid',
+    job: 'Job',
+    daysOff: 'Days off',
     salary: 'Salary',
     ownWage: 'Rate this day: {{rate}} a day',
   },

@@ -12,8 +12,6 @@ export const documents: typeof english = {
   fromNotebook: 'पुरानी बही से',
   closingBalance: 'आखिरी बाकी',
   balanceOn: '{{day}} तक का हिसाब',
-  daysByWork: 'किस काम के कितने दिन',
-  paymentsByMode: 'पैसे कैसे दिए',
   workerSigns: 'मज़दूर के दस्तखत या अंगूठा',
   farmerSigns: 'किसान के दस्तखत या अंगूठा',
   sharePdf: 'PDF भेजें',

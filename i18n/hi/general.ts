@@ -138,6 +138,8 @@ export const general: typeof english = {
     moreThanKept: 'इस झुंड में इतने पशु नहीं हैं',
     beforeAcquired: 'यह तारीख जन्म या खरीद से पहले की है',
     nameTaken: 'यह नाम सूची में पहले से है',
+    noSalary: 'इस तारीख की तनख़्वाह नहीं बनती',
+    hasEarlierRates: 'पुरानी दरें रहते यह नहीं बदल सकता। पहले उन्हें हटाएँ।',
     badValue: 'यह नहीं चलेगा',
   },
 }

@@ -19,6 +19,9 @@ export const ledger: typeof english = {
   now: 'अभी का हिसाब',
   without: 'इसके बिना हिसाब',
   after: 'इसके बाद',
+  datesWorked: 'काम की तारीखें',
+  paidAheadWhy:
+    'आगे के दिए: यह हिसाब शुरू करने से पहले {{amount}} दिए जा चुके थे। उनकी तारीखें लिखी नहीं हैं, इसलिए पूरी रकम मज़दूरी बनने से पहले, {{date}} को गिनी गई है।',
   payment: {
     mode: 'कैसे दिए',
     advanceHint: 'काम से पहले दिए पैसे',
@@ -35,6 +38,14 @@ export const ledger: typeof english = {
     kind: 'एंट्री का प्रकार',
     deleted: 'एंट्री हटा दी',
   },
+  excess: {
+    deductionTitle: 'जितनी मज़दूरी बनी, उससे ज़्यादा काटें?',
+    deduction: 'कटौती {{amount}} की है, पर मज़दूरी {{total}} ही बनी है।',
+    repaymentTitle: 'जितने दिए, उससे ज़्यादा वापस मिले?',
+    repayment: 'वापस {{amount}} लिखे हैं, पर दिए {{total}} ही हैं।',
+    save: 'हाँ, {{amount}} सेव करें',
+  },
+  daysOff: { days: 'कितने दिन' },
   extra: {
     pricing: 'रकम कैसे तय हुई',
     amount: 'तय रकम',
@@ -49,8 +60,10 @@ export const ledger: typeof english = {
   },
   uses: {
     extra: 'नाप-तौल का काम, ओवरटाइम, इनाम',
+    daysOff: 'दिन के हिसाब से तनख़्वाह से कटौती',
+    alreadyPaid: 'पहले दिन से, इस ऐप से पहले दिए',
     job: 'तय रकम पर और काम',
-    deduction: 'लिया हुआ अनाज, नुकसान, छुट्टी',
+    deduction: 'लिया हुआ अनाज, नुकसान',
     repayment: 'आपको लौटाए गए पैसे',
     opening: 'इस ऐप से पहले का हिसाब',
   },
@@ -62,10 +75,14 @@ export const ledger: typeof english = {
     openingAdvance: 'यह एडवांस आपने मज़दूर को पहले दिया था।',
   },
   balances: {
+    paidAhead: '{{amount}} आगे के दिए',
     due: '{{amount}} देना बाकी',
     advance: '{{amount}} एडवांस बाकी',
   },
   lines: {
+    alreadyPaid: 'पहले दिए',
+    job: 'काम',
+    daysOff: 'नागा',
     salary: 'तनख़्वाह',
     ownWage: 'इस दिन की दर {{rate}} रोज़',
   },

@@ -12,8 +12,6 @@ export const documents: typeof english = {
   fromNotebook: 'जुन्या वहीतून',
   closingBalance: 'शेवटची बाकी',
   balanceOn: '{{day}} पर्यंतचा हिशोब',
-  daysByWork: 'कामानुसार दिवस',
-  paymentsByMode: 'पैसे कसे दिले',
   workerSigns: 'मजुराची सही किंवा अंगठा',
   farmerSigns: 'शेतकऱ्याची सही किंवा अंगठा',
   sharePdf: 'PDF पाठवा',

@@ -138,6 +138,8 @@ export const general: typeof english = {
     moreThanKept: 'या कळपात इतकी जनावरे नाहीत',
     beforeAcquired: 'ही तारीख जन्माच्या किंवा खरेदीच्या आधीची आहे',
     nameTaken: 'हे नाव यादीत आधीच आहे',
+    noSalary: 'या तारखेचा पगार होत नाही',
+    hasEarlierRates: 'जुने दर असताना हे बदलता येत नाही. आधी ते काढून टाका.',
     badValue: 'हे चालणार नाही',
   },
 }

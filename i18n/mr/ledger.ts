@@ -19,6 +19,9 @@ export const ledger: typeof english = {
   now: 'आताचा हिशोब',
   without: 'ही नोंद सोडून हिशोब',
   after: 'यानंतर',
+  datesWorked: 'कामाच्या तारखा',
+  paidAheadWhy:
+    'पुढचे दिले: हा हिशोब सुरू करण्याआधी {{amount}} दिले होते. त्यांच्या तारखा लिहिलेल्या नाहीत, म्हणून सगळी रक्कम मजुरी होण्याआधीच, {{date}} रोजी धरली आहे.',
   payment: {
     mode: 'कसे दिले',
     advanceHint: 'कामाआधी दिलेले पैसे',
@@ -35,6 +38,14 @@ export const ledger: typeof english = {
     kind: 'नोंदीचा प्रकार',
     deleted: 'नोंद काढून टाकली',
   },
+  excess: {
+    deductionTitle: 'झालेल्या मजुरीपेक्षा जास्त कपात करायची?',
+    deduction: 'कपात {{amount}} आहे, पण मजुरी फक्त {{total}} झाली आहे.',
+    repaymentTitle: 'दिले त्यापेक्षा जास्त परत मिळाले?',
+    repayment: 'परत {{amount}} लिहिले आहेत, पण दिले फक्त {{total}} आहेत.',
+    save: 'हो, {{amount}} सेव्ह करा',
+  },
+  daysOff: { days: 'किती दिवस' },
   extra: {
     pricing: 'रक्कम कशी ठरली',
     amount: 'ठरलेली रक्कम',
@@ -49,8 +60,10 @@ export const ledger: typeof english = {
   },
   uses: {
     extra: 'मापावरचे काम, जादा तास, बक्षीस',
+    daysOff: 'दिवसांप्रमाणे पगारातून कपात',
+    alreadyPaid: 'पहिल्या दिवसापासून, या ॲपच्या आधी दिलेले',
     job: 'ठरलेल्या रकमेवर आणखी काम',
-    deduction: 'घेतलेले धान्य, नुकसान, सुट्टी',
+    deduction: 'घेतलेले धान्य, नुकसान',
     repayment: 'तुम्हाला परत केलेले पैसे',
     opening: 'या ॲपच्या आधीचा हिशोब',
   },
@@ -62,10 +75,14 @@ export const ledger: typeof english = {
     openingAdvance: 'ही उचल तुम्ही मजुराला आधी दिली होती.',
   },
   balances: {
+    paidAhead: '{{amount}} पुढचे दिले',
     due: '{{amount}} देणे बाकी',
     advance: '{{amount}} उचल बाकी',
   },
   lines: {
+    alreadyPaid: 'आधीच दिले',
+    job: 'काम',
+    daysOff: 'खाडा',
     salary: 'पगार',
     ownWage: 'या दिवशी {{rate}} रोज',
   },

@@ -1,42 +1,56 @@
 import type { Reader } from '@/db/engine/reader'
-import { tallyAttendance, tallyWorkerMoney } from '@/db/queries/tallies'
-import { findDateBehind, findOpeningId, selectLedgerRecords, tallyModes } from '@/db/queries/workers/ledgerRecords'
 import type { Account } from '@/domain/accounts/accounts'
-import { workerLedger, type WorkerLedger } from '@/domain/accounts/ledger'
-import { ledgerTotals, type LedgerTotals } from '@/domain/accounts/ledgerTotals'
-import { addDays, earlierDay, laterDay, type Day } from '@/domain/days'
-import type { Paise } from '@/domain/money'
-import { monthAround, untilToday, type Period } from '@/domain/periods'
-import type { Worker } from '@/domain/schema/workers'
+import { ledgerOf, type Ledger } from '@/domain/accounts/ledger'
+import { ledgerTotals, type Item, type LedgerTotals } from '@/domain/accounts/totals'
+import { addDays, FIRST_DAY, laterDay, type Day } from '@/domain/days'
+import { ALL_TIME, monthAround, type Period } from '@/domain/periods'
 import type { Directory } from '@/i18n/labels'
-import { readAccount } from '@/services/accounts/accounts'
+import type { AccountHolder, AccountSource } from '@/services/accounts/source'
 import { readDirectory } from '@/services/directory'
 
-async function readBroughtForward(db: Reader, worker: Worker, period: Period, today: Day): Promise<Paise> {
-  return (await readAccount(db, worker, earlierDay(addDays(period.from, -1), today))).balancePaise
+/** One account, and the day on which it is read. */
+export interface AccountQuery<Holder extends AccountHolder, Detail> {
+  source: AccountSource<Holder, Detail>
+  holder: Holder
+  today: Day
 }
 
-/** Loads one period's lines and the balance before them. The period is cut off at today. */
-export async function readLedger(db: Reader, worker: Worker, asked: Period, today: Day): Promise<WorkerLedger> {
-  const period = untilToday(asked, today)
-  const [broughtForwardPaise, records] = await Promise.all([
-    readBroughtForward(db, worker, period, today),
-    selectLedgerRecords(db, worker.id, period),
-  ])
-  return workerLedger({ worker, broughtForwardPaise, ...records }, period)
+async function readBefore<Holder extends AccountHolder, Detail>(
+  db: Reader,
+  { source, holder, today }: AccountQuery<Holder, Detail>,
+  { from }: Period,
+): Promise<Item[]> {
+  return from > FIRST_DAY ? source.sums(db, holder, { from: FIRST_DAY, to: addDays(from, -1) }, today) : []
+}
+
+/** Loads one period's lines and the balance before them. */
+export async function readLedger<Holder extends AccountHolder, Detail>(
+  db: Reader,
+  account: AccountQuery<Holder, Detail>,
+  period: Period,
+): Promise<Ledger<Detail>> {
+  const { source, holder, today } = account
+  return ledgerOf<Detail>(
+    ...(await Promise.all([readBefore(db, account, period), source.movements(db, holder, period, today)])),
+  )
 }
 
 /** A period's sums, without loading its lines. */
-export async function readLedgerTotals(db: Reader, worker: Worker, asked: Period, today: Day): Promise<LedgerTotals> {
-  const period = untilToday(asked, today)
-  const rowFilter = { workerId: worker.id, period }
-  const [broughtForwardPaise, days, money, modes] = await Promise.all([
-    readBroughtForward(db, worker, period, today),
-    tallyAttendance(db, rowFilter, ['categoryId']),
-    tallyWorkerMoney(db, rowFilter),
-    tallyModes(db, worker.id, period),
-  ])
-  return ledgerTotals({ worker, broughtForwardPaise, days, money, modes }, period)
+export async function readLedgerTotals<Holder extends AccountHolder, Detail>(
+  db: Reader,
+  account: AccountQuery<Holder, Detail>,
+  period: Period,
+): Promise<LedgerTotals> {
+  const { source, holder, today } = account
+  return ledgerTotals(...(await Promise.all([readBefore(db, account, period), source.sums(db, holder, period, today)])))
+}
+
+/** The account of every saved record. */
+export async function readAccount<Holder extends AccountHolder, Detail>(
+  db: Reader,
+  account: AccountQuery<Holder, Detail>,
+): Promise<Account> {
+  return (await readLedgerTotals(db, account, ALL_TIME)).movement
 }
 
 /** What the farmer has asked to see of a ledger. */
@@ -47,41 +61,39 @@ interface LedgerView {
   withTotals: boolean
 }
 
-interface LedgerPage {
-  /** Through today, whatever the period. */
+export interface LedgerPage<Holder, Detail> {
+  holder: Holder
+  /** Of all time, whatever the period. */
   account: Account
   /** The latest whole months of the period, opening on the true balance before them. */
-  latest: WorkerLedger
+  latest: Ledger<Detail>
   hasEarlier: boolean
   totals: LedgerTotals | null
-  openingId: string | null
   directory: Directory
-  everyone: readonly Worker[]
+  everyone: readonly Holder[]
 }
 
-async function readLatest(db: Reader, worker: Worker, view: LedgerView, today: Day): Promise<WorkerLedger> {
-  const period = untilToday(view.period, today)
-  const date = await findDateBehind(db, worker.id, period, view.leastLines)
-  const from = date === null ? period.from : laterDay(monthAround(date).from, period.from)
-  return readLedger(db, worker, { ...period, from }, today)
-}
-
-/** Null when the worker is gone. */
-export async function readLedgerPage(
+/** Null when the holder is gone. */
+export async function readLedgerPage<Holder extends AccountHolder, Detail>(
   db: Reader,
-  workerId: string,
-  view: LedgerView,
+  source: AccountSource<Holder, Detail>,
+  holderId: string,
+  { period, leastLines, withTotals }: LedgerView,
   today: Day,
-): Promise<LedgerPage | null> {
-  const everyone = await db.list('workers')
-  const worker = everyone.find(({ id }) => id === workerId)
-  if (!worker) return null
-  const [account, latest, totals, openingId, directory] = await Promise.all([
-    readAccount(db, worker, today),
-    readLatest(db, worker, view, today),
-    view.withTotals ? readLedgerTotals(db, worker, view.period, today) : null,
-    findOpeningId(db, workerId),
+): Promise<LedgerPage<Holder, Detail> | null> {
+  const [everyone, directory, date] = await Promise.all([
+    source.list(db),
     readDirectory(db),
+    source.dateBehind(db, holderId, period, leastLines),
   ])
-  return { account, latest, hasEarlier: latest.period.from > view.period.from, totals, openingId, directory, everyone }
+  const holder = everyone.find(({ id }) => id === holderId)
+  if (!holder) return null
+  const query = { source, holder, today }
+  const from = date === null ? period.from : laterDay(monthAround(date).from, period.from)
+  const [account, latest, totals] = await Promise.all([
+    readAccount(db, query),
+    readLedger(db, query, { from, to: period.to }),
+    withTotals ? readLedgerTotals(db, query, period) : null,
+  ])
+  return { holder, account, latest, hasEarlier: from > period.from, totals, directory, everyone }
 }

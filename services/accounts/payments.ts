@@ -1,73 +1,41 @@
-import { remove, save } from '@/db/engine/changes'
+import { remove } from '@/db/engine/changes'
 import type { Plan } from '@/db/engine/commit'
 import type { Reader } from '@/db/engine/reader'
-import { balanceWithout } from '@/domain/accounts/balances'
-import { overpaymentsOf, type Overpayment } from '@/domain/accounts/payments'
+import type { PaymentTable } from '@/domain/accounts/payments'
 import type { Day } from '@/domain/days'
 import type { Paise } from '@/domain/money'
-import { askFirst, type Unconfirmed } from '@/domain/refusals'
-import type { Worker, WorkerPayment } from '@/domain/schema/workers'
-import { readAccount, readAccounts } from '@/services/accounts/accounts'
+import type { Records } from '@/domain/schema/tables'
+import type { Directory } from '@/i18n/labels'
+import { readAccount } from '@/services/accounts/ledger'
+import type { AccountHolder, AccountSource } from '@/services/accounts/source'
+import { readDirectory } from '@/services/directory'
 
-export interface PaymentStart {
-  worker: Worker
-  everyone: readonly Worker[]
+export interface PaymentStart<Holder, Row> {
+  holder: Holder
+  everyone: readonly Holder[]
+  directory: Directory
   /** The payment being corrected. */
-  payment: WorkerPayment | null
-  /** Today's, without that payment. */
+  payment: Row | null
+  /** As it stands, with that payment in it. */
   balancePaise: Paise
 }
 
-/** Null when the worker, or the payment that `id` names, is gone. */
-export async function readPaymentStart(
+/** Null when the holder, or the payment that `id` names, is gone. */
+export async function readPaymentStart<Holder extends AccountHolder, Detail, Name extends PaymentTable>(
   db: Reader,
-  workerId: string,
-  id: string | null,
+  source: AccountSource<Holder, Detail>,
+  { table, holderId, id }: { table: Name; holderId: string; id?: string },
   today: Day,
-): Promise<PaymentStart | null> {
-  const [worker, everyone, payment] = await Promise.all([
-    db.get('workers', workerId),
-    db.list('workers'),
-    id === null ? null : db.get('workerPayments', id),
+): Promise<PaymentStart<Holder, Records[Name]> | null> {
+  const [everyone, directory, payment] = await Promise.all([
+    source.list(db),
+    readDirectory(db),
+    id === undefined ? null : db.get(table, id),
   ])
-  if (!worker || (id !== null && !payment)) return null
-  const { balancePaise } = await readAccount(db, worker, today)
-  return {
-    worker,
-    everyone,
-    payment,
-    balancePaise: payment ? balanceWithout(balancePaise, { ...payment, kind: 'payment' }, today) : balancePaise,
-  }
+  const holder = everyone.find((one) => one.id === holderId)
+  if (!holder || (id !== undefined && !payment)) return null
+  const { balancePaise } = await readAccount(db, { source, holder, today })
+  return { holder, everyone, directory, payment, balancePaise }
 }
 
-async function readOverpayments(db: Reader, payments: readonly WorkerPayment[], today: Day): Promise<Overpayment[]> {
-  const [accounts, replaced] = await Promise.all([
-    readAccounts(db, today),
-    db.getAll(
-      'workerPayments',
-      payments.map(({ id }) => id),
-    ),
-  ])
-  return overpaymentsOf(payments, { accounts, replaced, today })
-}
-
-/**
- * Saves new or corrected payments, all or none. It asks first about any that is above its worker's balance, unless the
- * farmer has `agreed` to an advance at least as large.
- */
-export function savePayments(
-  payments: readonly WorkerPayment[],
-  today: Day,
-  agreed: readonly Overpayment[] = [],
-): Plan<Unconfirmed<Overpayment[]>> {
-  const isAgreed = ({ worker, advancePaise }: Overpayment): boolean =>
-    agreed.some((one) => one.worker.id === worker.id && advancePaise <= one.advancePaise)
-  return async (db) => {
-    const overpayments = await readOverpayments(db, payments, today)
-    return overpayments.every(isAgreed)
-      ? payments.map((payment) => save('workerPayments', payment))
-      : askFirst(overpayments)
-  }
-}
-
-export const deletePayment = (id: string): Plan => [remove('workerPayments', id)]
+export const deletePayment = (table: PaymentTable, id: string): Plan => [remove(table, id)]

@@ -1,109 +1,107 @@
 import sumBy from 'lodash/sumBy'
 
 import type { Reader } from '@/db/engine/reader'
-import { findDateBehind } from '@/db/queries/workers/ledgerRecords'
-import { countLedgerRecords, selectSalaryMoneyDays } from '@/db/queries/workers/statementRows'
 import type { Html } from '@/documents/html'
 import { statementDocument, statementSection } from '@/documents/statement'
 import { statementMessage } from '@/documents/statementMessage'
 import { totalDues, type Dues } from '@/domain/accounts/accounts'
-import type { LedgerTotals } from '@/domain/accounts/ledgerTotals'
+import { coveredPeriod } from '@/domain/accounts/ledger'
+import type { LedgerTotals } from '@/domain/accounts/totals'
 import type { Language } from '@/domain/choices'
-import { FIRST_DAY, type Day } from '@/domain/days'
+import { FIRST_DAY, laterDay, type Day } from '@/domain/days'
 import { sortByName } from '@/domain/names'
-import { untilToday, type NamedPeriod } from '@/domain/periods'
-import type { Worker } from '@/domain/schema/workers'
-import { byWorker } from '@/domain/workers/roster'
-import { countFixedLines, latestSeason } from '@/domain/workers/statementPeriod'
+import { periodAround, untilToday, type NamedPeriod } from '@/domain/periods'
+import { holderLabel } from '@/i18n/accountWording'
+import type { Directory } from '@/i18n/labels'
 import { translator } from '@/i18n/translator'
-import { workerLabel } from '@/i18n/workerLabels'
-import { readAccounts } from '@/services/accounts/accounts'
-import { readLedger, readLedgerTotals } from '@/services/accounts/ledger'
+import { readLedger, readLedgerTotals, type AccountQuery } from '@/services/accounts/ledger'
+import type { AccountHolder, AccountSource } from '@/services/accounts/source'
 import { readDirectory } from '@/services/directory'
 import { isTooLong, readContext, type WriteDocument } from '@/services/reports/documents'
 
 export interface StatementChoice {
-  /** Null for all workers. */
-  workerId: string | null
-  /** Null for the latest season in which anything happened. */
+  /** Null for everyone. */
+  holderId: string | null
+  /** Null for the latest season in which anything happened, which has lines and closes on today's balance. */
   period: NamedPeriod | null
 }
 
 /** What a statement will hold, worked out from counts and sums alone. */
-export type StatementOutline = {
+export type StatementOutline<Holder> = {
   period: NamedPeriod
+  everyone: readonly Holder[]
+  directory: Directory
   /** Those who get pages, in order. */
-  workers: Worker[]
+  holders: Holder[]
   rows: number
-} & ({ worker: Worker; summary: LedgerTotals } | { worker: null; dues: Dues })
+} & ({ holder: Holder; summary: LedgerTotals } | { holder: null; dues: Dues })
 
-async function readLatestSeason(db: Reader, worker: Worker | null, today: Day): Promise<NamedPeriod> {
-  const lastRecordDay = await findDateBehind(db, worker?.id, { from: FIRST_DAY, to: today }, 0)
-  return latestSeason(worker ? [worker] : await db.list('workers'), lastRecordDay, today)
-}
-
-/** All workers means those who have a line in the period or a balance at its end. */
-export async function readStatementOutline(db: Reader, choice: StatementChoice, today: Day): Promise<StatementOutline> {
-  const everyone = await db.list('workers')
-  const worker = everyone.find(({ id }) => id === choice.workerId) ?? null
-  if (choice.workerId !== null && !worker) throw new Error(`No worker ${choice.workerId}`)
-  const period = choice.period ?? (await readLatestSeason(db, worker, today))
-  const covered = untilToday(period, today)
-  const rowFilter = { workerId: worker?.id, period: covered }
-  const countsOf = byWorker(await countLedgerRecords(db, rowFilter))
-  const moneyDaysOf = byWorker(await selectSalaryMoneyDays(db, rowFilter))
-  const rowsOf = (one: Worker): number =>
-    sumBy(countsOf(one), 'count') + countFixedLines(one, covered, moneyDaysOf(one))
-
-  if (worker) {
-    const summary = await readLedgerTotals(db, worker, covered, today)
-    return { period, workers: [worker], rows: rowsOf(worker), worker, summary }
-  }
-  const accounts = await readAccounts(db, covered.to)
-  const listed = accounts.filter((account) => account.balancePaise !== 0 || rowsOf(account.worker) > 0)
-  const workers = sortByName(
-    listed.map((account) => account.worker),
-    ({ name }) => name,
-  )
-  return { period, workers, rows: sumBy(workers, rowsOf), worker, dues: totalDues(accounts) }
-}
-
-export async function readStatementPage(
+/** Everyone means those who have a line in the period or a balance at its end. */
+export async function readStatementOutline<Holder extends AccountHolder, Detail>(
   db: Reader,
+  source: AccountSource<Holder, Detail>,
   choice: StatementChoice,
   today: Day,
-): Promise<{ everyone: readonly Worker[]; outline: StatementOutline }> {
-  return { everyone: await db.list('workers'), outline: await readStatementOutline(db, choice, today) }
+): Promise<StatementOutline<Holder>> {
+  const [everyone, directory] = await Promise.all([source.list(db), readDirectory(db)])
+  const holder = everyone.find(({ id }) => id === choice.holderId) ?? null
+  if (choice.holderId !== null && !holder) throw new Error(`No account ${choice.holderId}`)
+  const lastDate = choice.period ? null : await source.lastDate(db, holder, today)
+  const period = choice.period ?? periodAround('season', lastDate && lastDate > FIRST_DAY ? lastDate : today)
+  const rowsOf = await source.countLines(db, holder, period, today)
+  const outline = { period, everyone, directory }
+
+  if (holder) {
+    const summary = await readLedgerTotals(db, { source, holder, today }, period)
+    return { ...outline, holders: [holder], rows: rowsOf(holder), holder, summary }
+  }
+  const balances = await source.balances(db, period.to, today)
+  const listed = everyone.filter((one, index) => balances[index]?.balancePaise !== 0 || rowsOf(one) > 0)
+  const holders = sortByName(listed, ({ name }) => name)
+  return { ...outline, holders, rows: sumBy(holders, rowsOf), holder, dues: totalDues(balances) }
 }
 
-export function statementWriter(choice: StatementChoice): WriteDocument {
+export function statementWriter<Holder extends AccountHolder, Detail>(
+  source: AccountSource<Holder, Detail>,
+  choice: StatementChoice,
+): WriteDocument {
   return async (db, job) => {
-    const { worker, workers, rows, period } = await readStatementOutline(db, choice, job.today)
+    const { today } = job
+    const { holder, holders, everyone, rows, period } = await readStatementOutline(db, source, choice, today)
     if (isTooLong(rows)) return 'tooLong'
     const context = await readContext(db, job)
-    const covered = untilToday(period, job.today)
-    const everyone = await db.list('workers')
-    const nameOf = (one: Worker): string => workerLabel(context.t, one, everyone)
+    const { t } = context
+    const wording = source.wording(t, context.directory, everyone)
     const sections: Html[] = []
-    for (const one of workers) {
-      sections.push(statementSection(context, nameOf(one), await readLedger(db, one, covered, job.today), covered))
-      job.onProgress(sections.length / workers.length)
+    for (const one of holders) {
+      const ledger = await readLedger(db, { source, holder: one, today }, period)
+      sections.push(
+        statementSection({ ...context, holder: one, wording }, ledger, coveredPeriod(period, ledger.lines, today)),
+      )
+      job.onProgress(sections.length / holders.length)
     }
-    return statementDocument(context, worker ? nameOf(worker) : context.t('documents.allWorkers'), covered, sections)
+    const title = holder ? holderLabel({ t, holder, wording }) : wording.labels.allHolders
+    return statementDocument(
+      context,
+      { kind: wording.labels.statement, title, period: untilToday(period, laterDay(today, period.from)) },
+      sections,
+    )
   }
 }
 
-export async function readStatementMessage(
+export async function readStatementMessage<Holder extends AccountHolder, Detail>(
   db: Reader,
-  worker: Worker,
+  account: AccountQuery<Holder, Detail>,
   period: NamedPeriod,
-  { language, today }: { language: Language; today: Day },
+  language: Language,
 ): Promise<string> {
+  const { source, holder, today } = account
   const [directory, everyone, ledger] = await Promise.all([
     readDirectory(db),
-    db.list('workers'),
-    readLedger(db, worker, period, today),
+    source.list(db),
+    readLedger(db, account, period),
   ])
   const t = translator(language)
-  return statementMessage({ t, directory }, workerLabel(t, worker, everyone), ledger, untilToday(period, today))
+  const wording = source.wording(t, directory, everyone)
+  return statementMessage({ t, holder, wording }, ledger, coveredPeriod(period, ledger.lines, today))
 }

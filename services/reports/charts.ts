@@ -1,7 +1,7 @@
 import type { Reader } from '@/db/engine/reader'
 import { tallyAttendance, tallyEntries, tallyWorkerMoney } from '@/db/queries/tallies'
-import { accountOf } from '@/domain/accounts/accounts'
-import { addDays, earlierDay, type Day } from '@/domain/days'
+import { tallyAllMoneyByMonth } from '@/db/queries/workers/accountTallies'
+import { addDays, earlierDay, LAST_DAY, type Day } from '@/domain/days'
 import type { Period } from '@/domain/periods'
 import { totalsOf, type Totals } from '@/domain/reports/totals'
 import {
@@ -16,7 +16,8 @@ import {
   type RankedDues,
 } from '@/domain/reports/trends'
 import type { Worker } from '@/domain/schema/workers'
-import { readAccounts } from '@/services/accounts/accounts'
+import { accountOf } from '@/domain/workers/account'
+import { readAccounts } from '@/services/workers/accounts'
 
 const WORKERS_CHARTED = 6
 
@@ -49,17 +50,19 @@ export interface DuesCharts {
 
 export async function readDuesCharts(db: Reader, period: Period, today: Day): Promise<DuesCharts> {
   const day = earlierDay(period.to, today)
+  // The dues of today hold every saved record, as Home's do.
+  const through = period.to < today ? period.to : LAST_DAY
   const ends = monthEnds(period, today)
-  const afterFirstEnd = { period: { from: addDays(ends[0] ?? day, 1), to: day } }
+  const afterFirstEnd = { period: { from: addDays(ends[0] ?? day, 1), to: through } }
   const [accounts, days, money] = await Promise.all([
-    readAccounts(db, day),
+    readAccounts(db, today, through),
     tallyAttendance(db, afterFirstEnd, ['month']),
-    tallyWorkerMoney(db, afterFirstEnd, ['workerId', 'month']),
+    tallyAllMoneyByMonth(db, afterFirstEnd.period),
   ])
   return {
     day,
     workers: accounts.map(({ worker }) => worker),
     ranked: rankDues(accounts, WORKERS_CHARTED),
-    monthEnds: duesAtMonthEnds(accounts, { days, money }, ends),
+    monthEnds: duesAtMonthEnds(accounts, { days, money }, ends, through),
   }
 }

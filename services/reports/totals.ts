@@ -1,11 +1,11 @@
 import type { Reader } from '@/db/engine/reader'
 import { tallyAttendance, tallyEntries, tallyExtras, tallyWorkerMoney } from '@/db/queries/tallies'
-import { accountOf } from '@/domain/accounts/accounts'
 import { SPECIES, type Species } from '@/domain/choices'
 import type { Paise } from '@/domain/money'
 import { ALL_TIME, type Period } from '@/domain/periods'
 import { placeTotaller, totalsOf, type Totals } from '@/domain/reports/totals'
 import { labourByWork, labourPricer, type WorkTotal } from '@/domain/work/labour'
+import { accountOf } from '@/domain/workers/account'
 
 /** The whole book counts wages when they are paid; one farm counts the labour used on it. */
 export async function readWages(db: Reader, period: Period, farmId: string | null): Promise<Paise> {

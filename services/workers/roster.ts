@@ -1,9 +1,9 @@
 import type { Reader } from '@/db/engine/reader'
-import type { WorkerAccount } from '@/domain/accounts/accounts'
 import type { Day } from '@/domain/days'
 import { sortByName } from '@/domain/names'
 import type { Worker } from '@/domain/schema/workers'
-import { readAccounts } from '@/services/accounts/accounts'
+import type { WorkerAccount } from '@/domain/workers/account'
+import { readAccounts } from '@/services/workers/accounts'
 
 export interface Roster {
   /** By name. */

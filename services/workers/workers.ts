@@ -3,10 +3,10 @@ import type { Plan } from '@/db/engine/commit'
 import type { Reader } from '@/db/engine/reader'
 import { tallyWorkerMoney } from '@/db/queries/tallies'
 import { countHistory, selectAttendanceIds, tallyAttendanceByDate } from '@/db/queries/workers/history'
-import { FIRST_DAY, type Day } from '@/domain/days'
+import type { Day } from '@/domain/days'
 import { refuse } from '@/domain/refusals'
 import type { Worker } from '@/domain/schema/workers'
-import { isKindLocked, type WorkerFile } from '@/domain/workers/workerEdits'
+import { breaksEarlierRates, isKindLocked, type WorkerFile } from '@/domain/workers/workerEdits'
 import type { TypedWorker } from '@/domain/workers/workerForm'
 import type { Directory } from '@/i18n/labels'
 import { readDirectory } from '@/services/directory'
@@ -15,11 +15,11 @@ export function readWorkers(db: Reader): Promise<readonly Worker[]> {
   return db.list('workers')
 }
 
-export async function readWorkerFile(db: Reader, workerId: string, today: Day): Promise<WorkerFile | null> {
+export async function readWorkerFile(db: Reader, workerId: string): Promise<WorkerFile | null> {
   const [worker, days, money, history] = await Promise.all([
     db.get('workers', workerId),
-    tallyAttendanceByDate(db, workerId, today),
-    tallyWorkerMoney(db, { workerId, period: { from: FIRST_DAY, to: today } }),
+    tallyAttendanceByDate(db, workerId),
+    tallyWorkerMoney(db, { workerId }),
     countHistory(db, workerId),
   ])
   return worker && { worker, tallies: { days, money }, history }
@@ -33,9 +33,9 @@ export interface WorkerFormFacts {
 }
 
 /** Null when the worker is no longer there. */
-export async function readWorkerForm(db: Reader, id: string | null, today: Day): Promise<WorkerFormFacts | null> {
+export async function readWorkerForm(db: Reader, id: string | null): Promise<WorkerFormFacts | null> {
   const [file, everyone, directory] = await Promise.all([
-    id === null ? null : readWorkerFile(db, id, today),
+    id === null ? null : readWorkerFile(db, id),
     db.list('workers'),
     readDirectory(db),
   ])
@@ -56,6 +56,8 @@ export function changeWorker(id: string, change: (stored: Worker) => Worker, tod
     const stored = await db.get('workers', id)
     if (!stored) return refuse({ cause: 'gone', table: 'workers' })
     const changed = change(stored)
+    if (breaksEarlierRates(stored, changed))
+      return refuse({ cause: 'badFields', problems: { salaryPer: 'hasEarlierRates' } })
     if (changed.kind === stored.kind) return [save('workers', changed)]
     if (isKindLocked(stored, await countHistory(db, id), today)) return refuse({ cause: 'kindLocked' })
     // A worker with no history can still have Absent rows, which the attendance sheet wrote by itself.

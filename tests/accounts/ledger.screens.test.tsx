@@ -95,6 +95,7 @@ test('an old advance, a day’s own wage, a raise, piece work, a deduction and m
   await tap('Save')
   await addOther('Deduction', '120')
   await addOther('Money returned', '200')
+  await tap('Yes, save ₹200.00')
   await tap('Pay')
   await type('Amount', '700')
   await tap('Save')
@@ -134,14 +135,14 @@ test('a salary renewed in mid-month shows each rate’s days, and adds up to the
   await tap('Save')
 
   // (27 × 90,000 + 25 × 1,08,000) ÷ 365 = 14,054.79
-  await seeAccount({ balance: 'Balance due ₹4,055.00', earned: '₹14,055.00', paid: '₹0.00' })
+  await seeAccount({ balance: 'Balance due ₹4,055.00', earned: '₹14,055.00', paid: '₹10,000.00' })
   expect(await ledgerLines()).toEqual([
     '10 | Thu | Salary | +₹2,959.00 | 1 Jul – 10 Jul 2025 · 10 days · ₹1,08,000 a year | ₹4,055.00 due',
     '30 | Mon | Salary | +₹4,438.00 | 16 Jun – 30 Jun 2025 · 15 days · ₹1,08,000 a year | ₹1,096.00 due',
-    '15 | Sun | Salary | +₹3,699.00 | 1 Jun – 15 Jun 2025 · 15 days · ₹90,000 a year | ₹3,342.00 advance',
-    '31 | Sat | Salary | +₹2,712.00 | 21 May – 31 May 2025 · 11 days · ₹90,000 a year | ₹7,041.00 advance',
-    '20 | Tue | Salary | +₹247.00 | 20 May 2025 · 1 day · ₹90,000 a year | ₹9,753.00 advance',
-    '20 | Tue | Advance from the old notebook | −₹10,000.00 | ₹10,000.00 advance',
+    '15 | Sun | Salary | +₹3,699.00 | 1 Jun – 15 Jun 2025 · 15 days · ₹90,000 a year | Paid ahead ₹3,342.00',
+    '31 | Sat | Salary | +₹2,712.00 | 21 May – 31 May 2025 · 11 days · ₹90,000 a year | Paid ahead ₹7,041.00',
+    '20 | Tue | Already paid | −₹10,000.00 | Paid ahead ₹9,753.00',
+    '20 | Tue | Salary | +₹247.00 | 20 May 2025 · 1 day · ₹90,000 a year | ₹247.00 due',
   ])
 })
 
@@ -175,7 +176,7 @@ test('a contract shows its note and place, and takes another job', async () => {
   await seeIn('terms', 'Dig the well · North plot · Soybean')
   await addOther('Add another job', '3500')
   expect(await ledgerLines()).toEqual([
-    '10 | Thu | Extra work | +₹3,500.00 | ₹23,500.00 due',
+    '10 | Thu | Job | +₹3,500.00 | North plot · Soybean | ₹23,500.00 due',
     '1 | Sun | Contract | +₹20,000.00 | Dig the well · North plot · Soybean | ₹20,000.00 due',
   ])
 })

@@ -3,12 +3,17 @@ import sumBy from 'lodash/sumBy'
 
 import { replaceAllRecords } from '@/db/backup/replaceAllRecords'
 import { inTransaction } from '@/db/engine/driver'
+import { PARTS } from '@/domain/accounts/accounts'
 import { ADJUSTMENT_KINDS, ATTENDANCE_STATUSES, PAYMENT_MODES, SEEDED_WORK, WORKER_KINDS } from '@/domain/choices'
 import { addDays, FIRST_DAY, LAST_DAY } from '@/domain/days'
-import { ALL_TIME } from '@/domain/periods'
-import { readAccount, readAccounts } from '@/services/accounts/accounts'
-import { readLedger, readLedgerPage, readLedgerTotals } from '@/services/accounts/ledger'
+import { ALL_TIME, monthAround } from '@/domain/periods'
+import { salaryMonthAround } from '@/domain/workers/salaryMonths'
+import { balanceAs } from '@/domain/workers/workerEdits'
+import { readAccount, readLedger, readLedgerPage, readLedgerTotals } from '@/services/accounts/ledger'
 import { readStatementOutline } from '@/services/accounts/statements'
+import { readAccounts } from '@/services/workers/accounts'
+import { workerSource } from '@/services/workers/accountSource'
+import { readWorkerFile } from '@/services/workers/workers'
 import { openTestBook } from '@/tests/support/book'
 import { anAdjustment, anAttendance, aPayment, aWorker, rupees, tablesOf, TODAY } from '@/tests/support/records'
 
@@ -24,17 +29,19 @@ const workers = (kinds) =>
       rate: amount,
       ends: fc.tuple(day, day).map((two) => two.sort()),
       hasEnd: fc.boolean(),
+      salaryPer: fc.constantFrom(null, 'month'),
       earlier: fc.uniqueArray(fc.record({ lastDay: day, ratePaise: amount, away: fc.boolean() }), {
         maxLength: 3,
         selector: (rate) => rate.lastDay,
       }),
     })
-    .map(({ kind, rate, ends, hasEnd, earlier }) =>
+    .map(({ kind, rate, ends, hasEnd, salaryPer, earlier }) =>
       aWorker({
         id: 'worker',
         kind,
         dailyRatePaise: kind === 'daily' ? rate : null,
         salaryPaise: kind === 'daily' ? null : rate,
+        salaryPer: kind === 'annual' ? salaryPer : null,
         startDate: ends[0],
         endDate: hasEnd ? ends[1] : null,
         earlierRates: (kind === 'contract' ? [] : earlier)
@@ -74,6 +81,8 @@ const histories = (kinds = WORKER_KINDS) =>
       }
     })
 
+const accountFor = (holder, today = TODAY) => ({ source: workerSource, holder, today })
+
 async function forAll(books, extra, check) {
   const { book } = await openTestBook()
   await fc.assert(
@@ -87,7 +96,7 @@ async function forAll(books, extra, check) {
 
 test('the lines add up to the balance that Home and the worker list show', () =>
   forAll(histories(), fc.constant(null), async (db, worker) => {
-    const { lines, movement, closingPaise } = await readLedger(db, worker, ALL_TIME, TODAY)
+    const { lines, movement, closingPaise } = await readLedger(db, accountFor(worker), ALL_TIME)
     const [account] = await readAccounts(db, TODAY)
     lines.forEach((line, index) => expect(line.balancePaise).toBe(sumBy(lines.slice(0, index + 1), 'changePaise')))
     expect({ worker, ...movement }).toEqual(account)
@@ -96,18 +105,19 @@ test('the lines add up to the balance that Home and the worker list show', () =>
 
 test('the last line of each day shows that day’s true balance', () =>
   forAll(histories(), fc.constant(null), async (db, worker) => {
-    const { lines } = await readLedger(db, worker, ALL_TIME, TODAY)
+    const { lines } = await readLedger(db, accountFor(worker), ALL_TIME)
     for (const [date, balance] of new Map(lines.map((line) => [line.date, line.balancePaise]))) {
-      expect(balance).toBe((await readAccount(db, worker, date)).balancePaise)
+      expect(balance).toBe((await readAccounts(db, TODAY, date))[0].balancePaise)
     }
   }))
 
 test('a salary line never crosses a month, and a statement counts every one', () =>
   forAll(histories(['annual']), fc.constant(null), async (db, worker) => {
-    const { lines } = await readLedger(db, worker, ALL_TIME, TODAY)
+    const { lines } = await readLedger(db, accountFor(worker), ALL_TIME)
+    const monthOf = (date) => (worker.salaryPer ? salaryMonthAround(worker.startDate, date) : monthAround(date))
     const earning = lines.filter(({ type, span }) => type === 'salary' && span.ratePaise > 0)
-    expect(earning.filter(({ span }) => span.from.slice(0, 7) !== span.to.slice(0, 7))).toEqual([])
-    const { rows } = await readStatementOutline(db, { workerId: worker.id, period: ALL_TIME }, TODAY)
+    expect(earning.filter(({ span }) => span.to > monthOf(span.from).to)).toEqual([])
+    const { rows } = await readStatementOutline(db, workerSource, { holderId: worker.id, period: ALL_TIME }, TODAY)
     expect(rows).toBe(lines.filter(({ type }) => earning.length > 0 || type !== 'salary').length)
   }))
 
@@ -115,7 +125,7 @@ test('any split into periods opens each on the last one’s close, and ends on t
   forAll(histories(), days(5), async (db, worker, cuts) => {
     let [from, balance] = [FIRST_DAY, 0]
     for (const to of [...cuts, LAST_DAY]) {
-      const ledger = await readLedger(db, worker, { from, to }, TODAY)
+      const ledger = await readLedger(db, accountFor(worker), { from, to })
       expect(ledger.broughtForwardPaise).toBe(balance)
       balance += sumBy(ledger.lines, 'changePaise')
       from = addDays(to, 1)
@@ -123,13 +133,14 @@ test('any split into periods opens each on the last one’s close, and ends on t
     expect(balance).toBe((await readAccounts(db, TODAY))[0].balancePaise)
   }))
 
-test('salary months add up to the sum that is rounded once', () =>
+test('a yearly salary’s months add up to the sum that is rounded once', () =>
   forAll(histories(['annual']), fc.constant(null), async (db, worker) => {
+    if (worker.salaryPer) return
     let paiseDays = 0n
     for (let date = worker.startDate; date <= TODAY && date <= (worker.endDate ?? TODAY); date = addDays(date, 1)) {
       paiseDays += BigInt(worker.earlierRates.find(({ lastDay }) => date <= lastDay)?.ratePaise ?? worker.salaryPaise)
     }
-    const months = (await readLedger(db, worker, ALL_TIME, TODAY)).lines.filter(({ type }) => type === 'salary')
+    const months = (await readLedger(db, accountFor(worker), ALL_TIME)).lines.filter(({ type }) => type === 'salary')
     expect(sumBy(months, 'amountPaise')).toBe(Number((paiseDays + 18_250n) / 36_500n) * 100)
     expect(months.filter(({ amountPaise }) => amountPaise % 100 !== 0)).toEqual([])
   }))
@@ -137,24 +148,44 @@ test('salary months add up to the sum that is rounded once', () =>
 test('a period’s totals are those of its lines, and their parts add up', () =>
   forAll(histories(), fc.tuple(day, day), async (db, worker, ends) => {
     const [from, to] = [...ends].sort()
-    const { broughtForwardPaise, movement, closingPaise, byWork, byMode } = await readLedger(
-      db,
-      worker,
-      { from, to },
-      TODAY,
-    )
-    const totals = await readLedgerTotals(db, worker, { from, to }, TODAY)
-    const { extra, deduction, repayment } = totals.adjustments
-    expect(totals).toMatchObject({ broughtForwardPaise, movement, closingPaise, byMode })
-    expect(new Set(totals.byWork)).toEqual(new Set(byWork))
-    expect(sumBy(totals.byWork, 'earnedPaise') + totals.fixedPaise + extra + deduction).toBe(movement.earnedPaise)
-    expect(sumBy(totals.byMode, 'paidPaise') + repayment).toBe(movement.paidPaise)
+    const { lines, ...fromLines } = await readLedger(db, accountFor(worker), { from, to })
+    const totals = await readLedgerTotals(db, accountFor(worker), { from, to })
+    expect(totals).toEqual(fromLines)
+    for (const part of PARTS) {
+      expect(
+        sumBy(
+          totals.subtotals.filter((one) => one.part === part),
+          'amountPaise',
+        ),
+      ).toBe(totals.movement[`${part}Paise`])
+    }
+    expect(totals.broughtForwardPaise + sumBy(lines, 'changePaise')).toBe(totals.closingPaise)
+  }))
+
+test('no setting of the clock changes a daily or contract worker’s balance, or hides a line', () =>
+  forAll(histories(['daily', 'contract']), fc.integer({ min: -900, max: 900 }), async (db, worker, offset) => {
+    const clock = addDays(TODAY, offset)
+    const figures = async (today) => [
+      await readAccounts(db, today),
+      await readAccount(db, accountFor(worker, today)),
+      await readLedger(db, accountFor(worker, today), ALL_TIME),
+      balanceAs(worker, await readWorkerFile(db, worker.id), today),
+    ]
+    const [right, wrong] = [await figures(TODAY), await figures(clock)]
+    expect(wrong).toEqual(right)
+    expect(wrong[3]).toBe(right[1].balancePaise)
   }))
 
 test('a page holds the latest lines of the whole ledger, with the same balances', () =>
   forAll(histories(), fc.integer({ min: 1, max: 30 }), async (db, worker, leastLines) => {
-    const whole = await readLedger(db, worker, ALL_TIME, TODAY)
-    const page = await readLedgerPage(db, worker.id, { period: ALL_TIME, leastLines, withTotals: false }, TODAY)
+    const whole = await readLedger(db, accountFor(worker), ALL_TIME)
+    const page = await readLedgerPage(
+      db,
+      workerSource,
+      worker.id,
+      { period: ALL_TIME, leastLines, withTotals: false },
+      TODAY,
+    )
     const figures = (lines) => lines.map(({ date, changePaise, balancePaise }) => [date, changePaise, balancePaise])
     const shown = page.latest.lines.length
     expect(figures(page.latest.lines)).toEqual(figures(whole.lines.slice(whole.lines.length - shown)))
@@ -169,7 +200,7 @@ test('the first page shows the last work however long ago it was, and leaves ear
   )
   const { book } = await openTestBook({ workers: [worker], attendance })
   const page = await book.read((db) =>
-    readLedgerPage(db, worker.id, { period: ALL_TIME, leastLines: 50, withTotals: false }, TODAY),
+    readLedgerPage(db, workerSource, worker.id, { period: ALL_TIME, leastLines: 50, withTotals: false }, TODAY),
   )
   expect(page.latest.lines).toHaveLength(28 + 31)
   expect(page.latest.broughtForwardPaise).toBe(rupees(400 * (2000 - 59)))
@@ -185,6 +216,6 @@ test('within a day, earnings come before payments', async () => {
     workerAdjustments: [anAdjustment({ ...own, createdAt: '2025-07-10T09:00:00.000Z' })],
     attendance: [anAttendance(own)],
   })
-  const { lines } = await book.read((db) => readLedger(db, worker, ALL_TIME, TODAY))
-  expect(lines.map(({ kind }) => kind)).toEqual(['work', 'extra', 'payment'])
+  const { lines } = await book.read((db) => readLedger(db, accountFor(worker), ALL_TIME))
+  expect(lines.map(({ type }) => type)).toEqual(['day', 'adjustment', 'payment'])
 })

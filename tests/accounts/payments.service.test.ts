@@ -1,8 +1,10 @@
 import { MAX_AMOUNT_PAISE } from '@/constants/limits'
 import { offeredPayment } from '@/domain/accounts/payments'
 import { paise } from '@/domain/money'
-import { deletePayment, readPaymentStart, savePayments } from '@/services/accounts/payments'
+import { deletePayment, readPaymentStart } from '@/services/accounts/payments'
 import { commitAsking } from '@/services/commitAsking'
+import { workerSource } from '@/services/workers/accountSource'
+import { savePayments } from '@/services/workers/payments'
 import { committed, openTestBook } from '@/tests/support/book'
 import { anAttendance, aPayment, aWorker, rupees, TODAY } from '@/tests/support/records'
 
@@ -16,6 +18,9 @@ function payAgreeing(book, payments, agree) {
   const ask = async (over) => ((await agree(over)) ? savePayments(payments, TODAY, over) : null)
   return commitAsking(book, { plan: savePayments(payments, TODAY), ask })
 }
+
+const startOf = (book, holderId, id?) =>
+  book.read((db) => readPaymentStart(db, workerSource, { table: 'workerPayments', holderId, id }, TODAY))
 
 /** Each has earned ₹400. */
 const open = (workerPayments = []) =>
@@ -38,7 +43,7 @@ test.each([false, true])('a paisa more asks first, with the advance flag %s', as
   const { book, disk } = await open()
   const agree = asker(false)
   expect(await payAgreeing(book, [pay(sunita, 400.01, { isAdvance })], agree)).toBeNull()
-  expect(agree.mock.calls).toEqual([[[{ worker: sunita, balancePaise: rupees(400), advancePaise: 1 }]]])
+  expect(agree.mock.calls).toEqual([[[{ worker: sunita, advancePaise: 1 }]]])
   expect(await disk.rows('workerPayments')).toEqual([])
 })
 
@@ -52,11 +57,11 @@ test('an edited payment’s old amount does not count against it', async () => {
   expect(agree.mock.calls[0][0]).toMatchObject([{ advancePaise: rupees(50) }])
 })
 
-test('a payment dated after the phone’s today is not taken out of a balance that it was never in', async () => {
+test('a payment dated after the phone’s today counts like any other', async () => {
   const ahead = pay(sunita, 300, { date: '2025-08-01' })
   const { book } = await open([ahead])
-  expect(await book.read((db) => readPaymentStart(db, sunita.id, ahead.id, TODAY))).toMatchObject({
-    balancePaise: rupees(400),
+  expect(await startOf(book, sunita.id, ahead.id)).toMatchObject({
+    balancePaise: rupees(100),
   })
   expect(await payAgreeing(book, [{ ...ahead, date: TODAY, amountPaise: rupees(500) }], asker(false))).toBeNull()
 })
@@ -78,7 +83,7 @@ test('many payments ask once, are saved together, and go back with one undo', as
 test('it asks again when the advance grew while the question was open', async () => {
   const earlier = pay(sunita, 200)
   const { book } = await open([earlier])
-  const deleted = await committed(book, deletePayment(earlier.id))
+  const deleted = await committed(book, deletePayment('workerPayments', earlier.id))
   const agree = asker(true).mockImplementationOnce(() => book.undo(deleted))
   await payAgreeing(book, [pay(sunita, 500)], agree)
   expect(agree.mock.calls.map(([[{ advancePaise }]]) => advancePaise)).toEqual([rupees(100), rupees(300)])
@@ -86,8 +91,8 @@ test('it asks again when the advance grew while the question was open', async ()
 
 test('a form has nothing to start from once its worker or payment is gone', async () => {
   const { book } = await open()
-  expect(await book.read((db) => readPaymentStart(db, 'nobody', null, TODAY))).toBeNull()
-  expect(await book.read((db) => readPaymentStart(db, sunita.id, 'nothing', TODAY))).toBeNull()
+  expect(await startOf(book, 'nobody')).toBeNull()
+  expect(await startOf(book, sunita.id, 'nothing')).toBeNull()
 })
 
 test('only what is due is offered, and no more than one payment can hold', () => {

@@ -6,6 +6,7 @@ import { addDays } from '@/domain/days'
 import { periodAround } from '@/domain/periods'
 import { readLedger } from '@/services/accounts/ledger'
 import { readStatementMessage, readStatementOutline, statementWriter } from '@/services/accounts/statements'
+import { workerSource } from '@/services/workers/accountSource'
 import { openTestBook } from '@/tests/support/book'
 import { generateBook } from '@/tests/support/generateBook'
 import { paperRows, paperText, writePaper } from '@/tests/support/paper'
@@ -41,9 +42,11 @@ const records = {
   ],
 }
 
+const accountFor = (holder) => ({ source: workerSource, holder, today: TODAY })
+
 async function statement(tables, workerId, period, job?) {
   const { book } = await openTestBook(tables)
-  return writePaper(book, statementWriter({ workerId, period }), job)
+  return writePaper(book, statementWriter(workerSource, { holderId: workerId, period }), job)
 }
 
 test('a statement runs from the balance brought forward to the closing one, in words', async () => {
@@ -58,16 +61,19 @@ test('a statement runs from the balance brought forward to the closing one, in w
     ['5 Jul 2025', 'Deduction · Sickle', '−₹20.00', '', '₹100.00 advance'],
     ['6 Jul 2025', 'Money returned', '', '−₹300.00', '₹200.00 due'],
     ['', 'Total', '₹1,000.00', '₹1,200.00', '₹200.00 due'],
-    ['Sowing', '1 day', '₹400.00'],
-    ['Weeding', '0.5 days', '₹200.00'],
+    ['Extra work · 42 kg', '₹420.00'],
+    ['Sowing · 1 day', '₹400.00'],
+    ['Weeding · 0.5 days', '₹200.00'],
+    ['Deduction', '−₹20.00'],
     ['GPay', '₹1,500.00'],
+    ['Money returned', '−₹300.00'],
   ])
   expect(paperText(html)).toContain('Balance on 10 Jul 2025 Sunita · July 2025 · 1 Jul – 10 Jul 2025 ₹200.00 due')
 })
 
 test('a balance from the old notebook is neither earned nor paid', async () => {
   const workerAdjustments = [anAdjustment({ ...of, kind: 'openingAdvance', amountPaise: rupees(900) })]
-  const { html } = await statement({ workers: [sunita], workerAdjustments }, sunita.id, JULY)
+  const { html } = await statement({ workers: [sunita], workerAdjustments }, sunita.id, EVER)
   expect(paperRows(html)[1].slice(1)).toEqual(['Advance from the old notebook · ₹900.00', '', '', '₹900.00 advance'])
   expect(paperText(html)).toContain('From the old notebook ₹900.00 advance Earned ₹0.00 Paid ₹0.00')
 })
@@ -80,11 +86,14 @@ test('one worker’s statement holds nothing of anyone else', async () => {
 test('a namesake’s statement, file name and message say which one it is, and nothing of the other', async () => {
   const [own, other] = [{ ...sunita, note: 'Wadi' }, aWorker({ note: 'Mala' })]
   const { book } = await openTestBook({ workers: [own, other] })
-  const { html, fileName } = await writePaper(book, statementWriter({ ...of, period: JULY }))
+  const { html, fileName } = await writePaper(
+    book,
+    statementWriter(workerSource, { holderId: sunita.id, period: JULY }),
+  )
   expect(fileName).toBe('Sunita · Wadi - Worker ledger - July 2025.pdf')
   expect(paperText(html)).toContain('Sunita · Wadi Daily wage')
   expect(html).not.toContain('Mala')
-  const message = await book.read((db) => readStatementMessage(db, own, JULY, { language: 'en', today: TODAY }))
+  const message = await book.read((db) => readStatementMessage(db, accountFor(own), JULY, 'en'))
   expect(message).toMatch(/^Sunita · Wadi · Worker ledger/)
 })
 
@@ -136,7 +145,7 @@ test('any name, work or note comes out as typed', async () => {
       { table: 'attendance', id: 'day', after: anAttendance({ ...of, id: 'day', categoryId: 'own' }) },
       { table: 'workerPayments', id: 'paid', after: aPayment({ ...of, id: 'paid', note }) },
     ])
-    return (await writePaper(book, statementWriter({ ...of, period: JULY }))).html
+    return (await writePaper(book, statementWriter(workerSource, { holderId: sunita.id, period: JULY }))).html
   }
   const tags = (html) => html.match(/<[^>]*>?/g)
   const plainTags = tags(await write('a', 'b', 'c'))
@@ -168,8 +177,10 @@ test('where headers do not repeat, the same rows come in page-sized tables that 
 test('past the row limit it is refused before any ledger is read', async () => {
   const { book, disk } = await openTestBook({ workers: [sunita], attendance: daysBack(sunita.id, MAX_PDF_ROWS + 1) })
   disk.failWhen((sql) => /SELECT \* FROM attendance/.test(sql))
-  expect(await writePaper(book, statementWriter({ ...of, period: EVER }))).toBe('tooLong')
-  await expect(writePaper(book, statementWriter({ ...of, period: JULY }))).rejects.toThrow('disk')
+  expect(await writePaper(book, statementWriter(workerSource, { holderId: sunita.id, period: EVER }))).toBe('tooLong')
+  await expect(writePaper(book, statementWriter(workerSource, { holderId: sunita.id, period: JULY }))).rejects.toThrow(
+    'disk',
+  )
 })
 
 test.each`
@@ -183,7 +194,9 @@ test.each`
 `('the period offered for $who is the season from $from', async ({ worker, lastDay, from }) => {
   const workerPayments = [aPayment({ workerId: ramesh.id }), ...(lastDay ? [aPayment({ ...of, date: lastDay })] : [])]
   const { book } = await openTestBook({ workers: [{ ...sunita, ...worker }, ramesh], workerPayments })
-  const { period } = await book.read((db) => readStatementOutline(db, { ...of, period: null }, TODAY))
+  const { period } = await book.read((db) =>
+    readStatementOutline(db, workerSource, { holderId: sunita.id, period: null }, TODAY),
+  )
   expect(period).toMatchObject({ kind: 'season', from })
 })
 
@@ -193,8 +206,10 @@ test('the summary on screen agrees with the ledger for any worker and period', a
   await fc.assert(
     fc.asyncProperty(fc.constantFrom(...tables.workers), fc.nat(800), fc.nat(400), async (worker, back, days) => {
       const period = { kind: 'custom', from: addDays(TODAY, -back), to: addDays(TODAY, days - back) }
-      const outline = await book.read((db) => readStatementOutline(db, { workerId: worker.id, period }, TODAY))
-      const ledger = await book.read((db) => readLedger(db, worker, period, TODAY))
+      const outline = await book.read((db) =>
+        readStatementOutline(db, workerSource, { holderId: worker.id, period }, TODAY),
+      )
+      const ledger = await book.read((db) => readLedger(db, accountFor(worker), period))
       const { broughtForwardPaise, movement, closingPaise } = ledger
       expect(outline.summary).toMatchObject({ broughtForwardPaise, movement, closingPaise })
       expect(outline.rows).toBe(ledger.lines.length)
@@ -205,18 +220,22 @@ test('the summary on screen agrees with the ledger for any worker and period', a
 
 test('the message gives the same account in a few lines', async () => {
   const { book } = await openTestBook(records)
-  expect(
-    (await book.read((db) => readStatementMessage(db, sunita, JULY, { language: 'en', today: TODAY }))).split('\n'),
-  ).toEqual([
+  expect((await book.read((db) => readStatementMessage(db, accountFor(sunita), JULY, 'en'))).split('\n')).toEqual([
     'Sunita · Worker ledger',
     'July 2025 · 1\u00a0Jul – 10\u00a0Jul 2025',
     '',
     'Brought forward: ₹400.00 due',
     'Earned: ₹1,000.00',
+    '• Extra work · 42 kg: ₹420.00',
+    '• Sowing · 1 day: ₹400.00',
+    '• Weeding · 0.5 days: ₹200.00',
+    '• Deduction: −₹20.00',
     'Paid: ₹1,200.00',
+    '• GPay: ₹1,500.00',
+    '• Money returned: −₹300.00',
     'Closing balance: ₹200.00 due',
     '',
-    'Sowing 1 day · Weeding 0.5 days',
-    'GPay ₹1,500.00',
+    'Dates worked',
+    'July 2025: 1, 2 (Half day), 4',
   ])
 })

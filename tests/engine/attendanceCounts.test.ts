@@ -4,7 +4,7 @@ import { remove, save } from '@/db/engine/changes'
 import { addDays } from '@/domain/days'
 import { sumPaise } from '@/domain/money'
 import { attendancePay } from '@/domain/workers/wages'
-import { readAccounts } from '@/services/accounts/accounts'
+import { readAccounts } from '@/services/workers/accounts'
 import { committed, openTestBook } from '@/tests/support/book'
 import { anAttendance, aWorker } from '@/tests/support/records'
 
@@ -63,7 +63,7 @@ test('after any history, balances from the running counts equal the days priced 
         if (step.do === 'undo' || step.do === 'deleteAndUndo') await book.undo(receipt)
 
         const days = await disk.rows('attendance')
-        for (const { worker, earnedPaise } of await book.read((db) => readAccounts(db, today))) {
+        for (const { worker, earnedPaise } of await book.read((db) => readAccounts(db, today, today))) {
           const own = days.filter((day) => day.workerId === worker.id && day.date <= today)
           expect(earnedPaise).toBe(sumPaise(own, (day) => attendancePay(worker, day)))
         }

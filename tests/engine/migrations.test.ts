@@ -2,7 +2,7 @@ import initSqlJs from 'sql.js'
 
 import { openMemoryDriver } from '@/db/engine/memoryDriver'
 import { migrate } from '@/db/migrations/migrate'
-import { readAccounts } from '@/services/accounts/accounts'
+import { readAccounts } from '@/services/workers/accounts'
 import { fixture } from '@/tests/support/backup'
 import { createDisk, openTestBook } from '@/tests/support/book'
 import { aWorker, daysBack, rupees, TODAY } from '@/tests/support/records'

@@ -3,6 +3,7 @@ import { readFile } from 'node:fs/promises'
 import { addDays } from '@/domain/days'
 import { periodAround } from '@/domain/periods'
 import { statementWriter } from '@/services/accounts/statements'
+import { workerSource } from '@/services/workers/accountSource'
 import { openTestBook } from '@/tests/support/book'
 import { sharePdf } from '@/tests/support/browser/share'
 import { expect, test } from '@/tests/support/browser/test'
@@ -71,7 +72,7 @@ async function statementWithNotes(notes, repeatsHeaders) {
     aPayment({ workerId: ramesh.id, date: addDays(TODAY, index - notes.length), note }),
   )
   const { book } = await openTestBook({ workers: [ramesh], workerPayments })
-  const write = statementWriter({ workerId: ramesh.id, period: periodAround('all', TODAY) })
+  const write = statementWriter(workerSource, { holderId: ramesh.id, period: periodAround('all', TODAY) })
   return (await writePaper(book, write, { repeatsHeaders })).html
 }
 

@@ -3,10 +3,10 @@ import sumBy from 'lodash/sumBy'
 
 import { totalDues } from '@/domain/accounts/accounts'
 import { readBackup } from '@/domain/backup/readBackup'
-import { addDays } from '@/domain/days'
+import { addDays, FIRST_DAY } from '@/domain/days'
 import { formatMoney } from '@/domain/money'
 import { ALL_TIME, PERIOD_KINDS, periodAround } from '@/domain/periods'
-import { readAccount, readAccounts } from '@/services/accounts/accounts'
+import { readLedgerTotals } from '@/services/accounts/ledger'
 import { readEntryTotals } from '@/services/entries/entryList'
 import { readComparison } from '@/services/farms/compare'
 import { readHome } from '@/services/home'
@@ -14,6 +14,8 @@ import { readDuesCharts, readMoneyCharts } from '@/services/reports/charts'
 import { financialWriter } from '@/services/reports/financialReport'
 import { readWages } from '@/services/reports/totals'
 import { readLabourReport } from '@/services/work/labourReport'
+import { readAccounts } from '@/services/workers/accounts'
+import { workerSource } from '@/services/workers/accountSource'
 import { openTestBook } from '@/tests/support/book'
 import { generateBook } from '@/tests/support/generateBook'
 import { paperText, writePaper } from '@/tests/support/paper'
@@ -75,9 +77,18 @@ describe.each([1, 2])('on generated book %i', (seed) => {
     forAnyPeriod(async (period) => {
       const { monthEnds, ranked, day } = await read(readDuesCharts, period, TODAY)
       for (const end of monthEnds)
-        expect(end).toEqual({ day: end.day, ...totalDues(await read(readAccounts, end.day)) })
+        expect(end).toEqual({ day: end.day, ...totalDues(await read(readAccounts, TODAY, end.day)) })
 
-      const oneByOne = await Promise.all(tables.workers.map((worker) => read(readAccount, worker, monthEnds[0].day)))
+      const oneByOne = await Promise.all(
+        tables.workers.map(async (holder) => {
+          const totals = await read(
+            readLedgerTotals,
+            { source: workerSource, holder, today: TODAY },
+            { from: FIRST_DAY, to: monthEnds[0].day },
+          )
+          return totals.movement
+        }),
+      )
       expect(monthEnds[0]).toMatchObject({ ...totalDues(oneByOne) })
       expect(monthEnds.at(-1)).toEqual({ day, owedPaise: ranked.owedPaise, advancesPaise: ranked.advancesPaise })
       expect(sumBy(ranked.largest, 'balancePaise') + ranked.othersPaise).toBe(ranked.owedPaise)

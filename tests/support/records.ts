@@ -119,6 +119,7 @@ export const aPayment = builder('workerPayments', {
   date: TODAY,
   mode: 'cash',
   isAdvance: false,
+  keptPaise: null,
   note: null,
   createdAt: null,
 })

@@ -1,7 +1,7 @@
 import { attendancePay } from '@/domain/workers/wages'
-import { readAccounts } from '@/services/accounts/accounts'
 import { readCropTotals } from '@/services/reports/totals'
 import { readMonthSheet } from '@/services/work/monthSheet'
+import { readAccounts } from '@/services/workers/accounts'
 import { openTestBook } from '@/tests/support/book'
 import { aCrop, aFarm, anAttendance, aWorker, rupees, TODAY } from '@/tests/support/records'
 

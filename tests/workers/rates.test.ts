@@ -1,6 +1,7 @@
 import fc from 'fast-check'
 
 import { addDays } from '@/domain/days'
+import { holds } from '@/domain/periods'
 import { SCHEMA } from '@/domain/schema/tables'
 import { afterComingBack, afterLeaving, offeredLastDay } from '@/domain/workers/leaving'
 import {
@@ -153,8 +154,20 @@ describe('after any run of raises, corrections and absences', () => {
     fc.assert(
       fc.property(history, (steps) => {
         const worker = steps.reduce(apply, workerWith([50_000], 'annual'))
-        const wasAway = (on) =>
-          steps.some((step) => 'days' in step && on > step.lastDay && on <= addDays(step.lastDay, step.days))
+        // An absence corrects any that it overlaps. Those that only touch have become one.
+        const gaps = steps
+          .filter((step) => 'days' in step)
+          .reduce((kept, { lastDay, days }) => {
+            const gap = { from: addDays(lastDay, 1), to: addDays(lastDay, days) }
+            const others = kept.filter(({ from, to }) => to < gap.from || from > gap.to)
+            const before = others.find(({ to }) => to === lastDay)
+            const after = others.find(({ from }) => from === addDays(gap.to, 1))
+            return [
+              ...others.filter((one) => one !== before && one !== after),
+              { from: (before ?? gap).from, to: (after ?? gap).to },
+            ]
+          }, [])
+        const wasAway = (on) => gaps.some((gap) => holds(gap, on))
         const earnsNothing = (on) => salaryThrough(worker, on) === salaryThrough(worker, addDays(on, -1))
         expect(DAYS.filter(earnsNothing)).toEqual(DAYS.filter(wasAway))
         expect(SCHEMA.workers.parse(worker, { from: 'backup' })).toEqual({ ok: true, record: worker })

@@ -1,5 +1,6 @@
-import { accountOf, totalDues } from '@/domain/accounts/accounts'
+import { totalDues } from '@/domain/accounts/accounts'
 import { costPerUnit, currentCrop, isOldCrop } from '@/domain/farms/crops'
+import { accountOf } from '@/domain/workers/account'
 import { attendancePay, fixedPayThrough } from '@/domain/workers/wages'
 import { aCrop, aWorker, rupees } from '@/tests/support/records'
 
@@ -51,8 +52,7 @@ test('a contract counts in full from its first day', () => {
 
 test('each kind of line moves its own part of the account', () => {
   const amounts = {
-    work: 1000,
-    extra: 200,
+    extra: 1200,
     deduction: 30,
     payment: 500,
     repayment: 4,

@@ -3,9 +3,9 @@ import fc from 'fast-check'
 import { addDays } from '@/domain/days'
 import { offeredLine, payDayPayments, readLine } from '@/domain/workers/payDay'
 import { balanceAs, editedWorker } from '@/domain/workers/workerEdits'
-import { readAccounts } from '@/services/accounts/accounts'
-import { savePayments } from '@/services/accounts/payments'
+import { readAccounts } from '@/services/workers/accounts'
 import { readPayDay } from '@/services/workers/payDay'
+import { savePayments } from '@/services/workers/payments'
 import { changeWorker, deleteWorker, readWorkerFile } from '@/services/workers/workers'
 import { committed, openTestBook, refusedFor } from '@/tests/support/book'
 import { anAdjustment, anAttendance, aPayment, aWorker, rupees, TODAY } from '@/tests/support/records'
@@ -105,7 +105,7 @@ test('pay day counts the days worked after the last payment, up to today', async
   )
   const { book } = await openTestBook({ workers: [worker], attendance: daysOf(worker, days), workerPayments })
   const { owed } = await book.read((db) => readPayDay(db, TODAY))
-  expect(owed).toMatchObject([{ lastPaidOn: '2025-07-03', daysWorked: 1.5, balancePaise: rupees(800) }])
+  expect(owed).toMatchObject([{ lastPaidOn: '2025-07-03', daysWorked: 1.5, balancePaise: rupees(1100) }])
 })
 
 test('pay day in full settles exactly those ticked, and one undo takes it all back', async () => {

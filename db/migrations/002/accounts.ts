@@ -10,6 +10,7 @@ export const ACCOUNT_STEPS: readonly Step[] = [
       ${day('date')} NOT NULL,
       mode TEXT NOT NULL,
       ${flag('isAdvance')},
+      keptPaise INTEGER CHECK (keptPaise >= 0),
       note TEXT,
       createdAt TEXT
     ) STRICT`,

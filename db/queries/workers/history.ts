@@ -1,14 +1,13 @@
 import type { Reader } from '@/db/engine/reader'
-import type { Day } from '@/domain/days'
 import type { AttendanceTally } from '@/domain/workers/wages'
 import type { WorkerHistory } from '@/domain/workers/workerEdits'
 
-/** One worker's days through `day`, each by its own date. The usual tallies group days by the stored rates. */
-export function tallyAttendanceByDate(db: Reader, workerId: string, day: Day): Promise<AttendanceTally[]> {
+/** One worker's days, each by its own date. The usual tallies group days by the stored rates. */
+export function tallyAttendanceByDate(db: Reader, workerId: string): Promise<AttendanceTally[]> {
   return db.all(
     `SELECT workerId, date, status, ratePaise, 1 AS count FROM attendance
-     WHERE workerId = ? AND date <= ? AND status <> 'absent'`,
-    [workerId, day],
+     WHERE workerId = ? AND status <> 'absent'`,
+    [workerId],
   )
 }
 

@@ -1,22 +1,20 @@
 import type { Reader } from '@/db/engine/reader'
 import { IN_LIST } from '@/db/engine/repository'
 import { rowFilterSql } from '@/db/queries/rowFilterSql'
-import type { LedgerFacts } from '@/domain/accounts/ledger'
+import { tallyAttendance } from '@/db/queries/tallies'
+import { LEDGER_ADJUSTMENTS } from '@/db/queries/workers/ledgerAdjustments'
 import type { Day } from '@/domain/days'
 import type { Period } from '@/domain/periods'
 import type { WorkerPayment } from '@/domain/schema/workers'
+import type { AdjustmentSum, LedgerRecords, LedgerTallies, PaymentSum } from '@/domain/workers/movements'
 
 /** What one worker's lines in a period are made from. */
-export async function selectLedgerRecords(
-  db: Reader,
-  workerId: string,
-  period: Period,
-): Promise<Pick<LedgerFacts, 'attendance' | 'payments' | 'adjustments'>> {
+export async function selectLedgerRecords(db: Reader, workerId: string, period: Period): Promise<LedgerRecords> {
   const { where, values } = rowFilterSql({ workerId, period })
   const [attendance, payments, adjustments] = await Promise.all([
     db.select('attendance', where, values),
     db.select('workerPayments', where, values),
-    db.select('workerAdjustments', where, values),
+    db.select('workerAdjustments', `WHERE id IN (SELECT id FROM ${LEDGER_ADJUSTMENTS} ${where})`, values),
   ])
   return { attendance, payments, adjustments }
 }
@@ -39,20 +37,29 @@ export async function findDateBehind(
   const [row] = await db.all<{ date: Day }>(
     `SELECT date FROM attendance ${where} AND status <> 'absent'
      UNION ALL SELECT date FROM workerPayments ${where}
-     UNION ALL SELECT date FROM workerAdjustments ${where}
+     UNION ALL SELECT date FROM ${LEDGER_ADJUSTMENTS} ${where}
      ORDER BY date DESC LIMIT 1 OFFSET ?`,
     [...values, ...values, ...values, count],
   )
   return row?.date ?? null
 }
 
-export function tallyModes(
-  db: Reader,
-  workerId: string,
-  period: Period,
-): Promise<Pick<WorkerPayment, 'mode' | 'amountPaise'>[]> {
+/** The same records in counts and sums. */
+export async function tallyLedger(db: Reader, workerId: string, period: Period): Promise<LedgerTallies> {
   const { where, values } = rowFilterSql({ workerId, period })
-  return db.all(`SELECT mode, sum(amountPaise) AS amountPaise FROM workerPayments ${where} GROUP BY mode`, values)
+  const [days, payments, adjustments] = await Promise.all([
+    tallyAttendance(db, { workerId, period }, ['categoryId']),
+    db.all<PaymentSum>(
+      `SELECT mode, sum(amountPaise) AS amountPaise FROM workerPayments ${where} GROUP BY mode`,
+      values,
+    ),
+    db.all<AdjustmentSum>(
+      `SELECT kind, categoryId, unit, sum(round(quantity * 1000)) / 1000 AS quantity, sum(amountPaise) AS amountPaise
+       FROM ${LEDGER_ADJUSTMENTS} ${where} GROUP BY kind, categoryId, unit`,
+      values,
+    ),
+  ])
+  return { days, payments, adjustments }
 }
 
 /** The id of the balance that was carried over from the old notebook, if one was. */

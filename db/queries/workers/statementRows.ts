@@ -1,5 +1,6 @@
 import type { Reader } from '@/db/engine/reader'
 import { rowFilterSql, type RowFilter } from '@/db/queries/rowFilterSql'
+import { LEDGER_ADJUSTMENTS } from '@/db/queries/workers/ledgerAdjustments'
 import type { Day } from '@/domain/days'
 
 /** Days worked, payments and adjustments. A worker has up to three rows, and none without such records. */
@@ -11,7 +12,7 @@ export function countLedgerRecords(
   return db.all(
     `SELECT workerId, count(*) AS count FROM attendance ${where} AND status <> 'absent' GROUP BY workerId
      UNION ALL SELECT workerId, count(*) FROM workerPayments ${where} GROUP BY workerId
-     UNION ALL SELECT workerId, count(*) FROM workerAdjustments ${where} GROUP BY workerId`,
+     UNION ALL SELECT workerId, count(*) FROM ${LEDGER_ADJUSTMENTS} ${where} GROUP BY workerId`,
     [...values, ...values, ...values],
   )
 }
@@ -24,7 +25,7 @@ export function selectSalaryMoneyDays(
   const { where, values } = rowFilterSql(rowFilter)
   const annual = `${where} AND workerId IN (SELECT id FROM workers WHERE kind = 'annual')`
   return db.all(
-    `SELECT workerId, date FROM workerPayments ${annual} UNION SELECT workerId, date FROM workerAdjustments ${annual}`,
+    `SELECT workerId, date FROM workerPayments ${annual} UNION SELECT workerId, date FROM ${LEDGER_ADJUSTMENTS} ${annual}`,
     [...values, ...values],
   )
 }

@@ -1,11 +1,12 @@
 import { confirm } from '@/components/overlays/ask'
-import { totalPaid, type Overpayment } from '@/domain/accounts/payments'
+import { totalPaid } from '@/domain/accounts/payments'
 import { formatMoney } from '@/domain/money'
 import type { Worker, WorkerPayment } from '@/domain/schema/workers'
+import type { Overpayment } from '@/domain/workers/overpayments'
 import type { Translate } from '@/i18n/translator'
 import { workerLabel } from '@/i18n/workerLabels'
-import { savePayments } from '@/services/accounts/payments'
 import type { AskingPlan } from '@/services/commitAsking'
+import { savePayments } from '@/services/workers/payments'
 import { currentDay } from '@/store/today'
 
 /** Says what advance the payments would leave with each worker who gets more than is due. */

@@ -1,0 +1,154 @@
+import groupBy from 'lodash/groupBy'
+import uniqBy from 'lodash/uniqBy'
+
+import type { LedgerTotals } from '@/domain/accounts/totals'
+import { ADJUSTMENT_KINDS, isOneOf, PAYMENT_MODES, type AdjustmentKind } from '@/domain/choices'
+import { dayOfMonth } from '@/domain/days'
+import { formatMoney, formatMoneyShort, unsigned, ZERO, type Paise } from '@/domain/money'
+import type { Worker, WorkerAdjustment } from '@/domain/schema/workers'
+import { isAlreadyPaid } from '@/domain/workers/account'
+import { isDaysOff } from '@/domain/workers/adjustments'
+import { DAYS_OFF, FIXED_PAY, WORK_HEADING, type WorkerDetail, type WorkerLedgerLine } from '@/domain/workers/movements'
+import { isAway } from '@/domain/workers/rates'
+import { payKindOf } from '@/domain/workers/wages'
+import { balanceLabel, measuresLabel, type LineWords, type Wording } from '@/i18n/accountWording'
+import { dayLabel, monthLabel, rangeLabel } from '@/i18n/dates'
+import { daysLabel, joined, placeLabel, workLabelOf, type Directory } from '@/i18n/labels'
+import type { Translate } from '@/i18n/translator'
+import { kindLabel, namesakeHint, rateLabel, workerCaption } from '@/i18n/workerLabels'
+
+/** 42 kg × ₹10; empty when there is no quantity. */
+function pieceWorkLabel(t: Translate, piece: Pick<WorkerAdjustment, 'quantity' | 'unit' | 'ratePaise'>): string {
+  if (piece.quantity === null) return ''
+  const quantity = measuresLabel(t, [{ quantity: piece.quantity, unit: piece.unit }])
+  return piece.ratePaise === null ? quantity : `${quantity} × ${formatMoneyShort(piece.ratePaise)}`
+}
+
+/** For a contract worker an extra is another job, and an opening advance is what was already paid. */
+export function adjustmentLabel(t: Translate, worker: Worker, kind: AdjustmentKind): string {
+  if (isAlreadyPaid(worker, kind)) return t('ledger.lines.alreadyPaid')
+  return t(kind === 'extra' && worker.kind === 'contract' ? 'ledger.lines.job' : `adjustmentKinds.${kind}`)
+}
+
+function workerLineWords(t: Translate, directory: Directory, worker: Worker, line: WorkerLedgerLine): LineWords {
+  switch (line.type) {
+    case 'day': {
+      const { day } = line
+      const [isHalf, hasOwnWage] = [day.status === 'half', day.ratePaise !== null]
+      const rate = formatMoneyShort(line.ratePaise)
+      return {
+        title: joined(workLabelOf(t, directory, day.categoryId), isHalf && t('statuses.half')),
+        detail: joined(
+          hasOwnWage ? t('ledger.lines.ownWage', { rate }) : isHalf && rateLabel(t, 'daily', line.ratePaise),
+          placeLabel(directory, day),
+        ),
+      }
+    }
+    case 'salary': {
+      const { span, days } = line
+      const rate = !isAway(span) && rateLabel(t, payKindOf(worker), span.ratePaise)
+      return {
+        title: t(isAway(span) ? 'common.away' : 'ledger.lines.salary'),
+        detail: joined(rangeLabel(t, span), daysLabel(t, days), rate),
+      }
+    }
+    case 'contract':
+      return { title: t('workerKinds.contract'), detail: joined(worker.note, placeLabel(directory, worker)) }
+    case 'payment': {
+      const { isAdvance, mode, note } = line.payment
+      return {
+        title: joined(t(isAdvance ? 'common.advance' : 'common.payment'), t(`modes.${mode}`)),
+        detail: note ?? '',
+      }
+    }
+    case 'adjustment': {
+      const { adjustment } = line
+      return {
+        title: isDaysOff(adjustment) ? t('ledger.lines.daysOff') : adjustmentLabel(t, worker, adjustment.kind),
+        detail: joined(
+          pieceWorkLabel(t, adjustment),
+          workLabelOf(t, directory, adjustment.categoryId),
+          adjustment.note,
+          placeLabel(directory, adjustment),
+        ),
+      }
+    }
+  }
+}
+
+function headingLabel(t: Translate, directory: Directory, worker: Worker, heading: string): string {
+  if (heading === FIXED_PAY) return t(worker.kind === 'contract' ? 'workerKinds.contract' : 'ledger.lines.salary')
+  if (heading === DAYS_OFF) return t('ledger.lines.daysOff')
+  if (isOneOf(PAYMENT_MODES, heading)) return t(`modes.${heading}`)
+  if (isOneOf(ADJUSTMENT_KINDS, heading)) return adjustmentLabel(t, worker, heading)
+  return workLabelOf(t, directory, heading.slice(WORK_HEADING.length))
+}
+
+/** Whether only what was already paid takes a balance below zero. It may not have been handed over by then. */
+const isPaidAhead = (balancePaise: Paise, alreadyPaidPaise: Paise): boolean =>
+  balancePaise < 0 && balancePaise + alreadyPaidPaise >= 0
+
+function paidAheadCaveat(t: Translate, worker: Worker, totals: LedgerTotals): string {
+  const { broughtForwardPaise, closingPaise, undatedPaise } = totals
+  if (
+    !isPaidAhead(closingPaise, undatedPaise.closing) &&
+    !isPaidAhead(broughtForwardPaise, undatedPaise.broughtForward)
+  )
+    return ''
+  return t('ledger.paidAheadWhy', { amount: formatMoney(undatedPaise.closing), date: dayLabel(t, worker.startDate) })
+}
+
+function isWork(line: WorkerLedgerLine): boolean {
+  if (line.type !== 'adjustment') return line.type === 'day'
+  const { kind, quantity, categoryId } = line.adjustment
+  return kind === 'extra' && (quantity !== null || categoryId !== null)
+}
+
+/** A line for each month: July 2025: 1, 2 (Half day), 4 */
+function datesWorked(t: Translate, lines: readonly WorkerLedgerLine[]): string[] {
+  const worked = uniqBy(lines.filter(isWork), 'date')
+  const dateOf = (line: WorkerLedgerLine): string =>
+    dayOfMonth(line.date) + (line.type === 'day' && line.day.status === 'half' ? ` (${t('statuses.half')})` : '')
+  const months = Object.entries(groupBy(worked, ({ date }) => monthLabel(t, date))).map(
+    ([month, days]) => `${month}: ${days.map(dateOf).join(', ')}`,
+  )
+  return months.length > 0 ? [t('ledger.datesWorked'), ...months] : []
+}
+
+export function workerWording(
+  t: Translate,
+  directory: Directory,
+  everyone: readonly Worker[],
+): Wording<Worker, WorkerDetail> {
+  return {
+    labels: {
+      holder: t('documents.worker'),
+      holders: t('tabs.Workers'),
+      allHolders: t('documents.allWorkers'),
+      statement: t('documents.statement'),
+      signs: t('documents.workerSigns'),
+      nothingYet: t('ledger.nothingYet'),
+    },
+    parts: {
+      earned: t('common.earned'),
+      paid: t('common.paid'),
+      earnedInAll: t('ledger.earnedInAll'),
+      paidInAll: t('ledger.paidInAll'),
+      openingDue: t('ledger.dueAtStart'),
+      openingAdvance: t('ledger.advanceAtStart'),
+    },
+    standing: (standing) => t(`standings.${standing}`),
+    balance: (balancePaise, undatedPaise = ZERO) =>
+      isPaidAhead(balancePaise, undatedPaise)
+        ? t('ledger.balances.paidAhead', { amount: formatMoney(unsigned(balancePaise)) })
+        : balanceLabel(t, balancePaise),
+    hint: (worker) => namesakeHint(t, worker, everyone),
+    caption: (worker, today) => workerCaption(t, worker, everyone, today),
+    about: (worker) =>
+      joined(kindLabel(t, worker), t('workers.since', { date: dayLabel(t, worker.startDate) }), worker.phone),
+    line: (worker, line) => workerLineWords(t, directory, worker, line),
+    heading: (worker, heading) => headingLabel(t, directory, worker, heading),
+    caveat: (worker, totals) => paidAheadCaveat(t, worker, totals),
+    postscript: (lines) => datesWorked(t, lines),
+  }
+}
