@@ -10,7 +10,7 @@ import { NumberField, TextField } from '@/components/forms/TextField'
 import { Card } from '@/components/layout/Card'
 import { explain } from '@/components/overlays/ask'
 import { newId } from '@/device/crypto'
-import { CROP_STATUSES, SEASONS, YIELD_UNITS, type Season } from '@/domain/choices'
+import { AREA_UNITS, CROP_STATUSES, SEASONS, YIELD_UNITS, type Season } from '@/domain/choices'
 import type { Day } from '@/domain/days'
 import { likelyYear } from '@/domain/farms/crops'
 import { nameMatches } from '@/domain/names'
@@ -35,6 +35,8 @@ function startingValues({ farm, cycle }: CropStart, today: Day): FormValues<Crop
     crop: '',
     variety: null,
     ...seasonAt(today),
+    area: null,
+    areaUnit: null,
     sowingDate: null,
     expectedYield: null,
     actualYield: null,
@@ -44,6 +46,8 @@ function startingValues({ farm, cycle }: CropStart, today: Day): FormValues<Crop
   return {
     ...start,
     year: String(start.year),
+    area: quantityText(start.area),
+    areaUnit: start.areaUnit ?? farm.areaUnit,
     expectedYield: quantityText(start.expectedYield),
     actualYield: quantityText(start.actualYield),
   }
@@ -75,6 +79,8 @@ function CropForm(start: CropStart): ReactElement {
       season: t('periods.season'),
       year: t('periods.year'),
       status: t('common.status'),
+      area: t('farms.cropArea'),
+      areaUnit: t('farms.cropAreaUnit'),
       sowingDate: t('farms.sowingDate'),
       expectedYield: t('farms.expectedYield'),
       actualYield: t('farms.actualYield'),
@@ -140,6 +146,15 @@ function CropForm(start: CropStart): ReactElement {
           {...form.field('yieldUnit')}
           options={YIELD_UNITS.map((value) => ({ value, label: t(`units.${value}`) }))}
         />
+      </Card>
+      <Card>
+        <NumberField optional {...form.field('area')} hint={t('farms.cropAreaHint')} />
+        {form.values.area.trim() !== '' && (
+          <ChoiceField
+            {...form.field('areaUnit')}
+            options={AREA_UNITS.map((value) => ({ value, label: t(`units.${value}`) }))}
+          />
+        )}
       </Card>
     </FormScreen>
   )

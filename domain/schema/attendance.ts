@@ -1,5 +1,5 @@
 import { ATTENDANCE_STATUSES } from '@/domain/choices'
-import { defineTable, refersTo, type RowOf } from '@/domain/schema/defineTable'
+import { defineTable, nested, refersTo, type RowOf } from '@/domain/schema/defineTable'
 import { placeFields } from '@/domain/schema/farms'
 import * as field from '@/domain/schema/fields'
 import { optional } from '@/domain/schema/fields'
@@ -16,8 +16,19 @@ export const attendance = defineTable(
     ...placeFields,
     /** That day's own wage, in place of the worker's rate. */
     ratePaise: optional(field.amount),
+    /** The work of a present day's other half. It takes no place or wage from the first. */
+    second: optional(
+      nested({ categoryId: refersTo(workCategories), ...placeFields, ratePaise: optional(field.amount) }),
+    ),
   },
-  { unique: ['date', 'workerId'], storedByUnique: true, isOnlyFiled: ({ status }) => status === 'absent' },
+  {
+    unique: ['date', 'workerId'],
+    storedByUnique: true,
+    isOnlyFiled: ({ status }) => status === 'absent',
+    together: ({ status, second }) => (second && status && status !== 'present' ? { second: 'badValue' } : null),
+  },
 )
 
 export type Attendance = RowOf<typeof attendance>
+
+export type SecondWork = NonNullable<Attendance['second']>

@@ -21,6 +21,9 @@ export const cropCycles = defineTable('cropCycles', {
   variety: optional(field.name),
   season: field.oneOf(SEASONS),
   year: field.year,
+  /** Given when the crop takes only a part of its farm. */
+  area: optional(field.quantity),
+  areaUnit: optional(field.oneOf(AREA_UNITS)),
   sowingDate: optional(field.pastDay),
   expectedYield: optional(field.orZero(field.quantity)),
   actualYield: optional(field.orZero(field.quantity)),

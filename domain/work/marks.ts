@@ -71,5 +71,5 @@ export function filingCategory(categories: readonly WorkCategory[], chosenId: st
 /** The record for a mark. `base` is the day's saved record, or the start of a new one. */
 export function recordOf(base: Pick<Attendance, 'id' | 'workerId' | 'date' | 'categoryId'>, mark: Mark): Attendance {
   const own = markOf(mark)
-  return { ...base, ...own, categoryId: own.categoryId ?? base.categoryId }
+  return { ...base, ...own, second: null, categoryId: own.categoryId ?? base.categoryId }
 }

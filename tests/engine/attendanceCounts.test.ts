@@ -3,6 +3,8 @@ import fc from 'fast-check'
 import { remove, save } from '@/db/engine/changes'
 import { addDays } from '@/domain/days'
 import { sumPaise } from '@/domain/money'
+import { NO_PLACE } from '@/domain/schema/farms'
+import { workParts } from '@/domain/work/workParts'
 import { attendancePay } from '@/domain/workers/wages'
 import { readAccounts } from '@/services/workers/accounts'
 import { committed, openTestBook } from '@/tests/support/book'
@@ -21,6 +23,7 @@ const aStep = fc.oneof(
       date: aDate,
       status: fc.constantFrom('present', 'half', 'absent'),
       ratePaise: fc.option(aRate),
+      second: fc.option(fc.record({ ratePaise: fc.option(aRate) }), { freq: 2 }),
     }),
   },
   fc.record({ do: fc.constant('unmark'), id: anId, date: aDate }),
@@ -30,15 +33,11 @@ const aStep = fc.oneof(
 )
 
 function changesFor(step, days) {
-  const { id, date } = step
+  const { id, date, status, ratePaise } = step
+  const second = status === 'present' && step.second ? { categoryId: 'sowing', ...NO_PLACE, ...step.second } : null
   switch (step.do) {
     case 'mark':
-      return [
-        save(
-          'attendance',
-          anAttendance({ id: id + date, workerId: id, date, status: step.status, ratePaise: step.ratePaise }),
-        ),
-      ]
+      return [save('attendance', anAttendance({ id: id + date, workerId: id, date, status, ratePaise, second }))]
     case 'unmark':
       return [remove('attendance', id + date)]
     case 'reprice': {
@@ -65,7 +64,7 @@ test('after any history, balances from the running counts equal the days priced 
         const days = await disk.rows('attendance')
         for (const { worker, earnedPaise } of await book.read((db) => readAccounts(db, today, today))) {
           const own = days.filter((day) => day.workerId === worker.id && day.date <= today)
-          expect(earnedPaise).toBe(sumPaise(own, (day) => attendancePay(worker, day)))
+          expect(earnedPaise).toBe(sumPaise(own.flatMap(workParts), (day) => attendancePay(worker, day)))
         }
       }
     }),

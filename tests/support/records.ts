@@ -30,6 +30,8 @@ export const aCrop = builder('cropCycles', {
   variety: null,
   season: 'kharif',
   year: 2025,
+  area: null,
+  areaUnit: null,
   sowingDate: null,
   expectedYield: null,
   actualYield: null,
@@ -107,6 +109,7 @@ export const anAttendance = builder('attendance', {
   categoryId: 'weeding',
   status: 'present',
   ratePaise: null,
+  second: null,
   ...NO_PLACE,
 })
 

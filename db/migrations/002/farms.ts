@@ -22,6 +22,8 @@ export const FARM_STEPS: readonly Step[] = [
       variety TEXT,
       ${choice('season', 'kharif rabi zaid perennial')} NOT NULL,
       year INTEGER NOT NULL,
+      area REAL CHECK (area > 0),
+      areaUnit TEXT,
       ${day('sowingDate')},
       expectedYield REAL CHECK (expectedYield >= 0),
       actualYield REAL CHECK (actualYield >= 0),

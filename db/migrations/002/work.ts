@@ -19,12 +19,15 @@ export const WORK_STEPS: readonly Step[] = [
       categoryId TEXT NOT NULL ${refers('workCategories')},
       ${choice('status', 'present half absent')} NOT NULL,
       ${amount('ratePaise')},
+      second TEXT CHECK (second IS NULL OR (status = 'present' AND json_type(second) = 'object')),
       ${PLACE},
       PRIMARY KEY (date, workerId)
     ) STRICT, WITHOUT ROWID`,
   },
-  'CREATE INDEX attendanceByWorker ON attendance (workerId, date, status, ratePaise)',
-  'CREATE INDEX attendanceByCrop ON attendance (cropCycleId, workerId, status, ratePaise) WHERE cropCycleId IS NOT NULL',
+  'CREATE INDEX attendanceByWorker ON attendance (workerId, date, status, ratePaise, second)',
+  `CREATE INDEX attendanceByCrop ON attendance (cropCycleId, workerId, status, ratePaise, categoryId, farmId, second)
+   WHERE cropCycleId IS NOT NULL`,
+  'CREATE INDEX attendanceWithSecond ON attendance (date, workerId, second) WHERE second IS NOT NULL',
   `CREATE INDEX attendanceByOwnWage ON attendance (categoryId, date, ratePaise)
    WHERE ratePaise IS NOT NULL AND status <> 'absent'`,
 ]
