@@ -44,6 +44,7 @@ export const gradients = {
   green: { lead: ['#065F46', '#047857'], button: ['#2E7D32', '#1B5E20'] },
   teal: { lead: ['#004D43', '#00695C', '#0F766E'], button: ['#0F766E', '#00594E'] },
   terracotta: { lead: ['#47260F', '#6E3A16', '#9A5220'], button: ['#9A5220', '#6E3A16'] },
+  blue: { lead: ['#172554', '#1E3A8A', '#1E40AF'], button: ['#1D4ED8', '#1E3A8A'] },
   red: { lead: ['#7F1D1D', '#B91C1C'], button: ['#DC2626', '#B91C1C'] },
 } as const
 

@@ -11,6 +11,7 @@ export type Refusal =
   | Unusable
   | { cause: 'badFields'; problems: Partial<Record<string, Problem>> }
   | { cause: 'inUse' | 'movedOn' }
+  | { cause: 'notSettled' }
   | { cause: 'workMissing' | 'notDaily' | 'notEmployed' }
   | { cause: 'kindLocked' }
   | { cause: 'alreadyGone' }

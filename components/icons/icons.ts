@@ -50,6 +50,7 @@ import Smartphone from 'lucide-react-native/icons/smartphone'
 import SprayCan from 'lucide-react-native/icons/spray-can'
 import Sprout from 'lucide-react-native/icons/sprout'
 import Stethoscope from 'lucide-react-native/icons/stethoscope'
+import Store from 'lucide-react-native/icons/store'
 import Table from 'lucide-react-native/icons/table'
 import Tag from 'lucide-react-native/icons/tag'
 import Tractor from 'lucide-react-native/icons/tractor'
@@ -130,6 +131,7 @@ export const ICONS = {
   share: () => Share2,
   sheep: () => Sheep,
   shield: () => ShieldCheck,
+  shop: () => Store,
   spray: () => SprayCan,
   sprout: () => Sprout,
   table: () => Table,

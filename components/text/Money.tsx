@@ -27,8 +27,8 @@ export function Money({ amount, tone, variant = 'amount', testID }: MoneyProps):
 
 export const STANDING_TONES: Record<Standing, Tone> = { due: 'amber', settled: 'green', advance: 'blue' }
 
-/** A worker's balance in words and colour, and so without a minus sign. */
-export function Balance({ balance }: { balance: Paise }): ReactElement {
+/** A balance in words and colour, and so without a minus sign. Unless `words` are given, they are a worker's. */
+export function Balance({ balance, words }: { balance: Paise; words?: string }): ReactElement {
   const t = useTranslate()
   const standing = standingOf(balance)
   const tone = STANDING_TONES[standing]
@@ -37,7 +37,7 @@ export function Balance({ balance }: { balance: Paise }): ReactElement {
       {standing !== 'settled' && <Money amount={unsigned(balance)} tone={tone} />}
       {/* Left on one line, "Advance outstanding" would push the whole balance under the name. */}
       <Txt variant="small" ink={tone} align="right" style={{ maxWidth: columnWidths.narrow * textScale() }}>
-        {t(`standings.${standing}`)}
+        {words ?? t(`standings.${standing}`)}
       </Txt>
     </View>
   )

@@ -8,6 +8,7 @@ import { ledger } from '@/i18n/en/ledger'
 import { livestock } from '@/i18n/en/livestock'
 import { lock } from '@/i18n/en/lock'
 import { money } from '@/i18n/en/money'
+import { parties } from '@/i18n/en/parties'
 import { refusals } from '@/i18n/en/refusals'
 import { reports } from '@/i18n/en/reports'
 import { settings } from '@/i18n/en/settings'
@@ -26,6 +27,7 @@ export const en = {
   livestock,
   lock,
   money,
+  parties,
   refusals,
   reports,
   settings,

@@ -5,6 +5,7 @@ export const refusals = {
   gone_animals: 'This animal is no longer there. Choose another.',
   gone_workers: 'A worker named here has been deleted.',
   gone_parties: 'This shop or trader is no longer there. Choose another.',
+  notSettled: 'Money is still owed on this account, so it cannot be archived.',
   archived: '“{{name}}” has been archived. Choose another.',
   inUse: 'This cannot be deleted, since money or work is recorded on it.',
   notDaily: 'Not saved. This worker is no longer on a daily wage, so days are not marked.',

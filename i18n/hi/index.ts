@@ -8,6 +8,7 @@ import { ledger } from '@/i18n/hi/ledger'
 import { livestock } from '@/i18n/hi/livestock'
 import { lock } from '@/i18n/hi/lock'
 import { money } from '@/i18n/hi/money'
+import { parties } from '@/i18n/hi/parties'
 import { refusals } from '@/i18n/hi/refusals'
 import { reports } from '@/i18n/hi/reports'
 import { settings } from '@/i18n/hi/settings'
@@ -26,6 +27,7 @@ export const hi = {
   livestock,
   lock,
   money,
+  parties,
   refusals,
   reports,
   settings,

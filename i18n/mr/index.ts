@@ -8,6 +8,7 @@ import { ledger } from '@/i18n/mr/ledger'
 import { livestock } from '@/i18n/mr/livestock'
 import { lock } from '@/i18n/mr/lock'
 import { money } from '@/i18n/mr/money'
+import { parties } from '@/i18n/mr/parties'
 import { refusals } from '@/i18n/mr/refusals'
 import { reports } from '@/i18n/mr/reports'
 import { settings } from '@/i18n/mr/settings'
@@ -26,6 +27,7 @@ export const mr = {
   livestock,
   lock,
   money,
+  parties,
   refusals,
   reports,
   settings,
