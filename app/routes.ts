@@ -17,6 +17,7 @@ export type Routes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined
 
   EntryForm: { id: string } | { kind: EntryKind; link?: Link }
+  EntryCategories: undefined
   Entries: undefined
 
   Farm: { id: string }

@@ -12,7 +12,7 @@ import type { Entry } from '@/domain/schema/entries'
 import type { Farm } from '@/domain/schema/farms'
 import { dayLabel, periodLabel } from '@/i18n/dates'
 import { totalsFigures } from '@/i18n/figures'
-import { joined, linkLabel, quantityLabel } from '@/i18n/labels'
+import { categoryLabel, joined, linkLabel, quantityLabel } from '@/i18n/labels'
 
 interface FinancialReport {
   period: NamedPeriod
@@ -29,7 +29,9 @@ export function entryRow({ t, directory }: Context, entry: Entry): TableRow {
   const detail = joined(quantity !== null && quantityLabel(t, quantity, unit), linkLabel(t, directory, entry), note)
   const amount = formatMoney(entry.amountPaise)
   const amounts = entry.kind === 'income' ? [amount, ''] : ['', amount]
-  return { cells: [dayLabel(t, entry.date), { title: t(`categories.${entry.category}`), detail }, ...amounts] }
+  return {
+    cells: [dayLabel(t, entry.date), { title: categoryLabel(t, directory, entry.category), detail }, ...amounts],
+  }
 }
 
 const wagesLabel = ({ t }: Context, { farm }: FinancialReport): string =>
@@ -47,7 +49,7 @@ function categoryTable(context: Context, report: FinancialReport, kind: EntryKin
     ],
     rows: [
       ...sortBy(sums, (sum) => -sum.amountPaise).map(({ category, amountPaise }) => ({
-        cells: [t(`categories.${category}`), formatMoney(amountPaise)],
+        cells: [categoryLabel(t, context.directory, category), formatMoney(amountPaise)],
       })),
       ...(kind === 'expense' ? [wages] : []),
       { look: 'total', cells: [t('common.total'), formatMoney(kind === 'income' ? incomePaise : expensePaise)] },

@@ -22,7 +22,7 @@ export type EntryKind = (typeof ENTRY_KINDS)[number]
 export const SCOPES = ['crop', 'livestock', 'general'] as const
 export type Scope = (typeof SCOPES)[number]
 
-export const CATEGORIES = [
+export const SEEDED_CATEGORIES = [
   'seed',
   'fertilizer',
   'pesticide',
@@ -37,23 +37,24 @@ export const CATEGORIES = [
   'vet',
   'transport',
   'animalPurchase',
+  'diesel',
+  'electricity',
+  'rent',
+  'marketCharges',
+  'interest',
+  'insurance',
+  'subsidy',
+  'eggs',
   'other',
 ] as const
-export type Category = (typeof CATEGORIES)[number]
+export type SeededCategory = (typeof SEEDED_CATEGORIES)[number]
 
-const CROP_CATEGORIES = {
-  expense: ['seed', 'fertilizer', 'pesticide', 'machinery', 'labour', 'irrigation', 'other'],
-  income: ['cropSale', 'other'],
-} as const
+/** A seeded category, or the id of one of the farmer's own. `categoryLabel` and `categoryLook` show either. */
+export type Category = string
 
-const LIVESTOCK_CATEGORIES = {
-  expense: ['feed', 'vet', 'transport', 'animalPurchase', 'other'],
-  income: ['milk', 'manure', 'animalSale'],
-} as const
-
-export function categoriesFor(scope: Scope, kind: EntryKind): readonly Category[] {
-  return (scope === 'livestock' ? LIVESTOCK_CATEGORIES : CROP_CATEGORIES)[kind]
-}
+/** An entry for no farm or animal takes the crops' categories. */
+export const CATEGORY_SCOPES = ['crop', 'livestock'] as const
+export type CategoryScope = (typeof CATEGORY_SCOPES)[number]
 
 export const SPECIES = ['cow', 'buffalo', 'poultry', 'goat', 'sheep', 'pig'] as const
 export type Species = (typeof SPECIES)[number]

@@ -1,8 +1,9 @@
-import { CATEGORIES, SPECIES } from '@/domain/choices'
+import { SPECIES } from '@/domain/choices'
+import { allCategories } from '@/domain/entries/categories'
 import type { SearchTerm } from '@/domain/entries/entries'
 import { parseAmount } from '@/domain/money'
 import { nameKey, nameMatches } from '@/domain/names'
-import { animalLabel, type Directory } from '@/i18n/labels'
+import { animalLabel, categoryLabel, type Directory } from '@/i18n/labels'
 import type { Translate } from '@/i18n/translator'
 
 /** Reads a search word by word, against the names that the farmer sees. An amount such as `Rs 1 lakh` is one word. */
@@ -15,7 +16,9 @@ export function searchTerms(t: Translate, directory: Directory, text: string): S
     return {
       inNote: word,
       amountPaise: amount.ok ? amount.paise : null,
-      category: CATEGORIES.filter((category) => nameMatches(t(`categories.${category}`), word)),
+      category: allCategories(directory.entryCategories).filter((category) =>
+        nameMatches(categoryLabel(t, directory, category), word),
+      ),
       species: SPECIES.filter((species) => nameMatches(t(`species.${species}`), word)),
       farmId: named(directory.farms, (farm) => farm.name),
       cropCycleId: named(directory.cropCycles, (cycle) => cycle.crop),

@@ -1,6 +1,7 @@
-import { AREA_UNITS, isOneOf, QUANTITY_UNITS, SEEDED_WORK } from '@/domain/choices'
+import { AREA_UNITS, isOneOf, QUANTITY_UNITS, SEEDED_CATEGORIES, SEEDED_WORK, type Category } from '@/domain/choices'
 import { formatQuantity } from '@/domain/numbers'
 import type { Link } from '@/domain/schema/entries'
+import type { EntryCategory } from '@/domain/schema/entryCategories'
 import type { CropCycle, Farm, Place } from '@/domain/schema/farms'
 import type { Animal } from '@/domain/schema/livestock'
 import type { WorkCategory } from '@/domain/schema/workCategories'
@@ -51,10 +52,22 @@ export interface Directory {
   cropCycles: readonly CropCycle[]
   animals: readonly Animal[]
   workCategories: readonly WorkCategory[]
+  entryCategories: readonly EntryCategory[]
 }
 
 function find<Row extends { id: string }>(rows: readonly Row[], id: string | null): Row | undefined {
   return id === null ? undefined : rows.find((row) => row.id === id)
+}
+
+/** A seeded category follows the language, and the farmer's own has the name that it was given. */
+export function categoryLabel(
+  t: Translate,
+  { entryCategories }: Pick<Directory, 'entryCategories'>,
+  category: Category,
+): string {
+  return isOneOf(SEEDED_CATEGORIES, category)
+    ? t(`categories.${category}`)
+    : (find(entryCategories, category)?.name ?? '')
 }
 
 /** North plot · Soybean; empty for no place. */

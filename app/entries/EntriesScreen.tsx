@@ -20,7 +20,7 @@ import { useQuery } from '@/hooks/useQuery'
 import { periodLabel } from '@/i18n/dates'
 import { searchTerms } from '@/i18n/entrySearch'
 import { netLabel } from '@/i18n/figures'
-import { joined } from '@/i18n/labels'
+import { categoryLabel, joined } from '@/i18n/labels'
 import { readDirectory } from '@/services/directory'
 import { readEntryTotals, type EntryTotals } from '@/services/entries/entryList'
 import { clearEntryFilters, useEntryFilters } from '@/store/entryFilters'
@@ -67,7 +67,7 @@ export function EntriesScreen(): ReactElement {
   const narrowedTo = joined(
     filter.period && periodLabel(t, period),
     kind && t(`kinds.${kind}`),
-    category && t(`categories.${category}`),
+    category && directory && categoryLabel(t, directory, category),
     directory?.farms.find(({ id }) => id === farmId)?.name,
   )
   const count = totals && t('money.entries', { count: totals.count, shown: formatQuantity(totals.count) })
@@ -91,7 +91,7 @@ export function EntriesScreen(): ReactElement {
                 onPress={() => setUnfolded(!unfolded)}
               />
             </View>
-            {unfolded && <EntryFilterFields farms={directory?.farms ?? []} />}
+            {unfolded && directory && <EntryFilterFields directory={directory} />}
             {totals && totals.count > 0 && <MatchTotals totals={totals} />}
           </>
         }

@@ -6,29 +6,29 @@ import { PeriodPicker } from '@/components/controls/PeriodPicker'
 import { categoryOptions, kindOptions } from '@/components/entries/options'
 import { FarmFilter } from '@/components/farms/FarmFilter'
 import { Card } from '@/components/layout/Card'
-import { CATEGORIES, categoriesFor, SCOPES, type Category, type EntryKind } from '@/domain/choices'
-import type { Farm } from '@/domain/schema/farms'
+import { allCategories } from '@/domain/entries/categories'
 import { useTranslate } from '@/hooks/useLanguage'
+import type { Directory } from '@/i18n/labels'
 import { useEntryFilters } from '@/store/entryFilters'
 
-const fits = (category: Category, kind: EntryKind | null): boolean =>
-  kind === null || SCOPES.some((scope) => categoriesFor(scope, kind).includes(category))
-
-export function EntryFilterFields({ farms }: { farms: readonly Farm[] }): ReactElement {
+export function EntryFilterFields({ directory }: { directory: Directory }): ReactElement {
+  const { farms, entryCategories } = directory
   const t = useTranslate()
   const { period, kind, category, farmId } = useEntryFilters()
   const set = useEntryFilters.setState
-  const categories = categoryOptions(
-    t,
-    CATEGORIES.filter((one) => fits(one, kind)),
-  )
+  const categories = categoryOptions(t, directory, allCategories(entryCategories, kind))
   return (
     <Card>
       <Segments
         label={t('money.entry')}
         options={[{ value: null, label: t('common.all') }, ...kindOptions(t)]}
         value={kind}
-        onChange={(next) => set({ kind: next, category: category && fits(category, next) ? category : null })}
+        onChange={(next) =>
+          set({
+            kind: next,
+            category: category && allCategories(entryCategories, next).includes(category) ? category : null,
+          })
+        }
       />
       <PeriodPicker value={period} onChange={(next) => set({ period: next })} />
       <ListSelector

@@ -3,8 +3,9 @@ import type { ReactElement } from 'react'
 import type { RouteProps } from '@/app/routes'
 import { Button } from '@/components/controls/Button'
 import { Segments } from '@/components/controls/Chips'
+import { CategoryField } from '@/components/entries/CategoryField'
 import { LinkSelector } from '@/components/entries/LinkSelector'
-import { categoryOptions, kindOptions } from '@/components/entries/options'
+import { kindOptions } from '@/components/entries/options'
 import { askWhichCrop } from '@/components/farms/askWhichCrop'
 import { DayField } from '@/components/forms/DayField'
 import { ChoiceField } from '@/components/forms/Field'
@@ -17,7 +18,6 @@ import { confirmDelete } from '@/components/overlays/ask'
 import { Txt } from '@/components/text/Txt'
 import { useChooseWorkerToPay } from '@/components/workers/useChooseWorkerToPay'
 import { newId } from '@/device/crypto'
-import { categoriesFor } from '@/domain/choices'
 import { dayAt } from '@/domain/days'
 import { draftOf } from '@/domain/drafts'
 import { blankValues, refit, valuesOf, type EntryValues } from '@/domain/entries/entries'
@@ -27,17 +27,18 @@ import type { Entry } from '@/domain/schema/entries'
 import { SCHEMA } from '@/domain/schema/tables'
 import { useForm } from '@/hooks/useForm'
 import { useTranslate } from '@/hooks/useLanguage'
-import { useQueryOnce } from '@/hooks/useQuery'
+import { useQuery, useQueryOnce } from '@/hooks/useQuery'
 import type { Write } from '@/hooks/useWrite'
 import { dayLabel } from '@/i18n/dates'
-import { joined, linkLabel, unitOptions } from '@/i18n/labels'
+import { categoryLabel, joined, linkLabel, unitOptions } from '@/i18n/labels'
+import { readCategoryFacts } from '@/services/entries/categories'
 import { deleteEntry, readEntryStart, saveEntry, type EntryStart } from '@/services/entries/entries'
 
 interface EntryFormProps extends EntryStart, Pick<RouteProps<'EntryForm'>, 'navigation'> {
   initial: () => EntryValues
 }
 
-function EntryForm({ directory, entry, initial, navigation }: EntryFormProps): ReactElement {
+function EntryForm({ directory, categories, entry, initial, navigation }: EntryFormProps): ReactElement {
   const t = useTranslate()
   const form = useForm<EntryValues, Entry>({
     initial,
@@ -53,7 +54,8 @@ function EntryForm({ directory, entry, initial, navigation }: EntryFormProps): R
     draft: (typed) => draftOf('transactions', typed, ['id']),
   })
   const { values } = form
-  const change = (some: Partial<EntryValues>): void => form.set((old) => refit(old, some))
+  const facts = useQuery(readCategoryFacts) ?? categories
+  const change = (some: Partial<EntryValues>): void => form.set((old) => refit(old, some, facts))
 
   // The payment takes this form's place, so that the same money cannot be saved as an expense too.
   const payListedWorker = useChooseWorkerToPay((workerId) => {
@@ -68,7 +70,7 @@ function EntryForm({ directory, entry, initial, navigation }: EntryFormProps): R
   }
 
   async function remove(stored: Entry): Promise<Write | null> {
-    const name = joined(t(`categories.${stored.category}`), formatMoney(stored.amountPaise))
+    const name = joined(categoryLabel(t, directory, stored.category), formatMoney(stored.amountPaise))
     const details = joined(name, dayLabel(t, stored.date), linkLabel(t, directory, stored))
     if (!(await confirmDelete(t('common.deleteEntry'), details))) return null
     return { plan: deleteEntry(stored.id), message: t('money.deleted', { entry: name }), undoable: true }
@@ -116,10 +118,7 @@ function EntryForm({ directory, entry, initial, navigation }: EntryFormProps): R
           <Notice title={t('money.oldCrop')} />
         )}
         <AmountField large autoFocus={!entry} {...form.field('amountPaise')} />
-        <ChoiceField
-          {...form.field('category')}
-          options={categoryOptions(t, categoriesFor(values.scope, values.kind))}
-        />
+        <CategoryField {...form.field('category')} facts={facts} scope={values.scope} kind={values.kind} />
         <DayField {...form.field('date')} />
         <NumberField optional {...form.field('quantity')} />
         {values.quantity !== '' && (

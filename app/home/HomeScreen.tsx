@@ -39,6 +39,7 @@ function RecentEntries({ recent, directory }: HomeFigures): ReactElement {
         <EntryRow
           key={entry.id}
           entry={entry}
+          directory={directory}
           context={joined(nearDayLabel(t, entry.date, today), linkLabel(t, directory, entry))}
         />
       ))}

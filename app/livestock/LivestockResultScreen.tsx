@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { NetCard } from '@/app/livestock/NetCard'
 import { PeriodPicker } from '@/components/controls/PeriodPicker'
+import { useCategoryLabel } from '@/components/entries/useCategoryLabel'
 import type { IconName } from '@/components/icons/icons'
 import { SPECIES_LOOKS } from '@/components/icons/looks'
 import { EmptyState } from '@/components/layout/EmptyState'
@@ -42,6 +43,7 @@ function sectionsOf(t: Translate, { all, bySpecies }: LivestockResult): Section[
 }
 
 function KindLines({ kind, total, lines }: Pick<Result, 'lines'> & { kind: EntryKind; total: Paise }): ReactElement {
+  const labelOf = useCategoryLabel()
   const t = useTranslate()
   return (
     <View style={styles.block}>
@@ -52,7 +54,7 @@ function KindLines({ kind, total, lines }: Pick<Result, 'lines'> & { kind: Entry
       {lines
         .filter((line) => line.kind === kind)
         .map(({ category, amountPaise }) => (
-          <Fact key={category} label={t(`categories.${category}`)}>
+          <Fact key={category} label={labelOf(category)}>
             <Money amount={amountPaise} variant="body" />
           </Fact>
         ))}

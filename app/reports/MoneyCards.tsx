@@ -6,6 +6,7 @@ import { FigureTable, type TableRow } from '@/components/charts/FigureTable'
 import { Lines } from '@/components/charts/Lines'
 import { NumberBadge } from '@/components/charts/NumberBadge'
 import { Pie, sliceColor } from '@/components/charts/Pie'
+import { useCategoryLabel } from '@/components/entries/useCategoryLabel'
 import { Spread, Stack } from '@/components/layout/Layout'
 import { Fact } from '@/components/layout/Row'
 import { Money } from '@/components/text/Money'
@@ -62,7 +63,8 @@ export function TrendCard({ totals, trend: { by, steps } }: MoneyCharts): ReactE
 
 function ShareLine({ category, amountPaise, share, index }: ExpenseShare & { index: number }): ReactElement {
   const t = useTranslate()
-  const name = category === 'wages' ? t('common.wagesPaid') : t(`categories.${category}`)
+  const labelOf = useCategoryLabel()
+  const name = category === 'wages' ? t('common.wagesPaid') : labelOf(category)
   return (
     <View accessible testID={`share-${category}`} style={styles.share}>
       {share !== null && <NumberBadge number={index + 1} color={sliceColor(index)} />}

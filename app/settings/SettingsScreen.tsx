@@ -59,6 +59,12 @@ export function SettingsScreen({ navigation }: RouteProps<'Settings'>): ReactEle
           title={t('backup.tables.workCategories')}
           onPress={() => navigation.navigate('WorkCategories')}
         />
+        <Row
+          flat
+          icon="tag"
+          title={t('money.categories.title')}
+          onPress={() => navigation.navigate('EntryCategories')}
+        />
       </Group>
       <Group title={t('backup.title')}>
         <Row

@@ -38,13 +38,14 @@ export function EntryList({ rowFilter, header, empty }: EntryListProps): ReactEl
   const items = useMemo(() => entries && underDays(entries), [entries])
   const sharedLink = rowFilter.animalId !== undefined
 
-  function draw({ item }: { item: Day | Entry }): ReactElement {
+  function draw({ item }: { item: Day | Entry }): ReactElement | null {
+    if (!directory) return null
     return typeof item === 'string' ? (
       <Txt variant="label" ink="secondary" role="heading" style={styles.day}>
         {nearDayLabel(t, item, today)}
       </Txt>
     ) : (
-      <EntryRow entry={item} context={directory && !sharedLink ? linkLabel(t, directory, item) : ''} />
+      <EntryRow entry={item} directory={directory} context={sharedLink ? '' : linkLabel(t, directory, item)} />
     )
   }
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import { memo, type ReactElement } from 'react'
 
-import { CATEGORY_LOOKS, KIND_TONES } from '@/components/icons/looks'
+import { categoryLook, KIND_TONES } from '@/components/icons/looks'
 import { Row } from '@/components/layout/Row'
 import { Txt } from '@/components/text/Txt'
 import { signedAmount } from '@/domain/entries/entries'
@@ -9,10 +9,11 @@ import { formatMoney } from '@/domain/money'
 import { sameData } from '@/domain/sameData'
 import type { Entry } from '@/domain/schema/entries'
 import { useTranslate } from '@/hooks/useLanguage'
-import { joined, quantityLabel } from '@/i18n/labels'
+import { categoryLabel, joined, quantityLabel, type Directory } from '@/i18n/labels'
 
 interface EntryRowProps {
   entry: Entry
+  directory: Directory
   /** What the screen around it does not say already: its day, or its farm or animal. */
   context: string
 }
@@ -26,16 +27,16 @@ function opening(note: string): string {
 }
 
 /** Opens the entry. The sign says income or expense without the colour. */
-export const EntryRow = memo(function EntryRow({ entry, context }: EntryRowProps): ReactElement {
+export const EntryRow = memo(function EntryRow({ entry, directory, context }: EntryRowProps): ReactElement {
   const t = useTranslate()
   const navigation = useNavigation()
   const { id, kind, category, quantity, unit, note } = entry
   const measure = quantity !== null && quantityLabel(t, quantity, unit)
   return (
     <Row
-      {...CATEGORY_LOOKS[category]}
+      {...categoryLook(category)}
       testID="entry"
-      title={t(`categories.${category}`)}
+      title={categoryLabel(t, directory, category)}
       detail={joined(
         context,
         measure && (unit ? measure : t('money.bareQuantity', { quantity: measure })),

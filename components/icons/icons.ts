@@ -13,10 +13,12 @@ import Clock from 'lucide-react-native/icons/clock'
 import Delete from 'lucide-react-native/icons/delete'
 import Download from 'lucide-react-native/icons/download'
 import Droplets from 'lucide-react-native/icons/droplets'
+import Egg from 'lucide-react-native/icons/egg'
 import Ellipsis from 'lucide-react-native/icons/ellipsis'
 import FileText from 'lucide-react-native/icons/file-text'
 import FlaskConical from 'lucide-react-native/icons/flask-conical'
 import FolderDown from 'lucide-react-native/icons/folder-down'
+import Fuel from 'lucide-react-native/icons/fuel'
 import Funnel from 'lucide-react-native/icons/funnel'
 import HandCoins from 'lucide-react-native/icons/hand-coins'
 import House from 'lucide-react-native/icons/house'
@@ -34,6 +36,7 @@ import Milk from 'lucide-react-native/icons/milk'
 import Minus from 'lucide-react-native/icons/minus'
 import NotebookPen from 'lucide-react-native/icons/notebook-pen'
 import Pencil from 'lucide-react-native/icons/pencil'
+import Percent from 'lucide-react-native/icons/percent'
 import Phone from 'lucide-react-native/icons/phone'
 import Plus from 'lucide-react-native/icons/plus'
 import Printer from 'lucide-react-native/icons/printer'
@@ -59,6 +62,7 @@ import TrendingDown from 'lucide-react-native/icons/trending-down'
 import TrendingUp from 'lucide-react-native/icons/trending-up'
 import TriangleAlert from 'lucide-react-native/icons/triangle-exclamation-point'
 import Truck from 'lucide-react-native/icons/truck'
+import Umbrella from 'lucide-react-native/icons/umbrella'
 import Undo2 from 'lucide-react-native/icons/undo-2'
 import Upload from 'lucide-react-native/icons/upload'
 import UserMinus from 'lucide-react-native/icons/user-minus'
@@ -66,6 +70,7 @@ import UserPlus from 'lucide-react-native/icons/user-plus'
 import Users from 'lucide-react-native/icons/users'
 import Wheat from 'lucide-react-native/icons/wheat'
 import X from 'lucide-react-native/icons/x'
+import Zap from 'lucide-react-native/icons/zap'
 
 import { Buffalo, Cow, Goat, Hen, Pig, Sheep } from '@/components/icons/animalIcons'
 
@@ -93,11 +98,13 @@ export const ICONS = {
   down: () => ChevronDown,
   download: () => Download,
   edit: () => Pencil,
+  egg: () => Egg,
   expense: () => TrendingDown,
   farm: () => LandPlot,
   filter: () => Funnel,
   flask: () => FlaskConical,
   folder: () => FolderDown,
+  fuel: () => Fuel,
   goat: () => Goat,
   hen: () => Hen,
   home: () => House,
@@ -118,9 +125,11 @@ export const ICONS = {
   notebook: () => NotebookPen,
   other: () => Ellipsis,
   payment: () => HandCoins,
+  percent: () => Percent,
   pig: () => Pig,
   place: () => MapPin,
   plus: () => Plus,
+  power: () => Zap,
   previous: () => ChevronLeft,
   print: () => Printer,
   repeat: () => Repeat,
@@ -138,6 +147,7 @@ export const ICONS = {
   tag: () => Tag,
   tractor: () => Tractor,
   truck: () => Truck,
+  umbrella: () => Umbrella,
   undo: () => Undo2,
   upload: () => Upload,
   vet: () => Stethoscope,

@@ -1,6 +1,15 @@
 import type { IconName } from '@/components/icons/icons'
 import type { Tone } from '@/constants/tokens'
-import type { AdjustmentKind, Category, EntryKind, PaymentMode, Species } from '@/domain/choices'
+import {
+  isOneOf,
+  SEEDED_CATEGORIES,
+  type AdjustmentKind,
+  type Category,
+  type EntryKind,
+  type PaymentMode,
+  type SeededCategory,
+  type Species,
+} from '@/domain/choices'
 
 export interface Look {
   icon: IconName
@@ -9,7 +18,7 @@ export interface Look {
 
 export const KIND_TONES: Record<EntryKind, Tone> = { expense: 'red', income: 'green' }
 
-export const CATEGORY_LOOKS: Record<Category, Look> = {
+const CATEGORY_LOOKS: Record<SeededCategory, Look> = {
   seed: { icon: 'sprout', tone: 'green' },
   fertilizer: { icon: 'flask', tone: 'violet' },
   pesticide: { icon: 'spray', tone: 'red' },
@@ -24,7 +33,21 @@ export const CATEGORY_LOOKS: Record<Category, Look> = {
   vet: { icon: 'vet', tone: 'red' },
   transport: { icon: 'truck', tone: 'amber' },
   animalPurchase: { icon: 'cart', tone: 'violet' },
+  diesel: { icon: 'fuel', tone: 'amber' },
+  electricity: { icon: 'power', tone: 'blue' },
+  rent: { icon: 'farm', tone: 'terracotta' },
+  marketCharges: { icon: 'shop', tone: 'violet' },
+  interest: { icon: 'percent', tone: 'red' },
+  insurance: { icon: 'umbrella', tone: 'cyan' },
+  subsidy: { icon: 'bank', tone: 'blue' },
+  eggs: { icon: 'egg', tone: 'amber' },
   other: { icon: 'other', tone: 'slate' },
+}
+
+const OWN_CATEGORY_LOOK: Look = { icon: 'tag', tone: 'teal' }
+
+export function categoryLook(category: Category): Look {
+  return isOneOf(SEEDED_CATEGORIES, category) ? CATEGORY_LOOKS[category] : OWN_CATEGORY_LOOK
 }
 
 export const MODE_LOOKS: Record<PaymentMode, Look> = {

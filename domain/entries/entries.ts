@@ -1,5 +1,6 @@
-import { categoriesFor, type Category, type EntryKind, type Species } from '@/domain/choices'
+import type { Category, EntryKind, Species } from '@/domain/choices'
 import type { Day } from '@/domain/days'
+import { categoryScope, offeredCategories, type CategoryFacts } from '@/domain/entries/categories'
 import type { FirstLink } from '@/domain/entries/firstLink'
 import { amountText, paise, type Paise } from '@/domain/money'
 import { quantityText } from '@/domain/numbers'
@@ -10,9 +11,10 @@ import type { FormValues } from '@/domain/schema/parser'
 export type EntryValues = FormValues<Entry> & Pick<FirstLink, 'appChoseCrop'>
 
 /** Applies a change of kind or link. A category that no longer fits is dropped, and nothing else. */
-export function refit(values: EntryValues, change: Partial<EntryValues>): EntryValues {
+export function refit(values: EntryValues, change: Partial<EntryValues>, facts: CategoryFacts): EntryValues {
   const next = { ...values, ...change }
-  const fits = next.category !== null && categoriesFor(next.scope, next.kind).includes(next.category)
+  if (next.kind === values.kind && categoryScope(next.scope) === categoryScope(values.scope)) return next
+  const fits = next.category !== null && offeredCategories(facts, next.scope, next.kind).includes(next.category)
   return fits ? next : { ...next, category: null }
 }
 

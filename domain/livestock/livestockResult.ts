@@ -1,4 +1,5 @@
-import { CATEGORIES, SPECIES, type Category, type Species } from '@/domain/choices'
+import { SPECIES, type Category, type Species } from '@/domain/choices'
+import { inCategoryOrder } from '@/domain/entries/categories'
 import { sumPaise } from '@/domain/money'
 import { totalsOf, type KindSum, type Totals } from '@/domain/reports/totals'
 
@@ -20,7 +21,7 @@ export interface LivestockResult {
 
 function resultOf(sums: readonly CategorySum[]): Result {
   const lines = (['income', 'expense'] as const).flatMap((kind) =>
-    CATEGORIES.map((category) => ({
+    inCategoryOrder(sums.map((sum) => sum.category)).map((category) => ({
       kind,
       category,
       amountPaise: sumPaise(sums, (sum) => (sum.kind === kind && sum.category === category ? sum.amountPaise : 0)),

@@ -1,8 +1,9 @@
 import groupBy from 'lodash/groupBy'
 
 import { standingOf, totalDues, type Dues } from '@/domain/accounts/accounts'
-import { CATEGORIES, type Category } from '@/domain/choices'
+import type { Category } from '@/domain/choices'
 import { addDays, calendarDay, earlierDay, laterDay, monthOf, yearOf, type Day } from '@/domain/days'
+import { inCategoryOrder } from '@/domain/entries/categories'
 import { paise, sumPaise, type Paise } from '@/domain/money'
 import { overlap, splitByMonth, type Period } from '@/domain/periods'
 import { totalsOf, type KindSum, type Totals } from '@/domain/reports/totals'
@@ -62,7 +63,7 @@ export function expenseShares(sums: readonly (KindSum & { category: Category })[
     'category',
   )
   const parts = [
-    ...CATEGORIES.map((category) => ({
+    ...inCategoryOrder(Object.keys(byCategory)).map((category) => ({
       category,
       amountPaise: sumPaise(byCategory[category] ?? [], (sum) => sum.amountPaise),
     })),

@@ -72,6 +72,11 @@ export function refersTo<Row>(target: TableDefinition<Row>, shares?: keyof Row &
   return field.withTraits(field.id, { references: [{ path: [], target, shares }] })
 }
 
+/** The id of a record in `target`, or one of the `builtIn` values, which need none. */
+export function refersToOrIs<Row>(target: TableDefinition<Row>, builtIn: readonly string[]): FieldRule<string> {
+  return field.withTraits(field.id, { references: [{ path: [], target, builtIn }] })
+}
+
 /** Several fields that are stored together, as JSON in one column. */
 export function nested<Rules extends AnyRules>(rules: Rules): FieldRule<RowFrom<Rules>> {
   const parse = recordParser<RowFrom<Rules>>(rules as unknown as FieldRules<RowFrom<Rules>>)

@@ -1,5 +1,7 @@
-import { CATEGORIES, categoriesFor, ENTRY_KINDS, SCOPES, SPECIES } from '@/domain/choices'
-import { defineTable, refersTo, type RowOf } from '@/domain/schema/defineTable'
+import { ENTRY_KINDS, isOneOf, SCOPES, SEEDED_CATEGORIES, SPECIES } from '@/domain/choices'
+import { allCategories } from '@/domain/entries/categories'
+import { defineTable, refersTo, refersToOrIs, type RowOf } from '@/domain/schema/defineTable'
+import { entryCategories } from '@/domain/schema/entryCategories'
 import { placeFields } from '@/domain/schema/farms'
 import * as field from '@/domain/schema/fields'
 import { optional } from '@/domain/schema/fields'
@@ -12,7 +14,7 @@ export const transactions = defineTable(
   {
     kind: field.oneOf(ENTRY_KINDS),
     amountPaise: field.amount,
-    category: field.oneOf(CATEGORIES),
+    category: refersToOrIs(entryCategories, SEEDED_CATEGORIES),
     date: field.pastDay,
     scope: field.oneOf(SCOPES),
     ...placeFields,
@@ -31,8 +33,8 @@ export const transactions = defineTable(
     together: ({ scope, kind, category, species, animalId, farmId, cropCycleId }, { from }) => {
       if (scope === 'livestock' && species === null && animalId === null) return { species: 'notChosen' }
       if (scope === 'crop' && farmId === null && cropCycleId === null) return { farmId: 'notChosen' }
-      const offList = from === 'form' && scope && kind && category && !categoriesFor(scope, kind).includes(category)
-      return offList ? { category: 'notChosen' } : null
+      const isOfOtherKind = kind && isOneOf(SEEDED_CATEGORIES, category) && !allCategories([], kind).includes(category)
+      return from === 'form' && isOfOtherKind ? { category: 'notChosen' } : null
     },
   },
 )

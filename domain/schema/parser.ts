@@ -52,6 +52,8 @@ export interface Reference {
   target: { name: string; depth: number }
   /** A field beside it that must equal the target's field of the same name. */
   shares?: string
+  /** Values that the app knows by itself, and that name no record. */
+  builtIn?: readonly string[]
 }
 
 /** What storage needs to know about a field. Text and numbers are stored as they are. */

@@ -21,7 +21,7 @@ export function namedBy(table: Table, row: object): Named[] {
   return SCHEMA[table].references.flatMap((reference) => {
     const { path, target } = reference
     const id: unknown = get(row, path)
-    if (typeof id !== 'string') return []
+    if (typeof id !== 'string' || reference.builtIn?.includes(id)) return []
     const holder = path.length > 1 ? get(row, path.slice(0, -1)) : row
     return { table: target.name as Table, id, reference, holder }
   })

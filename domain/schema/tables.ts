@@ -3,6 +3,7 @@ import sortBy from 'lodash/sortBy'
 import { attendance } from '@/domain/schema/attendance'
 import type { RowOf, TableDefinition } from '@/domain/schema/defineTable'
 import { transactions } from '@/domain/schema/entries'
+import { entryCategories } from '@/domain/schema/entryCategories'
 import { cropCycles, farms } from '@/domain/schema/farms'
 import { animals } from '@/domain/schema/livestock'
 import { parties, partyPayments } from '@/domain/schema/parties'
@@ -13,6 +14,7 @@ const DEFINITIONS = [
   farms,
   cropCycles,
   animals,
+  entryCategories,
   transactions,
   workers,
   workCategories,

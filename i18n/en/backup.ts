@@ -53,6 +53,7 @@ export const backup = {
     farms: 'Farms',
     cropCycles: 'Crops',
     animals: 'Animals',
+    entryCategories: 'Own income and expense categories',
     transactions: 'Income and expense entries',
     workers: 'Workers',
     workCategories: 'Work categories',

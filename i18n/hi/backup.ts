@@ -54,6 +54,7 @@ export const backup: typeof english = {
     farms: 'खेत',
     cropCycles: 'फसलें',
     animals: 'पशु',
+    entryCategories: 'आमदनी-खर्च के अपने प्रकार',
     transactions: 'आमदनी और खर्च की एंट्री',
     workers: 'मज़दूर',
     workCategories: 'काम के प्रकार',

@@ -54,6 +54,7 @@ export const backup: typeof english = {
     farms: 'शेते',
     cropCycles: 'पिके',
     animals: 'जनावरे',
+    entryCategories: 'उत्पन्न-खर्चाचे स्वतःचे प्रकार',
     transactions: 'उत्पन्न आणि खर्चाच्या नोंदी',
     workers: 'मजूर',
     workCategories: 'कामाचे प्रकार',

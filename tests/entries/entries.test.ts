@@ -1,6 +1,7 @@
 import fc from 'fast-check'
 
-import { CATEGORIES, categoriesFor, ENTRY_KINDS } from '@/domain/choices'
+import { ENTRY_KINDS } from '@/domain/choices'
+import { seededCategories } from '@/domain/entries/categories'
 import { refit, underDays, valuesOf } from '@/domain/entries/entries'
 import { animalLink, nextPlace, NO_LINK, placeLink, speciesLink } from '@/domain/entries/links'
 import { paise } from '@/domain/money'
@@ -16,11 +17,21 @@ const cropLink = placeLink({ farmId: farm.id, cropCycleId: crop.id })
 test('a change of kind or link drops only a category that no longer fits', () => {
   const links = fc.constantFrom(NO_LINK, cropLink, speciesLink('goat'), animalLink(cow))
   fc.assert(
-    fc.property(fc.constantFrom(...CATEGORIES), fc.constantFrom(...ENTRY_KINDS), links, (category, kind, link) => {
-      const values = valuesOf(anEntry({ category, note: 'Shop', quantity: 2, unit: 'bag' }))
-      const fits = categoriesFor(link.scope, kind).includes(category)
-      expect(refit(values, { kind, ...link })).toEqual({ ...values, kind, ...link, category: fits ? category : null })
-    }),
+    fc.property(
+      fc.constantFrom(...seededCategories('general', 'expense')),
+      fc.constantFrom(...ENTRY_KINDS),
+      links,
+      (category, kind, link) => {
+        const values = valuesOf(anEntry({ category, note: 'Shop', quantity: 2, unit: 'bag' }))
+        const fits = seededCategories(link.scope, kind).includes(category)
+        expect(refit(values, { kind, ...link }, { own: [], uses: [] })).toEqual({
+          ...values,
+          kind,
+          ...link,
+          category: fits ? category : null,
+        })
+      },
+    ),
     SEEDED,
   )
 })

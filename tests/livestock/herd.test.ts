@@ -1,6 +1,7 @@
 import fc from 'fast-check'
 
-import { categoriesFor, ENTRY_KINDS, SPECIES } from '@/domain/choices'
+import { ENTRY_KINDS, SPECIES } from '@/domain/choices'
+import { seededCategories } from '@/domain/entries/categories'
 import { afterDeparture, departureProblems, DEPARTURES, herdOf, purchaseDay } from '@/domain/livestock/herd'
 import { livestockResult } from '@/domain/livestock/livestockResult'
 import { paise } from '@/domain/money'
@@ -66,7 +67,7 @@ test('in profit and loss, the lines add up to each species and the species to th
   const entries = fc.constantFrom(...ENTRY_KINDS).chain((kind) =>
     fc.record({
       kind: fc.constant(kind),
-      category: fc.constantFrom(...categoriesFor('livestock', kind)),
+      category: fc.constantFrom(...seededCategories('livestock', kind)),
       species: fc.constantFrom(...SPECIES),
       amountPaise: fc.integer({ min: 1, max: 1e9 }).map(paise),
     }),

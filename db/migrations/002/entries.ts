@@ -1,6 +1,13 @@
-import { amount, choice, day, KEYS, PLACE, refers } from '@/db/migrations/002/columns'
+import { amount, choice, day, flag, KEYS, PLACE, refers } from '@/db/migrations/002/columns'
 import type { Step } from '@/db/migrations/steps'
 export const ENTRY_STEPS: readonly Step[] = [
+  `CREATE TABLE entryCategories (
+    ${KEYS},
+    name TEXT NOT NULL,
+    ${choice('kind', 'income expense')} NOT NULL,
+    ${choice('scope', 'crop livestock')} NOT NULL,
+    ${flag('archived')}
+  ) STRICT`,
   {
     rebuild: 'transactions',
     as: `(

@@ -1,0 +1,84 @@
+import partition from 'lodash/partition'
+import type { ReactElement } from 'react'
+
+import { askCategoryName, type CategoryTable } from '@/components/categories/CategoryNameDialog'
+import type { IconName } from '@/components/icons/icons'
+import { Row, RowGroup } from '@/components/layout/Row'
+import { Screen } from '@/components/layout/Screen'
+import { ask } from '@/components/overlays/ask'
+import { Heading } from '@/components/text/Heading'
+import { Txt } from '@/components/text/Txt'
+import { useTranslate } from '@/hooks/useLanguage'
+import { useWrite } from '@/hooks/useWrite'
+import type { NamedCategory } from '@/services/namedCategories'
+
+interface CategoryListProps<One> {
+  table: CategoryTable<One>
+  /** Undefined while they are read. */
+  categories: readonly One[] | undefined
+  icon: IconName
+  captionOf?: (category: One) => string
+  onAdd: () => void
+}
+
+/** A screen on which categories are added, renamed, archived and brought back. */
+export function CategoryList<One extends NamedCategory>({
+  table,
+  categories,
+  icon,
+  captionOf,
+  onAdd,
+}: CategoryListProps<One>): ReactElement {
+  const { words } = table
+  const t = useTranslate()
+  const write = useWrite()
+  const [archived, inUse] = partition(categories, (category) => category.archived)
+
+  async function open(category: One): Promise<void> {
+    const move = category.archived ? 'bringBack' : 'archive'
+    const answer = await ask({
+      title: table.label(t, category),
+      answers: [
+        { value: 'rename', label: t('attendance.work.rename'), caption: t(`${words}.renameHint`) },
+        { value: 'move', label: t(`attendance.work.${move}`), caption: t(`${words}.${move}Hint`) },
+      ],
+    })
+    if (answer === 'rename') await askCategoryName({ table, category })
+    if (answer === 'move') {
+      await write(() => ({
+        message: t(category.archived ? `${words}.broughtBack` : 'attendance.work.archived'),
+        plan: table.archive(category, !category.archived),
+        undoable: true,
+      }))
+    }
+  }
+
+  const rows = (group: readonly One[]): ReactElement => (
+    <RowGroup>
+      {group.map((category) => (
+        <Row
+          key={category.id}
+          flat
+          title={table.label(t, category)}
+          icon={category.archived ? 'archive' : icon}
+          caption={captionOf?.(category)}
+          tone={category.archived ? 'slate' : 'teal'}
+          onPress={() => open(category)}
+        />
+      ))}
+    </RowGroup>
+  )
+
+  return (
+    <Screen title={t(`${words}.title`)} accent="teal" add={{ label: t(`${words}.add`), onPress: onAdd }}>
+      {categories && (
+        <>
+          <Txt variant="caption">{t(inUse.length > 0 ? `${words}.intro` : `${words}.noneInUse`)}</Txt>
+          {rows(inUse)}
+          {archived.length > 0 && <Heading title={t('attendance.work.archived')} />}
+          {rows(archived)}
+        </>
+      )}
+    </Screen>
+  )
+}
