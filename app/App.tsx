@@ -21,6 +21,7 @@ import { BookContext, useBook } from '@/hooks/useBook'
 import type { Book } from '@/services/book'
 import { tidyAfterLaunch } from '@/services/launch'
 import { useTimesReplaced } from '@/store/bookReplaced'
+import { watchDailyBackup } from '@/store/dailyBackup'
 import { watchToday } from '@/store/today'
 
 function Screens(): ReactElement {
@@ -28,6 +29,7 @@ function Screens(): ReactElement {
   const edition = useTimesReplaced()
   const isFirstRun = useLanguageStage() === 'unchosen'
   useEffect(() => void tidyAfterLaunch(book, clearExportFiles), [book])
+  useEffect(() => watchDailyBackup(book), [book])
   return <Overlays>{isFirstRun ? <FirstRunScreen /> : <Navigator key={edition} />}</Overlays>
 }
 

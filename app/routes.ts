@@ -3,6 +3,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack'
 import type { ComponentType } from 'react'
 
 import type { TabName } from '@/components/navigation/Dock'
+import type { RestoreSource } from '@/domain/backup/safetyCopies'
 import type { AdjustmentKind, EntryKind } from '@/domain/choices'
 import type { Day } from '@/domain/days'
 import type { NamedPeriod } from '@/domain/periods'
@@ -50,7 +51,7 @@ export type Routes = {
 
   Settings: undefined
   Backup: undefined
-  Restore: { from: 'file' | 'safetyCopy' }
+  Restore: { from: RestoreSource }
   Pin: { to: 'set' | 'change' | 'remove' }
   Erase: undefined
 }

@@ -5,7 +5,14 @@ import { cachedExport, deleteQuietly, emptyCache } from '@/device/cache'
 import { nullIfDismissed, unlessBusy } from '@/device/dialogs'
 import { safeFileName } from '@/device/fileName'
 import { copyToFolder } from '@/device/folderCopy'
-import type { ClearExportFiles, ExportFile, SaveToFolder, ShareFile, WriteExportFile } from '@/device/types'
+import type {
+  ClearExportFiles,
+  DiscardExportFile,
+  ExportFile,
+  SaveToFolder,
+  ShareFile,
+  WriteExportFile,
+} from '@/device/types'
 
 export type { ExportFile }
 
@@ -48,5 +55,7 @@ export const saveToFolder: SaveToFolder = unlessBusy('cancelled', async (file) =
   await copyToFolder(cachedExport(file.name), folder, file)
   return 'saved'
 })
+
+export const discardExportFile: DiscardExportFile = ({ name }) => deleteQuietly(cachedExport(name))
 
 export const clearExportFiles: ClearExportFiles = async () => emptyCache()

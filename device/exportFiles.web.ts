@@ -1,6 +1,6 @@
 import { openShareSheet } from '@/device/browserShare'
 import { safeFileName } from '@/device/fileName'
-import type { ClearExportFiles, SaveToFolder, ShareFile, WriteExportFile } from '@/device/types'
+import type { ClearExportFiles, DiscardExportFile, SaveToFolder, ShareFile, WriteExportFile } from '@/device/types'
 
 const cache = new Map<string, { file: File; url: string }>()
 
@@ -32,5 +32,7 @@ export const saveToFolder: SaveToFolder = async ({ name }) => {
   Object.assign(document.createElement('a'), { href: entry.url, download: name }).click()
   return 'saved'
 }
+
+export const discardExportFile: DiscardExportFile = ({ name }) => forget(name)
 
 export const clearExportFiles: ClearExportFiles = async () => [...cache.keys()].forEach(forget)

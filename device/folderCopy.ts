@@ -1,4 +1,5 @@
 import { File, FileMode, type Directory } from 'expo-file-system'
+import { AppState } from 'react-native'
 
 import { deleteQuietly } from '@/device/cache'
 import { freeFileName } from '@/device/fileName'
@@ -14,11 +15,27 @@ async function writeInPieces(source: File, target: File): Promise<void> {
   try {
     for (let offset = 0; offset < size; offset += PIECE_BYTES) {
       target.write(reader.readBytes(PIECE_BYTES), { append: offset > 0 })
-      // Each write blocks, so the screen gets a turn between them.
-      if (offset + PIECE_BYTES < size) await new Promise((resolve) => setTimeout(resolve))
+      // Each write blocks, so the screen gets a turn between them. In the background, Android's timers stand still.
+      const pauses = offset + PIECE_BYTES < size && AppState.currentState !== 'background'
+      if (pauses) await new Promise((resolve) => setTimeout(resolve))
     }
   } finally {
     reader.close()
+  }
+}
+
+const hasProvider = ({ uri }: File | Directory): boolean => uri.startsWith('content:')
+
+/** Copies `source` to `target` and reads it back. Resolves to its size, or rejects and leaves no `target`. */
+export async function fillAndCheck(source: File, target: File): Promise<number> {
+  try {
+    await (hasProvider(target) ? writeInPieces(source, target) : source.copy(target))
+    const { md5 } = target
+    if (md5 === null || md5 !== source.md5) throw new Error('The saved file does not read back as it was written')
+    return source.size
+  } catch (error) {
+    deleteQuietly(target)
+    throw error
   }
 }
 
@@ -26,15 +43,8 @@ async function writeInPieces(source: File, target: File): Promise<void> {
 export async function copyToFolder(source: File, folder: Directory, { name, mimeType }: ExportFile): Promise<void> {
   if (!source.exists) throw new Error(`${name} is no longer in the cache`)
 
-  const hasProvider = folder.uri.startsWith('content:')
   const isTaken = (candidate: string): boolean => new File(folder, candidate).exists
   // A provider numbers a repeated name by itself; on iOS it would be an error.
-  const target = hasProvider ? folder.createFile(name, mimeType) : new File(folder, freeFileName(name, isTaken))
-  try {
-    await (hasProvider ? writeInPieces(source, target) : source.copy(target))
-    if (target.size !== source.size) throw new Error(`Saved ${target.size} of ${source.size} bytes of ${name}`)
-  } catch (error) {
-    deleteQuietly(target)
-    throw error
-  }
+  const target = hasProvider(folder) ? folder.createFile(name, mimeType) : new File(folder, freeFileName(name, isTaken))
+  await fillAndCheck(source, target)
 }

@@ -9,8 +9,9 @@ export const pickFile: PickFile = async () => {
 
   const { file, uri } = assets[0]
   return {
+    name: file.name,
     size: file.size,
-    readText: async () => new TextDecoder('utf-8', { fatal: true }).decode(await file.arrayBuffer()),
+    readBytes: async (offset, length) => new Uint8Array(await file.slice(offset, offset + length).arrayBuffer()),
     discard: () => URL.revokeObjectURL(uri),
   }
 }

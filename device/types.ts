@@ -1,10 +1,11 @@
 // What each adapter promises. The phone's version and its browser twin are both declared with these types.
 
 export type PickedFile = {
+  name: string
   /** In bytes, known before anything is read. */
   size: number
-  /** The content as UTF-8, without a byte-order mark. Rejects with a TypeError if it is not valid UTF-8. */
-  readText(): Promise<string>
+  /** Up to `length` bytes from `offset` on. The screen gets a turn first. */
+  readBytes(offset: number, length: number): Promise<Uint8Array>
   /** Removes the app's temporary copy. Never throws, and never touches the original. */
   discard(): void
 }
@@ -27,6 +28,24 @@ export type ShareFile = (file: ExportFile, dialogTitle: string) => Promise<'open
 
 /** Never replaces a file that is already there. Rejects, leaving nothing behind, if the copy is not whole. */
 export type SaveToFolder = (file: ExportFile) => Promise<'saved' | 'cancelled'>
+
+/** Folders that the app may write to on later launches too. Folders and their files are known by address. */
+export type KeptFolders = {
+  /** Resolves to null when the picker is closed without a choice. */
+  pick(): Promise<string | null>
+  nameOf(folder: string): string
+  /** False also once the permission to use it is gone. */
+  exists(folder: string): boolean
+  /** Makes an empty file, never in place of one that is there. */
+  create(folder: string, file: ExportFile): string
+  /** Copies `file` to the address and reads it back. Resolves to its size, or rejects and leaves nothing there. */
+  fill(address: string, file: ExportFile): Promise<number>
+  /** Leaves alone a file whose size is not the one given. */
+  remove(file: { address: string; size?: number }): void
+}
+
+/** Removes one file from the export cache. */
+export type DiscardExportFile = (file: ExportFile) => void
 
 /** Removes every temporary file that may hold records. Files saved to a folder stay. */
 export type ClearExportFiles = () => Promise<void>

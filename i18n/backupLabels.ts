@@ -1,5 +1,5 @@
+import type { BackupStatus } from '@/domain/backup/status'
 import { dayAt, type Day, type Moment } from '@/domain/days'
-import type { BackupStatus } from '@/domain/preferences'
 import { dayLabel, nearDayLabel } from '@/i18n/dates'
 import type { Translate } from '@/i18n/translator'
 

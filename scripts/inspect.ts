@@ -1,5 +1,5 @@
 // Checks a backup on a computer: restores it in memory with the app's own code, and prints what the screens would show.
-import { readFileSync, statSync } from 'node:fs'
+import { openAsBlob, statSync } from 'node:fs'
 import { resolve } from 'node:path'
 import { parseArgs } from 'node:util'
 
@@ -11,9 +11,10 @@ import { SPECIES } from '@/domain/choices'
 import { dayAt, isDay, type Day } from '@/domain/days'
 import { costPerUnit } from '@/domain/farms/crops'
 import { ALL_TIME, type Period } from '@/domain/periods'
-import { backupFaultMessage } from '@/i18n/backupFaults'
+import { backupFaultAdvice, backupFaultMessage } from '@/i18n/backupFaults'
 import { translator } from '@/i18n/translator'
-import { checkBackupFile, restoreBackup } from '@/services/backup/restore'
+import { checkBackupFile } from '@/services/backup/check'
+import { restoreBackup } from '@/services/backup/restore'
 import { readCropTotals, readLabourByWork, readLivestockTotals, readTotals } from '@/services/reports/totals'
 import { readAccounts } from '@/services/workers/accounts'
 
@@ -56,11 +57,13 @@ async function inspect(): Promise<object> {
 
   // npm runs scripts in the project's folder, and says here where the command was typed.
   const path = resolve(process.env.INIT_CWD ?? '.', name)
+  const { size } = statSync(path)
+  const blob = await openAsBlob(path)
   const reading = await checkBackupFile({
-    size: statSync(path).size,
-    readText: async () => new TextDecoder('utf-8', { fatal: true }).decode(readFileSync(path)),
+    size,
+    readBytes: async (offset, length) => new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer()),
   })
-  if (!reading.ok) throw new Error(backupFaultMessage(t, reading.fault))
+  if (!reading.ok) throw new Error(`${backupFaultMessage(t, reading.fault)}\n${backupFaultAdvice(t, reading.fault)}`)
 
   const book = createBook(openMemoryDriver, () => new Date())
   await restoreBackup(book, reading.backup, { now: new Date() })

@@ -2,6 +2,8 @@ import { useNavigation } from '@react-navigation/native'
 import { useState, type ReactElement } from 'react'
 
 import { throttleProgress } from '@/app/backup/throttleProgress'
+import { DailyBackupNotice } from '@/components/backup/DailyBackupNotice'
+import { useDailyBackup } from '@/components/backup/useDailyBackup'
 import { Button } from '@/components/controls/Button'
 import { Card } from '@/components/layout/Card'
 import { Notice } from '@/components/layout/Notice'
@@ -25,6 +27,7 @@ export function BackupScreen(): ReactElement {
   const language = useLanguage()
   const today = useToday()
   const status = useQuery(readBackupStatus, today)
+  const daily = useDailyBackup()
   const [progress, setProgress] = useState<number | null>(null)
   const [failed, setFailed] = useState(false)
   const run = useAction(() => setFailed(true))
@@ -63,8 +66,14 @@ export function BackupScreen(): ReactElement {
         return null
       }
       const done = await outcomeOf(await deliver(snapshot.file))
-      if (done) await countBackup(book, snapshot)
-      return done
+      // The backup is whole even if the phone is too full to note that it was made.
+      return (
+        done &&
+        countBackup(book, snapshot).then(
+          () => done,
+          () => ({ message: t('backup.madeNotNoted') }),
+        )
+      )
     })
   }
 
@@ -92,8 +101,13 @@ export function BackupScreen(): ReactElement {
             icon={status.behind ? 'warning' : status.lastDay ? 'shield' : 'info'}
             tone={status.behind ? 'amber' : 'teal'}
             title={lastBackupLabel(t, status, today)}
-            caption={status.behind ? t('backup.behind') : status.lastDay && t('backup.upToDate')}
+            caption={
+              status.behind
+                ? t(daily?.folder ? 'backup.onlyOnPhone' : 'backup.behind')
+                : status.lastDay && t('backup.upToDate')
+            }
           />
+          {daily && <DailyBackupNotice daily={daily} />}
           <Card>
             <Txt>{t('backup.why')}</Txt>
             <Txt variant="caption">{t('backup.how')}</Txt>

@@ -17,7 +17,7 @@ export function RestoreScreen({ route }: RouteProps<'Restore'>): ReactElement {
   const check = useEffectEvent(restore.check)
 
   useEffect(() => {
-    if (from === 'safetyCopy') void check()
+    if (from !== 'file') void check()
   }, [from])
   // A form opened meanwhile would hold records that are about to go.
   usePreventRemove(restore.step.at === 'restoring', () => undefined)

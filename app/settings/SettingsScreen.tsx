@@ -14,7 +14,7 @@ import { useQuery } from '@/hooks/useQuery'
 import { lastBackupLabel, momentLabel } from '@/i18n/backupLabels'
 import { LANGUAGE_NAMES } from '@/i18n/translator'
 import { readBackupStatus } from '@/services/backup/backup'
-import { readSafetyCopy } from '@/services/backup/restore'
+import { readSafetyCopies } from '@/services/backup/restore'
 import { useToday } from '@/store/today'
 
 function Group({ title, children }: { title: string; children: ReactNode }): ReactElement {
@@ -34,7 +34,7 @@ export function SettingsScreen({ navigation }: RouteProps<'Settings'>): ReactEle
   const { hasPin } = useLock()
   const today = useToday()
   const status = useQuery(readBackupStatus, today)
-  const safetyCopy = useQuery(readSafetyCopy)
+  const safetyCopies = useQuery(readSafetyCopies)
 
   async function changeLanguage(): Promise<void> {
     const options = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value], chosen: value === language }))
@@ -83,16 +83,17 @@ export function SettingsScreen({ navigation }: RouteProps<'Settings'>): ReactEle
           testID="settings-restore"
           onPress={() => navigation.navigate('Restore', { from: 'file' })}
         />
-        {safetyCopy && (
+        {safetyCopies?.map(({ number, takenAt }) => (
           <Row
+            key={number}
             flat
             icon="undo"
             title={t('backup.safetyCopy')}
-            caption={t('backup.safetyCopyOf', { date: momentLabel(t, safetyCopy.takenAt) })}
+            caption={t('backup.safetyCopyOf', { date: momentLabel(t, takenAt) })}
             testID="settings-safety-copy"
-            onPress={() => navigation.navigate('Restore', { from: 'safetyCopy' })}
+            onPress={() => navigation.navigate('Restore', { from: number })}
           />
-        )}
+        ))}
       </Group>
       <Group title={t('settings.privacy')}>
         <Row

@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 
+import { DailyBackupNotice } from '@/components/backup/DailyBackupNotice'
+import { useDailyBackup } from '@/components/backup/useDailyBackup'
 import { Notice } from '@/components/layout/Notice'
 import { useTranslate } from '@/hooks/useLanguage'
 import { useQuery } from '@/hooks/useQuery'
@@ -8,20 +10,27 @@ import { lastBackupLabel } from '@/i18n/backupLabels'
 import { readBackupStatus } from '@/services/backup/backup'
 import { useToday } from '@/store/today'
 
-/** Nothing, unless a backup is due. */
-export function BackupReminder(): ReactElement | null {
+/** Home's notices: a daily backup that is failing, the reminder when a backup is due, or else the offer of daily ones. */
+export function BackupReminder(): ReactElement {
   const t = useTranslate()
   const navigation = useNavigation()
   const today = useToday()
   const status = useQuery(readBackupStatus, today)
-  if (!status?.due) return null
+  const daily = useDailyBackup()
   return (
-    <Notice
-      testID="backup-reminder"
-      icon="shield"
-      title={t('backup.behind')}
-      message={lastBackupLabel(t, status, today)}
-      actions={[{ label: t('backup.make'), onPress: () => navigation.navigate('Backup') }]}
-    />
+    <>
+      {(daily?.problem || (daily?.isOffered && status?.due === false)) && (
+        <DailyBackupNotice daily={daily} mayDecline />
+      )}
+      {status?.due && (
+        <Notice
+          testID="backup-reminder"
+          icon="shield"
+          title={t(daily?.folder ? 'backup.onlyOnPhone' : 'backup.behind')}
+          message={lastBackupLabel(t, status, today)}
+          actions={[{ label: t('backup.make'), onPress: () => navigation.navigate('Backup') }]}
+        />
+      )}
+    </>
   )
 }

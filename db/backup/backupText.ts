@@ -62,27 +62,27 @@ function textQuery(table: Table): string {
 }
 
 /**
- * A backup, piece by piece. SQLite builds the text, so no record becomes an object, and a copy that stays in the
- * database never passes through JavaScript. The caller holds the queue, which makes it one snapshot.
+ * The queries whose texts make up a backup. SQLite builds the text, so no record becomes an object, and a copy that
+ * stays in the database never passes through JavaScript. They hold only until the next change to the records.
  */
-export async function forEachPiece(
+export async function planPieces(
   db: Reader,
   { exportedAt, language }: { exportedAt: Moment; language?: Language },
-  take: (piece: Piece) => Promise<void>,
-): Promise<void> {
+): Promise<Piece[]> {
   const { lastBackupAt } = await db.preferences()
   const head = { schemaVersion: BACKUP_VERSION, exportedAt, settings: { language, pinHash: null, lastBackupAt } }
   const pages = await db.all<Page>(`${TABLES.map(pagesQuery).join(' UNION ALL ')} ORDER BY name, last`)
+  const pieces: Piece[] = []
   let leading = JSON.stringify(head).slice(0, -1)
   for (const table of TABLES) {
     leading += `,\n"${table}":[`
     for (const { after, last, rows } of pages.filter(({ name }) => name === table)) {
-      await take({ sql: textQuery(table), values: [after === 0 ? leading : ',', after, last], rows })
+      pieces.push({ sql: textQuery(table), values: [after === 0 ? leading : ',', after, last], rows })
       leading = ''
     }
     leading += ']'
   }
-  await take({ sql: 'SELECT ? AS text', values: [`${leading}}\n`], rows: 0 })
+  return [...pieces, { sql: 'SELECT ? AS text', values: [`${leading}}\n`], rows: 0 }]
 }
 
 export async function selectPiece(db: Reader, { sql, values }: Piece): Promise<PieceText> {

@@ -10,7 +10,7 @@ export function emptyDatabase(driver: Driver): Promise<void> {
   const tables = { ...Object.fromEntries(TABLES.map((table) => [table, []])), workCategories } as Tables
   return inTransaction(driver, async () => {
     await replaceAllRecords(driver, tables)
-    await driver.exec('DELETE FROM safetyCopy; DELETE FROM preferences')
+    await driver.exec('DELETE FROM safetyCopies; DELETE FROM preferences')
     await writePreferences(driver, { tracesLeft: true })
   })
 }

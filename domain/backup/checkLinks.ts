@@ -1,12 +1,8 @@
+import type { RowFault } from '@/domain/backup/faults'
 import { namedBy, referencesTo } from '@/domain/schema/references'
 import { SCHEMA, TABLES, type Table, type Tables } from '@/domain/schema/tables'
 
 type Row = Record<string, unknown> & { id: string }
-
-/** Why one row of a backup does not fit with the others. `row` counts from 1. */
-export type RowFault =
-  | { cause: 'badValue' | 'danglingReference'; table: Table; row: number; field: string }
-  | { cause: 'repeatedId' | 'repeatedValues'; table: Table; row: number }
 
 /** Also fills in a field that the row shares with what it names, such as a crop's farm, where the file left it out. */
 function brokenReference(

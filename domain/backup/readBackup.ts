@@ -1,84 +1,63 @@
-import difference from 'lodash/difference'
-
-import { checkLinks, type RowFault } from '@/domain/backup/checkLinks'
-import { BACKUP_VERSION, tablesRequiredIn, upgradeRow } from '@/domain/backup/upgrade'
-import { isOneOf, LANGUAGES, type Language } from '@/domain/choices'
-import { dayAt, isDay, type Moment } from '@/domain/days'
-import { moment } from '@/domain/schema/fields'
-import { Invalid, type Source } from '@/domain/schema/parser'
-import { SCHEMA, TABLES, type Table, type Tables } from '@/domain/schema/tables'
-
-export interface Backup {
-  exportedAt: Moment | null
-  /** Of the phone that made it. */
-  language: Language | null
-  tables: Tables
-}
-
-/** Why a file is refused. `row` counts from 1. */
-export type BackupFault =
-  | { cause: 'tooLarge' | 'unreadable' | 'notText' | 'cutShort' | 'notOurs' | 'newer' | 'badSettings' }
-  | { cause: 'missingTable'; table: Table }
-  | RowFault
-
-export type BackupReading = { ok: true; backup: Backup } | { ok: false; fault: BackupFault }
-
-const FROM_BACKUP: Source = { from: 'backup' }
-
-const isObject = (value: unknown): value is Record<string, unknown> =>
-  typeof value === 'object' && value !== null && !Array.isArray(value)
-
-type Row = Record<string, unknown>
-
-/** Replaces each row by its record where it stands, so that a large file is not held twice. */
-function checkTable(table: Table, rows: unknown[], version: number): BackupFault | null {
-  for (const [index, input] of rows.entries()) {
-    const parsed = SCHEMA[table].parse(upgradeRow(table, isObject(input) ? input : {}, version), FROM_BACKUP)
-    if (!parsed.ok) return { cause: 'badValue', table, row: index + 1, field: Object.keys(parsed.problems)[0] ?? '' }
-    rows[index] = parsed.record
-  }
-  return null
-}
-
-function faultIn(file: Row): BackupFault | null {
-  const { schemaVersion, settings } = file
-  if (typeof schemaVersion !== 'number' || !Number.isInteger(schemaVersion) || schemaVersion < 1) {
-    return { cause: 'notOurs' }
-  }
-  if (schemaVersion > BACKUP_VERSION) return { cause: 'newer' }
-
-  if (!TABLES.some((table) => Array.isArray(file[table]))) return { cause: 'notOurs' }
-  for (const table of difference(TABLES, tablesRequiredIn(schemaVersion))) file[table] ??= []
-  const missing = TABLES.filter((table) => !Array.isArray(file[table]))
-  if (missing[0]) return { cause: 'missingTable', table: missing[0] }
-  if (!isObject(settings) || !isOneOf(LANGUAGES, settings.language ?? 'en')) return { cause: 'badSettings' }
-
-  for (const table of TABLES) {
-    const fault = checkTable(table, file[table] as unknown[], schemaVersion)
-    if (fault) return fault
-  }
-  return checkLinks(file as Tables)
-}
-
-/** When the file was made only informs, so one that makes no sense is dropped and does not cost the records. */
-function stampOf(file: Row): Moment | null {
-  const stamp = moment(file.exportedAt, FROM_BACKUP)
-  return stamp instanceof Invalid || !isDay(dayAt(new Date(stamp))) ? null : stamp
-}
+import { createRecordChecker, type BackupReader, type BackupReading } from '@/domain/backup/checkRecords'
+import type { BackupFault } from '@/domain/backup/faults'
+import { createVersionFinder } from '@/domain/backup/findVersion'
+import { BACKUP_VERSION } from '@/domain/backup/upgrade'
 
 /** Checks every value and reference of a backup's text. Nothing is taken from a file with any fault. */
-export function readBackup(text: string): BackupReading {
-  let file: unknown
-  try {
-    file = JSON.parse(text)
-  } catch {
-    return { ok: false, fault: { cause: /^\s*(\{|$)/.test(text) ? 'cutShort' : 'notOurs' } }
-  }
-  if (!isObject(file)) return { ok: false, fault: { cause: 'notOurs' } }
-  const fault = faultIn(file)
-  if (fault) return { ok: false, fault }
+export function createBackupReader(): BackupReader {
+  const finder = createVersionFinder()
+  // No row can be judged before the version is known, which in the app's own files is at once.
+  const waiting: string[] = []
+  let checker: BackupReader | undefined
+  let firstCharacter = ''
 
-  const tables = Object.fromEntries(TABLES.map((table) => [table, file[table]])) as Tables
-  const { language = null } = file.settings as { language?: Language | null }
-  return { ok: true, backup: { exportedAt: stampOf(file), language, tables } }
+  function add(text: string): BackupFault | null {
+    if (checker) return checker.add(text)
+    firstCharacter ||= text.trimStart().charAt(0)
+    waiting.push(text)
+    const version = finder.add(text)
+    if (version === null) return null
+    if (version > BACKUP_VERSION) return { cause: 'newer' }
+    checker = createRecordChecker(version)
+    for (let piece; (piece = waiting.shift()) !== undefined;) {
+      const fault = checker.add(piece)
+      if (fault) return fault
+    }
+    return null
+  }
+
+  function end(): BackupReading {
+    if (checker) return checker.end()
+    finder.end()
+    return { ok: false, fault: { cause: 'notOurs' } }
+  }
+
+  function syntaxFault(error: unknown): BackupFault {
+    if (!(error instanceof SyntaxError)) throw error
+    return { cause: firstCharacter === '' ? 'empty' : firstCharacter === '{' ? 'cutShort' : 'notOurs' }
+  }
+
+  return {
+    add(text) {
+      try {
+        return add(text)
+      } catch (error) {
+        return syntaxFault(error)
+      }
+    },
+    end() {
+      try {
+        return end()
+      } catch (error) {
+        return { ok: false, fault: syntaxFault(error) }
+      }
+    },
+  }
+}
+
+/** For a text that is at hand whole. */
+export function readBackup(text: string): BackupReading {
+  const reader = createBackupReader()
+  const fault = reader.add(text)
+  return fault ? { ok: false, fault } : reader.end()
 }

@@ -38,3 +38,8 @@ export const SCHEMA = Object.fromEntries(DEFINITIONS.map((definition) => [defini
 
 /** Each table refers only to those before it. */
 export const TABLES: readonly Table[] = sortBy(DEFINITIONS, 'depth').map(({ name }) => name)
+
+type DatedTable = { [Name in Table]: 'date' extends keyof Records[Name] ? Name : never }[Table]
+
+/** The tables whose every record happened on a day, its `date`. */
+export const DATED_TABLES = TABLES.filter((table): table is DatedTable => 'date' in SCHEMA[table].rules)

@@ -36,6 +36,37 @@ export const backup = {
   safetyCopy: 'Bring back the safety copy',
   safetyCopyOf: 'The records as they were on {{date}}',
   safetyCopyBack: 'The safety copy is back',
+  onlyOnPhone: 'New entries are only on this phone. Send a backup somewhere else.',
+  madeNotNoted: 'The backup is made, but the phone is too full to note that. Free some space.',
+  chooseAnother: 'Choose another file',
+  daily: {
+    offer: 'Save a backup every day',
+    offerMessage:
+      'Choose a folder once, such as Documents. Its backups stay even if the app is removed. They have no lock, so anyone can read them.',
+    choose: 'Choose a folder',
+    notNow: 'Not now',
+    declined: 'You can turn it on later, under Make a backup in Settings',
+    isOn: 'A daily backup is saved in {{folder}}',
+    last: 'Newest: {{date}}. The last 14 are kept.',
+    saved: 'Today’s backup is in the folder',
+    change: 'Choose another folder',
+    turnOff: 'Turn off',
+    turnedOff: 'The daily backup is off. Its files stay in the folder.',
+    stopped: 'The daily backup has stopped',
+    problems: {
+      lostFolder: 'The folder {{folder}} is gone, or the app may no longer use it. Choose a folder again.',
+      failed: 'It could not be saved in {{folder}}. Check that the phone has free space.',
+      tooLarge: 'The backup is now larger than 100 MB, and could not be restored. The earlier ones stay in {{folder}}.',
+    },
+  },
+  drop: {
+    title: 'Delete the oldest safety copy?',
+    changes:
+      'Only three are kept. The one from {{date}} has changes that are in no backup you made, and they would be lost for good. To keep them, first bring that copy back from Settings and make a backup.',
+    drafts:
+      'Only three are kept. The one from {{date}} has forms that were never saved, and they would be lost for good.',
+    agree: 'Delete it and restore',
+  },
   preview: {
     made: 'Made on {{date}}',
     file: 'Backup',
@@ -45,9 +76,9 @@ export const backup = {
     replaces: 'This replaces all records on this phone',
     replacesNewer: 'This replaces all records on this phone, and some of them are newer',
     replacesChanges: 'This replaces all records on this phone, and some changes are in no backup',
-    copyTaken: 'They are kept as the safety copy, which Settings can bring back.',
-    copyReplaced: 'They are kept as the safety copy, in place of the one from {{date}}.',
-    copyKept: 'Nothing was entered since the last restore, so the safety copy from {{date}} stays.',
+    copyTaken: 'They are kept as a safety copy, which Settings can bring back.',
+    copyWithDrafts:
+      'They are kept as a safety copy, with the forms that you have not saved yet. Settings can bring both back.',
   },
   tables: {
     farms: 'Farms',
@@ -69,12 +100,22 @@ export const backup = {
     notText: 'The file is damaged or is not a Khet Bahi backup: some of its letters cannot be read.',
     cutShort: 'The file is cut short or damaged.',
     notOurs: 'This file is not a Khet Bahi backup.',
-    newer: 'This backup is from a newer version of the app. Update the app first.',
+    newer: 'This backup is from a newer version of the app.',
     badSettings: 'The settings in this backup are missing or damaged.',
     missingTable: 'A part of the backup is missing: {{table}}.',
-    badValue: '{{table}}, row {{row}}: the value of “{{field}}” is not valid.',
-    danglingReference: '{{table}}, row {{row}}: “{{field}}” names a record that is not in the backup.',
-    repeatedId: '{{table}}, row {{row}}: the same id appears twice.',
-    repeatedValues: '{{table}}, row {{row}}: one worker is marked twice on the same day.',
+    empty: 'The file is empty.',
+    badAmount: '{{table}}, number {{row}}: its amount is missing or wrong.',
+    badDate: '{{table}}, number {{row}}: its date is missing or wrong.',
+    badValue: '{{table}}, number {{row}}: something in it is missing or wrong.',
+    danglingReference: '{{table}}, number {{row}}: it belongs to something that is not in the backup.',
+    repeatedId: '{{table}}, number {{row}}: it is in the file twice.',
+    repeatedValues: '{{table}}, number {{row}}: the same thing is recorded twice.',
+  },
+  nextSteps: {
+    otherFile: 'Choose a file whose name begins with khet-bahi-backup.',
+    getAgain:
+      'Download or copy the file to this phone again, then choose it. If that does not help, choose an earlier backup.',
+    earlier: 'This backup is damaged. Choose an earlier one, or make a new one on the phone that it came from.',
+    update: 'Update the app, then choose this file again.',
   },
 }

@@ -109,7 +109,12 @@ test('restoring a corrupted file shows an error and leaves the data unchanged', 
 
   phone.willPick(SAMPLE.replace('"amountPaise":60000', '"amountPaise":-5'))
   await tap('Choose a file')
-  await seeIn('restore-refused', 'Payments, row 1: the value of “amountPaise” is not valid.')
+  await seeIn('restore-refused', 'Payments, number 1: its amount is missing or wrong.')
+  await seeIn('restore-advice', 'Choose an earlier one')
+
+  phone.willPick('')
+  await tap('Choose a file')
+  await seeIn('restore-refused', 'The file is empty.')
 
   phone.fail('pickFile')
   await tap('Choose a file')
@@ -123,7 +128,8 @@ test('a restore shows both sides, keeps the language, drops filters, and can be 
   const before = await disk.dump()
   useEntryFilters.setState({ farmId: 'north' })
   await chooseToRestore(`\ufeff${SAMPLE}`)
-  await seeIn('preview-workers', 'Workers31')
+  await seeIn('preview-workers', 'Workers3मीरा, Dattu, Bagging gang1Sunita')
+  await seeIn('restore-preview', 'DOC-20250710-WA0003.bin')
   await see(/some of them are newer/)
   expect(await disk.dump()).toEqual(before)
 
@@ -134,7 +140,7 @@ test('a restore shows both sides, keeps the language, drops filters, and can be 
 
   await tap('Settings')
   await tap(/^Bring back the safety copy/)
-  await seeIn('preview-workers', 'Workers13')
+  await seeIn('preview-workers', 'Workers1Sunita3')
   await tap('Replace my records')
   await see('The safety copy is back')
   expect(await disk.dump()).toEqual(before)
@@ -185,4 +191,62 @@ test('leaving while the backup is written opens no share sheet', async () => {
   await wait(1000)
   expect(phone.cached).toHaveLength(1)
   expect(phone.shared).toEqual([])
+})
+
+test('a backup that was saved whole is reported as made, though the phone is too full to note it', async () => {
+  const { disk } = await openApp({ records })
+  await openBackup()
+  disk.failWhen((sql) => sql.startsWith('BEGIN'))
+  await tap('Save to a folder')
+  await see(/^The backup is made, but the phone is too full/)
+  expect(screen.queryByText(/^No backup was made/)).toBeNull()
+  expect(checked(phone.saved[0].text).tables).toEqual(await disk.dump())
+})
+
+test('the preview leads to another file, and stays if none is chosen', async () => {
+  await openApp({ records })
+  await chooseToRestore(SAMPLE)
+  phone.willPick(null)
+  await tap('Choose another file')
+  await seeIn('preview-farms', 'विहिरीचे शेत, Hill plot')
+  phone.willPick(JSON.stringify(backupOf({ farms: [aFarm({ name: 'River plot' })] })), 'second.json')
+  await tap('Choose another file')
+  await seeIn('restore-preview', /second\.json.*River plot/)
+})
+
+test('a restore says that drafts go into the safety copy, and they come back with it', async () => {
+  const app = await openApp({ records })
+  await tap('Expense')
+  await type('Amount', '640')
+  await wait(1000)
+  await app.restart()
+  await chooseToRestore(SAMPLE)
+  await see(/with the forms that you have not saved yet/)
+  await tap('Replace my records')
+  await seeIn('home-dues', '₹5,405')
+  expect(screen.queryByTestId('draft')).toBeNull()
+
+  await tap('Settings')
+  await tap(/^Bring back the safety copy/)
+  await tap('Replace my records')
+  await seeIn('draft', '₹640.00')
+})
+
+test('a fourth restore asks before it drops changes that are in no backup', async () => {
+  const { disk } = await openApp({ records })
+  await addExpense()
+  for (let restores = 0; restores < 4; restores += 1) {
+    await chooseToRestore(JSON.stringify(backupOf({ farms: [aFarm({ name: `File ${restores}` })] })))
+    await tap('Replace my records')
+  }
+  await see(/The one from 10 Jul 2025, 12:00 has changes that are in no backup you made/)
+  await tap('Cancel')
+  expect(await disk.rows('farms')).toMatchObject([{ name: 'File 2' }])
+
+  await tap('Replace my records')
+  await tap('Delete it and restore')
+  await see('The backup is restored')
+  expect(await disk.rows('farms')).toMatchObject([{ name: 'File 3' }])
+  await tap('Settings')
+  expect(screen.getAllByTestId('settings-safety-copy')).toHaveLength(3)
 })

@@ -1,6 +1,7 @@
 import { readBackup } from '@/domain/backup/readBackup'
+import { backupStatus } from '@/domain/backup/status'
 import { locksOnReturn } from '@/domain/lock/lockRules'
-import { backupStatus, NO_PREFERENCES } from '@/domain/preferences'
+import { NO_PREFERENCES } from '@/domain/preferences'
 import { checked, SAMPLE } from '@/tests/support/backup'
 
 function changed(change) {
@@ -10,11 +11,14 @@ function changed(change) {
 }
 
 test.each([
-  ['an empty file', '', { cause: 'cutShort' }],
+  ['an empty file', '', { cause: 'empty' }],
+  ['a blank file', ' \r\n', { cause: 'empty' }],
+  ['two files in one', SAMPLE + SAMPLE, { cause: 'cutShort' }],
   ['half a file', SAMPLE.slice(0, 900), { cause: 'cutShort' }],
   ['a PDF', '%PDF-1.7', { cause: 'notOurs' }],
   ['a list', '[]', { cause: 'notOurs' }],
   ['another app’s JSON', '{"schemaVersion":1,"notes":[]}', { cause: 'notOurs' }],
+  ['another app’s later version', '{"schemaVersion":7,"transactions":[{"id":1}],"settings":{}}', { cause: 'notOurs' }],
   ['a newer version', changed((file) => (file.schemaVersion = 3)), { cause: 'newer' }],
   ['no settings', changed((file) => delete file.settings), { cause: 'badSettings' }],
   ['a missing table', changed((file) => delete file.animals), { cause: 'missingTable', table: 'animals' }],

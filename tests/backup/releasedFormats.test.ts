@@ -1,6 +1,7 @@
 import { ALL_TIME } from '@/domain/periods'
 import { TABLES } from '@/domain/schema/tables'
-import { checkSafetyCopy, restoreBackup } from '@/services/backup/restore'
+import { checkSafetyCopy } from '@/services/backup/check'
+import { restoreBackup } from '@/services/backup/restore'
 import { readTotals } from '@/services/reports/totals'
 import { readAccounts } from '@/services/workers/accounts'
 import { checked, fixture, SAMPLE } from '@/tests/support/backup'
@@ -42,7 +43,7 @@ test('the version 1 database opens whole, with its safety copy', async () => {
 
   const fromFile = await openTestBook(checked(SAMPLE).tables)
   expect(await disk.dump()).toEqual(await fromFile.disk.dump())
-  expect(await checkSafetyCopy(book)).toMatchObject({ ok: true, backup: { tables: checked(SAMPLE).tables } })
+  expect(await checkSafetyCopy(book, 1)).toMatchObject({ ok: true, backup: { tables: checked(SAMPLE).tables } })
 })
 
 test('the version 1 database migrates to the schema of a new install, so no released migration was edited', async () => {

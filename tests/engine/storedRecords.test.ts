@@ -1,4 +1,4 @@
-import { save } from '@/db/engine/changes'
+import { remove, save } from '@/db/engine/changes'
 import { restoreBackup } from '@/services/backup/restore'
 import { backUp, checked } from '@/tests/support/backup'
 import { openTestBook } from '@/tests/support/book'
@@ -26,4 +26,17 @@ test('a stored name never refuses a book, is shown cleaned and shortened, and st
   const { tables } = checked((await backUp(book)).text)
   expect(tables.farms).toMatchObject(names.map((name) => ({ name, archived: true })))
   expect(tables.workers.map(({ name }) => name)).toEqual(['Ram', ...names.slice(1)])
+})
+
+test('Undo puts a record back in its place, though another was added meanwhile, and a backup keeps that order', async () => {
+  const { book } = await openTestBook({ workers: ['z', 'm', 'b'].map((id) => aWorker({ id })) })
+  const first = await book.commit([remove('workers', 'z')])
+  const last = await book.commit([remove('workers', 'b')])
+  await book.commit([save('workers', aWorker({ id: 'a' })), save('workers', aWorker({ id: 'm', phone: '9000000000' }))])
+  await book.undo(last.receipt)
+  await book.undo(first.receipt)
+
+  const ids = (workers) => workers.map(({ id }) => id).join('')
+  expect(ids(await list(book, 'workers'))).toBe('zmba')
+  expect(ids(checked((await backUp(book)).text).tables.workers)).toBe('zmba')
 })

@@ -1,4 +1,5 @@
 import { ACCOUNT_STEPS } from '@/db/migrations/002/accounts'
+import { BACKUP_STEPS } from '@/db/migrations/002/backup'
 import { DRAFT_STEPS } from '@/db/migrations/002/drafts'
 import { ENTRY_STEPS } from '@/db/migrations/002/entries'
 import { FARM_STEPS } from '@/db/migrations/002/farms'
@@ -24,4 +25,5 @@ export const MIGRATION_2: readonly Step[] = [
   ...WORK_STEPS,
   ...ACCOUNT_STEPS,
   ...DRAFT_STEPS,
+  ...BACKUP_STEPS,
 ]

@@ -2,11 +2,11 @@ import type { SqlValue } from '@/db/engine/driver'
 import type { Reader } from '@/db/engine/reader'
 import { IN_LIST } from '@/db/engine/repository'
 import { rowFilterSql, type RowFilter } from '@/db/queries/rowFilterSql'
-import { DATED_TABLES } from '@/domain/backup/contents'
 import type { Day } from '@/domain/days'
 import type { EntryFilter, SearchTerm } from '@/domain/entries/entries'
 import type { KindSum } from '@/domain/reports/totals'
 import type { Entry } from '@/domain/schema/entries'
+import { DATED_TABLES } from '@/domain/schema/tables'
 
 type Condition = [sql: string, ...values: SqlValue[]]
 

@@ -1,3 +1,5 @@
+import { createHash } from 'node:crypto'
+
 import { Platform } from 'react-native'
 
 import { CACHE, codedError, failIf, occupy, state } from './state'
@@ -8,6 +10,9 @@ export const FileMode = { ReadOnly: 'r', WriteOnly: 'w' }
 
 export const nameOf = (path: string) => path.slice(path.lastIndexOf('/') + 1)
 const parentOf = (path: string) => path.slice(0, path.lastIndexOf('/'))
+
+/** Android answers for a folder that the app may no longer use as if it were not there. */
+const isRevoked = (path: string) => state.faults.has('folderPermission') && path.startsWith('content:')
 
 class Entry {
   path: string
@@ -22,14 +27,15 @@ class Entry {
 }
 
 function store(path: string, bytes: Buffer) {
-  if (!state.directories.has(parentOf(path))) throw new Error(`No folder for ${path}`)
+  if (!state.directories.has(parentOf(path)) || isRevoked(path)) throw new Error(`No folder for ${path}`)
   if (Buffer.byteLength(nameOf(path)) > 255) throw new Error('File name too long')
   const inCache = path.startsWith(CACHE)
   const { mimeType } = state.files.get(path) ?? {}
   const fault = inCache ? 'writeCache' : 'writeFolder'
   // A full disk leaves the part that fitted.
   const isCut = state.faults.has(fault) || (!inCache && state.faults.has('shortWrite'))
-  state.files.set(path, { bytes: isCut ? bytes.subarray(0, bytes.length >> 1) : bytes, mimeType })
+  const written = !inCache && state.faults.has('garbledWrite') ? Buffer.alloc(bytes.length) : bytes
+  state.files.set(path, { bytes: isCut ? bytes.subarray(0, bytes.length >> 1) : written, mimeType })
   if (bytes.length > 0) failIf(fault)
 }
 
@@ -41,7 +47,7 @@ export class File extends Entry {
   }
 
   get exists() {
-    return state.files.has(this.path)
+    return state.files.has(this.path) && !isRevoked(this.path)
   }
 
   get size() {
@@ -59,10 +65,9 @@ export class File extends Entry {
     store(this.path, Buffer.concat(append ? [this.content, added] : [added]))
   }
 
-  async bytes() {
-    failIf('readFile')
-    state.fileReads++
-    return new Uint8Array(this.content)
+  /** Null if the file cannot be read. */
+  get md5() {
+    return this.exists ? createHash('md5').update(this.content).digest('hex') : null
   }
 
   open(mode: string) {
@@ -74,8 +79,13 @@ export class File extends Entry {
     if (!this.exists) throw new Error(`No such file: ${this.path}`)
     state.openHandles++
     return {
+      set offset(to: number) {
+        position = to
+      },
       readBytes: (length: number) => {
         requireMode(FileMode.ReadOnly)
+        failIf('readFile')
+        state.fileReads++
         return this.content.subarray(position, (position += length))
       },
       writeBytes: (bytes: Uint8Array) => {
@@ -104,7 +114,7 @@ export class File extends Entry {
   }
 
   delete() {
-    if (!state.files.delete(this.path)) throw new Error(`No such file: ${this.path}`)
+    if (isRevoked(this.path) || !state.files.delete(this.path)) throw new Error(`No such file: ${this.path}`)
   }
 }
 
@@ -112,12 +122,15 @@ export class Directory extends Entry {
   static async pickDirectoryAsync() {
     await occupy('pickFolder')
     failIf('pickFolder')
-    if (state.folderToPick) return new Directory(state.folderToPick)
+    if (state.folderToPick) {
+      state.faults.delete('folderPermission')
+      return new Directory(state.folderToPick)
+    }
     throw codedError(Platform.OS === 'android' ? 'ERR_PICKER_CANCELLED' : 'ERR_FILE_PICKING_CANCELLED')
   }
 
   get exists() {
-    return state.directories.has(this.path)
+    return state.directories.has(this.path) && !isRevoked(this.path)
   }
 
   create({ idempotent = false } = {}) {
@@ -127,6 +140,7 @@ export class Directory extends Entry {
 
   /** Android's document provider numbers a repeated name; a plain folder refuses it. */
   createFile(name: string, mimeType: string) {
+    if (!this.exists) throw new Error('file could not be created')
     let file = new File(this, name)
     if (file.exists && !this.path.startsWith('content:')) throw new Error(`Already exists: ${file.path}`)
     for (let copy = 1; file.exists; copy++) file = new File(this, name.replace(/(\.\w+)?$/, ` (${copy})$1`))

@@ -82,7 +82,7 @@ export const phone = {
   get storage() {
     return state.storage
   },
-  /** How many times a whole file was read. */
+  /** How many times a piece of a file was read. */
   get fileReads() {
     return state.fileReads
   },

@@ -7,6 +7,10 @@ export type Fault =
   | 'writeFolder'
   /** The write reports success, and only part of it arrives. */
   | 'shortWrite'
+  /** The write reports success and has the right size, but other bytes. */
+  | 'garbledWrite'
+  /** Android has taken back the folder, until the farmer picks it again. */
+  | 'folderPermission'
   | 'share'
   | 'shareText'
   | 'pdf'
