@@ -48,7 +48,7 @@ export const makePdf: MakePdf = (html, name) => {
   return result
 }
 
-export const printDocument: PrintDocument = unlessBusy(undefined, async (html) => {
-  await lastRender
-  await printAsync({ ...PAGE, html }).catch(nullIfDismissed)
+// Given HTML, Android's print can lose its page and never answer. Given a finished file, it has nothing to wait for.
+export const printDocument: PrintDocument = unlessBusy(undefined, async ({ name }) => {
+  await printAsync({ uri: cachedExport(name).uri }).catch(nullIfDismissed)
 })

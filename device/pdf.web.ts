@@ -1,15 +1,20 @@
 import { writeExportFile } from '@/device/exportFiles'
 import { withExtension } from '@/device/fileName'
-import type { MakePdf, PrintDocument } from '@/device/types'
+import type { ExportFile, MakePdf, PrintDocument } from '@/device/types'
 
 export const REPEATS_TABLE_HEADERS: boolean = true
 
-/** A script cannot make a browser write a PDF, so the file is the page itself, which prints to the same sheets. */
-export const makePdf: MakePdf = (html, name) =>
-  writeExportFile(withExtension(name, '.html'), 'text/html', async (append) => append(html))
+const pages = new WeakMap<ExportFile, string>()
 
-export const printDocument: PrintDocument = async (html) => {
-  const frame = Object.assign(document.createElement('iframe'), { srcdoc: html, hidden: true })
+/** A script cannot make a browser write a PDF, so the file is the page itself, which prints to the same sheets. */
+export const makePdf: MakePdf = async (html, name) => {
+  const file = await writeExportFile(withExtension(name, '.html'), 'text/html', async (append) => append(html))
+  pages.set(file, html)
+  return file
+}
+
+export const printDocument: PrintDocument = async (file) => {
+  const frame = Object.assign(document.createElement('iframe'), { srcdoc: pages.get(file), hidden: true })
   // As on Android, the page runs no script.
   frame.sandbox.add('allow-same-origin', 'allow-modals')
   await new Promise((resolve) => {

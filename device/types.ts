@@ -53,8 +53,8 @@ export type ClearExportFiles = () => Promise<void>
 /** `name` includes its extension. */
 export type MakePdf = (html: string, name: string) => Promise<ExportFile>
 
-/** Opens the print dialog. Resolving does not mean that anything was printed. */
-export type PrintDocument = (html: string) => Promise<void>
+/** Opens the print dialog for a file from `MakePdf`. Resolving does not mean that anything was printed. */
+export type PrintDocument = (file: ExportFile) => Promise<void>
 
 export type ShareText = (message: string) => Promise<'opened' | 'copied'>
 

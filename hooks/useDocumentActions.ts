@@ -41,18 +41,15 @@ export function useDocumentActions(write: WriteDocument): DocumentActions {
   }
 
   /** Null after a failure, and when the farmer has left, so that no sheet opens over another screen. */
-  async function prepare<Ready>(
-    book: Book,
-    finish: (html: string, fileName: string) => Promise<Ready>,
-  ): Promise<Ready | null> {
+  async function prepare(book: Book): Promise<ExportFile | null> {
     const onProgress = (done: number): void => setProgress(done * WRITING_SHARE)
     const job = { language, today: currentDay(), repeatsHeaders: REPEATS_TABLE_HEADERS, onProgress }
     try {
       onProgress(0)
       const paper = await book.read((db) => write(db, job))
       if (paper === 'tooLong') return fail(paper)
-      const ready = await finish(paper.html, paper.fileName)
-      return navigation.isFocused() ? ready : null
+      const file = await makePdf(paper.html, paper.fileName)
+      return navigation.isFocused() ? file : null
     } catch {
       return fail('makeFailed')
     } finally {
@@ -62,7 +59,7 @@ export function useDocumentActions(write: WriteDocument): DocumentActions {
 
   function sendPdf(send: (file: ExportFile) => Promise<Delivery>): void {
     void run<Done>(async (book) => {
-      const file = await prepare(book, makePdf)
+      const file = await prepare(book)
       const delivery = file && (await send(file).catch(() => fail('saveFailed')))
       return delivery === 'saved' ? { message: t('common.savedToFiles') } : null
     })
@@ -74,8 +71,8 @@ export function useDocumentActions(write: WriteDocument): DocumentActions {
     save: () => sendPdf(saveToFolder),
     print: () =>
       void run(async (book) => {
-        const html = await prepare(book, async (written) => written)
-        if (html !== null) await printDocument(html).catch(() => fail('printFailed'))
+        const file = await prepare(book)
+        if (file) await printDocument(file).catch(() => fail('printFailed'))
         return null
       }),
     sendMessage: (read) =>

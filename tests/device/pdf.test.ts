@@ -41,15 +41,17 @@ test('a render that hangs is given up, and the next one works', async () => {
 })
 
 test('a second tap on Print opens no second dialog', async () => {
-  await Promise.all([printDocument('page'), printDocument('page')])
+  const file = await makePdf('page', 'a.pdf')
+  await Promise.all([printDocument(file), printDocument(file)])
 
   expect(phone.printed).toEqual(['page'])
 })
 
 test('closing the print dialog on iOS is not an error, but a failure is', async () => {
+  const file = await makePdf('page', 'a.pdf')
   jest.spyOn(print, 'printAsync').mockRejectedValueOnce(codedError('ERR_PRINT_INCOMPLETE'))
-  await expect(printDocument('page')).resolves.toBeUndefined()
+  await expect(printDocument(file)).resolves.toBeUndefined()
 
   phone.fail('print')
-  await expect(printDocument('page')).rejects.toThrow('print')
+  await expect(printDocument(file)).rejects.toThrow('print')
 })

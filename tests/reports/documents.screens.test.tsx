@@ -126,6 +126,21 @@ test.each([
   expect(sent()).toHaveLength(1)
 })
 
+test('Print neither hangs where Android would lose its page, nor blocks Share after a PDF that hung', async () => {
+  await openStatement()
+  phone.fail('printHtml')
+  await tap('Print')
+  expect(phone.printed).toHaveLength(1)
+
+  const release = phone.hold('pdf')
+  await tap('Print')
+  await wait(120_000)
+  await see(/The PDF could not be made/)
+  release()
+  await tap('Share PDF')
+  expect([phone.printed.length, phone.shared.length]).toEqual([1, 1])
+})
+
 test('slow work shows progress and cannot be started twice', async () => {
   await openStatement()
   const release = phone.hold('pdf')

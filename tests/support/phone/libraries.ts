@@ -44,10 +44,11 @@ export const print = {
     state.pdfs.push(html)
     return { uri: temporaryFile('Print', '.pdf', html).uri, numberOfPages: 1 }
   },
-  async printAsync({ html }: { html: string }) {
+  async printAsync({ html, uri }: { html?: string; uri?: string }) {
+    if (html && state.faults.has('printHtml')) await new Promise(() => {})
     await occupy('print')
     failIf('print')
-    state.printed.push(html)
+    state.printed.push(html ?? new File(uri).content.toString())
   },
 }
 

@@ -15,6 +15,8 @@ export type Fault =
   | 'shareText'
   | 'pdf'
   | 'print'
+  /** Android loses the page that it was given as HTML, and never answers. */
+  | 'printHtml'
   | 'call'
   | 'readSecret'
   | 'writeSecret'
@@ -51,6 +53,9 @@ const fresh = () => ({
   /** The options of the calendar on show. */
   calendar: null,
   isCalendarStuck: false,
+  /** FLAG_SECURE, which belongs to the window, and the keys that expo-screen-capture's JavaScript holds for it. */
+  isWindowSecure: false,
+  captureKeys: new Set<string>(),
   faults: new Set<Fault>(),
   holds: new Map<Slow, { released: Promise<void>; release: () => void }>(),
   busy: new Set<Slow>(),
