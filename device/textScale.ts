@@ -1,7 +1,4 @@
-import { PixelRatio, useWindowDimensions } from 'react-native'
+import { useWindowDimensions } from 'react-native'
 
-/** How many times larger than usual the farmer has set the system's text. */
-export const textScale = (): number => PixelRatio.getFontScale()
-
-/** The same, and redraws when the setting changes. */
-export const useTextScale = (): number => useWindowDimensions().fontScale
+/** The system's text size. Only `TextSettings` reads it, and hands it to every text and layout as `useTextScale`. */
+export const useSystemTextScale = (): number => useWindowDimensions().fontScale

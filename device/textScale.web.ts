@@ -2,6 +2,4 @@ const USUAL_SIZE = 16
 
 const scale = parseFloat(getComputedStyle(document.documentElement).fontSize) / USUAL_SIZE
 
-export const textScale = (): number => scale
-
-export const useTextScale = textScale
+export const useSystemTextScale = (): number => scale

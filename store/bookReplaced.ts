@@ -2,7 +2,7 @@ import { create } from 'zustand'
 
 import { clearEntryFilters } from '@/store/entryFilters'
 import { setLivestockPeriod } from '@/store/livestockPeriod'
-import { useOverlays } from '@/store/overlays'
+import { dismissOverlays } from '@/store/overlays'
 import { setReportPeriod } from '@/store/reportPeriod'
 import { clearToasts } from '@/store/toasts'
 import { showAllWorkers } from '@/store/workerList'
@@ -12,7 +12,7 @@ export const useTimesReplaced = create<number>(() => 0)
 
 /** Drops each open question, Undo, filter and screen, since they speak of records that are gone. */
 export function forgetReplacedBook(): void {
-  for (const { dismiss } of useOverlays.getState()) dismiss()
+  dismissOverlays()
   clearToasts()
   clearEntryFilters()
   showAllWorkers()

@@ -28,3 +28,8 @@ export function present<Result>(render: (close: (result: Result | null) => void)
     useOverlays.setState((overlays) => [...overlays, { key, content: render(close), dismiss: () => close(null) }], true)
   })
 }
+
+/** Closes every dialog and sheet, as Back would. */
+export function dismissOverlays(): void {
+  for (const { dismiss } of useOverlays.getState()) dismiss()
+}

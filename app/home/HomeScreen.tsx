@@ -12,7 +12,7 @@ import { Stack } from '@/components/layout/Layout'
 import { Notice } from '@/components/layout/Notice'
 import { Row } from '@/components/layout/Row'
 import { Screen } from '@/components/layout/Screen'
-import { isLargeText } from '@/components/text/fonts'
+import { useIsLargeText } from '@/components/text/fonts'
 import { Heading } from '@/components/text/Heading'
 import { periodAround, stepPeriod, type NamedPeriod } from '@/domain/periods'
 import { useTranslate } from '@/hooks/useLanguage'
@@ -49,6 +49,7 @@ function RecentEntries({ recent, directory }: HomeFigures): ReactElement {
 
 export function HomeScreen(): ReactElement {
   const t = useTranslate()
+  const isLargeText = useIsLargeText()
   const navigation = useNavigation()
   const today = useToday()
   // Null follows today, also into a new season at midnight.
@@ -71,9 +72,9 @@ export function HomeScreen(): ReactElement {
       {home?.directory.farms.length === 0 && (
         <Row icon="sprout" title={t('home.firstFarm')} onPress={() => navigation.navigate('FarmForm')} />
       )}
-      {isLargeText() && <QuickAdds />}
+      {isLargeText && <QuickAdds />}
       <SeasonCard season={home?.season ?? season} totals={home?.totals} atLatest={!earlier} onStep={step} />
-      {!isLargeText() && <QuickAdds />}
+      {!isLargeText && <QuickAdds />}
       {home && (
         <>
           {home.futureDay && (

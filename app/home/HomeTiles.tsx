@@ -5,10 +5,10 @@ import { StyleSheet, View } from 'react-native'
 import { Touch } from '@/components/controls/Touch'
 import { Icon } from '@/components/icons/Icon'
 import type { Look } from '@/components/icons/looks'
+import { useTextScale } from '@/components/text/fonts'
 import { STANDING_TONES } from '@/components/text/Money'
 import { Txt } from '@/components/text/Txt'
 import { colors, columnWidths, radii, shadows, signWidths, sizes, space, tones, type Tone } from '@/constants/tokens'
-import { textScale } from '@/device/textScale'
 import { standingOf, type Dues } from '@/domain/accounts/accounts'
 import { formatMoneyShort, type Paise } from '@/domain/money'
 import { useTranslate } from '@/hooks/useLanguage'
@@ -28,7 +28,7 @@ interface TileProps extends Look {
 
 function Tile({ label, icon, tone, amount, ink, caption, ...touch }: TileProps): ReactElement {
   const figure = formatMoneyShort(amount)
-  const flexBasis = Math.max(columnWidths.usual, figure.length * signWidths.figure + 2 * space.md) * textScale()
+  const flexBasis = Math.max(columnWidths.usual, figure.length * signWidths.figure + 2 * space.md) * useTextScale()
   return (
     <Touch {...touch} style={[styles.tile, { flexBasis }]}>
       <View style={styles.label}>

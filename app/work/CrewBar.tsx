@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import { askCrewWage } from '@/app/work/sheetDialogs'
 import type { SheetActions } from '@/app/work/useSheetActions'
 import { pickPlace } from '@/components/farms/PlaceSelector'
-import { isLargeText } from '@/components/text/fonts'
+import { useIsLargeText } from '@/components/text/fonts'
 import { LastWageOffer } from '@/components/work/LastWageOffer'
 import { Tile } from '@/components/work/Tile'
 import { WorkChips } from '@/components/work/WorkChips'
@@ -24,6 +24,7 @@ interface CrewBarProps {
 /** The work, place and wage that the next marks take, and the two ways to mark many at once. */
 export const CrewBar = memo(function CrewBar({ facts, crew, actions }: CrewBarProps): ReactElement {
   const t = useTranslate()
+  const isLargeText = useIsLargeText()
   const { directory, lastWages, lastTime } = facts
 
   function change(chosen: Partial<Work> | null): void {
@@ -40,7 +41,7 @@ export const CrewBar = memo(function CrewBar({ facts, crew, actions }: CrewBarPr
   )
   return (
     <View style={styles.bar}>
-      {isLargeText() && markMany}
+      {isLargeText && markMany}
       <WorkChips
         categories={directory.workCategories}
         value={crew.categoryId}
@@ -70,7 +71,7 @@ export const CrewBar = memo(function CrewBar({ facts, crew, actions }: CrewBarPr
         hasWage={crew.ratePaise !== null}
         onUse={(ratePaise) => change({ ratePaise })}
       />
-      {!isLargeText() && markMany}
+      {!isLargeText && markMany}
     </View>
   )
 })

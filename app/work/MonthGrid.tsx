@@ -13,11 +13,11 @@ import type { MonthFacts } from '@/services/work/monthSheet'
 const keyOf = ({ worker }: MonthRow): string => worker.id
 
 /** Workers down and days across. Only the rows and columns near the screen are drawn. */
-export function MonthGrid({ rows, columns, workers, textScale }: MonthFacts & { textScale: number }): ReactElement {
+export function MonthGrid({ rows, columns, workers }: MonthFacts): ReactElement {
   const t = useTranslate()
   const navigation = useNavigation()
   const sideways = useRef<ScrollView>(null)
-  const { band, width, farthest, onScroll } = useSidewaysScroll(columns.length, textScale)
+  const { band, width, farthest, onScroll } = useSidewaysScroll(columns.length)
 
   // A phone starts at `contentOffset`, which a browser ignores.
   useLayoutEffect(() => void sideways.current?.scrollTo({ x: farthest, animated: false }), [farthest])

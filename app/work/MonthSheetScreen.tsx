@@ -10,7 +10,6 @@ import { Wrap } from '@/components/layout/Layout'
 import { Screen } from '@/components/layout/Screen'
 import { Txt } from '@/components/text/Txt'
 import { STATUS_TONES } from '@/components/work/StatusSwitch'
-import { textScale } from '@/device/textScale'
 import { ATTENDANCE_STATUSES } from '@/domain/choices'
 import { addDays, earlierDay, FIRST_DAY, type Day } from '@/domain/days'
 import { monthAround } from '@/domain/periods'
@@ -79,7 +78,7 @@ export function MonthSheetScreen({ navigation }: RouteProps<'MonthSheet'>): Reac
   }
   return (
     <Screen {...frame} scroll={false} footer={<Foot {...sheet} />}>
-      <MonthGrid key={sheet.period.to} {...sheet} textScale={textScale()} />
+      <MonthGrid key={sheet.period.to} {...sheet} />
     </Screen>
   )
 }

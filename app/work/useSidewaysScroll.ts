@@ -7,6 +7,7 @@ import {
   type NativeSyntheticEvent,
 } from 'react-native'
 
+import { useTextScale } from '@/components/text/fonts'
 import { monthSheetSizes, sizes } from '@/constants/tokens'
 
 /** Columns are drawn in blocks of this many, with one block to spare on each side. */
@@ -33,7 +34,8 @@ interface Sideways {
   onScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void
 }
 
-export function useSidewaysScroll(columnCount: number, textScale: number): Sideways {
+export function useSidewaysScroll(columnCount: number): Sideways {
+  const textScale = useTextScale()
   const screenWidth = Math.min(useWindowDimensions().width, sizes.maxWidth)
   const leastName = Math.min(Math.round(monthSheetSizes.name * Math.max(textScale, 1)), monthSheetSizes.widestName)
   const cellWidth = Math.max(sizes.touch, Math.round(monthSheetSizes.day * textScale))

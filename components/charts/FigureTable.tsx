@@ -3,9 +3,9 @@ import type { ReactElement } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { Stack } from '@/components/layout/Layout'
+import { useTextScale } from '@/components/text/fonts'
 import { Txt } from '@/components/text/Txt'
 import { chartSizes, colors, signWidths, sizes, space, type Tone } from '@/constants/tokens'
-import { textScale } from '@/device/textScale'
 
 export interface TableRow {
   label: string
@@ -46,7 +46,7 @@ function blocksWithin(room: number, columns: readonly Column[]): Column[][] {
 /** A table in a card. Columns that do not fit go on in another table beneath, so nothing is cut or scrolls sideways. */
 export function FigureTable({ columns, rows, fromEnd }: FigureTableProps): ReactElement {
   const { width } = useWindowDimensions()
-  const fontScale = textScale()
+  const fontScale = useTextScale()
   const label = [styles.label, { flexBasis: chartSizes.tableLabel * fontScale }]
   const measured = columns.map((title, at) => {
     const texts = [...title.split(' '), ...rows.map(({ cells }) => cells[at]?.text ?? '')]

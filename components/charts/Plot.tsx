@@ -2,9 +2,9 @@ import { useState, type ReactElement, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { Picture } from '@/components/charts/Picture'
+import { useTextScale } from '@/components/text/fonts'
 import { Txt } from '@/components/text/Txt'
 import { chartSizes, colors, signWidths, sizes, space, type Tone } from '@/constants/tokens'
-import { textScale } from '@/device/textScale'
 import { axisFor } from '@/domain/reports/axis'
 import { useTranslate } from '@/hooks/useLanguage'
 import { shortMoneyLabel, shortNumberLabel } from '@/i18n/shortFigures'
@@ -60,7 +60,7 @@ function AxisLabel({ children, align }: { children: string; align: 'center' | 'r
 
 /** Counted back from the last, so that the latest month or year always has its name. */
 function FootLabels({ labels, slot }: { labels: readonly string[]; slot: number }): ReactElement {
-  const scale = Math.min(textScale(), MOST_TEXT_SCALE)
+  const scale = Math.min(useTextScale(), MOST_TEXT_SCALE)
   const letters = Math.max(...labels.flatMap((label) => label.split('\n')).map((line) => line.length))
   const every = Math.ceil((letters * signWidths.letter * scale + space.md) / slot)
   const shown = labels.filter((_, index) => (labels.length - 1 - index) % every === 0)

@@ -1,8 +1,8 @@
 import { Children, isValidElement, type ReactElement, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
+import { useTextScale } from '@/components/text/fonts'
 import { columnWidths, labelSizes, space } from '@/constants/tokens'
-import { textScale } from '@/device/textScale'
 
 interface LayoutProps {
   gap?: keyof typeof space
@@ -26,7 +26,7 @@ interface ColumnsProps {
 
 /** Equal columns of at least `least` wide, which go one under another when text is large. */
 export function Columns({ least = 'usual', children }: ColumnsProps): ReactElement {
-  const flexBasis = columnWidths[least] * textScale()
+  const flexBasis = columnWidths[least] * useTextScale()
   return (
     <View style={styles.columns}>
       {Children.map(children, (child) => child && <View style={[styles.column, { flexBasis }]}>{child}</View>)}
@@ -45,19 +45,20 @@ function textsIn(node: ReactNode): string[] {
  * The least room that these words can do with. Short ones take their own width. Longer ones may wrap, and ask for
  * their longest word, which is reckoned because a phone's layout would sooner break it than measure it.
  */
-function roomFor(words: ReactNode): number | 'auto' {
+function roomFor(words: ReactNode, textScale: number): number | 'auto' {
   const texts = textsIn(words)
-  if (texts.length === 0) return columnWidths.usual * textScale()
+  if (texts.length === 0) return columnWidths.usual * textScale
   if (texts.every((text) => text.length <= labelSizes.shortLetters || !text.includes(' '))) return 'auto'
   const lengths = texts.flatMap((text) => text.split(' ').map(({ length }) => length))
-  return Math.max(columnWidths.narrow, Math.max(labelSizes.fewestLetters, ...lengths) * labelSizes.letter * textScale())
+  return Math.max(columnWidths.narrow, Math.max(labelSizes.fewestLetters, ...lengths) * labelSizes.letter * textScale)
 }
 
 /** Words at the left and a figure at the right. When both do not fit, the figure starts under its words. */
 export function Spread({ left, right }: { left: ReactNode; right: ReactNode }): ReactElement {
+  const textScale = useTextScale()
   return (
     <View style={styles.spread}>
-      <View style={[styles.left, { flexBasis: right ? roomFor(left) : '100%' }]}>{left}</View>
+      <View style={[styles.left, { flexBasis: right ? roomFor(left, textScale) : '100%' }]}>{left}</View>
       {right ? <View style={styles.right}>{right}</View> : null}
     </View>
   )

@@ -6,9 +6,9 @@ import { Icon, IconSquare } from '@/components/icons/Icon'
 import type { IconName } from '@/components/icons/icons'
 import { useAccent } from '@/components/layout/accent'
 import { Spread } from '@/components/layout/Layout'
+import { useTextScale } from '@/components/text/fonts'
 import { Txt } from '@/components/text/Txt'
 import { colors, radii, shadows, sizes, space, type Tone } from '@/constants/tokens'
-import { textScale } from '@/device/textScale'
 
 export interface RowProps extends Pick<TouchProps, 'role' | 'aria-checked' | 'testID'> {
   title: string
@@ -94,7 +94,7 @@ export function Fact({
   testID?: string
 }): ReactElement {
   return (
-    <View accessible testID={testID} style={textScale() > 1 && styles.apart}>
+    <View accessible testID={testID} style={useTextScale() > 1 && styles.apart}>
       <Spread
         left={<Txt ink="secondary">{label}</Txt>}
         right={

@@ -1,9 +1,9 @@
-import type { ReactElement, ReactNode } from 'react'
+import { useEffect, type ReactElement, type ReactNode } from 'react'
 import { Platform, StyleSheet, View } from 'react-native'
 
 import { AccentContext, shownScreen } from '@/components/layout/accent'
 import { useBackButton } from '@/hooks/useBackButton'
-import { useOverlays } from '@/store/overlays'
+import { dismissOverlays, useOverlays } from '@/store/overlays'
 
 /** Hides its content from touch and screen readers while something lies over it, and keeps it mounted. */
 export function Coverable({ covered, children }: { covered: boolean; children: ReactNode }): ReactElement {
@@ -25,6 +25,8 @@ export function Overlays({ children }: { children: ReactNode }): ReactElement {
   const top = overlays.at(-1)
 
   useBackButton(top?.dismiss ?? null, top)
+  // Android builds the screens anew after a change of text size or language, while this store lives on.
+  useEffect(() => dismissOverlays, [])
 
   return (
     <>

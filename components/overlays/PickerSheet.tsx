@@ -11,10 +11,10 @@ import { Icon } from '@/components/icons/Icon'
 import { useKeyboardHeight } from '@/components/layout/keyboard'
 import { Row, type RowProps } from '@/components/layout/Row'
 import { Scrim } from '@/components/overlays/Scrim'
+import { useTextScale } from '@/components/text/fonts'
 import { Txt } from '@/components/text/Txt'
 import { SEARCH_FROM } from '@/constants/limits'
 import { colors, pickerSizes, radii, sizes, space, tones } from '@/constants/tokens'
-import { textScale } from '@/device/textScale'
 import { nameMatches } from '@/domain/names'
 import { useTranslate } from '@/hooks/useLanguage'
 
@@ -44,7 +44,7 @@ export function PickerSheet<Value>(
   const shown = options.filter(({ label, caption }) => nameMatches(`${label} ${caption ?? ''}`, search))
   // A sheet with a search box is at full height, where the keyboard cannot cover the box.
   const rowsHeight = sumBy(options, (option) => (option.caption || option.icon ? pickerSizes.tallRow : sizes.bigTouch))
-  const needed = (pickerSizes.header + rowsHeight) * textScale() + bottom
+  const needed = (pickerSizes.header + rowsHeight) * useTextScale() + bottom
   // The library can miss its own opening when the phone is busy, which would leave only the scrim.
   const sheet = useRef<BottomSheet>(null)
   useEffect(() => {

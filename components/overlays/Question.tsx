@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native'
 import { Button, type Action } from '@/components/controls/Button'
 import { useKeyboardHeight } from '@/components/layout/keyboard'
 import { Dialog, type DialogProps } from '@/components/overlays/Dialog'
+import { useTextScale } from '@/components/text/fonts'
 import { space } from '@/constants/tokens'
-import { textScale } from '@/device/textScale'
 import { useTranslate } from '@/hooks/useLanguage'
 
 interface QuestionProps extends Omit<DialogProps, 'footer' | 'onDismiss'> {
@@ -20,7 +20,8 @@ interface QuestionProps extends Omit<DialogProps, 'footer' | 'onDismiss'> {
 /** A dialog with figures or fields above its one answer. Show it with `present`. */
 export function Question({ answer, danger, long, onCancel, ...dialog }: QuestionProps): ReactElement {
   const t = useTranslate()
-  const isTight = useKeyboardHeight() > 0 || textScale() > 1 || long
+  const textScale = useTextScale()
+  const isTight = useKeyboardHeight() > 0 || textScale > 1 || long
   const footer = (
     <View style={[styles.buttons, isTight && styles.sideBySide]}>
       <View style={styles.button}>

@@ -5,7 +5,7 @@ import Toast from 'react-native-toast-message'
 
 import { Touch } from '@/components/controls/Touch'
 import { Icon } from '@/components/icons/Icon'
-import { isLargeText } from '@/components/text/fonts'
+import { useIsLargeText } from '@/components/text/fonts'
 import { Txt } from '@/components/text/Txt'
 import { colors, radii, shadows, sizes, space, tones } from '@/constants/tokens'
 import { useTranslate } from '@/hooks/useLanguage'
@@ -16,18 +16,19 @@ const SET_UP_AFTER_MS = 1000
 
 function Message({ toast }: { toast: ToastMessage }): ReactElement {
   const t = useTranslate()
+  const isLargeText = useIsLargeText()
   const { key, text, bad, undo } = toast
   useEffect(() => AccessibilityInfo.announceForAccessibility(text), [text])
   return (
     <View testID="toast" style={[styles.toast, bad && styles.bad]}>
-      <View role="alert" style={[styles.words, isLargeText() && styles.wholeLine]}>
+      <View role="alert" style={[styles.words, isLargeText && styles.wholeLine]}>
         <Icon name={bad ? 'warning' : 'check'} color={bad ? colors.onDark : colors.lime} />
         <Txt variant="label" ink="onDark" style={styles.text}>
           {text}
         </Txt>
       </View>
       {undo && (
-        <Touch style={[styles.undo, !isLargeText() && styles.beside]} onPress={() => dismissToast(key) && undo()}>
+        <Touch style={[styles.undo, !isLargeText && styles.beside]} onPress={() => dismissToast(key) && undo()}>
           <Txt variant="amount" ink="lime">
             {t('common.undo')}
           </Txt>

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
+import { useTextScale } from '@/components/text/fonts'
 import { Txt } from '@/components/text/Txt'
 import { columnWidths, type TextVariant, type Tone } from '@/constants/tokens'
-import { textScale } from '@/device/textScale'
 import { standingOf, type Standing } from '@/domain/accounts/accounts'
 import { formatMoney, unsigned, type Paise } from '@/domain/money'
 import { useTranslate } from '@/hooks/useLanguage'
@@ -36,7 +36,7 @@ export function Balance({ balance, words }: { balance: Paise; words?: string }):
     <View style={styles.balance}>
       {standing !== 'settled' && <Money amount={unsigned(balance)} tone={tone} />}
       {/* Left on one line, "Advance outstanding" would push the whole balance under the name. */}
-      <Txt variant="small" ink={tone} align="right" style={{ maxWidth: columnWidths.narrow * textScale() }}>
+      <Txt variant="small" ink={tone} align="right" style={{ maxWidth: columnWidths.narrow * useTextScale() }}>
         {words ?? t(`standings.${standing}`)}
       </Txt>
     </View>

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { ScriptContext, scriptOf, TextScaleContext } from '@/components/text/fonts'
-import { useTextScale } from '@/device/textScale'
+import { useSystemTextScale } from '@/device/textScale'
 import type { Language } from '@/domain/choices'
 import { LanguageContext } from '@/hooks/useLanguage'
 import { i18n } from '@/i18n/translator'
@@ -13,7 +13,7 @@ export function TextSettings({ children }: { children: ReactNode }): ReactElemen
   return (
     <LanguageContext value={language}>
       <ScriptContext value={scriptOf(language)}>
-        <TextScaleContext value={useTextScale()}>{children}</TextScaleContext>
+        <TextScaleContext value={useSystemTextScale()}>{children}</TextScaleContext>
       </ScriptContext>
     </LanguageContext>
   )

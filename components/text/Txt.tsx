@@ -22,7 +22,9 @@ export const Txt = memo(function Txt(props: TxtProps): ReactElement {
   const { variant = 'body', ink, align, style, maxFontSizeMultiplier, ...text } = props
   const color = inkColor(ink ?? USUAL_INK[variant] ?? 'text')
   const font = useTextStyle(variant, maxFontSizeMultiplier ?? undefined, text.children)
-  return <Text {...text} allowFontScaling={false} style={[font, { color }, align && styles[align], style]} />
+  // iOS cannot fit a fixed line into less room, so it would go on shrinking the letters, down to 4 pt.
+  const fitted = text.adjustsFontSizeToFit && { lineHeight: undefined, minHeight: font.lineHeight }
+  return <Text {...text} allowFontScaling={false} style={[font, fitted, { color }, align && styles[align], style]} />
 })
 
 const styles = StyleSheet.create({

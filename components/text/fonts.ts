@@ -9,7 +9,6 @@ import { createContext, useContext } from 'react'
 import { Platform, StyleSheet, type TextStyle } from 'react-native'
 
 import { lineHeights, textStyles, type TextVariant, type Weight } from '@/constants/tokens'
-import { textScale } from '@/device/textScale'
 import type { Language } from '@/domain/choices'
 
 type Script = keyof typeof lineHeights
@@ -37,6 +36,9 @@ export const ScriptContext = createContext<Script>('latin')
 
 export const TextScaleContext = createContext(1)
 
+/** How many times larger than usual the farmer has set the system's text. What reads it is redrawn when it changes. */
+export const useTextScale = (): number => useContext(TextScaleContext)
+
 const DEVANAGARI = /[\u0900-\u097f]/
 
 /** A name typed in Marathi needs its tall lines in the English app too. */
@@ -51,7 +53,7 @@ const made = new Map<string, TextStyle>()
  */
 export function useTextStyle(variant: TextVariant, mostScale = Infinity, text?: unknown): TextStyle {
   const script = useContext(ScriptContext)
-  const scale = Math.min(useContext(TextScaleContext), mostScale)
+  const scale = Math.min(useTextScale(), mostScale)
   const lines = linesFor(script, text)
   const key = `${variant} ${script} ${lines} ${scale}`
   const kept = made.get(key)
@@ -69,4 +71,4 @@ export function useTextStyle(variant: TextVariant, mostScale = Infinity, text?: 
 }
 
 /** From here on a small phone's first screen holds little, so what is tapped most moves up. */
-export const isLargeText = (): boolean => textScale() >= 1.3
+export const useIsLargeText = (): boolean => useTextScale() >= 1.3

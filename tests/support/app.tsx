@@ -6,7 +6,6 @@ import { useLanguageStage } from '@/app/language'
 import { writeLanguageChoice } from '@/device/languageChoice'
 import { noonOf } from '@/domain/days'
 import type { Tables } from '@/domain/schema/tables'
-import { useOverlays } from '@/store/overlays'
 import { clearToasts } from '@/store/toasts'
 import { currentDay } from '@/store/today'
 
@@ -26,7 +25,6 @@ export async function wait(ms = 50) {
 /** Starts the app on a disk, as a launch does. */
 export async function launch(disk) {
   useLanguageStage.setState('loading')
-  useOverlays.setState([], true)
   clearToasts()
   currentDay()
   const book = disk.openBook()
@@ -43,7 +41,7 @@ export async function openApp(options: { records?: Partial<Tables>; language?: s
   const { disk } = await openTestBook(records)
   jest.useFakeTimers({ now: noonOf(today) })
   if (language) await writeLanguageChoice(language)
-  await launch(disk)
+  let book = await launch(disk)
   return {
     disk,
     /** Kills the app and starts it again. Only what was written to the database or the phone is left. */
@@ -52,7 +50,16 @@ export async function openApp(options: { records?: Partial<Tables>; language?: s
       screen.unmount()
       await wait()
       disk.failWhen(null)
-      await launch(disk)
+      phone.newProcess()
+      book = await launch(disk)
+    },
+    /** Android builds the screens anew, as after a change of text size. The modules and the open book live on. */
+    async recreateActivity() {
+      screen.unmount()
+      phone.newWindow()
+      render(<App book={book} />)
+      await wait()
+      await wait()
     },
   }
 }

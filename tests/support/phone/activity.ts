@@ -1,4 +1,6 @@
-// Android's activity: whether the app is in front, and the calendar that opens over it.
+// Android's activity: whether the app is in front, its window, and the calendar that opens over it.
+import { Dimensions } from 'react-native'
+
 import { state } from './state'
 
 export function addAppStateListener(event: string, listener: (appState: string) => void) {
@@ -10,6 +12,31 @@ export function addAppStateListener(event: string, listener: (appState: string) 
 export function moveAppTo(appState: 'active' | 'background' | 'inactive') {
   state.appState = appState
   for (const listener of [...state.appStateListeners]) listener(appState)
+}
+
+export function setTextScale(fontScale: number) {
+  Dimensions.set({ window: { ...Dimensions.get('window'), fontScale }, screen: Dimensions.get('screen') })
+}
+
+export function newWindow() {
+  state.isWindowSecure = false
+}
+
+export function newProcess() {
+  newWindow()
+  state.captureKeys.clear()
+}
+
+export const screenCapture = {
+  /** A key that is held already does not reach the window, even if that is a new one. */
+  async preventScreenCaptureAsync(key = 'default') {
+    if (!state.captureKeys.has(key)) state.isWindowSecure = true
+    state.captureKeys.add(key)
+  },
+  async allowScreenCaptureAsync(key = 'default') {
+    state.captureKeys.delete(key)
+    if (state.captureKeys.size === 0) state.isWindowSecure = false
+  },
 }
 
 function closeCalendar() {

@@ -1,4 +1,4 @@
-import { chooseInCalendar, moveAppTo } from './activity'
+import { chooseInCalendar, moveAppTo, newProcess, newWindow, setTextScale } from './activity'
 import { nameOf } from './fileSystem'
 import { CACHE, FOLDERS, state, type Fault, type FileSeen, type Slow } from './state'
 
@@ -41,7 +41,14 @@ export const phone = {
   },
   moveAppTo,
   chooseInCalendar,
+  newProcess,
+  newWindow,
+  setTextScale,
 
+  /** Whether Android's list of recent apps would show a picture of the screen. */
+  get showsInRecentApps() {
+    return !state.isWindowSecure
+  },
   get showsCalendar() {
     return state.calendar !== null
   },
