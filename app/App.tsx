@@ -11,6 +11,7 @@ import { LockGate } from '@/app/lock/LockGate'
 import { createLock, LockContext, startLock } from '@/app/lock/lockState'
 import { Navigator } from '@/app/Navigator'
 import { FirstRunScreen } from '@/app/settings/FirstRunScreen'
+import { WatchKeyboard } from '@/components/layout/keyboard'
 import { theme } from '@/components/layout/theme'
 import { ErrorBoundary } from '@/components/layout/Trouble'
 import { Overlays } from '@/components/overlays/Overlays'
@@ -67,9 +68,11 @@ export function App({ book }: { book: Book }): ReactElement {
       <StatusBar style="dark" />
       <ThemeProvider theme={theme}>
         <BookContext value={book}>
-          <View style={styles.app}>
-            <Pages />
-          </View>
+          <WatchKeyboard>
+            <View style={styles.app}>
+              <Pages />
+            </View>
+          </WatchKeyboard>
         </BookContext>
       </ThemeProvider>
     </SafeAreaProvider>

@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode, Ref } from 'react'
-import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native'
+import { FlatList, StyleSheet, View, type FlatListProps, type ScrollViewProps } from 'react-native'
 
 import { contentStyle, useBottomPadding } from '@/components/layout/contentPadding'
+import { FieldScrollView } from '@/components/layout/keyboard'
 import { space } from '@/constants/tokens'
 
 interface ListProps<Item> extends FlatListProps<Item> {
@@ -11,6 +12,8 @@ interface ListProps<Item> extends FlatListProps<Item> {
   /** Redraws only the rows whose item changed, given a steady `renderItem`. FlatList has it, but its types do not. */
   strictMode?: boolean
 }
+
+const renderScrollView = (props: ScrollViewProps): ReactElement<ScrollViewProps> => <FieldScrollView {...props} />
 
 /** A screen's virtualised list. Give the `Screen` `scroll={false}`. */
 export function List<Item>({ header, ...list }: ListProps<Item>): ReactElement {
@@ -22,6 +25,7 @@ export function List<Item>({ header, ...list }: ListProps<Item>): ReactElement {
       windowSize={5}
       // On Android, clipping takes the focus from a text box in a row or in the header.
       removeClippedSubviews={false}
+      renderScrollComponent={renderScrollView}
       ItemSeparatorComponent={GAP as never}
       {...list}
       ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}

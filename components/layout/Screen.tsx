@@ -1,13 +1,13 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native'
 import { useCallback, type ReactElement, type ReactNode } from 'react'
-import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native'
+import { ActivityIndicator, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { Button, IconButton, type Action } from '@/components/controls/Button'
 import type { IconName } from '@/components/icons/icons'
 import { AccentContext, shownScreen, useAccent } from '@/components/layout/accent'
 import { BottomPadding, contentStyle, useBottomPadding } from '@/components/layout/contentPadding'
-import { AboveKeyboard } from '@/components/layout/keyboard'
+import { AboveKeyboard, FieldScrollView } from '@/components/layout/keyboard'
 import { SCROLLING } from '@/components/layout/scrollProps'
 import { Txt } from '@/components/text/Txt'
 import { colors, opacities, radii, shadows, sizes, space, tones, type Accent } from '@/constants/tokens'
@@ -67,9 +67,9 @@ function Body({ scroll = true, children }: ScreenProps): ReactNode {
   if (!children) return <ActivityIndicator aria-label={t('common.loading')} color={ink} style={styles.fill} />
   if (!scroll) return <View style={styles.fill}>{children}</View>
   return (
-    <ScrollView {...SCROLLING} contentContainerStyle={[contentStyle, styles.stack, { paddingBottom }]}>
+    <FieldScrollView {...SCROLLING} contentContainerStyle={[contentStyle, styles.stack, { paddingBottom }]}>
       {children}
-    </ScrollView>
+    </FieldScrollView>
   )
 }
 
@@ -78,15 +78,19 @@ export function Screen(props: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets()
   useFocusEffect(useCallback(() => void (shownScreen.accent = accent), [accent]))
   const underContent = footer ? 0 : insets.bottom + (tab ? sizes.dock + space.sm : 0)
+  const pinned = footer ? (
+    <View testID="footer" style={[styles.footer, { paddingBottom: insets.bottom + space.sm }]}>
+      {footer}
+    </View>
+  ) : null
   return (
     <AccentContext value={accent}>
       <BottomPadding value={underContent + space.lg + (add ? sizes.bigTouch + space.md : 0)}>
         <View testID={testID} style={[styles.page, { paddingTop: insets.top }]}>
           <View style={[styles.circle, { backgroundColor: tones[accent].wash }]} />
-          <AboveKeyboard inset={footer ? insets.bottom : 0} style={styles.fill}>
+          <AboveKeyboard inset={footer ? insets.bottom : 0} style={styles.fill} footer={pinned}>
             <Header {...props} />
             <Body {...props} />
-            {footer ? <View style={[styles.footer, { paddingBottom: insets.bottom + space.sm }]}>{footer}</View> : null}
           </AboveKeyboard>
           {add && (
             <View style={[styles.add, { bottom: underContent + space.md }]}>

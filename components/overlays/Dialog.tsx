@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactElement, type ReactNode } from 'react'
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
@@ -26,10 +26,10 @@ export function Dialog({ title, message, onDismiss, footer, reveal, children }: 
   const [room, setRoom] = useState(Infinity)
   const [needed, setNeeded] = useState(0)
 
-  function contentChanged(_width: number, height: number): void {
-    setNeeded(height)
-    if (reveal) scroller.current?.scrollTo({ y: reveal === 'end' ? height : 0, animated: false })
-  }
+  // Also when the keyboard takes some of the room, which on iOS would leave the field out of sight.
+  useEffect(() => {
+    if (reveal) scroller.current?.scrollTo({ y: reveal === 'end' ? Math.max(needed - room, 0) : 0, animated: false })
+  }, [reveal, needed, room])
 
   return (
     <AboveKeyboard inset={bottom} style={styles.scrim}>
@@ -45,7 +45,7 @@ export function Dialog({ title, message, onDismiss, footer, reveal, children }: 
           ref={scroller}
           persistentScrollbar
           onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}
-          onContentSizeChange={contentChanged}
+          onContentSizeChange={(_width, height) => setNeeded(height)}
           contentContainerStyle={styles.content}
         >
           <Txt variant="figure" ink="heading" role="heading">

@@ -84,7 +84,10 @@ export function PickerSheet<Value>(
           <BottomSheetFlatList
             data={shown}
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={{ paddingHorizontal: space.sm, paddingBottom: bottom + keyboard + space.lg }}
+            contentContainerStyle={{
+              paddingHorizontal: space.sm,
+              paddingBottom: Math.max(bottom, keyboard) + space.lg,
+            }}
             keyExtractor={(option: PickerOption<Value>) => String(options.indexOf(option))}
             ListEmptyComponent={
               <Txt variant="caption" align="center">

@@ -1,5 +1,6 @@
 import { chooseInCalendar, moveAppTo, newProcess, newWindow, setTextScale } from './activity'
 import { nameOf } from './fileSystem'
+import { setKeyboardHeight } from './keyboard'
 import { CACHE, FOLDERS, state, type Fault, type FileSeen, type Slow } from './state'
 
 function filesWhere(matches: (path: string) => boolean): FileSeen[] {
@@ -43,6 +44,7 @@ export const phone = {
   chooseInCalendar,
   newProcess,
   newWindow,
+  setKeyboardHeight,
   setTextScale,
 
   /** Whether Android's list of recent apps would show a picture of the screen. */

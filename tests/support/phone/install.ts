@@ -2,6 +2,7 @@ import { AppState, Linking, Share } from 'react-native'
 
 import * as mockActivity from './activity'
 import * as mockFileSystem from './fileSystem'
+import * as mockKeyboard from './keyboard'
 import * as mockLibraries from './libraries'
 import { failIf, resetState, state } from './state'
 
@@ -12,6 +13,7 @@ jest.mock('expo-sharing', () => mockLibraries.sharing)
 jest.mock('expo-print', () => mockLibraries.print)
 jest.mock('expo-secure-store', () => mockLibraries.secureStore)
 jest.mock('expo-screen-capture', () => mockActivity.screenCapture)
+jest.mock('react-native-keyboard-controller', () => mockKeyboard)
 jest.mock('expo-crypto', () => mockLibraries.crypto)
 jest.mock('expo-haptics', () => mockLibraries.haptics)
 jest.mock('@react-native-async-storage/async-storage', () => mockLibraries.asyncStorage)

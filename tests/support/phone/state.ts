@@ -56,6 +56,8 @@ const fresh = () => ({
   /** FLAG_SECURE, which belongs to the window, and the keys that expo-screen-capture's JavaScript holds for it. */
   isWindowSecure: false,
   captureKeys: new Set<string>(),
+  keyboardHeight: 0,
+  keyboardListeners: new Set<() => void>(),
   faults: new Set<Fault>(),
   holds: new Map<Slow, { released: Promise<void>; release: () => void }>(),
   busy: new Set<Slow>(),
