@@ -2,6 +2,7 @@ import { useEffect, useState, type ReactElement, type ReactNode } from 'react'
 import { Platform } from 'react-native'
 
 import { Trouble } from '@/components/layout/Trouble'
+import { mendDatabaseFiles } from '@/device/databaseFiles'
 import { useBook } from '@/hooks/useBook'
 import { useTranslate } from '@/hooks/useLanguage'
 import { NewerDatabaseError } from '@/services/book'
@@ -13,7 +14,10 @@ export function BookGate({ children }: { children: ReactNode }): ReactElement {
   const [failure, setFailure] = useState<{ error: unknown } | null>(null)
 
   useEffect(() => {
-    book.open().catch((error: unknown) => setFailure({ error }))
+    book
+      .open()
+      .finally(() => mendDatabaseFiles().catch(() => undefined))
+      .catch((error: unknown) => setFailure({ error }))
   }, [book])
 
   function retry(): void {

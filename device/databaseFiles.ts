@@ -1,0 +1,2 @@
+/** Only a browser has anything to mend. */
+export const mendDatabaseFiles = async (): Promise<void> => undefined
