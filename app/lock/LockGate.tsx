@@ -3,6 +3,7 @@ import { Keyboard, StyleSheet, View } from 'react-native'
 
 import { LockScreen } from '@/app/lock/LockScreen'
 import { useLock } from '@/app/lock/lockState'
+import { LostPinScreen } from '@/app/lock/LostPinScreen'
 import { Trouble } from '@/components/layout/Trouble'
 import { Coverable } from '@/components/overlays/Overlays'
 import { Toasts } from '@/components/overlays/Toasts'
@@ -26,6 +27,7 @@ function Cover(): ReactElement {
   return (
     <View testID="cover" style={[StyleSheet.absoluteFill, styles.cover]}>
       {stage === 'locked' && <LockScreen />}
+      {stage === 'lost' && <LostPinScreen />}
       {stage === 'failed' && <Trouble title={t('lock.cannotCheck')} message={t('lock.staysLocked')} onRetry={check} />}
     </View>
   )

@@ -1,8 +1,9 @@
 import { useState, type ReactElement } from 'react'
+import { Platform } from 'react-native'
 
 import { useLock } from '@/app/lock/lockState'
+import { NewPin } from '@/app/lock/NewPin'
 import { PinCheck } from '@/app/lock/PinCheck'
-import { PinPad } from '@/app/lock/PinPad'
 import type { RouteProps } from '@/app/routes'
 import { Button } from '@/components/controls/Button'
 import { Card } from '@/components/layout/Card'
@@ -12,21 +13,6 @@ import { Txt } from '@/components/text/Txt'
 import { useAction } from '@/hooks/useAction'
 import { useTranslate } from '@/hooks/useLanguage'
 import { showToast } from '@/store/toasts'
-
-function NewPin({ onChosen }: { onChosen: (pin: string) => Promise<void> }): ReactElement {
-  const t = useTranslate()
-  const [first, setFirst] = useState<string | null>(null)
-  const [mismatch, setMismatch] = useState(false)
-
-  async function enter(pin: string): Promise<void> {
-    if (pin === first) await onChosen(pin)
-    setMismatch(first !== null && pin !== first)
-    setFirst(first === null ? pin : null)
-  }
-
-  const title = t(first === null ? 'lock.enterNew' : 'lock.enterAgain')
-  return <PinPad title={title} problem={mismatch ? t('lock.mismatch') : null} onEntered={enter} />
-}
 
 export function PinScreen({ navigation, route }: RouteProps<'Pin'>): ReactElement {
   const { to } = route.params
@@ -58,6 +44,7 @@ export function PinScreen({ navigation, route }: RouteProps<'Pin'>): ReactElemen
         <>
           <Card>
             <Txt>{t('lock.when')}</Txt>
+            {Platform.OS === 'android' && <Txt>{t('lock.noScreenshots')}</Txt>}
           </Card>
           <Notice icon="warning" title={t('lock.warningTitle')} message={t('lock.warning')} />
         </>

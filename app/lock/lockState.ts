@@ -3,14 +3,15 @@ import { AppState } from 'react-native'
 import { createStore, useStore, type StoreApi } from 'zustand'
 
 import { newId, sha256 } from '@/device/crypto'
+import { hideFromRecentApps } from '@/device/recentApps'
 import { deleteSecret, readSecret, writeSecret } from '@/device/secrets'
 import { locksOnReturn, type Clocks } from '@/domain/lock/lockRules'
 import type { Book } from '@/services/book'
 import { createPinKeeper, type PinKeeper } from '@/services/lock/pin'
 
 interface Lock {
-  /** `failed`: secure storage did not answer, so the app stays shut. */
-  stage: 'checking' | 'failed' | 'locked' | 'open'
+  /** `failed`: secure storage did not answer, so the app stays shut. `lost`: it no longer has this book's PIN. */
+  stage: 'checking' | 'failed' | 'locked' | 'lost' | 'open'
   hasPin: boolean
   /** It has been open, so there are screens to keep. */
   wasOpen: boolean
@@ -38,7 +39,12 @@ export function createLock(book: Book): StoreApi<Lock> {
     keeper,
     check: () => {
       set({ stage: 'checking' })
-      const found = (hasPin: boolean): void => set(hasPin ? { hasPin, stage: 'locked' } : { hasPin, ...OPEN })
+      async function found(hasPin: boolean): Promise<void> {
+        if (hasPin) return set({ hasPin, stage: 'locked' })
+        // The app opens at once, since asking the database first would slow every start that has no PIN.
+        set({ hasPin, ...OPEN })
+        if (await keeper.isLost().catch(() => false)) set({ stage: 'lost' })
+      }
       return keeper.load().then(found, get().fail)
     },
     open: () => set(OPEN),
@@ -50,6 +56,9 @@ export function createLock(book: Book): StoreApi<Lock> {
 /** Looks for a PIN, and locks again after time away. Timers sleep in the background, so it compares clocks. */
 export function startLock(lock: StoreApi<Lock>): () => void {
   let left: Clocks | null = null
+  const unsubscribe = lock.subscribe(({ hasPin }, before) => {
+    if (hasPin !== before.hasPin) hideFromRecentApps(hasPin).catch(() => undefined)
+  })
   void lock.getState().check()
   const appState = AppState.addEventListener('change', (state) => {
     const { hasPin, stage } = lock.getState()
@@ -62,7 +71,10 @@ export function startLock(lock: StoreApi<Lock>): () => void {
       lock.setState({ away: false, stage: locks ? 'locked' : stage })
     }
   })
-  return () => appState.remove()
+  return () => {
+    unsubscribe()
+    appState.remove()
+  }
 }
 
 export const LockContext = createContext<StoreApi<Lock> | null>(null)

@@ -5,6 +5,7 @@ export const lock = {
   isOff: 'Lock the app with 4 digits',
   isOn: 'The app is locked with a PIN',
   when: 'The PIN is asked when the app opens, and after 5 minutes away from it.',
+  noScreenshots: 'While a PIN is set, the app is blank in the list of recent apps, and screenshots cannot be taken.',
   warningTitle: 'A forgotten PIN cannot be recovered',
   warning: 'The only way in then is to delete all data. After that, only a backup brings your records back.',
   choose: 'Choose the PIN',
@@ -22,6 +23,10 @@ export const lock = {
   notChanged: 'The PIN was not changed. Try again.',
   cannotCheck: 'The PIN could not be checked',
   staysLocked: 'Your records are safe, and stay locked. Try again, or restart the phone.',
+  lostTitle: 'This phone has lost your PIN',
+  lost: 'Your records are all here, but the app is no longer locked. This can happen after a phone’s update or repair.',
+  setAgain: 'Set the PIN again',
+  goWithout: 'Go on without a PIN',
   forgot: 'Forgot PIN',
   onlyWay: 'You can only delete all data and start again. If you have a backup, you can restore it afterwards.',
 }

@@ -21,6 +21,8 @@ interface PinTools {
 export interface PinKeeper {
   /** Whether a PIN locks this book. With no PIN stored, it does not wait for the database. */
   load(): Promise<boolean>
+  /** After `load`: the book names a PIN that the phone no longer has, as when Android loses the key to its secrets. */
+  isLost(): Promise<boolean>
   attempt(pin: string): Promise<{ right: boolean; triesLeft: number }>
   secondsToWait(): number
   /** Notes that a lock-out has been sat out, so that a restart does not begin it again. */
@@ -70,8 +72,6 @@ export function createPinKeeper(book: Book, tools: PinTools): PinKeeper {
       if ((await readLockId()) !== null) throw error
       return null
     })
-    // Android drops a secret whose key it has lost.
-    if (secret === null) enqueue(async () => stored ?? clearLockId()).catch(() => undefined)
     const lockId = secret === null ? null : await readLockId()
     const pin: StoredPin | null = secret !== null && lockId !== null ? JSON.parse(secret) : null
     hold(pin?.lockId === lockId ? pin : null)
@@ -112,6 +112,7 @@ export function createPinKeeper(book: Book, tools: PinTools): PinKeeper {
   return {
     secondsToWait,
     load: () => enqueue(load),
+    isLost: () => enqueue(async () => !stored && (await readLockId()) !== null),
     attempt: (pin) => enqueue(() => attempt(pin)),
     endWait: () => enqueue(endWait),
     set: (pin) => enqueue(() => set(pin)),

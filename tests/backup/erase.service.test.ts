@@ -126,12 +126,13 @@ describe('while secure storage cannot be read', () => {
     expect(await keeperOf(disk.openBook()).load()).toBe(false)
   })
 
-  test('a book opens once a launch has found that the phone lost its PIN', async () => {
+  test('a book opens once the farmer has let go of a PIN that the phone lost', async () => {
     const { book, disk } = await usedPhone()
     phone.secrets.clear()
     const keeper = keeperOf(book)
     await keeper.load()
-    await keeper.endWait()
+    expect(await keeper.isLost()).toBe(true)
+    await keeper.remove()
     expect(await launch(disk)).toBe(false)
   })
 })

@@ -225,3 +225,55 @@ test('a forgotten PIN leads only to erasing, and stays if the records could not 
   expect(await app.disk.dump()).toEqual(tablesOf())
   expect(phone.secrets.size).toBe(0)
 })
+
+test('Android’s recent apps show nothing for as long as a PIN is set, also in a new activity', async () => {
+  const app = await openApp({ records })
+  expect(phone.showsInRecentApps).toBe(true)
+  await setPin('2580')
+  expect(phone.showsInRecentApps).toBe(false)
+  await app.restart()
+  expect(phone.showsInRecentApps).toBe(false)
+  await app.recreateActivity()
+  expect(phone.showsInRecentApps).toBe(false)
+
+  await enter('2580')
+  await tap('Settings')
+  await tap('Remove the PIN')
+  await enter('2580')
+  expect(phone.showsInRecentApps).toBe(true)
+})
+
+describe('when Android has lost the PIN’s key', () => {
+  async function openWithLostPin() {
+    const app = await openLocked()
+    phone.secrets.clear()
+    await app.restart()
+    await see('This phone has lost your PIN')
+    return app
+  }
+
+  test('the app says so at each start, until a PIN is set again', async () => {
+    const app = await openWithLostPin()
+    await app.restart()
+    await tap('Set the PIN again')
+    phone.fail('writeSecret')
+    await enter('13571357')
+    await see(/The PIN was not changed/)
+    phone.mend('writeSecret')
+    await enter('13571357')
+    expect([isOpen(), phone.showsInRecentApps]).toEqual([true, false])
+
+    await app.restart()
+    expect(isOpen()).toBe(false)
+    await enter('1357')
+    expect(isOpen()).toBe(true)
+  })
+
+  test('going on without one is asked only once', async () => {
+    const app = await openWithLostPin()
+    await tap('Go on without a PIN')
+    expect(isOpen()).toBe(true)
+    await app.restart()
+    expect(isOpen()).toBe(true)
+  })
+})
