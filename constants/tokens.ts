@@ -71,8 +71,8 @@ export const chartSizes = {
 /** Below these, columns go one under another. */
 export const columnWidths = { narrow: 100, usual: 130, wide: 170 } as const
 
-/** About how wide small text is, for laying it out before it is drawn. `figure` is a sign of a large amount. */
-export const signWidths = { letter: 8, digit: 9, comma: 4, figure: 13 } as const
+/** About how wide small text is, for laying it out before it is drawn. `figure` is a sign of a large amount, `box` a typed one. */
+export const signWidths = { letter: 8, digit: 9, comma: 4, figure: 13, box: 11 } as const
 
 /** A label beside a figure: the width of a wide letter, how many never wrap, and the fewest on a wrapped line. */
 export const labelSizes = { letter: 11, shortLetters: 10, fewestLetters: 8 } as const

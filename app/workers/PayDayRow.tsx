@@ -1,79 +1,73 @@
 import { memo, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
+import { PayDayCaption } from '@/app/workers/PayDayCaption'
 import { Tick } from '@/app/workers/Tick'
+import type { PayDayLine } from '@/app/workers/usePayDay'
 import { modeOptions } from '@/components/accounts/ModeChips'
 import { TextBox } from '@/components/controls/TextBox'
 import { Touch } from '@/components/controls/Touch'
-import { Icon } from '@/components/icons/Icon'
 import { MODE_LOOKS } from '@/components/icons/looks'
-import { Spread } from '@/components/layout/Layout'
 import { pick } from '@/components/overlays/pick'
-import { Balance, STANDING_TONES } from '@/components/text/Money'
+import { STANDING_TONES } from '@/components/text/Money'
 import { Txt } from '@/components/text/Txt'
-import { colors, radii, shadows, sizes, space, tones } from '@/constants/tokens'
+import { colors, columnWidths, radii, shadows, signWidths, sizes, space, tones } from '@/constants/tokens'
 import { tapFeedback } from '@/device/haptics'
-import { balanceWith, standingOf } from '@/domain/accounts/accounts'
-import { yearOf, type Day } from '@/domain/days'
-import { formatMoney, unsigned } from '@/domain/money'
-import type { LineChange, Owed, ReadLine } from '@/domain/workers/payDay'
-import { hasLeft } from '@/domain/workers/roster'
+import { textScale } from '@/device/textScale'
+import { formatMoney, paise } from '@/domain/money'
+import type { LineChange } from '@/domain/workers/payLines'
 import { useTranslate } from '@/hooks/useLanguage'
-import { dayLabel, shortDayLabel } from '@/i18n/dates'
-import { daysLabel, joined } from '@/i18n/labels'
-import type { Translate } from '@/i18n/translator'
-import { kindLabel } from '@/i18n/workerLabels'
-import { useToday } from '@/store/today'
+import { balanceLabel } from '@/i18n/accountWording'
+import { joined } from '@/i18n/labels'
 
-interface PayDayRowProps {
-  owed: Owed
-  read: ReadLine
-  /** What tells the worker from a namesake. */
-  mark: string
-  onChange: (change: LineChange, workerId: string) => void
+interface RupeeBoxProps {
+  label: string
+  value: string
+  wrong: boolean
+  onChange: (text: string) => void
 }
 
-function sinceLabel(t: Translate, { worker, lastPaidOn, daysWorked }: Owed, today: Day): string {
-  const date = lastPaidOn && (yearOf(lastPaidOn) === yearOf(today) ? shortDayLabel : dayLabel)(t, lastPaidOn)
-  if (worker.kind === 'daily' && daysWorked > 0) {
-    const days = daysLabel(t, daysWorked)
-    return date ? t('workers.payDay.workedSince', { days, date }) : t('workers.payDay.workedUnpaid', { days })
-  }
-  const paid = date ? t('workers.payDay.lastPaid', { date }) : t('workers.payDay.neverPaid')
-  return joined(worker.kind !== 'daily' && kindLabel(t, worker), paid)
-}
+/** The narrowest box holds this many signs. A longer amount widens it, so none is cut. */
+const FEWEST_SIGNS = 4
 
-/** What is wrong with the amount, or else how it was understood and what it leaves. Nothing for a payment in full. */
-function Outcome({ owed, read }: Pick<PayDayRowProps, 'owed' | 'read'>): ReactElement | null {
-  const t = useTranslate()
-  if (read.problem) {
-    return (
-      <Txt variant="label" ink="red" role="alert">
-        {t(`problems.${read.problem}`)}
-      </Txt>
-    )
-  }
-  const left = balanceWith(owed.balancePaise, { part: 'paid', amountPaise: read.paise })
-  const standing = standingOf(left)
-  if (standing === 'settled') return null
-  const amounts = { amount: formatMoney(read.paise), left: formatMoney(unsigned(left)) }
+function RupeeBox({ label, value, wrong, onChange }: RupeeBoxProps): ReactElement {
+  const signs = Math.max(FEWEST_SIGNS, value.length)
   return (
-    <Txt variant="label" ink={STANDING_TONES[standing]}>
-      {t(standing === 'due' ? 'workers.payDay.leavesDue' : 'workers.payDay.leavesAdvance', amounts)}
-    </Txt>
+    <View style={[styles.box, { width: sizes.iconSquare + signs * signWidths.box * textScale() }]}>
+      <TextBox
+        aria-label={label}
+        variant="strong"
+        inputMode="decimal"
+        selectTextOnFocus
+        before={
+          <Txt aria-hidden variant="strong" ink="secondary">
+            ₹
+          </Txt>
+        }
+        value={value}
+        onChangeText={onChange}
+        wrong={wrong}
+      />
+    </View>
   )
 }
 
-export const PayDayRow = memo(function PayDayRow({ owed, read, mark, onChange }: PayDayRowProps): ReactElement {
+interface PayDayRowProps extends PayDayLine {
+  /** What tells the worker from a namesake. */
+  hint: string
+  onChange: (change: LineChange, workerIds: readonly string[]) => void
+}
+
+/** Tick, name, amount and mode. Typing an amount ticks the line. */
+export const PayDayRow = memo(function PayDayRow({ owed, read, hint, onChange }: PayDayRowProps): ReactElement {
   const t = useTranslate()
   const { line } = read
   const { worker, balancePaise } = owed
-  const today = useToday()
-  const left = hasLeft(worker, today)
-  const name = joined(worker.name, mark)
+  const name = joined(worker.name, hint)
   const mode = t(`modes.${line.mode}`)
-  const { ink, wash } = tones[MODE_LOOKS[line.mode].tone]
-  const change = (part: LineChange): void => onChange(part, worker.id)
+  const { tone } = MODE_LOOKS[line.mode]
+  const wrong = line.ticked && read.problem !== undefined
+  const change = (part: LineChange): void => onChange(part, [worker.id])
 
   function flip(): void {
     tapFeedback()
@@ -88,76 +82,73 @@ export const PayDayRow = memo(function PayDayRow({ owed, read, mark, onChange }:
 
   return (
     <View testID={`pay-${worker.id}`} style={styles.card}>
-      <Touch role="checkbox" aria-checked={line.ticked} onPress={flip} style={styles.worker}>
-        <Tick ticked={line.ticked} />
-        <View style={styles.words}>
-          <Spread
-            left={
-              <>
-                <Txt variant="strong">{worker.name}</Txt>
-                <Txt variant="caption">{joined(mark, left && t('workers.left'), sinceLabel(t, owed, today))}</Txt>
-              </>
-            }
-            right={<Balance balance={balancePaise} />}
-          />
-        </View>
-      </Touch>
+      <View style={styles.line}>
+        <Touch
+          role="checkbox"
+          aria-checked={line.ticked}
+          onPress={flip}
+          style={[styles.who, { flexBasis: columnWidths.narrow * textScale() ** 2 }]}
+        >
+          <Tick ticked={line.ticked} />
+          <Txt variant="label" style={styles.words}>
+            {name}
+          </Txt>
+        </Touch>
+        <RupeeBox
+          label={`${t('common.amount')}: ${name}`}
+          value={line.amount}
+          wrong={wrong}
+          onChange={(amount) => change({ amount, ticked: true })}
+        />
+        <Touch
+          aria-label={`${name}: ${mode}`}
+          onPress={chooseMode}
+          style={[styles.mode, { backgroundColor: tones[tone].wash }]}
+        >
+          <Txt variant="small" ink={tone} align="center">
+            {mode}
+          </Txt>
+        </Touch>
+      </View>
+      <PayDayCaption owed={owed} read={read} />
       {line.balancePaise !== balancePaise && (
-        <Txt variant="label" ink="amber">
+        <Txt variant="small" ink="amber">
           {t('workers.payDay.balanceWas', { amount: formatMoney(line.balancePaise) })}
         </Txt>
       )}
-      {line.ticked && (
-        <View style={styles.payment}>
-          <View style={styles.amount}>
-            <TextBox
-              aria-label={`${t('common.amount')}: ${name}`}
-              variant="strong"
-              inputMode="decimal"
-              selectTextOnFocus
-              before={
-                <Txt aria-hidden variant="strong" ink="secondary">
-                  ₹
-                </Txt>
-              }
-              value={line.amount}
-              onChangeText={(amount) => change({ amount })}
-              wrong={read.problem !== undefined}
-            />
-          </View>
-          <Touch aria-label={`${name}: ${mode}`} onPress={chooseMode} style={[styles.mode, { backgroundColor: wash }]}>
-            <Txt variant="label" style={{ color: ink }}>
-              {mode}
+      {line.ticked && line.recovery && (
+        <View style={[styles.line, styles.keep]}>
+          <View style={styles.words}>
+            <Txt variant="label">{t('workers.payDay.keep')}</Txt>
+            <Txt variant="small" ink={STANDING_TONES.advance}>
+              {joined(t('ledger.after'), balanceLabel(t, paise(balancePaise - (read.paise ?? 0))))}
             </Txt>
-            <Icon name="down" color={ink} size={sizes.iconSmall} />
-          </Touch>
+          </View>
+          <RupeeBox
+            label={`${t('workers.payDay.keep')}: ${name}`}
+            value={line.recovery.keep}
+            wrong={wrong}
+            onChange={(keep) => change({ keep })}
+          />
         </View>
       )}
-      {line.ticked && <Outcome owed={owed} read={read} />}
     </View>
   )
 })
 
 const styles = StyleSheet.create({
   card: {
-    gap: space.xs,
-    paddingHorizontal: space.md,
-    paddingVertical: space.sm,
+    paddingHorizontal: space.sm,
+    paddingTop: space.xs,
+    paddingBottom: space.xxs,
     borderRadius: radii.row,
     backgroundColor: colors.card,
     boxShadow: shadows.row,
   },
-  worker: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end', gap: space.xs },
+  who: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: space.sm },
   words: { flex: 1 },
-  payment: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, paddingBottom: space.xs },
-  amount: { flexGrow: 1, flexBasis: '55%' },
-  mode: {
-    minWidth: '34%',
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: space.xs,
-    paddingHorizontal: space.md,
-    borderRadius: radii.field,
-  },
+  box: { maxWidth: '100%' },
+  mode: { maxWidth: '33%', justifyContent: 'center', paddingHorizontal: space.xs, borderRadius: radii.field },
+  keep: { paddingVertical: space.xs },
 })

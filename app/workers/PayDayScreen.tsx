@@ -1,120 +1,113 @@
-import { useCallback, useMemo, useRef, useState, type ReactElement } from 'react'
+import groupBy from 'lodash/groupBy'
+import maxBy from 'lodash/maxBy'
+import partition from 'lodash/partition'
+import { useEffect, useRef, useState, type ReactElement } from 'react'
 import type { FlatList } from 'react-native'
 
 import { PayDayRow } from '@/app/workers/PayDayRow'
 import { ModeTotals, PayDayQuestion } from '@/app/workers/PayDayTotals'
-import { Button } from '@/components/controls/Button'
+import { isWrong, usePayDay, type PayDayLine } from '@/app/workers/usePayDay'
+import { modeOptions } from '@/components/accounts/ModeChips'
+import { ListSelector } from '@/components/controls/ListSelector'
+import { SearchBox } from '@/components/controls/SearchBox'
 import { DayField } from '@/components/forms/DayField'
 import { DraftNotice, FormScreen } from '@/components/forms/FormScreen'
 import { EmptyState } from '@/components/layout/EmptyState'
-import { Spread } from '@/components/layout/Layout'
+import { Columns } from '@/components/layout/Layout'
 import { List } from '@/components/layout/List'
 import { Notice } from '@/components/layout/Notice'
 import { Screen } from '@/components/layout/Screen'
-import { confirmOverpayment, payAsking } from '@/components/workers/confirmOverpayment'
-import { newId } from '@/device/crypto'
+import { advanceSentences, confirmOverpayment, payAsking } from '@/components/workers/confirmOverpayment'
 import { totalPaid } from '@/domain/accounts/payments'
-import type { Day } from '@/domain/days'
 import { formatMoneyShort } from '@/domain/money'
-import { parseSheetDate } from '@/domain/work/markForm'
 import { overpaymentsOf } from '@/domain/workers/overpayments'
-import {
-  changeLines,
-  currentLines,
-  isOutdated,
-  offeredLine,
-  payDayPayments,
-  readLine,
-  type LineChange,
-  type Owed,
-  type PayLine,
-  type ReadLine,
-} from '@/domain/workers/payDay'
-import { useForm } from '@/hooks/useForm'
+import { payDayPayments } from '@/domain/workers/payLines'
+import { workerMatches } from '@/domain/workers/roster'
 import { useTranslate } from '@/hooks/useLanguage'
 import { useQueryOnce } from '@/hooks/useQuery'
-import { namesakeHint, workerLabel } from '@/i18n/workerLabels'
+import { useStableCallback } from '@/hooks/useStableCallback'
+import { namesakeHint } from '@/i18n/workerLabels'
 import { readPayDay, type PayDay } from '@/services/workers/payDay'
 import { present } from '@/store/overlays'
-import { currentDay, useToday } from '@/store/today'
+import { currentDay } from '@/store/today'
 
-interface Values {
-  date: Day
-  lines: readonly PayLine[]
-}
+/** More workers than this get a search button. */
+const MOST_WITHOUT_SEARCH = 8
 
-const isWrong = ({ line, problem }: ReadLine): boolean => line.ticked && problem !== undefined
-
-function PayDaySheet({ owed, everyone }: PayDay): ReactElement {
+function PayDaySheet({ first }: { first: PayDay }): ReactElement {
   const t = useTranslate()
-  const today = useToday()
-  const list = useRef<FlatList<Owed>>(null)
-  const [offered] = useState(() => owed.map((account) => offeredLine(account, newId())))
-  const readLines = useCallback(
-    (typed: Pick<Values, 'lines'>) => currentLines(offered, typed.lines).map((line) => readLine(line, today)),
-    [offered, today],
-  )
-
-  function complaintAbout(read: readonly ReadLine[]): string | null {
-    const index = read.findIndex(isWrong)
-    const [problem, worker] = [read[index]?.problem, owed[index]?.worker]
-    if (!problem || !worker) return read.some(({ line }) => line.ticked) ? null : t('workers.payDay.nobodyTicked')
-    return t('form.problemAt', { field: workerLabel(t, worker, everyone), problem: t(`problems.${problem}`) })
-  }
-
-  const form = useForm<Values, { date: Day }>({
-    initial: () => ({ date: today, lines: offered }),
-    labels: { date: t('common.date') },
-    parse: (typed, source) => {
-      const complaint = complaintAbout(readLines(typed))
-      return complaint ? { ok: false, problems: {}, complaint } : parseSheetDate(typed, source)
-    },
-    // Each line is held against the balance of the moment, so no other write ends this draft.
-    draft: () => ({ belongsTo: null, names: [] }),
-    onStopped: (typed) => {
-      const index = readLines(typed).findIndex(isWrong)
-      if (index >= 0) list.current?.scrollToIndex({ index })
-    },
+  const list = useRef<FlatList<PayDayLine>>(null)
+  const [search, setSearch] = useState<string | null>(null)
+  const [stops, setStops] = useState(0)
+  const { form, payDay, lines, outdated, change } = usePayDay(first, () => {
+    setSearch(null)
+    setStops(stops + 1)
   })
-  const { values, set } = form
-  const lines = useMemo(() => readLines({ lines: values.lines }), [readLines, values.lines])
-  const payments = payDayPayments(lines, { date: values.date, createdAt: null })
-  const allTicked = lines.every(({ line }) => line.ticked)
-  const change = useCallback(
-    (part: LineChange, workerId?: string) => set((old) => ({ lines: changeLines(offered, old.lines, part, workerId) })),
-    [offered, set],
-  )
+  const showWrongLine = useStableCallback(() => {
+    const index = lines.findIndex(isWrong)
+    if (index >= 0) list.current?.scrollToIndex({ index })
+  })
+  // After the redraw, since the search may have hidden that line.
+  useEffect(() => void (stops > 0 && showWrongLine()), [stops, showWrongLine])
+
+  const { everyone, accounts } = payDay
+  const shown = search ? lines.filter(({ owed }) => workerMatches(owed.worker, search)) : lines
+  const idsOf = (some: readonly PayDayLine[]): string[] => some.map(({ owed }) => owed.worker.id)
+  const reads = lines.map(({ read }) => read)
+  const payments = payDayPayments(reads, { date: payDay.date, createdAt: null })
+  const allTicked = shown.every(({ read }) => read.line.ticked)
+  const usualMode = maxBy(Object.values(groupBy(reads, ({ line }) => line.mode)), 'length')?.[0]?.line.mode ?? 'cash'
 
   const pay = (): Promise<void> =>
     form.submit(async ({ date }) => {
-      const paying = payDayPayments(lines, { date, createdAt: new Date().toISOString() })
+      if (date !== payDay.date) return null
+      const paying = payDayPayments(reads, { date, createdAt: new Date().toISOString() })
+      const [recovering, others] = partition(paying, ({ keptPaise }) => keptPaise !== null)
+      const [over, advances] = [overpaymentsOf(others, accounts), overpaymentsOf(recovering, accounts)]
       // Asked before the totals: asked after them, a double tap on their button would answer it unread.
-      const over = overpaymentsOf(paying, owed)
       if (over.length > 0 && !(await confirmOverpayment(t, paying, over, everyone))) return null
-      if (!(await present<true>((close) => <PayDayQuestion payments={paying} date={date} close={close} />))) return null
-      return {
-        ...payAsking(t, paying, everyone, over),
-        message: t('workers.payDay.done', { count: paying.length, amount: formatMoneyShort(totalPaid(paying)) }),
-        undoable: true,
-      }
+      const agreed = await present<true>((close) => (
+        <PayDayQuestion
+          payments={paying}
+          date={date}
+          advances={advanceSentences(t, advances, everyone)}
+          close={close}
+        />
+      ))
+      const message = t('workers.payDay.done', { count: paying.length, amount: formatMoneyShort(totalPaid(paying)) })
+      return agreed && { ...payAsking(t, paying, everyone, [...over, ...advances]), message, undoable: true }
     })
 
   const header = (
     <>
       <DraftNotice form={form} />
-      {isOutdated(offered, values.lines) && <Notice icon="warning" title={t('workers.payDay.outdated')} />}
-      <Spread
-        left={<DayField {...form.field('date')} />}
-        right={
-          <Button
-            look="soft"
-            label={t(allTicked ? 'workers.payDay.untickAll' : 'workers.payDay.tickAll')}
-            onPress={() => change({ ticked: !allTicked })}
+      {outdated && <Notice icon="warning" title={t('workers.payDay.outdated')} />}
+      {search === null ? (
+        <Columns>
+          <DayField {...form.field('date')} />
+          <ListSelector
+            label={t('ledger.payment.mode')}
+            options={modeOptions(t)}
+            value={usualMode}
+            onChange={(mode) => change({ mode }, idsOf(lines))}
           />
-        }
-      />
+        </Columns>
+      ) : (
+        <SearchBox autoFocus value={search} onChange={setSearch} />
+      )}
     </>
   )
+  const tickAll = {
+    label: t(allTicked ? 'workers.payDay.untickAll' : 'workers.payDay.tickAll'),
+    icon: 'checkAll',
+    onPress: () => change({ ticked: !allTicked }, idsOf(shown)),
+  } as const
+  const searchButton = {
+    label: t(search === null ? 'common.search' : 'common.close'),
+    icon: search === null ? 'search' : 'close',
+    onPress: () => setSearch(search === null ? '' : null),
+  } as const
+
   return (
     <FormScreen
       form={form}
@@ -122,10 +115,11 @@ function PayDaySheet({ owed, everyone }: PayDay): ReactElement {
       scroll={false}
       title={t('workers.payDay.title')}
       subtitle={t('workers.payDay.ticked', {
-        ticked: lines.filter(({ line }) => line.ticked).length,
-        all: owed.length,
+        ticked: reads.filter(({ line }) => line.ticked).length,
+        all: lines.length,
       })}
-      summary={payments.length > 0 && <ModeTotals payments={payments} />}
+      actions={lines.length > MOST_WITHOUT_SEARCH || search !== null ? [searchButton, tickAll] : [tickAll]}
+      besideSave={payments.length > 0 && <ModeTotals payments={payments} />}
       saveLabel={
         payments.length === 0
           ? t('ledger.pay')
@@ -136,21 +130,17 @@ function PayDaySheet({ owed, everyone }: PayDay): ReactElement {
       <List
         ref={list}
         header={header}
-        data={owed}
-        extraData={lines}
-        initialNumToRender={4}
-        keyExtractor={({ worker }) => worker.id}
+        data={shown}
+        keyExtractor={({ owed }) => owed.worker.id}
         onScrollToIndexFailed={({ index, averageItemLength }) =>
           list.current?.scrollToOffset({ offset: index * averageItemLength })
         }
-        renderItem={({ item, index }) => (
-          <PayDayRow
-            owed={item}
-            read={lines[index] as ReadLine}
-            mark={namesakeHint(t, item.worker, everyone)}
-            onChange={change}
-          />
+        renderItem={({ item }) => (
+          <PayDayRow {...item} hint={namesakeHint(t, item.owed.worker, everyone)} onChange={change} />
         )}
+        ListEmptyComponent={
+          <EmptyState icon="search" title={t(search ? 'common.noMatches' : 'workers.payDay.nobodyOwed')} />
+        }
       />
     </FormScreen>
   )
@@ -160,8 +150,8 @@ export function PayDayScreen(): ReactElement {
   const t = useTranslate()
   // Midnight must not empty a sheet that is being filled in.
   const [openedOn] = useState(currentDay)
-  const payDay = useQueryOnce(readPayDay, openedOn)
-  if (payDay && payDay.owed.length > 0) return <PayDaySheet {...payDay} />
+  const payDay = useQueryOnce(readPayDay, openedOn, openedOn)
+  if (payDay && payDay.owed.length > 0) return <PayDaySheet first={payDay} />
   return (
     <Screen accent="teal" title={t('workers.payDay.title')}>
       {payDay && (

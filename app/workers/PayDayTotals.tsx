@@ -6,7 +6,6 @@ import { Fact } from '@/components/layout/Row'
 import { Question } from '@/components/overlays/Question'
 import { Money } from '@/components/text/Money'
 import { Txt } from '@/components/text/Txt'
-import { space } from '@/constants/tokens'
 import { paidByMode, totalPaid } from '@/domain/accounts/payments'
 import { formatMoneyShort } from '@/domain/money'
 import type { WorkerPayment } from '@/domain/schema/workers'
@@ -20,7 +19,7 @@ export function ModeTotals({ payments }: { payments: readonly WorkerPayment[] })
   return (
     <View testID="mode-totals" style={styles.totals}>
       {paidByMode(payments).map(({ mode, paidPaise }) => (
-        <Txt key={mode} variant="amount" ink={MODE_LOOKS[mode].tone}>
+        <Txt key={mode} variant="label" ink={MODE_LOOKS[mode].tone}>
           {`${t(`modes.${mode}`)} ${formatMoneyShort(paidPaise)}`}
         </Txt>
       ))}
@@ -31,10 +30,12 @@ export function ModeTotals({ payments }: { payments: readonly WorkerPayment[] })
 interface PayDayQuestionProps {
   payments: readonly WorkerPayment[]
   date: WorkerPayment['date']
+  /** What advances are left with those whose wages are partly kept back; empty when there are none. */
+  advances: string
   close: (agreed: true | null) => void
 }
 
-export function PayDayQuestion({ payments, date, close }: PayDayQuestionProps): ReactElement {
+export function PayDayQuestion({ payments, date, advances, close }: PayDayQuestionProps): ReactElement {
   const t = useTranslate()
   const today = useToday()
   return (
@@ -52,10 +53,11 @@ export function PayDayQuestion({ payments, date, close }: PayDayQuestionProps): 
       <Fact label={t('common.total')} testID="pay-day-total">
         <Money amount={totalPaid(payments)} variant="figure" />
       </Fact>
+      {advances ? <Txt ink="blue">{advances}</Txt> : null}
     </Question>
   )
 }
 
 const styles = StyleSheet.create({
-  totals: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: space.lg },
+  totals: { maxWidth: '100%' },
 })

@@ -9,19 +9,27 @@ import type { AskingPlan } from '@/services/commitAsking'
 import { savePayments } from '@/services/workers/payments'
 import { currentDay } from '@/store/today'
 
-/** Says what advance the payments would leave with each worker who gets more than is due. */
+/** Says, a line each, what advance these workers would be left with. */
+export function advanceSentences(
+  t: Translate,
+  overpayments: readonly Overpayment[],
+  everyone: readonly Worker[],
+): string {
+  const sentences = overpayments.map(({ worker, advancePaise }) =>
+    t('ledger.payment.leavesAdvance', { name: workerLabel(t, worker, everyone), advance: formatMoney(advancePaise) }),
+  )
+  return sentences.join('\n')
+}
+
 export function confirmOverpayment(
   t: Translate,
   payments: readonly WorkerPayment[],
   overpayments: readonly Overpayment[],
   everyone: readonly Worker[],
 ): Promise<boolean> {
-  const sentences = overpayments.map(({ worker, advancePaise }) =>
-    t('ledger.payment.leavesAdvance', { name: workerLabel(t, worker, everyone), advance: formatMoney(advancePaise) }),
-  )
   return confirm({
     title: t('ledger.payment.overTitle'),
-    message: sentences.join('\n'),
+    message: advanceSentences(t, overpayments, everyone),
     // A crew's total under one worker's name would read as that worker's pay.
     label:
       payments.length > 1

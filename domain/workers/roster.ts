@@ -17,6 +17,9 @@ export function isListed({ worker, balancePaise }: WorkerAccount, today: Day): b
 export const WORKER_FILTERS = ['all', 'daily', 'fixedPay', 'left'] as const
 export type WorkerFilter = (typeof WORKER_FILTERS)[number]
 
+export const workerMatches = ({ name, note, phone }: Worker, search: string): boolean =>
+  [name, note, phone].some((text) => text && nameMatches(text, search))
+
 /** A search also finds those who left and were settled, since the farmer is asking for them by name. */
 export function filterAccounts(
   accounts: readonly WorkerAccount[],
@@ -25,8 +28,8 @@ export function filterAccounts(
 ): WorkerAccount[] {
   const searching = search.trim() !== ''
   return accounts.filter((account) => {
-    const { kind, name, note, phone } = account.worker
-    if (searching && ![name, note, phone].some((text) => text && nameMatches(text, search))) return false
+    const { kind } = account.worker
+    if (searching && !workerMatches(account.worker, search)) return false
     if (filter === 'left') return hasLeft(account.worker, today)
     const ofKind = filter === 'all' || (kind === 'daily') === (filter === 'daily')
     return ofKind && (searching || isListed(account, today))

@@ -107,6 +107,8 @@ export const workers = {
     neverPaid: 'Not paid yet',
     leavesDue: '{{amount}} leaves {{left}} due',
     leavesAdvance: '{{amount}} leaves an advance of {{left}}',
+    recovery: 'Earned {{earned}}, keep {{keep}}, pay {{pay}}',
+    keep: 'Keep for the advance',
     balanceWas: 'The balance was {{amount}} when this was filled in.',
     outdated: 'Some balances have changed since. Check each worker before paying.',
     nobodyTicked: 'Tick the workers to pay.',

@@ -108,6 +108,8 @@ export const workers: typeof english = {
     neverPaid: 'पैसे अभी नहीं दिए',
     leavesDue: '{{amount}} देने पर {{left}} देना बाकी',
     leavesAdvance: '{{amount}} देने पर {{left}} एडवांस बाकी',
+    recovery: '{{earned}} बने, {{keep}} काटें, {{pay}} दें',
+    keep: 'एडवांस में काटें',
     balanceWas: 'यह भरते समय {{amount}} देना बाकी था।',
     outdated: 'तब से कुछ हिसाब बदले हैं। पैसे देने से पहले हर मज़दूर की रकम देख लें।',
     nobodyTicked: 'जिन्हें पैसे देने हैं, उन्हें चुनें।',

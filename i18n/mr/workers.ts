@@ -108,6 +108,8 @@ export const workers: typeof english = {
     neverPaid: 'पैसे अजून दिले नाहीत',
     leavesDue: '{{amount}} दिल्यावर {{left}} देणे बाकी',
     leavesAdvance: '{{amount}} दिल्यावर {{left}} उचल बाकी',
+    recovery: '{{earned}} झाले, {{keep}} कापा, {{pay}} द्या',
+    keep: 'उचलीपोटी कापा',
     balanceWas: 'हे भरताना {{amount}} देणे बाकी होते.',
     outdated: 'तेव्हापासून काही हिशोब बदलले आहेत. पैसे देण्याआधी प्रत्येकाची रक्कम तपासा.',
     nobodyTicked: 'ज्यांना पैसे द्यायचे त्यांना निवडा.',

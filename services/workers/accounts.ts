@@ -4,6 +4,8 @@ import { FIRST_DAY, LAST_DAY, type Day } from '@/domain/days'
 import { workerAccount, type WorkerAccount } from '@/domain/workers/account'
 import { byWorker } from '@/domain/workers/roster'
 
+export const ACCOUNT_TABLES = ['workers', 'attendance', 'workerPayments', 'workerAdjustments'] as const
+
 /**
  * Every worker's account, those who left included, in the order in which they were added. It holds every saved record,
  * or with `through` those up to that day.
@@ -11,8 +13,7 @@ import { byWorker } from '@/domain/workers/roster'
 export function readAccounts(db: Reader, today: Day, through: Day = LAST_DAY): Promise<readonly WorkerAccount[]> {
   // Remembered apart, so that a chart of the past does not make Home count again.
   const span = through === LAST_DAY ? 'ever' : 'dated'
-  const from = ['workers', 'attendance', 'workerPayments', 'workerAdjustments'] as const
-  return db.remember({ name: `accounts ${span}`, variant: `${today} ${through}`, from }, async () => {
+  return db.remember({ name: `accounts ${span}`, variant: `${today} ${through}`, from: ACCOUNT_TABLES }, async () => {
     const [workers, days, money] = await Promise.all([
       db.list('workers'),
       db.remember({ name: `allAttendance ${span}`, variant: through, from: ['workers', 'attendance'] }, () =>

@@ -1,33 +1,71 @@
-import partition from 'lodash/partition'
+import sortBy from 'lodash/sortBy'
+import sumBy from 'lodash/sumBy'
 
 import type { Reader } from '@/db/engine/reader'
 import { tallySinceLastPayment } from '@/db/queries/workers/payDay'
-import { standingOf } from '@/domain/accounts/accounts'
-import type { Day } from '@/domain/days'
+import { addDays, FIRST_DAY, type Day } from '@/domain/days'
+import { ZERO } from '@/domain/money'
 import type { Worker } from '@/domain/schema/workers'
-import type { Owed } from '@/domain/workers/payDay'
+import { workerAccount, type WorkerAccount } from '@/domain/workers/account'
+import { dueOnPayDay, holdsAdvance, isOnPayDay, type Owed } from '@/domain/workers/payDay'
 import { byWorker } from '@/domain/workers/roster'
 import { DAYS_WORKED } from '@/domain/workers/wages'
+import { ACCOUNT_TABLES, readAccounts } from '@/services/workers/accounts'
 import { readRoster } from '@/services/workers/roster'
 
 export interface PayDay {
-  /** Daily workers first, then by name. */
+  date: Day
+  /** Daily workers who are owed come first and those who hold an advance last, each by name. */
   owed: readonly Owed[]
+  /** Everyone's, as they stand, in the order added. */
+  accounts: readonly WorkerAccount[]
   everyone: readonly Worker[]
 }
 
-export async function readPayDay(db: Reader, today: Day): Promise<PayDay> {
-  const { accounts, everyone } = await readRoster(db, today)
-  const due = accounts.filter(({ balancePaise }) => standingOf(balancePaise) === 'due')
-  const tallies = await tallySinceLastPayment(
+async function addUpPayDay(db: Reader, date: Day, today: Day): Promise<PayDay> {
+  const [roster, accounts, throughDate] = await Promise.all([
+    readRoster(db, today),
+    readAccounts(db, today),
+    readAccounts(db, today, date),
+  ])
+  const earnedThroughDate = new Map(throughDate.map(({ worker, earnedPaise }) => [worker.id, earnedPaise]))
+  const unsettled = roster.accounts
+    .map((account) => ({
+      ...account,
+      duePaise: dueOnPayDay(account, earnedThroughDate.get(account.worker.id) ?? ZERO),
+    }))
+    .filter(({ duePaise }) => duePaise !== 0)
+  const since = await tallySinceLastPayment(
     db,
-    due.map(({ worker }) => worker.id),
-    today,
+    unsettled.map(({ worker }) => worker.id),
+    date,
   )
-  const talliesOf = byWorker(tallies)
-  const owed = due.map((account) => {
-    const { lastPaidOn = null, present = 0, half = 0 } = talliesOf(account.worker)[0] ?? {}
-    return { ...account, lastPaidOn, daysWorked: present * DAYS_WORKED.present + half * DAYS_WORKED.half }
+  const [lastOf, daysOf, adjustmentsOf] = [
+    byWorker(since.lastPayments),
+    byWorker(since.days),
+    byWorker(since.adjustments),
+  ]
+
+  const owed = unsettled.map((account): Owed => {
+    const { worker } = account
+    const { lastPaidOn = null, lastKeptPaise = null } = lastOf(worker)[0] ?? {}
+    const tallies = { days: daysOf(worker), money: adjustmentsOf(worker) }
+    const period = { from: lastPaidOn ? addDays(lastPaidOn, 1) : FIRST_DAY, to: date }
+    return {
+      ...account,
+      lastPaidOn,
+      lastKeptPaise,
+      daysWorked: sumBy(tallies.days, ({ status, count }) => DAYS_WORKED[status] * count),
+      earnedSincePaise: workerAccount(worker, tallies, today, period).earnedPaise,
+    }
   })
-  return { owed: partition(owed, ({ worker }) => worker.kind === 'daily').flat(), everyone }
+  const listed = sortBy(owed.filter(isOnPayDay), holdsAdvance, ({ worker }) => worker.kind !== 'daily')
+  return { date, owed: listed, accounts, everyone: roster.everyone }
+}
+
+/** Remembered, because the screen reads it once to start its form, and again for the form's date. */
+export function readPayDay(db: Reader, date: Day, today: Day): Promise<PayDay> {
+  return db.remember({ name: 'payDay', variant: `${date} ${today}`, from: ACCOUNT_TABLES }, () =>
+    addUpPayDay(db, date, today),
+  )
 }

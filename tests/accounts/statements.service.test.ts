@@ -3,6 +3,7 @@ import fc from 'fast-check'
 import { MAX_PDF_ROWS } from '@/constants/limits'
 import { readBackup } from '@/domain/backup/readBackup'
 import { addDays } from '@/domain/days'
+import { shownName } from '@/domain/names'
 import { periodAround } from '@/domain/periods'
 import { readLedger } from '@/services/accounts/ledger'
 import { readStatementMessage, readStatementOutline, statementWriter } from '@/services/accounts/statements'
@@ -159,7 +160,7 @@ test('any name, work or note comes out as typed', async () => {
         paperRows(html)
           .slice(1, 3)
           .map((row) => row[1]),
-      ).toEqual([work, `Payment · Cash · ${note}`])
+      ).toEqual([shownName(work), `Payment · Cash · ${note}`])
     }),
     { seed: 9, numRuns: 60, examples: [['<b>&"', '<b>&"', '<b>&"']] },
   )

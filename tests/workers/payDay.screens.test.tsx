@@ -78,15 +78,15 @@ test('takes a part payment, another mode and another date, and leaves someone ou
   await type('Amount: Sunita', '500')
   await seeIn('pay-sunita', '₹500.00 leaves ₹300.00 due')
   await tap(/^Asha$/)
-  await tap(/^Baban/)
+  await tap(/^Baban$/)
   await tap('Baban: Cash')
   await tap('PhonePe')
   await pickDay('Date', '2025-07-09')
-  await seeIn('mode-totals', 'Cash ₹500PhonePe ₹8,000')
-  await tap('Pay ₹8,500')
-  await seeIn('pay-day-total', '₹8,500.00')
+  await seeIn('mode-totals', 'Cash ₹500PhonePe ₹7,800')
+  await tap('Pay ₹8,300')
+  await seeIn('pay-day-total', '₹8,300.00')
   await tap('Save payments')
-  expect(await paid()).toEqual(['baban 8000 phonepe 2025-07-09', 'sunita 500 cash 2025-07-09'])
+  expect(await paid()).toEqual(['baban 7800 phonepe 2025-07-09', 'sunita 500 cash 2025-07-09'])
 })
 
 test('names a bad amount at its row and in the footer, unless that worker is left out', async () => {
@@ -170,7 +170,7 @@ describe('a half-filled sheet', () => {
     await seeIn('pay-asha', '₹450.00 leaves ₹300.00 due')
     expect(tick(/Sunita/)).not.toBeChecked()
     expect(tick(/Kamal/)).not.toBeChecked()
-    await tap(/^Sunita/)
+    await tap(/^Sunita$/)
     await control('Pay ₹750')
   })
 })
@@ -198,4 +198,91 @@ test('a failure at any statement leaves nobody paid, says so, and keeps the shee
   }
   expect(failures).toBeGreaterThan(4)
   expect(await paid()).toEqual([`asha 450 cash ${TODAY}`, `sunita 500 cash ${TODAY}`])
+})
+
+test('offers what was earned through its date, and the rest again when the date goes back', async () => {
+  const attendance = [
+    anAttendance({ workerId: 'w', date: '2025-07-04' }),
+    anAttendance({ workerId: 'w', date: '2025-07-05' }),
+    anAttendance({ workerId: 'late', date: '2025-07-05' }),
+  ]
+  const workers = [aWorker({ id: 'w', dailyRatePaise: rupees(350) }), aWorker({ id: 'late', name: 'Lata' })]
+  const { paid } = await openPayDay({ workers, attendance })
+  await control('Pay ₹1,100')
+  await pickDay('Date', '2025-07-04')
+  await seeIn('pay-w', '₹350.00 leaves ₹350.00 due')
+  expect(screen.queryByTestId('pay-late')).toBeNull()
+  await tap('Sunita: Cash')
+  await tap('GPay')
+  await pickDay('Date', TODAY)
+  await control('Pay ₹1,100')
+  expect(screen.queryByText(/^Some balances have changed/)).toBeNull()
+  await pickDay('Date', '2025-07-04')
+  await tap('Pay ₹350')
+  await tap('Save payments')
+  expect(await paid()).toEqual(['w 350 gpay 2025-07-04'])
+})
+
+test('one mode serves all, and a search finds one of many without changing the others', async () => {
+  const workers = Array.from({ length: 12 }, (_, index) => aWorker({ id: `w${index}`, name: `Worker ${index + 10}` }))
+  const { paid } = await openPayDay({ workers, attendance: workers.map(({ id }) => anAttendance({ workerId: id })) })
+  await tap('Paid by: Cash')
+  await tap('Bank or cheque')
+  await tap('Search')
+  await type('Search', '21')
+  expect(screen.getAllByRole('checkbox')).toHaveLength(1)
+  await tap('Untick all')
+  await tap('Pay ₹4,400')
+  await tap('Save payments')
+  expect(await paid()).toEqual(
+    workers
+      .slice(0, 11)
+      .map(({ id }) => `${id} 400 bank ${TODAY}`)
+      .sort(),
+  )
+})
+
+describe('an advance recovered little by little', () => {
+  const records = {
+    workers: [aWorker({ id: 'w', dailyRatePaise: rupees(300) }), aWorker({ id: 'idle', name: 'Kamal' })],
+    attendance: ['2025-07-01', '2025-07-07', '2025-07-08'].map((date) => anAttendance({ workerId: 'w', date })),
+    workerAdjustments: [
+      anAdjustment({ workerId: 'w', date: '2025-07-09', amountPaise: rupees(370) }),
+      anAdjustment({ workerId: 'idle', kind: 'openingAdvance' }),
+    ],
+    workerPayments: [aPayment({ id: 'old', workerId: 'w', date: '2025-07-01', amountPaise: rupees(5300) })],
+  }
+
+  test('saves one payment after one confirmation, and offers the same next time', async () => {
+    const { disk, paid, restart } = await openPayDay(records)
+    expect(tick(/Sunita/)).not.toBeChecked()
+    expect(screen.queryByTestId('pay-idle')).toBeNull()
+    await tap(/^Sunita$/)
+    await type('Keep for the advance: Sunita', '200')
+    await seeIn('pay-w', 'Earned ₹970, keep ₹200, pay ₹770')
+    await tap('Pay ₹770')
+    await see('This leaves Sunita with an advance of ₹4,800.00.')
+    await tap('Save payments')
+    expect(await paid()).toEqual([`w 770 cash ${TODAY}`])
+    expect(await disk.rows('workerAdjustments')).toHaveLength(2)
+    await seeIn('worker-w', '₹4,800.00')
+
+    await saveRecords(disk.memory, 'attendance', [anAttendance({ workerId: 'w', date: '2025-07-11' })])
+    await setToday('2025-07-11')
+    await restart()
+    await toPayDay()
+    await seeIn('pay-w', 'Earned ₹300, keep ₹200, pay ₹100')
+  })
+
+  test('takes the amount to pay instead, names a bad amount to keep, and asks before the advance grows', async () => {
+    await openPayDay(records)
+    await type('Amount: Sunita', '900')
+    await seeIn('pay-w', 'Earned ₹970, keep ₹70, pay ₹900')
+    await type('Keep for the advance: Sunita', '2oo')
+    await tap('Pay')
+    await seeIn('complaint', 'Sunita: Use digits only')
+    await type('Amount: Sunita', '1000')
+    await tap('Pay ₹1,000')
+    await see('Pay more than is due?')
+  })
 })

@@ -1,7 +1,7 @@
 import fc from 'fast-check'
 
 import { addDays } from '@/domain/days'
-import { offeredLine, payDayPayments, readLine } from '@/domain/workers/payDay'
+import { offeredLine, payDayPayments, readLine } from '@/domain/workers/payLines'
 import { balanceAs, editedWorker } from '@/domain/workers/workerEdits'
 import { readAccounts } from '@/services/workers/accounts'
 import { readPayDay } from '@/services/workers/payDay'
@@ -91,7 +91,7 @@ test('absences do not lock the kind, and go when it changes', async () => {
   expect(await disk.dump()).toMatchObject({ workers: [{ kind: 'annual' }], attendance: [] })
 })
 
-test('pay day counts the days worked after the last payment, up to today', async () => {
+test('pay day counts the days worked after the last payment, up to its date', async () => {
   const worker = aWorker()
   const days = [
     { date: '2025-07-03' },
@@ -100,12 +100,12 @@ test('pay day counts the days worked after the last payment, up to today', async
     { date: '2025-07-06', status: 'absent' },
     { date: '2025-07-11' },
   ]
-  const workerPayments = ['2025-06-20', '2025-07-03', '2025-07-12'].map((date) =>
-    aPayment({ workerId: worker.id, date }),
-  )
+  const workerPayments = ['2025-06-20', '2025-07-03'].map((date) => aPayment({ workerId: worker.id, date }))
   const { book } = await openTestBook({ workers: [worker], attendance: daysOf(worker, days), workerPayments })
-  const { owed } = await book.read((db) => readPayDay(db, TODAY))
-  expect(owed).toMatchObject([{ lastPaidOn: '2025-07-03', daysWorked: 1.5, balancePaise: rupees(1100) }])
+  const { owed } = await book.read((db) => readPayDay(db, TODAY, TODAY))
+  expect(owed).toMatchObject([
+    { lastPaidOn: '2025-07-03', daysWorked: 1.5, duePaise: rupees(800), earnedSincePaise: rupees(600) },
+  ])
 })
 
 test('pay day in full settles exactly those ticked, and one undo takes it all back', async () => {
@@ -124,13 +124,13 @@ test('pay day in full settles exactly those ticked, and one undo takes it all ba
       const [records, before] = [await disk.dump(), await balances(book)]
       const isTicked = (id) => people[workers.findIndex((worker) => worker.id === id)]!.ticked
 
-      const { owed } = await book.read((db) => readPayDay(db, TODAY))
+      const { owed } = await book.read((db) => readPayDay(db, TODAY, TODAY))
       const lines = owed.map((one) => ({
         ...offeredLine(one, `pay-${one.worker.id}`),
-        ticked: isTicked(one.worker.id),
+        ticked: isTicked(one.worker.id) && one.duePaise > 0,
       }))
       const payments = payDayPayments(
-        lines.map((line) => readLine(line, TODAY)),
+        lines.map((line) => readLine(line)),
         { date: TODAY, createdAt: null },
       )
       const receipt = await committed(book, savePayments(payments, TODAY))

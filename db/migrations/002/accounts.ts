@@ -16,5 +16,6 @@ export const ACCOUNT_STEPS: readonly Step[] = [
     ) STRICT`,
   },
   'CREATE INDEX paymentsByWorker ON workerPayments (workerId, date, amountPaise)',
+  'CREATE INDEX paymentsThatKept ON workerPayments (workerId, date) WHERE keptPaise IS NOT NULL',
   'CREATE INDEX paymentsByDate ON workerPayments (date, amountPaise)',
 ]

@@ -44,6 +44,10 @@ export async function findDateBehind(
   return row?.date ?? null
 }
 
+/** The columns of an `AdjustmentSum`. Quantities are added in whole thousandths. */
+export const ADJUSTMENT_SUMS =
+  'kind, categoryId, unit, sum(round(quantity * 1000)) / 1000 AS quantity, sum(amountPaise) AS amountPaise'
+
 /** The same records in counts and sums. */
 export async function tallyLedger(db: Reader, workerId: string, period: Period): Promise<LedgerTallies> {
   const { where, values } = rowFilterSql({ workerId, period })
@@ -54,8 +58,7 @@ export async function tallyLedger(db: Reader, workerId: string, period: Period):
       values,
     ),
     db.all<AdjustmentSum>(
-      `SELECT kind, categoryId, unit, sum(round(quantity * 1000)) / 1000 AS quantity, sum(amountPaise) AS amountPaise
-       FROM ${LEDGER_ADJUSTMENTS} ${where} GROUP BY kind, categoryId, unit`,
+      `SELECT ${ADJUSTMENT_SUMS} FROM ${LEDGER_ADJUSTMENTS} ${where} GROUP BY kind, categoryId, unit`,
       values,
     ),
   ])
