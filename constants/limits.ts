@@ -1,6 +1,8 @@
 /** One crore rupees. */
 export const MAX_AMOUNT_PAISE = 1_000_000_000
 export const MAX_QUANTITY = 10_000_000
+/** More than any gang, so that a count typed twice over is caught. */
+export const MAX_HEADS = 500
 export const MAX_NAME_LENGTH = 40
 export const MAX_NOTE_LENGTH = 500
 export const MAX_PHONE_LENGTH = 20

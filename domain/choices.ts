@@ -84,6 +84,12 @@ export type PaymentDirection = (typeof PAYMENT_DIRECTIONS)[number]
 export const ADJUSTMENT_KINDS = ['extra', 'deduction', 'repayment', 'openingDue', 'openingAdvance'] as const
 export type AdjustmentKind = (typeof ADJUSTMENT_KINDS)[number]
 
+/** What a line of a gang's day is for. The heads of a gang with one rate for all have no part. */
+export const GANG_PARTS = ['women', 'men', 'commission', 'fare'] as const
+export type GangPart = (typeof GANG_PARTS)[number]
+
+export const COMMISSION_BASES = ['day', 'head'] as const
+
 /** By id, with the stored name that marks each as not renamed, and so as following the language. */
 export const SEEDED_WORK = {
   harvesting: 'Harvesting',

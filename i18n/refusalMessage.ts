@@ -1,4 +1,5 @@
 import type { Refusal } from '@/domain/refusals'
+import type { WorkCategory } from '@/domain/schema/workCategories'
 import { workLabel } from '@/i18n/labels'
 import type { Translate } from '@/i18n/translator'
 
@@ -11,7 +12,9 @@ export function refusalMessage(t: Translate, reason: Refusal): string {
       return t('refusals.gone', { context: reason.table })
     case 'archived': {
       const { table, record } = reason
-      return t('refusals.archived', { name: table === 'workCategories' ? workLabel(t, record) : record.name })
+      return t('refusals.archived', {
+        name: table === 'workCategories' ? workLabel(t, record as WorkCategory) : record.name,
+      })
     }
     default:
       return t(`refusals.${reason.cause}`)

@@ -22,6 +22,7 @@ export function newWorker(everyone: readonly Worker[], startDate: Day): Worker {
     dailyRatePaise: findLast(everyone, ({ kind }) => kind === 'daily')?.dailyRatePaise ?? null,
     salaryPaise: null,
     salaryPer: null,
+    gang: null,
     earlierRates: [],
     startDate,
     endDate: null,

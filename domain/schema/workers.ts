@@ -1,10 +1,11 @@
-import { ADJUSTMENT_KINDS, PAYMENT_MODES, SALARY_PERIODS, WORKER_KINDS } from '@/domain/choices'
+import { ADJUSTMENT_KINDS, GANG_PARTS, PAYMENT_MODES, SALARY_PERIODS, WORKER_KINDS } from '@/domain/choices'
 import type { Day } from '@/domain/days'
 import { ZERO, type Paise } from '@/domain/money'
 import { defineTable, nested, refersTo, type RowOf } from '@/domain/schema/defineTable'
 import { placeFields } from '@/domain/schema/farms'
 import * as field from '@/domain/schema/fields'
 import { optional } from '@/domain/schema/fields'
+import { gang } from '@/domain/schema/gangs'
 import { Invalid, type FieldRule, type Source } from '@/domain/schema/parser'
 import { workCategories } from '@/domain/schema/workCategories'
 
@@ -42,6 +43,8 @@ export const workers = defineTable(
     /** What the salary and its earlier rates are for. Null means a year. */
     salaryPer: optional(field.oneOf(SALARY_PERIODS)),
     dailyRatePaise: optional(field.amount),
+    /** Makes a daily worker the leader of a gang. */
+    gang: optional(gang),
     earlierRates: field.withTraits(earlierRates, { stored: 'json' }),
     startDate: field.pastDay,
     endDate: optional(field.anyDay),
@@ -82,6 +85,8 @@ export const workerAdjustments = defineTable('workerAdjustments', {
   quantity: optional(field.quantity),
   unit: optional(field.name),
   ratePaise: optional(field.amount),
+  /** A commission that has a `ratePaise` is by the head. */
+  gangPart: optional(field.oneOf(GANG_PARTS)),
   amountPaise: field.amount,
   date: field.pastDay,
   note: optional(field.note),

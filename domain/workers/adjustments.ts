@@ -72,6 +72,7 @@ export function newAdjustmentValues(
     quantity: '',
     unit: USUAL_UNIT,
     ratePaise: '',
+    gangPart: null,
     date: isOpening(kind) && worker.startDate < made.today ? worker.startDate : made.today,
     note: null,
     categoryId: null,

@@ -57,6 +57,7 @@ export function parseWorkerForm(
     quantity: null,
     unit: null,
     ratePaise: null,
+    gangPart: null,
     note: null,
     categoryId: null,
     ...NO_PLACE,

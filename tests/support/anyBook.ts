@@ -32,6 +32,7 @@ const VALUES = [
   ...[true, false, -2500, 0, 0.001, 0.1 + 0.2, 1, 37.5, 2025, 9_999_999.999, 1_000_000_000],
   ...['2024-02-29', '2025-07-09', '2025-07-10', '2150-01-01', '2025-07-10T06:00:00.000Z'],
   [{ lastDay: '2025-07-09', ratePaise: 30_001 }],
+  { menRatePaise: 40_000, commissionPaise: 1_000, commissionPer: 'head', farePaise: null },
 ]
 
 const accepted = new Map()

@@ -95,6 +95,7 @@ export const aWorker = builder('workers', {
   dailyRatePaise: rupees(400),
   salaryPaise: null,
   salaryPer: null,
+  gang: null,
   earlierRates: [],
   startDate: '2025-06-01',
   endDate: null,
@@ -103,6 +104,8 @@ export const aWorker = builder('workers', {
   ...NO_PLACE,
   active: true,
 })
+
+export const aWork = builder('workCategories', { renamed: null, ratePaise: null, unit: null, archived: false })
 
 export const anAttendance = builder('attendance', {
   date: TODAY,
@@ -134,6 +137,7 @@ export const anAdjustment = builder('workerAdjustments', {
   quantity: null,
   unit: null,
   ratePaise: null,
+  gangPart: null,
   note: null,
   categoryId: null,
   ...NO_PLACE,
@@ -145,7 +149,7 @@ export function tablesOf(some: Partial<Tables> = {}): Tables {
   const own = some.workCategories ?? []
   const seeded = Object.entries(SEEDED_WORK)
     .filter(([id]) => !own.some((category) => category.id === id))
-    .map(([id, name]) => ({ id, name, archived: false }))
+    .map(([id, name]) => aWork({ id, name }))
   const empty = Object.fromEntries(TABLES.map((table) => [table, []]))
   return { ...empty, ...some, workCategories: [...seeded, ...own] } as Tables
 }

@@ -6,6 +6,9 @@ export const WORK_STEPS: readonly Step[] = [
     as: `(
       ${KEYS},
       name TEXT NOT NULL,
+      renamed INTEGER CHECK (renamed IN (0, 1)),
+      ${amount('ratePaise')},
+      unit TEXT,
       ${flag('archived')}
     ) STRICT`,
   },
