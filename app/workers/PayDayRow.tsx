@@ -9,11 +9,11 @@ import { TextBox } from '@/components/controls/TextBox'
 import { Touch } from '@/components/controls/Touch'
 import { MODE_LOOKS } from '@/components/icons/looks'
 import { pick } from '@/components/overlays/pick'
+import { useTextScale } from '@/components/text/fonts'
 import { STANDING_TONES } from '@/components/text/Money'
 import { Txt } from '@/components/text/Txt'
 import { colors, columnWidths, radii, shadows, signWidths, sizes, space, tones } from '@/constants/tokens'
 import { tapFeedback } from '@/device/haptics'
-import { textScale } from '@/device/textScale'
 import { formatMoney, paise } from '@/domain/money'
 import type { LineChange } from '@/domain/workers/payLines'
 import { useTranslate } from '@/hooks/useLanguage'
@@ -31,9 +31,10 @@ interface RupeeBoxProps {
 const FEWEST_SIGNS = 4
 
 function RupeeBox({ label, value, wrong, onChange }: RupeeBoxProps): ReactElement {
+  const scale = useTextScale()
   const signs = Math.max(FEWEST_SIGNS, value.length)
   return (
-    <View style={[styles.box, { width: sizes.iconSquare + signs * signWidths.box * textScale() }]}>
+    <View style={[styles.box, { width: sizes.iconSquare + signs * signWidths.box * scale }]}>
       <TextBox
         aria-label={label}
         variant="strong"
@@ -61,6 +62,7 @@ interface PayDayRowProps extends PayDayLine {
 /** Tick, name, amount and mode. Typing an amount ticks the line. */
 export const PayDayRow = memo(function PayDayRow({ owed, read, hint, onChange }: PayDayRowProps): ReactElement {
   const t = useTranslate()
+  const scale = useTextScale()
   const { line } = read
   const { worker, balancePaise } = owed
   const name = joined(worker.name, hint)
@@ -87,7 +89,7 @@ export const PayDayRow = memo(function PayDayRow({ owed, read, hint, onChange }:
           role="checkbox"
           aria-checked={line.ticked}
           onPress={flip}
-          style={[styles.who, { flexBasis: columnWidths.narrow * textScale() ** 2 }]}
+          style={[styles.who, { flexBasis: columnWidths.narrow * scale ** 2 }]}
         >
           <Tick ticked={line.ticked} />
           <Txt variant="label" style={styles.words}>
