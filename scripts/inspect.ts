@@ -63,7 +63,7 @@ async function inspect(): Promise<object> {
     size,
     readBytes: async (offset, length) => new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer()),
   })
-  if (!reading.ok) throw new Error(`${backupFaultMessage(t, reading.fault)}\n${backupFaultAdvice(t, reading.fault)}`)
+  if (!reading.ok) throw new Error(`${backupFaultMessage(t, reading.fault)} ${backupFaultAdvice(t, reading.fault)}`)
 
   const book = createBook(openMemoryDriver, () => new Date())
   await restoreBackup(book, reading.backup, { now: new Date() })
