@@ -9,7 +9,6 @@ import { Button } from '@/components/controls/Button'
 import { PeriodPicker } from '@/components/controls/PeriodPicker'
 import { PendingScreen } from '@/components/forms/FormScreen'
 import { EmptyState } from '@/components/layout/EmptyState'
-import { Stack } from '@/components/layout/Layout'
 import { Screen } from '@/components/layout/Screen'
 import { PAGE_SIZE } from '@/constants/limits'
 import { space, type Accent, type Tone } from '@/constants/tokens'
@@ -67,7 +66,7 @@ export function AccountLedger<Holder extends AccountHolder, Detail>(
   }
 
   const header = (
-    <Stack gap="sm">
+    <>
       <AccountCard account={account} wording={wording} terms={props.terms(page)} />
       <View style={styles.controls}>
         <View style={isAllTime ? styles.allTime : styles.period}>
@@ -83,7 +82,7 @@ export function AccountLedger<Holder extends AccountHolder, Detail>(
         {isAllTime && holder.phone ? <CallButton phone={holder.phone} /> : null}
       </View>
       {totals && <TotalsCard worded={worded} totals={totals} fromStart={isAllTime} />}
-    </Stack>
+    </>
   )
   const empty = (
     <EmptyState

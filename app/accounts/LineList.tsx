@@ -35,6 +35,7 @@ export function LineList<Holder, Detail>(props: LineListProps<Holder, Detail>): 
 
   return (
     <List
+      dense
       testID="ledger-lines"
       data={lines}
       header={header}

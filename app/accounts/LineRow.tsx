@@ -49,7 +49,7 @@ export const LineRow = memo(function LineRow(props: LineRowProps): ReactElement 
         </View>
         <View style={styles.pair}>
           {detail ? (
-            <Txt variant="caption" style={styles.detail}>
+            <Txt variant="small" ink="secondary" style={styles.detail}>
               {detail}
             </Txt>
           ) : null}
@@ -67,13 +67,20 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
-    padding: space.sm,
+    padding: space.xxs,
     paddingRight: space.sm + space.xxs,
     borderRadius: radii.row,
     backgroundColor: colors.card,
     boxShadow: shadows.row,
   },
-  date: { minWidth: sizes.iconSquare + space.xs, alignItems: 'center', padding: space.xs, borderRadius: radii.icon },
+  date: {
+    minWidth: sizes.iconSquare,
+    alignItems: 'center',
+    paddingHorizontal: space.xs,
+    borderRadius: radii.field,
+    alignSelf: 'stretch',
+    justifyContent: 'center',
+  },
   words: { flex: 1 },
   pair: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.sm },
   title: { flexGrow: 1000, flexBasis: '45%' },

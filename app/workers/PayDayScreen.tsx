@@ -128,6 +128,7 @@ function PayDaySheet({ first }: { first: PayDay }): ReactElement {
       onSave={pay}
     >
       <List
+        dense
         ref={list}
         header={header}
         data={shown}

@@ -45,6 +45,7 @@ function WorkerList({ accounts, everyone }: Roster): ReactElement {
   )
   return (
     <List
+      dense
       header={header}
       data={shown}
       keyExtractor={({ worker }) => worker.id}
@@ -98,7 +99,7 @@ export function WorkersScreen(): ReactElement {
     )
   }
   return (
-    <Screen {...screen} actions={[search]} add={add} scroll={false}>
+    <Screen {...screen} actions={[search, { ...add, icon: 'plus' }]} scroll={false}>
       <WorkerList {...roster} />
     </Screen>
   )

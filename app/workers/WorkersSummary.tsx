@@ -3,13 +3,26 @@ import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { Shortcuts } from '@/components/controls/Shortcuts'
-import { LeadCard, LeadFigure } from '@/components/layout/Card'
+import { LeadCard } from '@/components/layout/Card'
 import { Txt } from '@/components/text/Txt'
-import { colors, radii, space } from '@/constants/tokens'
+import { space } from '@/constants/tokens'
 import { totalDues } from '@/domain/accounts/accounts'
-import { formatMoneyShort } from '@/domain/money'
+import { formatMoneyShort, type Paise } from '@/domain/money'
 import type { WorkerAccount } from '@/domain/workers/account'
 import { useTranslate } from '@/hooks/useLanguage'
+
+function DuesFigure({ label, amount, testID }: { label: string; amount: Paise; testID: string }): ReactElement {
+  return (
+    <View accessible testID={testID} style={styles.figure}>
+      <Txt variant="small" ink="onDarkSoft">
+        {label}
+      </Txt>
+      <Txt variant="figure" ink="onDark">
+        {formatMoneyShort(amount)}
+      </Txt>
+    </View>
+  )
+}
 
 /** The dues and the three shortcuts, kept low so that workers show beneath them on a small phone. */
 export function WorkersSummary({ accounts }: { accounts: readonly WorkerAccount[] }): ReactElement {
@@ -18,20 +31,14 @@ export function WorkersSummary({ accounts }: { accounts: readonly WorkerAccount[
   const { owedPaise, advancesPaise } = totalDues(accounts)
   return (
     <>
-      <LeadCard>
+      <LeadCard short>
         <View style={styles.figures}>
-          <LeadFigure label={t('common.totalDue')} value={formatMoneyShort(owedPaise)} testID="workers-due" />
-          <View accessible testID="workers-advances" style={styles.advances}>
-            <Txt variant="small" ink="onDarkSoft">
-              {t('workers.advancesOut')}
-            </Txt>
-            <Txt variant="amount" ink="onDark">
-              {formatMoneyShort(advancesPaise)}
-            </Txt>
-          </View>
+          <DuesFigure label={t('common.totalDue')} amount={owedPaise} testID="workers-due" />
+          <DuesFigure label={t('workers.advancesOut')} amount={advancesPaise} testID="workers-advances" />
         </View>
       </LeadCard>
       <Shortcuts
+        low
         items={[
           { label: t('common.attendance'), icon: 'attendance', tone: 'teal', onPress: () => navigate('Attendance') },
           { label: t('workers.payDay.title'), icon: 'payment', tone: 'amber', onPress: () => navigate('PayDay') },
@@ -48,18 +55,6 @@ export function WorkersSummary({ accounts }: { accounts: readonly WorkerAccount[
 }
 
 const styles = StyleSheet.create({
-  figures: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: space.sm,
-  },
-  advances: {
-    maxWidth: '100%',
-    borderRadius: radii.row,
-    paddingHorizontal: space.md,
-    paddingVertical: space.sm,
-    backgroundColor: colors.shade,
-  },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
+  figure: { flexGrow: 1, maxWidth: '100%' },
 })

@@ -3,23 +3,40 @@ import { StyleSheet, View } from 'react-native'
 
 import type { Action } from '@/components/controls/Button'
 import { Touch } from '@/components/controls/Touch'
-import { IconSquare } from '@/components/icons/Icon'
+import { Icon, IconSquare } from '@/components/icons/Icon'
 import type { IconName } from '@/components/icons/icons'
 import { Txt } from '@/components/text/Txt'
-import { colors, radii, shadows, space, type Tone } from '@/constants/tokens'
+import { colors, radii, shadows, sizes, space, tones, type Tone } from '@/constants/tokens'
 
 export interface Shortcut extends Action {
   icon: IconName
   tone: Tone
 }
 
-/** A row of white tiles, each a tinted icon above its word. They wrap when text is large; `pairs` sets two a row. */
-export function Shortcuts({ items, pairs }: { items: readonly Shortcut[]; pairs?: boolean }): ReactElement {
+interface ShortcutsProps {
+  items: readonly Shortcut[]
+  /** Two a row. */
+  pairs?: boolean
+  /** No taller than a touch target, to stand above a list. */
+  low?: boolean
+}
+
+/** A row of white tiles, each a tinted icon above its word. They wrap when text is large. */
+export function Shortcuts({ items, pairs, low }: ShortcutsProps): ReactElement {
   return (
     <View style={styles.row}>
       {items.map(({ label, icon, tone, ...rest }) => (
-        <Touch key={label} {...rest} aria-label={label} style={[styles.tile, pairs && styles.half]}>
-          <IconSquare name={icon} tone={tone} />
+        <Touch
+          key={label}
+          {...rest}
+          aria-label={label}
+          style={[
+            styles.tile,
+            pairs && styles.half,
+            low && [styles.low, { backgroundColor: tones[tone].wash, borderColor: tones[tone].border }],
+          ]}
+        >
+          {low ? <Icon name={icon} color={tones[tone].ink} /> : <IconSquare name={icon} tone={tone} />}
           <Txt variant="small" align="center">
             {label}
           </Txt>
@@ -43,5 +60,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
     boxShadow: shadows.row,
   },
+  low: { gap: 0, paddingTop: space.xs, paddingBottom: 0, borderRadius: radii.field, borderWidth: sizes.hairline },
   half: { flexBasis: '40%' },
 })

@@ -72,7 +72,7 @@ export function LeadFigures({ figures }: { figures: readonly LeadFigureProps[] }
 
 const styles = StyleSheet.create({
   lead: { borderRadius: radii.lead, padding: space.lg, gap: space.md, boxShadow: shadows.lead },
-  short: { borderRadius: radii.tile, paddingVertical: space.sm, gap: 0 },
+  short: { borderRadius: radii.tile, paddingVertical: space.xs + space.xxs, gap: 0 },
   figures: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   figure: {
     flexGrow: 1,

@@ -8,6 +8,8 @@ import { space } from '@/constants/tokens'
 interface ListProps<Item> extends FlatListProps<Item> {
   /** Scrolls away above the rows. */
   header?: ReactNode
+  /** Sets the header's parts and the rows closer, so that more rows are in view. */
+  dense?: boolean
   ref?: Ref<FlatList<Item>>
   /** Redraws only the rows whose item changed, given a steady `renderItem`. FlatList has it, but its types do not. */
   strictMode?: boolean
@@ -16,7 +18,7 @@ interface ListProps<Item> extends FlatListProps<Item> {
 const renderScrollView = (props: ScrollViewProps): ReactElement<ScrollViewProps> => <FieldScrollView {...props} />
 
 /** A screen's virtualised list. Give the `Screen` `scroll={false}`. */
-export function List<Item>({ header, ...list }: ListProps<Item>): ReactElement {
+export function List<Item>({ header, dense, ...list }: ListProps<Item>): ReactElement {
   return (
     <FlatList
       keyboardShouldPersistTaps="handled"
@@ -26,9 +28,9 @@ export function List<Item>({ header, ...list }: ListProps<Item>): ReactElement {
       // On Android, clipping takes the focus from a text box in a row or in the header.
       removeClippedSubviews={false}
       renderScrollComponent={renderScrollView}
-      ItemSeparatorComponent={GAP as never}
+      ItemSeparatorComponent={(dense ? DENSE_GAP : GAP) as never}
       {...list}
-      ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
+      ListHeaderComponent={header ? <View style={dense ? styles.denseHeader : styles.header}>{header}</View> : null}
       contentContainerStyle={[contentStyle, { paddingBottom: useBottomPadding() }]}
     />
   )
@@ -37,7 +39,10 @@ export function List<Item>({ header, ...list }: ListProps<Item>): ReactElement {
 const styles = StyleSheet.create({
   header: { gap: space.md, paddingBottom: space.md },
   gap: { height: space.sm },
+  denseHeader: { gap: space.xs + space.xxs, paddingBottom: space.xs + space.xxs },
+  denseGap: { height: space.xs },
 })
 
 // As an element, which FlatList takes though its types do not, it is never redrawn.
 const GAP = <View style={styles.gap} />
+const DENSE_GAP = <View style={styles.denseGap} />

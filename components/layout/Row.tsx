@@ -24,6 +24,8 @@ export interface RowProps extends Pick<TouchProps, 'role' | 'aria-checked' | 'te
   onPress?: () => void
   /** Inside a `RowGroup` or a sheet, where it needs no card of its own. */
   flat?: boolean
+  /** As low as a row can be, for a dense `List`. */
+  dense?: boolean
 }
 
 export function Row({
@@ -36,10 +38,11 @@ export function Row({
   trailing,
   onPress,
   flat,
+  dense,
   ...rest
 }: RowProps): ReactElement {
   const accent = useAccent()
-  const style = [styles.row, !flat && styles.card]
+  const style = [styles.row, !flat && styles.card, dense && styles.dense]
   const content = (
     <>
       {leading ?? (icon && <IconSquare name={icon} tone={tone ?? accent} />)}
@@ -114,6 +117,7 @@ export function Fact({
 const styles = StyleSheet.create({
   row: { minHeight: sizes.bigTouch, flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.md },
   card: { backgroundColor: colors.card, borderRadius: radii.row, boxShadow: shadows.row },
+  dense: { gap: space.sm, paddingVertical: space.xs, paddingLeft: space.sm },
   group: { borderRadius: radii.tile },
   // A figure that drops under its label stays nearer to it than to the next one.
   apart: { paddingVertical: space.xs },

@@ -42,6 +42,7 @@ export const WorkerRow = memo(function WorkerRow({ account, everyone, onOpen }: 
   return (
     <Row
       {...workerRowParts(t, account, everyone, today)}
+      dense
       title={name}
       testID={`worker-${id}`}
       onPress={() => onOpen(id)}

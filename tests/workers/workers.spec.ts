@@ -1,6 +1,6 @@
 import { LANGUAGES } from '@/domain/choices'
 import { expect, test } from '@/tests/support/browser/test'
-import { anAttendance, aWorker, backupOf, rupees } from '@/tests/support/records'
+import { aCrop, aFarm, anAttendance, aPayment, aWorker, backupOf, rupees } from '@/tests/support/records'
 
 const book = backupOf({
   workers: [aWorker({ id: 'sunita' }), aWorker({ id: 'asha', name: 'Asha', dailyRatePaise: rupees(300) })],
@@ -75,12 +75,38 @@ test('a raise from a date is still there after a reload', async ({ app }) => {
   await expect(app.byId('worker-sunita')).toContainText('₹850.00')
 })
 
+const crew = Array.from({ length: 30 }, (_, index) =>
+  aWorker({ id: `w${index}`, name: `Sunita Pawar ${index + 10}`, phone: '90000 12345' }),
+)
+const [farm, dates] = [aFarm(), ['2025-06-29', '2025-06-30', '2025-07-07', '2025-07-08', '2025-07-09']]
+const crop = aCrop({ farmId: farm.id })
+const crewBook = backupOf({
+  farms: [farm],
+  cropCycles: [crop],
+  workers: crew,
+  attendance: crew.flatMap(({ id }) =>
+    dates.map((date) => anAttendance({ workerId: id, date, farmId: farm.id, cropCycleId: crop.id })),
+  ),
+  workerPayments: [aPayment({ workerId: 'w1', date: '2025-07-01', amountPaise: rupees(5000) })],
+})
+
 for (const language of LANGUAGES) {
-  test(`two workers show on the first screen of a small phone (${language})`, async ({ app }) => {
-    await app.open({ book, language })
+  test(`five workers, five lines of a ledger and five of pay day are whole in view (${language})`, async ({ app }) => {
+    async function expectFiveAbove(rows, pinned, name) {
+      await app.screenshot(`${name}-${language}`)
+      const [fifth, below] = [await rows.nth(4).boundingBox(), await pinned.boundingBox()]
+      expect.soft(fifth!.y + fifth!.height, name).toBeLessThanOrEqual(below!.y)
+    }
+    await app.open({ book: crewBook, language })
     await app.tap(app.t('tabs.Workers'))
-    const row = await app.byId('worker-sunita').boundingBox()
-    const pill = await app.control(app.t('workers.add')).boundingBox()
-    expect(row!.y + row!.height).toBeLessThan(pill!.y)
+    await app.byId('worker-w4').waitFor()
+    await expectFiveAbove(app.page.getByTestId(/^worker-/), app.page.getByRole('tablist'), 'workers')
+    await app.tap(app.byId('worker-w0'))
+    await app.byId('ledger-line').nth(4).waitFor()
+    await expectFiveAbove(app.byId('ledger-line'), app.byId('footer'), 'ledger')
+    await app.back()
+    await app.tap(app.t('workers.payDay.title'))
+    await app.byId('mode-totals').waitFor()
+    await expectFiveAbove(app.page.getByTestId(/^pay-w/), app.byId('footer'), 'pay-day')
   })
 }

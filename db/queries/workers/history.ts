@@ -5,8 +5,7 @@ import type { WorkerHistory } from '@/domain/workers/workerEdits'
 /** One worker's days, each by its own date. The usual tallies group days by the stored rates. */
 export function tallyAttendanceByDate(db: Reader, workerId: string): Promise<AttendanceTally[]> {
   return db.all(
-    `SELECT workerId, date, status, ratePaise, 1 AS count FROM attendance
-     WHERE workerId = ? AND status <> 'absent'`,
+    `SELECT workerId, date, status, ratePaise, 1 AS count FROM derived_workedAttendance WHERE workerId = ?`,
     [workerId],
   )
 }
