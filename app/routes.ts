@@ -6,6 +6,7 @@ import type { TabName } from '@/components/navigation/Dock'
 import type { RestoreSource } from '@/domain/backup/safetyCopies'
 import type { AdjustmentKind, EntryKind } from '@/domain/choices'
 import type { Day } from '@/domain/days'
+import type { MissingCrop } from '@/domain/farms/compare'
 import type { NamedPeriod } from '@/domain/periods'
 import type { Link } from '@/domain/schema/entries'
 import type { FormValues } from '@/domain/schema/parser'
@@ -23,7 +24,7 @@ export type Routes = {
 
   Farm: { id: string }
   FarmForm: { id: string } | undefined
-  CropForm: { id: string } | { farmId: string }
+  CropForm: { id: string } | { farmId: string; like?: MissingCrop }
   Compare: undefined
 
   Animal: { id: string }

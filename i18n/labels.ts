@@ -1,4 +1,6 @@
 import { AREA_UNITS, isOneOf, QUANTITY_UNITS, SEEDED_CATEGORIES, SEEDED_WORK, type Category } from '@/domain/choices'
+import { cropsNamed, farmsNamed } from '@/domain/farms/namesakes'
+import { nameKey, shownName } from '@/domain/names'
 import { formatQuantity } from '@/domain/numbers'
 import type { Link } from '@/domain/schema/entries'
 import type { EntryCategory } from '@/domain/schema/entryCategories'
@@ -6,7 +8,7 @@ import type { CropCycle, Farm, Place } from '@/domain/schema/farms'
 import type { Animal } from '@/domain/schema/livestock'
 import type { WorkCategory } from '@/domain/schema/workCategories'
 import { seasonLabel } from '@/i18n/dates'
-import type { Translate } from '@/i18n/translator'
+import { i18n, type Translate } from '@/i18n/translator'
 
 /** Sets labels side by side, leaving out the missing ones. It is for lists of facts, never for a sentence. */
 export function joined(...labels: (string | null | undefined | false)[]): string {
@@ -70,9 +72,50 @@ export function categoryLabel(
     : (find(entryCategories, category)?.name ?? '')
 }
 
-/** North plot · Soybean; empty for no place. */
+/** "No. 2", by the order of adding, for one of several that nothing else tells apart. */
+function numberAmong(t: Translate, alike: readonly { id: string }[], id: string): string | false {
+  return alike.length > 1 && t('workers.number', { number: alike.findIndex((one) => one.id === id) + 1 })
+}
+
+/** Where the farm is, else its area. */
+export function ownFarmHint(t: Translate, { note, area, areaUnit }: Farm): string {
+  return note ? shownName(note) : quantityLabel(t, area, areaUnit)
+}
+
+/** What tells a farm from others of its name; empty when there are none. */
+export function farmHint(t: Translate, farm: Farm, farms: readonly Farm[]): string {
+  const namesakes = farmsNamed(farms, farm)
+  if (namesakes.length < 2) return ''
+  const hint = ownFarmHint(t, farm)
+  const alike = namesakes.filter((other) => ownFarmHint(t, other) === hint)
+  return joined(hint, numberAmong(t, alike, farm.id))
+}
+
+export const farmLabel = (t: Translate, farm: Farm, farms: readonly Farm[]): string =>
+  joined(farm.name, farmHint(t, farm, farms))
+
+/** The farm's area, and for a namesake what tells it apart. */
+export function farmCaption(t: Translate, farm: Farm, farms: readonly Farm[]): string {
+  const [area, hint] = [quantityLabel(t, farm.area, farm.areaUnit), farmHint(t, farm, farms)]
+  return farm.note ? joined(area, hint) : hint || area
+}
+
+/** What tells a crop from others of its name on its farm: its variety, else its season, else both and a number. */
+function cropHint(t: Translate, cycle: CropCycle, cycles: readonly CropCycle[]): string {
+  const namesakes = cropsNamed(cycles, cycle)
+  if (namesakes.length < 2) return ''
+  const ofVariety = (other: CropCycle): boolean => nameKey(other.variety ?? '') === nameKey(cycle.variety ?? '')
+  if (cycle.variety && namesakes.filter(ofVariety).length === 1) return cycle.variety
+  const ofSeason = namesakes.filter(({ season, year }) => season === cycle.season && year === cycle.year)
+  const number = numberAmong(t, ofSeason.filter(ofVariety), cycle.id)
+  return joined(ofSeason.length > 1 && cycle.variety, seasonLabel(t, cycle), number)
+}
+
+/** North plot · Soybean, with whatever tells either from its namesakes; empty for no place. */
 export function placeLabel(directory: Directory, { farmId, cropCycleId }: Place): string {
-  return joined(find(directory.farms, farmId)?.name, find(directory.cropCycles, cropCycleId)?.crop)
+  const { farms, cropCycles } = directory
+  const [farm, cycle] = [find(farms, farmId), find(cropCycles, cropCycleId)]
+  return joined(farm && farmLabel(i18n.t, farm, farms), cycle?.crop, cycle && cropHint(i18n.t, cycle, cropCycles))
 }
 
 /** An entry's place, animal or species; empty for none. */

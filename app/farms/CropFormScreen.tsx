@@ -12,6 +12,7 @@ import { explain } from '@/components/overlays/ask'
 import { newId } from '@/device/crypto'
 import { AREA_UNITS, CROP_STATUSES, SEASONS, YIELD_UNITS, type Season } from '@/domain/choices'
 import type { Day } from '@/domain/days'
+import type { MissingCrop } from '@/domain/farms/compare'
 import { likelyYear } from '@/domain/farms/crops'
 import { nameMatches } from '@/domain/names'
 import { parseCount, quantityText } from '@/domain/numbers'
@@ -28,7 +29,9 @@ import { currentDay } from '@/store/today'
 
 const MOST_NAMES = 6
 
-function startingValues({ farm, cycle }: CropStart, today: Day): FormValues<CropCycle> {
+type CropFormProps = CropStart & { like?: MissingCrop }
+
+function startingValues({ farm, cycle, like }: CropFormProps, today: Day): FormValues<CropCycle> {
   const start = cycle ?? {
     id: newId(),
     farmId: farm.id,
@@ -42,6 +45,7 @@ function startingValues({ farm, cycle }: CropStart, today: Day): FormValues<Crop
     actualYield: null,
     yieldUnit: 'quintal',
     status: 'growing',
+    ...like,
   }
   return {
     ...start,
@@ -68,7 +72,7 @@ function EarlierNames({ names, value, onChange }: FieldProps<string> & { names: 
   )
 }
 
-function CropForm(start: CropStart): ReactElement {
+function CropForm(start: CropFormProps): ReactElement {
   const { farm, cycle, earlierNames } = start
   const t = useTranslate()
   const form = useForm<FormValues<CropCycle>, CropCycle>({
@@ -89,7 +93,7 @@ function CropForm(start: CropStart): ReactElement {
     parse: SCHEMA.cropCycles.parse,
   })
   const year = parseCount(form.values.year)
-  const [yearChosen, setYearChosen] = useState(cycle !== null)
+  const [yearChosen, setYearChosen] = useState(Boolean(cycle ?? start.like))
 
   function changeSeason(season: Season): void {
     form.set(yearChosen ? { season } : { season, year: String(likelyYear(season, currentDay())) })
@@ -163,5 +167,5 @@ function CropForm(start: CropStart): ReactElement {
 export function CropFormScreen({ route }: RouteProps<'CropForm'>): ReactElement {
   const t = useTranslate()
   const start = useQueryOnce(readCropStart, route.params)
-  return start ? <CropForm {...start} /> : <PendingScreen title={t('common.crop')} record={start} />
+  return start ? <CropForm {...route.params} {...start} /> : <PendingScreen title={t('common.crop')} record={start} />
 }

@@ -7,9 +7,11 @@ import { FormScreen, PendingScreen } from '@/components/forms/FormScreen'
 import { SwitchField } from '@/components/forms/SwitchField'
 import { NumberField, TextField } from '@/components/forms/TextField'
 import { Card } from '@/components/layout/Card'
+import { Notice } from '@/components/layout/Notice'
 import { confirm, explain } from '@/components/overlays/ask'
 import { newId } from '@/device/crypto'
 import { AREA_UNITS } from '@/domain/choices'
+import { farmsNamed } from '@/domain/farms/namesakes'
 import { quantityText } from '@/domain/numbers'
 import type { Farm } from '@/domain/schema/farms'
 import type { FormValues } from '@/domain/schema/parser'
@@ -17,12 +19,13 @@ import { SCHEMA } from '@/domain/schema/tables'
 import { useForm } from '@/hooks/useForm'
 import { useTranslate } from '@/hooks/useLanguage'
 import { useQueryOnce } from '@/hooks/useQuery'
-import type { Write } from '@/hooks/useWrite'
+import { farmLabel, joined, ownFarmHint } from '@/i18n/labels'
 import type { Translate } from '@/i18n/translator'
-import type { Book } from '@/services/book'
-import { readFarm, saveFarm, setFarmArchived } from '@/services/farms/farms'
+import { readAllFarms, saveFarm } from '@/services/farms/farms'
 
 type Navigation = Pick<RouteProps<'FarmForm'>, 'navigation'>
+
+const NAMESAKES_SHOWN = 3
 
 function startingValues(farm: Farm | null): FormValues<Farm> {
   if (farm) return { ...farm, area: quantityText(farm.area) }
@@ -30,25 +33,23 @@ function startingValues(farm: Farm | null): FormValues<Farm> {
   return { id: newId(), name: '', area: '', areaUnit: 'acre', note: null, archived: false, createdAt }
 }
 
-async function offerArchiving(t: Translate, farm: Farm): Promise<Write | null> {
+async function confirmArchiving(t: Translate, farm: Farm): Promise<boolean> {
   const title = t('farms.cannotDelete')
-  if (farm.archived) return explain(title, t('farms.inUse'))
-  const message = `${t('farms.inUse')}\n\n${t('farms.archiveHelp')}`
-  if (!(await confirm({ title, message, label: t('farms.archive') }))) return null
-  return {
-    message: t('farms.archivedNamed', { name: farm.name }),
-    plan: setFarmArchived(farm.id, true),
-    undoable: true,
-  }
+  if (farm.archived) return Boolean(await explain(title, t('farms.inUse')))
+  return confirm({ title, message: `${t('farms.inUse')}\n\n${t('farms.archiveHelp')}`, label: t('farms.archive') })
 }
 
-async function deleteOrArchive(t: Translate, book: Book, farm: Farm): Promise<Write | null> {
-  const title = t('common.deleteNamed', { name: farm.name })
-  const plan = await askToDelete(book, { table: 'farms', id: farm.id, title, message: t('farms.deleteHelp') })
-  return plan === 'inUse' ? offerArchiving(t, farm) : plan && { plan, message: t('farms.deleted'), undoable: true }
+function NamesakeNotice({ namesakes }: { namesakes: readonly Farm[] }): ReactElement {
+  const t = useTranslate()
+  const lines = namesakes.slice(-NAMESAKES_SHOWN).map((farm) => joined(farm.name, ownFarmHint(t, farm)))
+  return <Notice testID="namesakes" title={t('farms.namesake')} message={lines.join('\n')} />
 }
 
-function FarmForm({ farm, navigation }: Navigation & { farm: Farm | null }): ReactElement {
+function FarmForm({
+  farm,
+  farms,
+  navigation,
+}: Navigation & { farm: Farm | null; farms: readonly Farm[] }): ReactElement {
   const t = useTranslate()
   const form = useForm<FormValues<Farm>, Farm>({
     initial: () => startingValues(farm),
@@ -68,12 +69,30 @@ function FarmForm({ farm, navigation }: Navigation & { farm: Farm | null }): Rea
       next: farm ? undefined : () => navigation.replace('Farm', { id: record.id }),
     }))
 
-  const remove = (stored: Farm): Promise<void> =>
-    form.finish(async (book) => {
-      const write = await deleteOrArchive(t, book, stored)
-      // The farm's own page lies beneath this form, and goes with it.
-      return write && { ...write, next: () => navigation.popToTop() }
+  // The farm's own page lies beneath this form, and goes with it.
+  const next = (): void => navigation.popToTop()
+
+  const archiveAsTyped = (): Promise<void> =>
+    form.submit((record) => ({
+      plan: saveFarm({ ...record, archived: true }),
+      message: t('farms.archivedNamed', { name: record.name }),
+      undoable: true,
+      next,
+    }))
+
+  async function remove(stored: Farm): Promise<void> {
+    let archives = false
+    await form.finish(async (book) => {
+      const title = t('common.deleteNamed', { name: farmLabel(t, stored, farms) })
+      const plan = await askToDelete(book, { table: 'farms', id: stored.id, title, message: t('farms.deleteHelp') })
+      if (plan !== 'inUse') return plan && { plan, message: t('farms.deleted'), undoable: true, next }
+      archives = await confirmArchiving(t, stored)
+      return null
     })
+    if (archives) await archiveAsTyped()
+  }
+
+  const namesakes = farmsNamed(farms, form.values).filter(({ id }) => id !== form.values.id)
 
   return (
     <FormScreen
@@ -84,6 +103,7 @@ function FarmForm({ farm, navigation }: Navigation & { farm: Farm | null }): Rea
     >
       <Card>
         <TextField autoFocus={!farm} placeholder={t('farms.nameExample')} {...form.field('name')} />
+        {namesakes.length > 0 && <NamesakeNotice namesakes={namesakes} />}
         <NumberField {...form.field('area')} />
         <ChoiceField
           {...form.field('areaUnit')}
@@ -96,17 +116,11 @@ function FarmForm({ farm, navigation }: Navigation & { farm: Farm | null }): Rea
   )
 }
 
-function SavedFarmForm({ id, navigation }: Navigation & { id: string }): ReactElement {
-  const t = useTranslate()
-  const farm = useQueryOnce(readFarm, id)
-  return farm ? (
-    <FarmForm farm={farm} navigation={navigation} />
-  ) : (
-    <PendingScreen title={t('farms.edit')} record={farm} />
-  )
-}
-
 export function FarmFormScreen({ route, navigation }: RouteProps<'FarmForm'>): ReactElement {
+  const t = useTranslate()
   const id = route.params?.id
-  return id ? <SavedFarmForm id={id} navigation={navigation} /> : <FarmForm farm={null} navigation={navigation} />
+  const farms = useQueryOnce(readAllFarms)
+  const farm = farms?.find((one) => one.id === id) ?? null
+  if (farms && (farm || !id)) return <FarmForm farm={farm} farms={farms} navigation={navigation} />
+  return <PendingScreen title={t(id ? 'farms.edit' : 'farms.new')} record={farms && null} />
 }

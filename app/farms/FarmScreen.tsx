@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import { useState, type ReactElement } from 'react'
 
-import { ResultCard, WithoutCrop } from '@/app/farms/ResultCard'
+import { Figures, ResultCard, WithoutCrop } from '@/app/farms/ResultCard'
 import type { RouteProps } from '@/app/routes'
 import { Button } from '@/components/controls/Button'
 import { Shortcuts } from '@/components/controls/Shortcuts'
@@ -58,10 +58,11 @@ function Crops({ farm, crops, hasEarlier, onEarlier }: FarmPage & { onEarlier: (
           icon="sprout"
           title={joined(cycle.crop, cycle.variety)}
           caption={joined(seasonLabel(t, cycle), t(`farms.statuses.${cycle.status}`))}
-          totals={totals}
           testID="crop-card"
           onPress={() => navigation.navigate('CropForm', { id: cycle.id })}
-        />
+        >
+          <Figures totals={totals} />
+        </ResultCard>
       ))}
       {hasEarlier && <Button look="soft" icon="down" label={t('farms.earlierCrops')} onPress={onEarlier} />}
     </>

@@ -1,39 +1,66 @@
 import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 
-import { ResultCard } from '@/app/farms/ResultCard'
+import { Figures, ResultCard, WithoutCrop } from '@/app/farms/ResultCard'
 import { EmptyState } from '@/components/layout/EmptyState'
 import { Stack } from '@/components/layout/Layout'
 import { List } from '@/components/layout/List'
 import { Row } from '@/components/layout/Row'
 import { Screen } from '@/components/layout/Screen'
 import { Heading } from '@/components/text/Heading'
+import { Txt } from '@/components/text/Txt'
 import type { Totals } from '@/domain/reports/totals'
 import { useTranslate } from '@/hooks/useLanguage'
 import { useQuery } from '@/hooks/useQuery'
-import { cropLabel, quantityLabel } from '@/i18n/labels'
-import { readFarms, type FarmSummary } from '@/services/farms/farms'
+import { cropLabel, farmCaption } from '@/i18n/labels'
+import { readAllFarms, readFarms, type FarmSummary } from '@/services/farms/farms'
 import { readCardsWithoutCrop } from '@/services/farms/withoutCrop'
 import { useToday } from '@/store/today'
 
-function FarmItem({ farm, current, withoutCrop }: FarmSummary & { withoutCrop?: Totals }): ReactElement {
+function FarmItem({
+  farm,
+  crops,
+  caption,
+  withoutCrop,
+}: FarmSummary & { caption: string; withoutCrop?: Totals }): ReactElement {
   const t = useTranslate()
   const navigation = useNavigation()
   const item = {
     title: farm.name,
-    caption: quantityLabel(t, farm.area, farm.areaUnit),
+    caption,
     testID: 'farm-card',
     onPress: () => navigation.navigate('Farm', { id: farm.id }),
   }
   if (farm.archived) return <Row {...item} icon="archive" tone="slate" />
-  const about = current ? cropLabel(t, current.cycle) : t('farms.noCrops')
-  return <ResultCard {...item} icon="farm" about={about} totals={current?.totals} withoutCrop={withoutCrop} />
+  return (
+    <ResultCard {...item} icon="farm">
+      {crops.length === 0 && (
+        <Txt variant="label" ink="secondary">
+          {t('farms.noCrops')}
+        </Txt>
+      )}
+      {crops.map(({ cycle, totals }) => (
+        <Stack key={cycle.id} gap="xxs">
+          <Txt variant="label" ink="green">
+            {cropLabel(t, cycle)}
+          </Txt>
+          <Figures totals={totals} />
+        </Stack>
+      ))}
+      {withoutCrop && (
+        <Stack gap="xxs">
+          <WithoutCrop totals={withoutCrop} />
+        </Stack>
+      )}
+    </ResultCard>
+  )
 }
 
 export function FarmsScreen(): ReactElement {
   const t = useTranslate()
   const navigation = useNavigation()
   const farms = useQuery(readFarms)
+  const everyFarm = useQuery(readAllFarms) ?? []
   // A query of its own, so that the cards do not wait for it.
   const withoutCrop = useQuery(readCardsWithoutCrop, useToday())
   const add = { label: t('farms.add'), onPress: () => navigation.navigate('FarmForm') }
@@ -59,7 +86,11 @@ export function FarmsScreen(): ReactElement {
         renderItem={({ item }) => (
           <Stack gap="sm">
             {item === firstArchived && <Heading title={t('farms.archivedFarms')} />}
-            <FarmItem {...item} withoutCrop={withoutCrop?.get(item.farm.id)} />
+            <FarmItem
+              {...item}
+              caption={farmCaption(t, item.farm, everyFarm)}
+              withoutCrop={withoutCrop?.get(item.farm.id)}
+            />
           </Stack>
         )}
       />

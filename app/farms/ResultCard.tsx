@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react'
+import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { Touch } from '@/components/controls/Touch'
@@ -20,18 +20,15 @@ interface ResultCardProps {
   icon: IconName
   title: string
   caption: string
-  /** Stands above the figures. */
-  about?: string
-  totals?: Totals
-  withoutCrop?: Totals
+  children: ReactNode
   onPress: () => void
   testID: string
 }
 
-function Figures({ totals }: { totals: Totals }): ReactElement {
+export function Figures({ totals }: { totals: Totals }): ReactElement {
   const t = useTranslate()
   return (
-    <>
+    <Stack gap="xxs">
       {totals.incomePaise > 0 && (
         <Fact label={t('kinds.income')}>
           <Money amount={totals.incomePaise} variant="strong" />
@@ -50,7 +47,7 @@ function Figures({ totals }: { totals: Totals }): ReactElement {
       <Fact label={netLabel(t, totals.netPaise)} testID="crop-net">
         <Money amount={totals.netPaise} tone="signed" />
       </Fact>
-    </>
+    </Stack>
   )
 }
 
@@ -64,16 +61,8 @@ export function WithoutCrop({ totals }: { totals: Totals }): ReactElement[] {
   ))
 }
 
-/** A farm or a crop, with the crop's result beneath. */
-export function ResultCard({
-  icon,
-  title,
-  caption,
-  about,
-  totals,
-  withoutCrop,
-  ...touch
-}: ResultCardProps): ReactElement {
+/** A farm or a crop, with its figures beneath. */
+export function ResultCard({ icon, title, caption, children, ...touch }: ResultCardProps): ReactElement {
   return (
     <Touch {...touch}>
       <Card>
@@ -85,15 +74,7 @@ export function ResultCard({
           </View>
           <Icon name="next" color={colors.secondary} />
         </View>
-        <Stack gap="xxs">
-          {about ? (
-            <Txt variant="label" ink={totals ? 'green' : 'secondary'}>
-              {about}
-            </Txt>
-          ) : null}
-          {totals && <Figures totals={totals} />}
-          {withoutCrop && <WithoutCrop totals={withoutCrop} />}
-        </Stack>
+        {children}
       </Card>
     </Touch>
   )

@@ -4,13 +4,15 @@ import { ComparisonChart, ComparisonTable } from '@/app/reports/ComparisonCards'
 import type { RouteProps } from '@/app/routes'
 import { ListSelector } from '@/components/controls/ListSelector'
 import { FarmFilter } from '@/components/farms/FarmFilter'
+import { ChoiceField } from '@/components/forms/Field'
 import { EmptyState } from '@/components/layout/EmptyState'
 import { Columns, Stack } from '@/components/layout/Layout'
 import { Screen } from '@/components/layout/Screen'
-import type { CompareChoice, CompareSubject } from '@/domain/farms/compare'
+import { missingCrop, type CompareChoice, type CompareSubject } from '@/domain/farms/compare'
 import { useTranslate } from '@/hooks/useLanguage'
 import { useQuery } from '@/hooks/useQuery'
 import { readComparison } from '@/services/farms/compare'
+import { currentDay } from '@/store/today'
 
 function CropAndSeason(props: CompareSubject & { onChange: (change: Partial<CompareChoice>) => void }): ReactElement {
   const { crop, crops, season, seasons, onChange } = props
@@ -42,7 +44,8 @@ export function CompareScreen({ navigation }: RouteProps<'Compare'>): ReactEleme
 
   function addCrop(): void {
     const farmId = choice.farmId ?? compared?.cycles[0]?.farmId
-    if (farmId) navigation.navigate('CropForm', { farmId })
+    if (farmId)
+      navigation.navigate('CropForm', { farmId, like: compared ? missingCrop(compared, currentDay()) : undefined })
     else navigation.popTo('Tabs', { screen: 'Farms' })
   }
 
@@ -69,6 +72,14 @@ export function CompareScreen({ navigation }: RouteProps<'Compare'>): ReactEleme
             />
           )}
           {compared && compared.years.length > 0 && <ComparisonTable {...compared} />}
+          {compared && compared.years.length > 0 && compared.units.length > 1 && (
+            <ChoiceField
+              label={t('farms.yieldUnit')}
+              options={compared.units.map((value) => ({ value, label: t(`units.${value}`) }))}
+              value={compared.unit}
+              onChange={(unit) => change({ unit })}
+            />
+          )}
         </>
       )}
     </Screen>

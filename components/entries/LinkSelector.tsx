@@ -16,7 +16,19 @@ import { useTranslate } from '@/hooks/useLanguage'
 import { animalLabel, joined, linkLabel, type Directory } from '@/i18n/labels'
 import type { Translate } from '@/i18n/translator'
 
-/** The farms with their current crops and the herd come first; old crops and kinds that are not kept come last. */
+/** An animal with no name or tag goes by its species, so the species as a whole then has to say that it means them all. */
+function speciesLabel(t: Translate, species: Species, { animals }: Directory): string {
+  const name = t(`species.${species}`)
+  const isTaken = animals.some((animal) => animal.species === species && animalLabel(t, animal) === name)
+  return isTaken ? t('livestock.allOf', { species: name }) : name
+}
+
+function chosenLabel(t: Translate, directory: Directory, link: Link): string {
+  if (!link.species) return fullPlaceLabel(t, directory, link)
+  return link.animalId ? linkLabel(t, directory, link) : speciesLabel(t, link.species, directory)
+}
+
+/** Open crops and kept animals come first; then the farms and their other crops; last, the species that are not kept. */
 function linkOptions(t: Translate, directory: Directory, chosen: Link): PickerOption<Link>[] {
   const { usual, others } = placeOptions(t, directory, chosen.species ? null : chosen)
   const animals = directory.animals.filter(({ id, status }) => status === 'active' || id === chosen.animalId)
@@ -26,7 +38,7 @@ function linkOptions(t: Translate, directory: Directory, chosen: Link): PickerOp
   const ofSpecies = (species: Species): PickerOption<Link> => ({
     ...SPECIES_LOOKS[species],
     value: speciesLink(species),
-    label: t(`species.${species}`),
+    label: speciesLabel(t, species, directory),
     caption: t('money.wholeSpecies'),
     chosen: chosen.species === species && chosen.animalId === null,
   })
@@ -35,7 +47,7 @@ function linkOptions(t: Translate, directory: Directory, chosen: Link): PickerOp
     value: animalLink(animal),
     label: animalLabel(t, animal),
     caption: joined(
-      t(`species.${animal.species}`),
+      (animal.name ?? animal.tag) !== null && t(`species.${animal.species}`),
       animal.breed,
       animal.count > 1 && t('livestock.group', { heads: formatQuantity(animal.count) }),
     ),
@@ -45,8 +57,8 @@ function linkOptions(t: Translate, directory: Directory, chosen: Link): PickerOp
     ...usual.map(ofPlace),
     ...kept.map(ofSpecies),
     ...animals.map(ofAnimal),
-    ...notKept.map(ofSpecies),
     ...others.map(ofPlace),
+    ...notKept.map(ofSpecies),
   ]
 }
 
@@ -68,7 +80,7 @@ export function LinkSelector({ directory, value, onChange }: LinkSelectorProps):
     <Selector
       testID="link"
       label={label}
-      value={value.species ? linkLabel(t, directory, value) : fullPlaceLabel(t, directory, value)}
+      value={chosenLabel(t, directory, value)}
       icon={value.species ? SPECIES_LOOKS[value.species].icon : 'place'}
       onPress={choose}
     />

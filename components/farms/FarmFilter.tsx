@@ -3,6 +3,7 @@ import type { ReactElement } from 'react'
 import { ListSelector } from '@/components/controls/ListSelector'
 import type { Farm } from '@/domain/schema/farms'
 import { useTranslate } from '@/hooks/useLanguage'
+import { farmLabel } from '@/i18n/labels'
 
 interface FarmFilterProps {
   farms: readonly Farm[]
@@ -16,7 +17,7 @@ export function FarmFilter({ farms, value, onChange }: FarmFilterProps): ReactEl
   const t = useTranslate()
   const options = [
     { value: null, label: t('common.allFarms') },
-    ...farms.map(({ id, name }) => ({ value: id, label: name })),
+    ...farms.map((farm) => ({ value: farm.id, label: farmLabel(t, farm, farms) })),
   ]
   return <ListSelector label={t('common.farm')} icon="farm" options={options} value={value} onChange={onChange} />
 }

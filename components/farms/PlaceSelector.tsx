@@ -1,10 +1,11 @@
+import partition from 'lodash/partition'
 import type { ReactElement } from 'react'
 
 import { Selector } from '@/components/controls/Selector'
 import { pick } from '@/components/overlays/pick'
 import type { PickerOption } from '@/components/overlays/PickerSheet'
-import { latestFirst, placeOnFarm } from '@/domain/farms/crops'
-import { NO_PLACE, type Place } from '@/domain/schema/farms'
+import { isOpenCrop, latestFirst } from '@/domain/farms/crops'
+import { NO_PLACE, type CropCycle, type Place } from '@/domain/schema/farms'
 import { useTranslate } from '@/hooks/useLanguage'
 import { seasonLabel } from '@/i18n/dates'
 import { joined, placeLabel, type Directory } from '@/i18n/labels'
@@ -12,40 +13,47 @@ import type { Translate } from '@/i18n/translator'
 
 const samePlace = (a: Place, b: Place): boolean => a.farmId === b.farmId && a.cropCycleId === b.cropCycleId
 
-function seasonOfPlace(t: Translate, directory: Directory, place: Place): string | null {
+/** The season of the place's crop, unless `label` already says it. */
+function seasonBeside(t: Translate, directory: Directory, place: Place, label: string): string | null {
   const cycle = directory.cropCycles.find(({ id }) => id === place.cropCycleId)
-  return cycle ? seasonLabel(t, cycle) : null
+  const season = cycle && seasonLabel(t, cycle)
+  return season && !label.includes(season) ? season : null
 }
 
 /** North plot · Soybean · Kharif 2025, or "No farm in particular". */
 export function fullPlaceLabel(t: Translate, directory: Directory, place: Place): string {
-  return joined(placeLabel(directory, place), seasonOfPlace(t, directory, place)) || t('common.noFarm')
+  const label = placeLabel(directory, place)
+  return joined(label, seasonBeside(t, directory, place, label)) || t('common.noFarm')
 }
 
-/** `usual` is no farm, then each farm with its current crop. `others` is the farms alone, then their other crops. */
+/** `usual` is no farm, then the open crops. `others` is the farms alone, then the planned and closed crops. */
 export function placeOptions(
   t: Translate,
   directory: Directory,
   chosen: Place | null,
 ): Record<'usual' | 'others', PickerOption<Place>[]> {
   const farms = directory.farms.filter(({ id, archived }) => !archived || id === chosen?.farmId)
-  const usual = [NO_PLACE, ...farms.map(({ id }) => placeOnFarm(directory.cropCycles, id))]
-  const others = [
-    ...farms.map(({ id }) => ({ farmId: id, cropCycleId: null })),
-    ...latestFirst(directory.cropCycles)
-      .filter(({ farmId }) => farms.some(({ id }) => id === farmId))
-      .map(({ id, farmId }) => ({ farmId, cropCycleId: id })),
-  ].filter((place) => !usual.some((listed) => samePlace(listed, place)))
+  const cycles = latestFirst(directory.cropCycles.filter(({ farmId }) => farms.some(({ id }) => id === farmId)))
+  const [open, notOpen] = partition(cycles, isOpenCrop)
 
-  const option = (place: Place): PickerOption<Place> => ({
-    value: place,
-    label: placeLabel(directory, place) || t('common.noFarm'),
-    caption: place.farmId && (seasonOfPlace(t, directory, place) ?? t('common.noCrop')),
-    icon: place.cropCycleId ? 'sprout' : place.farmId ? 'farm' : 'other',
-    tone: place.farmId ? 'green' : 'slate',
-    chosen: chosen !== null && samePlace(place, chosen),
-  })
-  return { usual: usual.map(option), others: others.map(option) }
+  function option(place: Place, cycle?: CropCycle): PickerOption<Place> {
+    const label = placeLabel(directory, place)
+    const status = cycle && !isOpenCrop(cycle) && t(`farms.statuses.${cycle.status}`)
+    return {
+      value: place,
+      label: label || t('common.noFarm'),
+      caption: cycle ? joined(seasonBeside(t, directory, place, label), status) : place.farmId && t('common.noCrop'),
+      icon: cycle ? 'sprout' : place.farmId ? 'farm' : 'other',
+      tone: place.farmId ? 'green' : 'slate',
+      chosen: chosen !== null && samePlace(place, chosen),
+    }
+  }
+  const ofCrop = (cycle: CropCycle): PickerOption<Place> =>
+    option({ farmId: cycle.farmId, cropCycleId: cycle.id }, cycle)
+  return {
+    usual: [option(NO_PLACE), ...open.map(ofCrop)],
+    others: [...farms.map(({ id }) => option({ farmId: id, cropCycleId: null })), ...notOpen.map(ofCrop)],
+  }
 }
 
 /** Opens the sheet of farms and crops. Null when it is closed. */

@@ -1,5 +1,5 @@
 import type { Species } from '@/domain/choices'
-import { isOfEarlierYear, isOpenCrop, placeOnFarm } from '@/domain/farms/crops'
+import { isOfEarlierYear, isOpenCrop, latestFirst } from '@/domain/farms/crops'
 import type { Link } from '@/domain/schema/entries'
 import { NO_PLACE, type CropCycle, type Place } from '@/domain/schema/farms'
 import type { Animal } from '@/domain/schema/livestock'
@@ -31,6 +31,8 @@ export function nextPlace(last: Place, cycles: readonly CropCycle[]): Place {
   const used = cycles.find(({ id }) => id === last.cropCycleId)
   if (used?.status !== 'closed') return { farmId: last.farmId, cropCycleId: last.cropCycleId }
   // An earlier year's crop that was never closed is over all the same.
-  const open = cycles.filter((cycle) => isOpenCrop(cycle) && !isOfEarlierYear(cycle, used))
-  return placeOnFarm(open, used.farmId)
+  const open = cycles.filter(
+    (cycle) => cycle.farmId === used.farmId && isOpenCrop(cycle) && !isOfEarlierYear(cycle, used),
+  )
+  return { farmId: used.farmId, cropCycleId: latestFirst(open)[0]?.id ?? null }
 }

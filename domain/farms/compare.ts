@@ -2,8 +2,9 @@ import groupBy from 'lodash/groupBy'
 import sumBy from 'lodash/sumBy'
 import uniqBy from 'lodash/uniqBy'
 
-import type { Season, YieldUnit } from '@/domain/choices'
-import { costPerUnit, cropNames, latestFirst } from '@/domain/farms/crops'
+import { YIELD_UNITS, type Season, type YieldUnit } from '@/domain/choices'
+import type { Day } from '@/domain/days'
+import { costPerUnit, cropNames, latestFirst, likelyYear } from '@/domain/farms/crops'
 import { paise, sumPaise, type Paise } from '@/domain/money'
 import { nameKey } from '@/domain/names'
 import type { Totals } from '@/domain/reports/totals'
@@ -15,6 +16,7 @@ export interface CompareChoice {
   farmId: string | null
   crop?: string
   season?: Season
+  unit?: YieldUnit
 }
 
 export interface CompareSubject {
@@ -52,40 +54,63 @@ export function compareSubject(all: readonly CropCycle[], choice: CompareChoice)
   }
 }
 
-const KILOS = { kg: 1, quintal: 100, tonne: 1000 } as const
+/** A crop cycle as far as Compare can fill in its form. */
+export type MissingCrop = Pick<CropCycle, 'crop' | 'season' | 'year' | 'status' | 'yieldUnit'>
 
-/** Null when the yield is missing or nothing, or when one unit is a weight and the other a count. */
-function yieldIn(unit: YieldUnit, { actualYield, yieldUnit }: CropCycle): number | null {
-  if (!actualYield) return null
-  if (yieldUnit === unit) return actualYield
-  return yieldUnit === 'count' || unit === 'count' ? null : (actualYield * KILOS[yieldUnit]) / KILOS[unit]
+/** The crop to add for a comparison: that of the latest year that lacks one. An earlier year's is already closed. */
+export function missingCrop({ crop, season, cycles }: CompareSubject, today: Day): MissingCrop {
+  const latest = likelyYear(season, today)
+  let year = latest
+  while (cycles.some((cycle) => cycle.year === year)) year -= 1
+  const yieldUnit = cycles[0]?.yieldUnit ?? 'quintal'
+  return { crop, season, year, yieldUnit, status: year === latest ? 'growing' : 'closed' }
+}
+
+/** A count stands for itself, and is never converted. */
+const KILOS = { kg: 1, quintal: 100, tonne: 1000, count: 1 } as const
+
+const areAlike = (a: YieldUnit, b: YieldUnit): boolean => (a === 'count') === (b === 'count')
+
+/** In grams, or thousandths of a count. Null when the yield is missing, or cannot be given in `unit`. */
+function fineYield(unit: YieldUnit, { actualYield, yieldUnit }: CropCycle): number | null {
+  if (actualYield === null || (actualYield > 0 && !areAlike(unit, yieldUnit))) return null
+  return Math.round(actualYield * 1000) * KILOS[yieldUnit]
 }
 
 export interface YearResult extends Totals {
   year: number
   /** Expense apart from labour used. */
   otherExpensePaise: Paise
-  /** In the comparison's unit. Null unless every cycle of the year has a yield that converts to it. */
+  /** In the comparison's unit. Null when no crop of the year has a yield in it, or one with expense has none. */
   harvest: number | null
   costPerUnitPaise: Paise | null
 }
 
 export interface Comparison {
   unit: YieldUnit
+  /** Those that the farmer can pick. */
+  units: YieldUnit[]
   /** Those with an entry, labour or a yield, the latest first. */
   years: YearResult[]
 }
 
-/** `cycles` come the latest first. Yields are given in the unit of the latest harvest. */
-export function compareYears(cycles: readonly CropCycle[], totals: ReadonlyMap<string, Totals>): Comparison {
-  const unit = (cycles.find((cycle) => cycle.actualYield) ?? cycles[0])?.yieldUnit ?? 'quintal'
+/** `cycles` come the latest first. Yields are given in the `picked` unit, else in that of the latest harvest. */
+export function compareYears(
+  cycles: readonly CropCycle[],
+  totals: ReadonlyMap<string, Totals>,
+  picked?: YieldUnit,
+): Comparison {
+  const units = YIELD_UNITS.filter((one) => cycles.some(({ yieldUnit }) => areAlike(one, yieldUnit)))
+  const usual = (cycles.find((cycle) => cycle.actualYield) ?? cycles[0])?.yieldUnit ?? 'quintal'
+  const unit = picked && units.includes(picked) ? picked : usual
   const hasData = ({ id, actualYield }: CropCycle): boolean =>
     actualYield !== null || Boolean(totals.get(id)?.incomePaise || totals.get(id)?.expensePaise)
   const withData = Object.entries(groupBy(cycles, 'year')).filter(([, group]) => group.some(hasData))
   const years = withData.map(([year, group]): YearResult => {
     const sumOf = (part: keyof Totals): Paise => sumPaise(group, ({ id }) => totals.get(id)?.[part] ?? 0)
-    const yields = group.map((cycle) => yieldIn(unit, cycle))
-    const harvest = yields.includes(null) ? null : sumBy(yields, Number)
+    const counted = group.filter((cycle) => fineYield(unit, cycle) !== null || totals.get(cycle.id)?.expensePaise)
+    const yields = counted.map((cycle) => fineYield(unit, cycle))
+    const fine = yields.length === 0 || yields.includes(null) ? null : sumBy(yields, Number)
     return {
       year: Number(year),
       incomePaise: sumOf('incomePaise'),
@@ -93,9 +118,9 @@ export function compareYears(cycles: readonly CropCycle[], totals: ReadonlyMap<s
       wagesPaise: sumOf('wagesPaise'),
       netPaise: sumOf('netPaise'),
       otherExpensePaise: paise(sumOf('expensePaise') - sumOf('wagesPaise')),
-      harvest,
-      costPerUnitPaise: costPerUnit(sumOf('expensePaise'), harvest),
+      harvest: fine && fine / (1000 * KILOS[unit]),
+      costPerUnitPaise: costPerUnit(paise(sumOf('expensePaise') * KILOS[unit]), fine && fine / 1000),
     }
   })
-  return { unit, years: years.sort((a, b) => b.year - a.year) }
+  return { unit, units, years: years.sort((a, b) => b.year - a.year) }
 }

@@ -6,7 +6,7 @@ import { calendarDay, earlierDay, FIRST_DAY, monthOf, yearOf, type Day } from '@
 import { paise, type Paise } from '@/domain/money'
 import { nameKey } from '@/domain/names'
 import { periodAround, seasonPeriod } from '@/domain/periods'
-import type { CropCycle, Place } from '@/domain/schema/farms'
+import type { CropCycle } from '@/domain/schema/farms'
 
 // The order in which the seasons of one year start.
 const SEASON_ORDER: readonly Season[] = ['perennial', 'zaid', 'kharif', 'rabi']
@@ -28,10 +28,10 @@ export function latestFirst(cycles: readonly CropCycle[]): CropCycle[] {
 export const isOpenCrop = ({ status }: Pick<CropCycle, 'status'>): boolean =>
   status === 'growing' || status === 'harvested'
 
-/** A farm's latest cycle that is growing or harvested, else its latest. */
-export function currentCrop(cycles: readonly CropCycle[], farmId: string): CropCycle | null {
+/** The crops on a farm's card, the latest first: each open one, or its latest if none is open. */
+export function cardCrops(cycles: readonly CropCycle[], farmId: string): CropCycle[] {
   const own = latestFirst(cycles.filter((cycle) => cycle.farmId === farmId))
-  return own.find(isOpenCrop) ?? own[0] ?? null
+  return own.some(isOpenCrop) ? own.filter(isOpenCrop) : own.slice(0, 1)
 }
 
 function seasonStart({ season, year }: Pick<CropCycle, 'season' | 'year'>): Day {
@@ -54,9 +54,9 @@ export function isOldCrop(cycles: readonly CropCycle[], cropCycleId: string | nu
   return sown.some((other) => isOfEarlierYear(cycle, other)) && day >= seasonStart({ ...cycle, year: cycle.year + 1 })
 }
 
-/** A farm's card shows money that names no crop from this day: the start of its crop's season or of today's. */
-export function cardStart(current: CropCycle | null, today: Day): Day {
-  return current ? earlierDay(seasonStart(current), periodAround('season', today).from) : FIRST_DAY
+/** A farm's card shows money that names no crop from this day: the start of its crops' seasons or of today's. */
+export function cardStart(shown: readonly CropCycle[], today: Day): Day {
+  return shown.length > 0 ? shown.map(seasonStart).reduce(earlierDay, periodAround('season', today).from) : FIRST_DAY
 }
 
 /** Each crop once, as it was last spelt, the latest first. */
@@ -65,11 +65,6 @@ export function cropNames(cycles: readonly CropCycle[]): string[] {
     latestFirst(cycles).map(({ crop }) => crop),
     nameKey,
   )
-}
-
-/** Choosing a farm chooses its current crop. */
-export function placeOnFarm(cycles: readonly CropCycle[], farmId: string): Place {
-  return { farmId, cropCycleId: currentCrop(cycles, farmId)?.id ?? null }
 }
 
 /** Rounded to the paisa; null when the yield is missing or nothing. */

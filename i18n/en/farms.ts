@@ -6,6 +6,7 @@ export const farms = {
   noneHelp: 'Add each farm or plot, to see what its crop costs and earns.',
   compare: 'Compare with earlier years',
   nameExample: 'Such as North plot',
+  namesake: 'A farm of this name is already in the list. Say where this one is, to tell them apart.',
   area: 'Area',
   location: 'Where it is',
   labourInExpense: 'Of this, labour used',

@@ -9,6 +9,7 @@ export const livestock = {
   loss: 'Net loss',
   result: 'Profit and loss',
   allAnimals: 'All animals',
+  allOf: '{{species}} (all)',
   noEntriesHelp: 'No livestock income or expense falls in these dates.',
   group: 'Group of {{heads}}',
   gone: 'Sold or died',

@@ -8,6 +8,7 @@ export const farms: typeof english = {
   noneHelp: 'हर खेत जोड़ें, ताकि उसकी फसल का खर्च और आमदनी दिखे।',
   compare: 'पिछले सालों से तुलना',
   nameExample: 'जैसे कुएँ वाला खेत',
+  namesake: 'इस नाम का खेत सूची में पहले से है। पहचान के लिए लिखें कि यह कहाँ है।',
   area: 'रकबा',
   location: 'कहाँ है',
   labourInExpense: 'इसमें से लगी मज़दूरी',

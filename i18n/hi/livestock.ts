@@ -11,6 +11,7 @@ export const livestock: typeof english = {
   loss: 'घाटा',
   result: 'मुनाफ़ा और घाटा',
   allAnimals: 'सभी पशु',
+  allOf: '{{species}} (सभी)',
   noEntriesHelp: 'इन तारीखों में पशुओं की कोई आमदनी या खर्च नहीं है।',
   group: '{{heads}} का झुंड',
   gone: 'बिके या मरे पशु',

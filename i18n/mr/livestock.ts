@@ -11,6 +11,7 @@ export const livestock: typeof english = {
   loss: 'तोटा',
   result: 'नफा आणि तोटा',
   allAnimals: 'सर्व जनावरे',
+  allOf: '{{species}} (सर्व)',
   noEntriesHelp: 'या तारखांमध्ये जनावरांचे उत्पन्न किंवा खर्च नाही.',
   group: '{{heads}} चा कळप',
   gone: 'विकलेली किंवा मेलेली',

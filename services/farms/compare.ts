@@ -20,5 +20,8 @@ export async function readComparison(db: Reader, choice: CompareChoice): Promise
   const subject = compareSubject(cycles, choice)
   if (!subject) return { farms, compared: null }
   const cycleIds = subject.cycles.map(({ id }) => id)
-  return { farms, compared: { ...subject, ...compareYears(subject.cycles, await readCropTotals(db, cycleIds)) } }
+  return {
+    farms,
+    compared: { ...subject, ...compareYears(subject.cycles, await readCropTotals(db, cycleIds), choice.unit) },
+  }
 }

@@ -2,7 +2,7 @@ import { save } from '@/db/engine/changes'
 import type { Plan } from '@/db/engine/commit'
 import type { Reader } from '@/db/engine/reader'
 import { cropLink } from '@/domain/entries/links'
-import { cropNames, currentCrop, isOpenCrop, latestFirst } from '@/domain/farms/crops'
+import { cardCrops, cropNames, isOpenCrop, latestFirst } from '@/domain/farms/crops'
 import { sortByName } from '@/domain/names'
 import { refuse } from '@/domain/refusals'
 import { totalsOf, type Totals } from '@/domain/reports/totals'
@@ -10,7 +10,7 @@ import type { CropCycle, Farm } from '@/domain/schema/farms'
 import { rememberLink } from '@/services/farms/firstLink'
 import { readCropTotals } from '@/services/reports/totals'
 
-interface CropResult {
+export interface CropResult {
   cycle: CropCycle
   totals: Totals
 }
@@ -25,8 +25,8 @@ async function withResults(db: Reader, cycles: readonly CropCycle[]): Promise<Cr
 
 export interface FarmSummary {
   farm: Farm
-  /** Null for a farm with no crop, and for an archived one. */
-  current: CropResult | null
+  /** Each open crop, else the latest. None for an archived farm. */
+  crops: CropResult[]
 }
 
 /** By name, with the archived farms last. */
@@ -36,11 +36,11 @@ export async function readFarms(db: Reader): Promise<FarmSummary[]> {
   const worked = byName.filter(({ archived }) => !archived)
   const results = await withResults(
     db,
-    worked.flatMap(({ id }) => currentCrop(cycles, id) ?? []),
+    worked.flatMap(({ id }) => cardCrops(cycles, id)),
   )
   return [...worked, ...byName.filter(({ archived }) => archived)].map((farm) => ({
     farm,
-    current: results.find(({ cycle }) => cycle.farmId === farm.id) ?? null,
+    crops: results.filter(({ cycle }) => cycle.farmId === farm.id),
   }))
 }
 
@@ -52,7 +52,7 @@ export interface FarmPage {
 }
 
 export async function readFarmPage(db: Reader, id: string, most: number): Promise<FarmPage | null> {
-  const [farm, cycles] = await Promise.all([readFarm(db, id), db.list('cropCycles')])
+  const [farm, cycles] = await Promise.all([db.get('farms', id), db.list('cropCycles')])
   if (!farm) return null
   const own = latestFirst(cycles.filter(({ farmId }) => farmId === id))
   return {
@@ -62,15 +62,14 @@ export async function readFarmPage(db: Reader, id: string, most: number): Promis
   }
 }
 
-export function readFarm(db: Reader, id: string): Promise<Farm | null> {
-  return db.get('farms', id)
-}
+/** In the order added. */
+export const readAllFarms = (db: Reader): Promise<readonly Farm[]> => db.list('farms')
 
 export const saveFarm = (farm: Farm): Plan => [save('farms', farm)]
 
 export function setFarmArchived(id: string, archived: boolean): Plan {
   return async (db) => {
-    const farm = await readFarm(db, id)
+    const farm = await db.get('farms', id)
     return farm ? [save('farms', { ...farm, archived })] : refuse({ cause: 'gone', table: 'farms' })
   }
 }

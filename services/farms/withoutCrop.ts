@@ -3,7 +3,7 @@ import groupBy from 'lodash/groupBy'
 import type { Reader } from '@/db/engine/reader'
 import { tallyAttendance, tallyEntries, tallyExtras } from '@/db/queries/tallies'
 import { FIRST_DAY, LAST_DAY, type Day } from '@/domain/days'
-import { cardStart, currentCrop } from '@/domain/farms/crops'
+import { cardCrops, cardStart } from '@/domain/farms/crops'
 import { placeTotaller, type Totals } from '@/domain/reports/totals'
 
 /** Money and labour since `from` that name one of these farms but no crop. A farm that has none is left out. */
@@ -37,7 +37,7 @@ export async function readWithoutCrop(
 export async function readCardsWithoutCrop(db: Reader, today: Day): Promise<Map<string, Totals>> {
   const [farms, cycles] = await Promise.all([db.list('farms'), db.list('cropCycles')])
   const worked = farms.flatMap(({ id, archived }) => (archived ? [] : [id]))
-  const byStart = groupBy(worked, (id) => cardStart(currentCrop(cycles, id), today))
+  const byStart = groupBy(worked, (id) => cardStart(cardCrops(cycles, id), today))
   const found = await Promise.all(Object.entries(byStart).map(([from, ids]) => readWithoutCrop(db, ids, from as Day)))
   return new Map(found.flatMap((some) => [...some]))
 }

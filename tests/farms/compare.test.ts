@@ -56,8 +56,34 @@ describe('a year’s cost per unit', () => {
     ])
   })
 
-  test.each([null, 0])('is unknown when one plot’s yield is %s', (lacking) => {
-    expect(compare([2025, 900, 3, 'quintal'], [2025, 900, lacking, 'quintal'])).toEqual(['quintal', [2025, null, null]])
+  test.each`
+    expense | actualYield | harvest | cost
+    ${6000} | ${0}        | ${12}   | ${rupees(3000)}
+    ${6000} | ${null}     | ${null} | ${null}
+    ${0}    | ${null}     | ${12}   | ${rupees(2500)}
+  `(
+    '12 quintal at ₹30,000, beside a plot at ₹$expense that yields $actualYield',
+    ({ expense, actualYield, harvest, cost }) => {
+      expect(compare([2025, 30_000, 12, 'quintal'], [2025, expense, actualYield, 'quintal'])).toEqual([
+        'quintal',
+        [2025, harvest, cost],
+      ])
+    },
+  )
+
+  test('is unknown when the whole year failed', () => {
+    expect(compare([2025, 900, 0, 'quintal'])).toEqual(['quintal', [2025, 0, null]])
+  })
+
+  test('is given in the unit that is picked, which is never a count for a weight', () => {
+    const cycle = aCrop({ actualYield: 12 })
+    const totals = new Map([[cycle.id, totalsOf([{ kind: 'expense', amountPaise: rupees(30_000) }])]])
+    const inUnit = (unit) => compareYears([cycle], totals, unit).years.map((one) => [one.harvest, one.costPerUnitPaise])
+    expect(['kg', 'tonne', 'count'].flatMap(inUnit)).toEqual([
+      [1200, rupees(25)],
+      [1.2, rupees(25_000)],
+      [12, rupees(2500)],
+    ])
   })
 
   test('leaves out a year in which nothing is recorded', () => {

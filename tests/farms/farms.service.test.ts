@@ -12,9 +12,9 @@ const worker = aWorker()
 const land = { farms: [farm], cropCycles: [crop], workers: [worker] }
 const contract = aWorker({ kind: 'contract', dailyRatePaise: null, salaryPaise: rupees(2000), ...place })
 
-test('a farm shows its current crop, with days, extras and contracts in its expense', async () => {
+test('a farm shows its open crop, with days, extras and contracts in its expense', async () => {
   const [earlier, planned] = [
-    aCrop({ farmId: farm.id, year: 2024 }),
+    aCrop({ farmId: farm.id, year: 2024, status: 'closed' }),
     aCrop({ farmId: farm.id, season: 'rabi', status: 'planned' }),
   ]
   const { book } = await openTestBook({
@@ -27,8 +27,8 @@ test('a farm shows its current crop, with days, extras and contracts in its expe
   })
 
   expect(await book.read(readFarms)).toMatchObject([
-    { farm, current: { cycle: crop, totals: { wagesPaise: rupees(2500), netPaise: rupees(-3000) } } },
-    { farm: { archived: true }, current: null },
+    { farm, crops: [{ cycle: crop, totals: { wagesPaise: rupees(2500), netPaise: rupees(-3000) } }] },
+    { farm: { archived: true }, crops: [] },
   ])
   expect(await book.read((db) => readFarmPage(db, farm.id, 2))).toMatchObject({
     crops: [{ cycle: planned }, { cycle: crop }],

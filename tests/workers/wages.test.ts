@@ -1,5 +1,5 @@
 import { totalDues } from '@/domain/accounts/accounts'
-import { costPerUnit, currentCrop, isOldCrop } from '@/domain/farms/crops'
+import { cardCrops, costPerUnit, isOldCrop } from '@/domain/farms/crops'
 import { accountOf } from '@/domain/workers/account'
 import { attendancePay, fixedPayThrough } from '@/domain/workers/wages'
 import { aCrop, aWorker, rupees } from '@/tests/support/records'
@@ -72,16 +72,16 @@ test("one worker's advance never hides what another is owed", () => {
   expect(totalDues(accounts)).toEqual({ owedPaise: rupees(650), advancesPaise: rupees(900) })
 })
 
-test("a farm's current crop is its latest that is growing or harvested, else its latest", () => {
+test("a farm's card has each crop that is growing or harvested, else its latest", () => {
   const crop = (season, year, status) => aCrop({ farmId: 'north', season, year, status })
   const [summer, rains, winter] = [
     crop('zaid', 2025, 'harvested'),
     crop('kharif', 2025, 'growing'),
     crop('rabi', 2025, 'planned'),
   ]
-  expect(currentCrop([rains, winter, summer], 'north')).toBe(rains)
-  expect(currentCrop([winter, crop('rabi', 2024, 'closed')], 'north')).toBe(winter)
-  expect(currentCrop([rains], 'south')).toBeNull()
+  expect(cardCrops([summer, rains, winter], 'north')).toEqual([rains, summer])
+  expect(cardCrops([winter, crop('rabi', 2024, 'closed')], 'north')).toEqual([winter])
+  expect(cardCrops([rains], 'south')).toEqual([])
 })
 
 test('cost per unit is rounded to the paisa, and unknown without a yield', () => {
