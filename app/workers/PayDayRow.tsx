@@ -12,7 +12,7 @@ import { pick } from '@/components/overlays/pick'
 import { useTextScale } from '@/components/text/fonts'
 import { STANDING_TONES } from '@/components/text/Money'
 import { Txt } from '@/components/text/Txt'
-import { colors, columnWidths, radii, shadows, signWidths, sizes, space, tones } from '@/constants/tokens'
+import { colors, columnWidths, radii, shadows, signWidths, space, tones } from '@/constants/tokens'
 import { tapFeedback } from '@/device/haptics'
 import { formatMoney, paise } from '@/domain/money'
 import type { LineChange } from '@/domain/workers/payLines'
@@ -29,12 +29,14 @@ interface RupeeBoxProps {
 
 /** The narrowest box holds this many signs. A longer amount widens it, so none is cut. */
 const FEWEST_SIGNS = 4
+/** The box's border, padding and ₹. */
+const BOX_FRAME = 54
 
 function RupeeBox({ label, value, wrong, onChange }: RupeeBoxProps): ReactElement {
   const scale = useTextScale()
   const signs = Math.max(FEWEST_SIGNS, value.length)
   return (
-    <View style={[styles.box, { width: sizes.iconSquare + signs * signWidths.box * scale }]}>
+    <View style={[styles.box, { width: (BOX_FRAME + signs * signWidths.box) * scale }]}>
       <TextBox
         aria-label={label}
         variant="strong"

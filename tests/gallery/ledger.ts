@@ -18,6 +18,14 @@ async function anotherJob({ app, shot }: Walk): Promise<void> {
   await leave(app)
 }
 
+async function daysOff({ app, shot }: Walk): Promise<void> {
+  await app.tap(app.t('ledger.otherEntry'))
+  await app.tap(new RegExp(`^${app.t('ledger.lines.daysOff')}`))
+  await app.type(app.t('ledger.daysOff.days'), '3')
+  await shot('days-off')
+  await leave(app)
+}
+
 async function editAdjustment({ app, shot }: Walk): Promise<void> {
   const { t } = app
   await app.tap(app.byId('ledger-line').filter({ hasText: t('adjustmentKinds.deduction') }))
@@ -45,8 +53,7 @@ async function otherLedgers(walk: Walk): Promise<void> {
     await app.type(app.t('common.search'), worker.name)
     await app.tap(app.byId(`worker-${worker.id}`))
     await shot(name)
-    await scrollLines(app, 380)
-    await shot(`${name}-lines`)
+    if (name === 'annual') await daysOff(walk)
     if (name === 'contract') await anotherJob(walk)
   }
 }
@@ -102,21 +109,25 @@ export default async function ledger(walk: Walk): Promise<void> {
   for (const title of ['adjustmentKinds.deduction', 'adjustmentKinds.repayment', 'ledger.opening.title'] as const) {
     await app.tap(t('ledger.otherEntry'))
     await app.tap(new RegExp(`^${t(title)}`))
-    await app.type(t('common.amount'), '1500')
+    await app.type(t('common.amount'), title === 'adjustmentKinds.repayment' ? '9000000' : '150')
     await shot(title.replace(/\W/g, '-'))
-    await (title === 'adjustmentKinds.repayment' ? leave(app) : app.tap(t('common.save')))
+    await app.tap(t('common.save'))
+    if (title !== 'adjustmentKinds.repayment') continue
+    await shot('more-than-was-paid')
+    await app.tap(t('ledger.payment.changeAmount'))
+    await leave(app)
   }
 
   await app.byId('toast').first().waitFor({ state: 'hidden' })
-  await scrollLines(app, 380)
+  await scrollLines(app, 170)
   await shot('lines')
   await editAdjustment(walk)
   await app.tap(t('ledger.showTotals'))
-  await scrollLines(app, 300)
+  await scrollLines(app, 110)
   await shot('totals')
   await app.tap(app.byId('period'))
   await app.tap(t('periods.month'))
-  await scrollLines(app, 280)
+  await scrollLines(app, 110)
   await shot('month')
   await otherLedgers(walk)
 }

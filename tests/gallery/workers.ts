@@ -24,6 +24,16 @@ async function timeAway({ app, shot }: Walk): Promise<void> {
   await app.back()
 }
 
+/** Those who hold an advance come last on pay day. */
+async function recovery({ app, shot }: Walk): Promise<void> {
+  const { t } = app
+  const sentence = t('workers.payDay.recovery', { earned: '.*', keep: '.*', pay: '.*' })
+  const line = app.page.getByTestId(/^pay-/).filter({ hasText: new RegExp(sentence) })
+  await app.tap(line.getByRole('checkbox'))
+  await app.page.getByRole('textbox', { name: new RegExp(`^${t('workers.payDay.keep')}: `) }).fill('100')
+  await shot('pay-day-recovery')
+}
+
 export default async function workers(walk: Walk): Promise<void> {
   const { app, book, shot } = walk
   const { t } = app
@@ -47,6 +57,9 @@ export default async function workers(walk: Walk): Promise<void> {
   await app.type(t('common.name'), 'Vitthal Jadhav')
   await app.type(t('workers.pay.annual'), '120000')
   await setDay(t('workers.startDate'), '2025-01-01')
+  await app.tap(t('workers.salaryPer.month'))
+  await shot('new-monthly')
+  await app.tap(t('workers.salaryPer.year'))
   await shot('new-annual')
   await app.tap(t('common.save'))
   if (!book) await noDailyWorkers(walk)
@@ -58,7 +71,8 @@ export default async function workers(walk: Walk): Promise<void> {
 
   await app.tap(t('workers.payDay.title'))
   await shot('pay-day')
-  await app.tap(t('workers.payDay.tickAll'))
+  if (book) await recovery(walk)
+  else await app.tap(t('workers.payDay.tickAll'))
   const amounts = app.page.getByRole('textbox', { name: new RegExp(`^${t('common.amount')}: `) })
   await amounts.first().fill('1,5')
   await app.tap(app.byId('save'))
@@ -66,7 +80,7 @@ export default async function workers(walk: Walk): Promise<void> {
   await amounts.first().fill('100')
   await shot('pay-day-part')
   await amounts.first().fill('99999')
-  await app.tap(new RegExp(`: ${t('modes.cash')}$`))
+  await app.tap(app.page.getByTestId(/^pay-/).getByRole('button', { name: new RegExp(`: ${t('modes.cash')}$`) }))
   await shot('pay-day-mode')
   await app.tap(t('modes.phonepe'))
   await shot('pay-day-changed')

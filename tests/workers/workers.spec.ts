@@ -108,5 +108,10 @@ for (const language of LANGUAGES) {
     await app.tap(app.t('workers.payDay.title'))
     await app.byId('mode-totals').waitFor()
     await expectFiveAbove(app.page.getByTestId(/^pay-w/), app.byId('footer'), 'pay-day')
+    const box = app.page.getByRole('textbox').first()
+    for (const amount of ['2000', '48000', '10000000.00']) {
+      await box.fill(amount)
+      await expect.poll(() => box.evaluate((input) => input.scrollWidth - input.clientWidth), amount).toBe(0)
+    }
   })
 }
