@@ -6,14 +6,12 @@ import { App } from '@/app/App'
 import { createBook } from '@/db/engine/book'
 import { openPhoneDriver } from '@/db/engine/phoneDriver'
 import { dayAt } from '@/domain/days'
-import { periodAround } from '@/domain/periods'
 import { readHome } from '@/services/home'
 
 const book = createBook(openPhoneDriver, () => new Date())
 
 // The database opens and adds up Home while the first screen's code loads. `BookGate` reports a failure.
-const today = dayAt(new Date())
-book.read((db) => readHome(db, periodAround('season', today), today)).catch(() => undefined)
+book.read((db) => readHome(db, null, dayAt(new Date()))).catch(() => undefined)
 void preventAutoHideAsync()
 
 registerRootComponent(() => createElement(App, { book }))

@@ -10,9 +10,11 @@ import type { NamedPeriod } from '@/domain/periods'
 import type { KindSum, Totals } from '@/domain/reports/totals'
 import type { Entry } from '@/domain/schema/entries'
 import type { Farm } from '@/domain/schema/farms'
+import type { LabourReport } from '@/domain/work/labourReport'
 import { dayLabel, periodLabel } from '@/i18n/dates'
 import { totalsFigures } from '@/i18n/figures'
 import { categoryLabel, joined, linkLabel, quantityLabel } from '@/i18n/labels'
+import { labourLabel, workDoneLabel } from '@/i18n/labourLabels'
 
 interface FinancialReport {
   period: NamedPeriod
@@ -20,6 +22,7 @@ interface FinancialReport {
   farm: Farm | null
   totals: Totals
   byCategory: readonly (KindSum & { category: Category })[]
+  labour: LabourReport
   /** From `entryRow`, oldest first. */
   entryRows: readonly TableRow[]
 }
@@ -34,14 +37,11 @@ export function entryRow({ t, directory }: Context, entry: Entry): TableRow {
   }
 }
 
-const wagesLabel = ({ t }: Context, { farm }: FinancialReport): string =>
-  t(farm ? 'common.labourUsed' : 'common.wagesPaid')
-
 function categoryTable(context: Context, report: FinancialReport, kind: EntryKind): Html {
   const { t } = context
   const { incomePaise, expensePaise, wagesPaise } = report.totals
   const sums = report.byCategory.filter((sum) => sum.kind === kind)
-  const wages = { cells: [wagesLabel(context, report), formatMoney(wagesPaise)] }
+  const wages = { cells: [t('common.wages'), formatMoney(wagesPaise)] }
   return table({
     columns: [
       { heading: t(`kinds.${kind}`), kind: 'words' },
@@ -53,6 +53,24 @@ function categoryTable(context: Context, report: FinancialReport, kind: EntryKin
       })),
       ...(kind === 'expense' ? [wages] : []),
       { look: 'total', cells: [t('common.total'), formatMoney(kind === 'income' ? incomePaise : expensePaise)] },
+    ],
+  })
+}
+
+function wagesTable({ t, directory }: Context, { labour }: FinancialReport): Html {
+  return table({
+    columns: [
+      { heading: t('reports.labour.byWork'), kind: 'words' },
+      { heading: t('common.amount'), kind: 'money' },
+    ],
+    rows: [
+      ...labour.lines.map((line) => ({
+        cells: [
+          { title: labourLabel(t, directory, line), detail: workDoneLabel(t, line) },
+          formatMoney(line.earnedPaise),
+        ],
+      })),
+      { look: 'total', cells: [t('common.total'), formatMoney(labour.totalPaise)] },
     ],
   })
 }
@@ -69,7 +87,7 @@ function entriesTable(context: Context, report: FinancialReport, title: string):
   // Wages are no entry, but the columns would not add up to the totals without them.
   const rows: TableRow[] = [
     ...report.entryRows,
-    { look: 'strong', cells: ['', wagesLabel(context, report), '', formatMoney(wagesPaise)] },
+    { look: 'strong', cells: ['', t('common.wages'), '', formatMoney(wagesPaise)] },
     { look: 'total', cells: ['', t('common.total'), formatMoney(incomePaise), formatMoney(expensePaise)] },
   ]
   return longTable({ caption: joined(title, periodWithDates(t, report.period)), columns, rows }, context.repeatsHeaders)
@@ -81,12 +99,15 @@ export function financialDocument(context: Context, report: FinancialReport): Pr
   const kind = t('documents.financialReport')
   const title = report.farm?.name ?? t('common.allFarms')
   const hasEntries = report.entryRows.length > 0
+  const hasWages = report.labour.lines.length > 0
   const section = [
     letterhead(context, { kind, title, period }),
     figures(totalsFigures(t, totals)),
-    (hasEntries || totals.wagesPaise !== 0) &&
-      sideBySide([categoryTable(context, report, 'income'), categoryTable(context, report, 'expense')]),
-    hasEntries ? entriesTable(context, report, title) : noEntries(t),
+    hasEntries || hasWages
+      ? sideBySide([categoryTable(context, report, 'income'), categoryTable(context, report, 'expense')])
+      : noEntries(t),
+    hasWages && wagesTable(context, report),
+    hasEntries && entriesTable(context, report, title),
   ]
   return paper(context, [title, kind, periodLabel(t, period)], [section])
 }

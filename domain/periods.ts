@@ -19,7 +19,7 @@ export interface Period {
 export const ALL_TIME: Period = { from: FIRST_DAY, to: LAST_DAY }
 
 /** A Rabi season belongs to the year in which it starts. */
-interface SeasonOfYear {
+export interface SeasonOfYear {
   season: 'kharif' | 'rabi' | 'zaid'
   year: number
 }
@@ -44,7 +44,7 @@ export function seasonPeriod({ season, year }: SeasonOfYear): Period {
   return months(year, first, last)
 }
 
-export const PERIOD_KINDS = ['month', 'season', 'year', 'custom', 'all'] as const
+export const PERIOD_KINDS = ['month', 'season', 'year', 'financialYear', 'custom', 'all'] as const
 type PeriodKind = (typeof PERIOD_KINDS)[number]
 
 /** A period as the farmer picked it. */
@@ -52,15 +52,27 @@ export interface NamedPeriod extends Period {
   kind: PeriodKind
 }
 
-/** The month, season or year that holds `day`. A custom period starts as the month so far. */
+export const namedSeason = (season: SeasonOfYear): NamedPeriod => ({ kind: 'season', ...seasonPeriod(season) })
+
+/** Null unless the period was picked as a season. The same dates, chosen by hand, are only dates. */
+export function seasonOfPeriod(period: Period | NamedPeriod): SeasonOfYear | null {
+  return 'kind' in period && period.kind === 'season' ? seasonAt(period.from) : null
+}
+
+/**
+ * The month, season or year that holds `day`. A financial year runs from April to March, and a custom period starts as
+ * the month so far.
+ */
 export function periodAround(kind: PeriodKind, day: Day): NamedPeriod {
   switch (kind) {
     case 'month':
       return { kind, ...monthAround(day) }
     case 'season':
-      return { kind, ...seasonPeriod(seasonAt(day)) }
+      return namedSeason(seasonAt(day))
     case 'year':
       return { kind, ...months(yearOf(day), 1, 12) }
+    case 'financialYear':
+      return { kind, ...months(yearOf(day) - (monthOf(day) <= 3 ? 1 : 0), 4, 15) }
     case 'custom':
       return { kind, from: monthAround(day).from, to: day }
     case 'all':

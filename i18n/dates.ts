@@ -47,9 +47,11 @@ export function rangeLabel(t: Translate, { from, to }: Period): string {
   return `${yearOf(from) === yearOf(to) ? shortDayLabel(t, from) : dayLabel(t, from)} – ${dayLabel(t, to)}`
 }
 
+const twoYearsLabel = (first: number): string => `${first}–${String(first + 1).slice(-2)}`
+
 /** 2025, or 2025–26 for Rabi */
 export function seasonYearLabel({ season, year }: { season: Season; year: number }): string {
-  return season === 'rabi' ? `${year}–${String(year + 1).slice(-2)}` : String(year)
+  return season === 'rabi' ? twoYearsLabel(year) : String(year)
 }
 
 /** Kharif 2025, or Rabi 2025–26 */
@@ -65,6 +67,8 @@ export function periodLabel(t: Translate, period: NamedPeriod): string {
       return seasonLabel(t, seasonAt(period.from))
     case 'year':
       return String(yearOf(period.from))
+    case 'financialYear':
+      return t('periods.financialYearOf', { years: twoYearsLabel(yearOf(period.from)) })
     case 'custom':
       return rangeLabel(t, period)
     case 'all':

@@ -8,9 +8,9 @@ export interface Figure {
   value: string
 }
 
-/** The Hindi and Marathi for "net" mean money left over, which a figure below zero is not. */
+/** Hindi and Marathi have one word for a profit and another for a loss. */
 export function netLabel(t: Translate, net: Paise): string {
-  return t(net < 0 ? 'common.netEitherWay' : 'common.net')
+  return t(net < 0 ? 'common.netBelowZero' : 'common.net')
 }
 
 export function totalsFigures(t: Translate, totals: Totals): Figure[] {

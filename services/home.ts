@@ -4,11 +4,12 @@ import { totalDues, type Dues } from '@/domain/accounts/accounts'
 import { laterDay, type Day } from '@/domain/days'
 import type { Paise } from '@/domain/money'
 import { monthAround, type NamedPeriod } from '@/domain/periods'
-import type { Totals } from '@/domain/reports/totals'
+import { hasFigures, type Totals } from '@/domain/reports/totals'
 import type { Entry } from '@/domain/schema/entries'
 import { TABLES } from '@/domain/schema/tables'
 import type { Directory } from '@/i18n/labels'
 import { readDirectory } from '@/services/directory'
+import { readSeasons } from '@/services/reports/seasons'
 import { readLivestockTotals, readTotals } from '@/services/reports/totals'
 import { readAccounts } from '@/services/workers/accounts'
 
@@ -18,6 +19,12 @@ export interface HomeFigures {
   /** The season that `totals` are for. */
   season: NamedPeriod
   totals: Totals
+  /** What Home opens on. */
+  leading: NamedPeriod
+  /** The last that the arrows reach. */
+  latestSeason: NamedPeriod
+  /** Another season that is under way. */
+  second: { season: NamedPeriod; netPaise: Paise } | null
   dues: Dues
   /** This month's. */
   livestockNetPaise: Paise
@@ -27,9 +34,22 @@ export interface HomeFigures {
   futureDay: Day | null
 }
 
-async function addUpHome(db: Reader, season: NamedPeriod, today: Day): Promise<HomeFigures> {
-  const [totals, accounts, livestock, recent, directory, latestDay] = await Promise.all([
-    readTotals(db, season),
+/** The first of `seasons` that has figures. */
+async function readSecond(db: Reader, seasons: readonly NamedPeriod[], today: Day): Promise<HomeFigures['second']> {
+  for (const season of seasons) {
+    const totals = await readTotals(db, { period: season, today })
+    if (hasFigures(totals)) return { season, netPaise: totals.netPaise }
+  }
+  return null
+}
+
+async function addUpHome(db: Reader, chosen: NamedPeriod | null, today: Day): Promise<HomeFigures> {
+  const { leading, others, latest: latestSeason } = await readSeasons(db, today)
+  const season = chosen ?? leading
+  const beside = [leading, ...others].filter(({ from }) => from !== season.from)
+  const [totals, second, accounts, livestock, recent, directory, latestDay] = await Promise.all([
+    readTotals(db, { period: season, today }),
+    readSecond(db, beside, today),
     readAccounts(db, today),
     readLivestockTotals(db, monthAround(today)),
     selectEntries(db, {}, RECENT_ENTRIES),
@@ -40,6 +60,9 @@ async function addUpHome(db: Reader, season: NamedPeriod, today: Day): Promise<H
   return {
     season,
     totals,
+    leading,
+    latestSeason,
+    second,
     dues: totalDues(accounts),
     livestockNetPaise: livestock.all.netPaise,
     recent,
@@ -48,8 +71,8 @@ async function addUpHome(db: Reader, season: NamedPeriod, today: Day): Promise<H
   }
 }
 
-/** Remembered, so that a launch can ask for it before there is a screen to show it. */
-export function readHome(db: Reader, season: NamedPeriod, today: Day): Promise<HomeFigures> {
-  const memo = { name: 'home', variant: `${season.from} ${today}`, from: TABLES }
-  return db.remember(memo, () => addUpHome(db, season, today))
+/** For the `chosen` season, or else the leading one. Remembered, so that a launch can ask before there is a screen. */
+export function readHome(db: Reader, chosen: NamedPeriod | null, today: Day): Promise<HomeFigures> {
+  const memo = { name: 'home', variant: `${chosen?.from} ${today}`, from: TABLES }
+  return db.remember(memo, () => addUpHome(db, chosen, today))
 }

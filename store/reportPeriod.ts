@@ -1,15 +1,11 @@
 import { create } from 'zustand'
 
-import { periodAround, type NamedPeriod } from '@/domain/periods'
-import { useToday } from '@/store/today'
+import type { NamedPeriod } from '@/domain/periods'
 
 const useChosenPeriod = create<{ period?: NamedPeriod }>(() => ({}))
 
-/** The period that the reports share: this season, as on Home, until the farmer chooses another. */
-export function useReportPeriod(): NamedPeriod {
-  const today = useToday()
-  return useChosenPeriod().period ?? periodAround('season', today)
-}
+/** Undefined until the farmer chooses a period for the reports. */
+export const useChosenReportPeriod = (): NamedPeriod | undefined => useChosenPeriod().period
 
 /** Undefined goes back to following the season. */
 export function setReportPeriod(period: NamedPeriod | undefined): void {

@@ -14,7 +14,7 @@ import { Row } from '@/components/layout/Row'
 import { Screen } from '@/components/layout/Screen'
 import { useIsLargeText } from '@/components/text/fonts'
 import { Heading } from '@/components/text/Heading'
-import { periodAround, stepPeriod, type NamedPeriod } from '@/domain/periods'
+import { stepPeriod, type NamedPeriod } from '@/domain/periods'
 import { useTranslate } from '@/hooks/useLanguage'
 import { useQuery } from '@/hooks/useQuery'
 import { dayLabel, nearDayLabel, weekdayLabel } from '@/i18n/dates'
@@ -52,14 +52,14 @@ export function HomeScreen(): ReactElement {
   const isLargeText = useIsLargeText()
   const navigation = useNavigation()
   const today = useToday()
-  // Null follows today, also into a new season at midnight.
-  const [earlier, setEarlier] = useState<NamedPeriod | null>(null)
-  const season = earlier ?? periodAround('season', today)
-  const home = useQuery(readHome, season, today)
+  // Null follows the leading season, also into a new one at midnight.
+  const [chosen, setChosen] = useState<NamedPeriod | null>(null)
+  const home = useQuery(readHome, chosen, today)
 
   function step(by: -1 | 1): void {
-    const next = stepPeriod(season, by)
-    setEarlier(next.to < today ? next : null)
+    if (!home) return
+    const next = stepPeriod(chosen ?? home.leading, by)
+    if (next.from <= home.latestSeason.from) setChosen(next.from === home.leading.from ? null : next)
   }
 
   return (
@@ -72,22 +72,22 @@ export function HomeScreen(): ReactElement {
       {home?.directory.farms.length === 0 && (
         <Row icon="sprout" title={t('home.firstFarm')} onPress={() => navigation.navigate('FarmForm')} />
       )}
+      {home?.futureDay && (
+        <Notice
+          tone="red"
+          icon="clock"
+          title={t('home.wrongDateTitle')}
+          message={t('home.wrongDateMessage', { latest: dayLabel(t, home.futureDay), today: dayLabel(t, today) })}
+        />
+      )}
       {isLargeText && <QuickAdds />}
-      <SeasonCard season={home?.season ?? season} totals={home?.totals} atLatest={!earlier} onStep={step} />
+      <SeasonCard home={home} onStep={step} />
       {!isLargeText && <QuickAdds />}
       {home && (
         <>
-          {home.futureDay && (
-            <Notice
-              tone="red"
-              icon="clock"
-              title={t('home.wrongDateTitle')}
-              message={t('home.wrongDateMessage', { latest: dayLabel(t, home.futureDay), today: dayLabel(t, today) })}
-            />
-          )}
+          <HomeTiles {...home.dues} livestockNetPaise={home.livestockNetPaise} />
           <DraftNotices />
           <BackupReminder />
-          <HomeTiles {...home.dues} livestockNetPaise={home.livestockNetPaise} />
           <RecentEntries {...home} />
         </>
       )}

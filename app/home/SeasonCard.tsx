@@ -1,61 +1,94 @@
 import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
 
 import { Stepper } from '@/components/controls/Stepper'
-import { LeadCard, LeadFigure, LeadFigures } from '@/components/layout/Card'
-import { Spread, Stack } from '@/components/layout/Layout'
+import { LeadCard } from '@/components/layout/Card'
 import { Txt } from '@/components/text/Txt'
-import { formatMoney } from '@/domain/money'
-import type { NamedPeriod } from '@/domain/periods'
+import { colors, sizes, space } from '@/constants/tokens'
+import { formatMoney, ZERO } from '@/domain/money'
 import type { Totals } from '@/domain/reports/totals'
 import { useTranslate } from '@/hooks/useLanguage'
 import { periodLabel, rangeLabel } from '@/i18n/dates'
+import { netLabel, type Figure } from '@/i18n/figures'
+import { joined } from '@/i18n/labels'
+import type { HomeFigures } from '@/services/home'
+
+const BLANK = '\u00a0'
 
 interface SeasonCardProps {
-  season: NamedPeriod
   /** Until they arrive, blank lines keep the card's height, so the quick-adds do not move under a thumb. */
-  totals: Totals | undefined
-  atLatest: boolean
+  home: HomeFigures | undefined
   onStep: (step: -1 | 1) => void
 }
 
-export function SeasonCard({ season, totals, atLatest, onStep }: SeasonCardProps): ReactElement {
-  const t = useTranslate()
-  const figure = (name: keyof Totals): string => (totals ? formatMoney(totals[name]) : '\u00a0')
+function Part({ label, value, testID }: Figure & { testID: string }): ReactElement {
   return (
-    <LeadCard testID={totals && 'home-ready'}>
-      <Stepper onDark atLatest={atLatest} onStep={onStep}>
+    <View accessible testID={testID} style={styles.part}>
+      <Txt variant="small" ink="onDarkSoft">
+        {label}
+      </Txt>
+      <Txt variant="label" ink="onDark">
+        {value}
+      </Txt>
+    </View>
+  )
+}
+
+/** The net of another season that is under way. */
+function SecondSeason({ season, netPaise }: NonNullable<HomeFigures['second']>): ReactElement {
+  const t = useTranslate()
+  return (
+    <View accessible testID="home-second" style={[styles.line, styles.second]}>
+      <Txt variant="small" ink="onDarkSoft">
+        {joined(periodLabel(t, season), netLabel(t, netPaise))}
+      </Txt>
+      <Txt variant="small" ink="onDark">
+        {formatMoney(netPaise)}
+      </Txt>
+    </View>
+  )
+}
+
+export function SeasonCard({ home, onStep }: SeasonCardProps): ReactElement {
+  const t = useTranslate()
+  const figure = (name: keyof Totals): string => (home ? formatMoney(home.totals[name]) : BLANK)
+  return (
+    <LeadCard short testID={home && 'home-ready'}>
+      <Stepper onDark atLatest={!home || home.season.from >= home.latestSeason.from} onStep={onStep}>
         <Txt variant="strong" ink="onDark" align="center">
-          {periodLabel(t, season)}
+          {home ? periodLabel(t, home.season) : BLANK}
         </Txt>
         <Txt variant="small" ink="onDarkSoft" align="center">
-          {rangeLabel(t, season)}
+          {home ? rangeLabel(t, home.season) : BLANK}
         </Txt>
       </Stepper>
-      <Stack gap="xs">
-        <LeadFigure
-          label={t(totals && totals.netPaise < 0 ? 'home.netBelowZero' : 'common.net')}
-          value={figure('netPaise')}
-          testID="home-net"
-        />
-        <LeadFigures
-          figures={[
-            { label: t('kinds.income'), value: figure('incomePaise'), testID: 'home-income' },
-            { label: t('kinds.expense'), value: figure('expensePaise'), testID: 'home-expense' },
-          ]}
-        />
-        <Spread
-          left={
-            <Txt variant="small" ink="onDarkSoft">
-              {t('home.wagesInExpense')}
-            </Txt>
-          }
-          right={
-            <Txt variant="label" ink="onDark" testID="home-wages">
-              {figure('wagesPaise')}
-            </Txt>
-          }
-        />
-      </Stack>
+      <View accessible testID="home-net" style={styles.line}>
+        <Txt variant="strong" ink="onDarkSoft">
+          {netLabel(t, home?.totals.netPaise ?? ZERO)}
+        </Txt>
+        {/* Already large, and any larger a crore would not fit the card. */}
+        <Txt variant="title" ink="onDark" maxFontSizeMultiplier={1}>
+          {figure('netPaise')}
+        </Txt>
+      </View>
+      <View style={styles.line}>
+        <Part label={t('kinds.income')} value={figure('incomePaise')} testID="home-income" />
+        <Part label={t('kinds.expense')} value={figure('expensePaise')} testID="home-expense" />
+        <Part label={t('home.wagesInExpense')} value={figure('wagesPaise')} testID="home-wages" />
+      </View>
+      {home?.second && <SecondSeason {...home.second} />}
     </LeadCard>
   )
 }
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+  },
+  part: { maxWidth: '100%' },
+  second: { paddingTop: space.xs, borderTopWidth: sizes.hairline, borderTopColor: colors.glass },
+})

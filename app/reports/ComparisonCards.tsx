@@ -78,7 +78,7 @@ export function ComparisonTable({ years, unit, season }: Compared): ReactElement
         fromEnd
         columns={oldestFirst.map(({ year }) => seasonYearLabel({ season, year }))}
         rows={[
-          rowOf(t('common.labourUsed'), 'labour', (year) => money(year.wagesPaise)),
+          rowOf(t('common.wages'), 'labour', (year) => money(year.wagesPaise)),
           rowOf(t('reports.compare.otherExpense'), 'other', (year) => money(year.otherExpensePaise)),
           {
             ...rowOf(t('reports.compare.totalExpense'), 'expense', (year) => money(year.expensePaise, 'red')),

@@ -13,13 +13,13 @@ import { Money } from '@/components/text/Money'
 import { Txt } from '@/components/text/Txt'
 import { space, tones } from '@/constants/tokens'
 import { formatMoneyShort } from '@/domain/money'
+import type { NamedPeriod } from '@/domain/periods'
 import type { WorkerAccount } from '@/domain/workers/account'
 import { useTranslate } from '@/hooks/useLanguage'
 import { useQuery } from '@/hooks/useQuery'
 import { dayLabel, shortMonthLabel } from '@/i18n/dates'
 import { workerCaption } from '@/i18n/workerLabels'
 import { readDuesCharts, type DuesCharts } from '@/services/reports/charts'
-import { useReportPeriod } from '@/store/reportPeriod'
 import { currentDay, useToday } from '@/store/today'
 
 function WorkerDuesCard({ day, ranked, workers }: DuesCharts): ReactElement {
@@ -125,8 +125,8 @@ function MonthEndsCard({ monthEnds }: DuesCharts): ReactElement {
 }
 
 /** Reads its own figures once the list reaches it, so the charts above do not wait for the dues. */
-export function DuesCards(): ReactElement | null {
-  const dues = useQuery(readDuesCharts, useReportPeriod(), useToday())
+export function DuesCards({ period }: { period: NamedPeriod }): ReactElement | null {
+  const dues = useQuery(readDuesCharts, period, useToday())
   if (!dues) return null
   return (
     <Stack gap="sm">

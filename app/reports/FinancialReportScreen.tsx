@@ -1,19 +1,20 @@
 import { useState, type ReactElement } from 'react'
 
+import { useReportPeriod } from '@/app/reports/reportPeriod'
 import { FarmFilter } from '@/components/farms/FarmFilter'
 import { Screen } from '@/components/layout/Screen'
 import { DocumentScreen } from '@/components/reports/DocumentScreen'
+import type { NamedPeriod } from '@/domain/periods'
 import { useTranslate } from '@/hooks/useLanguage'
 import { useQuery } from '@/hooks/useQuery'
 import { totalsFigures } from '@/i18n/figures'
 import { financialWriter, readFinancialOutline, type FinancialChoice } from '@/services/reports/financialReport'
-import { useReportPeriod } from '@/store/reportPeriod'
+import { useToday } from '@/store/today'
 
-export function FinancialReportScreen(): ReactElement {
+function FinancialReport({ start }: { start: NamedPeriod }): ReactElement {
   const t = useTranslate()
-  const reportPeriod = useReportPeriod()
-  const [choice, setChoice] = useState<FinancialChoice>({ period: reportPeriod, farmId: null })
-  const outline = useQuery(readFinancialOutline, choice)
+  const [choice, setChoice] = useState<FinancialChoice>({ period: start, farmId: null })
+  const outline = useQuery(readFinancialOutline, { ...choice, today: useToday() })
   const heading = { title: t('documents.financialReport'), accent: 'green' } as const
   if (!outline) return <Screen {...heading} />
 
@@ -29,4 +30,10 @@ export function FinancialReportScreen(): ReactElement {
       <FarmFilter farms={outline.farms} value={choice.farmId} onChange={(farmId) => setChoice({ ...choice, farmId })} />
     </DocumentScreen>
   )
+}
+
+export function FinancialReportScreen(): ReactElement {
+  const t = useTranslate()
+  const period = useReportPeriod()
+  return period ? <FinancialReport start={period} /> : <Screen title={t('documents.financialReport')} />
 }

@@ -2,15 +2,16 @@ import { useNavigation } from '@react-navigation/native'
 import { useMemo, type ReactElement } from 'react'
 
 import { DuesCards } from '@/app/reports/DuesCards'
-import { SharesCard, TrendCard } from '@/app/reports/MoneyCards'
-import { PeriodPicker } from '@/components/controls/PeriodPicker'
+import { ReportPeriodPicker, useReportPeriod } from '@/app/reports/reportPeriod'
+import { SharesCard } from '@/app/reports/SharesCard'
+import { TrendCard } from '@/app/reports/TrendCard'
 import { Shortcuts } from '@/components/controls/Shortcuts'
 import { List } from '@/components/layout/List'
 import { Screen } from '@/components/layout/Screen'
+import type { NamedPeriod } from '@/domain/periods'
 import { useTranslate } from '@/hooks/useLanguage'
 import { useQuery } from '@/hooks/useQuery'
 import { readMoneyCharts } from '@/services/reports/charts'
-import { setReportPeriod, useReportPeriod } from '@/store/reportPeriod'
 import { useToday } from '@/store/today'
 
 function ReportLinks(): ReactElement {
@@ -31,33 +32,42 @@ function ReportLinks(): ReactElement {
 
 const renderCard = ({ item }: { item: ReactElement }): ReactElement => item
 
-export function ReportsScreen(): ReactElement {
-  const t = useTranslate()
-  const today = useToday()
-  const period = useReportPeriod()
-  const money = useQuery(readMoneyCharts, period, today)
+function Charts({ period }: { period: NamedPeriod }): ReactElement {
+  const money = useQuery(readMoneyCharts, period, useToday())
   const cards = useMemo(
     () =>
       money
-        ? [<TrendCard key="trend" {...money} />, <SharesCard key="shares" {...money} />, <DuesCards key="dues" />]
+        ? [
+            <TrendCard key="trend" {...money} />,
+            <SharesCard key="shares" {...money} />,
+            <DuesCards key="dues" period={period} />,
+          ]
         : [],
-    [money],
+    [money, period],
   )
   return (
+    <List
+      testID="charts"
+      header={
+        <>
+          <ReportLinks />
+          <ReportPeriodPicker period={period} />
+        </>
+      }
+      data={cards}
+      renderItem={renderCard}
+      initialNumToRender={1}
+      maxToRenderPerBatch={1}
+    />
+  )
+}
+
+export function ReportsScreen(): ReactElement {
+  const t = useTranslate()
+  const period = useReportPeriod()
+  return (
     <Screen tab title={t('tabs.Reports')} scroll={false}>
-      <List
-        testID="charts"
-        header={
-          <>
-            <ReportLinks />
-            <PeriodPicker value={period} onChange={setReportPeriod} />
-          </>
-        }
-        data={cards}
-        renderItem={renderCard}
-        initialNumToRender={1}
-        maxToRenderPerBatch={1}
-      />
+      {period && <Charts period={period} />}
     </Screen>
   )
 }

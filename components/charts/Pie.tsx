@@ -9,7 +9,10 @@ import { chartSizes, colors, sliceColors, space } from '@/constants/tokens'
 /** A thinner slice has no room for its number. */
 const LEAST_NUMBERED = 0.04
 
-export const sliceColor = (index: number): string => sliceColors[Math.min(index, sliceColors.length - 1)] as string
+/** No two slices share a colour. */
+export const MOST_SLICES = sliceColors.length
+
+export const sliceColor = (index: number): string => sliceColors[index] as string
 
 /** Slices run clockwise from the top, numbered from 1 as the list beside them is. The shares add up to 1. */
 export function Pie({ shares }: { shares: readonly number[] }): ReactElement {

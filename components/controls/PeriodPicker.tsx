@@ -6,7 +6,7 @@ import { DayField } from '@/components/forms/DayField'
 import { Field } from '@/components/forms/Field'
 import { Columns, Stack } from '@/components/layout/Layout'
 import { pick } from '@/components/overlays/pick'
-import { earlierDay } from '@/domain/days'
+import { earlierDay, type Day } from '@/domain/days'
 import { PERIOD_KINDS, periodAround, stepPeriod, type NamedPeriod, type Period } from '@/domain/periods'
 import { useTranslate } from '@/hooks/useLanguage'
 import { periodLabel, rangeLabel } from '@/i18n/dates'
@@ -18,6 +18,8 @@ interface PeriodPickerProps {
   onChange: (period: NamedPeriod) => void
   /** Told whether the dates in view end before they start, and so are not `value`. */
   onWrongDates?: (wrong: boolean) => void
+  /** The arrows stop at the period that holds this day; today unless given. */
+  lastDay?: Day
 }
 
 function CustomDates({ value, onChange, onWrongDates }: PeriodPickerProps): ReactElement {
@@ -50,7 +52,7 @@ function CustomDates({ value, onChange, onWrongDates }: PeriodPickerProps): Reac
 
 /** A month, season or year with arrows, any two dates, or all time. It always shows the dates that it means. */
 export function PeriodPicker(props: PeriodPickerProps): ReactElement {
-  const { value, onChange } = props
+  const { value, onChange, lastDay } = props
   const t = useTranslate()
   const today = useToday()
   const steps = value.kind !== 'custom' && value.kind !== 'all'
@@ -74,7 +76,7 @@ export function PeriodPicker(props: PeriodPickerProps): ReactElement {
     />
   )
   return steps ? (
-    <Stepper atLatest={value.to >= today} onStep={(step) => onChange(stepPeriod(value, step))}>
+    <Stepper atLatest={value.to >= (lastDay ?? today)} onStep={(step) => onChange(stepPeriod(value, step))}>
       {selector}
     </Stepper>
   ) : (

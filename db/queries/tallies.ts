@@ -2,8 +2,8 @@ import type { Reader } from '@/db/engine/reader'
 import { asNamed, selectAsJson } from '@/db/engine/selectAsJson'
 import { rowFilterSql, type RowFilter } from '@/db/queries/rowFilterSql'
 import type { Category, Species } from '@/domain/choices'
-import type { Paise } from '@/domain/money'
 import type { KindSum } from '@/domain/reports/totals'
+import type { AdjustmentTally, WageSplit } from '@/domain/work/labour'
 import type { WorkerMoney } from '@/domain/workers/account'
 import type { AttendanceTally } from '@/domain/workers/wages'
 
@@ -11,10 +11,9 @@ import type { AttendanceTally } from '@/domain/workers/wages'
 
 /** What a tally can be split by, and the type that each split adds to its rows. */
 interface Splits {
-  workerId: string
   categoryId: string
-  farmId: string
-  cropCycleId: string
+  farmId: string | null
+  cropCycleId: string | null
   category: Category
   species: Species
   /** `YYYY-MM` */
@@ -31,7 +30,7 @@ function splitBy(splits: readonly (keyof Splits)[]): { columns: string; groups: 
 export const ATTENDANCE_TALLY = ['workerId', 'date', 'status', 'ratePaise', 'count']
 
 /** Days worked, in groups that are priced alike. */
-export function tallyAttendance<Split extends 'categoryId' | 'farmId' | 'cropCycleId' | 'month' = never>(
+export function tallyAttendance<Split extends WageSplit = never>(
   db: Reader,
   rowFilter: RowFilter,
   splits: readonly Split[] = [],
@@ -48,32 +47,37 @@ export function tallyAttendance<Split extends 'categoryId' | 'farmId' | 'cropCyc
 }
 
 /** Payments, and adjustments by kind. */
-export function tallyWorkerMoney<Split extends 'month' = never>(
+export function tallyWorkerMoney(
   db: Reader,
   rowFilter: Pick<RowFilter, 'period' | 'workerId'>,
-  splits: readonly Split[] = [],
-): Promise<(WorkerMoney & Pick<Splits, Split>)[]> {
+): Promise<WorkerMoney[]> {
   const { where, values } = rowFilterSql(rowFilter)
-  const { columns, groups } = splitBy(splits)
-  const paymentGroups = splits.length > 0 ? `GROUP BY ${splits.join(', ')}` : ''
-  return selectAsJson(
-    db,
-    asNamed([...splits, 'kind', 'amountPaise']),
-    `SELECT ${columns} 'payment' AS kind, coalesce(sum(amountPaise), 0) AS amountPaise
-     FROM workerPayments ${where} ${paymentGroups}
+  return db.all(
+    `SELECT 'payment' AS kind, coalesce(sum(amountPaise), 0) AS amountPaise FROM workerPayments ${where}
      UNION ALL
-     SELECT ${columns} kind, sum(amountPaise) FROM workerAdjustments ${where} GROUP BY ${groups} kind`,
+     SELECT kind, sum(amountPaise) FROM workerAdjustments ${where} GROUP BY kind`,
     [...values, ...values],
   )
 }
 
-/** Piece work, overtime and bonuses. */
-export function tallyExtras<Split extends 'farmId' | 'cropCycleId' = never>(
+/** Quantities have three decimals, so they are added as whole thousandths. */
+const THOUSANDTHS = 'coalesce(sum(CAST(round(quantity * 1000) AS INTEGER)), 0) AS thousandths'
+
+/** Extras and deductions, which change what was earned, by unit. */
+export function tallyEarnedAdjustments(
   db: Reader,
   rowFilter: RowFilter,
-  splits: readonly Split[] = [],
-): Promise<({ amountPaise: Paise } & { [Name in Split]: Splits[Name] | null })[]> {
-  return sumsByKind(db, 'workerAdjustments', { ...rowFilter, kind: 'extra' }, splits)
+  splits: readonly WageSplit[],
+): Promise<AdjustmentTally[]> {
+  const { where, values } = rowFilterSql({ ...rowFilter, kind: ['extra', 'deduction'] })
+  const { columns, groups } = splitBy(splits)
+  return selectAsJson(
+    db,
+    asNamed([...splits, 'kind', 'unit', 'thousandths', 'amountPaise']),
+    `SELECT ${columns} kind, unit, ${THOUSANDTHS}, sum(amountPaise) AS amountPaise
+     FROM workerAdjustments ${where} GROUP BY ${groups} kind, unit`,
+    values,
+  )
 }
 
 /** Income and expense entries. */
@@ -81,20 +85,14 @@ export function tallyEntries<Split extends 'category' | 'species' | 'farmId' | '
   db: Reader,
   rowFilter: RowFilter,
   splits: readonly Split[] = [],
-): Promise<(KindSum & Pick<Splits, Split>)[]> {
-  return sumsByKind(db, 'transactions', rowFilter, splits)
-}
-
-function sumsByKind<Row>(
-  db: Reader,
-  table: 'transactions' | 'workerAdjustments',
-  rowFilter: RowFilter,
-  splits: readonly (keyof Splits)[],
-): Promise<Row[]> {
+): Promise<(KindSum & { count: number } & Pick<Splits, Split>)[]> {
   const { where, values } = rowFilterSql(rowFilter)
   const { columns, groups } = splitBy(splits)
-  return db.all(
-    `SELECT ${columns} kind, sum(amountPaise) AS amountPaise FROM ${table} ${where} GROUP BY ${groups} kind`,
+  return selectAsJson(
+    db,
+    asNamed([...splits, 'kind', 'amountPaise', 'count']),
+    `SELECT ${columns} kind, sum(amountPaise) AS amountPaise, count(*) AS count
+     FROM transactions ${where} GROUP BY ${groups} kind`,
     values,
   )
 }

@@ -1,10 +1,7 @@
 import type { EntryKind } from '@/domain/choices'
+import type { Day } from '@/domain/days'
 import { paise, sumPaise, ZERO, type Paise } from '@/domain/money'
 import type { Period } from '@/domain/periods'
-import type { Place } from '@/domain/schema/farms'
-import type { Worker } from '@/domain/schema/workers'
-import { labourPricer, type Extra } from '@/domain/work/labour'
-import type { AttendanceTally } from '@/domain/workers/wages'
 
 /** One entry, or the sum of several of one kind. */
 export interface KindSum {
@@ -16,7 +13,7 @@ export interface Totals {
   incomePaise: Paise
   /** Includes `wagesPaise`. */
   expensePaise: Paise
-  /** Wages paid, for the whole book; labour used, for a farm or crop. Either way wages count once. */
+  /** Wages earned, paid yet or not. */
   wagesPaise: Paise
   netPaise: Paise
 }
@@ -28,22 +25,15 @@ export function totalsOf(sums: readonly KindSum[], wagesPaise: Paise = ZERO): To
   return { incomePaise, expensePaise, wagesPaise, netPaise: paise(incomePaise - expensePaise) }
 }
 
-type Placed<Row> = readonly (Row & Partial<Place>)[]
+export const hasFigures = ({ incomePaise, expensePaise, wagesPaise }: Totals): boolean =>
+  incomePaise !== 0 || expensePaise !== 0 || wagesPaise !== 0
 
-/** What was counted for several farms or crops at once. */
-interface PlacedTallies {
-  sums: Placed<KindSum>
-  days: Placed<AttendanceTally>
-  extras: Placed<Extra>
-}
-
-/** Gives the result of one farm or crop, from the rows and contracts that are there. */
-export function placeTotaller(
-  workers: readonly Worker[],
-  period: Period,
-  { sums, days, extras }: PlacedTallies,
-): (isHere: (place: Partial<Place>) => boolean) => Totals {
-  const labourUsed = labourPricer(workers, period)
-  return (isHere) =>
-    totalsOf(sums.filter(isHere), labourUsed({ days: days.filter(isHere), extras: extras.filter(isHere), isHere }))
+/** What a report covers. */
+export interface Coverage {
+  /** A season takes in its crops' records, whatever their dates. */
+  period: Period
+  /** The whole book unless given. */
+  farmId?: string | null
+  /** Salaries are earned up to this day. */
+  today: Day
 }

@@ -1,34 +1,57 @@
-import sumBy from 'lodash/sumBy'
+import groupBy from 'lodash/groupBy'
+import sortBy from 'lodash/sortBy'
 
-import { paise, sumPaise, type Paise } from '@/domain/money'
-import type { Period } from '@/domain/periods'
-import type { Worker } from '@/domain/schema/workers'
-import { extrasPay, labourPricer, type Extra, type WorkTotal } from '@/domain/work/labour'
+import type { Paise } from '@/domain/money'
+import { PERSON, totalWages, WAGE_SOURCES, type WageSource, type WageSum } from '@/domain/work/labour'
+
+/** One work's days and extras together, or all the wages of one source that name no work. */
+export interface LabourLine {
+  categoryId: string | null
+  /** `day` for a work. */
+  source: WageSource
+  /** A half day counts as 0.5, and each head of a gang as 1. */
+  days: number
+  /** Work paid by any other unit. */
+  quantities: { unit: string | null; quantity: number }[]
+  earnedPaise: Paise
+}
 
 export interface LabourReport {
-  work: readonly WorkTotal[]
+  /** The works first, the costliest leading. */
+  lines: LabourLine[]
   days: number
-  extrasPaise: Paise
-  contractsPaise: Paise
-  /** For one farm this is its labour used. Yearly salaries belong to no work or farm, and are left out. */
+  /** The wages in the expense of the same period and place. */
   totalPaise: Paise
 }
 
-/** `work` and `extras` are already those of the period and farm. A null farm is all farms. */
-export function labourReport(
-  facts: { workers: readonly Worker[]; work: readonly WorkTotal[]; extras: readonly Extra[] },
-  period: Period,
-  farmId: string | null,
-): LabourReport {
-  const { workers, work, extras } = facts
-  const extrasPaise = extrasPay(extras)
-  const isHere = (contract: Worker): boolean => farmId === null || contract.farmId === farmId
-  const contractsPaise = labourPricer(workers, period)({ days: [], extras: [], isHere })
+function measuresOf(sums: readonly WageSum[]): Pick<LabourLine, 'days' | 'quantities'> {
+  const byUnit = new Map<string | null, number>()
+  for (const { measure } of sums) {
+    if (measure?.thousandths) byUnit.set(measure.unit, (byUnit.get(measure.unit) ?? 0) + measure.thousandths)
+  }
+  const all = [...byUnit].map(([unit, thousandths]) => ({ unit, quantity: thousandths / 1000 }))
   return {
-    work,
-    days: sumBy(work, 'days'),
-    extrasPaise,
-    contractsPaise,
-    totalPaise: paise(sumPaise(work, (one) => one.earnedPaise) + extrasPaise + contractsPaise),
+    days: all.find(({ unit }) => unit === PERSON)?.quantity ?? 0,
+    quantities: sortBy(
+      all.filter(({ unit }) => unit !== PERSON),
+      'unit',
+    ),
+  }
+}
+
+/** `sums` must be split by `categoryId`. */
+export function labourReport(sums: readonly WageSum[]): LabourReport {
+  const groups = groupBy(sums, ({ source, categoryId }) => (categoryId ? `work ${categoryId}` : source))
+  const lines = Object.values(groups).map((group): LabourLine => {
+    const { categoryId = null, source } = group[0] as WageSum
+    return { categoryId, source: categoryId ? 'day' : source, ...measuresOf(group), earnedPaise: totalWages(group) }
+  })
+  return {
+    lines: sortBy(
+      lines.filter(({ days, earnedPaise }) => days > 0 || earnedPaise !== 0),
+      [({ source }) => WAGE_SOURCES.indexOf(source), ({ earnedPaise }) => -earnedPaise],
+    ),
+    days: measuresOf(sums).days,
+    totalPaise: totalWages(sums),
   }
 }

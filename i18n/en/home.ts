@@ -1,7 +1,7 @@
 export const home = {
   firstFarm: 'Create your first farm',
-  netBelowZero: 'Net: more spent than earned',
-  wagesInExpense: 'Expense includes wages paid',
+  wagesInExpense: 'Wages in it',
+  savedIn: 'Saved in {{season}}',
   payWorker: 'Payment',
   dues: 'Due to workers',
   advances: 'Advances: {{amount}}',

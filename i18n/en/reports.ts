@@ -6,13 +6,13 @@ export const reports = {
   trend: {
     month: 'Income and expense by month',
     year: 'Income and expense by year',
-    withWages: 'Expense includes wages paid.',
     empty: 'No entries in this period. Choose another period, or add an entry from Home.',
   },
   shares: {
     title: 'Expense by category',
     empty: 'No expense in this period',
-    returned: 'More came back than was paid',
+    deducted: 'More was deducted than earned',
+    rest: '{{count}} smaller ones',
   },
   dues: {
     title: 'Dues by worker',
@@ -28,10 +28,9 @@ export const reports = {
   },
   labour: {
     title: 'Labour by work',
-    extras: 'Piece work, overtime and bonus',
-    contracts: 'Contracts',
+    byWork: 'Wages by work',
+    sources: { extra: 'Extra work', contract: 'Contracts', salary: 'Salaries', deduction: 'Deductions' },
     days: 'Days worked',
-    basis: 'This is what the work cost, paid yet or not. Yearly salaries and deductions are not counted here.',
     empty: 'No work in this period',
     emptyHint: 'Mark attendance, or choose another period or farm.',
   },

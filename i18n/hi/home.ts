@@ -2,12 +2,12 @@ import type { home as english } from '@/i18n/en/home'
 
 export const home: typeof english = {
   firstFarm: 'अपना पहला खेत जोड़ें',
-  netBelowZero: 'आमदनी से ज़्यादा खर्च',
-  wagesInExpense: 'दी गई मज़दूरी (खर्च में शामिल)',
+  wagesInExpense: 'इसमें मज़दूरी',
+  savedIn: '{{season}} में सेव हुआ',
   payWorker: 'मज़दूरी दें',
   dues: 'मज़दूरों को देना बाकी',
   advances: 'एडवांस बाकी: {{amount}}',
-  livestockNet: 'पशुओं से बचत',
+  livestockNet: 'पशुओं से मुनाफ़ा',
   livestockLoss: 'पशुओं में घाटा',
   recent: 'हाल की एंट्री',
   noEntriesHint: 'पहली एंट्री के लिए ऊपर खर्च या आमदनी दबाएँ।',

@@ -2,12 +2,12 @@ import type { home as english } from '@/i18n/en/home'
 
 export const home: typeof english = {
   firstFarm: 'तुमचे पहिले शेत जोडा',
-  netBelowZero: 'उत्पन्नापेक्षा जास्त खर्च',
-  wagesInExpense: 'दिलेली मजुरी (खर्चात धरली)',
+  wagesInExpense: 'त्यात मजुरी',
+  savedIn: '{{season}} मध्ये सेव्ह झाले',
   payWorker: 'मजुरी द्या',
   dues: 'मजुरांना देणे बाकी',
   advances: 'उचल बाकी: {{amount}}',
-  livestockNet: 'जनावरे: शिल्लक',
+  livestockNet: 'जनावरे: नफा',
   livestockLoss: 'जनावरे: तोटा',
   recent: 'अलीकडच्या नोंदी',
   noEntriesHint: 'पहिल्या नोंदीसाठी वर खर्च किंवा उत्पन्न दाबा.',

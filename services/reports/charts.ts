@@ -1,22 +1,14 @@
 import type { Reader } from '@/db/engine/reader'
-import { tallyAttendance, tallyEntries, tallyWorkerMoney } from '@/db/queries/tallies'
+import { tallyAttendance, tallyEntries } from '@/db/queries/tallies'
 import { tallyAllMoneyByMonth } from '@/db/queries/workers/accountTallies'
 import { addDays, earlierDay, LAST_DAY, type Day } from '@/domain/days'
 import type { Period } from '@/domain/periods'
+import { duesAtMonthEnds, monthEnds, rankDues, type MonthEndDues, type RankedDues } from '@/domain/reports/dues'
 import { totalsOf, type Totals } from '@/domain/reports/totals'
-import {
-  duesAtMonthEnds,
-  expenseShares,
-  moneyTrend,
-  monthEnds,
-  rankDues,
-  type ExpenseShare,
-  type MoneyTrend,
-  type MonthEndDues,
-  type RankedDues,
-} from '@/domain/reports/trends'
+import { expenseShares, moneyTrend, type ExpenseShare, type MoneyTrend } from '@/domain/reports/trends'
 import type { Worker } from '@/domain/schema/workers'
-import { accountOf } from '@/domain/workers/account'
+import { totalWages } from '@/domain/work/labour'
+import { filterOf, readWages } from '@/services/reports/wages'
 import { readAccounts } from '@/services/workers/accounts'
 
 const WORKERS_CHARTED = 6
@@ -28,14 +20,15 @@ export interface MoneyCharts {
 }
 
 export async function readMoneyCharts(db: Reader, period: Period, today: Day): Promise<MoneyCharts> {
-  const [entries, workerMoney] = await Promise.all([
-    tallyEntries(db, { period }, ['month', 'category']),
-    tallyWorkerMoney(db, { period }, ['month']),
+  const coverage = { period, today }
+  const [entries, wages] = await Promise.all([
+    tallyEntries(db, filterOf(coverage), ['month', 'category']),
+    readWages(db, coverage, ['month']),
   ])
-  const wagesPaise = accountOf(workerMoney).paidPaise
+  const wagesPaise = totalWages(wages)
   return {
     totals: totalsOf(entries, wagesPaise),
-    trend: moneyTrend({ entries, workerMoney }, period, today),
+    trend: moneyTrend({ entries, wages }, period, today),
     shares: expenseShares(entries, wagesPaise),
   }
 }

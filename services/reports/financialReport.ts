@@ -1,15 +1,17 @@
 import sumBy from 'lodash/sumBy'
 
 import type { Reader } from '@/db/engine/reader'
-import { selectOldestEntries, tallyMatches } from '@/db/queries/entries/entries'
+import { selectOldestEntries } from '@/db/queries/entries/entries'
 import { tallyEntries } from '@/db/queries/tallies'
 import { entryRow, financialDocument } from '@/documents/financialReport'
 import type { TableRow } from '@/documents/table'
 import type { NamedPeriod } from '@/domain/periods'
-import type { Totals } from '@/domain/reports/totals'
+import { totalsOf, type Coverage, type Totals } from '@/domain/reports/totals'
 import type { Farm } from '@/domain/schema/farms'
 import { isTooLong, readContext, type WriteDocument } from '@/services/reports/documents'
 import { readTotals } from '@/services/reports/totals'
+import { filterOf } from '@/services/reports/wages'
+import { readLabourReport } from '@/services/work/labourReport'
 
 export interface FinancialChoice {
   period: NamedPeriod
@@ -25,36 +27,30 @@ interface FinancialOutline {
 
 const ENTRIES_PER_READ = 500
 
-async function countEntries(db: Reader, { period, farmId }: FinancialChoice): Promise<number> {
-  return sumBy(await tallyMatches(db, { period, farmId: farmId ?? undefined }), 'count')
-}
-
-export async function readFinancialOutline(db: Reader, { period, farmId }: FinancialChoice): Promise<FinancialOutline> {
-  const [farms, totals, rows] = await Promise.all([
+export async function readFinancialOutline(db: Reader, coverage: Coverage): Promise<FinancialOutline> {
+  const [farms, totals, sums] = await Promise.all([
     db.list('farms'),
-    readTotals(db, period, farmId),
-    countEntries(db, { period, farmId }),
+    readTotals(db, coverage),
+    tallyEntries(db, filterOf(coverage)),
   ])
-  return { farms, totals, rows }
+  return { farms, totals, rows: sumBy(sums, 'count') }
 }
 
 export function financialWriter({ period, farmId }: FinancialChoice): WriteDocument {
   return async (db, job) => {
-    const rowFilter = { period, farmId }
-    const rows = await countEntries(db, rowFilter)
+    const coverage = { period, farmId, today: job.today }
+    const byCategory = await tallyEntries(db, filterOf(coverage), ['category'])
+    const rows = sumBy(byCategory, 'count')
     if (isTooLong(rows)) return 'tooLong'
-    const [context, totals, byCategory] = await Promise.all([
-      readContext(db, job),
-      readTotals(db, period, farmId),
-      tallyEntries(db, rowFilter, ['category']),
-    ])
+    const [context, labour] = await Promise.all([readContext(db, job), readLabourReport(db, coverage)])
     const entryRows: TableRow[] = []
     for (let skip = 0; skip < rows; skip += ENTRIES_PER_READ) {
-      const entries = await selectOldestEntries(db, rowFilter, skip, ENTRIES_PER_READ)
+      const entries = await selectOldestEntries(db, filterOf(coverage), skip, ENTRIES_PER_READ)
       entryRows.push(...entries.map((entry) => entryRow(context, entry)))
       job.onProgress(entryRows.length / rows)
     }
     const farm = context.directory.farms.find(({ id }) => id === farmId) ?? null
-    return financialDocument(context, { period, farm, totals, byCategory, entryRows })
+    const totals = totalsOf(byCategory, labour.totalPaise)
+    return financialDocument(context, { period, farm, totals, byCategory, labour, entryRows })
   }
 }

@@ -1,14 +1,8 @@
 import type { Reader } from '@/db/engine/reader'
-import { tallyExtras } from '@/db/queries/tallies'
-import type { Period } from '@/domain/periods'
+import type { Coverage } from '@/domain/reports/totals'
 import { labourReport, type LabourReport } from '@/domain/work/labourReport'
-import { readLabourByWork } from '@/services/reports/totals'
+import { readWages } from '@/services/reports/wages'
 
-export async function readLabourReport(db: Reader, period: Period, farmId: string | null): Promise<LabourReport> {
-  const [workers, work, extras] = await Promise.all([
-    db.list('workers'),
-    readLabourByWork(db, period, farmId),
-    tallyExtras(db, { period, farmId }),
-  ])
-  return labourReport({ workers, work, extras }, period, farmId)
+export async function readLabourReport(db: Reader, coverage: Coverage): Promise<LabourReport> {
+  return labourReport(await readWages(db, coverage, ['categoryId']))
 }

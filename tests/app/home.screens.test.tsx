@@ -25,13 +25,13 @@ test('a fresh install in Marathi shows Marathi labels and asks for the first far
   expect(screen.queryByText('Expense')).toBeNull()
 })
 
-test('the season counts wages paid once, and an advance hides no dues', async () => {
+test('the season counts wages as they are earned, and an advance hides no dues', async () => {
   await openApp({ records })
   await seeIn('home-ready', '1 Jun – 31 Oct 2025')
   await seeIn('home-income', '₹2,600.50')
-  await seeIn('home-expense', '₹4,100.00')
-  await seeIn('home-wages', '₹1,100.00')
-  await seeIn('home-net', '−₹1,499.50')
+  await seeIn('home-expense', '₹3,400.00')
+  await seeIn('home-wages', '₹400.00')
+  await seeIn('home-net', '−₹799.50')
   await seeIn('home-dues', '₹300Advances: ₹1,000')
   await seeIn('home-livestock', '₹600.50July 2025')
   expect(screen.queryByText('Create your first farm')).toBeNull()

@@ -47,15 +47,16 @@ const backup = JSON.stringify(
   }),
 )
 
-test("prints a backup's figures, with wages paid in the period and labour used on the crop", () => {
+test("prints a backup's figures, with the wages earned in the period and on the crop", () => {
   const { stdout, status } = inspect(`\ufeff${backup}`, '--today', TODAY, '--from', '2025-07-01')
   expect(status).toBe(0)
   expect(JSON.parse(stdout)).toMatchObject({
     period: {
       incomePaise: rupees(900),
-      expensePaise: rupees(1000),
+      expensePaise: rupees(720),
+      wagesPaise: rupees(720),
       wagesPaidPaise: rupees(1000),
-      netPaise: rupees(-100),
+      netPaise: rupees(180),
     },
     dues: { owedPaise: rupees(5000), advancesPaise: rupees(280) },
     workers: { sunita: { earnedPaise: rupees(720), paidPaise: rupees(1000), balancePaise: rupees(-280) } },
@@ -63,6 +64,13 @@ test("prints a backup's figures, with wages paid in the period and labour used o
     crops: { soybean: { expensePaise: rupees(3000 + 400 + 120 + 5000), costPerUnitPaise: rupees(2130) } },
     livestock: { goat: { netPaise: rupees(900) } },
   })
+})
+
+test('prints a season, and refuses one that is given with dates', () => {
+  const { period, categories } = JSON.parse(inspect(backup, '--today', TODAY, '--season', 'kharif-2025').stdout)
+  expect(period).toMatchObject({ wagesPaise: rupees(5720), expensePaise: rupees(8720) })
+  expect(categories.seed).toEqual({ incomePaise: 0, expensePaise: rupees(3000) })
+  expect(inspect(backup, '--season', 'kharif-2025', '--to', TODAY).stderr).toContain('Usage')
 })
 
 test("a file that the app would refuse gets the app's message", () => {

@@ -34,9 +34,9 @@ describe.each([
 })
 
 test.each([
-  ['hi', '5\u00a0जनवरी 2025', 'बचत', 'खर्च काटकर'],
-  ['mr', '5\u00a0जानेवारी 2025', 'शिल्लक', 'खर्च वजा जाता'],
-])('%s spells out a date’s month, and does not call a net below zero savings', (language, date, above, below) => {
+  ['hi', '5\u00a0जनवरी 2025', 'मुनाफ़ा', 'घाटा'],
+  ['mr', '5\u00a0जानेवारी 2025', 'नफा', 'तोटा'],
+])('%s spells out a date’s month, and has one word for a profit and another for a loss', (language, date, above, below) => {
   const t = translator(language)
   expect([dayLabel(t, '2025-01-05'), netLabel(t, 1), netLabel(t, -1)]).toEqual([date, above, below])
 })

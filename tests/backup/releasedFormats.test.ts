@@ -15,8 +15,8 @@ async function expectKnownFigures(book) {
     dattu: rupees(30 * 200 - 200 - 7000 + 400),
     gang: rupees(8000 - 250 - 3000),
   })
-  const wages = 600 + 7000 + 3000 - 400
-  expect(await book.read((db) => readTotals(db, ALL_TIME))).toMatchObject({
+  const wages = 300 + 350 / 2 + 500 + 12 * 15 + 30 * 200 + 8000 - 250
+  expect(await book.read((db) => readTotals(db, { period: ALL_TIME, today: '2025-03-31' }))).toMatchObject({
     incomePaise: rupees(99_000 + 4560),
     expensePaise: rupees(6400.5 + 1300 + 750 + wages),
   })

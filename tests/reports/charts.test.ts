@@ -2,7 +2,8 @@ import fc from 'fast-check'
 
 import { ALL_TIME, periodAround } from '@/domain/periods'
 import { axisFor } from '@/domain/reports/axis'
-import { expenseShares, moneyTrend, monthEnds } from '@/domain/reports/trends'
+import { monthEnds } from '@/domain/reports/dues'
+import { expenseShares, moneyTrend, pieParts } from '@/domain/reports/trends'
 import { percentLabel, shortMoneyLabel } from '@/i18n/shortFigures'
 import { translator } from '@/i18n/translator'
 import { rupees, TODAY } from '@/tests/support/records'
@@ -49,13 +50,13 @@ describe('income and expense over time', () => {
   const spent = (month, amount) => ({ month, kind: 'expense' as const, amountPaise: rupees(amount) })
   const figures = ({ steps }) => steps.map((step) => [step.from.slice(0, 7), step.expensePaise / 100])
 
-  test('runs from the first record to today, with quiet months as zero and wages paid as expense', () => {
-    const workerMoney = [
-      { month: '2025-01', kind: 'openingDue' as const, amountPaise: rupees(900) },
-      { month: '2025-04', kind: 'payment' as const, amountPaise: rupees(50) },
-      { month: '2025-06', kind: 'repayment' as const, amountPaise: rupees(20) },
+  test('runs from the first record to today, with quiet months as zero and wages as expense', () => {
+    const wages = [
+      { month: '2025-01', source: 'salary' as const, amountPaise: rupees(0) },
+      { month: '2025-04', source: 'day' as const, amountPaise: rupees(50) },
+      { month: '2025-06', source: 'deduction' as const, amountPaise: rupees(-20) },
     ]
-    const trend = moneyTrend({ entries: [spent('2025-04', 100)], workerMoney }, periodAround('year', TODAY), TODAY)
+    const trend = moneyTrend({ entries: [spent('2025-04', 100)], wages }, periodAround('year', TODAY), TODAY)
     expect(figures(trend)).toEqual([
       ['2025-04', 150],
       ['2025-05', 0],
@@ -65,8 +66,7 @@ describe('income and expense over time', () => {
   })
 
   test('goes by year past 24 months', () => {
-    const from = (month) =>
-      moneyTrend({ entries: [spent(month, 1), spent('2023-12', 2)], workerMoney: [] }, ALL_TIME, TODAY)
+    const from = (month) => moneyTrend({ entries: [spent(month, 1), spent('2023-12', 2)], wages: [] }, ALL_TIME, TODAY)
     expect(from('2023-08').steps).toHaveLength(24)
     expect(from('2023-07').by).toBe('year')
     expect(figures(from('2023-07'))).toEqual([
@@ -77,7 +77,7 @@ describe('income and expense over time', () => {
   })
 
   test('keeps a record that lies after the phone’s date', () => {
-    const trend = moneyTrend({ entries: [spent('2025-09', 5)], workerMoney: [] }, ALL_TIME, TODAY)
+    const trend = moneyTrend({ entries: [spent('2025-09', 5)], wages: [] }, ALL_TIME, TODAY)
     expect(figures(trend)).toEqual([['2025-09', 5]])
   })
 })
@@ -88,18 +88,32 @@ describe('expense by category', () => {
     { kind: 'income', category: 'other', amountPaise: rupees(999) },
   ] as const
 
-  test('gives wages paid a slice, and income none', () => {
+  test('gives wages a slice, and income none', () => {
     expect(expenseShares(sums, rupees(300))).toEqual([
       { category: 'wages', amountPaise: rupees(300), share: 0.75 },
       { category: 'seed', amountPaise: rupees(100), share: 0.25 },
     ])
   })
 
-  test('lists negative wages paid without a slice', () => {
+  test('lists negative wages without a slice', () => {
     expect(expenseShares(sums, rupees(-300))).toEqual([
       { category: 'seed', amountPaise: rupees(100), share: 1 },
       { category: 'wages', amountPaise: rupees(-300), share: null },
     ])
+  })
+
+  test('gives the smallest of many categories one slice between them', () => {
+    const categories = ['seed', 'fertilizer', 'pesticide', 'diesel', 'rent']
+    const many = categories.map((category, at) => ({ kind: 'expense', category, amountPaise: rupees(50 - at * 10) }))
+    const shares = expenseShares(many, rupees(-5))
+    expect(pieParts(shares, 5).rest).toBeNull()
+    const { own, rest } = pieParts(shares, 4)
+    expect(own.map(({ category }) => category)).toEqual(['seed', 'fertilizer', 'pesticide', 'wages'])
+    expect(rest).toMatchObject({
+      parts: [{ category: 'diesel' }, { category: 'rent' }],
+      amountPaise: rupees(30),
+      share: expect.closeTo(0.2),
+    })
   })
 
   test('never rounds a part to nothing or to everything', () => {

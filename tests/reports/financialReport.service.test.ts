@@ -35,33 +35,35 @@ async function report(tables, farmId, job?) {
   return writePaper(book, financialWriter({ period: JULY, farmId }), job)
 }
 
-test('the whole book shows totals, categories with wages paid, and then the entries', async () => {
+test('the whole book shows totals, categories with wages earned, the wages by work, and then the entries', async () => {
   const { html, fileName } = await report(records, null)
   expect(fileName).toBe('All farms - Financial report - July 2025.pdf')
-  expect(paperText(html)).toContain('Income ₹500.00 Expense ₹3,250.00 Net −₹2,750.00')
+  expect(paperText(html)).toContain('Income ₹500.00 Expense ₹3,400.00 Net −₹2,900.00')
   expect(paperRows(html)).toEqual([
     ['Milk', '₹500.00'],
     ['Total', '₹500.00'],
     ['Seed', '₹3,000.00'],
-    ['Wages paid', '₹250.00'],
-    ['Total', '₹3,250.00'],
+    ['Wages', '₹400.00'],
+    ['Total', '₹3,400.00'],
+    ['Weeding · 1 day', '₹400.00'],
+    ['Total', '₹400.00'],
     ['1 Jul 2025', 'Milk · Cow', '₹500.00', ''],
     ['3 Jul 2025', 'Seed · 2 bag · North <plot> · <b>&"', '', '₹3,000.00'],
-    ['', 'Wages paid', '', '₹250.00'],
-    ['', 'Total', '₹500.00', '₹3,250.00'],
+    ['', 'Wages', '', '₹400.00'],
+    ['', 'Total', '₹500.00', '₹3,400.00'],
   ])
 })
 
-test('one farm shows its own entries and the labour used on it', async () => {
+test('one farm shows its own entries and the wages earned on it', async () => {
   const text = paperText((await report(records, farm.id)).html)
-  expect(text).toContain('Seed ₹3,000.00 Labour used ₹400.00 Total ₹3,400.00')
-  expect(text).not.toMatch(/Milk|Wages paid/)
+  expect(text).toContain('Seed ₹3,000.00 Wages ₹400.00 Total ₹3,400.00')
+  expect(text).not.toMatch(/Milk/)
 })
 
-test('a period with no entries says so, and still shows any wages', async () => {
+test('a period with nothing says so, and one with only wages lists them by work', async () => {
   expect(paperText((await report({}, null)).html)).toMatch(/Net ₹0.00 No entries$/)
   const { html } = await report({ ...records, transactions: [] }, null)
-  expect(paperText(html)).toMatch(/Wages paid ₹250.00 Total ₹250.00 No entries$/)
+  expect(paperText(html)).toMatch(/Wages by work Amount Weeding · 1 day ₹400.00 Total ₹400.00$/)
 })
 
 test('the most entries that a PDF holds each come once, with progress, and one more is refused', async () => {
@@ -73,7 +75,7 @@ test('the most entries that a PDF holds each come once, with progress, and one m
   expect(await report({ transactions: [...transactions, anEntry()] }, null)).toBe('tooLong')
 })
 
-test('for any period and farm, the printed categories and the printed entries both add up to the app’s totals', async () => {
+test('for any period and farm, the printed categories, wages and entries all add up to the app’s totals', async () => {
   const { tables } = readBackup(JSON.stringify(generateBook({ size: 'small', seed: 5, today: TODAY }))).backup
   const { book } = await openTestBook(tables)
   const farmIds = fc.constantFrom(null, ...tables.farms.map(({ id }) => id))
@@ -81,7 +83,9 @@ test('for any period and farm, the printed categories and the printed entries bo
   await fc.assert(
     fc.asyncProperty(farmIds, fc.nat(700), fc.nat(400), async (farmId, back, days) => {
       const period = { kind: 'custom', from: addDays(TODAY, -back), to: addDays(TODAY, days - back) }
-      const { incomePaise, expensePaise, netPaise } = await book.read((db) => readTotals(db, period, farmId))
+      const { incomePaise, expensePaise, wagesPaise, netPaise } = await book.read((db) =>
+        readTotals(db, { period, farmId, today: TODAY }),
+      )
       const { html } = await writePaper(book, financialWriter({ period, farmId }))
       const rows = paperRows(html).filter((row) => !row.includes('Total'))
       const entries = rows.filter((row) => row.length === 4)
@@ -91,7 +95,7 @@ test('for any period and farm, the printed categories and the printed entries bo
           rows.filter((row) => row.length === 2),
           1,
         ),
-      ).toBe(incomePaise + expensePaise)
+      ).toBe(incomePaise + expensePaise + wagesPaise)
       if (entries.length > 0) expect([added(entries, 2), added(entries, 3)]).toEqual([incomePaise, expensePaise])
     }),
     { seed: 6, numRuns: 60 },

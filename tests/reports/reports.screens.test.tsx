@@ -65,10 +65,10 @@ describe('the charts', () => {
     await openReports(records)
     expect(await drawCharts()).toBe(4)
     expect(screen.queryAllByTestId('chart')).toHaveLength(0)
-    expect(screen.getByLabelText('Jul 2025, Income: ₹1,200.50, Expense: ₹1,000')).toBeTruthy()
-    expect(cell('expense-total')).toBe('₹4,000')
-    await seeIn('trend-net', '−₹2,799.50')
-    await seeIn('share-wages', 'Wages paid · 25%₹1,000.00')
+    expect(screen.getByLabelText('Jul 2025, Income: ₹1,200.50, Expense: ₹400')).toBeTruthy()
+    expect(cell('expense-total')).toBe('₹4,200')
+    await seeIn('trend-net', '−₹2,999.50')
+    await seeIn('share-wages', 'Wages · 29%₹1,200.00')
     await seeIn('dues-total', '₹1,100.00')
     await seeIn('dues-advances', '₹900.00')
     expect([cell('due-2025-06-30'), cell('due-2025-07-10')]).toEqual(['₹800', '₹1,100'])
@@ -86,16 +86,35 @@ describe('the charts', () => {
 
   test('are in Marathi', async () => {
     await openReports(records, 'mr')
-    await seeIn('share-wages', 'दिलेली मजुरी')
+    await seeIn('share-wages', 'लागलेली मजुरी')
     await seeIn('dues-total', 'एकूण देणे बाकी₹1,100.00')
   })
 
-  test('show money handed back as negative wages, with no pie', async () => {
-    const handedBack = anAdjustment({ workerId: sunita.id, kind: 'repayment', amountPaise: rupees(500) })
-    await openReports({ workers: [sunita], workerAdjustments: [handedBack] })
-    await seeIn('share-wages', 'More came back than was paid−₹500.00')
+  test('show a deduction above the earnings as negative wages, with no pie', async () => {
+    const deducted = anAdjustment({ workerId: sunita.id, kind: 'deduction', amountPaise: rupees(500) })
+    await openReports({ workers: [sunita], workerAdjustments: [deducted] })
+    await seeIn('share-wages', 'More was deducted than earned−₹500.00')
     expect(cell('expense-2025-07')).toBe('−₹500')
-    expect(await drawCharts()).toBe(3)
+    expect(await drawCharts()).toBe(1)
+  })
+
+  test('keep the pie to seven slices, and still list every category', async () => {
+    const categories = [
+      'seed',
+      'fertilizer',
+      'pesticide',
+      'machinery',
+      'labour',
+      'irrigation',
+      'diesel',
+      'rent',
+      'other',
+    ]
+    await openReports({
+      transactions: categories.map((category, at) => anEntry({ category, amountPaise: rupees(900 - at * 100) })),
+    })
+    await seeIn('share-rest', '73 smaller ones · 13%₹600.00')
+    await seeIn('share-other', 'Other · 2%₹100.00')
   })
 
   test('chart the six largest of 400 dues, and lead to the ledger of any other', async () => {

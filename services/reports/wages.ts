@@ -1,0 +1,60 @@
+import type { Reader } from '@/db/engine/reader'
+import { tallyAttendance, tallyEarnedAdjustments } from '@/db/queries/tallies'
+import type { Period } from '@/domain/periods'
+import { countsIn, type Counted } from '@/domain/reports/seasons'
+import type { Coverage } from '@/domain/reports/totals'
+import type { CropCycle, Place } from '@/domain/schema/farms'
+import {
+  adjustmentWages,
+  contractWages,
+  dayWages,
+  salaryWages,
+  type WageSplit,
+  type WageSum,
+} from '@/domain/work/labour'
+
+/** Narrows wages and entries to a period, and to some farms or crops. */
+export interface CostFilter {
+  countedIn?: Period
+  farmId?: string | readonly string[] | null
+  cropCycleId?: readonly string[]
+  withoutCrop?: boolean
+}
+
+export const filterOf = ({ period, farmId }: Coverage): CostFilter => ({ countedIn: period, farmId })
+
+function passes(filter: CostFilter, contract: Place & Counted, cycles: readonly CropCycle[]): boolean {
+  const isWanted = (column: keyof Place): boolean =>
+    !filter[column] || [filter[column]].flat().some((id) => id === contract[column])
+  return (
+    isWanted('farmId') &&
+    isWanted('cropCycleId') &&
+    (!filter.withoutCrop || (contract.farmId !== null && contract.cropCycleId === null)) &&
+    (!filter.countedIn || countsIn(filter.countedIn, contract, cycles))
+  )
+}
+
+/** All wages that can name a farm or crop, which is all but salaries. */
+export async function readPlacedWages(
+  db: Reader,
+  filter: CostFilter,
+  splits: readonly WageSplit[] = [],
+): Promise<WageSum[]> {
+  // Days are the one long count, so each answer is kept while only entries and payments are written.
+  const name = `dayWages ${JSON.stringify([filter, splits])}`
+  const memo = { name, from: ['attendance', 'workers', 'cropCycles'] } as const
+  const [workers, cycles] = await Promise.all([db.list('workers'), db.list('cropCycles')])
+  const [days, adjustments] = await Promise.all([
+    db.remember(memo, async () => dayWages(workers, await tallyAttendance(db, filter, splits))),
+    tallyEarnedAdjustments(db, filter, splits),
+  ])
+  const contracts = contractWages(workers).filter((contract) => passes(filter, contract, cycles))
+  return [...days, ...adjustments.map(adjustmentWages), ...contracts]
+}
+
+/** The wages in a report's expense. */
+export async function readWages(db: Reader, coverage: Coverage, splits: readonly WageSplit[] = []): Promise<WageSum[]> {
+  const [placed, workers] = await Promise.all([readPlacedWages(db, filterOf(coverage), splits), db.list('workers')])
+  if (coverage.farmId) return placed
+  return [...placed, ...salaryWages(workers, coverage.period, coverage.today, splits.includes('month'))]
+}
