@@ -78,7 +78,7 @@ export const signWidths = { letter: 8, digit: 9, comma: 4, figure: 13, box: 11 }
 export const labelSizes = { letter: 11, shortLetters: 10, fewestLetters: 8 } as const
 
 /** `day` is enough for a weekday, before the text is scaled. */
-export const monthSheetSizes = { name: 120, widestName: 164, day: 40 } as const
+export const monthSheetSizes = { name: 108, widestName: 144, day: 36 } as const
 
 /** What a picker's height is reckoned from. */
 export const pickerSizes = { header: 100, tallRow: 74 } as const

@@ -16,12 +16,12 @@ export function joined(...labels: (string | null | undefined | false)[]): string
 }
 
 /** A seeded category follows the language until it is renamed. */
-export function workLabel(t: Translate, { id, name }: WorkCategory): string {
+export function workLabel(t: Translate, { id, name, renamed }: WorkCategory): string {
   const seededId = id as keyof typeof SEEDED_WORK
-  return SEEDED_WORK[seededId] === name ? t(`seededWork.${seededId}`) : name
+  return SEEDED_WORK[seededId] === name && !renamed ? t(`seededWork.${seededId}`) : name
 }
 
-function unitLabel(t: Translate, unit: string): string {
+export function unitLabel(t: Translate, unit: string): string {
   return isOneOf([...QUANTITY_UNITS, ...AREA_UNITS], unit) ? t(`units.${unit}`) : unit
 }
 
@@ -33,6 +33,7 @@ export function unitOptions(t: Translate, own: string | null): { value: string; 
 
 /** 42 kg */
 export function quantityLabel(t: Translate, quantity: number, unit: string | null): string {
+  if (unit === 'person') return t('attendance.sheet.people', { count: quantity, heads: formatQuantity(quantity) })
   return unit ? `${formatQuantity(quantity)} ${unitLabel(t, unit)}` : formatQuantity(quantity)
 }
 

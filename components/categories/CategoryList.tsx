@@ -18,6 +18,8 @@ interface CategoryListProps<One> {
   categories: readonly One[] | undefined
   icon: IconName
   captionOf?: (category: One) => string
+  /** One more thing that can be done with a category in use. */
+  more?: { label: string; captionOf: (category: One) => string; onChoose: (category: One) => void }
   onAdd: () => void
 }
 
@@ -27,6 +29,7 @@ export function CategoryList<One extends NamedCategory>({
   categories,
   icon,
   captionOf,
+  more,
   onAdd,
 }: CategoryListProps<One>): ReactElement {
   const { words } = table
@@ -39,10 +42,14 @@ export function CategoryList<One extends NamedCategory>({
     const answer = await ask({
       title: table.label(t, category),
       answers: [
+        ...(more && !category.archived
+          ? [{ value: 'more', label: more.label, caption: more.captionOf(category) }]
+          : []),
         { value: 'rename', label: t('attendance.work.rename'), caption: t(`${words}.renameHint`) },
         { value: 'move', label: t(`attendance.work.${move}`), caption: t(`${words}.${move}Hint`) },
       ],
     })
+    if (answer === 'more') more?.onChoose(category)
     if (answer === 'rename') await askCategoryName({ table, category })
     if (answer === 'move') {
       await write(() => ({

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { CHIP_GAP } from '@/components/controls/chipRows'
+import { CHIP_GAP, DENSE_CHIP_GAP } from '@/components/controls/chipRows'
 import { Touch, type TouchProps } from '@/components/controls/Touch'
 import { withSteadyPress } from '@/components/controls/withSteadyPress'
 import { Icon } from '@/components/icons/Icon'
@@ -19,11 +19,19 @@ export interface Option<Value> {
 
 interface ChipProps extends Omit<Option<never>, 'value'>, Pick<TouchProps, 'role' | 'testID'> {
   chosen?: boolean
+  dense?: boolean
   onPress: () => void
 }
 
 /** Outlined; solid when chosen, so that the choice shows in sunlight and without colour vision. */
-export const Chip = withSteadyPress(function Chip({ label, icon, tone, chosen, ...rest }: ChipProps): ReactElement {
+export const Chip = withSteadyPress(function Chip({
+  label,
+  icon,
+  tone,
+  chosen,
+  dense,
+  ...rest
+}: ChipProps): ReactElement {
   const accent = useAccent()
   const { ink } = tones[tone ?? accent]
   return (
@@ -31,10 +39,15 @@ export const Chip = withSteadyPress(function Chip({ label, icon, tone, chosen, .
       {...rest}
       aria-label={label}
       aria-checked={chosen}
-      style={[styles.chip, icon && styles.withIcon, chosen && { backgroundColor: ink, borderColor: ink }]}
+      style={[
+        styles.chip,
+        icon && styles.withIcon,
+        dense && styles.denseChip,
+        chosen && { backgroundColor: ink, borderColor: ink },
+      ]}
     >
       {icon && <Icon name={icon} size={sizes.iconSmall} color={chosen ? colors.onDark : ink} />}
-      <Txt variant="label" ink={chosen ? 'onDark' : 'heading'} style={styles.label}>
+      <Txt variant={dense ? 'small' : 'label'} ink={chosen ? 'onDark' : 'heading'} style={styles.label}>
         {label}
       </Txt>
     </Touch>
@@ -49,13 +62,25 @@ export interface ChoiceProps<Value> {
   onChange: (value: Value) => void
 }
 
+export interface ChipsProps<Value> extends ChoiceProps<Value> {
+  /** Smaller words and gaps, for one row that has to hold as many as it can. The chips then fill it. */
+  dense?: boolean
+}
+
 /** One of a few choices, all in view. `children` follow them: a "New" chip, say. */
-export function Chips<Value>(props: ChoiceProps<Value> & { children?: ReactNode }): ReactElement {
-  const { label, options, value, onChange, children } = props
+export function Chips<Value>(props: ChipsProps<Value> & { children?: ReactNode }): ReactElement {
+  const { label, options, value, onChange, dense, children } = props
   return (
-    <View role="radiogroup" aria-label={label} style={styles.chips}>
+    <View role="radiogroup" aria-label={label} style={[styles.chips, dense && styles.denseChips]}>
       {options.map(({ value: own, ...option }) => (
-        <Chip key={String(own)} {...option} role="radio" chosen={own === value} onPress={() => onChange(own)} />
+        <Chip
+          key={String(own)}
+          {...option}
+          dense={dense}
+          role="radio"
+          chosen={own === value}
+          onPress={() => onChange(own)}
+        />
       ))}
       {children}
     </View>
@@ -113,6 +138,8 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  denseChips: { gap: DENSE_CHIP_GAP },
+  denseChip: { flexGrow: 1, paddingHorizontal: space.xs },
   withIcon: { paddingHorizontal: space.sm },
   label: { flexShrink: 1 },
   track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: radii.field, backgroundColor: colors.track },

@@ -1,5 +1,5 @@
 import { Input as ThemedInput } from '@rneui/themed'
-import { useEffect, useRef, useState, type ReactElement } from 'react'
+import { useEffect, useImperativeHandle, useRef, useState, type ReactElement, type Ref } from 'react'
 import { Platform, StyleSheet, type TextInput, type TextInputProps } from 'react-native'
 
 import { useAccent } from '@/components/layout/accent'
@@ -12,6 +12,9 @@ export interface TextBoxProps extends Omit<TextInputProps, 'style'> {
   variant?: TextVariant
   before?: ReactElement<object>
   wrong?: boolean
+  /** Centres the text with no padding, for a narrow box on a list's line. */
+  tight?: boolean
+  ref?: Ref<{ focus: () => void }>
   /** Each time this rises, the box takes the focus with the caret after its text. */
   resumeCount?: number
 }
@@ -29,6 +32,8 @@ export function TextBox(props: TextBoxProps): ReactElement {
     variant = 'body',
     before,
     wrong,
+    tight,
+    ref,
     resumeCount,
     autoFocus,
     selectTextOnFocus,
@@ -41,6 +46,7 @@ export function TextBox(props: TextBoxProps): ReactElement {
   const [hasFocus, setHasFocus] = useState(false)
   const { ink } = tones[useAccent()]
   const box = useRef<{ input: TextInput }>(null)
+  useImperativeHandle(ref, () => ({ focus: () => box.current?.input.focus() }), [])
   // The browser's box puts its caret back as it settles, which turns a quickly typed 480 into 804. So it settles first.
   const focusLate = useRef(autoFocus && Platform.OS === 'web')
   useEffect(() => {
@@ -78,6 +84,7 @@ export function TextBox(props: TextBoxProps): ReactElement {
       inputStyle={[
         styles.input,
         { fontFamily, fontSize },
+        tight && styles.tight,
         input.multiline && styles.lines,
         variant === 'lead' && styles.large,
       ]}
@@ -90,6 +97,7 @@ export function TextBox(props: TextBoxProps): ReactElement {
 const styles = StyleSheet.create({
   // The whole box shows the focus, the ₹ included, in place of the browser's ring.
   input: { outlineStyle: 'solid', outlineWidth: 0 },
+  tight: { paddingHorizontal: 0, textAlign: 'center' },
   lines: { paddingVertical: space.md, textAlignVertical: 'top' },
   large: { minHeight: sizes.bigTouch, paddingVertical: space.xs },
   wrong: { borderColor: tones.red.ink, backgroundColor: tones.red.wash },

@@ -3,13 +3,13 @@ import { useWindowDimensions, View, type LayoutChangeEvent } from 'react-native'
 
 import type { Action } from '@/components/controls/Button'
 import { chipWidth, leadingOptions, rowsNeeded } from '@/components/controls/chipRows'
-import { Chip, Chips, type ChoiceProps, type Option } from '@/components/controls/Chips'
+import { Chip, Chips, type ChipsProps, type Option } from '@/components/controls/Chips'
 import { pick } from '@/components/overlays/pick'
 import { TextScaleContext } from '@/components/text/fonts'
 import { sizes, space } from '@/constants/tokens'
 import { useTranslate } from '@/hooks/useLanguage'
 
-export interface TopChipsProps<Value> extends ChoiceProps<Value> {
+export interface TopChipsProps<Value> extends ChipsProps<Value> {
   /** The options are given most used first, and as many as fit in this many rows are shown. */
   rows: number
   /** How much narrower than the screen the chips' place is. It is measured too, but only after the first drawing. */
@@ -28,7 +28,7 @@ export function TopChips<Value>({
   actions = [],
   ...choice
 }: TopChipsProps<Value>): ReactElement {
-  const { label, options, value, onChange } = choice
+  const { label, options, value, onChange, dense } = choice
   const t = useTranslate()
   const scale = useContext(TextScaleContext)
   const screenWidth = Math.min(useWindowDimensions().width, sizes.maxWidth)
@@ -40,8 +40,9 @@ export function TopChips<Value>({
   const more = { label: t('common.more') }
   const fit = (chips: readonly Pick<Option<Value>, 'label' | 'icon'>[]): boolean =>
     rowsNeeded(
-      chips.map((chip) => chipWidth(chip, scale)),
+      chips.map((chip) => chipWidth(chip, scale, dense)),
       rowWidth,
+      dense,
     ) <= rows
   const keeping = (kept: Value | null): readonly Option<Value>[] =>
     leadingOptions(
@@ -77,7 +78,7 @@ export function TopChips<Value>({
   return (
     <View onLayout={measure}>
       <Chips {...choice} options={shown}>
-        {needsMore && <Chip {...more} onPress={showAll} />}
+        {needsMore && <Chip {...more} dense={dense} onPress={showAll} />}
       </Chips>
     </View>
   )

@@ -6,6 +6,7 @@ import { sizes, space, textStyles } from '@/constants/tokens'
 
 /** Between two chips. */
 export const CHIP_GAP = space.xs + space.xxs
+export const DENSE_CHIP_GAP = space.xs
 
 /** A sign's width in ems, by the first pattern that it matches. */
 const EMS: readonly (readonly [signs: RegExp, ems: number])[] = [
@@ -20,13 +21,17 @@ const EMS: readonly (readonly [signs: RegExp, ems: number])[] = [
 ]
 const OTHER_EMS = 0.76
 
-export function chipWidth({ label, icon }: Pick<Option<unknown>, 'label' | 'icon'>, scale: number): number {
+export function chipWidth(
+  { label, icon }: Pick<Option<unknown>, 'label' | 'icon'>,
+  scale: number,
+  dense = false,
+): number {
   const ems = sumBy([...label], (sign) => EMS.find(([signs]) => signs.test(sign))?.[1] ?? OTHER_EMS)
-  const around = icon ? 2 * space.sm + sizes.iconSmall + space.xs : 2 * (space.sm + space.xxs)
-  return Math.max(sizes.touch, ems * textStyles.label.size * scale + around + 2 * sizes.hairline)
+  const around = icon ? 2 * space.sm + sizes.iconSmall + space.xs : 2 * (dense ? space.xs : space.sm + space.xxs)
+  return Math.max(sizes.touch, ems * textStyles[dense ? 'small' : 'label'].size * scale + around + 2 * sizes.hairline)
 }
 
-export function rowsNeeded(widths: readonly number[], rowWidth: number): number {
+export function rowsNeeded(widths: readonly number[], rowWidth: number, dense = false): number {
   let rows = 0
   let left = 0
   for (const width of widths) {
@@ -34,7 +39,7 @@ export function rowsNeeded(widths: readonly number[], rowWidth: number): number 
       rows += 1
       left = rowWidth
     }
-    left -= width + CHIP_GAP
+    left -= width + (dense ? DENSE_CHIP_GAP : CHIP_GAP)
   }
   return rows
 }

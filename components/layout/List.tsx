@@ -10,6 +10,8 @@ interface ListProps<Item> extends FlatListProps<Item> {
   header?: ReactNode
   /** Sets the header's parts and the rows closer, so that more rows are in view. */
   dense?: boolean
+  /** The header and the rows run from edge to edge, with nothing between them. */
+  flush?: boolean
   ref?: Ref<FlatList<Item>>
   /** Redraws only the rows whose item changed, given a steady `renderItem`. FlatList has it, but its types do not. */
   strictMode?: boolean
@@ -18,7 +20,7 @@ interface ListProps<Item> extends FlatListProps<Item> {
 const renderScrollView = (props: ScrollViewProps): ReactElement<ScrollViewProps> => <FieldScrollView {...props} />
 
 /** A screen's virtualised list. Give the `Screen` `scroll={false}`. */
-export function List<Item>({ header, dense, ...list }: ListProps<Item>): ReactElement {
+export function List<Item>({ header, dense, flush, ...list }: ListProps<Item>): ReactElement {
   return (
     <FlatList
       keyboardShouldPersistTaps="handled"
@@ -28,10 +30,12 @@ export function List<Item>({ header, dense, ...list }: ListProps<Item>): ReactEl
       // On Android, clipping takes the focus from a text box in a row or in the header.
       removeClippedSubviews={false}
       renderScrollComponent={renderScrollView}
-      ItemSeparatorComponent={(dense ? DENSE_GAP : GAP) as never}
+      ItemSeparatorComponent={flush ? null : ((dense ? DENSE_GAP : GAP) as never)}
       {...list}
-      ListHeaderComponent={header ? <View style={dense ? styles.denseHeader : styles.header}>{header}</View> : null}
-      contentContainerStyle={[contentStyle, { paddingBottom: useBottomPadding() }]}
+      ListHeaderComponent={
+        header ? <View style={!flush && (dense ? styles.denseHeader : styles.header)}>{header}</View> : null
+      }
+      contentContainerStyle={[!flush && contentStyle, { paddingBottom: useBottomPadding() }]}
     />
   )
 }

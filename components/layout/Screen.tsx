@@ -27,6 +27,8 @@ export interface ScreenProps {
   footer?: ReactNode
   /** A floating pill at the bottom right. */
   add?: Action
+  /** A lower header and footer, for a list that needs every row. */
+  dense?: boolean
   /** False when the content scrolls by itself, as a `List` does. */
   scroll?: boolean
   testID?: string
@@ -37,11 +39,11 @@ export interface ScreenProps {
 // The header does not scroll away, and a long name at full size would fill a third of the screen.
 const MOST_TITLE_SCALE = 1.15
 
-function Header({ title, subtitle, titleControl, tab, actions }: ScreenProps): ReactElement {
+function Header({ title, subtitle, titleControl, tab, actions, dense }: ScreenProps): ReactElement {
   const t = useTranslate()
   const navigation = useNavigation()
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, dense && styles.denseHeader]}>
       {!tab && (
         <IconButton label={t('common.back')} icon="back" testID="back" repeats onPress={() => navigation.goBack()} />
       )}
@@ -74,12 +76,19 @@ function Body({ scroll = true, children }: ScreenProps): ReactNode {
 }
 
 export function Screen(props: ScreenProps): ReactElement {
-  const { accent = 'green', tab, footer, add, testID } = props
+  const { accent = 'green', tab, footer, add, dense, testID } = props
   const insets = useSafeAreaInsets()
   useFocusEffect(useCallback(() => void (shownScreen.accent = accent), [accent]))
   const underContent = footer ? 0 : insets.bottom + (tab ? sizes.dock + space.sm : 0)
   const pinned = footer ? (
-    <View testID="footer" style={[styles.footer, { paddingBottom: insets.bottom + space.sm }]}>
+    <View
+      testID="footer"
+      style={[
+        styles.footer,
+        dense && styles.denseFooter,
+        { paddingBottom: insets.bottom + (dense ? space.xs : space.sm) },
+      ]}
+    >
       {footer}
     </View>
   ) : null
@@ -123,6 +132,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
   },
+  denseHeader: { gap: space.xs, minHeight: sizes.bigTouch, paddingHorizontal: space.sm, paddingVertical: 0 },
+  denseFooter: { gap: space.xs, paddingHorizontal: space.md, paddingTop: space.xs - sizes.hairline },
   stack: { gap: space.md },
   footer: {
     gap: space.sm,

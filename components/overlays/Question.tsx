@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react'
+import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { Button, type Action } from '@/components/controls/Button'
@@ -14,15 +14,17 @@ interface QuestionProps extends Omit<DialogProps, 'footer' | 'onDismiss'> {
   danger?: boolean
   /** Its content may need the whole screen. */
   long?: boolean
+  /** Stays in view above the buttons: a running total, say. */
+  summary?: ReactNode
   onCancel: () => void
 }
 
 /** A dialog with figures or fields above its one answer. Show it with `present`. */
-export function Question({ answer, danger, long, onCancel, ...dialog }: QuestionProps): ReactElement {
+export function Question({ answer, danger, long, summary, onCancel, ...dialog }: QuestionProps): ReactElement {
   const t = useTranslate()
   const textScale = useTextScale()
   const isTight = useKeyboardHeight() > 0 || textScale > 1 || long
-  const footer = (
+  const buttons = (
     <View style={[styles.buttons, isTight && styles.sideBySide]}>
       <View style={styles.button}>
         <Button {...answer} accent={danger ? 'red' : undefined} />
@@ -32,7 +34,18 @@ export function Question({ answer, danger, long, onCancel, ...dialog }: Question
       </View>
     </View>
   )
-  return <Dialog {...dialog} footer={footer} onDismiss={onCancel} />
+  return (
+    <Dialog
+      {...dialog}
+      footer={
+        <>
+          {summary}
+          {buttons}
+        </>
+      }
+      onDismiss={onCancel}
+    />
+  )
 }
 
 const styles = StyleSheet.create({

@@ -32,6 +32,8 @@ export const attendance = {
     pay: 'Earned this day',
     chooseWork: 'Choose the work',
     heads: '{{heads}} at work',
+    people_one: '{{heads}} person',
+    people_other: '{{heads}} people',
     bill: 'Wages {{amount}}',
     saved: 'Attendance saved',
     savedFor: 'Attendance saved for {{date}}',

@@ -34,6 +34,8 @@ export const attendance: typeof english = {
     pay: 'इस दिन मज़दूरी बनी',
     chooseWork: 'काम चुनें',
     heads: '{{heads}} मज़दूर काम पर',
+    people_one: '{{heads}} मज़दूर',
+    people_other: '{{heads}} मज़दूर',
     bill: 'मज़दूरी {{amount}}',
     saved: 'हाज़िरी सेव हो गई',
     savedFor: '{{date}} की हाज़िरी सेव हो गई',

@@ -34,6 +34,8 @@ export const attendance: typeof english = {
     pay: 'या दिवशी मजुरी झाली',
     chooseWork: 'काम निवडा',
     heads: '{{heads}} मजूर कामावर',
+    people_one: '{{heads}} मजूर',
+    people_other: '{{heads}} मजूर',
     bill: 'मजुरी {{amount}}',
     saved: 'हजेरी सेव्ह झाली',
     savedFor: '{{date}} ची हजेरी सेव्ह झाली',

@@ -25,6 +25,8 @@ export function hiddenHeight(): number {
 
 export function layoutFaults({ coveredScreen, width }: { coveredScreen: string; width: number }): string[] {
   const LEAST_TARGET = 48
+  // A whole week of the month sheet has to fit beside the names.
+  const LEAST_SQUARE_WIDTH = 36
   const CONTROLS = ['button', 'radio', 'tab', 'checkbox', 'switch', 'link'].map((role) => `[role="${role}"]`)
   const faults = new Set<string>()
   const quote = (text: string | null): string => `"${text?.trim().slice(0, 50)}"`
@@ -73,7 +75,9 @@ export function layoutFaults({ coveredScreen, width }: { coveredScreen: string; 
     const box = control.getBoundingClientRect()
     const sides = [Math.round(box.width), Math.round(box.height)]
     const name = quote(control.getAttribute('aria-label') ?? control.textContent)
-    if (Math.min(...sides) < LEAST_TARGET) faults.add(`Touch target of ${sides.join('×')}: ${name}`)
+    const leastWidth = control.matches('[data-testid="square"]') ? LEAST_SQUARE_WIDTH : LEAST_TARGET
+    if (Math.round(box.width) < leastWidth || Math.round(box.height) < LEAST_TARGET)
+      faults.add(`Touch target of ${sides.join('×')}: ${name}`)
   }
   if (document.documentElement.scrollWidth > width) faults.add('The page scrolls sideways')
   return [...faults]
