@@ -4,13 +4,13 @@ import type { ComponentType } from 'react'
 
 import type { TabName } from '@/components/navigation/Dock'
 import type { RestoreSource } from '@/domain/backup/safetyCopies'
-import type { AdjustmentKind, EntryKind } from '@/domain/choices'
+import type { AdjustmentKind } from '@/domain/choices'
 import type { Day } from '@/domain/days'
 import type { MissingCrop } from '@/domain/farms/compare'
 import type { NamedPeriod } from '@/domain/periods'
-import type { Link } from '@/domain/schema/entries'
 import type { FormValues } from '@/domain/schema/parser'
 import type { WorkerPayment } from '@/domain/schema/workers'
+import type { NewEntry, SavedEntry } from '@/services/entries/entries'
 
 type TabRoutes = Record<TabName, undefined>
 
@@ -18,7 +18,7 @@ type TabRoutes = Record<TabName, undefined>
 export type Routes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined
 
-  EntryForm: { id: string } | { kind: EntryKind; link?: Link }
+  EntryForm: SavedEntry | NewEntry
   EntryCategories: undefined
   Entries: undefined
 

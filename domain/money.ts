@@ -3,6 +3,7 @@ import {
   groupDigits,
   readFigure,
   readSum,
+  roundedProduct,
   type NumberKind,
   type NumberProblem,
   type NumberResult,
@@ -52,6 +53,13 @@ const AMOUNT: NumberKind = { decimals: 2, factorDecimals: 3, most: MAX_AMOUNT_PA
 export function parseAmount(text: string): AmountResult {
   const read = readSum(text, AMOUNT)
   return read.ok ? { ok: true, paise: paise(read.value) } : read
+}
+
+/** Quantity × rate, rounded half up to the paisa. */
+export function priceOf(quantity: number, ratePaise: Paise): AmountResult {
+  const price = roundedProduct([Math.round(quantity * 1000), ratePaise], 3)
+  if (price > MAX_AMOUNT_PAISE) return { ok: false, problem: 'tooLarge' }
+  return price === 0 ? { ok: false, problem: 'zero' } : { ok: true, paise: paise(price) }
 }
 
 /** ₹1,23,456.00, or −₹4,500.00. */

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { Tick } from '@/app/workers/Tick'
 import { BalanceAfter } from '@/components/accounts/BalanceFact'
+import { Tick } from '@/components/controls/Tick'
 import { Touch } from '@/components/controls/Touch'
 import { DayField } from '@/components/forms/DayField'
 import { Notice } from '@/components/layout/Notice'

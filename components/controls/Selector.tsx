@@ -12,19 +12,23 @@ export interface SelectorFaceProps {
   label: string
   value: string
   icon?: IconName
+  /** Shows the value alone, where height is scarce. */
+  short?: boolean
 }
 
 /** The tinted look of a prefilled choice: its label over its value. */
-export function SelectorFace({ label, value, icon }: SelectorFaceProps): ReactElement {
+export function SelectorFace({ label, value, icon, short }: SelectorFaceProps): ReactElement {
   const { ink, wash, border } = tones[useAccent()]
   return (
-    <View style={[styles.face, { backgroundColor: wash, borderColor: border }]}>
+    <View style={[styles.face, short && styles.short, { backgroundColor: wash, borderColor: border }]}>
       {icon && <Icon name={icon} color={ink} />}
       <View style={styles.words}>
-        <Txt variant="small" ink="secondary">
-          {label}
-        </Txt>
-        <Txt variant="strong">{value}</Txt>
+        {!short && (
+          <Txt variant="small" ink="secondary">
+            {label}
+          </Txt>
+        )}
+        <Txt variant={short ? 'label' : 'strong'}>{value}</Txt>
       </View>
       <Icon name="down" color={ink} size={sizes.iconSmall} />
     </View>
@@ -57,5 +61,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.field,
     borderWidth: sizes.hairline,
   },
+  short: { minHeight: sizes.touch, paddingVertical: 0 },
   words: { flex: 1 },
 })

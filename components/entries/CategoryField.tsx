@@ -5,6 +5,7 @@ import { TopChips } from '@/components/controls/TopChips'
 import { ENTRY_CATEGORIES } from '@/components/entries/entryCategoryTable'
 import { categoryOptions } from '@/components/entries/options'
 import { Field } from '@/components/forms/Field'
+import { space } from '@/constants/tokens'
 import type { Category } from '@/domain/choices'
 import { categoryScope, offeredCategories, type CategoryFacts } from '@/domain/entries/categories'
 import type { Entry } from '@/domain/schema/entries'
@@ -33,6 +34,7 @@ export function CategoryField({ facts, scope, kind, problem, ...chips }: Categor
       <TopChips
         {...chips}
         rows={2}
+        inset={2 * space.lg}
         options={categoryOptions(t, { entryCategories: facts.own }, categories)}
         actions={[{ label: t('money.categories.add'), icon: 'plus', onPress: add }]}
       />

@@ -78,6 +78,7 @@ export function LinkSelector({ directory, value, onChange }: LinkSelectorProps):
   }
   return (
     <Selector
+      short
       testID="link"
       label={label}
       value={chosenLabel(t, directory, value)}

@@ -4,6 +4,7 @@ import { SumBox, type SumBoxProps } from '@/components/controls/SumBox'
 import { TextBox, type TextBoxProps } from '@/components/controls/TextBox'
 import { Field } from '@/components/forms/Field'
 import { Txt } from '@/components/text/Txt'
+import { colors } from '@/constants/tokens'
 import { formatMoney, parseAmount } from '@/domain/money'
 import { formatQuantity, parseQuantity } from '@/domain/numbers'
 import type { FieldProps } from '@/hooks/useForm'
@@ -17,6 +18,11 @@ interface TextFieldProps
   hint?: string
 }
 
+interface SumFieldProps extends TextFieldProps, Pick<SumBoxProps, 'keys'> {
+  /** What stands above the box, or its placeholder, names it already. */
+  unlabelled?: boolean
+}
+
 export function TextField({ label, value, onChange, problem, optional, hint, ...box }: TextFieldProps): ReactElement {
   return (
     <Field label={label} optional={optional} problem={problem} hint={hint}>
@@ -27,16 +33,24 @@ export function TextField({ label, value, onChange, problem, optional, hint, ...
 
 function SumField({
   label,
+  unlabelled,
   value,
   onChange,
   problem,
   optional,
   hint,
   ...box
-}: TextFieldProps & Pick<SumBoxProps, 'keys'>): ReactElement {
+}: SumFieldProps): ReactElement {
   return (
-    <Field label={label} optional={optional} problem={problem} hint={hint}>
-      <SumBox {...box} aria-label={label} value={value ?? ''} onChangeText={onChange} wrong={problem !== undefined} />
+    <Field label={unlabelled ? undefined : label} optional={optional} problem={problem} hint={hint}>
+      <SumBox
+        placeholderTextColor={colors.secondary}
+        {...box}
+        aria-label={label}
+        value={value ?? ''}
+        onChangeText={onChange}
+        wrong={problem !== undefined}
+      />
     </Field>
   )
 }
@@ -49,7 +63,7 @@ export function NumberField({ hint, ...field }: TextFieldProps): ReactElement {
 }
 
 /** `large` is a money form's own amount. */
-export function AmountField({ large, hint, ...field }: TextFieldProps & { large?: boolean }): ReactElement {
+export function AmountField({ large, hint, ...field }: SumFieldProps & { large?: boolean }): ReactElement {
   const read = parseAmount(field.value ?? '')
   return (
     <SumField

@@ -43,6 +43,7 @@ import Printer from 'lucide-react-native/icons/printer'
 import Recycle from 'lucide-react-native/icons/recycle'
 import Repeat from 'lucide-react-native/icons/repeat'
 import Scale from 'lucide-react-native/icons/scale'
+import Scissors from 'lucide-react-native/icons/scissors'
 import Search from 'lucide-react-native/icons/search'
 import Settings from 'lucide-react-native/icons/settings'
 import Share2 from 'lucide-react-native/icons/share-2'
@@ -50,6 +51,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check'
 import ShoppingCart from 'lucide-react-native/icons/shopping-cart'
 import Shovel from 'lucide-react-native/icons/shovel'
 import Smartphone from 'lucide-react-native/icons/smartphone'
+import Split from 'lucide-react-native/icons/split'
 import SprayCan from 'lucide-react-native/icons/spray-can'
 import Sprout from 'lucide-react-native/icons/sprout'
 import Stethoscope from 'lucide-react-native/icons/stethoscope'
@@ -93,6 +95,7 @@ export const ICONS = {
   close: () => X,
   compare: () => Scale,
   cow: () => Cow,
+  cut: () => Scissors,
   delete: () => Trash,
   document: () => FileText,
   down: () => ChevronDown,
@@ -141,6 +144,7 @@ export const ICONS = {
   sheep: () => Sheep,
   shield: () => ShieldCheck,
   shop: () => Store,
+  split: () => Split,
   spray: () => SprayCan,
   sprout: () => Sprout,
   table: () => Table,

@@ -1,6 +1,7 @@
 import sortBy from 'lodash/sortBy'
 import uniq from 'lodash/uniq'
 
+import { MAX_AMOUNT_PAISE } from '@/constants/limits'
 import {
   CATEGORY_SCOPES,
   isOneOf,
@@ -10,7 +11,10 @@ import {
   type EntryKind,
   type Scope,
   type SeededCategory,
+  type Species,
 } from '@/domain/choices'
+import { paise, priceOf, type Paise } from '@/domain/money'
+import type { Entry } from '@/domain/schema/entries'
 import type { EntryCategory } from '@/domain/schema/entryCategories'
 
 /** In the order in which a form offers them until some have been used. */
@@ -69,10 +73,17 @@ export interface CategoryUse {
   count: number
 }
 
-/** What decides the categories that a form offers. */
+/** Sold day after day at one rate, each in this unit until the farmer uses another. */
+export const DAILY_PRODUCE = { milk: 'litre', eggs: 'count' } as const
+
+/** The latest sale of one kind of daily produce by one species. */
+export type LastSale = Pick<Entry, 'category' | 'species' | 'amountPaise' | 'unit' | 'ratePaise'> & { quantity: number }
+
+/** What decides the categories that a form offers, and what they bring with them. */
 export interface CategoryFacts {
   own: readonly EntryCategory[]
   uses: readonly CategoryUse[]
+  lastSales: readonly LastSale[]
 }
 
 /** The most used first. One from the other scope's list, such as diesel for the cows, is offered once it is in use. */
@@ -87,3 +98,42 @@ export function offeredCategories({ own, uses }: CategoryFacts, scope: Scope, ki
     (category) => -(counts.get(category) ?? 0),
   )
 }
+
+/** What a buyer most often takes off a sale comes first. */
+export function cutCategories(facts: CategoryFacts, scope: Scope): Category[] {
+  return uniq(['marketCharges', 'transport', ...offeredCategories(facts, scope, 'expense')]).filter(
+    (category) => category !== 'animalPurchase',
+  )
+}
+
+const isDailyProduce = (category: Category | null): category is keyof typeof DAILY_PRODUCE =>
+  isOneOf(Object.keys(DAILY_PRODUCE), category)
+
+/** A sale that was entered by its amount still shows its rate, if a whole number of paise gives that amount. */
+function rateOf({ amountPaise, quantity, ratePaise }: LastSale): Paise | null {
+  const rate = ratePaise ?? Math.round(amountPaise / quantity)
+  const price = rate >= 1 && rate <= MAX_AMOUNT_PAISE ? priceOf(quantity, paise(rate)) : null
+  return price?.ok && price.paise === amountPaise ? paise(rate) : null
+}
+
+/** The unit and rate that milk or eggs were last sold at. Cow's and buffalo's milk each have their own. */
+export function usualMeasure(
+  { lastSales }: CategoryFacts,
+  { category, species }: { category: Category | null; species: Species | null },
+): Pick<Entry, 'unit' | 'ratePaise'> | null {
+  if (!isDailyProduce(category)) return null
+  const last = lastSales.find((sale) => sale.category === category && sale.species === species)
+  return { unit: last?.unit ?? DAILY_PRODUCE[category], ratePaise: last ? rateOf(last) : null }
+}
+
+const LIKELY_UNITS = new Map<Category | null, string>([
+  ...Object.entries(DAILY_PRODUCE),
+  ['cropSale', 'quintal'],
+  ['fertilizer', 'bag'],
+  ['feed', 'bag'],
+  ['diesel', 'litre'],
+  ['machinery', 'hour'],
+])
+
+/** The unit that is offered first. */
+export const likelyUnit = (category: Category | null): string | undefined => LIKELY_UNITS.get(category)

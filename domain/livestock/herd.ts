@@ -58,6 +58,7 @@ export function tradeEntry(animal: Animal, kind: Entry['kind'], amountPaise: Pai
     unit: isGroup ? 'count' : null,
     note: null,
     partyId: null,
+    ratePaise: null,
     billId: null,
   }
 }

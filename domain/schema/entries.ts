@@ -22,6 +22,8 @@ export const transactions = defineTable(
     species: optional(field.oneOf(SPECIES)),
     quantity: optional(field.quantity),
     unit: optional(field.name),
+    /** For one unit. A shared bill's entries each hold the rate of the whole. */
+    ratePaise: optional(field.amount),
     note: optional(field.note),
     /** The account that the entry is on. Without one, its money changed hands at once. */
     partyId: optional(refersTo(parties)),

@@ -123,10 +123,17 @@ function typedAmount(typed: string): NumberResult {
   return read.ok ? { ok: true, value: read.paise } : read
 }
 
-export const amount = number(typedAmount, (value) => storedNumber(value, MAX_AMOUNT_PAISE, true), {
+/** An amount has its own words for these. */
+export const AMOUNT_PROBLEMS: Partial<Record<Problem, Problem>> = {
   tooLarge: 'amountTooLarge',
   tooManyDecimals: 'amountDecimals',
-}) as FieldRule<Paise>
+}
+
+export const amount = number(
+  typedAmount,
+  (value) => storedNumber(value, MAX_AMOUNT_PAISE, true),
+  AMOUNT_PROBLEMS,
+) as FieldRule<Paise>
 
 export const quantity = number(parseQuantity, (value) => storedNumber(value, MAX_QUANTITY, false))
 

@@ -2,7 +2,7 @@ import { MAX_AMOUNT_PAISE } from '@/constants/limits'
 import { DAY_UNIT } from '@/domain/accounts/totals'
 import { isOneOf, type AdjustmentKind } from '@/domain/choices'
 import { countDays, type Day, type Moment } from '@/domain/days'
-import { amountText, paise, type Paise } from '@/domain/money'
+import { amountText, paise, priceOf, type Paise } from '@/domain/money'
 import { quantityText } from '@/domain/numbers'
 import { NO_PLACE } from '@/domain/schema/farms'
 import * as field from '@/domain/schema/fields'
@@ -27,13 +27,10 @@ export function openingKindFor({ kind }: Pick<Worker, 'kind'>, chosen: OpeningKi
 
 type PieceWorkPay = { ok: true; paise: Paise } | { ok: false; problem: 'amountTooLarge' | 'zero' }
 
-/** Quantity × rate, rounded half up to the paisa. A quantity has three decimals, so thousandths keep it whole. */
+/** Quantity × rate, rounded half up to the paisa. */
 export function pieceWorkPay(quantity: number, ratePaise: Paise): PieceWorkPay {
-  const thousandths = Math.round(quantity * 1000) * ratePaise + 500
-  // A product too large to be exact is far past the limit too.
-  if (thousandths >= (MAX_AMOUNT_PAISE + 1) * 1000) return { ok: false, problem: 'amountTooLarge' }
-  const amount = (thousandths - (thousandths % 1000)) / 1000
-  return amount === 0 ? { ok: false, problem: 'zero' } : { ok: true, paise: paise(amount) }
+  const price = priceOf(quantity, ratePaise)
+  return price.ok ? price : { ok: false, problem: price.problem === 'zero' ? 'zero' : 'amountTooLarge' }
 }
 
 /** What `days` off cost at the salary of `date`, rounded to the rupee. */

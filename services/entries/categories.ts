@@ -1,7 +1,7 @@
 import { save } from '@/db/engine/changes'
 import type { Plan } from '@/db/engine/commit'
 import type { Reader } from '@/db/engine/reader'
-import { tallyCategoryUses } from '@/db/queries/entries/categoryUses'
+import { selectLastSales, tallyCategoryUses } from '@/db/queries/entries/categoryUses'
 import { allCategories, type CategoryFacts } from '@/domain/entries/categories'
 import type { EntryCategory } from '@/domain/schema/entryCategories'
 import { categoryLabel } from '@/i18n/labels'
@@ -12,8 +12,12 @@ export function readEntryCategories(db: Reader): Promise<readonly EntryCategory[
 }
 
 export async function readCategoryFacts(db: Reader): Promise<CategoryFacts> {
-  const [own, uses] = await Promise.all([readEntryCategories(db), tallyCategoryUses(db)])
-  return { own, uses }
+  const [own, uses, lastSales] = await Promise.all([
+    readEntryCategories(db),
+    tallyCategoryUses(db),
+    selectLastSales(db),
+  ])
+  return { own, uses, lastSales }
 }
 
 /** Two categories of one kind never share a name, whatever their scopes, since a report lists them together. */

@@ -1,42 +1,60 @@
 import { remove, save } from '@/db/engine/changes'
 import type { Plan } from '@/db/engine/commit'
 import type { Reader } from '@/db/engine/reader'
-import type { EntryKind } from '@/domain/choices'
+import { selectBillRecords } from '@/db/queries/entries/bills'
+import type { Category, EntryKind } from '@/domain/choices'
+import { NO_RECORDS, type BillRecords } from '@/domain/entries/bills'
 import type { CategoryFacts } from '@/domain/entries/categories'
 import type { FirstLink } from '@/domain/entries/firstLink'
 import type { Entry, Link } from '@/domain/schema/entries'
 import type { Directory } from '@/i18n/labels'
 import { readDirectory } from '@/services/directory'
+import { readBillRecords } from '@/services/entries/bills'
 import { readCategoryFacts } from '@/services/entries/categories'
-import { readFirstLink, rememberLink } from '@/services/farms/firstLink'
+import { readFirstLink } from '@/services/farms/firstLink'
+
+/** Opens a saved record's whole bill, or with `alone` only that entry. */
+export interface SavedEntry {
+  id: string
+  /** `id` is that of a payment made on the spot. */
+  byPayment?: boolean
+  alone?: boolean
+}
+
+export interface NewEntry {
+  kind: EntryKind
+  link?: Link
+  partyId?: string
+  category?: Category
+}
 
 export interface EntryStart {
   directory: Directory
   categories: CategoryFacts
-  /** Null for a new entry, and for one that is gone. */
-  entry: Entry | null
+  /** Empty for a new entry, and for one that is gone. */
+  records: BillRecords
   /** What a new entry starts on. */
   first: FirstLink | null
 }
 
-export async function readEntryStart(
-  db: Reader,
-  of: { id: string } | { kind: EntryKind; link?: Link },
-): Promise<EntryStart> {
-  const [directory, categories] = await Promise.all([readDirectory(db), readCategoryFacts(db)])
-  if ('id' in of) return { directory, categories, entry: await db.get('transactions', of.id), first: null }
-  return { directory, categories, entry: null, first: await readFirstLink(db, of.kind, of.link) }
+async function readSaved(db: Reader, { id, byPayment, alone }: SavedEntry): Promise<BillRecords> {
+  if (alone) return { entries: await db.getAll('transactions', [id]), payments: [] }
+  if (!byPayment) return readBillRecords(db, id)
+  const billId = (await db.get('partyPayments', id))?.billId
+  return billId ? selectBillRecords(db, billId) : NO_RECORDS
 }
 
-/** A new entry is stamped with `now`, and its link is where the next one starts. */
-export function saveEntry(entry: Entry, now: Date): Plan {
-  return async (db) => {
-    const stored = await db.get('transactions', entry.id)
-    const unit = entry.quantity === null ? null : entry.unit
-    const change = save('transactions', { ...entry, unit, createdAt: stored?.createdAt ?? now.toISOString() })
-    // Correcting an old entry says nothing of what the farmer is busy with now.
-    return stored ? [change] : [change, ...(await rememberLink(db, entry.kind, entry))]
-  }
+export async function readEntryStart(db: Reader, of: SavedEntry | NewEntry): Promise<EntryStart> {
+  const [directory, categories, records, first] = await Promise.all([
+    readDirectory(db),
+    readCategoryFacts(db),
+    'id' in of ? readSaved(db, of) : NO_RECORDS,
+    'id' in of ? null : readFirstLink(db, of.kind, of.link),
+  ])
+  return { directory, categories, records, first }
 }
+
+/** Corrects one entry, and leaves the rest of its bill as it is. */
+export const saveEntryAlone = (entry: Entry): Plan => [save('transactions', entry)]
 
 export const deleteEntry = (id: string): Plan => [remove('transactions', id)]

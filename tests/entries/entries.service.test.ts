@@ -10,9 +10,10 @@ import { periodAround } from '@/domain/periods'
 import { searchTerms } from '@/i18n/entrySearch'
 import { translator } from '@/i18n/translator'
 import { readDirectory } from '@/services/directory'
-import { deleteEntry, readEntryStart, saveEntry } from '@/services/entries/entries'
+import { deleteEntry, readEntryStart } from '@/services/entries/entries'
 import { readEntries, readEntryTotals } from '@/services/entries/entryList'
 import { readHome } from '@/services/home'
+import { saveEntry } from '@/tests/support/bills'
 import { aDraft, committed, openTestBook, refusedFor } from '@/tests/support/book'
 import {
   aCrop,

@@ -1,14 +1,17 @@
 import fc from 'fast-check'
 
 import { ENTRY_KINDS } from '@/domain/choices'
+import { plainBill } from '@/domain/entries/bills'
 import { seededCategories } from '@/domain/entries/categories'
-import { refit, underDays, valuesOf } from '@/domain/entries/entries'
+import { underDays } from '@/domain/entries/entries'
+import { billValues, withChange } from '@/domain/entries/entryValues'
 import { animalLink, nextPlace, NO_LINK, placeLink, speciesLink } from '@/domain/entries/links'
+import { parseBill } from '@/domain/entries/parseBill'
 import { paise } from '@/domain/money'
-import { SCHEMA } from '@/domain/schema/tables'
 import { aCrop, aFarm, anAnimal, anEntry, TODAY } from '@/tests/support/records'
 
 const SEEDED = { seed: 7 }
+const NO_LAND = { farms: [], cropCycles: [] }
 const farm = aFarm()
 const crop = aCrop({ farmId: farm.id })
 const cow = anAnimal()
@@ -22,9 +25,9 @@ test('a change of kind or link drops only a category that no longer fits', () =>
       fc.constantFrom(...ENTRY_KINDS),
       links,
       (category, kind, link) => {
-        const values = valuesOf(anEntry({ category, note: 'Shop', quantity: 2, unit: 'bag' }))
+        const values = billValues(plainBill(anEntry({ category, note: 'Shop', quantity: 2, unit: 'bag' })), NO_LAND)
         const fits = seededCategories(link.scope, kind).includes(category)
-        expect(refit(values, { kind, ...link }, { own: [], uses: [] })).toEqual({
+        expect(withChange(values, { kind, ...link }, { own: [], uses: [], lastSales: [] })).toEqual({
           ...values,
           kind,
           ...link,
@@ -41,9 +44,9 @@ test('an entry that is opened and saved untouched stays the same', () => {
   fc.assert(
     fc.property(amounts, fc.option(amounts), (amount, thousandths) => {
       const entry = anEntry({ amountPaise: paise(amount), quantity: thousandths && thousandths / 1000 })
-      expect(SCHEMA.transactions.parse(valuesOf(entry), { from: 'form', today: TODAY })).toEqual({
+      expect(parseBill(billValues(plainBill(entry), NO_LAND), { from: 'form', today: TODAY }, NO_LAND)).toEqual({
         ok: true,
-        record: entry,
+        record: plainBill(entry),
       })
     }),
     SEEDED,

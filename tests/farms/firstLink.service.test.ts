@@ -1,10 +1,10 @@
 import { save } from '@/db/engine/changes'
 import { rivalCrops } from '@/domain/entries/firstLink'
 import { animalLink, cropLink, NO_LINK, placeLink, speciesLink } from '@/domain/entries/links'
-import { saveEntry } from '@/services/entries/entries'
 import { saveCrop } from '@/services/farms/farms'
 import { readFirstLink, rememberLink } from '@/services/farms/firstLink'
 import { saveAnimal } from '@/services/livestock/livestock'
+import { saveEntry } from '@/tests/support/bills'
 import { committed, openTestBook } from '@/tests/support/book'
 import { aCrop, aFarm, anAnimal, anAttendance, anEntry, aWorker } from '@/tests/support/records'
 

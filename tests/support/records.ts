@@ -67,6 +67,7 @@ export const anEntry = builder('transactions', {
   note: null,
   partyId: null,
   billId: null,
+  ratePaise: null,
   createdAt: CREATED,
 })
 

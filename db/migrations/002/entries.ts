@@ -19,6 +19,7 @@ export const ENTRY_STEPS: readonly Step[] = [
       ${day('date')} NOT NULL,
       quantity REAL CHECK (quantity > 0),
       unit TEXT,
+      ${amount('ratePaise')},
       note TEXT,
       createdAt TEXT NOT NULL,
       animalId TEXT,

@@ -1,0 +1,46 @@
+import sortBy from 'lodash/sortBy'
+import { useState, type ReactElement } from 'react'
+
+import type { EntryFormState } from '@/app/entries/useEntryForm'
+import { TopChips } from '@/components/controls/TopChips'
+import { Field } from '@/components/forms/Field'
+import { AmountField, NumberField } from '@/components/forms/TextField'
+import { Card } from '@/components/layout/Card'
+import { Columns } from '@/components/layout/Layout'
+import { Fact } from '@/components/layout/Row'
+import { Money } from '@/components/text/Money'
+import { likelyUnit } from '@/domain/entries/categories'
+import { useTranslate } from '@/hooks/useLanguage'
+import { unitOptions } from '@/i18n/labels'
+
+/** Quantity, unit and rate. A rate is optional: with one, the two fill in the amount. */
+export function QuantityFields({ form, autoFocus }: { form: EntryFormState; autoFocus: boolean }): ReactElement {
+  const t = useTranslate()
+  const { values, totalPaise } = form
+  const [cameWith] = useState(values.unit)
+  const { problem, ...unit } = form.field('unit')
+  const units = sortBy(unitOptions(t, cameWith), ({ value }) => value !== likelyUnit(values.category))
+  return (
+    <Card>
+      <Columns>
+        <NumberField autoFocus={autoFocus} {...form.field('quantity')} />
+        <AmountField optional {...form.field('ratePaise')} />
+      </Columns>
+      <Field problem={problem}>
+        <TopChips
+          {...unit}
+          rows={1}
+          options={units}
+          actions={
+            values.unit ? [{ label: t('money.noUnit'), icon: 'close', onPress: () => form.set({ unit: null }) }] : []
+          }
+        />
+      </Field>
+      {values.ratePaise !== '' && totalPaise !== null && (
+        <Fact label={t('common.total')} testID="priced">
+          <Money amount={totalPaise} />
+        </Fact>
+      )}
+    </Card>
+  )
+}
