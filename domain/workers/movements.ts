@@ -6,6 +6,7 @@ import type { Paise } from '@/domain/money'
 import { holds, type Period } from '@/domain/periods'
 import type { Attendance } from '@/domain/schema/attendance'
 import type { Worker, WorkerAdjustment, WorkerPayment } from '@/domain/schema/workers'
+import { workParts } from '@/domain/work/workParts'
 import { fixedPayWithin, isAlreadyPaid, movementOf } from '@/domain/workers/account'
 import { isDaysOff } from '@/domain/workers/adjustments'
 import { salarySpans } from '@/domain/workers/salaryLines'
@@ -91,10 +92,13 @@ const ORDER_IN_DAY = ['work', 'openingDue', 'openingAdvance', 'extra', 'deductio
 const orderOf = (kind: (typeof ORDER_IN_DAY)[number], createdAt: Moment | null = null): string =>
   `${ORDER_IN_DAY.indexOf(kind)} ${createdAt ?? ''}`
 
-function dayMovement(worker: Worker, day: Attendance): WorkerMovement {
-  const { id, date } = day
-  const detail = { type: 'day', day, ratePaise: attendanceWage(worker, day) } as const
-  return { ...workItem(worker, { ...day, count: 1 }), ...detail, key: `day:${id}`, date, order: orderOf('work') }
+/** A day with a second work is two lines. */
+function dayMovements(worker: Worker, record: Attendance): WorkerMovement[] {
+  return workParts(record).map((day, index) => {
+    const detail = { type: 'day', day, ratePaise: attendanceWage(worker, day) } as const
+    const key = `day:${day.id}${index > 0 ? ':second' : ''}`
+    return { ...workItem(worker, { ...day, count: 1 }), ...detail, key, date: day.date, order: orderOf('work') }
+  })
 }
 
 function paymentMovement(payment: WorkerPayment): WorkerMovement {
@@ -132,7 +136,7 @@ export function workerMovements(worker: Worker, records: LedgerRecords, period: 
   return [
     ...(worker.kind === 'contract' && holds(period, worker.startDate) ? [contractMovement(worker)] : []),
     ...salarySpans(worker, period, today, datedMoney).map((span) => salaryMovement(worker, span)),
-    ...records.attendance.filter(({ status }) => status !== 'absent').map((day) => dayMovement(worker, day)),
+    ...records.attendance.flatMap((record) => dayMovements(worker, record)),
     ...money,
   ]
 }

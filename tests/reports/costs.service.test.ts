@@ -3,6 +3,7 @@ import fc from 'fast-check'
 import sumBy from 'lodash/sumBy'
 
 import { save } from '@/db/engine/changes'
+import { sumMovements } from '@/domain/accounts/accounts'
 import { addDays } from '@/domain/days'
 import { speciesLink } from '@/domain/entries/links'
 import { ALL_TIME, periodAround, stepPeriod } from '@/domain/periods'
@@ -18,6 +19,7 @@ import { readCropTotals, readLivestockTotals, readTotals } from '@/services/repo
 import { readPlacedWages } from '@/services/reports/wages'
 import { readLabourReport } from '@/services/work/labourReport'
 import { readAccounts } from '@/services/workers/accounts'
+import { workerSource } from '@/services/workers/accountSource'
 import { committed, openTestBook } from '@/tests/support/book'
 import {
   aCrop,
@@ -264,3 +266,11 @@ test('heads add to a work’s days, weights are totalled beside them, and a seco
     ],
   })
 })
+
+test('a worker’s ledger lines add up to the same balance as the tallies, second works included', () =>
+  forAnyBook(async ({ read }) => {
+    for (const { worker, balancePaise } of await read(readAccounts, TODAY)) {
+      const movements = await read(workerSource.movements, worker, ALL_TIME, TODAY)
+      expect(sumMovements(movements).balancePaise).toBe(balancePaise)
+    }
+  }))
