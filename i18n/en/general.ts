@@ -145,6 +145,10 @@ export const general = {
     nameTaken: 'This name is already in the list',
     noSalary: 'No salary is earned on this date',
     hasEarlierRates: 'This cannot change while there are earlier rates. Delete them first.',
+    notHeads: 'Write how many came, up to 500, such as 14 or 11.5',
+    noRate: 'The rate is missing',
+    earnsNothing: 'At this rate it comes to less than one paisa',
+    earnsTooMuch: 'At this rate it comes to more than ₹1,00,00,000',
     badValue: 'This cannot be used',
   },
 }
