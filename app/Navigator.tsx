@@ -7,6 +7,7 @@ import { entriesScreens } from '@/app/entries/screens'
 import { farmsScreens, farmsTab } from '@/app/farms/screens'
 import { HomeScreen } from '@/app/home/HomeScreen'
 import { livestockScreens, livestockTab } from '@/app/livestock/screens'
+import { partiesScreens } from '@/app/parties/screens'
 import { reportsScreens, reportsTab } from '@/app/reports/screens'
 import type { Screens, TabScreens } from '@/app/routes'
 import { settingsScreens } from '@/app/settings/screens'
@@ -24,6 +25,7 @@ const TABS: TabScreens = { Home: () => HomeScreen, ...farmsTab, ...livestockTab,
 const SCREENS: Screens = {
   Tabs: () => TabNavigator,
   ...entriesScreens,
+  ...partiesScreens,
   ...farmsScreens,
   ...livestockScreens,
   ...workersScreens,

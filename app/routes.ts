@@ -4,7 +4,7 @@ import type { ComponentType } from 'react'
 
 import type { TabName } from '@/components/navigation/Dock'
 import type { RestoreSource } from '@/domain/backup/safetyCopies'
-import type { AdjustmentKind } from '@/domain/choices'
+import type { AdjustmentKind, PaymentDirection } from '@/domain/choices'
 import type { Day } from '@/domain/days'
 import type { MissingCrop } from '@/domain/farms/compare'
 import type { NamedPeriod } from '@/domain/periods'
@@ -20,7 +20,13 @@ export type Routes = {
 
   EntryForm: SavedEntry | NewEntry
   EntryCategories: undefined
-  Entries: undefined
+  DayBook: undefined
+
+  Parties: undefined
+  PartyForm: { id: string } | undefined
+  PartyLedger: { partyId: string }
+  PartyPaymentForm: { partyId: string; id?: string; direction?: PaymentDirection; isLoan?: true }
+  PartyStatement: { partyId: string; period: NamedPeriod } | undefined
 
   Farm: { id: string }
   FarmForm: { id: string } | undefined

@@ -15,12 +15,15 @@ import { totalDues } from '@/domain/accounts/accounts'
 import { SPECIES } from '@/domain/choices'
 import { dayAt, isDay, type Day } from '@/domain/days'
 import { costPerUnit } from '@/domain/farms/crops'
+import { totalCredit } from '@/domain/parties/balances'
 import { ALL_TIME, namedSeason, type Period, type SeasonOfYear } from '@/domain/periods'
 import { totalsOf, type Coverage } from '@/domain/reports/totals'
 import { backupFaultAdvice, backupFaultMessage } from '@/i18n/backupFaults'
 import { translator } from '@/i18n/translator'
 import { checkBackupFile } from '@/services/backup/check'
 import { restoreBackup } from '@/services/backup/restore'
+import { findDayBookTotals } from '@/services/entries/dayBook'
+import { readPartyAccounts } from '@/services/parties/accounts'
 import { readCropTotals, readLivestockTotals, readTotals, readWagesPaid } from '@/services/reports/totals'
 import { filterOf } from '@/services/reports/wages'
 import { readLabourReport } from '@/services/work/labourReport'
@@ -62,12 +65,17 @@ async function readWork(db: Reader, coverage: Coverage): Promise<object> {
 async function readFigures(db: Reader, period: Period, today: Day): Promise<object> {
   const coverage = { period, today }
   const accounts = await readAccounts(db, today)
+  const parties = await readPartyAccounts(db)
+  const { inPaise, outPaise } = await findDayBookTotals((query) => query(db), { period })
   return {
     period: { ...(await readTotals(db, coverage)), wagesPaidPaise: await readWagesPaid(db, period) },
     categories: await readCategories(db, coverage),
     work: await readWork(db, coverage),
     livestock: pick(await readLivestockTotals(db, period), SPECIES),
     dues: totalDues(accounts),
+    cash: { inPaise, outPaise },
+    credit: totalCredit(parties),
+    parties: Object.fromEntries(parties.map(({ party, balancePaise }) => [party.id, { balancePaise }])),
     workers: Object.fromEntries(accounts.map(({ worker, ...account }) => [worker.id, account])),
     crops: await readCrops(db),
   }

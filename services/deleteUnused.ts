@@ -3,7 +3,7 @@ import type { Reader } from '@/db/engine/reader'
 import { deletesNamedRecord } from '@/db/engine/referenceChecks'
 import type { RecordKey } from '@/domain/schema/references'
 
-export type Deletable = 'farms' | 'cropCycles' | 'animals'
+export type Deletable = 'farms' | 'cropCycles' | 'animals' | 'parties'
 
 async function deletionsFor(db: Reader, table: Deletable, id: string): Promise<(RecordKey & { after: null })[]> {
   const cycles = table === 'farms' ? (await db.list('cropCycles')).filter(({ farmId }) => farmId === id) : []

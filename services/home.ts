@@ -1,19 +1,23 @@
 import type { Reader } from '@/db/engine/reader'
-import { selectEntries, selectLatestDay } from '@/db/queries/entries/entries'
+import { selectLatestDay } from '@/db/queries/entries/entries'
 import { totalDues, type Dues } from '@/domain/accounts/accounts'
 import { laterDay, type Day } from '@/domain/days'
+import type { DayBookLine } from '@/domain/entries/dayBook'
 import type { Paise } from '@/domain/money'
+import { totalCredit, type Credit } from '@/domain/parties/balances'
 import { monthAround, type NamedPeriod } from '@/domain/periods'
 import { hasFigures, type Totals } from '@/domain/reports/totals'
-import type { Entry } from '@/domain/schema/entries'
 import { TABLES } from '@/domain/schema/tables'
-import type { Directory } from '@/i18n/labels'
-import { readDirectory } from '@/services/directory'
+import type { DayBookNames } from '@/i18n/dayBookLines'
+import { readDayBookNames, readDayBookPage } from '@/services/entries/dayBook'
+import { readPartyAccounts } from '@/services/parties/accounts'
 import { readSeasons } from '@/services/reports/seasons'
 import { readLivestockTotals, readTotals } from '@/services/reports/totals'
 import { readAccounts } from '@/services/workers/accounts'
 
-const RECENT_ENTRIES = 5
+const RECENT_LINES = 5
+/** A bill's shares make one line, so more records are read than lines are shown. */
+const RECENT_RECORDS = 3 * RECENT_LINES
 
 export interface HomeFigures {
   /** The season that `totals` are for. */
@@ -28,8 +32,10 @@ export interface HomeFigures {
   dues: Dues
   /** This month's. */
   livestockNetPaise: Paise
-  recent: readonly Entry[]
-  directory: Directory
+  /** Null until there is a party. */
+  credit: Credit | null
+  recent: readonly DayBookLine[]
+  directory: DayBookNames
   /** No form takes a day after today, so one in the book means that the phone's date has gone back. */
   futureDay: Day | null
 }
@@ -47,13 +53,14 @@ async function addUpHome(db: Reader, chosen: NamedPeriod | null, today: Day): Pr
   const { leading, others, latest: latestSeason } = await readSeasons(db, today)
   const season = chosen ?? leading
   const beside = [leading, ...others].filter(({ from }) => from !== season.from)
-  const [totals, second, accounts, livestock, recent, directory, latestDay] = await Promise.all([
+  const [totals, second, accounts, livestock, parties, recent, directory, latestDay] = await Promise.all([
     readTotals(db, { period: season, today }),
     readSecond(db, beside, today),
     readAccounts(db, today),
     readLivestockTotals(db, monthAround(today)),
-    selectEntries(db, {}, RECENT_ENTRIES),
-    readDirectory(db),
+    readPartyAccounts(db),
+    readDayBookPage(db, {}, RECENT_RECORDS),
+    readDayBookNames(db),
     selectLatestDay(db),
   ])
   const latest = accounts.reduce((day, { worker }) => laterDay(day, worker.startDate), latestDay ?? today)
@@ -65,7 +72,8 @@ async function addUpHome(db: Reader, chosen: NamedPeriod | null, today: Day): Pr
     second,
     dues: totalDues(accounts),
     livestockNetPaise: livestock.all.netPaise,
-    recent,
+    credit: parties.length > 0 ? totalCredit(parties) : null,
+    recent: recent.lines.slice(0, RECENT_LINES),
     directory,
     futureDay: latest > today ? latest : null,
   }

@@ -1,6 +1,6 @@
 import { create } from 'zustand'
 
-import { clearEntryFilters } from '@/store/entryFilters'
+import { clearDayBookFilters } from '@/store/dayBookFilters'
 import { setLivestockPeriod } from '@/store/livestockPeriod'
 import { dismissOverlays } from '@/store/overlays'
 import { setReportPeriod } from '@/store/reportPeriod'
@@ -14,7 +14,7 @@ export const useTimesReplaced = create<number>(() => 0)
 export function forgetReplacedBook(): void {
   dismissOverlays()
   clearToasts()
-  clearEntryFilters()
+  clearDayBookFilters()
   showAllWorkers()
   setReportPeriod(undefined)
   setLivestockPeriod(null)

@@ -12,6 +12,7 @@ import { EmptyState } from '@/components/layout/EmptyState'
 import { Screen } from '@/components/layout/Screen'
 import { PAGE_SIZE } from '@/constants/limits'
 import { space, type Accent, type Tone } from '@/constants/tokens'
+import type { Account } from '@/domain/accounts/accounts'
 import type { LedgerLine } from '@/domain/accounts/ledger'
 import { periodAround, type NamedPeriod } from '@/domain/periods'
 import { useTranslate } from '@/hooks/useLanguage'
@@ -29,7 +30,7 @@ interface AccountLedgerProps<Holder extends AccountHolder, Detail> {
   /** The colour of a line's date. */
   toneOf: (line: LedgerLine<Detail>) => Tone
   /** The buttons that are pinned at the foot. */
-  footer: (holder: Holder) => ReactNode
+  footer: (holder: Holder, account: Account) => ReactNode
   /** Opens the record that a line comes from. */
   onOpen: (line: LedgerLine<Detail>) => void
   onShare: (period: NamedPeriod) => void
@@ -103,7 +104,7 @@ export function AccountLedger<Holder extends AccountHolder, Detail>(
         { label: t('common.share'), icon: 'share', onPress: () => props.onShare(period) },
         { label: t('common.edit'), icon: 'edit', onPress: props.onEdit },
       ]}
-      footer={props.footer(holder)}
+      footer={props.footer(holder, account)}
     >
       <LineList
         worded={worded}

@@ -42,7 +42,10 @@ interface AccountPaymentProps<Holder extends AccountHolder, Detail, Name extends
   ownValues: (payment: Records[Name] | null, balancePaise: Paise) => Partial<Values<Name>>
   /** What was already entered for it on another form. */
   typed?: Partial<Values<Name>>
-  ownFields: (form: Form<Values<Name>, Records[Name]>) => ReactNode
+  /** "Payment" unless given. */
+  titleOf?: (values: Values<Name>) => string
+  /** `before` is the balance without this payment. */
+  ownFields: (form: Form<Values<Name>, Records[Name]>, before: Paise) => ReactNode
   /** What a payment of this amount does to the account. */
   movementOf: (amountPaise: Paise, payment: Values<Name> | Records[Name]) => Movement
   /** The plan that saves it, with its question and the toast for a new one. */
@@ -100,7 +103,7 @@ function PaymentForm<Holder extends AccountHolder, Detail, Name extends PaymentT
     <FormScreen
       form={{ ...form, startAfresh: () => form.reset(fresh) }}
       accent={props.accent}
-      title={t('common.payment')}
+      title={props.titleOf?.(form.values) ?? t('common.payment')}
       subtitle={holderLabel({ t, holder, wording })}
       actions={payment ? [{ label: t('common.delete'), icon: 'delete', onPress: () => remove(payment) }] : undefined}
       summary={after !== null && <BalanceAfter balance={after} words={wording.balance(after)} />}
@@ -110,7 +113,7 @@ function PaymentForm<Holder extends AccountHolder, Detail, Name extends PaymentT
         <BalanceBefore balance={before} words={wording.balance(before)} correcting={payment !== null} />
         <AmountField large autoFocus={!payment} {...field('amountPaise')} />
         <ModeChips {...field('mode')} />
-        {props.ownFields(form)}
+        {props.ownFields(form, before)}
         <DayField {...field('date')} />
         <TextField optional {...field('note')} />
       </Card>

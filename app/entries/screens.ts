@@ -1,4 +1,4 @@
-import { EntriesScreen } from '@/app/entries/EntriesScreen'
+import { DayBookScreen } from '@/app/entries/DayBookScreen'
 import { EntryCategoriesScreen } from '@/app/entries/EntryCategoriesScreen'
 import { EntryFormScreen } from '@/app/entries/EntryFormScreen'
 import type { Screens } from '@/app/routes'
@@ -6,5 +6,5 @@ import type { Screens } from '@/app/routes'
 export const entriesScreens: Screens = {
   EntryCategories: () => EntryCategoriesScreen,
   EntryForm: () => EntryFormScreen,
-  Entries: () => EntriesScreen,
+  DayBook: () => DayBookScreen,
 }

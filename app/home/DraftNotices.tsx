@@ -25,7 +25,8 @@ function formName(t: Translate, screen: keyof Routes, { kind }: Glimpse): string
   if (screen === 'DepartureForm') return t('livestock.gone')
   if (screen === 'Attendance' || screen === 'MarkForm') return t('common.attendance')
   if (screen === 'PayDay') return t('workers.payDay.title')
-  return screen === 'PaymentForm' ? t('common.payment') : t('common.ledger')
+  if (screen === 'PartyForm') return t('parties.party')
+  return screen === 'PaymentForm' || screen === 'PartyPaymentForm' ? t('common.payment') : t('common.ledger')
 }
 
 function UnfinishedForm({ draftKey, json }: { draftKey: string; json: string }): ReactElement {

@@ -1,51 +1,23 @@
 import { useNavigation } from '@react-navigation/native'
 import { useState, type ReactElement } from 'react'
 
+import { CreditLine } from '@/app/home/CreditLine'
 import { DraftNotices } from '@/app/home/DraftNotices'
 import { HomeTiles } from '@/app/home/HomeTiles'
 import { QuickAdds } from '@/app/home/QuickAdds'
+import { RecentLines } from '@/app/home/RecentLines'
 import { SeasonCard } from '@/app/home/SeasonCard'
 import { BackupReminder } from '@/components/backup/BackupReminder'
-import { EntryRow } from '@/components/entries/EntryRow'
-import { EmptyState } from '@/components/layout/EmptyState'
-import { Stack } from '@/components/layout/Layout'
 import { Notice } from '@/components/layout/Notice'
 import { Row } from '@/components/layout/Row'
 import { Screen } from '@/components/layout/Screen'
 import { useIsLargeText } from '@/components/text/fonts'
-import { Heading } from '@/components/text/Heading'
 import { stepPeriod, type NamedPeriod } from '@/domain/periods'
 import { useTranslate } from '@/hooks/useLanguage'
 import { useQuery } from '@/hooks/useQuery'
-import { dayLabel, nearDayLabel, weekdayLabel } from '@/i18n/dates'
-import { joined, linkLabel } from '@/i18n/labels'
-import { readHome, type HomeFigures } from '@/services/home'
+import { dayLabel, weekdayLabel } from '@/i18n/dates'
+import { readHome } from '@/services/home'
 import { useToday } from '@/store/today'
-
-function RecentEntries({ recent, directory }: HomeFigures): ReactElement {
-  const t = useTranslate()
-  const navigation = useNavigation()
-  const today = useToday()
-  if (recent.length === 0) {
-    return <EmptyState icon="notebook" title={t('common.noEntries')} message={t('home.noEntriesHint')} />
-  }
-  return (
-    <Stack gap="sm">
-      <Heading
-        title={t('home.recent')}
-        link={{ label: t('common.seeAll'), onPress: () => navigation.navigate('Entries') }}
-      />
-      {recent.map((entry) => (
-        <EntryRow
-          key={entry.id}
-          entry={entry}
-          directory={directory}
-          context={joined(nearDayLabel(t, entry.date, today), linkLabel(t, directory, entry))}
-        />
-      ))}
-    </Stack>
-  )
-}
 
 export function HomeScreen(): ReactElement {
   const t = useTranslate()
@@ -86,9 +58,10 @@ export function HomeScreen(): ReactElement {
       {home && (
         <>
           <HomeTiles {...home.dues} livestockNetPaise={home.livestockNetPaise} />
+          {home.credit && <CreditLine {...home.credit} />}
           <DraftNotices />
           <BackupReminder />
-          <RecentEntries {...home} />
+          <RecentLines lines={home.recent} names={home.directory} />
         </>
       )}
     </Screen>

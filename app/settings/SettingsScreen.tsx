@@ -65,6 +65,7 @@ export function SettingsScreen({ navigation }: RouteProps<'Settings'>): ReactEle
           title={t('money.categories.title')}
           onPress={() => navigation.navigate('EntryCategories')}
         />
+        <Row flat icon="shop" title={t('parties.parties')} onPress={() => navigation.navigate('Parties')} />
       </Group>
       <Group title={t('backup.title')}>
         <Row

@@ -1,52 +1,54 @@
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 
-import { EntryRow } from '@/components/entries/EntryRow'
+import { DayBookRow } from '@/components/entries/DayBookRow'
 import { EmptyState } from '@/components/layout/EmptyState'
 import { List } from '@/components/layout/List'
 import { Txt } from '@/components/text/Txt'
 import { PAGE_SIZE } from '@/constants/limits'
 import { space } from '@/constants/tokens'
 import type { Day } from '@/domain/days'
-import { underDays, type EntryFilter } from '@/domain/entries/entries'
-import type { Entry } from '@/domain/schema/entries'
+import { underDays, type DayBookFilter, type DayBookLine } from '@/domain/entries/dayBook'
 import { useTranslate } from '@/hooks/useLanguage'
-import { useQuery } from '@/hooks/useQuery'
+import { useLongQuery, useQuery } from '@/hooks/useQuery'
 import { nearDayLabel } from '@/i18n/dates'
-import { linkLabel } from '@/i18n/labels'
-import { readDirectory } from '@/services/directory'
-import { readEntries } from '@/services/entries/entryList'
+import { findDayBookLines, readDayBookNames } from '@/services/entries/dayBook'
 import { useToday } from '@/store/today'
 
 interface EntryListProps {
-  rowFilter: EntryFilter
+  rowFilter: DayBookFilter
   /** Scrolls away above the rows. */
   header?: ReactNode
   /** In place of the usual "No entries". */
   empty?: ReactElement
 }
 
-const keyOf = (item: Day | Entry): string => (typeof item === 'string' ? `day ${item}` : `entry ${item.id}`)
+const keyOf = (item: Day | DayBookLine): string => (typeof item === 'string' ? item : item.key)
 
-/** Entries under their days, newest first, loaded as they are scrolled to. Give the `Screen` `scroll={false}`. */
+/** The day book's lines under their days, newest first, loaded as they are scrolled to. Give the `Screen` `scroll={false}`. */
 export function EntryList({ rowFilter, header, empty }: EntryListProps): ReactElement {
   const t = useTranslate()
   const today = useToday()
-  const directory = useQuery(readDirectory)
-  const [most, setMost] = useState(PAGE_SIZE)
-  const entries = useQuery(readEntries, rowFilter, most)
-  const items = useMemo(() => entries && underDays(entries), [entries])
-  const sharedLink = rowFilter.animalId !== undefined
+  const names = useQuery(readDayBookNames)
+  const filterKey = JSON.stringify(rowFilter)
+  const [scrolled, setScrolled] = useState({ filterKey, least: PAGE_SIZE })
+  const found = useLongQuery(findDayBookLines, rowFilter, scrolled.filterKey === filterKey ? scrolled.least : PAGE_SIZE)
+  const page = found?.result
+  const items = useMemo(() => page && underDays(page.lines), [page])
+  const withLink = rowFilter.animalId === undefined && rowFilter.cropCycleId === undefined
 
-  function draw({ item }: { item: Day | Entry }): ReactElement | null {
-    if (!directory) return null
-    return typeof item === 'string' ? (
+  function draw({ item }: { item: Day | DayBookLine }): ReactElement | null {
+    if (typeof item !== 'string') return names ? <DayBookRow line={item} names={names} withLink={withLink} /> : null
+    return (
       <Txt variant="label" ink="secondary" role="heading" style={styles.day}>
         {nearDayLabel(t, item, today)}
       </Txt>
-    ) : (
-      <EntryRow entry={item} directory={directory} context={sharedLink ? '' : linkLabel(t, directory, item)} />
     )
+  }
+
+  // All the lines in view are read again together, so they always agree. Doubling keeps the rereading small.
+  function showEarlier(): void {
+    if (found?.isCurrent && page?.earlier) setScrolled({ filterKey, least: 2 * page.lines.length })
   }
 
   const nothing = empty ?? <EmptyState icon="notebook" title={t('common.noEntries')} message={t('money.emptyHint')} />
@@ -54,11 +56,11 @@ export function EntryList({ rowFilter, header, empty }: EntryListProps): ReactEl
     <List
       testID="entries"
       header={header}
-      data={directory && items}
+      data={names && items}
       keyExtractor={keyOf}
       renderItem={draw}
-      ListEmptyComponent={directory && items ? nothing : null}
-      onEndReached={() => setMost(Math.max(PAGE_SIZE, 2 * (entries?.length ?? 0)))}
+      ListEmptyComponent={names && found?.isCurrent ? nothing : null}
+      onEndReached={showEarlier}
     />
   )
 }

@@ -9,7 +9,7 @@ interface Deletion {
   message?: string
 }
 
-/** Gives the plan that deletes a farm, crop or animal, once the farmer agrees. One in use is not asked about. */
+/** Gives the plan that deletes a farm, crop, animal or party, once the farmer agrees. One in use is not asked about. */
 export async function askToDelete(book: Book, { table, id, title, message }: Deletion): Promise<Plan | 'inUse' | null> {
   if (await book.read((db) => isInUse(db, table, id))) return 'inUse'
   return (await confirmDelete(title, message)) ? deleteUnused(table, id) : null

@@ -13,7 +13,7 @@ import type { FieldProps } from '@/hooks/useForm'
 import { useTranslate } from '@/hooks/useLanguage'
 import { useQuery } from '@/hooks/useQuery'
 import { useWrite } from '@/hooks/useWrite'
-import { archiveParty, readParties, saveParty } from '@/services/parties/parties'
+import { readParties, saveParty } from '@/services/parties/parties'
 import { present } from '@/store/overlays'
 import { currentDay } from '@/store/today'
 
@@ -38,9 +38,14 @@ function PartyNameDialog({ close }: { close: (id: string | null) => void }): Rea
     }))
   }
 
-  async function chooseExisting({ id, archived }: Party): Promise<void> {
+  async function chooseExisting(party: Party): Promise<void> {
+    const { id, archived } = party
     if (!archived) return close(id)
-    await write(() => ({ plan: archiveParty(id, false), message: t('parties.broughtBack'), next: () => close(id) }))
+    await write(() => ({
+      plan: saveParty({ ...party, archived: false }),
+      message: t('parties.broughtBack'),
+      next: () => close(id),
+    }))
   }
 
   const field = (name: 'name' | 'note'): FieldProps<string> => ({

@@ -9,6 +9,7 @@ export interface RowFilter {
   /** Rows that count in its income and expense, which for a season follow their crops. */
   countedIn?: Period
   workerId?: string | readonly string[]
+  partyId?: string
   farmId?: string | readonly string[] | null
   cropCycleId?: string | readonly string[]
   /** Only rows that name a farm but no crop. */

@@ -1,6 +1,6 @@
 import sortBy from 'lodash/sortBy'
 
-import { balanceWith, changeOf, PARTS } from '@/domain/accounts/accounts'
+import { balanceWith, changeOf, PARTS, type Part } from '@/domain/accounts/accounts'
 import { ledgerTotals, type Item, type LedgerTotals } from '@/domain/accounts/totals'
 import { earlierDay, LAST_DAY, laterDay, type Day } from '@/domain/days'
 import { paise, type Paise } from '@/domain/money'
@@ -13,6 +13,8 @@ export interface DatedMovement extends Item {
   date: Day
   /** Sorts the movements of one date and part. */
   order: string
+  /** Within its day, the line stands among those of this part in place of its own: a sale before its payment. */
+  standsWith?: Part
 }
 
 /** `Detail` is whatever the account's owner needs in order to word the line and open its record. */
@@ -35,7 +37,7 @@ function inOrder<Line extends DatedMovement>(movements: readonly Line[]): Line[]
   const firstDate = movements.reduce((first, { date }) => earlierDay(first, date), LAST_DAY)
   return sortBy(
     movements.map((movement) => (movement.part === 'opening' ? { ...movement, date: firstDate } : movement)),
-    ({ date, part, order, key }) => `${date} ${PARTS.indexOf(part)} ${order} ${key}`,
+    ({ date, part, standsWith = part, order, key }) => `${date} ${PARTS.indexOf(standsWith)} ${order} ${key}`,
   )
 }
 

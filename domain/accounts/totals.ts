@@ -43,9 +43,9 @@ export const undatedIn = (items: readonly Item[]): Paise =>
   sumPaise(items, (item) => (item.undated ? item.amountPaise : 0))
 
 /** Quantities are added in whole thousandths, which keeps 0.1 + 0.2 exact. */
-function sumMeasures(items: readonly Item[]): Measure[] {
+export function sumMeasures(measures: readonly Measure[]): Measure[] {
   const thousandths = new Map<Measure['unit'], number>()
-  for (const { quantity, unit } of items.flatMap(({ measure }) => measure ?? [])) {
+  for (const { quantity, unit } of measures) {
     thousandths.set(unit, (thousandths.get(unit) ?? 0) + Math.round(quantity * 1000))
   }
   return sortBy([...thousandths], ([unit]) => unit !== DAY_UNIT, 0).map(([unit, sum]) => ({
@@ -60,7 +60,7 @@ function subtotalsOf(items: readonly Item[]): Subtotal[] {
     part: group[0].part,
     heading: group[0].heading,
     amountPaise: sumPaise(group, (item) => item.amountPaise),
-    measures: sumMeasures(group),
+    measures: sumMeasures(group.flatMap(({ measure }) => measure ?? [])),
   }))
   return sortBy(
     subtotals.filter(({ amountPaise }) => amountPaise !== 0),

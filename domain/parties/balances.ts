@@ -11,10 +11,9 @@ import type { Party } from '@/domain/schema/parties'
 /** An entry's kind or a payment's direction: the four ways in which a party's balance moves. */
 export type Dealing = EntryKind | PaymentDirection
 
-/** Expenses and money received add to what the farmer owes. Income and money paid take from it. */
+/** Goods or money that the farmer takes add to what is owed, as wages earned do. What the farmer gives pays it off. */
 export function dealingMovement(dealing: Dealing, amountPaise: Paise): Movement {
-  const part = dealing === 'expense' || dealing === 'income' ? 'earned' : 'paid'
-  return { part, amountPaise: paise(dealing === 'expense' || dealing === 'paid' ? amountPaise : -amountPaise) }
+  return { part: dealing === 'expense' || dealing === 'received' ? 'earned' : 'paid', amountPaise }
 }
 
 /** All of one party's records of one dealing, added up. */
@@ -53,9 +52,6 @@ export function totalCredit(accounts: readonly Pick<PartyAccount, 'balancePaise'
     toReceivePaise: sumPaise(accounts, ({ balancePaise }) => Math.max(-balancePaise, 0)),
   }
 }
-
-/** An archived party comes back into the lists if a correction unsettles its account. */
-export const isPartyListed = ({ party, balancePaise }: PartyAccount): boolean => !party.archived || balancePaise !== 0
 
 /** Those with the most entries of `kind` first, and then those with the most records of any sort. */
 export function mostUsedFirst(accounts: readonly PartyAccount[], kind?: EntryKind): PartyAccount[] {

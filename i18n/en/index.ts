@@ -1,5 +1,6 @@
 import { attendance } from '@/i18n/en/attendance'
 import { backup } from '@/i18n/en/backup'
+import { dayBook } from '@/i18n/en/dayBook'
 import { documents } from '@/i18n/en/documents'
 import { farms } from '@/i18n/en/farms'
 import { general } from '@/i18n/en/general'
@@ -20,6 +21,7 @@ export const en = {
   ...terms,
   attendance,
   backup,
+  dayBook,
   documents,
   farms,
   home,

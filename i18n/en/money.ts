@@ -47,11 +47,9 @@ export const money = {
     },
   },
   deleted: 'Deleted: {{entry}}',
-  allEntries: 'All entries',
   entries_one: '{{shown}} entry',
   entries_other: '{{shown}} entries',
   filters: 'Filters',
   allCategories: 'All categories',
   showAll: 'Show all entries',
-  wagesElsewhere: 'Wages paid to listed workers are in their ledgers, not here.',
 }

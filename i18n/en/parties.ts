@@ -6,6 +6,7 @@ export const parties = {
   choose: 'On whose account?',
   newName: 'New name',
   add: 'Add a name',
+  addAny: 'Add a shop, trader or lender',
   added: '{{name}} added',
   nameHint: 'A shop, trader, dairy, neighbour or lender',
   noteHint: 'The village, or what they deal in',
@@ -25,7 +26,6 @@ export const parties = {
     side: 'Who owes it',
     due: 'I owe them',
     advance: 'They owe me',
-    line: 'From the old notebook',
     dueAtStart: 'To pay at the start',
     advanceAtStart: 'To receive at the start',
   },
@@ -39,8 +39,10 @@ export const parties = {
   inUseMessage: 'It cannot be deleted. Once it is settled, it can be archived.',
   nothingYet: 'What you buy or sell on credit here, and each payment, will show in this ledger.',
   statement: 'Statement of account',
-  signs:
-    '+ adds to what the farmer owes, and − takes from it. “To pay” is owed by the farmer, and “to receive” is owed to the farmer.',
+  signs: 'Their signature or thumbprint',
+  viewpoint:
+    'Goods and money, as the farmer took and gave them. “To pay” is what the farmer owes, and “to receive” what the farmer is owed.',
+  parts: { earned: 'Taken', paid: 'Given', earnedInAll: 'Taken, all time', paidInAll: 'Given, all time' },
   directions: { paid: 'Paid', received: 'Received' },
   loans: { paid: 'Loan given', received: 'Loan taken' },
   receive: 'Receive',

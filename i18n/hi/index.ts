@@ -1,5 +1,6 @@
 import { attendance } from '@/i18n/hi/attendance'
 import { backup } from '@/i18n/hi/backup'
+import { dayBook } from '@/i18n/hi/dayBook'
 import { documents } from '@/i18n/hi/documents'
 import { farms } from '@/i18n/hi/farms'
 import { general } from '@/i18n/hi/general'
@@ -20,6 +21,7 @@ export const hi = {
   ...terms,
   attendance,
   backup,
+  dayBook,
   documents,
   farms,
   home,

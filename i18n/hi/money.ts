@@ -49,11 +49,9 @@ export const money: typeof english = {
     },
   },
   deleted: 'हटाया: {{entry}}',
-  allEntries: 'सभी एंट्री',
   entries_one: '{{shown}} एंट्री',
   entries_other: '{{shown}} एंट्री',
   filters: 'छाँटें',
   allCategories: 'सब चीज़ें',
   showAll: 'सभी एंट्री दिखाएँ',
-  wagesElsewhere: 'सूची के मज़दूरों को दी गई मज़दूरी यहाँ नहीं, उनके हिसाब में है।',
 }

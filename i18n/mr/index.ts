@@ -1,5 +1,6 @@
 import { attendance } from '@/i18n/mr/attendance'
 import { backup } from '@/i18n/mr/backup'
+import { dayBook } from '@/i18n/mr/dayBook'
 import { documents } from '@/i18n/mr/documents'
 import { farms } from '@/i18n/mr/farms'
 import { general } from '@/i18n/mr/general'
@@ -20,6 +21,7 @@ export const mr = {
   ...terms,
   attendance,
   backup,
+  dayBook,
   documents,
   farms,
   home,

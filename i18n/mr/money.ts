@@ -49,11 +49,9 @@ export const money: typeof english = {
     },
   },
   deleted: 'काढून टाकले: {{entry}}',
-  allEntries: 'सर्व नोंदी',
   entries_one: '{{shown}} नोंद',
   entries_other: '{{shown}} नोंदी',
   filters: 'निवडक पहा',
   allCategories: 'सर्व प्रकार',
   showAll: 'सर्व नोंदी दाखवा',
-  wagesElsewhere: 'यादीतील मजुरांना दिलेली मजुरी इथे नाही, त्यांच्या हिशोबात आहे.',
 }

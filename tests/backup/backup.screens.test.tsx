@@ -1,6 +1,6 @@
 import { fireEvent } from '@testing-library/react-native'
 
-import { useEntryFilters } from '@/store/entryFilters'
+import { useDayBookFilters } from '@/store/dayBookFilters'
 import { control, openApp, screen, see, seeIn, setToday, tap, type, wait } from '@/tests/support/app'
 import { checked, SAMPLE } from '@/tests/support/backup'
 import { phone } from '@/tests/support/phone'
@@ -126,7 +126,7 @@ test('restoring a corrupted file shows an error and leaves the data unchanged', 
 test('a restore shows both sides, keeps the language, drops filters, and can be taken back', async () => {
   const { disk } = await openApp({ records })
   const before = await disk.dump()
-  useEntryFilters.setState({ farmId: 'north' })
+  useDayBookFilters.setState({ farmId: 'north' })
   await chooseToRestore(`\ufeff${SAMPLE}`)
   await seeIn('preview-workers', 'Workers3मीरा, Dattu, Bagging gang1Sunita')
   await seeIn('restore-preview', 'DOC-20250710-WA0003.bin')
@@ -136,7 +136,7 @@ test('a restore shows both sides, keeps the language, drops filters, and can be 
   await tap('Replace my records')
   await see('The backup is restored')
   await seeIn('home-dues', '₹5,405')
-  expect(useEntryFilters.getState().farmId).toBeNull()
+  expect(useDayBookFilters.getState().farmId).toBeNull()
 
   await tap('Settings')
   await tap(/^Bring back the safety copy/)

@@ -38,8 +38,18 @@ describe.each([1, 2, 3])('the usual book from seed %i', (seed) => {
     expect(rows.filter((row) => row.animalId && row.species !== animalOf[row.animalId].species)).toEqual([])
   })
 
+  test('has credit, bills, money paid on the spot and loans', () => {
+    const counts = [
+      transactions.filter((entry) => entry.partyId),
+      transactions.filter((entry) => entry.billId),
+      book.partyPayments.filter((payment) => payment.billId),
+      book.partyPayments.filter((payment) => payment.isLoan),
+    ].map((rows) => rows.length)
+    expect(Math.min(...counts)).toBeGreaterThanOrEqual(12)
+  })
+
   test('has whole paise above zero, and nothing after today', () => {
-    const rows = [...transactions, ...workerPayments, ...workerAdjustments]
+    const rows = [...transactions, ...workerPayments, ...workerAdjustments, ...book.partyPayments]
     expect(rows.filter((row) => !Number.isInteger(row.amountPaise) || row.amountPaise <= 0)).toEqual([])
     expect(rows.filter((row) => row.date > today)).toEqual([])
   })

@@ -32,7 +32,7 @@ export const ENTRY_STEPS: readonly Step[] = [
       FOREIGN KEY (animalId, species) ${refers('animals', 'id, species')}
     ) STRICT`,
   },
-  'CREATE INDEX transactionsByDate ON transactions (date, createdAt, kind, scope, category, species, amountPaise, partyId)',
+  'CREATE INDEX transactionsByDate ON transactions (date, createdAt, kind, scope, category, species, amountPaise, partyId, billId)',
   `CREATE INDEX transactionsByFarm ON transactions (farmId, date, createdAt, kind, category, amountPaise)
    WHERE farmId IS NOT NULL`,
   'CREATE INDEX transactionsByCrop ON transactions (cropCycleId, kind, amountPaise) WHERE cropCycleId IS NOT NULL',

@@ -23,6 +23,6 @@ export const PARTY_STEPS: readonly Step[] = [
     createdAt TEXT
   ) STRICT`,
   'CREATE INDEX partyPaymentsByParty ON partyPayments (partyId, direction, date, amountPaise)',
-  'CREATE INDEX partyPaymentsByDate ON partyPayments (date, direction, amountPaise)',
+  'CREATE INDEX partyPaymentsByDate ON partyPayments (date, direction, amountPaise, billId)',
   'CREATE INDEX partyPaymentsByBill ON partyPayments (billId) WHERE billId IS NOT NULL',
 ]

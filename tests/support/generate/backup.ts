@@ -50,8 +50,16 @@ export interface Entry extends Row {
   amountPaise: number
 }
 
+export interface Party extends Row {
+  name: string
+}
+
+export interface PartyPayment extends Entry {
+  partyId: string
+}
+
 export interface Backup {
-  schemaVersion: 1
+  schemaVersion: 2
   exportedAt: string
   farms: Farm[]
   cropCycles: CropCycle[]
@@ -62,5 +70,7 @@ export interface Backup {
   attendance: Attendance[]
   workerPayments: Payment[]
   workerAdjustments: Adjustment[]
+  parties: Party[]
+  partyPayments: PartyPayment[]
   settings: Record<string, unknown>
 }

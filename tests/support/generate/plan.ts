@@ -3,8 +3,28 @@ import { Random } from './random'
 export type BookSize = 'empty' | 'small' | 'usual' | 'large'
 
 const COUNTS = {
-  empty: { years: 0, farms: 0, animals: 0, workers: 0, left: 0, attendance: 0, transactions: 0, payments: 0 },
-  small: { years: 2, farms: 3, animals: 9, workers: 12, left: 1, attendance: 900, transactions: 260, payments: 140 },
+  empty: {
+    years: 0,
+    farms: 0,
+    animals: 0,
+    workers: 0,
+    left: 0,
+    attendance: 0,
+    transactions: 0,
+    payments: 0,
+    parties: 0,
+  },
+  small: {
+    years: 2,
+    farms: 3,
+    animals: 9,
+    workers: 12,
+    left: 1,
+    attendance: 900,
+    transactions: 260,
+    payments: 140,
+    parties: 6,
+  },
   usual: {
     years: 4,
     farms: 4,
@@ -14,6 +34,7 @@ const COUNTS = {
     attendance: 15_000,
     transactions: 3_000,
     payments: 1_500,
+    parties: 20,
   },
   large: {
     years: 10,
@@ -24,6 +45,7 @@ const COUNTS = {
     attendance: 150_000,
     transactions: 30_000,
     payments: 15_000,
+    parties: 120,
   },
 }
 

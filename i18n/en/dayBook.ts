@@ -1,0 +1,16 @@
+export const dayBook = {
+  title: 'Day book',
+  searchHint: 'Search by a name, note, category, crop, season, date or amount.',
+  searching: 'Searching',
+  payments: 'Payments',
+  allCrops: 'All crops',
+  moneyIn: 'Money in',
+  moneyOut: 'Money out',
+  difference: 'Difference',
+  incomeOnCredit: 'Income on credit',
+  expenseOnCredit: 'Expense on credit',
+  wagesPaid: 'Wages paid',
+  afterCuts: 'After cuts of {{amount}}',
+  partOfBill: 'Part of a bill of {{amount}}',
+  onTheSpot: { paid: '{{amount}} paid on the spot', received: '{{amount}} received on the spot' },
+}
