@@ -46,6 +46,7 @@ export function BillFields({ form, directory, alone }: BillFieldsProps): ReactEl
       <Chip
         label={t(`money.parts.${part}`)}
         icon={ICONS[part]}
+        pill
         tone="blue"
         role="switch"
         chosen={isOpen(values, part)}
@@ -55,7 +56,7 @@ export function BillFields({ form, directory, alone }: BillFieldsProps): ReactEl
 
   return (
     <>
-      <Wrap>
+      <Wrap gap="xs">
         <CreditChip {...credit} />
         {chip('quantity')}
         {!alone && chip('cuts')}

@@ -99,6 +99,7 @@ export function EntryForm({ start, bill, alone = false, initial, navigation }: E
         {isShared ? (
           <Selector
             short
+            testID="link"
             label={t('money.link')}
             icon="split"
             value={t('money.shares.among', { count: values.shares.length })}

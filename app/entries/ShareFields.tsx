@@ -7,6 +7,7 @@ import { Button } from '@/components/controls/Button'
 import { Segments } from '@/components/controls/Chips'
 import { Tick } from '@/components/controls/Tick'
 import { Touch } from '@/components/controls/Touch'
+import { fullPlaceLabel } from '@/components/farms/PlaceSelector'
 import { Field } from '@/components/forms/Field'
 import { AmountField } from '@/components/forms/TextField'
 import { Card } from '@/components/layout/Card'
@@ -22,8 +23,7 @@ import { amountText, paise, unsigned, ZERO } from '@/domain/money'
 import type { CropCycle, Place } from '@/domain/schema/farms'
 import type { Problem } from '@/domain/schema/parser'
 import { useTranslate } from '@/hooks/useLanguage'
-import { seasonLabel } from '@/i18n/dates'
-import { joined, placeLabel, quantityLabel, type Directory } from '@/i18n/labels'
+import { placeLabel, quantityLabel, type Directory } from '@/i18n/labels'
 
 /** More crops than this are behind "Another crop". */
 const LISTED_CROPS = 6
@@ -64,9 +64,9 @@ export function ShareFields({ form, directory }: { form: EntryFormState; directo
     parts === null ? 'areasUnlike' : SHARE_PROBLEMS.includes(problems.shares) ? problems.shares : undefined
 
   const placeOf = ({ id, farmId }: CropCycle): Place => ({ farmId, cropCycleId: id })
-  const detailOf = (cycle: CropCycle): string => {
+  const areaOf = (cycle: CropCycle): string => {
     const area = areaOfPlace(directory, placeOf(cycle))
-    return joined(seasonLabel(t, cycle), area && quantityLabel(t, area.area, area.areaUnit))
+    return area ? quantityLabel(t, area.area, area.areaUnit) : ''
   }
 
   // A draft may hold a crop that has been deleted since. It has no row, so it goes at the first change.
@@ -91,8 +91,8 @@ export function ShareFields({ form, directory }: { form: EntryFormState; directo
   async function addAnother(): Promise<void> {
     const options = others.map((cycle) => ({
       value: cycle,
-      label: placeLabel(directory, placeOf(cycle)),
-      caption: detailOf(cycle),
+      label: fullPlaceLabel(t, directory, placeOf(cycle)),
+      caption: areaOf(cycle),
     }))
     const picked = await pick({ title: t('money.shares.another'), options })
     if (picked) toggle(picked.value)
@@ -113,11 +113,11 @@ export function ShareFields({ form, directory }: { form: EntryFormState; directo
         >
           <Tick ticked={share !== undefined} />
           <View style={styles.words}>
+            <Txt variant="label">{name}</Txt>
             <Spread
-              left={<Txt variant="strong">{name}</Txt>}
+              left={<Txt variant="caption">{areaOf(cycle)}</Txt>}
               right={part !== undefined && totalPaise !== null && <Money amount={part} variant="strong" />}
             />
-            <Txt variant="caption">{detailOf(cycle)}</Txt>
           </View>
         </Touch>
         {share && shareBy === 'typed' && (

@@ -20,6 +20,8 @@ export interface Option<Value> {
 interface ChipProps extends Omit<Option<never>, 'value'>, Pick<TouchProps, 'role' | 'testID'> {
   chosen?: boolean
   dense?: boolean
+  /** Round and tinted, for a chip that opens something and must not be taken for one of the choices beside it. */
+  pill?: boolean
   onPress: () => void
 }
 
@@ -30,10 +32,11 @@ export const Chip = withSteadyPress(function Chip({
   tone,
   chosen,
   dense,
+  pill,
   ...rest
 }: ChipProps): ReactElement {
   const accent = useAccent()
-  const { ink } = tones[tone ?? accent]
+  const { ink, wash, border } = tones[tone ?? accent]
   return (
     <Touch
       {...rest}
@@ -42,6 +45,7 @@ export const Chip = withSteadyPress(function Chip({
       style={[
         styles.chip,
         icon && styles.withIcon,
+        pill && { borderRadius: radii.round, backgroundColor: wash, borderColor: border },
         dense && styles.denseChip,
         chosen && { backgroundColor: ink, borderColor: ink },
       ]}

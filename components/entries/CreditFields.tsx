@@ -32,7 +32,9 @@ export function CreditChip({ kind, values, onChange }: CreditProps): ReactElemen
     onChange({ partyId: isOn ? null : await chooseParty({ kind }) })
   }
 
-  return <Chip label={t('parties.onCredit')} icon="shop" tone="blue" role="switch" chosen={isOn} onPress={toggle} />
+  return (
+    <Chip label={t('parties.onCredit')} icon="shop" pill tone="blue" role="switch" chosen={isOn} onPress={toggle} />
+  )
 }
 
 interface CreditFieldsProps extends CreditProps {
@@ -61,7 +63,7 @@ export function CreditFields({ kind, values, totalPaise, problems, onChange }: C
       />
       {values.spotPaise !== '' && (
         <ModeChips
-          label={t('ledger.payment.mode')}
+          label={t(kind === 'expense' ? 'ledger.payment.mode' : 'money.receivedBy')}
           value={values.spotMode}
           onChange={(spotMode) => onChange({ spotMode })}
         />

@@ -27,6 +27,7 @@ export const money = {
   },
   spot: { expense: 'Paid now', income: 'Received now' },
   left: { expense: 'Left to pay', income: 'Left to receive' },
+  receivedBy: 'Received by',
   aboveBill: 'More than the bill',
   categories: {
     title: 'Your own categories',

@@ -31,7 +31,7 @@ export const general: typeof english = {
     note: 'नोट',
     name: 'नाम',
     total: 'कुल',
-    quantity: 'मात्रा',
+    quantity: 'कितना',
     unit: 'नाप',
     category: 'किस चीज़ का',
     optional: '{{label}} (चाहें तो)',

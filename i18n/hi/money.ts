@@ -29,6 +29,7 @@ export const money: typeof english = {
   },
   spot: { expense: 'अभी दिए', income: 'अभी मिले' },
   left: { expense: 'देना बाकी', income: 'लेना बाकी' },
+  receivedBy: 'कैसे मिले',
   aboveBill: 'बिल से ज़्यादा',
   categories: {
     title: 'आपके जोड़े प्रकार',

@@ -31,7 +31,7 @@ export const general: typeof english = {
     note: 'टीप',
     name: 'नाव',
     total: 'एकूण',
-    quantity: 'प्रमाण',
+    quantity: 'किती',
     unit: 'माप',
     category: 'कशाचे',
     optional: '{{label}} (हवे असल्यास)',

@@ -29,6 +29,7 @@ export const money: typeof english = {
   },
   spot: { expense: 'आत्ता दिले', income: 'आत्ता मिळाले' },
   left: { expense: 'देणे बाकी', income: 'येणे बाकी' },
+  receivedBy: 'कसे मिळाले',
   aboveBill: 'बिलापेक्षा जास्त',
   categories: {
     title: 'तुम्ही जोडलेले प्रकार',

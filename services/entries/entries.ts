@@ -1,7 +1,6 @@
 import { remove, save } from '@/db/engine/changes'
 import type { Plan } from '@/db/engine/commit'
 import type { Reader } from '@/db/engine/reader'
-import { selectBillRecords } from '@/db/queries/entries/bills'
 import type { Category, EntryKind } from '@/domain/choices'
 import { NO_RECORDS, type BillRecords } from '@/domain/entries/bills'
 import type { CategoryFacts } from '@/domain/entries/categories'
@@ -16,8 +15,6 @@ import { readFirstLink } from '@/services/farms/firstLink'
 /** Opens a saved record's whole bill, or with `alone` only that entry. */
 export interface SavedEntry {
   id: string
-  /** `id` is that of a payment made on the spot. */
-  byPayment?: boolean
   alone?: boolean
 }
 
@@ -37,11 +34,8 @@ export interface EntryStart {
   first: FirstLink | null
 }
 
-async function readSaved(db: Reader, { id, byPayment, alone }: SavedEntry): Promise<BillRecords> {
-  if (alone) return { entries: await db.getAll('transactions', [id]), payments: [] }
-  if (!byPayment) return readBillRecords(db, id)
-  const billId = (await db.get('partyPayments', id))?.billId
-  return billId ? selectBillRecords(db, billId) : NO_RECORDS
+async function readSaved(db: Reader, { id, alone }: SavedEntry): Promise<BillRecords> {
+  return alone ? { entries: await db.getAll('transactions', [id]), payments: [] } : readBillRecords(db, id)
 }
 
 export async function readEntryStart(db: Reader, of: SavedEntry | NewEntry): Promise<EntryStart> {

@@ -5,6 +5,7 @@ import fc from 'fast-check'
 import { openMemoryDriver } from '@/db/engine/memoryDriver'
 import { TABLES } from '@/domain/schema/tables'
 import { TODAY } from '@/tests/support/browser/app'
+import { firstCategory } from '@/tests/support/browser/categories'
 import { killAfterWrites, storedFiles } from '@/tests/support/browser/disk'
 import { expect, test } from '@/tests/support/browser/test'
 import { generateBook } from '@/tests/support/generateBook'
@@ -49,7 +50,7 @@ test('killed at ten moments of a save, the app loses nothing that it confirmed',
   async function saveAndDie(writes: number, rupees: number) {
     await app.tap('Expense')
     await app.type('Amount', String(rupees))
-    await app.tap('Other')
+    await app.tap(firstCategory(app))
     // The draft is written first, so that the writes counted are the save's own.
     await app.page.waitForTimeout(500)
     const outcome = await tapAndDie(app, app.byId('save'), writes, /^Saved|saved$/)

@@ -38,7 +38,7 @@ test('a fresh install in Marathi asks for the first farm, with the quick-adds ab
 
   await app.tap('खर्च')
   const save = await app.byId('save').boundingBox()
-  for (const control of [app.byId('link'), app.control('इतर')]) expect(await bottomOf(control)).toBeLessThan(save.y)
+  for (const control of [app.byId('link'), app.control('आणखी')]) expect(await bottomOf(control)).toBeLessThan(save.y)
 })
 
 test('two expenses on a new crop take three taps each and show on the farm’s card', async ({ app }) => {
@@ -67,7 +67,7 @@ test('two expenses on a new crop take three taps each and show on the farm’s c
 test('a milk sale takes five taps with a change of link, and three after that', async ({ app }) => {
   await app.open({ book: backupOf({ ...land, transactions: [seed] }) })
   await start(app, 'Income', '480')
-  await app.tap(/^Farm or animal: North plot/)
+  await app.tap(/^Farm or animal/)
   await app.tap(/^Gauri/)
   await app.tap('Milk')
   await app.tap('Save')

@@ -1,4 +1,5 @@
 import { shootList, type Walk } from '@/scripts/screenshots/walk'
+import { firstCategory } from '@/tests/support/browser/categories'
 
 async function income({ app, shot }: Walk): Promise<void> {
   const { t } = app
@@ -41,10 +42,10 @@ export default async function money(walk: Walk): Promise<void> {
   await shot('links')
   await app.tap(new RegExp(`^${t('common.noFarm')}`))
   await app.type(t('common.amount'), '10000000')
-  await app.tap(t('categories.seed'))
+  await app.tap(firstCategory(app))
   await shot('form')
-  await app.tap(t('categories.labour'))
-  await app.type(t('common.quantity'), '4')
+  await app.tap(t('common.more'))
+  await app.tap(app.page.getByRole('dialog').getByRole('radio', { name: t('categories.labour') }))
   await shot('form-labour')
 
   await app.page.waitForTimeout(600)
