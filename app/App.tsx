@@ -18,6 +18,7 @@ import { Overlays } from '@/components/overlays/Overlays'
 import { TextSettings } from '@/components/text/TextSettings'
 import { colors, sizes } from '@/constants/tokens'
 import { clearExportFiles } from '@/device/exportFiles'
+import { logUncaughtErrors } from '@/device/uncaughtErrors'
 import { BookContext, useBook } from '@/hooks/useBook'
 import type { Book } from '@/services/book'
 import { tidyAfterLaunch } from '@/services/launch'
@@ -39,6 +40,7 @@ function Pages(): ReactElement | null {
   const [lock] = useState(() => createLock(book))
   const loading = useLanguageStage() === 'loading'
 
+  useEffect(() => logUncaughtErrors(), [])
   useEffect(() => void loadLanguage(), [])
   useEffect(() => startLock(lock), [lock])
   useEffect(() => watchToday(), [])

@@ -3,6 +3,7 @@ import { Platform } from 'react-native'
 
 import { Trouble } from '@/components/layout/Trouble'
 import { mendDatabaseFiles } from '@/device/databaseFiles'
+import { logError } from '@/device/errorLog'
 import { useBook } from '@/hooks/useBook'
 import { useTranslate } from '@/hooks/useLanguage'
 import { NewerDatabaseError } from '@/services/book'
@@ -16,9 +17,13 @@ export function BookGate({ children }: { children: ReactNode }): ReactElement {
   useEffect(() => {
     book
       .open()
-      .finally(() => mendDatabaseFiles().catch(() => undefined))
+      .finally(() => mendDatabaseFiles().catch((error) => logError('open', error)))
       .catch((error: unknown) => setFailure({ error }))
   }, [book])
+
+  useEffect(() => {
+    if (failure) void logError('open', failure.error)
+  }, [failure])
 
   function retry(): void {
     // A browser's SQLite worker that failed, as it does in a second tab, recovers only with the page.

@@ -1,6 +1,7 @@
 import { useRef } from 'react'
 
 import { successFeedback } from '@/device/haptics'
+import { reportFailure } from '@/hooks/reportFailure'
 import { useBook } from '@/hooks/useBook'
 import { i18n } from '@/i18n/translator'
 import type { Book, Receipt } from '@/services/book'
@@ -16,24 +17,22 @@ export interface Done {
   next?: () => void
 }
 
-function toastFailure(): void {
-  showToast({ text: i18n.t('common.writeFailed'), bad: true })
+function toastFailure(text: string): void {
+  showToast({ text, bad: true })
 }
 
 function takeBack(book: Book, receipt: Receipt): void {
-  book
-    .undo(receipt)
-    .then(
-      ({ saved }) => showToast({ text: i18n.t(saved ? 'common.undone' : 'refusals.movedOn'), bad: !saved }),
-      toastFailure,
-    )
+  book.undo(receipt).then(
+    ({ saved }) => showToast({ text: i18n.t(saved ? 'common.undone' : 'refusals.movedOn'), bad: !saved }),
+    (error: unknown) => toastFailure(reportFailure(error)),
+  )
 }
 
 /** The action resolves to null when the farmer backed out. The result is null then too, and after a failure. */
 type RunAction = <Result extends Done>(action: (book: Book) => Promise<Result | null>) => Promise<Result | null>
 
 /** Runs one action at a time, so that a double tap acts once, and tells the farmer how it went. */
-export function useAction(onFailure: () => void = toastFailure): RunAction {
+export function useAction(onFailure: (message: string) => void = toastFailure): RunAction {
   const book = useBook()
   const running = useRef(false)
 
@@ -49,8 +48,8 @@ export function useAction(onFailure: () => void = toastFailure): RunAction {
         showToast({ text: message, undo: undo && (() => takeBack(book, undo)) })
       }
       return done
-    } catch {
-      onFailure()
+    } catch (error) {
+      onFailure(reportFailure(error))
       return null
     } finally {
       running.current = false

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import { useState } from 'react'
 
+import { logError } from '@/device/errorLog'
 import { saveToFolder, shareFile } from '@/device/exportFiles'
 import { makePdf, printDocument, REPEATS_TABLE_HEADERS } from '@/device/pdf'
 import { shareText } from '@/device/shareText'
@@ -35,7 +36,8 @@ export function useDocumentActions(write: WriteDocument): DocumentActions {
   const run = useAction()
   const [progress, setProgress] = useState<number | null>(null)
 
-  function fail(failure: Failure): null {
+  function fail(failure: Failure, error?: unknown): null {
+    if (error) void logError('document', error)
     showToast({ text: t(`documents.${failure}`), bad: true })
     return null
   }
@@ -50,8 +52,8 @@ export function useDocumentActions(write: WriteDocument): DocumentActions {
       if (paper === 'tooLong') return fail(paper)
       const file = await makePdf(paper.html, paper.fileName)
       return navigation.isFocused() ? file : null
-    } catch {
-      return fail('makeFailed')
+    } catch (error) {
+      return fail('makeFailed', error)
     } finally {
       setProgress(null)
     }
@@ -60,7 +62,7 @@ export function useDocumentActions(write: WriteDocument): DocumentActions {
   function sendPdf(send: (file: ExportFile) => Promise<Delivery>): void {
     void run<Done>(async (book) => {
       const file = await prepare(book)
-      const delivery = file && (await send(file).catch(() => fail('saveFailed')))
+      const delivery = file && (await send(file).catch((error) => fail('saveFailed', error)))
       return delivery === 'saved' ? { message: t('common.savedToFiles') } : null
     })
   }
@@ -72,7 +74,7 @@ export function useDocumentActions(write: WriteDocument): DocumentActions {
     print: () =>
       void run(async (book) => {
         const file = await prepare(book)
-        if (file) await printDocument(file).catch(() => fail('printFailed'))
+        if (file) await printDocument(file).catch((error) => fail('printFailed', error))
         return null
       }),
     sendMessage: (read) =>
@@ -80,7 +82,7 @@ export function useDocumentActions(write: WriteDocument): DocumentActions {
         const outcome = await book
           .read(read)
           .then(shareText)
-          .catch(() => fail('messageFailed'))
+          .catch((error) => fail('messageFailed', error))
         return outcome === 'copied' ? { message: t('documents.copied') } : null
       }),
   }

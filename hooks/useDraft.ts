@@ -3,6 +3,7 @@ import debounce from 'lodash/debounce'
 import { useEffect, useState } from 'react'
 import { AppState } from 'react-native'
 
+import { logError } from '@/device/errorLog'
 import type { DraftScope } from '@/domain/drafts'
 import { sameData } from '@/domain/sameData'
 import { useBook } from '@/hooks/useBook'
@@ -40,7 +41,7 @@ function openDraft<Values>(book: Book, key: string, scopeOf: ScopeOf<Values>): F
   function write(values: Values | null): void {
     const draft = values && { json: JSON.stringify(values), belongsTo: scopeOf(values).belongsTo }
     // If a draft cannot be written the form still holds it all, and Save reports its own failure.
-    book.keepDraft(key, draft).catch(() => undefined)
+    book.keepDraft(key, draft).catch((error) => logError('draft', error))
   }
   const stored = book.drafts().get(key)
   const keep = debounce(write, PAUSE_MS, { maxWait: 4 * PAUSE_MS })

@@ -98,7 +98,7 @@ export function useForm<Values extends object, Row>(options: FormOptions<Values,
   const saving = useRef(false)
   const write = useWrite({
     draftKey: draft?.key,
-    onFailure: () => setObstacle({ complaint: t('common.writeFailed') }),
+    onFailure: (complaint) => setObstacle({ complaint }),
     onRefused: (reason) => {
       const isAtFields = reason.cause === 'badFields'
       setObstacle(

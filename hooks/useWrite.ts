@@ -24,7 +24,7 @@ interface WriteHandlers {
   draftKey?: string
   /** Unless these are given, a toast says why nothing was saved. */
   onRefused?: (reason: Refusal) => void
-  onFailure?: () => void
+  onFailure?: (message: string) => void
 }
 
 function toastRefusal(reason: Refusal): void {

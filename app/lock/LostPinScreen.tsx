@@ -6,6 +6,7 @@ import { Button } from '@/components/controls/Button'
 import { AppLogo } from '@/components/icons/AppLogo'
 import { Notice } from '@/components/layout/Notice'
 import { Page } from '@/components/layout/Page'
+import { logError } from '@/device/errorLog'
 import { useTranslate } from '@/hooks/useLanguage'
 import { showToast } from '@/store/toasts'
 
@@ -18,7 +19,8 @@ export function LostPinScreen(): ReactElement {
   async function setAgain(pin: string): Promise<void> {
     try {
       await keeper.set(pin)
-    } catch {
+    } catch (error) {
+      void logError('pin', error)
       return setFailed(true)
     }
     setHasPin(true)
@@ -28,7 +30,7 @@ export function LostPinScreen(): ReactElement {
 
   function goWithout(): void {
     // If this cannot be written, the next start asks again.
-    keeper.remove().catch(() => undefined)
+    keeper.remove().catch((error) => logError('pin', error))
     open()
   }
 

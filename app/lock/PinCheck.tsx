@@ -2,6 +2,7 @@ import { useEffect, useState, type ReactElement } from 'react'
 
 import { useLock } from '@/app/lock/lockState'
 import { PinPad } from '@/app/lock/PinPad'
+import { logError } from '@/device/errorLog'
 import { useTranslate } from '@/hooks/useLanguage'
 
 interface PinCheckProps {
@@ -33,7 +34,7 @@ export function PinCheck({ title, onRight, onFailure }: PinCheckProps): ReactEle
   }, [keeper, waiting])
 
   async function judge(pin: string): Promise<void> {
-    const verdict = await keeper.attempt(pin).catch(() => null)
+    const verdict = await keeper.attempt(pin).catch((error) => void logError('pin', error))
     setSeconds(keeper.secondsToWait())
     setTries(verdict?.right === false ? verdict.triesLeft : 0)
     if (!verdict) onFailure()

@@ -3,6 +3,7 @@ import { AppState } from 'react-native'
 import { createStore, useStore, type StoreApi } from 'zustand'
 
 import { newId, sha256 } from '@/device/crypto'
+import { logError } from '@/device/errorLog'
 import { hideFromRecentApps } from '@/device/recentApps'
 import { deleteSecret, readSecret, writeSecret } from '@/device/secrets'
 import { locksOnReturn, type Clocks } from '@/domain/lock/lockRules'
@@ -45,7 +46,10 @@ export function createLock(book: Book): StoreApi<Lock> {
         set({ hasPin, ...OPEN })
         if (await keeper.isLost().catch(() => false)) set({ stage: 'lost' })
       }
-      return keeper.load().then(found, get().fail)
+      return keeper.load().then(found, (error) => {
+        void logError('pin', error)
+        get().fail()
+      })
     },
     open: () => set(OPEN),
     fail: () => set({ stage: 'failed' }),
@@ -57,7 +61,7 @@ export function createLock(book: Book): StoreApi<Lock> {
 export function startLock(lock: StoreApi<Lock>): () => void {
   let left: Clocks | null = null
   const unsubscribe = lock.subscribe(({ hasPin }, before) => {
-    if (hasPin !== before.hasPin) hideFromRecentApps(hasPin).catch(() => undefined)
+    if (hasPin !== before.hasPin) hideFromRecentApps(hasPin).catch((error) => logError('pin', error))
   })
   void lock.getState().check()
   const appState = AppState.addEventListener('change', (state) => {

@@ -7,6 +7,7 @@ import { Button, type Action } from '@/components/controls/Button'
 import { TextBox } from '@/components/controls/TextBox'
 import { Notice } from '@/components/layout/Notice'
 import { Txt } from '@/components/text/Txt'
+import { clearErrorLog, logError } from '@/device/errorLog'
 import { clearExportFiles } from '@/device/exportFiles'
 import { LANGUAGES } from '@/domain/choices'
 import { nameKey } from '@/domain/names'
@@ -44,10 +45,12 @@ export function useErase(): Erase {
     Keyboard.dismiss()
     try {
       await eraseEverything(book, { removePin: keeper.remove, clearExportFiles })
-    } catch {
+    } catch (error) {
+      void logError('erase', error)
       erasing.current = false
       return setStage('failed')
     }
+    await clearErrorLog()
     await forgetLanguage()
     forgetReplacedBook()
     setHasPin(false)

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react'
 import { chooseLanguage } from '@/app/language'
 import { useLock } from '@/app/lock/lockState'
 import type { RouteProps } from '@/app/routes'
+import { showErrorReport } from '@/app/settings/showErrorReport'
 import { Stack } from '@/components/layout/Layout'
 import { Row, RowGroup } from '@/components/layout/Row'
 import { Screen } from '@/components/layout/Screen'
@@ -119,6 +120,16 @@ export function SettingsScreen({ navigation }: RouteProps<'Settings'>): ReactEle
           tone="red"
           title={t('settings.erase.title')}
           onPress={() => navigation.navigate('Erase')}
+        />
+      </Group>
+      <Group title={t('settings.help')}>
+        <Row
+          flat
+          icon="message"
+          title={t('settings.errors.title')}
+          caption={t('settings.errors.hint')}
+          testID="settings-errors"
+          onPress={showErrorReport}
         />
       </Group>
       <Txt variant="caption" align="center">

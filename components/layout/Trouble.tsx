@@ -3,7 +3,9 @@ import { ScrollView, StyleSheet } from 'react-native'
 
 import { Button, type Action } from '@/components/controls/Button'
 import { EmptyState } from '@/components/layout/EmptyState'
+import { sendErrorReport } from '@/components/layout/sendErrorReport'
 import { colors, space } from '@/constants/tokens'
+import { logError } from '@/device/errorLog'
 import { useTranslate } from '@/hooks/useLanguage'
 
 interface TroubleProps {
@@ -14,7 +16,7 @@ interface TroubleProps {
   actions?: readonly Action[]
 }
 
-/** A whole page that says what went wrong, with Retry. */
+/** A whole page that says what went wrong, with Retry. It offers the error report itself, since Settings may be out of reach. */
 export function Trouble({ title, message, onRetry, actions }: TroubleProps): ReactElement {
   const t = useTranslate()
   return (
@@ -28,6 +30,7 @@ export function Trouble({ title, message, onRetry, actions }: TroubleProps): Rea
       {actions?.map((action) => (
         <Button key={action.label} look="soft" {...action} />
       ))}
+      <Button label={t('settings.errors.send')} look="plain" onPress={sendErrorReport} />
     </ScrollView>
   )
 }
@@ -48,6 +51,10 @@ export class ErrorBoundary extends Component<BoundaryProps, { broken: boolean }>
 
   static getDerivedStateFromError(): { broken: boolean } {
     return { broken: true }
+  }
+
+  override componentDidCatch(error: unknown): void {
+    void logError('screen', error)
   }
 
   override render(): ReactNode {

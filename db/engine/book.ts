@@ -5,6 +5,7 @@ import { inTransaction, type Driver } from '@/db/engine/driver'
 import { createQueue } from '@/db/engine/queue'
 import { createReader, type Forget, type Reader } from '@/db/engine/reader'
 import { checkNewChoices, checkReferences } from '@/db/engine/referenceChecks'
+import { forWriting } from '@/db/engine/writeFailure'
 import { migrate } from '@/db/migrations/migrate'
 import { isEndedBy, type Draft } from '@/domain/drafts'
 
@@ -47,7 +48,7 @@ export function createBook(openDriver: () => Promise<Driver>, now: () => Date): 
     try {
       await migrate(driver)
       drafts = await selectDrafts(driver)
-      return { driver, ...createReader(driver) }
+      return { driver: forWriting(driver), ...createReader(driver) }
     } catch (error) {
       await driver.close().catch(() => undefined)
       throw error

@@ -3,6 +3,15 @@ export const settings = {
   general: 'General',
   onThisPhone: 'Your records stay on this phone. The app sends nothing by itself.',
   privacy: 'Privacy',
+  help: 'Help',
+  errors: {
+    title: 'Error report',
+    hint: 'If something went wrong, send this to whoever gave you the app',
+    holds: 'This is all that will be sent. It has no names, notes or amounts.',
+    none: 'No errors have been noted on this phone. The report names only the app and the phone.',
+    send: 'Send the report',
+    unexpected: 'Something went wrong. Try again. If it happens again, send the error report from Settings.',
+  },
   erase: {
     title: 'Delete all data',
     warning: 'This cannot be undone',

@@ -48,6 +48,14 @@ async function changeAndRemovePin({ app, shot }: Walk): Promise<void> {
   await app.back()
 }
 
+async function showErrorReport({ app, shot }: Walk): Promise<void> {
+  await app.page.evaluate(() => dispatchEvent(new ErrorEvent('error', { error: new TypeError('x is not a function') })))
+  await app.tap(app.byId('settings-errors'))
+  await app.see('crash: TypeError')
+  await shot('error-report')
+  await app.tap(app.t('common.cancel'))
+}
+
 async function lock(walk: Walk): Promise<void> {
   const { app, shot } = walk
   await app.tap(app.byId('settings-pin'))
@@ -66,6 +74,16 @@ async function lock(walk: Walk): Promise<void> {
   await shot('locked-out')
   await app.tap(app.t('lock.forgot'))
   await shot('forgot')
+  await app.page.evaluate(() =>
+    Object.keys(localStorage)
+      .filter((key) => key.endsWith('pin'))
+      .forEach((key) => localStorage.removeItem(key)),
+  )
+  await app.reload()
+  await app.see(app.t('lock.lostTitle'))
+  await shot('lost-pin')
+  await app.tap(app.t('lock.setAgain'))
+  await shot('lost-pin-again')
 }
 
 export default async function settings(walk: Walk): Promise<void> {
@@ -75,6 +93,7 @@ export default async function settings(walk: Walk): Promise<void> {
   await app.tap(app.byId('settings-language'))
   await shot('language')
   await app.tap(app.t('common.close'))
+  await showErrorReport(walk)
   await app.tap(app.t('settings.erase.title'))
   await app.tap(app.t('settings.erase.confirm'))
   await shot('erase')

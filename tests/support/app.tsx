@@ -44,6 +44,7 @@ export async function openApp(options: { records?: Partial<Tables>; language?: s
   let book = await launch(disk)
   return {
     disk,
+    book: () => book,
     /** Kills the app and starts it again. Only what was written to the database or the phone is left. */
     async restart() {
       disk.failWhen(() => true)

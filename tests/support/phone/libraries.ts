@@ -100,6 +100,7 @@ export const asyncStorage = {
   },
   async setItem(key: string, value: string) {
     failIf('storage')
+    failIf('writeStorage')
     state.storage.set(key, value)
   },
   async removeItem(key: string) {

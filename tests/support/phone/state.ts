@@ -23,6 +23,8 @@ export type Fault =
   | 'deleteSecret'
   | 'haptics'
   | 'storage'
+  /** AsyncStorage can be read, and not written. */
+  | 'writeStorage'
 
 /** What a test can keep open or unfinished with `phone.hold`. */
 export type Slow = 'pickFile' | 'pickFolder' | 'share' | 'pdf' | 'print'
