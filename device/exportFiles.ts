@@ -3,6 +3,7 @@ import { shareAsync } from 'expo-sharing'
 
 import { cachedExport, deleteQuietly, emptyCache } from '@/device/cache'
 import { nullIfDismissed, unlessBusy } from '@/device/dialogs'
+import { logError } from '@/device/errorLog'
 import { safeFileName } from '@/device/fileName'
 import { copyToFolder } from '@/device/folderCopy'
 import type {
@@ -44,7 +45,8 @@ export const shareFile: ShareFile = unlessBusy('opened', async ({ name, mimeType
     // The receiver may read the file long after this resolves, so it stays until `clearExportFiles`.
     await shareAsync(file.uri, { mimeType, dialogTitle })
     return 'opened'
-  } catch {
+  } catch (error) {
+    void logError('share', error)
     return 'unavailable'
   }
 })

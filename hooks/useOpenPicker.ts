@@ -1,7 +1,7 @@
 import { useRef } from 'react'
 
+import { reportFailure } from '@/hooks/reportFailure'
 import { useBook } from '@/hooks/useBook'
-import { i18n } from '@/i18n/translator'
 import type { Book } from '@/services/book'
 import { showToast } from '@/store/toasts'
 
@@ -14,8 +14,8 @@ export function useOpenPicker(): <Result>(picker: (book: Book) => Promise<Result
     isOpen.current = true
     try {
       return await picker(book)
-    } catch {
-      showToast({ text: i18n.t('trouble.cannotOpen'), bad: true })
+    } catch (error) {
+      showToast({ text: reportFailure(error), bad: true })
       return null
     } finally {
       isOpen.current = false

@@ -2,6 +2,7 @@ import { AppState } from 'react-native'
 import { create } from 'zustand'
 
 import type { Book } from '@/db/engine/book'
+import { logError } from '@/device/errorLog'
 import { discardExportFile, writeExportFile } from '@/device/exportFiles'
 import { keptFolders } from '@/device/keptFolders'
 import type { Language } from '@/domain/choices'
@@ -26,7 +27,10 @@ async function tryDailyBackup(book: Book): Promise<boolean> {
   if (!keptFolders) return false
   const tools = { folders: keptFolders, writeFile: writeExportFile, discardFile: discardExportFile }
   const options = { now: new Date(), language: i18n.language as Language }
-  const outcome = await writeDailyBackup(book, tools, options).catch(() => 'failed' as const)
+  const outcome = await writeDailyBackup(book, tools, options).catch((error) => {
+    void logError('backup', error)
+    return 'failed' as const
+  })
   if (outcome !== 'interrupted') useDailyProblem.setState(outcome === 'done' ? null : outcome)
   return outcome === 'done'
 }

@@ -2,6 +2,7 @@ import { useRef, useState } from 'react'
 
 import { throttleProgress } from '@/app/backup/throttleProgress'
 import { confirm } from '@/components/overlays/ask'
+import { logError } from '@/device/errorLog'
 import { successFeedback } from '@/device/haptics'
 import { pickFile } from '@/device/pickFile'
 import type { Backup, BackupReading } from '@/domain/backup/checkRecords'
@@ -80,7 +81,8 @@ export function useRestore(from: RestoreSource, onRestored: () => void): Restore
         return backup
       }
       setStep({ at: 'refused', fault: reading.fault })
-    } catch {
+    } catch (error) {
+      void logError('restore', error)
       setStep({ at: 'refused', fault: { cause: 'unreadable' } })
     }
     return null
@@ -106,7 +108,8 @@ export function useRestore(from: RestoreSource, onRestored: () => void): Restore
       setStep({ at: 'start' })
       forgetReplacedBook()
       onRestored()
-    } catch {
+    } catch (error) {
+      void logError('restore', error)
       setStep({ at: 'preview', preview, failed: true })
     } finally {
       restoring.current = false

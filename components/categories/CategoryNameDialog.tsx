@@ -44,9 +44,9 @@ function CategoryNameDialog<Row extends NamedCategory>({
   const language = useLanguage()
   const [name, setName] = useState(category ? table.label(t, category) : '')
   const [problem, setProblem] = useState<Problem>()
-  const [failed, setFailed] = useState(false)
+  const [failure, setFailure] = useState<string | null>(null)
   const write = useWrite({
-    onFailure: () => setFailed(true),
+    onFailure: setFailure,
     onRefused: (reason) => setProblem(reason.cause === 'badFields' ? reason.problems.name : 'badValue'),
   })
 
@@ -78,7 +78,7 @@ function CategoryNameDialog<Row extends NamedCategory>({
     <Question
       title={t(category ? 'attendance.work.rename' : `${words}.add`)}
       answer={{ label: t(category ? 'common.save' : 'common.add'), onPress: submit }}
-      reveal={problem || failed ? 'end' : undefined}
+      reveal={problem || failure ? 'end' : undefined}
       onCancel={() => close(null)}
     >
       <TextField
@@ -91,9 +91,9 @@ function CategoryNameDialog<Row extends NamedCategory>({
         onChange={change}
         onSubmitEditing={submit}
       />
-      {failed && (
+      {failure && (
         <Txt variant="label" ink="red" role="alert">
-          {t('common.writeFailed')}
+          {failure}
         </Txt>
       )}
     </Question>
