@@ -5,7 +5,7 @@ import { inTransaction, type Driver } from '@/db/engine/driver'
 import { createQueue } from '@/db/engine/queue'
 import { createReader, type Forget, type Reader } from '@/db/engine/reader'
 import { checkNewChoices, checkReferences } from '@/db/engine/referenceChecks'
-import { forWriting } from '@/db/engine/writeFailure'
+import { failWrite, notingFailures } from '@/db/engine/writeFailure'
 import { migrate } from '@/db/migrations/migrate'
 import { isEndedBy, type Draft } from '@/domain/drafts'
 
@@ -44,11 +44,11 @@ export function createBook(openDriver: () => Promise<Driver>, now: () => Date): 
   let revision = 0
 
   async function connect(): Promise<Connection> {
-    const driver = await openDriver()
+    const driver = notingFailures(await openDriver())
     try {
       await migrate(driver)
       drafts = await selectDrafts(driver)
-      return { driver: forWriting(driver), ...createReader(driver) }
+      return { driver, ...createReader(driver) }
     } catch (error) {
       await driver.close().catch(() => undefined)
       throw error
@@ -85,7 +85,7 @@ export function createBook(openDriver: () => Promise<Driver>, now: () => Date): 
       const isOver = (key: string, draft: Draft): boolean =>
         written.saved && (key === draftKey || isEndedBy(draft, written.receipt))
       return [written, await deleteDrafts(driver, drafts, isOver)] as const
-    })
+    }).catch(failWrite)
     if (outcome.saved) {
       drafts = draftsLeft
       forget(['preferences', ...new Set(outcome.receipt.map(({ table }) => table))])

@@ -37,7 +37,10 @@ test('a failed write says so, and its trace outlasts a restart and is sent from 
 
 test('a fault in the app is not put down to free space, keeps the form, and its report holds nothing typed', async () => {
   const app = await openApp()
-  jest.spyOn(app.book(), 'commit').mockRejectedValue(new TypeError('77123 For Sunita is not a function'))
+  const { commit } = app.book()
+  jest
+    .spyOn(app.book(), 'commit')
+    .mockImplementation(() => commit(() => Promise.reject(new TypeError('77123 For Sunita is not a function'))))
   await saveExpense()
   await see(/^Something went wrong/)
   expect(screen.getByDisplayValue('77123')).toBeOnTheScreen()
