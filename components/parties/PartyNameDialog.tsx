@@ -22,8 +22,8 @@ function PartyNameDialog({ close }: { close: (id: string | null) => void }): Rea
   const everyone = useQuery(readParties) ?? []
   const [values, setValues] = useState(() => ({ id: newId(), name: '', note: '', archived: false }))
   const [problems, setProblems] = useState<Problems<Party>>({})
-  const [failed, setFailed] = useState(false)
-  const write = useWrite({ onFailure: () => setFailed(true), onRefused: () => setProblems({ name: 'nameTaken' }) })
+  const [failure, setFailure] = useState<string | null>(null)
+  const write = useWrite({ onFailure: setFailure, onRefused: () => setProblems({ name: 'nameTaken' }) })
   const namesakes = namesakesOf(values, everyone)
 
   async function submit(): Promise<void> {
@@ -62,7 +62,7 @@ function PartyNameDialog({ close }: { close: (id: string | null) => void }): Rea
     <Question
       title={t('parties.newName')}
       answer={{ label: t('common.add'), onPress: submit }}
-      reveal={problems.name ? 'start' : problems.note || failed ? 'end' : undefined}
+      reveal={problems.name ? 'start' : problems.note || failure ? 'end' : undefined}
       onCancel={() => close(null)}
     >
       <TextField
@@ -78,9 +78,9 @@ function PartyNameDialog({ close }: { close: (id: string | null) => void }): Rea
           <TextField hint={t('parties.noteHint')} {...field('note')} onSubmitEditing={submit} />
         </>
       )}
-      {failed && (
+      {failure && (
         <Txt variant="label" ink="red" role="alert">
-          {t('common.writeFailed')}
+          {failure}
         </Txt>
       )}
     </Question>
