@@ -9,9 +9,17 @@ import { formatMoney, unsigned, type Paise } from '@/domain/money'
 import type { Wording } from '@/i18n/accountWording'
 import { joined } from '@/i18n/labels'
 
-function PartFigure({ label, amount, testID }: { label: string; amount: Paise; testID: string }): ReactElement {
+interface PartFigureProps {
+  label: string
+  amount: Paise
+  /** Beside its label, not under it. */
+  inline?: boolean
+  testID: string
+}
+
+function PartFigure({ label, amount, inline, testID }: PartFigureProps): ReactElement {
   return (
-    <View accessible testID={testID} style={styles.part}>
+    <View accessible testID={testID} style={inline ? styles.line : styles.part}>
       <Txt variant="small" ink="onDarkSoft">
         {label}
       </Txt>
@@ -35,7 +43,7 @@ export function AccountCard({ account, wording, terms }: AccountCardProps): Reac
   const opening = openingPaise < 0 ? parts.openingAdvance : parts.openingDue
   return (
     <LeadCard short>
-      <View accessible testID="balance" style={styles.balance}>
+      <View accessible testID="balance" style={styles.line}>
         <Txt variant="label" ink="onDarkSoft">
           {wording.standing(standingOf(balancePaise))}
         </Txt>
@@ -43,8 +51,8 @@ export function AccountCard({ account, wording, terms }: AccountCardProps): Reac
           {formatMoney(unsigned(balancePaise))}
         </Txt>
       </View>
+      {openingPaise !== 0 && <PartFigure inline label={opening} amount={unsigned(openingPaise)} testID="opening" />}
       <View style={styles.parts}>
-        {openingPaise !== 0 && <PartFigure label={opening} amount={unsigned(openingPaise)} testID="opening" />}
         <PartFigure label={parts.earnedInAll} amount={earnedPaise} testID="earned" />
         <PartFigure label={parts.paidInAll} amount={paidPaise} testID="paid" />
       </View>
@@ -56,7 +64,7 @@ export function AccountCard({ account, wording, terms }: AccountCardProps): Reac
 }
 
 const styles = StyleSheet.create({
-  balance: {
+  line: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

@@ -28,6 +28,11 @@ export const LineRow = memo(function LineRow(props: LineRowProps): ReactElement 
   const { lineKey, date, tone, title, detail, changePaise, balance, standing, onOpen } = props
   const t = useTranslate()
   const change = `${changePaise > 0 ? '+' : ''}${formatMoney(changePaise)}`
+  const left = (
+    <Txt variant="small" ink={STANDING_TONES[standing]} align="right">
+      {balance}
+    </Txt>
+  )
   return (
     <Touch testID="ledger-line" onPress={() => onOpen(lineKey)} style={styles.row}>
       <View style={[styles.date, { backgroundColor: tones[tone].wash }]}>
@@ -39,24 +44,26 @@ export const LineRow = memo(function LineRow(props: LineRowProps): ReactElement 
         </Txt>
       </View>
       <View style={styles.words}>
-        <View style={styles.pair}>
+        <View style={[styles.pair, !detail && styles.centred]}>
           <Txt variant="strong" style={styles.title}>
             {title}
           </Txt>
-          <Txt variant="amount" ink={changePaise < 0 ? 'red' : 'green'} align="right" style={styles.figure}>
-            {change}
-          </Txt>
+          <View style={styles.figure}>
+            <Txt variant="amount" ink={changePaise < 0 ? 'red' : 'green'} align="right">
+              {change}
+            </Txt>
+            {/* With no detail to stand beside, it shares the height of a long title. */}
+            {!detail && left}
+          </View>
         </View>
-        <View style={styles.pair}>
-          {detail ? (
+        {detail ? (
+          <View style={styles.pair}>
             <Txt variant="small" ink="secondary" style={styles.detail}>
               {detail}
             </Txt>
-          ) : null}
-          <Txt variant="small" ink={STANDING_TONES[standing]} align="right" style={styles.figure}>
-            {balance}
-          </Txt>
-        </View>
+            <View style={styles.figure}>{left}</View>
+          </View>
+        ) : null}
       </View>
     </Touch>
   )
@@ -82,8 +89,9 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   words: { flex: 1 },
-  pair: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.sm },
-  title: { flexGrow: 1000, flexBasis: '45%' },
+  pair: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
+  centred: { alignItems: 'center' },
+  title: { flexGrow: 1000, flexBasis: '40%' },
   detail: { maxWidth: '100%' },
   figure: { flexGrow: 1, maxWidth: '100%' },
 })
