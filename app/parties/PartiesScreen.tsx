@@ -47,7 +47,7 @@ function PartyList({ accounts }: { accounts: readonly PartyAccount[] }): ReactEl
       </LeadCard>
       {accounts.length >= SEARCH_FROM && <SearchBox value={search} onChange={setSearch} />}
       <Chips
-        label={t('workers.show')}
+        label={t('parties.show')}
         options={filters.map((value) => ({ value, label: filterLabels[value] }))}
         value={filter}
         onChange={setFilter}

@@ -3,6 +3,7 @@ export const parties = {
   party: 'Shop or trader',
   parties: 'Shops and traders',
   allParties: 'All shops and traders',
+  show: 'Accounts to show',
   choose: 'On whose account?',
   newName: 'New name',
   add: 'Add a name',

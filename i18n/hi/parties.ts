@@ -5,6 +5,7 @@ export const parties: typeof en = {
   party: 'दुकान या व्यापारी',
   parties: 'दुकान और व्यापारी',
   allParties: 'सभी दुकान और व्यापारी',
+  show: 'कौन से खाते दिखाएँ',
   choose: 'किसके खाते में?',
   newName: 'नया नाम',
   add: 'नाम जोड़ें',

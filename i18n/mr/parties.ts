@@ -5,6 +5,7 @@ export const parties: typeof en = {
   party: 'दुकान किंवा व्यापारी',
   parties: 'दुकाने आणि व्यापारी',
   allParties: 'सर्व दुकाने आणि व्यापारी',
+  show: 'कोणती खाती दाखवायची',
   choose: 'कोणाच्या खात्यावर?',
   newName: 'नवीन नाव',
   add: 'नाव जोडा',

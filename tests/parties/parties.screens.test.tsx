@@ -39,7 +39,7 @@ test('Home shows To pay and To receive, and they open the list', async () => {
   await seeIn('home-credit-advance', '₹24,468')
   await openList()
   expect(screen.getAllByTestId('party-row')).toHaveLength(3)
-  await tap('To receive', screen.getByLabelText('Show'))
+  await tap('To receive', screen.getByLabelText('Accounts to show'))
   await seeIn('party-row', 'Shah Traders₹24,468.00To receive')
 })
 
