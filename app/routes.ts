@@ -7,6 +7,7 @@ import type { RestoreSource } from '@/domain/backup/safetyCopies'
 import type { AdjustmentKind, PaymentDirection } from '@/domain/choices'
 import type { Day } from '@/domain/days'
 import type { MissingCrop } from '@/domain/farms/compare'
+import type { AnimalValues } from '@/domain/livestock/animalForm'
 import type { NamedPeriod } from '@/domain/periods'
 import type { FormValues } from '@/domain/schema/parser'
 import type { WorkerPayment } from '@/domain/schema/workers'
@@ -34,8 +35,9 @@ export type Routes = {
   Compare: undefined
 
   Animal: { id: string }
-  AnimalForm: { id: string } | undefined
-  DepartureForm: { animalId: string }
+  /** `typed` is what was already entered for a new animal as an expense. */
+  AnimalForm: { id?: string; typed?: Partial<AnimalValues> } | undefined
+  DepartureForm: { animalId: string; id?: string }
   LivestockResult: undefined
 
   WorkerForm: { id?: string; startDate?: Day } | undefined

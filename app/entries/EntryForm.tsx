@@ -3,6 +3,9 @@ import type { ReactElement } from 'react'
 import { askToDeleteBill } from '@/app/entries/askToDeleteBill'
 import { BillFields } from '@/app/entries/BillFields'
 import { useEntryForm } from '@/app/entries/useEntryForm'
+import { saveAsEvent, takeBackEvent } from '@/app/livestock/entryEvent'
+import type { EventWrite } from '@/app/livestock/eventWrite'
+import { HeadsField } from '@/app/livestock/HeadsField'
 import type { RouteProps } from '@/app/routes'
 import { Button } from '@/components/controls/Button'
 import { Segments } from '@/components/controls/Chips'
@@ -24,6 +27,7 @@ import { newId } from '@/device/crypto'
 import type { Bill } from '@/domain/entries/bills'
 import { isOpen, toggled, type EntryValues } from '@/domain/entries/entryValues'
 import { isOldCrop } from '@/domain/farms/crops'
+import type { EventQuestion } from '@/domain/livestock/questions'
 import { useTranslate } from '@/hooks/useLanguage'
 import type { Write } from '@/hooks/useWrite'
 import { deleteBill, saveBill, type SpotQuestion } from '@/services/entries/bills'
@@ -52,7 +56,9 @@ export function EntryForm({ start, bill, alone = false, initial, navigation }: E
     navigation.replace('PaymentForm', { workerId, typed: { date, note, ...(amountPaise ? { amountPaise } : null) } })
   })
 
-  async function save(typed: Bill): Promise<Write<SpotQuestion> | null> {
+  const stored = bill?.entry ?? null
+
+  async function savePlain(typed: Bill): Promise<Write<SpotQuestion> | null> {
     if (alone) return { plan: saveEntryAlone(typed.entry) }
     const place =
       values.appChoseCrop && !isShared ? await askWhichCrop(t, directory, typed.entry, typed.entry.date) : {}
@@ -62,8 +68,20 @@ export function EntryForm({ start, bill, alone = false, initial, navigation }: E
     return { plan: plan(false), ask: async (question) => ((await confirmSpot(t, question)) ? plan(true) : null) }
   }
 
+  const save = (): Promise<void> =>
+    form.submit<EventQuestion | SpotQuestion>(async (typed, book) => {
+      const write = await saveAsEvent({ t, book, form, navigation, stored }, typed)
+      // A plain save asks only its own kind of question.
+      return write === 'plain' ? (savePlain(typed) as Promise<EventWrite | null>) : write
+    })
+
   const remove = ({ entry: { id } }: Bill): Promise<void> =>
-    form.finish(() => askToDeleteBill(t, directory, records, alone ? deleteEntry(id) : deleteBill(id)))
+    form.finish<EventQuestion | SpotQuestion>(async (book) => {
+      const write = await takeBackEvent({ t, book, form, navigation, stored })
+      if (write !== 'plain') return write
+      const plain = await askToDeleteBill(t, directory, records, alone ? deleteEntry(id) : deleteBill(id))
+      return plain && { ...plain, ask: undefined }
+    })
 
   return (
     <FormScreen
@@ -93,7 +111,7 @@ export function EntryForm({ start, bill, alone = false, initial, navigation }: E
           </Stack>
         )
       }
-      onSave={() => form.submit(save)}
+      onSave={save}
     >
       <Stack gap="xs">
         {isShared ? (
@@ -124,6 +142,7 @@ export function EntryForm({ start, bill, alone = false, initial, navigation }: E
         />
         <CategoryField {...form.field('category')} facts={form.facts} scope={values.scope} kind={values.kind} />
       </Stack>
+      <HeadsField form={form} stored={stored} />
       <BillFields form={form} directory={directory} alone={alone} />
       <Card>
         <DayField {...form.field('date')} />

@@ -30,6 +30,7 @@ export function useEntryForm(
     labels: ({ kind }) => ({
       amountPaise: t('common.amount'),
       category: t('common.category'),
+      count: t('livestock.count'),
       quantity: t('common.quantity'),
       ratePaise: t('money.rate'),
       unit: t('common.unit'),

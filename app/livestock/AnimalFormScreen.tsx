@@ -1,57 +1,44 @@
 import type { ReactElement } from 'react'
 
+import { eventWrite } from '@/app/livestock/eventWrite'
+import { PurchaseFields } from '@/app/livestock/PurchaseFields'
 import type { RouteProps } from '@/app/routes'
+import { spotLabel } from '@/components/entries/CreditFields'
 import { askToDelete } from '@/components/forms/askToDelete'
 import { DayField } from '@/components/forms/DayField'
 import { ChoiceField } from '@/components/forms/Field'
 import { FormScreen, PendingScreen } from '@/components/forms/FormScreen'
-import { SwitchField } from '@/components/forms/SwitchField'
-import { AmountField, NumberField, TextField } from '@/components/forms/TextField'
+import { NumberField, TextField } from '@/components/forms/TextField'
 import { SPECIES_LOOKS } from '@/components/icons/looks'
 import { Card } from '@/components/layout/Card'
 import { explain } from '@/components/overlays/ask'
-import { Txt } from '@/components/text/Txt'
 import { newId } from '@/device/crypto'
 import { ANIMAL_STATUSES, SEXES, SPECIES, type AnimalStatus } from '@/domain/choices'
-import { purchaseDay } from '@/domain/livestock/herd'
-import { amountText } from '@/domain/money'
+import { animalValues, parseAnimal, recordsPurchase, type AnimalValues } from '@/domain/livestock/animalForm'
+import type { CreditTerms } from '@/domain/livestock/credit'
+import { eventEntries, recordIds } from '@/domain/livestock/history'
+import { purchaseDay } from '@/domain/livestock/profile'
 import type { Animal } from '@/domain/schema/livestock'
-import type { FormValues } from '@/domain/schema/parser'
-import { SCHEMA } from '@/domain/schema/tables'
 import { useForm } from '@/hooks/useForm'
 import { useTranslate } from '@/hooks/useLanguage'
 import { useQueryOnce } from '@/hooks/useQuery'
-import { dayLabel } from '@/i18n/dates'
 import { animalLabel } from '@/i18n/labels'
-import { readAnimalStart, saveAnimal, type AnimalStart } from '@/services/livestock/livestock'
+import { readAnimalStart, saveAnimal, type AnimalStart } from '@/services/livestock/animals'
 import { useToday } from '@/store/today'
 
-type Values = FormValues<Animal> & { recordPurchase: boolean }
-type Navigation = Pick<RouteProps<'AnimalForm'>, 'navigation'>
-
-function startingValues(animal: Animal | undefined): Values {
-  const start = animal ?? {
-    id: newId(),
-    species: 'cow',
-    name: null,
-    tag: null,
-    count: 1,
-    breed: null,
-    sex: 'unknown',
-    acquiredDate: null,
-    purchasePaise: null,
-    status: 'active',
-    statusDate: null,
-    notes: null,
-  }
-  return { ...start, count: String(start.count), purchasePaise: amountText(start.purchasePaise), recordPurchase: false }
+interface AnimalFormProps extends Pick<RouteProps<'AnimalForm'>, 'navigation'> {
+  /** Missing for a new animal. */
+  start?: AnimalStart
+  /** What was already typed for it as an expense. */
+  typed?: Partial<AnimalValues>
 }
 
-function AnimalForm({ animal, purchaseRecorded, navigation }: Navigation & Partial<AnimalStart>): ReactElement {
+function AnimalForm({ start, typed, navigation }: AnimalFormProps): ReactElement {
   const t = useTranslate()
   const today = useToday()
-  const form = useForm<Values, Animal>({
-    initial: () => startingValues(animal),
+  const { history = null, bill = null } = start ?? {}
+  const form = useForm<AnimalValues, Animal & CreditTerms>({
+    initial: () => ({ ...animalValues(history, bill, newId), ...typed }),
     labels: {
       species: t('livestock.species'),
       name: t('common.name'),
@@ -62,31 +49,36 @@ function AnimalForm({ animal, purchaseRecorded, navigation }: Navigation & Parti
       acquiredDate: t('livestock.acquiredDate'),
       purchasePaise: t('livestock.price'),
       recordPurchase: t('livestock.recordPurchase'),
+      spotPaise: spotLabel(t, 'expense'),
       status: t('common.status'),
       statusDate: t('common.date'),
       notes: t('common.note'),
     },
-    parse: SCHEMA.animals.parse,
+    parse: parseAnimal,
+    isDirty: typed && (() => true),
   })
-  const { status, statusDate, purchasePaise, recordPurchase } = form.values
-  const boughtOn = purchaseDay(form.values, today)
-
-  const goneHelp = animal && animal.status !== 'active' ? t('livestock.goneCountHelp') : undefined
+  const { status, statusDate, purchaseId } = form.values
+  const hasParts = history !== null && recordIds(history).length > 1
 
   function changeStatus(next: AnimalStatus): void {
     form.set({ status: next, statusDate: next === 'active' ? null : (statusDate ?? today) })
   }
 
   const save = (): Promise<void> =>
-    form.submit((record) => {
-      const purchase = { id: newId(), date: boughtOn, createdAt: new Date().toISOString() }
-      return { plan: saveAnimal(record, recordPurchase ? purchase : null) }
+    form.submit(({ partyId, spot, ...animal }) => {
+      const date = purchaseDay(animal, today)
+      const purchase = recordsPurchase(form.values)
+        ? { id: purchaseId, date, partyId, spot, createdAt: new Date().toISOString() }
+        : null
+      const movesMoney = history !== null && eventEntries(history).length > 0
+      return { ...eventWrite(t, (saving) => saveAnimal(animal, purchase, saving)), undoable: movesMoney }
     })
 
   const remove = (stored: Animal): Promise<void> =>
     form.finish(async (book) => {
+      if (hasParts) return explain(t('livestock.cannotDelete'), t('livestock.hasParts'))
       const title = t('common.deleteNamed', { name: animalLabel(t, stored) })
-      const plan = await askToDelete(book, { table: 'animals', id: stored.id, title, message: goneHelp })
+      const plan = await askToDelete(book, { table: 'animals', id: stored.id, title })
       if (plan === 'inUse') return explain(t('livestock.cannotDelete'), t('livestock.inUse'))
       // The animal's own page lies beneath this form, and goes with it.
       return plan && { plan, message: t('livestock.deleted'), undoable: true, next: () => navigation.popToTop() }
@@ -95,9 +87,11 @@ function AnimalForm({ animal, purchaseRecorded, navigation }: Navigation & Parti
   return (
     <FormScreen
       form={form}
-      title={t(animal ? 'livestock.edit' : 'livestock.new')}
+      title={t(history ? 'livestock.edit' : 'livestock.new')}
       accent="terracotta"
-      actions={animal ? [{ label: t('common.delete'), icon: 'delete', onPress: () => remove(animal) }] : undefined}
+      actions={
+        history ? [{ label: t('common.delete'), icon: 'delete', onPress: () => remove(history.animal) }] : undefined
+      }
       onSave={save}
     >
       <Card>
@@ -106,7 +100,11 @@ function AnimalForm({ animal, purchaseRecorded, navigation }: Navigation & Parti
           options={SPECIES.map((value) => ({ value, label: t(`species.${value}`), ...SPECIES_LOOKS[value] }))}
         />
         <TextField optional {...form.field('name')} />
-        <NumberField {...form.field('count')} inputMode="numeric" hint={goneHelp ?? t('livestock.countHelp')} />
+        <NumberField
+          {...form.field('count')}
+          inputMode="numeric"
+          hint={t(hasParts ? 'livestock.countAfterParts' : 'livestock.countHelp')}
+        />
         <TextField optional autoCapitalize="characters" {...form.field('tag')} />
         <TextField optional {...form.field('breed')} />
         <ChoiceField
@@ -114,38 +112,28 @@ function AnimalForm({ animal, purchaseRecorded, navigation }: Navigation & Parti
           options={SEXES.map((value) => ({ value, label: t(`livestock.sexes.${value}`) }))}
         />
       </Card>
-      <Card>
-        <DayField {...form.field('acquiredDate')} onClear={() => form.set({ acquiredDate: null })} />
-        <AmountField optional {...form.field('purchasePaise')} />
-        {purchaseRecorded && <Txt variant="caption">{t('livestock.purchaseRecorded')}</Txt>}
-        {!purchaseRecorded && purchasePaise.trim() !== '' && (
-          <SwitchField
-            {...form.field('recordPurchase')}
-            hint={t('livestock.recordPurchaseHelp', { date: dayLabel(t, boughtOn) })}
-          />
-        )}
-      </Card>
+      <PurchaseFields form={form} isRecorded={bill !== null} />
       <Card>
         <ChoiceField
           {...form.field('status')}
           onChange={changeStatus}
           options={ANIMAL_STATUSES.map((value) => ({ value, label: t(`livestock.statuses.${value}`) }))}
         />
-        {(status !== 'active' || statusDate !== null) && <DayField {...form.field('statusDate')} />}
+        {status !== 'active' && <DayField {...form.field('statusDate')} />}
         <TextField optional multiline {...form.field('notes')} />
       </Card>
     </FormScreen>
   )
 }
 
-function SavedAnimalForm({ id, navigation }: Navigation & { id: string }): ReactElement {
+function SavedAnimalForm({ id, navigation }: Pick<AnimalFormProps, 'navigation'> & { id: string }): ReactElement {
   const t = useTranslate()
   const start = useQueryOnce(readAnimalStart, id)
   if (!start) return <PendingScreen title={t('livestock.edit')} accent="terracotta" record={start} />
-  return <AnimalForm {...start} navigation={navigation} />
+  return <AnimalForm start={start} navigation={navigation} />
 }
 
 export function AnimalFormScreen({ route, navigation }: RouteProps<'AnimalForm'>): ReactElement {
-  const id = route.params?.id
-  return id ? <SavedAnimalForm id={id} navigation={navigation} /> : <AnimalForm navigation={navigation} />
+  const { id, typed } = route.params ?? {}
+  return id ? <SavedAnimalForm id={id} navigation={navigation} /> : <AnimalForm typed={typed} navigation={navigation} />
 }

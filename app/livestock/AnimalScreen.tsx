@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react'
 
+import { AnimalEvents } from '@/app/livestock/AnimalEvents'
+import { NetCard } from '@/app/livestock/NetCard'
 import type { RouteProps } from '@/app/routes'
 import { Button } from '@/components/controls/Button'
 import { Shortcuts } from '@/components/controls/Shortcuts'
@@ -13,30 +15,34 @@ import { Screen } from '@/components/layout/Screen'
 import { Heading } from '@/components/text/Heading'
 import { Txt } from '@/components/text/Txt'
 import { animalLink } from '@/domain/entries/links'
+import { recordIds, type AnimalHistory } from '@/domain/livestock/history'
+import { profileOf } from '@/domain/livestock/profile'
 import { formatMoney } from '@/domain/money'
 import { formatQuantity } from '@/domain/numbers'
-import type { Animal } from '@/domain/schema/livestock'
 import { useTranslate } from '@/hooks/useLanguage'
 import { useQuery } from '@/hooks/useQuery'
 import { dayLabel } from '@/i18n/dates'
+import { netLabel } from '@/i18n/figures'
 import { animalLabel, joined } from '@/i18n/labels'
-import { readAnimal } from '@/services/livestock/livestock'
+import { readAnimalPage } from '@/services/livestock/animals'
 
-function Profile({ animal }: { animal: Animal }): ReactElement {
+function Profile({ history }: { history: AnimalHistory }): ReactElement {
   const t = useTranslate()
-  const { species, count, breed, sex, acquiredDate, purchasePaise, status, statusDate, notes } = animal
+  const { species, count, breed, sex, acquiredDate, purchasePaise, status, statusDate, notes } = profileOf(history)
+  // A group that went in several lots has no one status: its events tell how each lot went.
+  const wentInLots = history.kept === 0 && history.departures.length > 1
   const standing = t(`livestock.statuses.${status}`)
   return (
     <Stack gap="sm">
       <Fact label={t('livestock.species')}>{t(`species.${species}`)}</Fact>
       <Fact label={t('livestock.count')} testID="animal-count">
-        {formatQuantity(count)}
+        {formatQuantity(wentInLots ? 0 : count)}
       </Fact>
       {breed !== null && <Fact label={t('livestock.breed')}>{breed}</Fact>}
       {sex !== 'unknown' && <Fact label={t('livestock.sex')}>{t(`livestock.sexes.${sex}`)}</Fact>}
       {acquiredDate !== null && <Fact label={t('livestock.acquiredDate')}>{dayLabel(t, acquiredDate)}</Fact>}
       {purchasePaise !== null && <Fact label={t('livestock.price')}>{formatMoney(purchasePaise)}</Fact>}
-      {status !== 'active' && (
+      {status !== 'active' && !wentInLots && (
         <Fact label={t('common.status')} testID="animal-status">
           {joined(standing, statusDate && dayLabel(t, statusDate))}
         </Fact>
@@ -48,16 +54,21 @@ function Profile({ animal }: { animal: Animal }): ReactElement {
 
 export function AnimalScreen({ navigation, route }: RouteProps<'Animal'>): ReactElement {
   const t = useTranslate()
-  const { id } = route.params
-  const animal = useQuery(readAnimal, id)
-  if (!animal) return <PendingScreen title={t('livestock.species')} accent="terracotta" record={animal} />
+  const page = useQuery(readAnimalPage, route.params.id)
+  if (!page) return <PendingScreen title={t('livestock.species')} accent="terracotta" record={page} />
 
+  const { history, totals } = page
+  const { animal } = history
+  const { id } = animal
   const link = animalLink(animal)
   const header = (
     <>
+      {(totals.incomePaise > 0 || totals.expensePaise > 0) && (
+        <NetCard label={netLabel(t, totals.netPaise)} totals={totals} testID="animal-net" />
+      )}
       <Shortcuts items={entryShortcuts(t, (kind) => navigation.navigate('EntryForm', { kind, link }))} />
       <Card>
-        <Profile animal={animal} />
+        <Profile history={history} />
         {animal.status === 'active' && (
           <Button
             look="soft"
@@ -67,6 +78,7 @@ export function AnimalScreen({ navigation, route }: RouteProps<'Animal'>): React
           />
         )}
       </Card>
+      <AnimalEvents history={history} />
       <Heading title={t('common.entries')} />
     </>
   )
@@ -78,7 +90,7 @@ export function AnimalScreen({ navigation, route }: RouteProps<'Animal'>): React
       scroll={false}
       testID="animal-ready"
     >
-      <EntryList rowFilter={{ animalId: id }} header={header} />
+      <EntryList rowFilter={{ animalId: recordIds(history) }} header={header} />
     </Screen>
   )
 }

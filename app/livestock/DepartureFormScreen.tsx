@@ -1,66 +1,85 @@
 import type { ReactElement } from 'react'
 
+import { askToTakeBackDeparture } from '@/app/livestock/askToTakeBack'
+import { eventWrite } from '@/app/livestock/eventWrite'
+import { stayingHint } from '@/app/livestock/headHints'
+import { TradeCredit } from '@/app/livestock/TradeCredit'
 import type { RouteProps } from '@/app/routes'
 import { Segments } from '@/components/controls/Chips'
+import { spotLabel } from '@/components/entries/CreditFields'
 import { DayField } from '@/components/forms/DayField'
 import { FormScreen, PendingScreen } from '@/components/forms/FormScreen'
 import { AmountField, NumberField } from '@/components/forms/TextField'
 import { Card } from '@/components/layout/Card'
-import { Notice } from '@/components/layout/Notice'
 import { newId } from '@/device/crypto'
 import { draftOf } from '@/domain/drafts'
-import { DEPARTURES, parseDeparture, type Departure } from '@/domain/livestock/herd'
-import { formatQuantity, parseCount } from '@/domain/numbers'
-import type { Animal } from '@/domain/schema/livestock'
-import type { FormValues } from '@/domain/schema/parser'
+import { creditValuesOf, NO_CREDIT } from '@/domain/entries/credit'
+import { parseDeparture, type DepartureInput, type DepartureValues } from '@/domain/livestock/departureForm'
+import { allHeads, DEPARTURES } from '@/domain/livestock/history'
+import { amountText } from '@/domain/money'
+import { namedBy } from '@/domain/schema/references'
 import { useForm } from '@/hooks/useForm'
 import { useTranslate } from '@/hooks/useLanguage'
 import { useQueryOnce } from '@/hooks/useQuery'
 import { animalLabel } from '@/i18n/labels'
-import type { Translate } from '@/i18n/translator'
-import { readAnimalStart, saveDeparture, type AnimalStart } from '@/services/livestock/livestock'
+import { readDepartureStart, saveDeparture, type DepartureStart } from '@/services/livestock/departures'
 import { currentDay } from '@/store/today'
 
-function countHint(t: Translate, animal: Animal, typed: string): string {
-  const going = parseCount(typed)
-  const heads = formatQuantity(animal.count)
-  if (!going.ok || going.value > animal.count) return t('livestock.outOf', { heads })
-  return t('livestock.staying', { heads, staying: formatQuantity(animal.count - going.value) })
+function startingValues({ history, saved, bill }: DepartureStart): DepartureValues {
+  return {
+    ...(bill ? creditValuesOf(bill) : NO_CREDIT),
+    animalId: history.animal.id,
+    status: saved?.status ?? 'sold',
+    // Offering the whole flock would let one hurried tap end it.
+    count: saved ? String(saved.count) : history.kept > 1 ? '' : '1',
+    date: saved?.date ?? currentDay(),
+    salePaise: amountText(saved?.sale?.amountPaise ?? null),
+    partId: saved?.id ?? newId(),
+    saleId: saved?.sale?.id ?? newId(),
+    createdAt: new Date().toISOString(),
+  }
 }
 
-function DepartureForm({ animal, saleRecorded }: AnimalStart): ReactElement {
+function DepartureForm(start: DepartureStart): ReactElement {
+  const { history, saved, bill } = start
   const t = useTranslate()
-  const isGroup = animal.count > 1
-  const form = useForm<FormValues<Departure>, Departure>({
-    initial: () => ({
-      animalId: animal.id,
-      status: 'sold',
-      // Offering the whole flock would let one hurried tap end it.
-      count: isGroup ? '' : '1',
-      date: currentDay(),
-      salePaise: '',
-      partId: newId(),
-      saleId: newId(),
-      createdAt: new Date().toISOString(),
-    }),
+  const form = useForm<DepartureValues, DepartureInput>({
+    initial: () => startingValues(start),
     labels: {
       status: t('livestock.whatHappened'),
       count: t('livestock.count'),
       salePaise: t('livestock.salePrice'),
+      spotPaise: spotLabel(t, 'income'),
       date: t('common.date'),
     },
-    parse: (values, source) => parseDeparture(values.status === 'sold' ? values : { ...values, salePaise: '' }, source),
-    draft: () => draftOf('animals', animal, ['id']),
+    parse: parseDeparture,
+    draft: ({ partyId }) => ({
+      ...draftOf('animals', saved ?? history.animal, ['id']),
+      names: namedBy('transactions', { partyId }),
+    }),
   })
+  const { status, count, salePaise } = form.values
 
-  const save = (): Promise<void> => form.submit((departure) => ({ plan: saveDeparture(departure), undoable: true }))
+  const save = (): Promise<void> =>
+    form.submit((input) => eventWrite(t, (saving) => saveDeparture(input, saving, saved !== null)))
 
   return (
     <FormScreen
       form={form}
-      title={t('livestock.markGone')}
-      subtitle={animalLabel(t, animal)}
+      title={t(saved ? 'livestock.gone' : 'livestock.markGone')}
+      subtitle={animalLabel(t, history.animal)}
       accent="terracotta"
+      actions={
+        saved
+          ? [
+              {
+                label: t('common.delete'),
+                icon: 'delete',
+                onPress: () => form.finish(() => askToTakeBackDeparture(t, history, saved)),
+              },
+            ]
+          : []
+      }
       onSave={save}
     >
       <Card>
@@ -68,17 +87,26 @@ function DepartureForm({ animal, saleRecorded }: AnimalStart): ReactElement {
           {...form.field('status')}
           options={DEPARTURES.map((value) => ({ value, label: t(`livestock.statuses.${value}`) }))}
         />
-        {isGroup && (
+        {(allHeads(history) > 1 || count !== '1') && (
           <NumberField
             {...form.field('count')}
-            label={t(`livestock.howMany.${form.values.status}`)}
+            label={t(`livestock.howMany.${status}`)}
             inputMode="numeric"
-            hint={countHint(t, animal, form.values.count)}
+            hint={stayingHint(t, history.kept + (saved?.count ?? 0), count)}
           />
         )}
-        {saleRecorded && <Notice icon="warning" title={t('livestock.saleRecorded')} />}
-        {form.values.status === 'sold' && (
-          <AmountField optional {...form.field('salePaise')} hint={t('livestock.salePriceHelp')} />
+        {status === 'sold' && (
+          <>
+            <AmountField optional {...form.field('salePaise')} hint={t('livestock.salePriceHelp')} />
+            <TradeCredit
+              kind="income"
+              price={salePaise}
+              cuts={bill?.cuts}
+              values={form.values}
+              problems={form.problems}
+              onChange={form.set}
+            />
+          </>
         )}
         <DayField {...form.field('date')} />
       </Card>
@@ -88,7 +116,7 @@ function DepartureForm({ animal, saleRecorded }: AnimalStart): ReactElement {
 
 export function DepartureFormScreen({ route }: RouteProps<'DepartureForm'>): ReactElement {
   const t = useTranslate()
-  const start = useQueryOnce(readAnimalStart, route.params.animalId)
+  const start = useQueryOnce(readDepartureStart, route.params)
   if (!start) return <PendingScreen title={t('livestock.markGone')} accent="terracotta" record={start} />
   return <DepartureForm {...start} />
 }

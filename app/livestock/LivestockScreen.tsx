@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native'
-import { useMemo, type ReactElement } from 'react'
+import sumBy from 'lodash/sumBy'
+import { memo, useDeferredValue, useMemo, useState, type ReactElement } from 'react'
 
 import { NetCard } from '@/app/livestock/NetCard'
+import { SearchBox } from '@/components/controls/SearchBox'
 import { Touch } from '@/components/controls/Touch'
 import { SPECIES_LOOKS } from '@/components/icons/looks'
 import { EmptyState } from '@/components/layout/EmptyState'
@@ -9,7 +11,10 @@ import { List } from '@/components/layout/List'
 import { Row } from '@/components/layout/Row'
 import { Screen } from '@/components/layout/Screen'
 import { Heading } from '@/components/text/Heading'
+import { Txt } from '@/components/text/Txt'
+import { SEARCH_FROM } from '@/constants/limits'
 import type { Herd } from '@/domain/livestock/herd'
+import { nameMatches } from '@/domain/names'
 import { formatQuantity } from '@/domain/numbers'
 import { monthAround } from '@/domain/periods'
 import type { Animal } from '@/domain/schema/livestock'
@@ -25,15 +30,22 @@ import { useToday } from '@/store/today'
 /** A heading, or an animal under it. */
 type Item = string | Animal
 
-function itemsOf(t: Translate, { kept, gone }: Herd): Item[] {
-  const bySpecies = kept.flatMap(({ species, heads, animals }) => [
-    joined(t(`species.${species}`), formatQuantity(heads)),
-    ...animals,
-  ])
-  return gone.length > 0 ? [...bySpecies, t('livestock.gone'), ...gone] : bySpecies
+function itemsOf(t: Translate, { kept, gone }: Pick<Herd, 'kept' | 'gone'>, search: string): Item[] {
+  const isFound = (animal: Animal): boolean =>
+    nameMatches(joined(animalLabel(t, animal), t(`species.${animal.species}`), animal.breed), search)
+  const under = (heading: string, animals: Animal[]): Item[] => {
+    const found = search === '' ? animals : animals.filter(isFound)
+    return found.length > 0 ? [heading, ...found] : []
+  }
+  return [
+    ...kept.flatMap(({ species, heads, animals }) =>
+      under(joined(t(`species.${species}`), formatQuantity(heads)), animals),
+    ),
+    ...under(t('livestock.gone'), gone),
+  ]
 }
 
-function AnimalRow({ animal }: { animal: Animal }): ReactElement {
+const AnimalRow = memo(function AnimalRow({ animal }: { animal: Animal }): ReactElement {
   const t = useTranslate()
   const navigation = useNavigation()
   const { id, species, count, breed, status, statusDate } = animal
@@ -53,15 +65,23 @@ function AnimalRow({ animal }: { animal: Animal }): ReactElement {
       onPress={() => navigation.navigate('Animal', { id })}
     />
   )
-}
+})
+
+const keyOf = (item: Item): string => (typeof item === 'string' ? `heading ${item}` : `animal ${item.id}`)
+
+const draw = ({ item }: { item: Item }): ReactElement =>
+  typeof item === 'string' ? <Heading title={item} /> : <AnimalRow animal={item} />
 
 export function LivestockScreen(): ReactElement {
   const t = useTranslate()
   const navigation = useNavigation()
   const herd = useQuery(readHerd, monthAround(useToday()))
-  const items = useMemo(() => (herd ? itemsOf(t, herd) : []), [t, herd])
+  const [search, setSearch] = useState('')
+  const sought = useDeferredValue(search)
+  const items = useMemo(() => (herd ? itemsOf(t, herd, sought) : []), [t, herd, sought])
+  const listed = herd ? sumBy(herd.kept, ({ animals }) => animals.length) + herd.gone.length : 0
   const add = { label: t('livestock.add'), onPress: () => navigation.navigate('AnimalForm') }
-  const isEmpty = items.length === 0
+  const isEmpty = listed === 0
 
   function showThisMonth(): void {
     setLivestockPeriod(null)
@@ -82,6 +102,7 @@ export function LivestockScreen(): ReactElement {
         </Touch>
       )}
       <Row icon="reports" title={t('livestock.result')} onPress={() => navigation.navigate('LivestockResult')} />
+      {(listed >= SEARCH_FROM || search !== '') && <SearchBox value={search} onChange={setSearch} />}
     </>
   )
   return (
@@ -96,9 +117,16 @@ export function LivestockScreen(): ReactElement {
       {herd && (
         <List
           data={items}
-          keyExtractor={(item) => (typeof item === 'string' ? `heading ${item}` : `animal ${item.id}`)}
+          keyExtractor={keyOf}
           header={header}
-          renderItem={({ item }) => (typeof item === 'string' ? <Heading title={item} /> : <AnimalRow animal={item} />)}
+          renderItem={draw}
+          ListEmptyComponent={
+            isEmpty ? null : (
+              <Txt variant="caption" align="center">
+                {t('common.noMatches')}
+              </Txt>
+            )
+          }
         />
       )}
     </Screen>

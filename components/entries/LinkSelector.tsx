@@ -4,16 +4,16 @@ import type { ReactElement } from 'react'
 import { Selector } from '@/components/controls/Selector'
 import { fullPlaceLabel, placeOptions } from '@/components/farms/PlaceSelector'
 import { SPECIES_LOOKS } from '@/components/icons/looks'
+import { animalOption } from '@/components/livestock/animalOption'
 import { pick } from '@/components/overlays/pick'
 import type { PickerOption } from '@/components/overlays/PickerSheet'
 import { SPECIES, type Species } from '@/domain/choices'
 import { animalLink, placeLink, speciesLink } from '@/domain/entries/links'
-import { formatQuantity } from '@/domain/numbers'
 import type { Link } from '@/domain/schema/entries'
 import type { Place } from '@/domain/schema/farms'
 import type { Animal } from '@/domain/schema/livestock'
 import { useTranslate } from '@/hooks/useLanguage'
-import { animalLabel, joined, linkLabel, type Directory } from '@/i18n/labels'
+import { animalLabel, linkLabel, type Directory } from '@/i18n/labels'
 import type { Translate } from '@/i18n/translator'
 
 /** An animal with no name or tag goes by its species, so the species as a whole then has to say that it means them all. */
@@ -43,14 +43,8 @@ function linkOptions(t: Translate, directory: Directory, chosen: Link): PickerOp
     chosen: chosen.species === species && chosen.animalId === null,
   })
   const ofAnimal = (animal: Animal): PickerOption<Link> => ({
-    ...SPECIES_LOOKS[animal.species],
+    ...animalOption(t, animal),
     value: animalLink(animal),
-    label: animalLabel(t, animal),
-    caption: joined(
-      (animal.name ?? animal.tag) !== null && t(`species.${animal.species}`),
-      animal.breed,
-      animal.count > 1 && t('livestock.group', { heads: formatQuantity(animal.count) }),
-    ),
     chosen: chosen.animalId === animal.id,
   })
   return [

@@ -7,7 +7,7 @@ import { animalLabel, joined } from '@/i18n/labels'
 import { partyLabel } from '@/i18n/partyLabels'
 import type { Translate } from '@/i18n/translator'
 import { workerLabel } from '@/i18n/workerLabels'
-import { readAnimal } from '@/services/livestock/livestock'
+import { readAnimal } from '@/services/livestock/animals'
 import { readParties } from '@/services/parties/parties'
 import { readWorkers } from '@/services/workers/workers'
 

@@ -14,7 +14,7 @@ export interface RowFilter {
   cropCycleId?: string | readonly string[]
   /** Only rows that name a farm but no crop. */
   withoutCrop?: boolean
-  animalId?: string
+  animalId?: string | readonly string[]
   kind?: string | readonly string[]
   scope?: string
   category?: string

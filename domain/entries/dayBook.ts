@@ -25,7 +25,7 @@ export interface DayBookFilter {
   category?: Category
   farmId?: string
   cropCycleId?: string
-  animalId?: string
+  animalId?: string | readonly string[]
   search?: readonly SearchTerm[]
 }
 

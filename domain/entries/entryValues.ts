@@ -26,6 +26,8 @@ export interface CutValues {
 export interface EntryValues extends FormValues<Entry>, CreditValues, Pick<FirstLink, 'appChoseCrop'> {
   /** The parts that the farmer has opened or closed. Any other is open when it holds something. */
   opened: Partial<Record<FormPart, boolean>>
+  /** The heads that a sale or purchase of part of a group is of. */
+  count: string
   shareBy: ShareMethod
   shares: readonly ShareValues[]
   cuts: readonly CutValues[]
@@ -115,6 +117,7 @@ export function billValues(bill: Bill, land: Land): EntryValues {
     ratePaise: pricedText(typed) === amountPaise ? typed.ratePaise : '',
     note: entry.note ?? '',
     appChoseCrop: false,
+    count: '',
     opened: {},
     shareBy: shares.length > 0 ? methodOf(shares, land) : 'area',
     shares: shares.map((share) => ({ ...share, amountPaise: amountText(share.amountPaise) })),
@@ -138,6 +141,7 @@ export function blankValues(
     ratePaise: '',
     note: '',
     billId: null,
+    count: '',
     opened: {},
     shareBy: 'area',
     shares: [],

@@ -1,9 +1,9 @@
 import { ANIMAL_STATUSES, SEXES, SPECIES } from '@/domain/choices'
-import { defineTable, type RowOf } from '@/domain/schema/defineTable'
+import { defineTable, nested, type RowOf } from '@/domain/schema/defineTable'
 import * as field from '@/domain/schema/fields'
 import { optional } from '@/domain/schema/fields'
 
-/** One animal, or a group with a head count. */
+/** One animal, a group with a head count, or a part of a group that was sold or died. */
 export const animals = defineTable(
   'animals',
   {
@@ -18,6 +18,10 @@ export const animals = defineTable(
     status: field.oneOf(ANIMAL_STATUSES),
     statusDate: optional(field.pastDay),
     notes: optional(field.note),
+    /** The group that these heads left. A record whose group is not in the book stands by itself. */
+    groupId: optional(field.id),
+    /** The entries of its purchase and its sale, when they are not the first purchase and last sale that name it. */
+    tradeIds: optional(nested({ purchase: optional(field.id), sale: optional(field.id) })),
   },
   {
     together: ({ acquiredDate, statusDate }, { from }) =>
@@ -28,3 +32,5 @@ export const animals = defineTable(
 )
 
 export type Animal = RowOf<typeof animals>
+
+export type TradeIds = NonNullable<Animal['tradeIds']>

@@ -21,6 +21,8 @@ export type Problem =
   | 'notAYear'
   | 'moreThanKept'
   | 'beforeAcquired'
+  | 'fewerThanGone'
+  | 'afterLeaving'
   | 'nameTaken'
   | 'notHeads'
   | 'noRate'

@@ -141,6 +141,8 @@ export const general = {
     endBeforeStart: 'This date comes before the start',
     notAYear: 'Write a year from 1950 to next year, such as 2025',
     moreThanKept: 'That is more than there are in this group',
+    fewerThanGone: 'More than this have already been sold or died',
+    afterLeaving: 'A sale or death is recorded before this date',
     beforeAcquired: 'This is before the date of birth or purchase',
     nameTaken: 'This name is already in the list',
     noSalary: 'No salary is earned on this date',

@@ -13,5 +13,9 @@ export const refusals = {
   kindLocked: 'Work or money is recorded for this worker, so the kind cannot change.',
   movedOn: 'This can no longer be undone. Nothing was changed.',
   workMissing: 'Tap the work at the top, then save.',
+  alreadyBought: 'The purchase of this animal is already written. Correct it on its page.',
+  partOfEvent:
+    'This entry is an animal’s sale or purchase, so its animal and category stay. If it is wrong, delete it.',
+  eventGone: 'This purchase, sale or death is no longer there.',
   alreadyGone: 'This is already marked as sold or died',
 }

@@ -142,6 +142,8 @@ export const general: typeof english = {
     endBeforeStart: 'यह तारीख शुरुआत से पहले की है',
     notAYear: '1950 से अगले साल तक का साल लिखें, जैसे 2025',
     moreThanKept: 'इस झुंड में इतने पशु नहीं हैं',
+    fewerThanGone: 'इससे ज़्यादा पशु तो बिक या मर चुके हैं',
+    afterLeaving: 'इस तारीख से पहले बिक्री या मौत लिखी है',
     beforeAcquired: 'यह तारीख जन्म या खरीद से पहले की है',
     nameTaken: 'यह नाम सूची में पहले से है',
     noSalary: 'इस तारीख की तनख़्वाह नहीं बनती',

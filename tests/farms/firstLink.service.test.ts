@@ -3,9 +3,10 @@ import { rivalCrops } from '@/domain/entries/firstLink'
 import { animalLink, cropLink, NO_LINK, placeLink, speciesLink } from '@/domain/entries/links'
 import { saveCrop } from '@/services/farms/farms'
 import { readFirstLink, rememberLink } from '@/services/farms/firstLink'
-import { saveAnimal } from '@/services/livestock/livestock'
+import { saveAnimal } from '@/services/livestock/animals'
 import { saveEntry } from '@/tests/support/bills'
 import { committed, openTestBook } from '@/tests/support/book'
+import { saving } from '@/tests/support/departure'
 import { aCrop, aFarm, anAnimal, anAttendance, anEntry, aWorker } from '@/tests/support/records'
 
 const NOW = new Date('2025-12-01')
@@ -39,7 +40,7 @@ test('a crop or animal added since takes over, but attendance takes no animal', 
   await committed(book, saveCrop(gram))
   expect(await first(book, 'expense')).toEqual(cropLink(gram))
 
-  await committed(book, saveAnimal(goat, null))
+  await committed(book, saveAnimal(goat, null, saving()))
   expect(await first(book, 'income')).toEqual(animalLink(goat))
   expect(await first(book, 'attendance')).toEqual(cropLink(gram))
 })

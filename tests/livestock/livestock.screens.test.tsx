@@ -1,6 +1,7 @@
 import { animalLink } from '@/domain/entries/links'
 import { setLivestockPeriod } from '@/store/livestockPeriod'
 import { openApp, pickDay, screen, see, seeIn, tap, type, wait } from '@/tests/support/app'
+import { aSale } from '@/tests/support/departure'
 import { anAnimal, anEntry, rupees } from '@/tests/support/records'
 
 const flock = anAnimal({ species: 'poultry', name: 'Hens', count: 50 })
@@ -149,17 +150,22 @@ test('deleting an unused animal asks first, leaves none of its screens, and can 
   expect(await disk.rows('animals')).toEqual([flock])
 })
 
-test('selling an animal that already has a sale entry says so', async () => {
-  const sale = anEntry({ ...animalLink(flock), kind: 'income', category: 'animalSale' })
-  await openFlock({ animals: [flock], transactions: [sale] })
+test('selling from a flock that has a sale entry without heads asks whether it is that sale', async () => {
+  const { disk } = await openFlock({ animals: [flock], transactions: [aSale(flock)] })
   await tap('Mark sold / died')
-  await see(/^A sale is already recorded as income/)
+  await type('How many were sold', '10')
+  await type('Total sale price', '500')
+  await tap('Save')
+  await tap(/^₹500.00 · 10 Jul 2025/)
+  await seeIn('animal-count', '40')
+  expect(await disk.rows('transactions')).toMatchObject([{ amountPaise: rupees(500), quantity: 10 }])
 })
 
-test('correcting the sold part of a flock says that the flock gets none back', async () => {
-  await openApp({ records: { animals: [{ ...flock, count: 10, status: 'sold', statusDate: '2025-07-01' }] } })
-  for (const name of ['Livestock', /^Hens/, 'Edit details']) await tap(name)
-  await see(/returns none to it/)
+test('a flock with a death on it is not deleted', async () => {
+  const dead = { ...flock, id: 'dead', groupId: flock.id, count: 3, status: 'dead' }
+  await openFlock({ animals: [flock, dead] })
+  for (const name of ['Edit details', 'Delete']) await tap(name)
+  await see(/^Sales or deaths are recorded on this group/)
 })
 
 test('opening the flock’s form hides the Undo of its sale, which the form would write over', async () => {

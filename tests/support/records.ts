@@ -51,6 +51,8 @@ export const anAnimal = builder('animals', {
   status: 'active',
   statusDate: null,
   notes: null,
+  groupId: null,
+  tradeIds: null,
 })
 
 export const anEntry = builder('transactions', {

@@ -16,6 +16,8 @@ export const LIVESTOCK_STEPS: readonly Step[] = [
       ${choice('status', 'active sold dead')} NOT NULL,
       ${day('statusDate')},
       notes TEXT,
+      groupId TEXT,
+      tradeIds TEXT,
       UNIQUE (id, species)
     ) STRICT`,
   },

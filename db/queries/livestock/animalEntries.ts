@@ -1,16 +1,14 @@
 import type { Reader } from '@/db/engine/reader'
+import { IN_LIST } from '@/db/engine/repository'
 import type { Entry } from '@/domain/schema/entries'
 
-/** An animal's whole history, so not for a screen. */
-export function selectAnimalEntries(db: Reader, animalId: string): Promise<Entry[]> {
-  return db.select('transactions', 'WHERE animalId = ?', [animalId])
+/** All that names these animals, so not for a screen. */
+export function selectAnimalEntries(db: Reader, animalIds: readonly string[]): Promise<Entry[]> {
+  return db.select('transactions', `WHERE animalId ${IN_LIST}`, [JSON.stringify(animalIds)])
 }
 
-export async function hasTradeEntry(
-  db: Reader,
-  animalId: string,
-  category: 'animalPurchase' | 'animalSale',
-): Promise<boolean> {
-  const sql = `SELECT 1 FROM transactions WHERE animalId = ? AND category = ? LIMIT 1`
-  return (await db.all(sql, [animalId, category])).length > 0
+/** The sale and purchase entries that name these animals. */
+export function selectTrades(db: Reader, animalIds: readonly string[]): Promise<Entry[]> {
+  const isTrade = `(kind, category) IN (VALUES ('income', 'animalSale'), ('expense', 'animalPurchase'))`
+  return db.select('transactions', `WHERE animalId ${IN_LIST} AND ${isTrade}`, [JSON.stringify(animalIds)])
 }
