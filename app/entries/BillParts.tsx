@@ -68,6 +68,7 @@ export function BillParts({
             t(`modes.${payment.mode}`),
           )}
           trailing={<Money amount={payment.amountPaise} />}
+          onPress={() => navigation.push('PartyPaymentForm', { partyId: payment.partyId, id: payment.id })}
         />
       ))}
     </Screen>

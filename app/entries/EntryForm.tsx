@@ -85,6 +85,7 @@ export function EntryForm({ start, bill, alone = false, initial, navigation }: E
 
   return (
     <FormScreen
+      dense
       form={form}
       title={t(`kinds.${values.kind}`)}
       titleControl={

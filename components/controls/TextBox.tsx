@@ -4,7 +4,7 @@ import { Platform, StyleSheet, type TextInput, type TextInputProps } from 'react
 
 import { useAccent } from '@/components/layout/accent'
 import { useTextStyle } from '@/components/text/fonts'
-import { sizes, space, tones, type TextVariant } from '@/constants/tokens'
+import { space, tones, type TextVariant } from '@/constants/tokens'
 import { useStableCallback } from '@/hooks/useStableCallback'
 
 export interface TextBoxProps extends Omit<TextInputProps, 'style'> {
@@ -99,6 +99,6 @@ const styles = StyleSheet.create({
   input: { outlineStyle: 'solid', outlineWidth: 0 },
   tight: { paddingHorizontal: 0, textAlign: 'center' },
   lines: { paddingVertical: space.md, textAlignVertical: 'top' },
-  large: { minHeight: sizes.bigTouch, paddingVertical: space.xs },
+  large: { paddingVertical: 0 },
   wrong: { borderColor: tones.red.ink, backgroundColor: tones.red.wash },
 })

@@ -1,3 +1,4 @@
+import compact from 'lodash/compact'
 import sortBy from 'lodash/sortBy'
 import sum from 'lodash/sum'
 import uniqBy from 'lodash/uniqBy'
@@ -37,9 +38,10 @@ const PARTS_OF_ACRE = 1e9
 
 /** Null when the areas cannot be compared, as bigha and acres cannot. */
 function areaWeights(land: Land, places: readonly Place[]): number[] | null {
-  const areas = places.flatMap((place) => areaOfPlace(land, place) ?? []).map(inAcres)
-  if (areas.length < places.length || uniqBy(areas, 'areaUnit').length > 1) return null
-  return areas.map(({ area }) => Math.max(1, Math.round(area * PARTS_OF_ACRE)))
+  const areas = places.map((place) => areaOfPlace(land, place)).map((area) => area && inAcres(area))
+  if (uniqBy(compact(areas), 'areaUnit').length > 1) return null
+  // A draft's crop may have been deleted. The save refuses that, in its own words.
+  return areas.map((own) => Math.max(1, Math.round((own?.area ?? 1) * PARTS_OF_ACRE)))
 }
 
 /** Each crop's part of `total`. They add up to it exactly. Null when it cannot be shared by area. */
