@@ -141,6 +141,9 @@ export const textStyles = {
   small: { size: 13, weight: 'strong' },
 } as const satisfies Record<string, { size: number; weight: Weight }>
 
+/** What leads a list grows no more than this with the system's text size, so that its rows stay in view. */
+export const MOST_LEAD_SCALE = 1.2
+
 export type TextVariant = keyof typeof textStyles
 
 /** Devanagari's vowel marks are clipped below about 1.55. */

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { LeadCard } from '@/components/layout/Card'
 import { Txt } from '@/components/text/Txt'
-import { space } from '@/constants/tokens'
+import { MOST_LEAD_SCALE, space } from '@/constants/tokens'
 import { standingOf, type Account } from '@/domain/accounts/accounts'
 import { formatMoney, unsigned, type Paise } from '@/domain/money'
 import type { Wording } from '@/i18n/accountWording'
@@ -20,10 +20,10 @@ interface PartFigureProps {
 function PartFigure({ label, amount, inline, testID }: PartFigureProps): ReactElement {
   return (
     <View accessible testID={testID} style={inline ? styles.line : styles.part}>
-      <Txt variant="small" ink="onDarkSoft">
+      <Txt variant="small" ink="onDarkSoft" maxFontSizeMultiplier={MOST_LEAD_SCALE}>
         {label}
       </Txt>
-      <Txt variant="label" ink="onDark">
+      <Txt variant="label" ink="onDark" maxFontSizeMultiplier={MOST_LEAD_SCALE}>
         {formatMoney(amount)}
       </Txt>
     </View>
@@ -44,10 +44,10 @@ export function AccountCard({ account, wording, terms }: AccountCardProps): Reac
   return (
     <LeadCard short>
       <View accessible testID="balance" style={styles.line}>
-        <Txt variant="label" ink="onDarkSoft">
+        <Txt variant="label" ink="onDarkSoft" maxFontSizeMultiplier={MOST_LEAD_SCALE}>
           {wording.standing(standingOf(balancePaise))}
         </Txt>
-        <Txt variant="figure" ink="onDark">
+        <Txt variant="figure" ink="onDark" maxFontSizeMultiplier={MOST_LEAD_SCALE}>
           {formatMoney(unsigned(balancePaise))}
         </Txt>
       </View>
@@ -56,7 +56,7 @@ export function AccountCard({ account, wording, terms }: AccountCardProps): Reac
         <PartFigure label={parts.earnedInAll} amount={earnedPaise} testID="earned" />
         <PartFigure label={parts.paidInAll} amount={paidPaise} testID="paid" />
       </View>
-      <Txt variant="small" ink="onDarkSoft" testID="terms">
+      <Txt variant="small" ink="onDarkSoft" testID="terms" maxFontSizeMultiplier={MOST_LEAD_SCALE}>
         {joined(...terms)}
       </Txt>
     </LeadCard>

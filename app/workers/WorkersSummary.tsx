@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native'
 import { Shortcuts } from '@/components/controls/Shortcuts'
 import { LeadCard } from '@/components/layout/Card'
 import { Txt } from '@/components/text/Txt'
-import { space } from '@/constants/tokens'
+import { MOST_LEAD_SCALE, space } from '@/constants/tokens'
 import { totalDues } from '@/domain/accounts/accounts'
 import { formatMoneyShort, type Paise } from '@/domain/money'
 import type { WorkerAccount } from '@/domain/workers/account'
@@ -14,10 +14,10 @@ import { useTranslate } from '@/hooks/useLanguage'
 function DuesFigure({ label, amount, testID }: { label: string; amount: Paise; testID: string }): ReactElement {
   return (
     <View accessible testID={testID} style={styles.figure}>
-      <Txt variant="small" ink="onDarkSoft">
+      <Txt variant="small" ink="onDarkSoft" maxFontSizeMultiplier={MOST_LEAD_SCALE}>
         {label}
       </Txt>
-      <Txt variant="figure" ink="onDark">
+      <Txt variant="figure" ink="onDark" maxFontSizeMultiplier={MOST_LEAD_SCALE}>
         {formatMoneyShort(amount)}
       </Txt>
     </View>

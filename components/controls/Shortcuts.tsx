@@ -6,7 +6,7 @@ import { Touch } from '@/components/controls/Touch'
 import { Icon, IconSquare } from '@/components/icons/Icon'
 import type { IconName } from '@/components/icons/icons'
 import { Txt } from '@/components/text/Txt'
-import { colors, radii, shadows, sizes, space, tones, type Tone } from '@/constants/tokens'
+import { colors, MOST_LEAD_SCALE, radii, shadows, sizes, space, tones, type Tone } from '@/constants/tokens'
 
 export interface Shortcut extends Action {
   icon: IconName
@@ -37,7 +37,7 @@ export function Shortcuts({ items, pairs, low }: ShortcutsProps): ReactElement {
           ]}
         >
           {low ? <Icon name={icon} color={tones[tone].ink} /> : <IconSquare name={icon} tone={tone} />}
-          <Txt variant="small" align="center">
+          <Txt variant="small" align="center" maxFontSizeMultiplier={low ? MOST_LEAD_SCALE : undefined}>
             {label}
           </Txt>
         </Touch>

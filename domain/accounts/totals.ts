@@ -39,8 +39,7 @@ export interface LedgerTotals {
   undatedPaise: { broughtForward: Paise; closing: Paise }
 }
 
-export const undatedIn = (items: readonly Item[]): Paise =>
-  sumPaise(items, (item) => (item.undated ? item.amountPaise : 0))
+const undatedIn = (items: readonly Item[]): Paise => sumPaise(items, (item) => (item.undated ? item.amountPaise : 0))
 
 /** Quantities are added in whole thousandths, which keeps 0.1 + 0.2 exact. */
 export function sumMeasures(measures: readonly Measure[]): Measure[] {

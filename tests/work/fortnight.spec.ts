@@ -152,7 +152,7 @@ test('after a fortnight, the list, ledgers, month sheet, Home and the PDFs agree
   await test.step('Home and the worker list', async () => {
     await morningOf(app, 14)
     await expect(app.byId('home-dues')).toHaveText(`Due to workers${short(DUE)}Advances: ${short(ADVANCES)}`)
-    await expect(app.byId('home-ready')).toContainText(`−${money(WAGES_PAID)}`)
+    await expect(app.byId('home-ready')).toContainText(`−${money(WAGES_PAID + DUE - ADVANCES)}`)
     await app.tap('Workers')
     await expect(app.byId('workers-due')).toHaveText(`Total due${short(DUE)}`)
     await expect(app.byId('workers-advances')).toHaveText(`Advances${short(ADVANCES)}`)

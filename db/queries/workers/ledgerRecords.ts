@@ -1,11 +1,9 @@
 import type { Reader } from '@/db/engine/reader'
-import { IN_LIST } from '@/db/engine/repository'
 import { rowFilterSql } from '@/db/queries/rowFilterSql'
 import { tallyAttendance } from '@/db/queries/tallies'
 import { LEDGER_ADJUSTMENTS } from '@/db/queries/workers/ledgerAdjustments'
 import type { Day } from '@/domain/days'
 import type { Period } from '@/domain/periods'
-import type { WorkerPayment } from '@/domain/schema/workers'
 import type { AdjustmentSum, LedgerRecords, LedgerTallies, PaymentSum } from '@/domain/workers/movements'
 
 /** What one worker's lines in a period are made from. */
@@ -17,10 +15,6 @@ export async function selectLedgerRecords(db: Reader, workerId: string, period: 
     db.select('workerAdjustments', `WHERE id IN (SELECT id FROM ${LEDGER_ADJUSTMENTS} ${where})`, values),
   ])
   return { attendance, payments, adjustments }
-}
-
-export function selectPayments(db: Reader, ids: readonly string[]): Promise<WorkerPayment[]> {
-  return db.select('workerPayments', `WHERE id ${IN_LIST}`, [JSON.stringify(ids)])
 }
 
 /**
