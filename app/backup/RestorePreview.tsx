@@ -13,6 +13,7 @@ import { TABLES } from '@/domain/schema/tables'
 import { useTranslate } from '@/hooks/useLanguage'
 import { momentLabel } from '@/i18n/backupLabels'
 import { dayLabel } from '@/i18n/dates'
+import { joined } from '@/i18n/labels'
 
 const NAMED = ['farms', 'workers'] as const
 
@@ -26,7 +27,7 @@ function namesOf({ names, rows }: Contents, table: (typeof NAMED)[number]): stri
 interface LineProps {
   label: string
   cells: string[]
-  /** Beneath each cell. */
+  /** Lines beneath the cells. */
   names?: string[]
   testID?: string
 }
@@ -34,20 +35,20 @@ interface LineProps {
 function Line({ label, cells, names, testID }: LineProps): ReactElement {
   return (
     <View accessible testID={testID} style={styles.line}>
-      <Txt variant="caption" style={styles.label}>
-        {label}
-      </Txt>
-      {cells.map((cell, index) => (
-        <View key={index} style={styles.cell}>
-          <Txt variant="label" align="right">
+      <View style={styles.cells}>
+        <Txt variant="caption" style={styles.label}>
+          {label}
+        </Txt>
+        {cells.map((cell, index) => (
+          <Txt key={index} variant="label" align="right" style={styles.cell}>
             {cell}
           </Txt>
-          {names?.[index] ? (
-            <Txt variant="caption" align="right" numberOfLines={3}>
-              {names[index]}
-            </Txt>
-          ) : null}
-        </View>
+        ))}
+      </View>
+      {names?.map((line) => (
+        <Txt key={line} variant="caption">
+          {line}
+        </Txt>
       ))}
     </View>
   )
@@ -61,6 +62,8 @@ export function RestorePreview({ preview }: { preview: Preview }): ReactElement 
   const heads = [t(fileName === null ? 'backup.preview.safetyCopy' : 'backup.preview.file'), t('backup.preview.phone')]
   const isOlder = (replaced?.contents.lastDay ?? '') > (contents.lastDay ?? '')
   const warning = isOlder ? 'replacesNewer' : replaced?.behind ? 'replacesChanges' : 'replaces'
+  const nameLines = (table: (typeof NAMED)[number]): string[] =>
+    sides.flatMap((side, index) => (side.rows[table] > 0 ? joined(heads[index], namesOf(side, table)) : []))
 
   return (
     <>
@@ -89,7 +92,7 @@ export function RestorePreview({ preview }: { preview: Preview }): ReactElement 
           {PREVIEW_ORDER.filter((table) => sides.some(({ rows }) => rows[table] > 0)).map((table) => (
             <Line
               key={table}
-              names={isOneOf(NAMED, table) ? sides.map((side) => namesOf(side, table)) : undefined}
+              names={isOneOf(NAMED, table) ? nameLines(table) : undefined}
               testID={`preview-${table}`}
               label={t(`backup.tables.${table}`)}
               cells={sides.map(({ rows }) => formatQuantity(rows[table]))}
@@ -103,13 +106,11 @@ export function RestorePreview({ preview }: { preview: Preview }): ReactElement 
 
 const styles = StyleSheet.create({
   line: {
-    flexDirection: 'row',
-    alignItems: 'flex-start',
-    gap: space.md,
     paddingVertical: space.xs,
     borderBottomWidth: sizes.hairline,
     borderBottomColor: colors.track,
   },
-  label: { flex: 6 },
+  cells: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  label: { flex: 7 },
   cell: { flex: 6 },
 })

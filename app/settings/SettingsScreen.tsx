@@ -85,13 +85,14 @@ export function SettingsScreen({ navigation }: RouteProps<'Settings'>): ReactEle
           testID="settings-restore"
           onPress={() => navigation.navigate('Restore', { from: 'file' })}
         />
-        {safetyCopies?.map(({ number, takenAt }) => (
+        {safetyCopies?.map(({ number, takenAt, behind }) => (
           <Row
             key={number}
             flat
             icon="undo"
             title={t('backup.safetyCopy')}
             caption={t('backup.safetyCopyOf', { date: momentLabel(t, takenAt) })}
+            detail={behind ? t('backup.safetyCopyBehind') : undefined}
             testID="settings-safety-copy"
             onPress={() => navigation.navigate('Restore', { from: number })}
           />

@@ -1,7 +1,7 @@
 import { checkLinks } from '@/domain/backup/checkLinks'
 import type { BackupFault } from '@/domain/backup/faults'
 import { createJsonSplitter } from '@/domain/backup/splitJson'
-import { tablesRequiredIn, upgradeRow } from '@/domain/backup/upgrade'
+import { rowUpgradeFrom, tablesRequiredIn } from '@/domain/backup/upgrade'
 import { isOneOf, LANGUAGES, type Language } from '@/domain/choices'
 import { dayAt, isDay, type Moment } from '@/domain/days'
 import { moment } from '@/domain/schema/fields'
@@ -37,12 +37,13 @@ function stampOf(exportedAt: unknown): Moment | null {
 /** Upgrades and checks each row as it arrives, so the first bad one ends the reading. Throws as a `JsonSplitter` does. */
 export function createRecordChecker(version: number): BackupReader {
   const splitter = createJsonSplitter()
+  const upgradeRow = rowUpgradeFrom(version)
   const file = new Map<string, unknown>()
 
   function addRows(table: Table, rows: readonly unknown[]): BackupFault | null {
     const records = file.get(table) as object[]
     for (const row of rows) {
-      const parsed = SCHEMA[table].parse(upgradeRow(table, isObject(row) ? row : {}, version), FROM_BACKUP)
+      const parsed = SCHEMA[table].parse(upgradeRow(table, isObject(row) ? row : {}), FROM_BACKUP)
       if (!parsed.ok) {
         return { cause: 'badValue', table, row: records.length + 1, field: Object.keys(parsed.problems)[0] ?? '' }
       }

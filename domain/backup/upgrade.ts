@@ -12,6 +12,10 @@ type RowUpgrade = (table: Table, row: object) => object
 /** The first turns a row of version 1 into one of version 2, and so on. Version 2 added only optional fields. */
 const UPGRADES: readonly RowUpgrade[] = [(_, row) => row]
 
-export function upgradeRow(table: Table, row: object, version: number): object {
-  return UPGRADES.slice(version - 1).reduce((older, upgrade) => upgrade(table, older), row)
+/** Takes a row of `version` through each later version in turn. */
+export function rowUpgradeFrom(version: number): RowUpgrade {
+  return UPGRADES.slice(version - 1).reduce(
+    (earlier, later) => (table, row) => later(table, earlier(table, row)),
+    (_, row) => row,
+  )
 }

@@ -18,13 +18,17 @@ export interface Named extends RecordKey {
 
 /** The records that `row` names. The row may be incomplete, as the values of a half-filled form are. */
 export function namedBy(table: Table, row: object): Named[] {
-  return SCHEMA[table].references.flatMap((reference) => {
+  // A plain loop, since a restore asks this of every row.
+  const named: Named[] = []
+  for (const reference of SCHEMA[table].references) {
     const { path, target } = reference
-    const id: unknown = get(row, path)
-    if (typeof id !== 'string' || reference.builtIn?.includes(id)) return []
     const holder = path.length > 1 ? get(row, path.slice(0, -1)) : row
-    return { table: target.name as Table, id, reference, holder }
-  })
+    const id: unknown = holder?.[path[path.length - 1] as string]
+    if (typeof id === 'string' && !reference.builtIn?.includes(id)) {
+      named.push({ table: target.name as Table, id, reference, holder })
+    }
+  }
+  return named
 }
 
 /** Every field, in any table, that can name a record of `target`. */

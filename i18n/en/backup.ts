@@ -35,6 +35,7 @@ export const backup = {
   restoreFailed: 'Not restored, and nothing was changed. Check that the phone has free space, then try again.',
   safetyCopy: 'Bring back the safety copy',
   safetyCopyOf: 'The records as they were on {{date}}',
+  safetyCopyBehind: 'Has changes that are in no backup',
   safetyCopyBack: 'The safety copy is back',
   onlyOnPhone: 'New entries are only on this phone. Send a backup somewhere else.',
   madeNotNoted: 'The backup is made, but the phone is too full to note that. Free some space.',

@@ -128,7 +128,7 @@ test('a restore shows both sides, keeps the language, drops filters, and can be 
   const before = await disk.dump()
   useDayBookFilters.setState({ farmId: 'north' })
   await chooseToRestore(`\ufeff${SAMPLE}`)
-  await seeIn('preview-workers', 'Workers3मीरा, Dattu, Bagging gang1Sunita')
+  await seeIn('preview-workers', 'Workers31Backup · मीरा, Dattu, Bagging gangThis phone · Sunita')
   await seeIn('restore-preview', 'DOC-20250710-WA0003.bin')
   await see(/some of them are newer/)
   expect(await disk.dump()).toEqual(before)
@@ -140,7 +140,7 @@ test('a restore shows both sides, keeps the language, drops filters, and can be 
 
   await tap('Settings')
   await tap(/^Bring back the safety copy/)
-  await seeIn('preview-workers', 'Workers1Sunita3')
+  await seeIn('preview-workers', 'Workers13')
   await tap('Replace my records')
   await see('The safety copy is back')
   expect(await disk.dump()).toEqual(before)

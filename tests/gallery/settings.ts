@@ -27,9 +27,6 @@ async function backUpAndRestore({ app, book, shot }: Walk): Promise<void> {
   await shot('safety-copy')
   await app.tap(app.byId('restore-confirm'))
   await app.see(app.t('backup.safetyCopyBack'))
-  await app.setToday('2025-08-01')
-  await app.byId('backup-reminder').scrollIntoViewIfNeeded()
-  await shot('reminder')
 }
 
 async function changeAndRemovePin({ app, shot }: Walk): Promise<void> {
