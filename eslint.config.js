@@ -23,6 +23,8 @@ const WHOLE_PACKAGES = [
   'lucide-react-native',
   '@expo-google-fonts/inter',
   '@expo-google-fonts/poppins',
+  '@rneui/base',
+  '@rneui/themed',
 ].map((name) => ({ name, message: 'Import the single part that you need.', allowTypeImports: true }))
 
 const ALSO_BARRED = {

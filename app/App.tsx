@@ -1,4 +1,4 @@
-import { ThemeProvider } from '@rneui/themed'
+import { ThemeProvider } from '@rneui/themed/dist/config/ThemeProvider'
 import { hide as hideSplash } from 'expo-splash-screen'
 import { StatusBar } from 'expo-status-bar'
 import { useEffect, useState, type ReactElement } from 'react'

@@ -1,4 +1,4 @@
-import { Button as ThemedButton } from '@rneui/themed'
+import ThemedButton from '@rneui/themed/dist/Button'
 import { LinearGradient } from 'expo-linear-gradient'
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'

@@ -1,4 +1,4 @@
-import { Switch as ThemedSwitch } from '@rneui/themed'
+import ThemedSwitch from '@rneui/themed/dist/Switch'
 import type { ReactElement } from 'react'
 import { Platform, StyleSheet, View } from 'react-native'
 

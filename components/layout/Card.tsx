@@ -1,4 +1,4 @@
-import { Card as ThemedCard } from '@rneui/themed'
+import ThemedCard from '@rneui/themed/dist/Card'
 import { LinearGradient } from 'expo-linear-gradient'
 import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
