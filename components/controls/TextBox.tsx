@@ -1,10 +1,5 @@
-<<<<<<< HEAD
-import { Input as ThemedInput } from '@rneui/themed'
-import { useEffect, useImperativeHandle, useRef, useState, type ReactElement, type Ref } from 'react'
-=======
 import ThemedInput from '@rneui/themed/dist/Input'
-import { useEffect, useRef, useState, type ReactElement } from 'react'
->>>>>>> parent of a762aea (Import @rneui by its public path)
+import { useEffect, useImperativeHandle, useRef, useState, type ReactElement, type Ref } from 'react'
 import { Platform, StyleSheet, type TextInput, type TextInputProps } from 'react-native'
 
 import { useAccent } from '@/components/layout/accent'
