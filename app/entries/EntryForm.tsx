@@ -2,6 +2,7 @@ import type { ReactElement } from 'react'
 
 import { askToDeleteBill } from '@/app/entries/askToDeleteBill'
 import { BillFields } from '@/app/entries/BillFields'
+import { SharedAmong } from '@/app/entries/ShareFields'
 import { useEntryForm } from '@/app/entries/useEntryForm'
 import { saveAsEvent, takeBackEvent } from '@/app/livestock/entryEvent'
 import type { EventWrite } from '@/app/livestock/eventWrite'
@@ -9,7 +10,6 @@ import { HeadsField } from '@/app/livestock/HeadsField'
 import type { RouteProps } from '@/app/routes'
 import { Button } from '@/components/controls/Button'
 import { Segments } from '@/components/controls/Chips'
-import { Selector } from '@/components/controls/Selector'
 import { CategoryField } from '@/components/entries/CategoryField'
 import { confirmSpot } from '@/components/entries/confirmSpot'
 import { LinkSelector } from '@/components/entries/LinkSelector'
@@ -25,7 +25,7 @@ import { Txt } from '@/components/text/Txt'
 import { useChooseWorkerToPay } from '@/components/workers/useChooseWorkerToPay'
 import { newId } from '@/device/crypto'
 import type { Bill } from '@/domain/entries/bills'
-import { isOpen, toggled, type EntryValues } from '@/domain/entries/entryValues'
+import { isOpen, type EntryValues } from '@/domain/entries/entryValues'
 import { isOldCrop } from '@/domain/farms/crops'
 import type { EventQuestion } from '@/domain/livestock/questions'
 import { useTranslate } from '@/hooks/useLanguage'
@@ -116,14 +116,7 @@ export function EntryForm({ start, bill, alone = false, initial, navigation }: E
     >
       <Stack gap="xs">
         {isShared ? (
-          <Selector
-            short
-            testID="link"
-            label={t('money.link')}
-            icon="split"
-            value={t('money.shares.among', { count: values.shares.length })}
-            onPress={() => form.set((old) => toggled(old, 'shares'))}
-          />
+          <SharedAmong count={values.shares.length} />
         ) : (
           <LinkSelector
             directory={directory}

@@ -10,13 +10,14 @@ import { Touch } from '@/components/controls/Touch'
 import { fullPlaceLabel } from '@/components/farms/PlaceSelector'
 import { Field } from '@/components/forms/Field'
 import { AmountField } from '@/components/forms/TextField'
+import { Icon } from '@/components/icons/Icon'
 import { Card } from '@/components/layout/Card'
 import { Spread } from '@/components/layout/Layout'
 import { Fact } from '@/components/layout/Row'
 import { pick } from '@/components/overlays/pick'
 import { Money } from '@/components/text/Money'
 import { Txt } from '@/components/text/Txt'
-import { space } from '@/constants/tokens'
+import { sizes, space, tones } from '@/constants/tokens'
 import { lineProblem, sumOfLines } from '@/domain/entries/parseBill'
 import { areaOfPlace, SHARE_METHODS, shareableCrops, shareOut, type ShareMethod } from '@/domain/entries/shares'
 import { amountText, paise, unsigned, ZERO } from '@/domain/money'
@@ -34,6 +35,19 @@ const SHARE_PROBLEMS: readonly (Problem | undefined)[] = [
   'areasUnlike',
   'tooLittleToShare',
 ]
+
+/** Stands in the link's place, at its height, while the bill is shared. */
+export function SharedAmong({ count }: { count: number }): ReactElement {
+  const t = useTranslate()
+  return (
+    <View style={[styles.crop, styles.among]}>
+      <Icon name="split" color={tones.blue.ink} />
+      <Txt variant="label" style={styles.words}>
+        {t('money.shares.among', { count })}
+      </Txt>
+    </View>
+  )
+}
 
 /** The crops that a purchase is shared among, each with its part. */
 export function ShareFields({ form, directory }: { form: EntryFormState; directory: Directory }): ReactElement {
@@ -158,5 +172,6 @@ export function ShareFields({ form, directory }: { form: EntryFormState; directo
 
 const styles = StyleSheet.create({
   crop: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.xs },
+  among: { minHeight: sizes.touch, paddingHorizontal: space.md },
   words: { flex: 1 },
 })

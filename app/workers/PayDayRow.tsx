@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import { PayDayCaption } from '@/app/workers/PayDayCaption'
 import type { PayDayLine } from '@/app/workers/usePayDay'
 import { modeOptions } from '@/components/accounts/ModeChips'
+import { useSumKeys, type SumKeys } from '@/components/controls/SumBox'
 import { TextBox } from '@/components/controls/TextBox'
 import { Tick } from '@/components/controls/Tick'
 import { Touch } from '@/components/controls/Touch'
@@ -22,9 +23,8 @@ import { joined } from '@/i18n/labels'
 
 interface RupeeBoxProps {
   label: string
-  value: string
   wrong: boolean
-  onChange: (text: string) => void
+  sum: SumKeys
 }
 
 /** The narrowest box holds this many signs. A longer amount widens it, so none is cut. */
@@ -32,23 +32,20 @@ const FEWEST_SIGNS = 4
 /** The box's border, padding and ₹. */
 const BOX_FRAME = 54
 
-function RupeeBox({ label, value, wrong, onChange }: RupeeBoxProps): ReactElement {
+function RupeeBox({ label, wrong, sum }: RupeeBoxProps): ReactElement {
   const scale = useTextScale()
-  const signs = Math.max(FEWEST_SIGNS, value.length)
+  const signs = Math.max(FEWEST_SIGNS, sum.box.value?.length ?? 0)
   return (
     <View style={[styles.box, { width: (BOX_FRAME + signs * signWidths.box) * scale }]}>
       <TextBox
         aria-label={label}
         variant="strong"
-        inputMode="decimal"
-        selectTextOnFocus
+        {...sum.box}
         before={
           <Txt aria-hidden variant="strong" ink="secondary">
             ₹
           </Txt>
         }
-        value={value}
-        onChangeText={onChange}
         wrong={wrong}
       />
     </View>
@@ -72,6 +69,8 @@ export const PayDayRow = memo(function PayDayRow({ owed, read, hint, onChange }:
   const { tone } = MODE_LOOKS[line.mode]
   const wrong = line.ticked && read.problem !== undefined
   const change = (part: LineChange): void => onChange(part, [worker.id])
+  const amount = useSumKeys(line.amount, (typed) => change({ amount: typed, ticked: true }))
+  const keep = useSumKeys(line.recovery?.keep ?? '', (typed) => change({ keep: typed }))
 
   function flip(): void {
     tapFeedback()
@@ -98,12 +97,7 @@ export const PayDayRow = memo(function PayDayRow({ owed, read, hint, onChange }:
             {name}
           </Txt>
         </Touch>
-        <RupeeBox
-          label={`${t('common.amount')}: ${name}`}
-          value={line.amount}
-          wrong={wrong}
-          onChange={(amount) => change({ amount, ticked: true })}
-        />
+        <RupeeBox label={`${t('common.amount')}: ${name}`} sum={amount} wrong={wrong} />
         <Touch
           aria-label={`${name}: ${mode}`}
           onPress={chooseMode}
@@ -114,7 +108,12 @@ export const PayDayRow = memo(function PayDayRow({ owed, read, hint, onChange }:
           </Txt>
         </Touch>
       </View>
-      <PayDayCaption owed={owed} read={read} />
+      <View style={styles.line}>
+        <View style={styles.words}>
+          <PayDayCaption owed={owed} read={read} />
+        </View>
+        {amount.inUse && amount.keys}
+      </View>
       {line.balancePaise !== balancePaise && (
         <Txt variant="small" ink="amber">
           {t('workers.payDay.balanceWas', { amount: formatMoney(line.balancePaise) })}
@@ -128,12 +127,8 @@ export const PayDayRow = memo(function PayDayRow({ owed, read, hint, onChange }:
               {joined(t('ledger.after'), balanceLabel(t, paise(balancePaise - (read.paise ?? 0))))}
             </Txt>
           </View>
-          <RupeeBox
-            label={`${t('workers.payDay.keep')}: ${name}`}
-            value={line.recovery.keep}
-            wrong={wrong}
-            onChange={(keep) => change({ keep })}
-          />
+          <RupeeBox label={`${t('workers.payDay.keep')}: ${name}`} sum={keep} wrong={wrong} />
+          {keep.inUse && keep.keys}
         </View>
       )}
     </View>

@@ -28,7 +28,7 @@ const Key = withSteadyPress(function Key({ sign, onPress }: { sign: Sign; onPres
   )
 })
 
-interface SumKeys {
+export interface SumKeys {
   /** Spread these on the `TextBox`. */
   box: Partial<TextBoxProps>
   keys: ReactElement

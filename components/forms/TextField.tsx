@@ -3,8 +3,9 @@ import type { ReactElement } from 'react'
 import { SumBox, type SumBoxProps } from '@/components/controls/SumBox'
 import { TextBox, type TextBoxProps } from '@/components/controls/TextBox'
 import { Field } from '@/components/forms/Field'
+import { useTextScale } from '@/components/text/fonts'
 import { Txt } from '@/components/text/Txt'
-import { colors } from '@/constants/tokens'
+import { colors, type TextVariant } from '@/constants/tokens'
 import { formatMoney, parseAmount } from '@/domain/money'
 import { formatQuantity, parseQuantity } from '@/domain/numbers'
 import type { FieldProps } from '@/hooks/useForm'
@@ -62,13 +63,19 @@ export function NumberField({ hint, ...field }: TextFieldProps): ReactElement {
   return <SumField hint={understood} {...field} />
 }
 
+/** A long amount or sum takes smaller letters, so that all of it stays in view beside the keys. */
+function largeVariant(signs: number): TextVariant {
+  return signs <= 10 ? 'lead' : signs <= 14 ? 'figure' : 'strong'
+}
+
 /** `large` is a money form's own amount. */
 export function AmountField({ large, hint, ...field }: SumFieldProps & { large?: boolean }): ReactElement {
   const read = parseAmount(field.value ?? '')
+  const scale = useTextScale()
   return (
     <SumField
       keys={large ? 'always' : 'inUse'}
-      variant={large ? 'lead' : 'strong'}
+      variant={large ? largeVariant((field.value?.length ?? 0) * scale) : 'strong'}
       before={
         <Txt aria-hidden variant={large ? 'figure' : 'strong'} ink="secondary">
           ₹
