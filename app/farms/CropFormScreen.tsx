@@ -1,3 +1,4 @@
+import { StackActions, useNavigation } from '@react-navigation/native'
 import { useState, type ReactElement } from 'react'
 
 import type { RouteProps } from '@/app/routes'
@@ -75,6 +76,7 @@ function EarlierNames({ names, value, onChange }: FieldProps<string> & { names: 
 function CropForm(start: CropFormProps): ReactElement {
   const { farm, cycle, earlierNames } = start
   const t = useTranslate()
+  const navigation = useNavigation()
   const form = useForm<FormValues<CropCycle>, CropCycle>({
     initial: () => startingValues(start, currentDay()),
     labels: {
@@ -106,11 +108,14 @@ function CropForm(start: CropFormProps): ReactElement {
 
   const save = (): Promise<void> => form.submit((record) => ({ plan: saveCrop(record) }))
 
+  // The crop's own page lies beneath this form, and goes with it.
+  const leaveCrop = (): void => navigation.dispatch(StackActions.pop(2))
+
   const remove = ({ id, crop }: CropCycle): Promise<void> =>
     form.finish(async (book) => {
       const plan = await askToDelete(book, { table: 'cropCycles', id, title: t('common.deleteNamed', { name: crop }) })
       if (plan === 'inUse') return explain(t('farms.cannotDeleteCrop'), t('farms.cropInUse'))
-      return plan && { plan, message: t('farms.cropDeleted'), undoable: true }
+      return plan && { plan, message: t('farms.cropDeleted'), undoable: true, next: leaveCrop }
     })
 
   return (

@@ -59,7 +59,7 @@ function Crops({ farm, crops, hasEarlier, onEarlier }: FarmPage & { onEarlier: (
           title={joined(cycle.crop, cycle.variety)}
           caption={joined(seasonLabel(t, cycle), t(`farms.statuses.${cycle.status}`))}
           testID="crop-card"
-          onPress={() => navigation.navigate('CropForm', { id: cycle.id })}
+          onPress={() => navigation.navigate('Crop', { id: cycle.id })}
         >
           <Figures totals={totals} />
         </ResultCard>

@@ -9,5 +9,6 @@ export const farmsTab: TabScreens = { Farms: () => FarmsScreen }
 export const farmsScreens: Screens = {
   Farm: () => FarmScreen,
   FarmForm: () => FarmFormScreen,
+  Crop: () => CropScreen,
   CropForm: () => CropFormScreen,
 }

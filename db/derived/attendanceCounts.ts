@@ -57,7 +57,7 @@ const forgetWorker = (row: 'NEW' | 'OLD'): string => `
 /** Counts from the records, for the workers whose id passes `test`. */
 const countWorkers = (test: string): string => `
   INSERT INTO derived_rateEnds
-  SELECT workers.id, value ->> 'lastDay' FROM workers, json_each(earlierRates) WHERE workers.id ${test};
+  SELECT workers.id, value ->> 'lastDay', value ->> 'ratePaise' FROM workers, json_each(earlierRates) WHERE workers.id ${test};
   INSERT INTO derived_attendanceCounts
   SELECT workerId, rateEnd, status, coalesce(ratePaise, 0), count(*) FROM derived_workedAttendance
   WHERE workerId ${test} GROUP BY workerId, rateEnd, status, ratePaise;`
@@ -66,7 +66,9 @@ const RECOUNT_WORKER = forgetWorker('NEW') + countWorkers('= NEW.id')
 
 export const ATTENDANCE_COUNTS = {
   create: [
-    'CREATE TABLE derived_rateEnds (workerId TEXT, lastDay TEXT, PRIMARY KEY (workerId, lastDay)) STRICT, WITHOUT ROWID',
+    `CREATE TABLE derived_rateEnds (
+       workerId TEXT, lastDay TEXT, earlierPaise INTEGER, PRIMARY KEY (workerId, lastDay)
+     ) STRICT, WITHOUT ROWID`,
     `CREATE VIEW derived_workedAttendance AS ${WORKED_PARTS.join(' UNION ALL ')}`,
     // ownPaise is 0 for rows that have no wage of their own.
     `CREATE TABLE derived_attendanceCounts (

@@ -29,19 +29,41 @@ function splitBy(splits: readonly (keyof Splits)[]): { columns: string; groups: 
 
 export const ATTENDANCE_TALLY = ['workerId', 'date', 'status', 'ratePaise', 'count']
 
-/** Days worked, in groups that are priced alike. */
+function attendanceSql(rowFilter: RowFilter, splits: readonly WageSplit[]): [sql: string, values: SqlValue[]] {
+  const { where, values } = rowFilterSql(rowFilter)
+  const { columns, groups } = splitBy(splits)
+  const sql = `SELECT ${columns} workerId, rateEnd AS date, status, ratePaise, count(*) AS count
+    FROM derived_workedAttendance ${where} GROUP BY ${groups} workerId, rateEnd, status, ratePaise`
+  return [sql, values]
+}
+
+/** Each worker's days, in groups that are priced alike. */
 export function tallyAttendance<Split extends WageSplit = never>(
   db: Reader,
   rowFilter: RowFilter,
   splits: readonly Split[] = [],
 ): Promise<(AttendanceTally & Pick<Splits, Split>)[]> {
-  const { where, values } = rowFilterSql(rowFilter)
-  const { columns, groups } = splitBy(splits)
+  return selectAsJson(db, asNamed([...splits, ...ATTENDANCE_TALLY]), ...attendanceSql(rowFilter, splits))
+}
+
+/**
+ * The daily workers' days, for costs, where it does not matter who worked. Days at the same wage are counted together
+ * under any one of their workers, so hundreds of workers make a few rows.
+ */
+export function tallyAttendanceByWage<Split extends WageSplit>(
+  db: Reader,
+  rowFilter: RowFilter,
+  splits: readonly Split[],
+): Promise<(AttendanceTally & Pick<Splits, Split>)[]> {
+  const [byWorker, values] = attendanceSql(rowFilter, splits)
+  const groups = splits.map((split) => `days.${split}, `).join('')
   return selectAsJson(
     db,
     asNamed([...splits, ...ATTENDANCE_TALLY]),
-    `SELECT ${columns} workerId, rateEnd AS date, status, ratePaise, count(*) AS count
-     FROM derived_workedAttendance ${where} GROUP BY ${groups} workerId, rateEnd, status, ratePaise`,
+    `SELECT ${groups} days.workerId, date, status, ratePaise, sum(count) AS count FROM (${byWorker}) AS days
+     CROSS JOIN workers ON workers.id = days.workerId AND kind = 'daily'
+     LEFT JOIN derived_rateEnds AS rates ON rates.workerId = days.workerId AND lastDay = date
+     GROUP BY ${groups} status, coalesce(ratePaise, earlierPaise, dailyRatePaise)`,
     values,
   )
 }
@@ -94,5 +116,14 @@ export function tallyEntries<Split extends 'category' | 'species' | 'farmId' | '
     `SELECT ${columns} kind, sum(amountPaise) AS amountPaise, count(*) AS count
      FROM transactions ${where} GROUP BY ${groups} kind`,
     values,
+  )
+}
+
+/** A crop's sales that say how much was sold, by unit. */
+export function tallySales(db: Reader, cropCycleId: string): Promise<SaleSum[]> {
+  return db.all(
+    `SELECT unit, ${THOUSANDTHS}, sum(amountPaise) AS amountPaise FROM transactions
+     WHERE cropCycleId = ? AND kind = 'income' AND category = 'cropSale' AND quantity IS NOT NULL GROUP BY unit`,
+    [cropCycleId],
   )
 }

@@ -67,7 +67,7 @@ export function missingCrop({ crop, season, cycles }: CompareSubject, today: Day
 }
 
 /** A count stands for itself, and is never converted. */
-const KILOS = { kg: 1, quintal: 100, tonne: 1000, count: 1 } as const
+export const KILOS = { kg: 1, quintal: 100, tonne: 1000, count: 1 } as const
 
 const areAlike = (a: YieldUnit, b: YieldUnit): boolean => (a === 'count') === (b === 'count')
 

@@ -32,17 +32,16 @@ export interface WageSum extends Partial<WageSplits> {
 
 export const totalWages = (sums: readonly WageSum[]): Paise => sumPaise(sums, ({ amountPaise }) => amountPaise)
 
-/** Prices the tallies of many workers, each at that worker's own rates. Only a daily worker's days count. */
+/** Prices the tallies of many workers, each at that worker's own rates. */
 export function dayWages(
   workers: readonly Worker[],
   tallies: readonly (AttendanceTally & Partial<WageSplits>)[],
 ): WageSum[] {
   const byId = new Map(workers.map((worker) => [worker.id, worker]))
-  return tallies.flatMap((tally) => {
+  return tallies.map((tally) => {
     const { workerId, status, count, categoryId, farmId, cropCycleId, month } = tally
     const worker = byId.get(workerId)
     if (!worker) throw new Error(`No worker ${workerId}`)
-    if (worker.kind !== 'daily') return []
     const measure = { unit: PERSON, thousandths: DAYS_WORKED[status] * count * 1000 }
     return { source: 'day', amountPaise: tallyPay(worker, tally), measure, categoryId, farmId, cropCycleId, month }
   })

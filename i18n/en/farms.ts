@@ -9,7 +9,7 @@ export const farms = {
   namesake: 'A farm of this name is already in the list. Say where this one is, to tell them apart.',
   area: 'Area',
   location: 'Where it is',
-  labourInExpense: 'Of this, labour used',
+  labourInExpense: 'Of this, wages',
   withoutCrop: {
     income: 'Income with no crop',
     expense: 'Expense with no crop',

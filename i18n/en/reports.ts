@@ -34,6 +34,17 @@ export const reports = {
     empty: 'No work in this period',
     emptyHint: 'Mark attendance, or choose another period or farm.',
   },
+  crop: {
+    expense: 'Expense by category',
+    income: 'Income by category',
+    per: 'Per {{unit}}',
+    wholeFarm: 'On the whole farm, {{area}}',
+    ownArea: 'On {{area}}',
+    harvest: 'Yield and sale',
+    sold: 'Quantity sold',
+    price: 'Average price',
+    pricePer: 'Average price per {{unit}}',
+  },
   compare: {
     title: 'Compare',
     needsTwo: 'Add another season to compare',

@@ -36,6 +36,17 @@ export const reports: typeof english = {
     empty: 'इन तारीखों में कोई काम नहीं',
     emptyHint: 'हाज़िरी लगाएँ, या दूसरी तारीखें या दूसरा खेत चुनें।',
   },
+  crop: {
+    expense: 'खर्च किस पर हुआ',
+    income: 'आमदनी कहाँ से हुई',
+    per: 'प्रति {{unit}}',
+    wholeFarm: 'पूरे खेत के {{area}} पर',
+    ownArea: '{{area}} पर',
+    harvest: 'पैदावार और बिक्री',
+    sold: 'कितना बेचा',
+    price: 'औसत भाव',
+    pricePer: 'प्रति {{unit}} औसत भाव',
+  },
   compare: {
     title: 'तुलना',
     needsTwo: 'तुलना के लिए एक और सीज़न जोड़ें',

@@ -36,6 +36,17 @@ export const reports: typeof english = {
     empty: 'या तारखांमध्ये काहीच काम नाही',
     emptyHint: 'हजेरी लावा, किंवा दुसऱ्या तारखा किंवा दुसरे शेत निवडा.',
   },
+  crop: {
+    expense: 'खर्च कशावर झाला',
+    income: 'उत्पन्न कशातून झाले',
+    per: 'प्रति {{unit}}',
+    wholeFarm: 'संपूर्ण शेत: {{area}}',
+    ownArea: 'क्षेत्र: {{area}}',
+    harvest: 'उत्पादन आणि विक्री',
+    sold: 'किती विकले',
+    price: 'सरासरी भाव',
+    pricePer: 'प्रति {{unit}} सरासरी भाव',
+  },
   compare: {
     title: 'तुलना',
     needsTwo: 'तुलनेसाठी आणखी एक हंगाम जोडा',

@@ -45,7 +45,7 @@ export async function readPlacedWages(
   const memo = { name, from: ['attendance', 'workers', 'cropCycles'] } as const
   const [workers, cycles] = await Promise.all([db.list('workers'), db.list('cropCycles')])
   const [days, adjustments] = await Promise.all([
-    db.remember(memo, async () => dayWages(workers, await tallyAttendance(db, filter, splits))),
+    db.remember(memo, async () => dayWages(workers, await tallyAttendanceByWage(db, filter, splits))),
     tallyEarnedAdjustments(db, filter, splits),
   ])
   const contracts = contractWages(workers).filter((contract) => passes(filter, contract, cycles))

@@ -124,12 +124,15 @@ test('deleting an unused farm asks first, leaves none of its screens, and can be
 test('a crop with entries says why it cannot be deleted, and an unused one goes', async () => {
   const { disk } = await openFarm({ ...used, cropCycles: [crop, aCrop({ farmId: farm.id, crop: 'Tur' })] })
   await tap(/^Soybean/)
+  await tap('Edit crop')
   await tap('Delete')
   await see('This crop cannot be deleted')
   await tap('OK')
   await tap('Back')
+  await tap('Back')
 
   await tap(/^Tur/)
+  await tap('Edit crop')
   await tap('Delete')
   await tap('Delete')
   await see('Crop deleted')

@@ -1,0 +1,53 @@
+function CropFigures(page: CropPage): ReactElement {
+  const { cycle, farm, totals, labour, directory } = page
+  const t = useTranslate()
+  const navigation = useNavigation()
+  const link = placeLink({ farmId: farm.id, cropCycleId: cycle.id })
+  return (
+    <>
+      <LeadCard>
+        <LeadFigure label={netLabel(t, totals.netPaise)} value={formatMoney(totals.netPaise)} testID="crop-page-net" />
+        <LeadFigures
+          figures={[
+            { label: t('kinds.income'), value: formatMoney(totals.incomePaise), testID: 'crop-page-income' },
+            { label: t('kinds.expense'), value: formatMoney(totals.expensePaise), testID: 'crop-page-expense' },
+          ]}
+        />
+      </LeadCard>
+      {!farm.archived && (
+        <Shortcuts items={entryShortcuts(t, (kind) => navigation.navigate('EntryForm', { kind, link }))} />
+      )}
+      <CategoryCard {...page} kind="expense" />
+      {labour.lines.length > 0 && (
+        <>
+          <Heading title={t('reports.labour.byWork')} />
+          <LabourRows lines={labour.lines} directory={directory} />
+        </>
+      )}
+      <CategoryCard {...page} kind="income" />
+      <HarvestCard {...page} />
+      <AreaCard {...page} />
+      <Heading title={t('common.entries')} />
+    </>
+  )
+}
+
+export function CropScreen({ navigation, route }: RouteProps<'Crop'>): ReactElement {
+  const t = useTranslate()
+  const { id } = route.params
+  const page = useQuery(readCropPage, id)
+  if (!page) return <PendingScreen title={t('common.crop')} record={page} />
+
+  const { cycle, farm, directory } = page
+  return (
+    <Screen
+      title={joined(cycle.crop, cycle.variety)}
+      subtitle={joined(seasonLabel(t, cycle), t(`farms.statuses.${cycle.status}`), farmLabel(t, farm, directory.farms))}
+      actions={[{ label: t('farms.editCrop'), icon: 'edit', onPress: () => navigation.navigate('CropForm', { id }) }]}
+      scroll={false}
+      testID="crop-ready"
+    >
+      <EntryList rowFilter={{ cropCycleId: id }} header={<CropFigures {...page} />} />
+    </Screen>
+  )
+}
