@@ -31,6 +31,7 @@ export type Routes = {
 
   Farm: { id: string }
   FarmForm: { id: string } | undefined
+  Crop: { id: string }
   CropForm: { id: string } | { farmId: string; like?: MissingCrop }
   Compare: undefined
 
@@ -57,6 +58,7 @@ export type Routes = {
   Statement: { workerId?: string; period?: NamedPeriod } | undefined
   FinancialReport: undefined
   LabourByWork: undefined
+  Spreadsheets: undefined
 
   Settings: undefined
   Backup: undefined

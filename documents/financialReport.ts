@@ -4,17 +4,22 @@ import type { Html } from '@/documents/html'
 import { paper, type Context, type Printable } from '@/documents/page'
 import { figures, letterhead, noEntries, periodWithDates, sideBySide } from '@/documents/parts'
 import { longTable, table, type Column, type TableRow } from '@/documents/table'
+import { totalDues, type Dues } from '@/domain/accounts/accounts'
 import type { Category, EntryKind } from '@/domain/choices'
-import { formatMoney } from '@/domain/money'
+import type { Day } from '@/domain/days'
+import { formatMoney, sumPaise } from '@/domain/money'
+import type { PartyAccount } from '@/domain/parties/balances'
 import type { NamedPeriod } from '@/domain/periods'
 import type { KindSum, Totals } from '@/domain/reports/totals'
 import type { Entry } from '@/domain/schema/entries'
 import type { Farm } from '@/domain/schema/farms'
+import type { Party } from '@/domain/schema/parties'
 import type { LabourReport } from '@/domain/work/labourReport'
 import { dayLabel, periodLabel } from '@/i18n/dates'
 import { totalsFigures } from '@/i18n/figures'
 import { categoryLabel, joined, linkLabel, quantityLabel } from '@/i18n/labels'
 import { labourLabel, workDoneLabel } from '@/i18n/labourLabels'
+import { partyLabel } from '@/i18n/partyLabels'
 
 interface FinancialReport {
   period: NamedPeriod
@@ -23,13 +28,20 @@ interface FinancialReport {
   totals: Totals
   byCategory: readonly (KindSum & { category: Category })[]
   labour: LabourReport
+  /** Null for one farm, since a balance belongs to no farm. */
+  balances: { day: Day; workers: Dues; parties: readonly PartyAccount[] } | null
   /** From `entryRow`, oldest first. */
   entryRows: readonly TableRow[]
 }
 
-export function entryRow({ t, directory }: Context, entry: Entry): TableRow {
+export function entryRow({ t, directory }: Context, parties: readonly Party[], entry: Entry): TableRow {
   const { quantity, unit, note } = entry
-  const detail = joined(quantity !== null && quantityLabel(t, quantity, unit), linkLabel(t, directory, entry), note)
+  const detail = joined(
+    quantity !== null && quantityLabel(t, quantity, unit),
+    linkLabel(t, directory, entry),
+    partyLabel(t, parties, entry.partyId),
+    note,
+  )
   const amount = formatMoney(entry.amountPaise)
   const amounts = entry.kind === 'income' ? [amount, ''] : ['', amount]
   return {
@@ -75,6 +87,37 @@ function wagesTable({ t, directory }: Context, { labour }: FinancialReport): Htm
   })
 }
 
+/** All workers on one line, and each party that is not settled. Nothing when nobody is owed or owes. */
+function balancesTable({ t }: Context, { balances }: FinancialReport): Html | null {
+  if (!balances) return null
+  const everyone = balances.parties.map(({ party }) => party)
+  const lines = [
+    { name: t('tabs.Workers'), ...balances.workers },
+    ...sortBy(balances.parties, ({ balancePaise }) => -balancePaise).map((account) => ({
+      name: partyLabel(t, everyone, account.party.id),
+      ...totalDues([account]),
+    })),
+  ].filter(({ owedPaise, advancesPaise }) => owedPaise > 0 || advancesPaise > 0)
+  if (lines.length === 0) return null
+  const sides = ['owedPaise', 'advancesPaise'] as const
+  return table({
+    columns: [
+      { heading: t('documents.balanceOn', { day: dayLabel(t, balances.day) }), kind: 'words' },
+      { heading: t('parties.standings.due'), kind: 'money' },
+      { heading: t('parties.standings.advance'), kind: 'money' },
+    ],
+    rows: [
+      ...lines.map((line) => ({
+        cells: [line.name, ...sides.map((side) => (line[side] > 0 ? formatMoney(line[side]) : ''))],
+      })),
+      {
+        look: 'total',
+        cells: [t('common.total'), ...sides.map((side) => formatMoney(sumPaise(lines, (line) => line[side])))],
+      },
+    ],
+  })
+}
+
 function entriesTable(context: Context, report: FinancialReport, title: string): Html {
   const { t } = context
   const { incomePaise, expensePaise, wagesPaise } = report.totals
@@ -107,6 +150,7 @@ export function financialDocument(context: Context, report: FinancialReport): Pr
       ? sideBySide([categoryTable(context, report, 'income'), categoryTable(context, report, 'expense')])
       : noEntries(t),
     hasWages && wagesTable(context, report),
+    balancesTable(context, report),
     hasEntries && entriesTable(context, report, title),
   ]
   return paper(context, [title, kind, periodLabel(t, period)], [section])

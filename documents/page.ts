@@ -20,10 +20,12 @@ export interface Printable {
   fileName: string
 }
 
+/** A file is searched for with ordinary spaces, not the no-break ones of a date. */
+export const documentName = (names: readonly string[]): string => names.join(' - ').replace(/\u00a0/g, ' ')
+
 /** Each section starts a new page. `names` say what the document is, most telling first, and become its file name. */
 export function paper({ language }: Context, names: readonly string[], sections: readonly Content[]): Printable {
-  // A file is searched for with ordinary spaces, not the no-break ones of a date.
-  const title = names.join(' - ').replace(/\u00a0/g, ' ')
+  const title = documentName(names)
   const page = html`<!doctype html>
     <html lang="${language}">
       <head>

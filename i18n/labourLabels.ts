@@ -3,7 +3,11 @@ import { daysLabel, joined, quantityLabel, workLabelOf, type Directory } from '@
 import type { Translate } from '@/i18n/translator'
 
 /** A work's own name, or what the wages were when they name no work. */
-export function labourLabel(t: Translate, directory: Directory, { categoryId, source }: LabourLine): string {
+export function labourLabel(
+  t: Translate,
+  directory: Directory,
+  { categoryId, source }: Pick<LabourLine, 'categoryId' | 'source'>,
+): string {
   return source === 'day' ? workLabelOf(t, directory, categoryId) : t(`reports.labour.sources.${source}`)
 }
 

@@ -1,5 +1,23 @@
+import type { ReactElement } from 'react'
+
+import { ChartCard } from '@/components/charts/ChartCard'
+import { Stack } from '@/components/layout/Layout'
+import { Fact } from '@/components/layout/Row'
+import type { EntryKind } from '@/domain/choices'
+import { cropArea } from '@/domain/farms/area'
+import { formatMoney, type Paise } from '@/domain/money'
+import { useTranslate } from '@/hooks/useLanguage'
+import { netLabel } from '@/i18n/figures'
+import { categoryLabel, quantityLabel, unitLabel } from '@/i18n/labels'
+import type { CropPage } from '@/services/reports/cropPage'
+
 /** A crop's income or expense by category. Wages are a line of the expense. */
-export function CategoryCard({ kind, categories, totals, directory }: CropPage & { kind: EntryKind }): ReactElement | null {
+export function CategoryCard({
+  kind,
+  categories,
+  totals,
+  directory,
+}: CropPage & { kind: EntryKind }): ReactElement | null {
   const t = useTranslate()
   const sums = categories.filter((sum) => sum.kind === kind)
   const hasWages = kind === 'expense' && totals.wagesPaise !== 0
@@ -27,7 +45,15 @@ type Line = readonly [testID: string, label: string, value: string | null]
 const moneyOrNull = (amount: Paise | null): string | null => (amount === null ? null : formatMoney(amount))
 
 /** Leaves out the lines that have no value, and the whole card when none has. */
-function FactsCard({ lines, ...card }: { title: string; caption?: string; testID: string; lines: readonly Line[] }): ReactElement | null {
+function FactsCard({
+  lines,
+  ...card
+}: {
+  title: string
+  caption?: string
+  testID: string
+  lines: readonly Line[]
+}): ReactElement | null {
   const known = lines.filter(([, , value]) => value !== null)
   if (known.length === 0) return null
   return (
@@ -56,7 +82,11 @@ export function AreaCard({ cycle, farm, totals, byArea }: CropPage): ReactElemen
       })}
       lines={[
         ['area-cost', t('kinds.expense'), totals.expensePaise === 0 ? null : moneyOrNull(costPaise)],
-        ['area-yield', t('reports.compare.yield'), harvest === null ? null : quantityLabel(t, harvest, cycle.yieldUnit)],
+        [
+          'area-yield',
+          t('reports.compare.yield'),
+          harvest === null ? null : quantityLabel(t, harvest, cycle.yieldUnit),
+        ],
         ['area-net', netLabel(t, totals.netPaise), totals.incomePaise === 0 ? null : moneyOrNull(netPaise)],
       ]}
     />
@@ -66,9 +96,12 @@ export function AreaCard({ cycle, farm, totals, byArea }: CropPage): ReactElemen
 export function HarvestCard({ cycle, sold, costPerUnitPaise }: CropPage): ReactElement {
   const t = useTranslate()
   const { expectedYield, actualYield, yieldUnit } = cycle
-  const yieldOf = (quantity: number | null): string | null => (quantity === null ? null : quantityLabel(t, quantity, yieldUnit))
+  const yieldOf = (quantity: number | null): string | null =>
+    quantity === null ? null : quantityLabel(t, quantity, yieldUnit)
   const costLabel =
-    yieldUnit === 'count' ? t('reports.compare.costPerPiece') : t('reports.compare.costPer', { unit: unitLabel(t, yieldUnit) })
+    yieldUnit === 'count'
+      ? t('reports.compare.costPerPiece')
+      : t('reports.compare.costPer', { unit: unitLabel(t, yieldUnit) })
   const sales = sold.flatMap(({ quantity, unit, pricePaise }): Line[] => [
     [`sold-${unit}`, t('reports.crop.sold'), quantityLabel(t, quantity, unit)],
     [

@@ -1,3 +1,25 @@
+import { useNavigation } from '@react-navigation/native'
+import type { ReactElement } from 'react'
+
+import { AreaCard, CategoryCard, HarvestCard } from '@/app/farms/CropCards'
+import type { RouteProps } from '@/app/routes'
+import { Shortcuts } from '@/components/controls/Shortcuts'
+import { EntryList } from '@/components/entries/EntryList'
+import { entryShortcuts } from '@/components/entries/entryShortcuts'
+import { PendingScreen } from '@/components/forms/FormScreen'
+import { LeadCard, LeadFigure, LeadFigures } from '@/components/layout/Card'
+import { Screen } from '@/components/layout/Screen'
+import { LabourRows } from '@/components/reports/LabourRows'
+import { Heading } from '@/components/text/Heading'
+import { placeLink } from '@/domain/entries/links'
+import { formatMoney } from '@/domain/money'
+import { useTranslate } from '@/hooks/useLanguage'
+import { useQuery } from '@/hooks/useQuery'
+import { seasonLabel } from '@/i18n/dates'
+import { netLabel } from '@/i18n/figures'
+import { farmLabel, joined } from '@/i18n/labels'
+import { readCropPage, type CropPage } from '@/services/reports/cropPage'
+
 function CropFigures(page: CropPage): ReactElement {
   const { cycle, farm, totals, labour, directory } = page
   const t = useTranslate()

@@ -1,4 +1,5 @@
 import { CropFormScreen } from '@/app/farms/CropFormScreen'
+import { CropScreen } from '@/app/farms/CropScreen'
 import { FarmFormScreen } from '@/app/farms/FarmFormScreen'
 import { FarmScreen } from '@/app/farms/FarmScreen'
 import { FarmsScreen } from '@/app/farms/FarmsScreen'

@@ -1,23 +1,20 @@
 import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
-import { StyleSheet, View } from 'react-native'
 
+import { RankedBalances } from '@/app/reports/RankedBalances'
 import { Bars } from '@/components/charts/Bars'
 import { ChartCard } from '@/components/charts/ChartCard'
 import { FigureTable } from '@/components/charts/FigureTable'
-import { NumberBadge } from '@/components/charts/NumberBadge'
 import { Stack } from '@/components/layout/Layout'
-import { Fact, Row } from '@/components/layout/Row'
-import { pick } from '@/components/overlays/pick'
-import { Money } from '@/components/text/Money'
+import { Fact } from '@/components/layout/Row'
+import { Money, STANDING_TONES } from '@/components/text/Money'
 import { Txt } from '@/components/text/Txt'
-import { space, tones } from '@/constants/tokens'
 import { formatMoneyShort } from '@/domain/money'
 import type { NamedPeriod } from '@/domain/periods'
-import type { WorkerAccount } from '@/domain/workers/account'
 import { useTranslate } from '@/hooks/useLanguage'
 import { useQuery } from '@/hooks/useQuery'
 import { dayLabel, shortMonthLabel } from '@/i18n/dates'
+import { partyHint } from '@/i18n/partyLabels'
 import { workerCaption } from '@/i18n/workerLabels'
 import { readDuesCharts, type DuesCharts } from '@/services/reports/charts'
 import { currentDay, useToday } from '@/store/today'
@@ -25,57 +22,24 @@ import { currentDay, useToday } from '@/store/today'
 function WorkerDuesCard({ day, ranked, workers }: DuesCharts): ReactElement {
   const t = useTranslate()
   const { navigate } = useNavigation()
-  const { largest, others } = ranked
-  const caption = t('reports.dues.on', { day: dayLabel(t, day) })
-  const othersTitle = t('reports.dues.others', { count: others.length })
-  const factsOf = ({ worker, balancePaise }: WorkerAccount): { caption: string; trailing: ReactElement } => ({
-    caption: workerCaption(t, worker, workers, currentDay()),
-    trailing: <Money amount={balancePaise} tone="amber" />,
-  })
-
-  async function showOthers(): Promise<void> {
-    const options = others.map((account) => ({
-      value: account.worker.id,
-      label: account.worker.name,
-      ...factsOf(account),
-    }))
-    const picked = await pick({ title: othersTitle, options })
-    if (picked) navigate('Ledger', { workerId: picked.value })
-  }
-
   return (
-    <ChartCard testID="dues" title={t('reports.dues.title')} caption={caption}>
-      {largest.length === 0 ? (
+    <ChartCard testID="dues" title={t('reports.dues.title')} caption={t('reports.dues.on', { day: dayLabel(t, day) })}>
+      {ranked.largest.length === 0 ? (
         <Txt variant="caption">{t('reports.dues.empty')}</Txt>
       ) : (
-        <>
-          <Bars
-            labels={largest.map((_, index) => String(index + 1))}
-            series={[{ label: t('standings.due'), tone: 'amber', values: largest.map((one) => one.balancePaise) }]}
-          />
-          <View style={styles.rows}>
-            {largest.map((account, index) => (
-              <Row
-                key={account.worker.id}
-                flat
-                leading={<NumberBadge number={index + 1} color={tones.amber.ink} />}
-                title={account.worker.name}
-                {...factsOf(account)}
-                onPress={() => navigate('Ledger', { workerId: account.worker.id })}
-              />
-            ))}
-            {others.length > 0 && (
-              <Row
-                flat
-                title={othersTitle}
-                caption={t('common.seeAll')}
-                trailing={<Money amount={ranked.othersPaise} tone="amber" />}
-                testID="dues-others"
-                onPress={showOthers}
-              />
-            )}
-          </View>
-        </>
+        <RankedBalances
+          ranked={ranked}
+          label={t('standings.due')}
+          tone="amber"
+          othersTitle={t('reports.dues.others', { count: ranked.others.length })}
+          testID="dues"
+          describe={({ worker }) => ({
+            id: worker.id,
+            name: worker.name,
+            caption: workerCaption(t, worker, workers, currentDay()),
+          })}
+          onOpen={(workerId) => navigate('Ledger', { workerId })}
+        />
       )}
       {(ranked.owedPaise > 0 || ranked.advancesPaise > 0) && (
         <Stack gap="sm">
@@ -87,6 +51,40 @@ function WorkerDuesCard({ day, ranked, workers }: DuesCharts): ReactElement {
           </Fact>
         </Stack>
       )}
+    </ChartCard>
+  )
+}
+
+/** What shops, traders and lenders are owed, or owe. A book with no such balance has no card. */
+function CreditCard({
+  day,
+  credit,
+  parties,
+  standing,
+}: DuesCharts & { standing: 'due' | 'advance' }): ReactElement | null {
+  const t = useTranslate()
+  const { navigate } = useNavigation()
+  const ranked = credit[standing]
+  if (ranked.largest.length === 0) return null
+  const [testID, tone] = [`credit-${standing}`, STANDING_TONES[standing]]
+  return (
+    <ChartCard
+      testID={testID}
+      title={t(`reports.credit.${standing}`)}
+      caption={t('reports.dues.on', { day: dayLabel(t, day) })}
+    >
+      <RankedBalances
+        ranked={ranked}
+        label={t(`parties.standings.${standing}`)}
+        tone={tone}
+        othersTitle={t('reports.credit.others', { count: ranked.others.length })}
+        testID={testID}
+        describe={({ party }) => ({ id: party.id, name: party.name, caption: partyHint(t, party, parties) })}
+        onOpen={(partyId) => navigate('PartyLedger', { partyId })}
+      />
+      <Fact label={t('common.total')} testID={`${testID}-total`}>
+        <Money amount={ranked.owedPaise} tone={tone} />
+      </Fact>
     </ChartCard>
   )
 }
@@ -132,11 +130,8 @@ export function DuesCards({ period }: { period: NamedPeriod }): ReactElement | n
     <Stack gap="sm">
       <WorkerDuesCard {...dues} />
       <MonthEndsCard {...dues} />
+      <CreditCard {...dues} standing="due" />
+      <CreditCard {...dues} standing="advance" />
     </Stack>
   )
 }
-
-const styles = StyleSheet.create({
-  // Cancels the rows' own padding, so that they line up with the card's text.
-  rows: { margin: -space.md },
-})

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native'
 import { useState, type ReactElement } from 'react'
 
-import { LabourRows } from '@/app/reports/LabourRows'
 import { ReportPeriodPicker, useReportPeriod } from '@/app/reports/reportPeriod'
 import { FarmFilter } from '@/components/farms/FarmFilter'
 import { LeadCard, LeadFigure, LeadFigures } from '@/components/layout/Card'
 import { EmptyState } from '@/components/layout/EmptyState'
 import { Screen } from '@/components/layout/Screen'
+import { LabourRows } from '@/components/reports/LabourRows'
 import { formatMoney } from '@/domain/money'
 import { formatQuantity } from '@/domain/numbers'
 import type { NamedPeriod } from '@/domain/periods'

@@ -25,6 +25,7 @@ function ReportLinks(): ReactElement {
         { label: t('reports.financial'), icon: 'rupee', tone: 'green', onPress: () => navigate('FinancialReport') },
         { label: t('reports.labour.title'), icon: 'work', tone: 'amber', onPress: () => navigate('LabourByWork') },
         { label: t('reports.compare.title'), icon: 'compare', tone: 'blue', onPress: () => navigate('Compare') },
+        { label: t('reports.sheets.title'), icon: 'table', tone: 'violet', onPress: () => navigate('Spreadsheets') },
       ]}
     />
   )

@@ -20,6 +20,8 @@ interface PeriodPickerProps {
   onWrongDates?: (wrong: boolean) => void
   /** The arrows stop at the period that holds this day; today unless given. */
   lastDay?: Day
+  /** The kinds of period on offer; all unless given. */
+  kinds?: readonly NamedPeriod['kind'][]
 }
 
 function CustomDates({ value, onChange, onWrongDates }: PeriodPickerProps): ReactElement {
@@ -52,13 +54,13 @@ function CustomDates({ value, onChange, onWrongDates }: PeriodPickerProps): Reac
 
 /** A month, season or year with arrows, any two dates, or all time. It always shows the dates that it means. */
 export function PeriodPicker(props: PeriodPickerProps): ReactElement {
-  const { value, onChange, lastDay } = props
+  const { value, onChange, lastDay, kinds = PERIOD_KINDS } = props
   const t = useTranslate()
   const today = useToday()
   const steps = value.kind !== 'custom' && value.kind !== 'all'
 
   async function chooseKind(): Promise<void> {
-    const options = PERIOD_KINDS.map((kind) => ({
+    const options = kinds.map((kind) => ({
       value: kind,
       label: t(`periods.${kind}`),
       chosen: kind === value.kind,

@@ -1,18 +1,16 @@
 import { useState, type ReactElement, type ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
 
-import { Button } from '@/components/controls/Button'
 import { PeriodPicker } from '@/components/controls/PeriodPicker'
 import { Shortcuts, type Shortcut } from '@/components/controls/Shortcuts'
 import { Card } from '@/components/layout/Card'
 import { Stack } from '@/components/layout/Layout'
 import { Notice } from '@/components/layout/Notice'
-import { ProgressBar } from '@/components/layout/ProgressBar'
 import { Fact } from '@/components/layout/Row'
 import { Screen } from '@/components/layout/Screen'
+import { ShareFooter } from '@/components/reports/ShareFooter'
 import { Txt } from '@/components/text/Txt'
 import { MAX_PDF_ROWS } from '@/constants/limits'
-import { sizes, type Accent } from '@/constants/tokens'
+import type { Accent } from '@/constants/tokens'
 import { formatQuantity } from '@/domain/numbers'
 import type { NamedPeriod } from '@/domain/periods'
 import { useDocumentActions } from '@/hooks/useDocumentActions'
@@ -56,14 +54,15 @@ export function DocumentScreen(props: DocumentScreenProps): ReactElement {
     ways.push({ label: t('documents.sendMessage'), icon: 'message', tone: 'green', onPress, disabled })
   }
 
-  const footer =
-    progress === null ? (
-      <Button label={t('documents.sharePdf')} icon="share" onPress={share} disabled={disabled} />
-    ) : (
-      <View style={styles.progress}>
-        <ProgressBar label={t('documents.making')} done={progress} />
-      </View>
-    )
+  const footer = (
+    <ShareFooter
+      label={t('documents.sharePdf')}
+      making={t('documents.making')}
+      progress={progress}
+      disabled={disabled}
+      onPress={share}
+    />
+  )
 
   return (
     <Screen title={title} accent={accent} footer={footer}>
@@ -93,7 +92,3 @@ export function DocumentScreen(props: DocumentScreenProps): ReactElement {
     </Screen>
   )
 }
-
-const styles = StyleSheet.create({
-  progress: { minHeight: sizes.bigTouch, justifyContent: 'center' },
-})

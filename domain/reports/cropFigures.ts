@@ -1,3 +1,14 @@
+import partition from 'lodash/partition'
+import sumBy from 'lodash/sumBy'
+
+import { isOneOf, YIELD_UNITS, type AreaUnit, type YieldUnit } from '@/domain/choices'
+import { inAcres, type Area } from '@/domain/farms/area'
+import { KILOS } from '@/domain/farms/compare'
+import { costPerUnit } from '@/domain/farms/crops'
+import { sumPaise, type Paise } from '@/domain/money'
+import type { Totals } from '@/domain/reports/totals'
+import type { CropCycle } from '@/domain/schema/farms'
+
 /** Sales of one unit, added up. */
 export interface SaleSum {
   unit: string | null

@@ -53,15 +53,18 @@ export function duesAtMonthEnds(
   return dues.reverse()
 }
 
-export interface RankedDues extends Dues {
+export interface RankedDues<Owed> extends Dues {
   /** Those who are owed the most, the largest first. */
-  largest: WorkerAccount[]
+  largest: Owed[]
   /** Everyone else who is owed. */
-  others: WorkerAccount[]
+  others: Owed[]
   othersPaise: Paise
 }
 
-export function rankDues(accounts: readonly WorkerAccount[], most: number): RankedDues {
+export function rankDues<Owed extends { balancePaise: Paise }>(
+  accounts: readonly Owed[],
+  most: number,
+): RankedDues<Owed> {
   const owed = accounts
     .filter(({ balancePaise }) => standingOf(balancePaise) === 'due')
     .sort((a, b) => b.balancePaise - a.balancePaise)

@@ -1,17 +1,21 @@
 import type { Reader } from '@/db/engine/reader'
 import { tallyAttendance, tallyEntries } from '@/db/queries/tallies'
 import { tallyAllMoneyByMonth } from '@/db/queries/workers/accountTallies'
-import { addDays, earlierDay, LAST_DAY, type Day } from '@/domain/days'
+import { addDays, type Day } from '@/domain/days'
+import { paise } from '@/domain/money'
+import type { PartyAccount } from '@/domain/parties/balances'
 import type { Period } from '@/domain/periods'
 import { duesAtMonthEnds, monthEnds, rankDues, type MonthEndDues, type RankedDues } from '@/domain/reports/dues'
 import { totalsOf, type Totals } from '@/domain/reports/totals'
 import { expenseShares, moneyTrend, type ExpenseShare, type MoneyTrend } from '@/domain/reports/trends'
+import type { Party } from '@/domain/schema/parties'
 import type { Worker } from '@/domain/schema/workers'
 import { totalWages } from '@/domain/work/labour'
+import type { WorkerAccount } from '@/domain/workers/account'
+import { readClosingBalances } from '@/services/reports/balances'
 import { filterOf, readWages } from '@/services/reports/wages'
-import { readAccounts } from '@/services/workers/accounts'
 
-const WORKERS_CHARTED = 6
+const NAMES_CHARTED = 6
 
 export interface MoneyCharts {
   totals: Totals
@@ -34,28 +38,30 @@ export async function readMoneyCharts(db: Reader, period: Period, today: Day): P
 }
 
 export interface DuesCharts {
-  /** The period's last day, or today if that is earlier. */
   day: Day
   workers: readonly Worker[]
-  ranked: RankedDues
+  ranked: RankedDues<WorkerAccount>
+  parties: readonly Party[]
+  /** The parties that the farmer owes, and those that owe the farmer, each with a balance above zero. */
+  credit: Record<'due' | 'advance', RankedDues<PartyAccount>>
   monthEnds: MonthEndDues[]
 }
 
 export async function readDuesCharts(db: Reader, period: Period, today: Day): Promise<DuesCharts> {
-  const day = earlierDay(period.to, today)
-  // The dues of today hold every saved record, as Home's do.
-  const through = period.to < today ? period.to : LAST_DAY
-  const ends = monthEnds(period, today)
-  const afterFirstEnd = { period: { from: addDays(ends[0] ?? day, 1), to: through } }
-  const [accounts, days, money] = await Promise.all([
-    readAccounts(db, today, through),
-    tallyAttendance(db, afterFirstEnd, ['month']),
-    tallyAllMoneyByMonth(db, afterFirstEnd.period),
+  const { day, through, workers, parties } = await readClosingBalances(db, period, today)
+  const ends = monthEnds({ from: period.from, to: day }, today)
+  const afterFirstEnd = { from: addDays(ends[0] ?? day, 1), to: through }
+  const [days, money] = await Promise.all([
+    tallyAttendance(db, { period: afterFirstEnd }, ['month']),
+    tallyAllMoneyByMonth(db, afterFirstEnd),
   ])
+  const turnedRound = parties.map((account) => ({ ...account, balancePaise: paise(-account.balancePaise) }))
   return {
     day,
-    workers: accounts.map(({ worker }) => worker),
-    ranked: rankDues(accounts, WORKERS_CHARTED),
-    monthEnds: duesAtMonthEnds(accounts, { days, money }, ends, through),
+    workers: workers.map(({ worker }) => worker),
+    ranked: rankDues(workers, NAMES_CHARTED),
+    parties: parties.map(({ party }) => party),
+    credit: { due: rankDues(parties, NAMES_CHARTED), advance: rankDues(turnedRound, NAMES_CHARTED) },
+    monthEnds: duesAtMonthEnds(workers, { days, money }, ends, through),
   }
 }

@@ -1,3 +1,20 @@
+import sortBy from 'lodash/sortBy'
+
+import type { Reader } from '@/db/engine/reader'
+import { tallyEntries, tallySales } from '@/db/queries/tallies'
+import type { Category } from '@/domain/choices'
+import { cropArea } from '@/domain/farms/area'
+import { costPerUnit } from '@/domain/farms/crops'
+import type { Paise } from '@/domain/money'
+import { byArea, soldOf, type ByArea, type Sold } from '@/domain/reports/cropFigures'
+import { totalsOf, type KindSum, type Totals } from '@/domain/reports/totals'
+import type { CropCycle, Farm } from '@/domain/schema/farms'
+import { totalWages } from '@/domain/work/labour'
+import { labourReport, type LabourReport } from '@/domain/work/labourReport'
+import type { Directory } from '@/i18n/labels'
+import { readDirectory } from '@/services/directory'
+import { readPlacedWages } from '@/services/reports/wages'
+
 export interface CropPage {
   cycle: CropCycle
   farm: Farm

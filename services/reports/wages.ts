@@ -1,5 +1,5 @@
 import type { Reader } from '@/db/engine/reader'
-import { tallyAttendance, tallyEarnedAdjustments } from '@/db/queries/tallies'
+import { tallyAttendanceByWage, tallyEarnedAdjustments } from '@/db/queries/tallies'
 import type { Period } from '@/domain/periods'
 import { countsIn, type Counted } from '@/domain/reports/seasons'
 import type { Coverage } from '@/domain/reports/totals'

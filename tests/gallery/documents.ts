@@ -23,4 +23,9 @@ export default async function documents({ app, book, shot }: Walk): Promise<void
   await app.tap(t('common.saveToFolder'))
   await app.see(t('common.savedToFiles'))
   await shot('saved')
+
+  await app.back()
+  await app.tap(t('reports.sheets.title'))
+  await app.see(t('reports.sheets.share'))
+  await shot('spreadsheets')
 }

@@ -1,9 +1,17 @@
+import { screen } from '@testing-library/react-native'
+
+import { byArea, soldOf } from '@/domain/reports/cropFigures'
+import { totalsOf } from '@/domain/reports/totals'
+import { openApp, see, seeIn, tap, type } from '@/tests/support/app'
+import { aCrop, aFarm, anAdjustment, anAttendance, anEntry, aWorker, rupees } from '@/tests/support/records'
+
 const farm = aFarm({ area: 6 })
 const crop = aCrop({ farmId: farm.id, area: 160, areaUnit: 'guntha', actualYield: 20 })
 const other = aCrop({ farmId: farm.id, crop: 'Tur' })
 const here = { farmId: farm.id, cropCycleId: crop.id }
 const worker = aWorker()
-const entry = (category, amount, more?) => anEntry({ scope: 'crop', ...here, category, amountPaise: rupees(amount), ...more })
+const entry = (category, amount, more?) =>
+  anEntry({ scope: 'crop', ...here, category, amountPaise: rupees(amount), ...more })
 const sale = (amount, quantity, unit) => entry('cropSale', amount, { kind: 'income', quantity, unit })
 const records = {
   farms: [farm],
@@ -11,8 +19,22 @@ const records = {
   workers: [worker],
   attendance: [anAttendance({ workerId: worker.id, ...here })],
   workerAdjustments: [
-    anAdjustment({ workerId: worker.id, ...here, categoryId: 'weeding', quantity: 14, unit: 'person', amountPaise: rupees(3500) }),
-    anAdjustment({ workerId: worker.id, ...here, categoryId: 'harvesting', quantity: 37.5, unit: 'kg', amountPaise: rupees(375) }),
+    anAdjustment({
+      workerId: worker.id,
+      ...here,
+      categoryId: 'weeding',
+      quantity: 14,
+      unit: 'person',
+      amountPaise: rupees(3500),
+    }),
+    anAdjustment({
+      workerId: worker.id,
+      ...here,
+      categoryId: 'harvesting',
+      quantity: 37.5,
+      unit: 'kg',
+      amountPaise: rupees(375),
+    }),
   ],
   transactions: [
     entry('seed', 3000),
@@ -28,7 +50,7 @@ async function openCrop(name, tables = records) {
   const app = await openApp({ records: tables })
   await tap('Farms')
   await tap(/North plot/)
-  await tap(new RegExp(`^${name}.*Growing`))
+  await tap(new RegExp(`^${name}`))
   return app
 }
 

@@ -176,12 +176,12 @@ test('too many entries are refused with the limit, and a shorter period goes thr
   expect(phone.shared).toMatchObject([{ name: 'All farms - Financial report - July 2025.pdf' }])
 })
 
-test('the financial report of one farm counts the labour used there', async () => {
+test('the financial report of one farm counts the wages earned there', async () => {
   await openApp({ records })
   for (const name of ['Reports', 'Financial PDF', 'Farm: All farms', 'North plot']) await tap(name)
   await seeIn('paper-summary', 'Expense₹1,200.00')
   await tap('Share PDF')
-  expect(paperRows(phone.shared[0].text)).toContainEqual(['Labour used', '₹1,200.00'])
+  expect(paperRows(phone.shared[0].text)).toContainEqual(['Wages', '₹1,200.00'])
 })
 
 test('with no network, an entry is added and exported', async () => {

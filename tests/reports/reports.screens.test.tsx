@@ -2,6 +2,7 @@ import { fireEvent } from '@testing-library/react-native'
 
 import { setReportPeriod } from '@/store/reportPeriod'
 import { openApp, screen, see, seeIn, setToday, tap, wait } from '@/tests/support/app'
+import { CREDIT_BOOK } from '@/tests/support/credit'
 import { aCrop, aFarm, anAdjustment, anAttendance, anEntry, aPayment, aWorker, rupees } from '@/tests/support/records'
 
 const HIDDEN_TOO = { includeHiddenElements: true }
@@ -115,6 +116,17 @@ describe('the charts', () => {
     })
     await seeIn('share-rest', '73 smaller ones · 13%₹600.00')
     await seeIn('share-other', 'Other · 2%₹100.00')
+  })
+
+  test('take in what parties are owed and owe, up to today while their season leads', async () => {
+    await openReports(CREDIT_BOOK)
+    await seeIn('credit-due', 'Credit society₹1,34,375.00')
+    await seeIn('credit-due-total', '₹1,45,875.00')
+    await setToday('2025-12-05')
+    await seeIn('period', 'Kharif 2025')
+    await seeIn('credit-advance', /On 5.Dec 2025.*Shah Traders₹24,468.00/)
+    await tap(/Shah Traders/)
+    expect(screen.getByRole('heading', { name: 'Shah Traders' })).toBeTruthy()
   })
 
   test('chart the six largest of 400 dues, and lead to the ledger of any other', async () => {
