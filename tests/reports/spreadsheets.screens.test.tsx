@@ -21,8 +21,7 @@ test('the day book from April to March goes to the share sheet, and the balances
   await tap('Balances')
   await tap('Save to a folder')
   await see('Saved to files')
-  const [, saved] = [...phone.files].findLast(([address]) => address.includes('Balances'))
-  expect(saved.bytes.toString()).toContain('Krishi Kendra,Shop or trader,4000.00,')
+  expect(phone.saved[0].text).toContain('Krishi Kendra,Shop or trader,4000.00,')
 })
 
 test('a slow spreadsheet shows its progress and cannot be started twice', async () => {
