@@ -22,9 +22,9 @@ describe.each(TABLES)('the definition of %s matches the migrated database', (tab
       `SELECT "table" || ': ' || group_concat("from" || '=' || "to") AS key FROM pragma_foreign_key_list(?) GROUP BY id`,
       [table],
     )
-    // SQLite has no foreign keys inside JSON.
+    // A foreign key cannot lie inside JSON, nor allow a built-in id that has no row.
     const defined = references
-      .filter(({ path }) => path.length === 1)
+      .filter(({ path, builtIn }) => path.length === 1 && !builtIn)
       .map(({ path, target, shares }) => `${target.name}: ${path[0]}=id${shares ? `,${shares}=${shares}` : ''}`)
     expect(keys.map(({ key }) => key).sort()).toEqual(defined.sort())
   })
