@@ -13,6 +13,7 @@ import { explain } from '@/components/overlays/ask'
 import { newId } from '@/device/crypto'
 import { AREA_UNITS, CROP_STATUSES, SEASONS, YIELD_UNITS, type Season } from '@/domain/choices'
 import type { Day } from '@/domain/days'
+import { draftOf } from '@/domain/drafts'
 import type { MissingCrop } from '@/domain/farms/compare'
 import { likelyYear } from '@/domain/farms/crops'
 import { nameMatches } from '@/domain/names'
@@ -93,9 +94,10 @@ function CropForm(start: CropFormProps): ReactElement {
       yieldUnit: t('farms.yieldUnit'),
     },
     parse: SCHEMA.cropCycles.parse,
+    draft: (values) => draftOf('cropCycles', values, ['id', 'farmId']),
   })
   const year = parseCount(form.values.year)
-  const [yearChosen, setYearChosen] = useState(Boolean(cycle ?? start.like))
+  const [yearChosen, setYearChosen] = useState(Boolean(cycle ?? start.like) || form.fromDraft)
 
   function changeSeason(season: Season): void {
     form.set(yearChosen ? { season } : { season, year: String(likelyYear(season, currentDay())) })

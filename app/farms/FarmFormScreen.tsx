@@ -11,6 +11,7 @@ import { Notice } from '@/components/layout/Notice'
 import { confirm, explain } from '@/components/overlays/ask'
 import { newId } from '@/device/crypto'
 import { AREA_UNITS } from '@/domain/choices'
+import { draftOf } from '@/domain/drafts'
 import { farmsNamed } from '@/domain/farms/namesakes'
 import { quantityText } from '@/domain/numbers'
 import type { Farm } from '@/domain/schema/farms'
@@ -61,6 +62,7 @@ function FarmForm({
       archived: t('farms.archive'),
     },
     parse: SCHEMA.farms.parse,
+    draft: (values) => draftOf('farms', values, ['id']),
   })
 
   const save = (): Promise<void> =>

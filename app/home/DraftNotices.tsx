@@ -22,6 +22,9 @@ interface Glimpse {
 
 function formName(t: Translate, screen: keyof Routes, { kind }: Glimpse): string {
   if (isOneOf(ENTRY_KINDS, kind)) return t(`kinds.${kind}`)
+  if (screen === 'FarmForm') return t('common.farm')
+  if (screen === 'CropForm') return t('common.crop')
+  if (screen === 'AnimalForm') return t('livestock.species')
   if (screen === 'DepartureForm') return t('livestock.gone')
   if (screen === 'Attendance' || screen === 'MarkForm') return t('common.attendance')
   if (screen === 'PayDay') return t('workers.payDay.title')

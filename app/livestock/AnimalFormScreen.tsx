@@ -14,7 +14,13 @@ import { Card } from '@/components/layout/Card'
 import { explain } from '@/components/overlays/ask'
 import { newId } from '@/device/crypto'
 import { ANIMAL_STATUSES, SEXES, SPECIES, type AnimalStatus } from '@/domain/choices'
-import { animalValues, parseAnimal, recordsPurchase, type AnimalValues } from '@/domain/livestock/animalForm'
+import {
+  animalDraft,
+  animalValues,
+  parseAnimal,
+  recordsPurchase,
+  type AnimalValues,
+} from '@/domain/livestock/animalForm'
 import type { CreditTerms } from '@/domain/livestock/credit'
 import { eventEntries, recordIds } from '@/domain/livestock/history'
 import { purchaseDay } from '@/domain/livestock/profile'
@@ -55,6 +61,7 @@ function AnimalForm({ start, typed, navigation }: AnimalFormProps): ReactElement
       notes: t('common.note'),
     },
     parse: parseAnimal,
+    draft: ({ id, partyId }) => animalDraft(id, partyId),
     isDirty: typed && (() => true),
   })
   const { status, statusDate, purchaseId } = form.values

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react'
+import { useEffect, type ReactElement } from 'react'
 
 import { AnimalEvents } from '@/app/livestock/AnimalEvents'
 import { NetCard } from '@/app/livestock/NetCard'
@@ -55,6 +55,11 @@ function Profile({ history }: { history: AnimalHistory }): ReactElement {
 export function AnimalScreen({ navigation, route }: RouteProps<'Animal'>): ReactElement {
   const t = useTranslate()
   const page = useQuery(readAnimalPage, route.params.id)
+  const groupId = page?.history.animal.id
+  // A part opens its group's page, which must stay when that part is taken back.
+  useEffect(() => {
+    if (groupId && groupId !== route.params.id) navigation.setParams({ id: groupId })
+  }, [groupId, navigation, route.params.id])
   if (!page) return <PendingScreen title={t('livestock.species')} accent="terracotta" record={page} />
 
   const { history, totals } = page

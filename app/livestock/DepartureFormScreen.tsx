@@ -12,12 +12,11 @@ import { FormScreen, PendingScreen } from '@/components/forms/FormScreen'
 import { AmountField, NumberField } from '@/components/forms/TextField'
 import { Card } from '@/components/layout/Card'
 import { newId } from '@/device/crypto'
-import { draftOf } from '@/domain/drafts'
 import { creditValuesOf, NO_CREDIT } from '@/domain/entries/credit'
+import { animalDraft } from '@/domain/livestock/animalForm'
 import { parseDeparture, type DepartureInput, type DepartureValues } from '@/domain/livestock/departureForm'
 import { allHeads, DEPARTURES } from '@/domain/livestock/history'
 import { amountText } from '@/domain/money'
-import { namedBy } from '@/domain/schema/references'
 import { useForm } from '@/hooks/useForm'
 import { useTranslate } from '@/hooks/useLanguage'
 import { useQueryOnce } from '@/hooks/useQuery'
@@ -53,10 +52,7 @@ function DepartureForm(start: DepartureStart): ReactElement {
       date: t('common.date'),
     },
     parse: parseDeparture,
-    draft: ({ partyId }) => ({
-      ...draftOf('animals', saved ?? history.animal, ['id']),
-      names: namedBy('transactions', { partyId }),
-    }),
+    draft: ({ partyId }) => animalDraft((saved ?? history.animal).id, partyId),
   })
   const { status, count, salePaise } = form.values
 

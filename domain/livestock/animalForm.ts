@@ -1,3 +1,4 @@
+import { draftOf, type DraftScope } from '@/domain/drafts'
 import type { Bill } from '@/domain/entries/bills'
 import { creditValuesOf, NO_CREDIT, type CreditValues } from '@/domain/entries/credit'
 import { withCredit, type ParsedWithCredit } from '@/domain/livestock/credit'
@@ -6,6 +7,7 @@ import { profileOf } from '@/domain/livestock/profile'
 import { amountText } from '@/domain/money'
 import type { Animal } from '@/domain/schema/livestock'
 import type { FormValues, Source } from '@/domain/schema/parser'
+import { namedBy } from '@/domain/schema/references'
 import { SCHEMA } from '@/domain/schema/tables'
 
 export interface AnimalValues extends FormValues<Animal>, CreditValues {
@@ -49,4 +51,9 @@ export const recordsPurchase = ({ recordPurchase, purchasePaise }: AnimalValues)
 /** Only a price that is an expense can be on credit. */
 export function parseAnimal(values: AnimalValues, source: Source): ParsedWithCredit<Animal> {
   return withCredit(SCHEMA.animals.parse(values, source), recordsPurchase(values) ? values : NO_CREDIT, source)
+}
+
+/** A draft belongs to one animal record, and may name the party that its price is on credit with. */
+export function animalDraft(id: string, partyId: string | null): DraftScope {
+  return { ...draftOf('animals', { id }, ['id']), names: namedBy('transactions', { partyId }) }
 }

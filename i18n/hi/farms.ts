@@ -33,7 +33,7 @@ export const farms: typeof english = {
   newCrop: 'नई फसल',
   editCrop: 'फसल की जानकारी बदलें',
   noCrops: 'अभी कोई फसल नहीं',
-  noCropsHelp: 'यहाँ की फसल जोड़ें, ताकि उसका खर्च और बचत दिखे।',
+  noCropsHelp: 'यहाँ की फसल जोड़ें, ताकि उसका खर्च और मुनाफ़ा दिखे।',
   earlierCrops: 'पिछली फसलें देखें',
   grownBefore: 'पहले उगाई फसलें',
   cropExample: 'जैसे सोयाबीन',

@@ -6,7 +6,7 @@ export const livestock: typeof english = {
   edit: 'जानकारी बदलें',
   none: 'अभी कोई पशु नहीं',
   noneHelp: 'एक पशु या पूरा झुंड जोड़ें, ताकि उसका खर्च और आमदनी दिखे।',
-  netThisMonth: 'इस महीने की बचत',
+  netThisMonth: 'इस महीने का मुनाफ़ा',
   lossThisMonth: 'इस महीने का घाटा',
   loss: 'घाटा',
   result: 'मुनाफ़ा और घाटा',

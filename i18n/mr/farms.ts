@@ -33,7 +33,7 @@ export const farms: typeof english = {
   newCrop: 'नवे पीक',
   editCrop: 'पिकाची माहिती बदला',
   noCrops: 'अजून पीक नाही',
-  noCropsHelp: 'इथले पीक जोडा, म्हणजे त्याचा खर्च आणि शिल्लक दिसेल.',
+  noCropsHelp: 'इथले पीक जोडा, म्हणजे त्याचा खर्च आणि नफा दिसेल.',
   earlierCrops: 'मागील पिके पहा',
   grownBefore: 'आधी घेतलेली पिके',
   cropExample: 'जसे सोयाबीन',

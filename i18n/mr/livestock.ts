@@ -6,7 +6,7 @@ export const livestock: typeof english = {
   edit: 'माहिती बदला',
   none: 'अजून एकही जनावर नाही',
   noneHelp: 'एक जनावर किंवा पूर्ण कळप जोडा, म्हणजे त्याचा खर्च आणि उत्पन्न दिसेल.',
-  netThisMonth: 'या महिन्याची शिल्लक',
+  netThisMonth: 'या महिन्याचा नफा',
   lossThisMonth: 'या महिन्याचा तोटा',
   loss: 'तोटा',
   result: 'नफा आणि तोटा',

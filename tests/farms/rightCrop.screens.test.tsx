@@ -1,7 +1,7 @@
 import { fireEvent } from '@testing-library/react-native'
 
 import { cropLink, placeLink } from '@/domain/entries/links'
-import { openApp, pickDay, screen, see, seeIn, tap, type, within } from '@/tests/support/app'
+import { openApp, pickDay, screen, see, seeIn, tap, type, wait, within } from '@/tests/support/app'
 import { aCrop, aFarm, anAnimal, anEntry, rupees } from '@/tests/support/records'
 const farm = aFarm()
 const rabi = { farmId: farm.id, season: 'rabi' }
@@ -115,4 +115,18 @@ test('archiving a farm from its form keeps the name just typed', async () => {
 
   await see('“Old well” is archived')
   expect(await disk.rows('farms')).toEqual([{ ...farm, name: 'Old well', archived: true }])
+})
+
+test.each([
+  [['Add farm'], 'Name', 'Farm'],
+  [[/^North plot/, 'Add crop'], 'Crop', 'Crop'],
+])('a half-filled form behind %p survives the app being killed', async (taps, label, name) => {
+  const app = await openApp({ records: { farms: [farm] } })
+  for (const one of ['Farms', ...taps]) await tap(one)
+  await type(label, 'Half-typed')
+  await wait(1000)
+  await app.restart()
+  await seeIn('draft', name)
+  await tap('Continue')
+  expect(screen.getByDisplayValue('Half-typed')).toBeOnTheScreen()
 })

@@ -161,3 +161,20 @@ test('a herd of 2,000 draws only its first rows, and is searched by tag', async 
   await type('Search', 'mh-1987')
   await seeIn('animal-row', 'MH-1987')
 })
+
+test('a death that is opened from the list of those that went is taken back on its flock’s page', async () => {
+  const dead = { ...flock, id: 'dead', groupId: flock.id, count: 20, status: 'dead', statusDate: '2025-07-01' }
+  await openAnimal({ animals: [flock, dead] }, /Group of 20 · Died/)
+  for (const name of [/^Died · 20/, 'Delete', 'Delete']) await tap(name)
+  await seeIn('animal-count', '220')
+})
+
+test('a half-filled animal survives the app being killed', async () => {
+  const app = await openAnimal({}, 'Add animal')
+  await type('Name', 'Kapila')
+  await wait(1000)
+  await app.restart()
+  for (const name of ['Continue', 'Save']) await tap(name)
+  expect(await app.disk.rows('animals')).toMatchObject([{ name: 'Kapila' }])
+  expect(screen.queryByTestId('draft')).toBeNull()
+})

@@ -7,6 +7,7 @@ test('milk, feed and a vet give the cow a net of ₹3,500 for March, also after 
   await app.tap('Add animal')
   await app.type('Name', 'Gauri')
   await app.tap('Save')
+  await app.byId('animal-row').waitFor()
   await app.goHome()
 
   for (const [kind, category, amount] of [
