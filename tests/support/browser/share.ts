@@ -1,3 +1,5 @@
+import { parse } from 'csv-parse/sync'
+
 import type { App } from './app'
 
 export interface Shared {
@@ -6,17 +8,27 @@ export interface Shared {
   html: string
 }
 
-/** Taps Share PDF and gives what reached the share sheet. Desktop Chromium has none, so this stands in for it. */
-export async function sharePdf(app: App): Promise<Shared> {
+/** Taps the button and gives what reached the share sheet. Desktop Chromium has none, so this stands in for it. */
+async function shareFile(app: App, button: string): Promise<{ name: string; text: string }> {
   const sheet = await app.page.evaluateHandle(() => ({
     opened: new Promise<ShareData>((resolve) =>
       Object.assign(navigator, { canShare: () => true, share: async (data: ShareData) => resolve(data) }),
     ),
   }))
-  await app.tap(app.t('documents.sharePdf'))
+  await app.tap(button)
   return sheet.evaluate(async ({ opened }) => {
     const [file] = (await opened).files ?? []
     if (!file) throw new Error('No file was shared')
-    return { name: file.name, html: await file.text() }
+    return { name: file.name, text: await file.text() }
   })
+}
+
+export async function sharePdf(app: App): Promise<Shared> {
+  const { name, text } = await shareFile(app, app.t('documents.sharePdf'))
+  return { name, html: text }
+}
+
+/** The rows of the spreadsheet that is chosen, each by its column headings. */
+export async function shareSpreadsheet(app: App): Promise<Record<string, string>[]> {
+  return parse((await shareFile(app, app.t('reports.sheets.share'))).text, { bom: true, columns: true })
 }
