@@ -17,7 +17,7 @@ import type { Party } from '@/domain/schema/parties'
 import type { LabourReport } from '@/domain/work/labourReport'
 import { dayLabel, periodLabel } from '@/i18n/dates'
 import { totalsFigures } from '@/i18n/figures'
-import { categoryLabel, joined, linkLabel, quantityLabel } from '@/i18n/labels'
+import { categoryLabel, farmLabel, joined, linkLabel, quantityLabel } from '@/i18n/labels'
 import { labourLabel, workDoneLabel } from '@/i18n/labourLabels'
 import { partyLabel } from '@/i18n/partyLabels'
 
@@ -48,6 +48,10 @@ export function entryRow({ t, directory }: Context, parties: readonly Party[], e
     cells: [dayLabel(t, entry.date), { title: categoryLabel(t, directory, entry.category), detail }, ...amounts],
   }
 }
+
+/** A season holds its crops' records from before and after its dates, so it goes by name alone. */
+const periodText = ({ t }: Context, period: NamedPeriod): string =>
+  period.kind === 'season' ? periodLabel(t, period) : periodWithDates(t, period)
 
 function categoryTable(context: Context, report: FinancialReport, kind: EntryKind): Html {
   const { t } = context
@@ -133,18 +137,21 @@ function entriesTable(context: Context, report: FinancialReport, title: string):
     { look: 'strong', cells: ['', t('common.wages'), '', formatMoney(wagesPaise)] },
     { look: 'total', cells: ['', t('common.total'), formatMoney(incomePaise), formatMoney(expensePaise)] },
   ]
-  return longTable({ caption: joined(title, periodWithDates(t, report.period)), columns, rows }, context.repeatsHeaders)
+  return longTable(
+    { caption: joined(title, periodText(context, report.period)), columns, rows },
+    context.repeatsHeaders,
+  )
 }
 
 export function financialDocument(context: Context, report: FinancialReport): Printable {
   const { t } = context
   const { period, totals } = report
   const kind = t('documents.financialReport')
-  const title = report.farm?.name ?? t('common.allFarms')
+  const title = report.farm ? farmLabel(t, report.farm, context.directory.farms) : t('common.allFarms')
   const hasEntries = report.entryRows.length > 0
   const hasWages = report.labour.lines.length > 0
   const section = [
-    letterhead(context, { kind, title, period }),
+    letterhead(context, { kind, title, period, periodText: periodText(context, period) }),
     figures(totalsFigures(t, totals)),
     hasEntries || hasWages
       ? sideBySide([categoryTable(context, report, 'income'), categoryTable(context, report, 'expense')])

@@ -18,9 +18,11 @@ interface Letterhead {
   title: string
   about?: string
   period: NamedPeriod
+  /** In place of the period's name and dates. */
+  periodText?: string
 }
 
-export function letterhead({ t, today }: Context, { kind, title, about, period }: Letterhead): Html {
+export function letterhead({ t, today }: Context, { kind, title, about, period, periodText }: Letterhead): Html {
   return html`<header>
     <div class="across">
       <p class="kind">${kind}</p>
@@ -28,7 +30,7 @@ export function letterhead({ t, today }: Context, { kind, title, about, period }
     </div>
     <h1 class="typed">${title}</h1>
     ${about ? html`<p class="typed">${about}</p>` : null}
-    <p><b>${periodWithDates(t, period)}</b></p>
+    <p><b>${periodText ?? periodWithDates(t, period)}</b></p>
   </header>`
 }
 

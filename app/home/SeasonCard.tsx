@@ -62,7 +62,7 @@ export function SeasonCard({ home, onStep }: SeasonCardProps): ReactElement {
           {home ? rangeLabel(t, home.season) : BLANK}
         </Txt>
       </Stepper>
-      <View accessible testID="home-net" style={styles.line}>
+      <View accessible testID="home-net" style={[styles.line, styles.spaced]}>
         <Txt variant="strong" ink="onDarkSoft">
           {netLabel(t, home?.totals.netPaise ?? ZERO)}
         </Txt>
@@ -71,7 +71,7 @@ export function SeasonCard({ home, onStep }: SeasonCardProps): ReactElement {
           {figure('netPaise')}
         </Txt>
       </View>
-      <View style={styles.line}>
+      <View style={[styles.line, styles.parts]}>
         <Part label={t('kinds.income')} value={figure('incomePaise')} testID="home-income" />
         <Part label={t('kinds.expense')} value={figure('expensePaise')} testID="home-expense" />
         <Part label={t('home.wagesInExpense')} value={figure('wagesPaise')} testID="home-wages" />
@@ -89,6 +89,8 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: space.sm,
   },
+  spaced: { marginVertical: space.xs },
+  parts: { marginBottom: space.sm },
   part: { maxWidth: '100%' },
   second: { paddingTop: space.xs, borderTopWidth: sizes.hairline, borderTopColor: colors.glass },
 })

@@ -6,6 +6,7 @@ import { ReportPeriodPicker, useReportPeriod } from '@/app/reports/reportPeriod'
 import { SharesCard } from '@/app/reports/SharesCard'
 import { TrendCard } from '@/app/reports/TrendCard'
 import { Shortcuts } from '@/components/controls/Shortcuts'
+import { Stack } from '@/components/layout/Layout'
 import { List } from '@/components/layout/List'
 import { Screen } from '@/components/layout/Screen'
 import type { NamedPeriod } from '@/domain/periods'
@@ -18,16 +19,22 @@ function ReportLinks(): ReactElement {
   const t = useTranslate()
   const { navigate } = useNavigation()
   return (
-    <Shortcuts
-      pairs
-      items={[
-        { label: t('reports.statement'), icon: 'document', tone: 'teal', onPress: () => navigate('Statement') },
-        { label: t('reports.financial'), icon: 'rupee', tone: 'green', onPress: () => navigate('FinancialReport') },
-        { label: t('reports.labour.title'), icon: 'work', tone: 'amber', onPress: () => navigate('LabourByWork') },
-        { label: t('reports.compare.title'), icon: 'compare', tone: 'blue', onPress: () => navigate('Compare') },
-        { label: t('reports.sheets.title'), icon: 'table', tone: 'violet', onPress: () => navigate('Spreadsheets') },
-      ]}
-    />
+    <Stack gap="sm">
+      <Shortcuts
+        pairs
+        items={[
+          { label: t('reports.statement'), icon: 'document', tone: 'teal', onPress: () => navigate('Statement') },
+          { label: t('reports.financial'), icon: 'rupee', tone: 'green', onPress: () => navigate('FinancialReport') },
+        ]}
+      />
+      <Shortcuts
+        items={[
+          { label: t('reports.labour.title'), icon: 'work', tone: 'amber', onPress: () => navigate('LabourByWork') },
+          { label: t('reports.compare.title'), icon: 'compare', tone: 'blue', onPress: () => navigate('Compare') },
+          { label: t('reports.sheets.title'), icon: 'table', tone: 'violet', onPress: () => navigate('Spreadsheets') },
+        ]}
+      />
+    </Stack>
   )
 }
 

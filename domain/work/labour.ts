@@ -1,4 +1,5 @@
 // Wages as a cost. They count when they are earned, paid yet or not, and every report adds up these same sums.
+import type { Measure } from '@/domain/accounts/totals'
 import { earlierDay, type Day } from '@/domain/days'
 import { paise, sumPaise, type Paise } from '@/domain/money'
 import { overlap, splitByMonth, type Period } from '@/domain/periods'
@@ -27,7 +28,7 @@ export interface WageSum extends Partial<WageSplits> {
   /** Below zero for a deduction. */
   amountPaise: Paise
   /** How much work it paid for. Days count in the unit `person`, as a gang's heads do. */
-  measure?: { unit: string | null; thousandths: number }
+  measure?: Measure
 }
 
 export const totalWages = (sums: readonly WageSum[]): Paise => sumPaise(sums, ({ amountPaise }) => amountPaise)
@@ -42,7 +43,7 @@ export function dayWages(
     const { workerId, status, count, categoryId, farmId, cropCycleId, month } = tally
     const worker = byId.get(workerId)
     if (!worker) throw new Error(`No worker ${workerId}`)
-    const measure = { unit: PERSON, thousandths: DAYS_WORKED[status] * count * 1000 }
+    const measure = { unit: PERSON, quantity: DAYS_WORKED[status] * count }
     return { source: 'day', amountPaise: tallyPay(worker, tally), measure, categoryId, farmId, cropCycleId, month }
   })
 }
@@ -58,7 +59,7 @@ export interface AdjustmentTally extends Partial<WageSplits> {
 /** A deduction belongs to no work, and its quantity is not work done. */
 export function adjustmentWages({ kind, unit, thousandths, amountPaise, ...splits }: AdjustmentTally): WageSum {
   if (kind === 'deduction') return { ...splits, source: kind, categoryId: null, amountPaise: paise(-amountPaise) }
-  return { ...splits, source: kind, amountPaise, measure: { unit, thousandths } }
+  return { ...splits, source: kind, amountPaise, measure: { unit, quantity: thousandths / 1000 } }
 }
 
 /** A contract counts in full on its start date, in the place that it names. */

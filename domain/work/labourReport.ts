@@ -1,6 +1,7 @@
 import groupBy from 'lodash/groupBy'
 import sortBy from 'lodash/sortBy'
 
+import { sumMeasures, type Measure } from '@/domain/accounts/totals'
 import type { Paise } from '@/domain/money'
 import { PERSON, totalWages, WAGE_SOURCES, type WageSource, type WageSum } from '@/domain/work/labour'
 
@@ -12,7 +13,7 @@ export interface LabourLine {
   /** A half day counts as 0.5, and each head of a gang as 1. */
   days: number
   /** Work paid by any other unit. */
-  quantities: { unit: string | null; quantity: number }[]
+  quantities: Measure[]
   earnedPaise: Paise
 }
 
@@ -25,17 +26,10 @@ export interface LabourReport {
 }
 
 function measuresOf(sums: readonly WageSum[]): Pick<LabourLine, 'days' | 'quantities'> {
-  const byUnit = new Map<string | null, number>()
-  for (const { measure } of sums) {
-    if (measure?.thousandths) byUnit.set(measure.unit, (byUnit.get(measure.unit) ?? 0) + measure.thousandths)
-  }
-  const all = [...byUnit].map(([unit, thousandths]) => ({ unit, quantity: thousandths / 1000 }))
+  const measures = sumMeasures(sums.flatMap(({ measure }) => (measure?.quantity ? measure : [])))
   return {
-    days: all.find(({ unit }) => unit === PERSON)?.quantity ?? 0,
-    quantities: sortBy(
-      all.filter(({ unit }) => unit !== PERSON),
-      'unit',
-    ),
+    days: measures.find(({ unit }) => unit === PERSON)?.quantity ?? 0,
+    quantities: measures.filter(({ unit }) => unit !== PERSON),
   }
 }
 

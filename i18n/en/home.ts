@@ -1,6 +1,6 @@
 export const home = {
   firstFarm: 'Create your first farm',
-  wagesInExpense: 'Wages in it',
+  wagesInExpense: 'Of this, wages',
   savedIn: 'Saved in {{season}}',
   payWorker: 'Payment',
   dues: 'Due to workers',
