@@ -1,3 +1,5 @@
+import groupBy from 'lodash/groupBy'
+
 import { MAX_NAME_LENGTH } from '@/constants/limits'
 
 const DIRECTION_MARKS = /[\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069]/g
@@ -42,6 +44,19 @@ export function nameKey(name: string): string {
 
 export function nameMatches(name: string, search: string): boolean {
   return nameKey(name).includes(nameKey(search))
+}
+
+// Every row of a list asks about the same people, so they are grouped once.
+const groupedByName = new WeakMap<readonly object[], Map<string, object[]>>()
+
+/** Those of `everyone` who go by this name, in the order given. */
+export function thoseNamed<Person extends { name: string }>(
+  everyone: readonly Person[],
+  name: string,
+): readonly Person[] {
+  const groups = groupedByName.get(everyone) ?? new Map(Object.entries(groupBy(everyone, (one) => nameKey(one.name))))
+  groupedByName.set(everyone, groups)
+  return (groups.get(nameKey(name)) ?? []) as Person[]
 }
 
 let collator: Intl.Collator | undefined

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import { AccountCard } from '@/app/accounts/AccountCard'
 import { CallButton } from '@/app/accounts/CallButton'
 import { LineList } from '@/app/accounts/LineList'
+import type { LineLook } from '@/app/accounts/LineRow'
 import { TotalsCard } from '@/app/accounts/TotalsCard'
 import { Button } from '@/components/controls/Button'
 import { PeriodPicker } from '@/components/controls/PeriodPicker'
@@ -11,7 +12,7 @@ import { PendingScreen } from '@/components/forms/FormScreen'
 import { EmptyState } from '@/components/layout/EmptyState'
 import { Screen } from '@/components/layout/Screen'
 import { PAGE_SIZE } from '@/constants/limits'
-import { space, type Accent, type Tone } from '@/constants/tokens'
+import { space, type Accent } from '@/constants/tokens'
 import type { Account } from '@/domain/accounts/accounts'
 import type { LedgerLine } from '@/domain/accounts/ledger'
 import { periodAround, type NamedPeriod } from '@/domain/periods'
@@ -27,8 +28,7 @@ interface AccountLedgerProps<Holder extends AccountHolder, Detail> {
   accent: Accent
   /** The lead card's small print: a worker's rate, say. */
   terms: (page: LedgerPage<Holder, Detail>) => readonly string[]
-  /** The colour of a line's date. */
-  toneOf: (line: LedgerLine<Detail>) => Tone
+  lookOf: (line: LedgerLine<Detail>) => LineLook
   /** The buttons that are pinned at the foot. */
   footer: (holder: Holder, account: Account) => ReactNode
   /** Opens the record that a line comes from. */
@@ -112,7 +112,7 @@ export function AccountLedger<Holder extends AccountHolder, Detail>(
         header={header}
         empty={empty}
         bringsForward={hasEarlier || !isAllTime}
-        toneOf={props.toneOf}
+        lookOf={props.lookOf}
         onOpen={props.onOpen}
         onEndReached={showEarlier}
       />

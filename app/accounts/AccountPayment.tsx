@@ -42,8 +42,8 @@ interface AccountPaymentProps<Holder extends AccountHolder, Detail, Name extends
   ownValues: (payment: Records[Name] | null, balancePaise: Paise) => Partial<Values<Name>>
   /** What was already entered for it on another form. */
   typed?: Partial<Values<Name>>
-  /** "Payment" unless given. */
-  titleOf?: (values: Values<Name>) => string
+  /** The form's title and its name for the mode, where "Payment" and "Paid by" will not do. */
+  wordsOf?: (values: Values<Name>) => { title: string; mode: string }
   /** `before` is the balance without this payment. */
   ownFields: (form: Form<Values<Name>, Records[Name]>, before: Paise) => ReactNode
   /** What a payment of this amount does to the account. */
@@ -83,6 +83,7 @@ function PaymentForm<Holder extends AccountHolder, Detail, Name extends PaymentT
     draft: (values) => draftOf<Values<Name>>(table, values, ['id', holderField]),
   })
   const { field, values } = form as unknown as Form<FormValues<Payment>, Payment>
+  const words = props.wordsOf?.(form.values)
   const amount = parseAmount(values.amountPaise)
   const after = amount.ok ? balanceWith(before, movementOf(amount.paise, form.values)) : null
 
@@ -103,7 +104,7 @@ function PaymentForm<Holder extends AccountHolder, Detail, Name extends PaymentT
     <FormScreen
       form={{ ...form, startAfresh: () => form.reset(fresh) }}
       accent={props.accent}
-      title={props.titleOf?.(form.values) ?? t('common.payment')}
+      title={words?.title ?? t('common.payment')}
       subtitle={holderLabel({ t, holder, wording })}
       actions={payment ? [{ label: t('common.delete'), icon: 'delete', onPress: () => remove(payment) }] : undefined}
       summary={after !== null && <BalanceAfter balance={after} words={wording.balance(after)} />}
@@ -112,7 +113,7 @@ function PaymentForm<Holder extends AccountHolder, Detail, Name extends PaymentT
       <Card>
         <BalanceBefore balance={before} words={wording.balance(before)} correcting={payment !== null} />
         <AmountField large autoFocus={!payment} {...field('amountPaise')} />
-        <ModeChips {...field('mode')} />
+        <ModeChips {...field('mode')} {...(words && { label: words.mode })} />
         {props.ownFields(form, before)}
         <DayField {...field('date')} />
         <TextField optional {...field('note')} />

@@ -1,11 +1,11 @@
 import { useMemo, type ReactElement, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { LineRow } from '@/app/accounts/LineRow'
+import { LineRow, type LineLook } from '@/app/accounts/LineRow'
 import { BalanceFact } from '@/components/accounts/BalanceFact'
 import { List } from '@/components/layout/List'
 import { Txt } from '@/components/text/Txt'
-import { space, type Tone } from '@/constants/tokens'
+import { space } from '@/constants/tokens'
 import { standingOf } from '@/domain/accounts/accounts'
 import type { Ledger, LedgerLine } from '@/domain/accounts/ledger'
 import { useStableCallback } from '@/hooks/useStableCallback'
@@ -20,14 +20,14 @@ interface LineListProps<Holder, Detail> {
   empty: ReactElement
   /** The oldest line shown is not the first of all. */
   bringsForward: boolean
-  toneOf: (line: LedgerLine<Detail>) => Tone
+  lookOf: (line: LedgerLine<Detail>) => LineLook
   onOpen: (line: LedgerLine<Detail>) => void
   onEndReached: () => void
 }
 
 /** Lines newest first under month headings. */
 export function LineList<Holder, Detail>(props: LineListProps<Holder, Detail>): ReactElement {
-  const { worded, ledger, header, empty, bringsForward, toneOf, onOpen, onEndReached } = props
+  const { worded, ledger, header, empty, bringsForward, lookOf, onOpen, onEndReached } = props
   const { t, wording } = worded
   const today = useToday()
   const lines = useMemo(() => [...ledger.lines].reverse(), [ledger.lines])
@@ -51,8 +51,7 @@ export function LineList<Holder, Detail>(props: LineListProps<Holder, Detail>): 
             {...lineWords(worded, line, today)}
             lineKey={line.key}
             date={line.date}
-            tone={toneOf(line)}
-            changePaise={line.changePaise}
+            {...lookOf(line)}
             balance={wording.balance(line.balancePaise, line.undatedPaise)}
             standing={standingOf(line.balancePaise)}
             onOpen={open}

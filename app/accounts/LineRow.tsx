@@ -12,11 +12,16 @@ import { useTranslate } from '@/hooks/useLanguage'
 import type { LineWords } from '@/i18n/accountWording'
 import { weekdayLabel } from '@/i18n/dates'
 
-interface LineRowProps extends LineWords {
-  lineKey: string
-  date: Day
+/** How a line shows: the colour of its date, and the amount that it adds or takes, in a colour of its own. */
+export interface LineLook {
   tone: Tone
   changePaise: Paise
+  changeTone: Tone
+}
+
+interface LineRowProps extends LineWords, LineLook {
+  lineKey: string
+  date: Day
   /** The balance that the line left, in words. */
   balance: string
   standing: Standing
@@ -25,7 +30,7 @@ interface LineRowProps extends LineWords {
 
 /** A line as a notebook has it: the date, what it was, what it added or took, and the balance that it left. */
 export const LineRow = memo(function LineRow(props: LineRowProps): ReactElement {
-  const { lineKey, date, tone, title, detail, changePaise, balance, standing, onOpen } = props
+  const { lineKey, date, tone, title, detail, changePaise, changeTone, balance, standing, onOpen } = props
   const t = useTranslate()
   const change = `${changePaise > 0 ? '+' : ''}${formatMoney(changePaise)}`
   const left = (
@@ -49,7 +54,7 @@ export const LineRow = memo(function LineRow(props: LineRowProps): ReactElement 
             {title}
           </Txt>
           <View style={styles.figure}>
-            <Txt variant="amount" ink={changePaise < 0 ? 'red' : 'green'} align="right">
+            <Txt variant="amount" ink={changeTone} align="right">
               {change}
             </Txt>
             {/* With no detail to stand beside, it shares the height of a long title. */}

@@ -2,18 +2,14 @@ import { useDeferredValue, useEffect, useMemo, useState, type ReactElement } fro
 import { StyleSheet, View } from 'react-native'
 
 import { DayBookFilterFields } from '@/app/entries/DayBookFilterFields'
+import { DayBookTotalsStrip } from '@/app/entries/DayBookTotalsStrip'
 import { Chip } from '@/components/controls/Chips'
 import { SearchBox } from '@/components/controls/SearchBox'
 import { EntryList } from '@/components/entries/EntryList'
-import { Card } from '@/components/layout/Card'
 import { EmptyState } from '@/components/layout/EmptyState'
-import { Stack } from '@/components/layout/Layout'
-import { Fact } from '@/components/layout/Row'
 import { Screen } from '@/components/layout/Screen'
-import { Money } from '@/components/text/Money'
 import { space } from '@/constants/tokens'
-import type { DayBookFilter, DayBookTotals } from '@/domain/entries/dayBook'
-import { paise } from '@/domain/money'
+import type { DayBookFilter } from '@/domain/entries/dayBook'
 import { formatQuantity } from '@/domain/numbers'
 import { useTranslate } from '@/hooks/useLanguage'
 import { useLongQuery, useQuery } from '@/hooks/useQuery'
@@ -23,36 +19,6 @@ import { categoryLabel, cropLabel, joined } from '@/i18n/labels'
 import { findDayBookTotals, readDayBookNames } from '@/services/entries/dayBook'
 import { clearDayBookFilters, useDayBookFilters } from '@/store/dayBookFilters'
 import { useToday } from '@/store/today'
-
-function MatchTotals({ totals }: { totals: DayBookTotals }): ReactElement {
-  const t = useTranslate()
-  const { inPaise, outPaise, incomeOnCreditPaise, expenseOnCreditPaise } = totals
-  return (
-    <Card>
-      <Stack gap="xxs">
-        <Fact label={t('dayBook.moneyIn')} testID="entries-income">
-          <Money amount={inPaise} tone="green" />
-        </Fact>
-        <Fact label={t('dayBook.moneyOut')} testID="entries-expense">
-          <Money amount={outPaise} tone="red" />
-        </Fact>
-        <Fact label={t('dayBook.difference')} testID="entries-net">
-          <Money amount={paise(inPaise - outPaise)} tone="signed" />
-        </Fact>
-        {incomeOnCreditPaise > 0 && (
-          <Fact label={t('dayBook.incomeOnCredit')} testID="entries-income-on-credit">
-            <Money amount={incomeOnCreditPaise} tone="amber" variant="label" />
-          </Fact>
-        )}
-        {expenseOnCreditPaise > 0 && (
-          <Fact label={t('dayBook.expenseOnCredit')} testID="entries-expense-on-credit">
-            <Money amount={expenseOnCreditPaise} tone="amber" variant="label" />
-          </Fact>
-        )}
-      </Stack>
-    </Card>
-  )
-}
 
 export function DayBookScreen(): ReactElement {
   const t = useTranslate()
@@ -108,7 +74,7 @@ export function DayBookScreen(): ReactElement {
               />
             </View>
             {unfolded && names && <DayBookFilterFields directory={names} />}
-            {totals && totals.count > 0 && <MatchTotals totals={totals} />}
+            {totals && totals.count > 0 && <DayBookTotalsStrip totals={totals} />}
           </>
         }
         empty={

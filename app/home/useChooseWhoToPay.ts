@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
+import partition from 'lodash/partition'
 
 import { pick } from '@/components/overlays/pick'
 import { askPartyName } from '@/components/parties/PartyNameDialog'
@@ -30,15 +31,22 @@ export function useChooseWhoToPay(): () => void {
     const today = currentDay()
     const [roster, accounts] = await book.read((db) => Promise.all([readRoster(db, today), readPartyAccounts(db)]))
     const everyone = accounts.map(({ party }) => party)
+    const workers = workersToPay(t, roster, today).map((group) =>
+      group.map((option) => ({ ...option, value: () => payWorker(option.value) })),
+    )
+    const offered = listParties(accounts.filter(({ party }) => !party.archived))
+    const parties = partition(offered, ({ balancePaise }) => balancePaise !== 0).map((group) =>
+      group.map((account) => ({
+        ...partyRowParts(t, account, everyone),
+        label: account.party.name,
+        value: () => payParty(account.party.id),
+      })),
+    )
     const picked = await pick<() => void>({
       title: t('workers.whoToPay'),
       options: [
-        ...workersToPay(t, roster, today).map((option) => ({ ...option, value: () => payWorker(option.value) })),
-        ...listParties(accounts.filter(({ party }) => !party.archived)).map((account) => ({
-          ...partyRowParts(t, account, everyone),
-          label: account.party.name,
-          value: () => payParty(account.party.id),
-        })),
+        // Whoever has something to settle comes first.
+        ...[workers[0], parties[0], workers[1], parties[1]].flatMap((group) => group ?? []),
         { label: t('workers.add'), icon: 'addWorker', tone: 'teal', value: () => navigation.navigate('WorkerForm') },
         { label: t('parties.addAny'), icon: 'plus', tone: 'blue', value: addParty },
       ],

@@ -1,12 +1,15 @@
 import type { ReactElement } from 'react'
 
 import { AccountLedger } from '@/app/accounts/AccountLedger'
+import type { LineLook } from '@/app/accounts/LineRow'
 import { PartyButtons } from '@/app/parties/PartyButtons'
 import type { RouteProps } from '@/app/routes'
 import { KIND_TONES } from '@/components/icons/looks'
 import { openPartyPayment } from '@/components/parties/openPartyPayment'
 import type { Tone } from '@/constants/tokens'
-import type { PartyDetail } from '@/domain/parties/movements'
+import type { LedgerLine } from '@/domain/accounts/ledger'
+import { changeOfOutstanding, type PartyDetail } from '@/domain/parties/movements'
+import { namesakesOf } from '@/domain/parties/namesakes'
 import { useTranslate } from '@/hooks/useLanguage'
 import { noteOpening } from '@/i18n/dayBookLines'
 import { partySource } from '@/services/parties/accountSource'
@@ -14,6 +17,11 @@ import { partySource } from '@/services/parties/accountSource'
 function toneOf(line: PartyDetail): Tone {
   if (line.type === 'entries') return KIND_TONES[line.entries[0].kind]
   return line.type === 'payment' ? 'blue' : 'slate'
+}
+
+function lookOf(line: LedgerLine<PartyDetail>): LineLook {
+  const tone = toneOf(line)
+  return { tone, changePaise: changeOfOutstanding(line), changeTone: tone }
 }
 
 export function PartyLedgerScreen({ route, navigation }: RouteProps<'PartyLedger'>): ReactElement {
@@ -32,8 +40,12 @@ export function PartyLedgerScreen({ route, navigation }: RouteProps<'PartyLedger
       source={partySource}
       holderId={partyId}
       accent="blue"
-      terms={({ holder }) => [noteOpening(holder.note), holder.archived ? t('parties.archived') : '']}
-      toneOf={toneOf}
+      terms={({ holder, everyone }) => [
+        // A namesake's note is in the header already.
+        namesakesOf(holder, everyone).length > 0 ? '' : noteOpening(holder.note),
+        holder.archived ? t('parties.archived') : '',
+      ]}
+      lookOf={lookOf}
       onOpen={open}
       onShare={(period) => navigation.navigate('PartyStatement', { partyId, period })}
       onEdit={edit}

@@ -76,9 +76,10 @@ export function PartyPaymentScreen({ route }: RouteProps<'PartyPaymentForm'>): R
       holderField="partyId"
       holderId={partyId}
       id={id}
-      titleOf={(values) =>
-        t(values.isLoan ? `parties.loans.${values.direction}` : `parties.actions.${values.direction}`)
-      }
+      wordsOf={(values) => ({
+        title: t(values.isLoan ? `parties.loans.${values.direction}` : `parties.actions.${values.direction}`),
+        mode: t(values.direction === 'paid' ? 'ledger.payment.mode' : 'parties.payment.receivedBy'),
+      })}
       ownValues={(payment, balance) => (payment ? {} : startingValues(balance))}
       ownFields={(form, before) => <OwnFields form={form} before={before} />}
       movementOf={(amountPaise, payment) => dealingMovement(payment.direction, amountPaise)}

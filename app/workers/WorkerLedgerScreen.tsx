@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react'
 
 import { AccountLedger } from '@/app/accounts/AccountLedger'
+import type { LineLook } from '@/app/accounts/LineRow'
 import type { RouteProps } from '@/app/routes'
 import { chooseAdjustment } from '@/app/workers/adjustmentChoices'
 import { Button } from '@/components/controls/Button'
@@ -40,6 +41,11 @@ function toneOf(line: WorkerLedgerLine): Tone {
   return line.type === 'payment' ? 'red' : 'teal'
 }
 
+function lookOf(line: WorkerLedgerLine): LineLook {
+  const { changePaise } = line
+  return { tone: toneOf(line), changePaise, changeTone: changePaise < 0 ? 'red' : 'green' }
+}
+
 export function WorkerLedgerScreen({ route, navigation }: RouteProps<'Ledger'>): ReactElement {
   const { workerId } = route.params
   const t = useTranslate()
@@ -65,7 +71,7 @@ export function WorkerLedgerScreen({ route, navigation }: RouteProps<'Ledger'>):
       holderId={workerId}
       accent="teal"
       terms={(page) => termsOf(t, page, today)}
-      toneOf={toneOf}
+      lookOf={lookOf}
       onOpen={open}
       onShare={(period) => navigation.navigate('Statement', { workerId, period })}
       onEdit={edit}

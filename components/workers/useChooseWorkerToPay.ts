@@ -15,16 +15,16 @@ import type { Book } from '@/services/book'
 import { readRoster, type Roster } from '@/services/workers/roster'
 import { currentDay } from '@/store/today'
 
-/** The listed workers for a picker, those who are owed first. */
-export function workersToPay(t: Translate, { accounts, everyone }: Roster, today: Day): PickerOption<string>[] {
+/** The listed workers for a picker: those who are owed, and the rest. */
+export function workersToPay(t: Translate, { accounts, everyone }: Roster, today: Day): PickerOption<string>[][] {
   const listed = accounts.filter((account) => isListed(account, today))
-  return partition(listed, ({ balancePaise }) => standingOf(balancePaise) === 'due')
-    .flat()
-    .map((account) => ({
+  return partition(listed, ({ balancePaise }) => standingOf(balancePaise) === 'due').map((group) =>
+    group.map((account) => ({
       ...workerRowParts(t, account, everyone, today),
       value: account.worker.id,
       label: account.worker.name,
-    }))
+    })),
+  )
 }
 
 /** Asks which worker is being paid, and hands the answer to `openForm`. With no workers it offers to add one. */
@@ -35,7 +35,7 @@ export function useChooseWorkerToPay(openForm: (workerId: string) => void): () =
 
   async function choose(book: Book): Promise<void> {
     const today = currentDay()
-    const options = workersToPay(t, await book.read((db) => readRoster(db, today)), today)
+    const options = workersToPay(t, await book.read((db) => readRoster(db, today)), today).flat()
     if (options.length === 0) {
       const question = { title: t('workers.emptyTitle'), message: t('workers.emptyMessage'), label: t('workers.add') }
       if (await confirm(question)) navigation.navigate('WorkerForm')

@@ -4,7 +4,7 @@ import type { DatedMovement } from '@/domain/accounts/ledger'
 import { sumMeasures, type Item } from '@/domain/accounts/totals'
 import { earlierDay, FIRST_DAY, type Day } from '@/domain/days'
 import type { BillSum } from '@/domain/entries/dayBook'
-import { sumPaise } from '@/domain/money'
+import { paise, sumPaise, type Paise } from '@/domain/money'
 import { dealingMovement } from '@/domain/parties/balances'
 import type { Period } from '@/domain/periods'
 import type { Entry } from '@/domain/schema/entries'
@@ -94,4 +94,13 @@ export function partyMovements(
       order: payment.createdAt ?? '',
     })),
   ]
+}
+
+/**
+ * What a line adds to the amount outstanding, whichever side owed it just before. So milk adds to what the dairy owes,
+ * as seed adds to what the shop is owed, and a payment takes from either.
+ */
+export function changeOfOutstanding({ changePaise, balancePaise }: { changePaise: Paise; balancePaise: Paise }): Paise {
+  const before = balancePaise - changePaise
+  return paise((before || balancePaise) < 0 ? -changePaise : changePaise)
 }

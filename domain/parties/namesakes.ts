@@ -1,7 +1,7 @@
 import truncate from 'lodash/truncate'
 
 import { MAX_NAME_LENGTH } from '@/constants/limits'
-import { nameKey } from '@/domain/names'
+import { nameKey, thoseNamed } from '@/domain/names'
 import type { Party } from '@/domain/schema/parties'
 
 type Named = Pick<Party, 'id' | 'name' | 'note' | 'phone'>
@@ -11,8 +11,7 @@ export function namesakesOf<Other extends Named>(
   party: Pick<Named, 'id' | 'name'>,
   everyone: readonly Other[],
 ): Other[] {
-  const key = nameKey(party.name)
-  return everyone.filter(({ id, name }) => id !== party.id && nameKey(name) === key)
+  return thoseNamed(everyone, party.name).filter(({ id }) => id !== party.id)
 }
 
 /** What can tell a party from its namesakes: the start of its note, else its phone number. Empty with neither. */

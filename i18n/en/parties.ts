@@ -50,6 +50,7 @@ export const parties = {
   payment: {
     direction: 'Paid or received',
     loan: 'Loan',
+    receivedBy: 'Received by',
     loanHints: { paid: 'You are lending this money', received: 'You are borrowing this money' },
     done: { paid: '{{amount}} paid to {{name}}', received: '{{amount}} received from {{name}}' },
     overTitles: { paid: 'Pay more than you owe?', received: 'Receive more than you are owed?' },

@@ -4,7 +4,7 @@ export const home: typeof english = {
   firstFarm: 'अपना पहला खेत जोड़ें',
   wagesInExpense: 'इसमें मज़दूरी',
   savedIn: '{{season}} में सेव हुआ',
-  payWorker: 'मज़दूरी दें',
+  payWorker: 'भुगतान',
   dues: 'मज़दूरों को देना बाकी',
   advances: 'एडवांस बाकी: {{amount}}',
   livestockNet: 'पशुओं से मुनाफ़ा',

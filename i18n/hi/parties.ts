@@ -51,6 +51,7 @@ export const parties: typeof en = {
   payment: {
     direction: 'दिए या मिले',
     loan: 'कर्ज़',
+    receivedBy: 'कैसे मिले',
     loanHints: { paid: 'आप यह पैसा कर्ज़ दे रहे हैं', received: 'आप यह पैसा कर्ज़ ले रहे हैं' },
     done: { paid: '{{name}} को {{amount}} दिए', received: '{{name}} से {{amount}} मिले' },
     overTitles: { paid: 'जितना देना है उससे ज़्यादा दें?', received: 'जितना लेना है उससे ज़्यादा लें?' },

@@ -4,7 +4,7 @@ export const home: typeof english = {
   firstFarm: 'तुमचे पहिले शेत जोडा',
   wagesInExpense: 'त्यात मजुरी',
   savedIn: '{{season}} मध्ये सेव्ह झाले',
-  payWorker: 'मजुरी द्या',
+  payWorker: 'पैसे द्या',
   dues: 'मजुरांना देणे बाकी',
   advances: 'उचल बाकी: {{amount}}',
   livestockNet: 'जनावरे: नफा',

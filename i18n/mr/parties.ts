@@ -51,6 +51,7 @@ export const parties: typeof en = {
   payment: {
     direction: 'दिले की मिळाले',
     loan: 'कर्ज',
+    receivedBy: 'कसे मिळाले',
     loanHints: { paid: 'तुम्ही हे पैसे कर्जाऊ देत आहात', received: 'तुम्ही हे पैसे कर्जाऊ घेत आहात' },
     done: { paid: '{{name}} यांना {{amount}} दिले', received: '{{name}} यांच्याकडून {{amount}} मिळाले' },
     overTitles: { paid: 'देण्यापेक्षा जास्त द्यायचे?', received: 'येण्यापेक्षा जास्त घ्यायचे?' },

@@ -21,7 +21,7 @@ test('a fresh install in Marathi shows Marathi labels and asks for the first far
   await openApp({ language: null })
   await tap('मराठी')
   await seeIn('home-ready', 'खरीप 2025')
-  for (const name of ['तुमचे पहिले शेत जोडा', 'खर्च', 'उत्पन्न', 'हजेरी', 'मजुरी द्या']) await control(name)
+  for (const name of ['तुमचे पहिले शेत जोडा', 'खर्च', 'उत्पन्न', 'हजेरी', 'पैसे द्या']) await control(name)
   expect(screen.queryByText('Expense')).toBeNull()
 })
 

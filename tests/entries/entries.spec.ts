@@ -32,7 +32,7 @@ test('a fresh install in Marathi asks for the first farm, with the quick-adds ab
   await app.reload()
   await expect(app.control('तुमचे पहिले शेत जोडा')).toBeVisible()
   const dock = await app.tabs().first().boundingBox()
-  for (const name of ['खर्च', 'उत्पन्न', 'हजेरी', 'मजुरी द्या']) {
+  for (const name of ['खर्च', 'उत्पन्न', 'हजेरी', 'पैसे द्या']) {
     expect(await bottomOf(app.control(name))).toBeLessThan(dock.y)
   }
 

@@ -2,9 +2,9 @@ import type { Walk } from '@/scripts/screenshots/walk'
 
 async function nobodyYet({ app, shot }: Walk): Promise<void> {
   await app.tap(app.t('home.payWorker'))
-  await app.reach(app.t('common.cancel'))
+  await app.reach(app.t('common.close'))
   await shot('nobody-to-pay')
-  await app.tap(app.t('common.cancel'))
+  await app.tap(app.t('common.close'))
 }
 
 async function noDailyWorkers({ app, shot }: Walk): Promise<void> {

@@ -3,6 +3,7 @@ import { Linking } from 'react-native'
 
 import { control, openApp, see, seeIn, tap, type, wait } from '@/tests/support/app'
 import { AFTER_HARVEST, bank, CREDIT_BOOK, shop } from '@/tests/support/credit'
+import { ledgerLines } from '@/tests/support/ledger'
 
 const openCredit = (records = CREDIT_BOOK) => openApp({ records, today: AFTER_HARVEST })
 
@@ -195,33 +196,10 @@ test('a half-filled payment survives a kill, and says whose it is', async () => 
   await seeIn('home-credit-advance', '₹14,468')
 })
 
-test('every kind of line in the day book opens its own record', async () => {
+test('a sale adds to what a trader owes, and cuts and money received take from it', async () => {
   await openCredit()
-  await tap('See all')
-  await seeIn('entries-income', '₹1,80,460.00')
-  await seeIn('entries-expense', '₹25,350.50')
-  for (const [search, row, shown] of [
-    ['loan', /^Credit society/, 'Loan taken'],
-    ['phonepe', /^Sunita Pawar/, 'Payment'],
-    ['300', /^Sunita Pawar/, 'Money returned'],
-  ] as const) {
-    await type('Search', search)
-    await see('1 entry')
-    await tap(row)
-    await control('Delete')
-    await see(shown)
-    await tap('Back')
-  }
-})
-
-test('the day book filters by crop', async () => {
-  await openCredit()
-  await tap('See all')
-  await tap('Filters')
-  await tap(/^Crop: /)
-  await tap(/^Cotton/)
-  await see('2 entries · Cotton · Kharif 2025')
-  await seeIn('entries-expense-on-credit', '₹6,666.67')
+  await openParty('Shah Traders')
+  expect((await ledgerLines()).map((line) => line.match(/[+−]₹[\d,]+/)[0])).toEqual(['−₹30,000', '−₹732', '+₹55,200'])
 })
 
 test('the ledger calls the party', async () => {

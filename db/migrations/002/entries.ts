@@ -38,6 +38,7 @@ export const ENTRY_STEPS: readonly Step[] = [
   'CREATE INDEX transactionsByCrop ON transactions (cropCycleId, kind, amountPaise) WHERE cropCycleId IS NOT NULL',
   `CREATE INDEX transactionsByAnimal ON transactions (animalId, date, createdAt, kind, amountPaise)
    WHERE animalId IS NOT NULL`,
-  'CREATE INDEX transactionsByParty ON transactions (partyId, kind, date, amountPaise) WHERE partyId IS NOT NULL',
+  `CREATE INDEX transactionsByParty ON transactions (partyId, kind, category, unit, date, quantity, amountPaise)
+   WHERE partyId IS NOT NULL`,
   'CREATE INDEX transactionsByBill ON transactions (billId) WHERE billId IS NOT NULL',
 ]

@@ -22,7 +22,7 @@ export const PARTY_STEPS: readonly Step[] = [
     billId TEXT,
     createdAt TEXT
   ) STRICT`,
-  'CREATE INDEX partyPaymentsByParty ON partyPayments (partyId, direction, date, amountPaise)',
+  'CREATE INDEX partyPaymentsByParty ON partyPayments (partyId, direction, mode, isLoan, date, amountPaise)',
   'CREATE INDEX partyPaymentsByDate ON partyPayments (date, direction, amountPaise, billId)',
   'CREATE INDEX partyPaymentsByBill ON partyPayments (billId) WHERE billId IS NOT NULL',
 ]
