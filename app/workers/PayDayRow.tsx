@@ -112,7 +112,7 @@ export const PayDayRow = memo(function PayDayRow({ owed, read, hint, onChange }:
         <View style={styles.words}>
           <PayDayCaption owed={owed} read={read} />
         </View>
-        {amount.inUse && amount.keys}
+        {amount.inUse && <View style={styles.spaced}>{amount.keys}</View>}
       </View>
       {line.balancePaise !== balancePaise && (
         <Txt variant="small" ink="amber">
@@ -120,7 +120,7 @@ export const PayDayRow = memo(function PayDayRow({ owed, read, hint, onChange }:
         </Txt>
       )}
       {line.ticked && line.recovery && (
-        <View style={[styles.line, styles.keep]}>
+        <View style={[styles.line, styles.spaced]}>
           <View style={styles.words}>
             <Txt variant="label">{t('workers.payDay.keep')}</Txt>
             <Txt variant="small" ink={STANDING_TONES.advance}>
@@ -149,5 +149,5 @@ const styles = StyleSheet.create({
   words: { flex: 1 },
   box: { maxWidth: '100%' },
   mode: { maxWidth: '33%', justifyContent: 'center', paddingHorizontal: space.xs, borderRadius: radii.field },
-  keep: { paddingVertical: space.xs },
+  spaced: { paddingVertical: space.xs },
 })
