@@ -1,11 +1,14 @@
 import type { DailySeries } from '@/domain/backup/dailyBackup'
-import type { Moment } from '@/domain/days'
+import type { Day, Moment } from '@/domain/days'
 import type { LinkUse } from '@/domain/entries/firstLink'
+import type { Crew } from '@/domain/work/crews'
 
 /** What the app remembers beside the records. */
 export interface Preferences {
   /** The crops and animals lately used or added, the latest first. */
   linkUses: readonly LinkUse[]
+  /** The crew that was marked last on each date saved lately. Attendance keeps no order, and a date reopens on it. */
+  lastCrews: readonly (readonly [date: Day, crew: Crew])[]
   /** Rises with every change to the records, so "anything new since?" needs no clock. */
   changeCount: number
   firstChangeAt: Moment | null
@@ -24,6 +27,7 @@ export interface Preferences {
 
 export const NO_PREFERENCES: Preferences = {
   linkUses: [],
+  lastCrews: [],
   changeCount: 0,
   firstChangeAt: null,
   lastBackupAt: null,

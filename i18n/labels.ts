@@ -7,6 +7,7 @@ import type { EntryCategory } from '@/domain/schema/entryCategories'
 import type { CropCycle, Farm, Place } from '@/domain/schema/farms'
 import type { Animal } from '@/domain/schema/livestock'
 import type { WorkCategory } from '@/domain/schema/workCategories'
+import { PERSON } from '@/domain/work/labour'
 import { seasonLabel } from '@/i18n/dates'
 import { i18n, type Translate } from '@/i18n/translator'
 
@@ -33,7 +34,7 @@ export function unitOptions(t: Translate, own: string | null): { value: string; 
 
 /** 42 kg */
 export function quantityLabel(t: Translate, quantity: number, unit: string | null): string {
-  if (unit === 'person') return t('attendance.sheet.people', { count: quantity, heads: formatQuantity(quantity) })
+  if (unit === PERSON) return t('attendance.sheet.people', { count: quantity, heads: formatQuantity(quantity) })
   return unit ? `${formatQuantity(quantity)} ${unitLabel(t, unit)}` : formatQuantity(quantity)
 }
 

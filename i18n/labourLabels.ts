@@ -1,3 +1,4 @@
+import type { Measure } from '@/domain/accounts/totals'
 import type { LabourLine } from '@/domain/work/labourReport'
 import { daysLabel, joined, quantityLabel, workLabelOf, type Directory } from '@/i18n/labels'
 import type { Translate } from '@/i18n/translator'
@@ -12,7 +13,10 @@ export function labourLabel(
 }
 
 /** 28 days · 80 kg */
-export function workDoneLabel(t: Translate, { days, quantities }: LabourLine): string {
+export function workDoneLabel(
+  t: Translate,
+  { days, quantities }: { days: number; quantities: readonly Measure[] },
+): string {
   return joined(
     days > 0 && daysLabel(t, days),
     ...quantities.map(({ quantity, unit }) => quantityLabel(t, quantity, unit)),

@@ -16,14 +16,23 @@ export function rateLabel(t: Translate, kind: PayKind, rate: Paise): string {
   return t(`workers.rateOf.${kind}`, { amount: formatMoneyShort(rate) })
 }
 
+/** The same for one worker. A gang's is by the head: ₹250 a head, or Women ₹250, men ₹400 */
+export function ownRateLabel(t: Translate, worker: Worker, rate: Paise): string {
+  if (!worker.gang) return rateLabel(t, payKindOf(worker), rate)
+  const [amount, { menRatePaise }] = [formatMoneyShort(rate), worker.gang]
+  return menRatePaise
+    ? t('attendance.gang.twoRates', { amount, men: formatMoneyShort(menRatePaise) })
+    : t('attendance.gang.oneRate', { amount })
+}
+
 export const kindLabel = (t: Translate, worker: Worker): string =>
-  isMonthly(worker) ? t('workers.monthly') : t(`workerKinds.${worker.kind}`)
+  worker.gang ? t('attendance.gang.title') : isMonthly(worker) ? t('workers.monthly') : t(`workerKinds.${worker.kind}`)
 
 /** Today's rate, and any that a wrong clock has dated later: ₹400 a day · ₹450 a day from 11 Jul 2026 · After today */
 export function payLabel(t: Translate, worker: Worker, today: Day): string {
   const steps = stepsOf(worker).filter(({ lastDay }) => lastDay >= today)
   const labels = steps.map((step, index) => {
-    const rate = isAway(step) ? t('common.away') : rateLabel(t, payKindOf(worker), step.ratePaise)
+    const rate = isAway(step) ? t('common.away') : ownRateLabel(t, worker, step.ratePaise)
     const before = steps[index - 1]
     return before ? t('workers.rateFrom', { rate, date: dayLabel(t, addDays(before.lastDay, 1)) }) : rate
   })

@@ -1,14 +1,20 @@
 import groupBy from 'lodash/groupBy'
-import uniqBy from 'lodash/uniqBy'
 
-import type { LedgerTotals } from '@/domain/accounts/totals'
-import { ADJUSTMENT_KINDS, isOneOf, PAYMENT_MODES, type AdjustmentKind } from '@/domain/choices'
-import { dayOfMonth } from '@/domain/days'
+import { sumMeasures, type LedgerTotals } from '@/domain/accounts/totals'
+import { ADJUSTMENT_KINDS, GANG_PARTS, isOneOf, PAYMENT_MODES, type AdjustmentKind } from '@/domain/choices'
+import { dayOfMonth, type Day } from '@/domain/days'
 import { formatMoney, formatMoneyShort, unsigned, ZERO, type Paise } from '@/domain/money'
 import type { Worker, WorkerAdjustment } from '@/domain/schema/workers'
 import { isAlreadyPaid } from '@/domain/workers/account'
-import { isDaysOff } from '@/domain/workers/adjustments'
-import { DAYS_OFF, FIXED_PAY, WORK_HEADING, type WorkerDetail, type WorkerLedgerLine } from '@/domain/workers/movements'
+import {
+  adjustmentHeading,
+  DAYS_OFF,
+  FIXED_PAY,
+  UNNAMED_QUANTITY,
+  WORK_HEADING,
+  type WorkerDetail,
+  type WorkerLedgerLine,
+} from '@/domain/workers/movements'
 import { isAway } from '@/domain/workers/rates'
 import { payKindOf } from '@/domain/workers/wages'
 import { balanceLabel, measuresLabel, type LineWords, type Wording } from '@/i18n/accountWording'
@@ -37,7 +43,10 @@ function workerLineWords(t: Translate, directory: Directory, worker: Worker, lin
       const [isHalf, hasOwnWage] = [day.status === 'half', day.ratePaise !== null]
       const rate = formatMoneyShort(line.ratePaise)
       return {
-        title: joined(workLabelOf(t, directory, day.categoryId), isHalf && t('statuses.half')),
+        title: joined(
+          workLabelOf(t, directory, day.categoryId),
+          isHalf && t(line.half === 'second' ? 'attendance.day.secondHalf' : 'statuses.half'),
+        ),
         detail: joined(
           hasOwnWage ? t('ledger.lines.ownWage', { rate }) : isHalf && rateLabel(t, 'daily', line.ratePaise),
           placeLabel(directory, day),
@@ -63,11 +72,19 @@ function workerLineWords(t: Translate, directory: Directory, worker: Worker, lin
     }
     case 'adjustment': {
       const { adjustment } = line
+      const heading = adjustmentHeading(worker, adjustment)
+      const { gangPart, quantity, ratePaise } = adjustment
       return {
-        title: isDaysOff(adjustment) ? t('ledger.lines.daysOff') : adjustmentLabel(t, worker, adjustment.kind),
+        title: joined(
+          headingLabel(t, directory, worker, heading),
+          quantity !== null && gangPart && t(`attendance.gang.${gangPart}`),
+        ),
         detail: joined(
           pieceWorkLabel(t, adjustment),
-          workLabelOf(t, directory, adjustment.categoryId),
+          gangPart === 'commission' &&
+            ratePaise !== null &&
+            t('attendance.gang.oneRate', { amount: formatMoneyShort(ratePaise) }),
+          !heading.startsWith(WORK_HEADING) && workLabelOf(t, directory, adjustment.categoryId),
           adjustment.note,
           placeLabel(directory, adjustment),
         ),
@@ -76,9 +93,11 @@ function workerLineWords(t: Translate, directory: Directory, worker: Worker, lin
   }
 }
 
-function headingLabel(t: Translate, directory: Directory, worker: Worker, heading: string): string {
+export function headingLabel(t: Translate, directory: Directory, worker: Worker, heading: string): string {
   if (heading === FIXED_PAY) return t(worker.kind === 'contract' ? 'workerKinds.contract' : 'ledger.lines.salary')
   if (heading === DAYS_OFF) return t('ledger.lines.daysOff')
+  if (heading === UNNAMED_QUANTITY) return t('ledger.extra.piece')
+  if (isOneOf(GANG_PARTS, heading)) return t(`attendance.gang.${heading}`)
   if (isOneOf(PAYMENT_MODES, heading)) return t(`modes.${heading}`)
   if (isOneOf(ADJUSTMENT_KINDS, heading)) return adjustmentLabel(t, worker, heading)
   return workLabelOf(t, directory, heading.slice(WORK_HEADING.length))
@@ -104,12 +123,21 @@ function isWork(line: WorkerLedgerLine): boolean {
   return kind === 'extra' && (quantity !== null || categoryId !== null)
 }
 
-/** A line for each month: July 2025: 1, 2 (Half day), 4 */
+/** What sets one date's work apart from a plain full day: Half day, 14 people, 37.5 kg. */
+function dateNote(t: Translate, lines: readonly WorkerLedgerLine[]): string {
+  const isHalf = lines.some((line) => line.type === 'day' && line.day.status === 'half' && !line.half)
+  const counted = lines.flatMap((line) => (line.type === 'adjustment' && line.measure) || [])
+  return joined(isHalf && t('statuses.half'), measuresLabel(t, sumMeasures(counted)))
+}
+
+/** A line for each month: July 2025: 1, 2 (Half day), 4 (37.5 kg) */
 function datesWorked(t: Translate, lines: readonly WorkerLedgerLine[]): string[] {
-  const worked = uniqBy(lines.filter(isWork), 'date')
-  const dateOf = (line: WorkerLedgerLine): string =>
-    dayOfMonth(line.date) + (line.type === 'day' && line.day.status === 'half' ? ` (${t('statuses.half')})` : '')
-  const months = Object.entries(groupBy(worked, ({ date }) => monthLabel(t, date))).map(
+  const dates = Object.entries(groupBy(lines.filter(isWork), 'date')) as [Day, WorkerLedgerLine[]][]
+  const dateOf = ([date, own]: (typeof dates)[number]): string => {
+    const note = dateNote(t, own)
+    return note ? `${dayOfMonth(date)} (${note})` : String(dayOfMonth(date))
+  }
+  const months = Object.entries(groupBy(dates, ([date]) => monthLabel(t, date))).map(
     ([month, days]) => `${month}: ${days.map(dateOf).join(', ')}`,
   )
   return months.length > 0 ? [t('ledger.datesWorked'), ...months] : []

@@ -1,51 +1,49 @@
 import { memo, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { askCrewWage } from '@/app/work/sheetDialogs'
 import type { SheetActions } from '@/app/work/useSheetActions'
 import { pickPlace } from '@/components/farms/PlaceSelector'
-import { useIsLargeText } from '@/components/text/fonts'
 import { LastWageOffer } from '@/components/work/LastWageOffer'
 import { Tile } from '@/components/work/Tile'
-import { WorkChips } from '@/components/work/WorkChips'
+import { ListedWorkChips } from '@/components/work/WorkChips'
 import { space } from '@/constants/tokens'
-import type { Work } from '@/domain/work/marks'
+import type { Crew } from '@/domain/work/crews'
 import { useTranslate } from '@/hooks/useLanguage'
 import { placeLabel } from '@/i18n/labels'
-import { rateLabel } from '@/i18n/workerLabels'
+import { workPayLabel } from '@/i18n/workLabels'
 import type { SheetFacts } from '@/services/work/attendance'
 
 interface CrewBarProps {
   facts: SheetFacts
-  crew: Work
+  crew: Crew
+  /** The farmer chose the work in this visit. */
+  isChosen: boolean
   actions: SheetActions
+  onClear: () => void
 }
 
-/** The work, place and wage that the next marks take, and the two ways to mark many at once. */
-export const CrewBar = memo(function CrewBar({ facts, crew, actions }: CrewBarProps): ReactElement {
-  const t = useTranslate()
-  const isLargeText = useIsLargeText()
-  const { directory, lastWages, lastTime } = facts
+const GUTTER = space.sm
 
-  function change(chosen: Partial<Work> | null): void {
-    if (chosen) actions.changeCrew(chosen)
+/** The work, place and pay that the next marks take, and the ways to change many rows at once. */
+export const CrewBar = memo(function CrewBar({ facts, crew, isChosen, actions, onClear }: CrewBarProps): ReactElement {
+  const t = useTranslate()
+  const { directory, categories, lastWages, lastTime, isSaved } = facts
+  const byTheDay = crew.unit === null
+
+  async function choosePlace(): Promise<void> {
+    const place = await pickPlace(t, directory, crew)
+    if (place) actions.changeCrew(place)
   }
 
-  const markMany = (
-    <View style={styles.line}>
-      {lastTime.length > 0 && (
-        <Tile label={t('attendance.sheet.sameAsLast')} icon="repeat" look="action" onPress={actions.sameAsLastTime} />
-      )}
-      <Tile label={t('attendance.sheet.allPresent')} icon="checkAll" look="action" onPress={actions.allPresent} />
-    </View>
-  )
   return (
     <View style={styles.bar}>
-      {isLargeText && markMany}
-      <WorkChips
-        categories={directory.workCategories}
+      <ListedWorkChips
+        dense
+        rows={1}
+        inset={2 * GUTTER}
+        categories={categories}
         value={crew.categoryId}
-        onChange={(categoryId) => change({ categoryId })}
+        onChange={actions.chooseWork}
       />
       <View style={styles.line}>
         {directory.farms.length > 0 && (
@@ -54,31 +52,39 @@ export const CrewBar = memo(function CrewBar({ facts, crew, actions }: CrewBarPr
             icon="place"
             look={crew.farmId ? 'set' : 'empty'}
             testID="crew-place"
-            onPress={async () => change(await pickPlace(t, directory, crew))}
+            onPress={choosePlace}
           />
         )}
         <Tile
-          label={crew.ratePaise ? rateLabel(t, 'daily', crew.ratePaise) : t('attendance.sheet.wage')}
+          label={crew.ratePaise ? workPayLabel(t, crew) : t('attendance.sheet.wage')}
           icon="cash"
           look={crew.ratePaise ? 'set' : 'empty'}
           testID="crew-wage"
-          onPress={async () => change(await askCrewWage(crew.ratePaise))}
+          onPress={actions.choosePay}
         />
+        {isChosen && (
+          <LastWageOffer
+            lastWages={lastWages}
+            categoryId={crew.categoryId}
+            hasWage={crew.ratePaise !== null}
+            onUse={(ratePaise) => actions.changeCrew({ ratePaise, unit: null })}
+          />
+        )}
       </View>
-      <LastWageOffer
-        lastWages={lastWages}
-        categoryId={crew.categoryId}
-        hasWage={crew.ratePaise !== null}
-        onUse={(ratePaise) => change({ ratePaise })}
-      />
-      {!isLargeText && markMany}
+      <View style={styles.line}>
+        {byTheDay && lastTime.length > 0 && (
+          <Tile label={t('attendance.sheet.sameAsLast')} icon="repeat" look="action" onPress={actions.sameAsLastTime} />
+        )}
+        {byTheDay && (
+          <Tile label={t('attendance.sheet.allPresent')} icon="checkAll" look="action" onPress={actions.allPresent} />
+        )}
+        {isSaved && <Tile label={t('attendance.clear.action')} icon="delete" look="empty" onPress={onClear} />}
+      </View>
     </View>
   )
 })
 
-const GAP = space.xs + space.xxs
-
 const styles = StyleSheet.create({
-  bar: { gap: GAP },
-  line: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP },
+  bar: { gap: space.xs, paddingHorizontal: GUTTER, paddingBottom: space.xs },
+  line: { flexDirection: 'row', gap: space.xs },
 })

@@ -1,39 +1,58 @@
-import type { ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
 
 import type { RouteProps } from '@/app/routes'
+import { askAboutGuessedCrop, markingAsked } from '@/app/work/savingMarks'
 import { FormScreen, PendingScreen } from '@/components/forms/FormScreen'
 import { Card } from '@/components/layout/Card'
+import { MarkFields } from '@/components/work/MarkFields'
 import { MarkPay } from '@/components/work/MarkPay'
-import { StatusSwitch } from '@/components/work/StatusSwitch'
-import { WorkFields } from '@/components/work/WorkFields'
-import { newId } from '@/device/crypto'
 import type { Day } from '@/domain/days'
 import { draftOf } from '@/domain/drafts'
-import { parseMark, workValues } from '@/domain/work/markForm'
+import { parseMark, parseSheetDate, startingValues, type MarkValues } from '@/domain/work/markForm'
+import { hasPieces, type Mark } from '@/domain/work/marks'
 import { useForm } from '@/hooks/useForm'
 import { useTranslate } from '@/hooks/useLanguage'
 import { useQueryOnce } from '@/hooks/useQuery'
 import { dayLabel, weekdayLabel } from '@/i18n/dates'
 import { joined } from '@/i18n/labels'
 import { namesakeHint } from '@/i18n/workerLabels'
-import { readMarkStart, saveMark, type MarkStart } from '@/services/work/attendance'
+import { readMarkStart, type MarkStart } from '@/services/work/attendance'
+import { saveMark } from '@/services/work/saveMarks'
 
-function MarkForm({ worker, workers, directory, lastWages, mark, date }: MarkStart & { date: Day }): ReactElement {
+function MarkForm(facts: MarkStart): ReactElement {
+  const { worker, workers, saved } = facts
+  const { date } = saved
   const t = useTranslate()
-  const form = useForm({
-    initial: () => ({ ...workValues(mark), status: mark.status, date }),
-    labels: { date: t('common.date'), categoryId: t('common.workCategory'), ratePaise: t('attendance.sheet.wage') },
-    parse: parseMark,
+  const form = useForm<MarkValues & { date: Day }, Mark>({
+    initial: () => ({ ...startingValues(facts, saved.crew, date), date }),
+    labels: {
+      date: t('common.date'),
+      categoryId: t('common.workCategory'),
+      ratePaise: t('attendance.sheet.wage'),
+      second: t('attendance.day.second'),
+    },
+    parse: (values, source) => {
+      const day = parseSheetDate(values, source)
+      return day.ok ? parseMark(values, source) : day
+    },
     draft: (typed) => draftOf('attendance', { ...typed, workerId: worker.id }, ['date', 'workerId']),
   })
   const { values } = form
+  const [placeIsChosen, setPlaceIsChosen] = useState(false)
 
-  // No Undo: it would lie over the month sheet's cells and take the next tap. The cell itself corrects the day.
+  function change(typed: Partial<MarkValues>): void {
+    if ('farmId' in typed) setPlaceIsChosen(true)
+    form.set(typed)
+  }
+
+  // The month sheet's square corrects the day, so there is Undo only for heads and quantities, which can be deleted here.
   const save = (): Promise<void> =>
-    form.submit((record) => ({
-      plan: saveMark({ workerId: worker.id, date, mark: record }, newId),
-      message: t('attendance.sheet.saved'),
-    }))
+    form.submit(async (mark) => {
+      const placed = await askAboutGuessedCrop(t, facts, placeIsChosen ? [] : [mark])
+      if (!placed) return null
+      const asking = markingAsked(t, facts, (marking) => saveMark(worker.id, placed(mark), marking))
+      return { ...asking, message: t('attendance.sheet.saved'), undoable: hasPieces(facts.mark) }
+    })
 
   return (
     <FormScreen
@@ -42,25 +61,10 @@ function MarkForm({ worker, workers, directory, lastWages, mark, date }: MarkSta
       accent="teal"
       form={form}
       onSave={save}
-      summary={<MarkPay worker={worker} date={date} status={values.status} wage={values.ratePaise} />}
+      summary={<MarkPay worker={worker} date={date} values={values} />}
     >
       <Card>
-        <StatusSwitch
-          label={t('common.attendance')}
-          value={values.status}
-          onChange={(status) => form.set({ status })}
-        />
-        {values.status !== 'absent' && (
-          <WorkFields
-            worker={worker}
-            date={date}
-            directory={directory}
-            lastWages={lastWages}
-            values={values}
-            problems={form.problems}
-            onChange={form.set}
-          />
-        )}
+        <MarkFields worker={worker} facts={facts} tried={form.complaint !== null} values={values} onChange={change} />
       </Card>
     </FormScreen>
   )
@@ -71,5 +75,5 @@ export function MarkFormScreen({ route }: RouteProps<'MarkForm'>): ReactElement 
   const { workerId, date } = route.params
   const start = useQueryOnce(readMarkStart, workerId, date)
   if (!start) return <PendingScreen title={t('common.attendance')} accent="teal" record={start} />
-  return <MarkForm key={`${date}${workerId}`} {...start} date={date} />
+  return <MarkForm key={`${date}${workerId}`} {...start} />
 }

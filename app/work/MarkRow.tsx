@@ -1,79 +1,137 @@
-import { memo, type ReactElement } from 'react'
+import { memo, useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
+import { CountBox } from '@/app/work/CountBox'
+import { StatusKeys } from '@/app/work/StatusKeys'
+import type { Boxes } from '@/app/work/useNextBox'
 import type { SheetActions } from '@/app/work/useSheetActions'
 import { Touch } from '@/components/controls/Touch'
-import { Icon } from '@/components/icons/Icon'
-import { Spread } from '@/components/layout/Layout'
 import { Txt } from '@/components/text/Txt'
-import { StatusSwitch } from '@/components/work/StatusSwitch'
-import { colors, radii, sizes, space, tones } from '@/constants/tokens'
+import { colors, columnWidths, sizes, space } from '@/constants/tokens'
+import { sumMeasures } from '@/domain/accounts/totals'
 import { formatMoneyShort } from '@/domain/money'
-import type { SheetRow } from '@/domain/work/attendanceSheet'
-import { hasWorked, lacksWork, markPay } from '@/domain/work/marks'
+import { linePiece } from '@/domain/work/attendanceSheet'
+import type { Crew } from '@/domain/work/crews'
+import { hasCome, lacksWork, markPay, markProblem } from '@/domain/work/marks'
+import { measuresOf, piecePay } from '@/domain/work/piecePay'
+import { hasHeads, type PieceWork } from '@/domain/work/pieceWork'
+import type { SheetRow } from '@/domain/work/savedSheet'
 import { rateOn } from '@/domain/workers/wages'
 import { useTranslate } from '@/hooks/useLanguage'
-import { joined, placeLabel, workLabelOf } from '@/i18n/labels'
+import { measuresLabel } from '@/i18n/accountWording'
+import { joined, workLabelOf } from '@/i18n/labels'
+import type { Translate } from '@/i18n/translator'
 import { rateLabel, workerLabel } from '@/i18n/workerLabels'
+import { markWorksLabel } from '@/i18n/workLabels'
 import type { SheetFacts } from '@/services/work/attendance'
 
-interface MarkRowProps extends SheetRow {
+interface MarkRowProps {
+  row: SheetRow
   facts: SheetFacts
+  crew: Crew
   actions: SheetActions
+  boxes: Boxes
 }
 
-/** While its work fits one line it is as tall Absent as worked, so that a mark does not move the next row. */
-export const MarkRow = memo(function MarkRow({ worker, mark, facts, actions }: MarkRowProps): ReactElement {
-  const t = useTranslate()
-  const { directory, saved } = facts
-  const worked = hasWorked(mark)
-  const name = workerLabel(t, worker, facts.workers)
-  const pay = formatMoneyShort(markPay(worker, saved.date, mark))
-  const work = workLabelOf(t, directory, mark.categoryId) || t('attendance.sheet.chooseWork')
-  const caption = worked ? joined(work, placeLabel(directory, mark)) : rateLabel(t, 'daily', rateOn(worker, saved.date))
+function caption(t: Translate, { row: { worker, mark }, facts, crew }: MarkRowProps, piece: PieceWork | null): string {
+  const { date } = facts.saved
+  if (lacksWork(mark)) return t('attendance.sheet.chooseWork')
+  if (hasCome(mark)) {
+    const measures = measuresLabel(t, sumMeasures(mark.pieces.flatMap(measuresOf)))
+    return joined(
+      formatMoneyShort(markPay(worker, date, mark)),
+      measures,
+      markWorksLabel(t, facts.directory, mark, crew),
+    )
+  }
+  if (!piece) return rateLabel(t, 'daily', rateOn(worker, date))
+  return hasHeads(piece) ? t('attendance.gang.title') : workLabelOf(t, facts.directory, piece.categoryId)
+}
 
-  const title = <Txt variant="strong">{name}</Txt>
-  const detail = (
-    <Txt variant="caption" ink={lacksWork(mark) ? 'red' : worked ? 'teal' : undefined}>
-      {caption}
-    </Txt>
-  )
+/** One worker's line: the name over what the day earns, and beside it the switch, the heads or the quantity. */
+export const MarkRow = memo(function MarkRow(props: MarkRowProps): ReactElement {
+  const { row, facts, crew, actions, boxes } = props
+  const { worker, mark } = row
+  const t = useTranslate()
+  const [isTyping, setIsTyping] = useState(false)
+  const name = workerLabel(t, worker, facts.workers)
+  const piece = linePiece(row, crew, facts.saved.date)
+  const found = markProblem(mark)?.problem
+  // The second weighing is still to come.
+  const problem = isTyping && found === 'unfinishedSum' ? undefined : found
+
   return (
-    <View testID={`mark-${worker.id}`} style={[styles.card, worked && styles.worked]}>
-      {worked ? (
-        <Touch onPress={() => actions.editRow({ worker, mark })} style={styles.words}>
-          <Spread
-            left={title}
-            right={
-              <View style={styles.pay}>
-                <Txt variant="amount">{pay}</Txt>
-                <Icon name="edit" size={sizes.iconSmall} color={tones.teal.ink} />
-              </View>
-            }
-          />
-          {detail}
-        </Touch>
-      ) : (
-        <View style={styles.words}>
-          {title}
-          {detail}
+    <View testID={`mark-${worker.id}`} style={styles.row}>
+      <Touch onPress={() => actions.editRow(row)} style={styles.words}>
+        <Txt variant="strong">{name}</Txt>
+        <Txt variant="small" ink={lacksWork(mark) ? 'red' : hasCome(mark) ? 'teal' : 'secondary'}>
+          {caption(t, props, piece)}
+        </Txt>
+      </Touch>
+      {piece ? (
+        <View style={styles.boxes}>
+          {piece.lines.map(
+            (line, index) =>
+              line.quantity !== null && (
+                <CountBox
+                  key={index}
+                  workerId={worker.id}
+                  name={name}
+                  line={line}
+                  index={index}
+                  wrong={problem !== undefined && piecePay(piece).lines[index]?.problems.quantity !== undefined}
+                  boxes={boxes}
+                  onType={actions.setQuantity}
+                  onFocusChange={setIsTyping}
+                />
+              ),
+          )}
         </View>
+      ) : (
+        <StatusKeys
+          t={t}
+          label={name}
+          value={mark.status}
+          onChange={(status) => actions.setStatus(worker.id, status)}
+        />
       )}
-      <StatusSwitch label={name} value={mark.status} onChange={(status) => actions.setStatus(worker.id, status)} />
+      {problem && (
+        <Txt variant="label" ink="red" role="alert" style={styles.problem}>
+          {t(`problems.${problem}`)}
+        </Txt>
+      )}
     </View>
   )
 })
 
 const styles = StyleSheet.create({
-  card: {
-    gap: space.xxs,
-    padding: space.xs,
-    borderRadius: radii.button,
-    borderWidth: sizes.hairline,
-    borderColor: colors.border,
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingLeft: space.md,
+    paddingRight: space.xs,
     backgroundColor: colors.card,
   },
-  worked: { borderColor: tones.teal.ink },
-  words: { minHeight: sizes.touch, justifyContent: 'center', paddingHorizontal: space.sm },
-  pay: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  words: {
+    flexGrow: 1,
+    flexBasis: columnWidths.narrow,
+    alignSelf: 'stretch',
+    minHeight: sizes.bigTouch,
+    justifyContent: 'center',
+    marginRight: space.xs,
+    borderBottomWidth: sizes.hairline,
+    borderColor: colors.border,
+  },
+  boxes: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    maxWidth: '100%',
+    gap: space.xs,
+    paddingRight: space.xs,
+  },
+  problem: { width: '100%', paddingBottom: space.xs },
 })

@@ -32,6 +32,7 @@ export function MonthGrid({ rows, columns, workers }: MonthFacts): ReactElement 
     <Animated.ScrollView
       ref={sideways}
       horizontal
+      keyboardShouldPersistTaps="handled"
       bounces={false}
       overScrollMode="never"
       scrollEventThrottle={1}
@@ -54,7 +55,8 @@ export function MonthGrid({ rows, columns, workers }: MonthFacts): ReactElement 
               onOpen={openDay}
             />
           )}
-          initialNumToRender={7}
+          initialNumToRender={8}
+          keyboardShouldPersistTaps="handled"
           maxToRenderPerBatch={4}
           windowSize={3}
           removeClippedSubviews={false}

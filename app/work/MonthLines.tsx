@@ -1,25 +1,21 @@
 import { memo, type ReactElement, type ReactNode } from 'react'
 import { Animated, StyleSheet, View } from 'react-native'
 
+import { MonthSquare, squareFigure, type MonthSquareProps } from '@/app/work/MonthSquare'
 import type { Band } from '@/app/work/useSidewaysScroll'
 import { Touch } from '@/components/controls/Touch'
 import { Txt } from '@/components/text/Txt'
-import { STATUS_TONES } from '@/components/work/StatusSwitch'
 import { colors, radii, sizes, space, tones } from '@/constants/tokens'
-import type { AttendanceStatus } from '@/domain/choices'
 import { dayOfMonth, type Day } from '@/domain/days'
 import { formatMoneyShort } from '@/domain/money'
 import { sameData } from '@/domain/sameData'
 import { canBeMarked } from '@/domain/work/marks'
-import { statusOn, type MonthColumn, type MonthRow } from '@/domain/work/monthSheet'
+import { countsOn, statusOn, type MonthColumn, type MonthRow } from '@/domain/work/monthSheet'
 import { useTranslate } from '@/hooks/useLanguage'
 import { shortDayLabel, weekdayLabel } from '@/i18n/dates'
-import { daysLabel, joined } from '@/i18n/labels'
-import type { Translate } from '@/i18n/translator'
+import { daysLabel } from '@/i18n/labels'
+import { workDoneLabel } from '@/i18n/labourLabels'
 import { useToday } from '@/store/today'
-
-/** Each has its own shape, so the sheet reads without colour. */
-export const SIGNS: Record<AttendanceStatus, string> = { present: '✓', half: '½', absent: '×' }
 
 interface LineProps {
   band: Band
@@ -48,8 +44,13 @@ export const DaysLine = memo(function DaysLine(props: LineProps & { onOpen: (dat
   function cell({ date, heads }: MonthColumn): ReactElement {
     const ink = date === today ? 'onDark' : 'teal'
     return (
-      <View key={date} style={[styles.heading, { width: line.band.cellWidth }]}>
-        <Touch aria-label={`${weekdayLabel(t, date)} ${shortDayLabel(t, date)}`} onPress={() => onOpen(date)}>
+      <View key={date} style={{ width: line.band.cellWidth }}>
+        <Touch
+          aria-label={`${weekdayLabel(t, date)} ${shortDayLabel(t, date)}`}
+          testID="square"
+          onPress={() => onOpen(date)}
+          style={styles.narrow}
+        >
           <View style={[styles.date, date === today && styles.today]}>
             <Txt variant="small" ink={ink} align="center">
               {weekdayLabel(t, date)}
@@ -59,52 +60,22 @@ export const DaysLine = memo(function DaysLine(props: LineProps & { onOpen: (dat
             </Txt>
           </View>
         </Touch>
-        <Txt variant="label" align="center" testID={`heads-${date}`}>
-          {heads}
+        <Txt variant="small" align="center" testID={`heads-${date}`}>
+          {squareFigure(heads)}
         </Txt>
       </View>
     )
   }
 
   const start = (
-    <Txt variant="label" ink="secondary" style={styles.corner}>
+    <Txt variant="small" ink="secondary" style={styles.corner}>
       {t('attendance.monthSheet.atWork')}
     </Txt>
   )
   return <Line {...line} start={start} cell={cell} />
 })
 
-interface DayCellProps {
-  /** Handed down, so that a hundred cells do not each subscribe to the language. */
-  t: Translate
-  workerId: string
-  name: string
-  date: Day
-  status: AttendanceStatus | null
-  width: number
-  onOpen: (workerId: string, date: Day) => void
-}
-
-const DayCell = memo(function DayCell({ t, workerId, name, date, status, width, onOpen }: DayCellProps): ReactElement {
-  const tone = status ? STATUS_TONES[status] : 'slate'
-  const words = status ? t(`statuses.${status}`) : t('attendance.monthSheet.notMarked')
-  const backgroundColor = status && status !== 'absent' ? tones[tone].wash : colors.clear
-  return (
-    <Touch
-      aria-label={joined(name, shortDayLabel(t, date), words)}
-      onPress={() => onOpen(workerId, date)}
-      style={[styles.cell, { width, backgroundColor }]}
-    >
-      {status && (
-        <Txt variant={status === 'absent' ? 'body' : 'figure'} ink={tone} align="center">
-          {SIGNS[status]}
-        </Txt>
-      )}
-    </Touch>
-  )
-})
-
-interface WorkerLineProps extends LineProps, Pick<DayCellProps, 'name' | 'onOpen'> {
+interface WorkerLineProps extends LineProps, Pick<MonthSquareProps, 'name' | 'onOpen'> {
   row: MonthRow
 }
 
@@ -119,28 +90,30 @@ export const WorkerLine = memo(function WorkerLine({ row, name, onOpen, ...line 
 
   function cell({ date }: MonthColumn): ReactElement {
     const status = statusOn(row, date)
-    return canBeMarked(row.worker, date) || (status && status !== 'absent') ? (
-      <DayCell
+    const counts = countsOn(row, date)
+    return canBeMarked(row.worker, date) || (status && status !== 'absent') || counts.length > 0 ? (
+      <MonthSquare
         key={date}
         t={t}
         workerId={row.worker.id}
         name={name}
         date={date}
         status={status}
+        counts={counts.length > 0 ? counts : undefined}
         width={width}
         onOpen={onOpen}
       />
     ) : (
-      <View key={date} style={[styles.cell, styles.closed, { width }]} />
+      <View key={date} style={[styles.closed, { width }]} />
     )
   }
 
   const start = (
     <View accessible testID={`month-${row.worker.id}`}>
-      <Txt variant="label">{name}</Txt>
+      <Txt variant="small">{name}</Txt>
       <View style={styles.figures}>
         <Txt variant="small" ink="secondary">
-          {daysLabel(t, row.days)}
+          {workDoneLabel(t, row) || daysLabel(t, 0)}
         </Txt>
         <Txt variant="small" ink="teal">
           {formatMoneyShort(row.wagesPaise)}
@@ -160,26 +133,24 @@ const styles = StyleSheet.create({
   },
   start: {
     zIndex: 1,
-    minHeight: sizes.bigTouch,
+    minHeight: sizes.touch,
     justifyContent: 'center',
-    paddingLeft: space.sm,
+    paddingLeft: space.xs,
     paddingRight: space.xxs,
-    paddingVertical: space.xs,
     borderRightWidth: sizes.hairline,
     borderColor: colors.outline,
     backgroundColor: colors.card,
   },
   corner: { marginTop: 'auto' },
-  figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
-  heading: { gap: space.xxs, paddingVertical: space.xs },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xs },
+  narrow: { minWidth: 0 },
   date: {
     flexGrow: 1,
     justifyContent: 'center',
-    marginHorizontal: space.xxs,
+    marginHorizontal: sizes.hairline,
     borderRadius: radii.chip,
     backgroundColor: tones.teal.wash,
   },
   today: { backgroundColor: tones.teal.ink },
-  cell: { justifyContent: 'center', borderRightWidth: sizes.hairline, borderColor: colors.border },
   closed: { backgroundColor: colors.border },
 })

@@ -3,13 +3,13 @@ import { View } from 'react-native'
 
 import type { RouteProps } from '@/app/routes'
 import { MonthGrid } from '@/app/work/MonthGrid'
-import { SIGNS } from '@/app/work/MonthLines'
+import { useNameSearch } from '@/app/work/useNameSearch'
 import { Totals } from '@/app/work/WageTotals'
 import { EmptyState } from '@/components/layout/EmptyState'
 import { Wrap } from '@/components/layout/Layout'
 import { Screen } from '@/components/layout/Screen'
 import { Txt } from '@/components/text/Txt'
-import { STATUS_TONES } from '@/components/work/StatusSwitch'
+import { STATUS_SIGNS, STATUS_TONES } from '@/components/work/StatusSwitch'
 import { ATTENDANCE_STATUSES } from '@/domain/choices'
 import { addDays, earlierDay, FIRST_DAY, type Day } from '@/domain/days'
 import { monthAround } from '@/domain/periods'
@@ -17,18 +17,19 @@ import { useTranslate } from '@/hooks/useLanguage'
 import { useQuery } from '@/hooks/useQuery'
 import { monthLabel } from '@/i18n/dates'
 import { daysLabel } from '@/i18n/labels'
+import { workDoneLabel } from '@/i18n/labourLabels'
 import { readMonthSheet, type MonthFacts } from '@/services/work/monthSheet'
 import { useToday } from '@/store/today'
 
-function Foot({ days, wagesPaise }: MonthFacts): ReactElement {
+function Foot(sheet: MonthFacts): ReactElement {
   const t = useTranslate()
   return (
     <View>
-      <Totals testID="month-total" work={daysLabel(t, days)} wagesPaise={wagesPaise} />
+      <Totals testID="month-total" work={workDoneLabel(t, sheet) || daysLabel(t, 0)} wagesPaise={sheet.wagesPaise} />
       <Wrap gap="md">
         {ATTENDANCE_STATUSES.map((status) => (
           <Txt key={status} variant="small" ink={STATUS_TONES[status]}>
-            {`${SIGNS[status]} ${t(`statuses.${status}`)}`}
+            {`${STATUS_SIGNS[status]} ${t(`statuses.${status}`)}`}
           </Txt>
         ))}
       </Wrap>
@@ -43,10 +44,13 @@ export function MonthSheetScreen({ navigation }: RouteProps<'MonthSheet'>): Reac
   const month = monthAround(earlierDay(chosen ?? today, today))
   // Days after today are left off, so they cannot be marked and the sheet ends on today.
   const sheet = useQuery(readMonthSheet, { from: month.from, to: earlierDay(month.to, today) })
+  const search = useNameSearch(sheet?.rows.length ?? 0)
 
   const frame = {
     title: monthLabel(t, month.from),
-    subtitle: t('attendance.monthSheet.title'),
+    subtitle: search.box ? undefined : t('attendance.monthSheet.title'),
+    titleControl: search.box,
+    dense: true,
     accent: 'teal',
     actions: [
       {
@@ -61,6 +65,7 @@ export function MonthSheetScreen({ navigation }: RouteProps<'MonthSheet'>): Reac
         disabled: month.to >= today,
         onPress: () => setChosen(addDays(month.to, 1)),
       },
+      ...search.actions,
     ],
   } as const
   if (!sheet) return <Screen {...frame} />
@@ -78,7 +83,11 @@ export function MonthSheetScreen({ navigation }: RouteProps<'MonthSheet'>): Reac
   }
   return (
     <Screen {...frame} scroll={false} footer={<Foot {...sheet} />}>
-      <MonthGrid key={sheet.period.to} {...sheet} />
+      <MonthGrid
+        key={sheet.period.to}
+        {...sheet}
+        rows={sheet.rows.filter(({ worker }) => search.matches?.(worker) ?? true)}
+      />
     </Screen>
   )
 }

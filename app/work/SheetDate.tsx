@@ -20,7 +20,7 @@ export const SheetDate = memo(function SheetDate({ date, onChange }: SheetDatePr
   const today = useToday()
   const short = narrowDayLabel(t, date)
   const day = yearOf(date) === yearOf(today) ? `${weekdayLabel(t, date)}, ${short}` : `${short} ${yearOf(date)}`
-  const face = { label: t('common.attendance'), value: date === today ? t('common.today') : day }
+  const face = { label: t('common.attendance'), value: date === today ? t('common.today') : day, short: true }
   const step = (days: number): void => onChange(addDays(date, days))
   return (
     <View testID="sheet-date" style={styles.line}>

@@ -7,10 +7,14 @@ import { Row } from '@/components/layout/Row'
 import { Heading } from '@/components/text/Heading'
 import { Money } from '@/components/text/Money'
 import { space } from '@/constants/tokens'
-import { markPay } from '@/domain/work/marks'
+import { NO_PLACE } from '@/domain/schema/farms'
+import { hasWorked, markPay } from '@/domain/work/marks'
+import { measuresOf } from '@/domain/work/piecePay'
 import { useTranslate } from '@/hooks/useLanguage'
-import { joined, workLabelOf } from '@/i18n/labels'
+import { measuresLabel } from '@/i18n/accountWording'
+import { joined } from '@/i18n/labels'
 import { workerLabel } from '@/i18n/workerLabels'
+import { markWorksLabel } from '@/i18n/workLabels'
 import type { SheetFacts } from '@/services/work/attendance'
 
 /** Under the rows: those who count in the bill without being listed, and the ways to add to the sheet. */
@@ -20,12 +24,16 @@ export const SheetFoot = memo(function SheetFoot({ facts }: { facts: SheetFacts 
   const { date, listed, hidden } = facts.saved
   return (
     <View style={styles.foot}>
-      {hidden.length > 0 && <Heading title={t('attendance.sheet.leftButMarked')} />}
+      {hidden.length > 0 && <Heading title={t('attendance.sheet.alsoWorked')} />}
       {hidden.map(({ worker, mark }) => (
         <Row
           key={worker.id}
           title={workerLabel(t, worker, facts.workers)}
-          caption={joined(t(`statuses.${mark.status}`), workLabelOf(t, facts.directory, mark.categoryId))}
+          caption={joined(
+            hasWorked(mark) && t(`statuses.${mark.status}`),
+            measuresLabel(t, mark.pieces.flatMap(measuresOf)),
+            markWorksLabel(t, facts.directory, mark, NO_PLACE),
+          )}
           trailing={<Money amount={markPay(worker, date, mark)} />}
           onPress={() => navigation.navigate('MarkForm', { workerId: worker.id, date })}
         />
@@ -41,4 +49,4 @@ export const SheetFoot = memo(function SheetFoot({ facts }: { facts: SheetFacts 
   )
 })
 
-const styles = StyleSheet.create({ foot: { gap: space.sm, paddingTop: space.md } })
+const styles = StyleSheet.create({ foot: { gap: space.sm, padding: space.md } })

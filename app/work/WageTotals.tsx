@@ -22,7 +22,7 @@ export function Totals({ work, wagesPaise, narrow, testID }: TotalsProps): React
       {t('attendance.sheet.bill', { amount: formatMoneyShort(wagesPaise) })}
     </Txt>
   )
-  const done = <Txt variant={narrow ? 'label' : 'strong'}>{work}</Txt>
+  const done = <Txt variant={narrow ? 'small' : 'label'}>{work}</Txt>
   return (
     <View accessible testID={testID} style={narrow && styles.narrow}>
       {narrow ? (
@@ -37,5 +37,5 @@ export function Totals({ work, wagesPaise, narrow, testID }: TotalsProps): React
   )
 }
 
-// Wide enough for most bills, so that the button beside it keeps its place as the bill grows.
-const styles = StyleSheet.create({ narrow: { minWidth: '45%', maxWidth: '100%' } })
+// It takes the room beside the button and wraps within it, so that the button keeps its place as the bill grows.
+const styles = StyleSheet.create({ narrow: { flexGrow: 1, flexBasis: '50%' } })

@@ -1,32 +1,40 @@
-import { useMemo, useRef } from 'react'
+import { useMemo } from 'react'
 
-import { askWhoMoves } from '@/app/work/askWhoMoves'
-import { askRowWork } from '@/app/work/sheetDialogs'
+import { askWhoMoves, askWhoStaysOut } from '@/app/work/askWhoMoves'
+import { askRowMark } from '@/app/work/RowDialog'
 import type { DatedSheet } from '@/app/work/useSheetForm'
+import { askPay } from '@/components/work/PayDialog'
 import type { AttendanceStatus } from '@/domain/choices'
 import {
-  allPresent,
-  changeRows,
-  movableRows,
-  moveRows,
+  awaitsStatus,
+  crewOf,
+  setMark,
+  setQuantity,
   setStatus,
-  type SavedSheet,
   type Sheet,
-  type SheetRow,
+  type TypedQuantity,
 } from '@/domain/work/attendanceSheet'
-import { chosenWork, rowsAtOdds, sameAsLastTime } from '@/domain/work/lastTime'
-import type { Work } from '@/domain/work/marks'
+import { movableRows, moveRows, workChoice } from '@/domain/work/crewChanges'
+import { usualPay, type Crew } from '@/domain/work/crews'
+import { chosenWork, newlyMarked, rowsAtOdds, sameAsLastTime } from '@/domain/work/lastTime'
+import { canBeMarked } from '@/domain/work/marks'
+import type { SavedSheet, SheetRow } from '@/domain/work/savedSheet'
 import { useBook } from '@/hooks/useBook'
 import { useTranslate } from '@/hooks/useLanguage'
 import { useStableCallback } from '@/hooks/useStableCallback'
+import { useWrite } from '@/hooks/useWrite'
 import { readSheet, type SheetFacts } from '@/services/work/attendance'
+import { saveUsualPay } from '@/services/work/workCategories'
 import { showToast } from '@/store/toasts'
 import { currentDay } from '@/store/today'
 
 export interface SheetActions {
   setStatus: (workerId: string, status: AttendanceStatus) => void
+  setQuantity: (typed: TypedQuantity) => void
   editRow: (row: SheetRow) => void
-  changeCrew: (change: Partial<Work>) => void
+  chooseWork: (categoryId: string) => void
+  choosePay: () => void
+  changeCrew: (change: Partial<Crew>) => void
   allPresent: () => void
   sameAsLastTime: () => void
 }
@@ -35,6 +43,8 @@ interface Standing {
   /** Undefined until the day that the sheet shows has been read. */
   facts: SheetFacts | undefined
   sheet: Sheet
+  /** The rows that the search shows. */
+  shown: readonly SheetRow[]
   set: (change: (sheet: DatedSheet) => DatedSheet) => void
 }
 
@@ -42,9 +52,8 @@ interface Standing {
 export function useSheetActions(standing: Standing): SheetActions {
   const t = useTranslate()
   const book = useBook()
+  const write = useStableCallback(useWrite())
   const latest = useStableCallback(() => standing)
-  // "Same as last time" fills an empty crew by itself, and that stays for the next date without being a choice.
-  const crewIsAdopted = useRef(false)
 
   return useMemo(() => {
     // Marks take their date with them, so midnight cannot move them to another day. With none, today moves on.
@@ -57,47 +66,74 @@ export function useSheetActions(standing: Standing): SheetActions {
       })
     }
 
-    /** A category that was added a moment ago is in the book before it is on the screen. */
-    async function factsFor({ categoryId }: Partial<Work>): Promise<SheetFacts | undefined> {
-      const { facts } = latest()
-      if (!facts || !categoryId || facts.saved.choices.categoriesInUse.has(categoryId)) return facts
-      return book.read((db) => readSheet(db, facts.saved.date)).catch(() => facts)
+    async function changeCrew(change: Partial<Crew>, facts = latest().facts): Promise<boolean> {
+      if (!facts) return false
+      const before = latest().sheet
+      const rows = await askWhoMoves(t, facts, before, change, movableRows(facts.saved, before, change))
+      if (rows) edit((saved, sheet) => moveRows(saved, sheet, change, rows), facts)
+      return rows !== null
     }
 
     return {
-      setStatus: (workerId, status) => edit((saved, sheet) => setStatus(saved, sheet, workerId, status)),
-      allPresent: () => edit(allPresent),
+      changeCrew,
+      setStatus: (workerId, status) => edit((saved, sheet) => setStatus(saved, sheet, [workerId], status)),
+      setQuantity: (typed) => edit((saved, sheet) => setQuantity(saved, sheet, typed)),
+      async editRow(row) {
+        const { facts, sheet: before } = latest()
+        const mark = facts && (await askRowMark(facts, row, crewOf(facts.saved, before)))
+        if (mark) edit((saved, sheet) => setMark(saved, sheet, row.worker.id, () => mark))
+      },
+      async chooseWork(categoryId) {
+        const { facts: shown, sheet } = latest()
+        if (!shown) return
+        // A category that was added a moment ago is in the book before it is on the screen.
+        const facts = shown.saved.choices.categoriesInUse.has(categoryId)
+          ? shown
+          : await book.read((db) => readSheet(db, shown.saved.date)).catch(() => shown)
+        await changeCrew(workChoice(facts.saved, sheet, categoryId), facts)
+      },
+      async choosePay() {
+        const { facts, sheet } = latest()
+        if (!facts) return
+        const crew = crewOf(facts.saved, sheet)
+        const category = facts.saved.choices.categoriesInUse.get(crew.categoryId ?? '')
+        const answer = await askPay({ title: t('attendance.pay.title'), pay: usualPay(crew), category })
+        if (!answer || !(await changeCrew(answer.pay)) || !answer.isUsual || !category) return
+        await write(() => ({ plan: saveUsualPay(category.id, answer.pay), message: t('attendance.pay.saved') }))
+      },
+      async allPresent() {
+        const { facts, shown } = latest()
+        const rows = shown.filter(awaitsStatus)
+        const out = facts && (await askWhoStaysOut(t, facts, rows, shown))
+        if (!out) return
+        const ids = rows.flatMap(({ worker }) => (out.includes(worker) ? [] : worker.id))
+        edit((saved, sheet) => setStatus(saved, sheet, ids, 'present'))
+      },
       async sameAsLastTime() {
         const { facts, sheet: before } = latest()
         if (!facts) return
-        const came = new Set(facts.lastTime.map(({ workerId }) => workerId))
-        if (!facts.saved.listed.some(({ worker }) => came.has(worker.id))) {
-          return showToast({ text: t('attendance.sheet.nobodyLastTime'), bad: true })
-        }
-        const chosen = crewIsAdopted.current ? {} : chosenWork(facts.saved, before)
-        crewIsAdopted.current = Object.keys(chosen).length === 0
-        const repeat = (saved: SavedSheet, sheet: Sheet): Sheet => sameAsLastTime(saved, sheet, facts.lastTime)
-        edit(repeat)
+        const { saved } = facts
+        const came = facts.lastTime.filter(({ worker }) => canBeMarked(worker, saved.date))
+        if (came.length === 0) return showToast({ text: t('attendance.sheet.nobodyLastTime'), bad: true })
+        const out = await askWhoStaysOut(
+          t,
+          facts,
+          newlyMarked(saved, before, sameAsLastTime(saved, before, came)),
+          came,
+        )
+        if (!out) return
+        const after = sameAsLastTime(
+          saved,
+          before,
+          came.filter(({ worker }) => !out.includes(worker)),
+        )
+        edit(() => after)
 
-        const after = repeat(facts.saved, before)
-        const rows = await askWhoMoves(t, facts, after, chosen, rowsAtOdds(facts.saved, before, after, chosen))
+        const chosen = chosenWork(saved, before)
+        const rows = await askWhoMoves(t, facts, after, chosen, rowsAtOdds(saved, before, after, chosen))
         if (!rows) edit(() => before)
-        else if (rows.length > 0) edit((saved, sheet) => moveRows(saved, sheet, chosen, rows))
-      },
-      async editRow(row) {
-        const { facts } = latest()
-        const work = facts && (await askRowWork(facts, row))
-        if (work) edit((saved, sheet) => changeRows(saved, sheet, [row.worker.id], work))
-      },
-      async changeCrew(change) {
-        const facts = await factsFor(change)
-        if (!facts) return
-        const before = latest().sheet
-        const rows = await askWhoMoves(t, facts, before, change, movableRows(facts.saved, before, change))
-        if (!rows) return
-        crewIsAdopted.current = false
-        edit((saved, sheet) => moveRows(saved, sheet, change, rows), facts)
+        else if (rows.length > 0) edit(() => moveRows(saved, after, chosen, rows))
       },
     }
-  }, [t, book, latest])
+  }, [t, book, write, latest])
 }

@@ -1,18 +1,23 @@
 import { useState } from 'react'
 
-import { ask } from '@/components/overlays/ask'
-import { newId } from '@/device/crypto'
+import { askAboutSheet, markingAsked } from '@/app/work/savingMarks'
+import { ask, confirm } from '@/components/overlays/ask'
 import type { Day } from '@/domain/days'
 import type { DraftScope } from '@/domain/drafts'
+import { formatMoneyShort } from '@/domain/money'
+import type { Refusal } from '@/domain/refusals'
 import { namedBy } from '@/domain/schema/references'
-import type { Sheet } from '@/domain/work/attendanceSheet'
+import { UNTOUCHED, type Sheet } from '@/domain/work/attendanceSheet'
+import { billOf } from '@/domain/work/bill'
 import { parseSheetDate } from '@/domain/work/markForm'
-import { NO_WORK } from '@/domain/work/marks'
+import { ABSENT, tasksOf } from '@/domain/work/marks'
 import { useForm, type Form } from '@/hooks/useForm'
 import { useTranslate } from '@/hooks/useLanguage'
+import { useQuery } from '@/hooks/useQuery'
 import { useStableCallback } from '@/hooks/useStableCallback'
 import { dayLabel } from '@/i18n/dates'
-import { saveSheet } from '@/services/work/attendance'
+import { readSheet, type SheetFacts } from '@/services/work/attendance'
+import { clearDate, saveSheet } from '@/services/work/saveMarks'
 import { currentDay, useToday } from '@/store/today'
 
 export interface DatedSheet extends Sheet {
@@ -23,55 +28,70 @@ export interface DatedSheet extends Sheet {
 interface SheetForm {
   form: Form<DatedSheet, { date: Day }>
   date: Day
+  /** After a change of date, those of the last one until the new one has been read. */
+  facts: SheetFacts | undefined
   save: () => void
+  clear: () => void
   changeDate: (date: Day) => void
 }
 
 /** A sheet's draft belongs to its date, so it ends when that date is saved from any screen. */
 function sheetScope({ date, crew, changes }: DatedSheet): DraftScope {
-  const rows = [crew, ...changes.map(([workerId, mark]) => ({ ...mark, workerId }))]
+  const rows = changes.flatMap(([workerId, mark]) => [{ workerId }, ...tasksOf({ ...ABSENT, ...mark })])
   return {
     belongsTo: { table: 'attendance', where: { date: date ?? currentDay() } },
-    names: rows.flatMap((row) => namedBy('attendance', row)),
+    names: [crew, ...rows].flatMap((row) => namedBy('attendance', row)),
   }
 }
 
-export function useSheetForm(openedOn: Day | undefined, onWorkMissing: () => void): SheetForm {
+export function useSheetForm(openedOn: Day | undefined, onRefused: (reason: Refusal) => void): SheetForm {
   const t = useTranslate()
   const today = useToday()
   const form = useForm<DatedSheet, { date: Day }>({
-    initial: () => ({ date: openedOn ?? null, crew: NO_WORK, changes: [] }),
+    initial: () => ({ ...UNTOUCHED, date: openedOn ?? null }),
     labels: { date: t('common.date') },
     parse: (values, source) => parseSheetDate({ date: values.date ?? today }, source),
     isDirty: ({ changes }) => changes.length > 0,
     draft: sheetScope,
-    onStopped: (_, reason) => reason?.cause === 'workMissing' && onWorkMissing(),
+    onStopped: (_, reason) => reason && onRefused(reason),
   })
   const date = form.values.date ?? today
+  const facts = useQuery(readSheet, date)
 
-  // A wage is for its own day, so it stays behind when the farmer or midnight moves the sheet on.
-  const [wageDay, setWageDay] = useState(date)
-  if (wageDay !== date) {
-    setWageDay(date)
-    form.set(({ crew }) => ({ crew: { ...crew, ratePaise: null } }))
+  // What was chosen is for its own day, so it stays behind when midnight moves the sheet on.
+  const [chosenOn, setChosenOn] = useState(date)
+  if (chosenOn !== date) {
+    setChosenOn(date)
+    form.set(UNTOUCHED)
   }
 
   function save(next?: () => void): Promise<void> {
-    return form.submit((record) => {
+    return form.submit(async () => {
+      const sheet = facts?.saved.date === date && (await askAboutSheet(t, facts, form.values))
+      if (!facts || !sheet) return null
       const message =
-        record.date === currentDay()
+        date === currentDay()
           ? t('attendance.sheet.saved')
-          : t('attendance.sheet.savedFor', { date: dayLabel(t, record.date) })
-      // When the sheet stays open, Undo would lie over the next day's rows and take a tap meant for them.
-      return { plan: saveSheet(record.date, form.values, newId), message, undoable: !next, next }
+          : t('attendance.sheet.savedFor', { date: dayLabel(t, date) })
+      // When the sheet stays open on another day, Undo would take back what is no longer in view.
+      return { ...markingAsked(t, facts, (marking) => saveSheet(sheet, marking)), message, undoable: !next, next }
     })
   }
 
+  const clear = useStableCallback(() =>
+    form.finish(async () => {
+      if (facts?.saved.date !== date) return null
+      const { wagesPaise } = billOf(facts.saved, facts.saved.listed)
+      const words = { date: dayLabel(t, date), amount: formatMoneyShort(wagesPaise) }
+      const question = { title: t('attendance.clear.title', words), message: t('attendance.clear.message', words) }
+      if (!(await confirm({ ...question, label: t('attendance.clear.confirm'), danger: true }))) return null
+      return { ...markingAsked(t, facts, clearDate), message: t('attendance.clear.done', words), undoable: true }
+    }),
+  )
+
   const changeDate = useStableCallback(async (to: Day) => {
     if (to === date) return
-    // The work and place stay, for catching up several days of one job.
-    const { crew } = form.values
-    const go = (): void => form.reset({ date: to === today ? null : to, crew, changes: [] })
+    const go = (): void => form.reset({ ...UNTOUCHED, date: to === today ? null : to })
     if (!form.dirty) return go()
     const answer = await ask({
       title: t('attendance.sheet.unsavedTitle', { date: dayLabel(t, date) }),
@@ -85,5 +105,5 @@ export function useSheetForm(openedOn: Day | undefined, onWorkMissing: () => voi
     if (answer === 'drop') go()
   })
 
-  return { form, date, save: () => save(), changeDate }
+  return { form, date, facts, save: () => save(), clear, changeDate }
 }

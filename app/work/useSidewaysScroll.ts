@@ -12,9 +12,6 @@ import { monthSheetSizes, sizes } from '@/constants/tokens'
 
 /** Columns are drawn in blocks of this many, with one block to spare on each side. */
 const BLOCK = 4
-/** The part of a column that shows beside the names, as a sign of more days, and the least that will do. */
-const PEEK = 0.35
-const LEAST_PEEK = 0.2
 
 /** The month sheet's measures, and the columns that are near enough to the screen to be drawn. */
 export interface Band {
@@ -38,9 +35,9 @@ export function useSidewaysScroll(columnCount: number): Sideways {
   const textScale = useTextScale()
   const screenWidth = Math.min(useWindowDimensions().width, sizes.maxWidth)
   const leastName = Math.min(Math.round(monthSheetSizes.name * Math.max(textScale, 1)), monthSheetSizes.widestName)
-  const cellWidth = Math.max(sizes.touch, Math.round(monthSheetSizes.day * textScale))
-  const columnsInView = Math.floor((screenWidth - leastName) / cellWidth - LEAST_PEEK) + PEEK
-  const nameWidth = Math.max(leastName, Math.round(screenWidth - columnsInView * cellWidth))
+  const cellWidth = Math.round(monthSheetSizes.day * Math.max(textScale, 1))
+  const columnsInView = Math.floor((screenWidth - leastName) / cellWidth)
+  const nameWidth = screenWidth - columnsInView * cellWidth
   const width = Math.max(nameWidth + columnCount * cellWidth, screenWidth)
   const farthest = width - screenWidth
   const blockWidth = BLOCK * cellWidth

@@ -38,13 +38,14 @@ import {
   type AdjustmentValues,
   type Pricing,
 } from '@/domain/workers/adjustments'
+import { adjustmentHeading, type AdjustmentSum } from '@/domain/workers/movements'
 import { useForm } from '@/hooks/useForm'
 import { useTranslate } from '@/hooks/useLanguage'
 import { useQueryOnce } from '@/hooks/useQuery'
 import { dayLabel } from '@/i18n/dates'
 import { joined } from '@/i18n/labels'
 import { workerLabel } from '@/i18n/workerLabels'
-import { adjustmentLabel } from '@/i18n/workerWording'
+import { headingLabel } from '@/i18n/workerWording'
 import { deleteAdjustment, readAdjustmentStart, type AdjustmentStart } from '@/services/workers/adjustments'
 import { currentDay } from '@/store/today'
 
@@ -83,17 +84,15 @@ function AdjustmentForm(props: AdjustmentStart & { newKind: AdjustmentKind; newP
   const amountPaise = amount.ok ? amount.record.amountPaise : null
   const words = adjustmentWords(t, worker, kind)
   const keepsDaysOff = pricing === 'measured' && isDaysOff(form.values)
-  const title = adjustment && !isOpening(kind) ? adjustmentLabel(t, worker, kind) : words.title
+  const nameOf = (sum: AdjustmentSum): string => headingLabel(t, directory, worker, adjustmentHeading(worker, sum))
+  const title =
+    adjustment && !isOpening(kind) ? nameOf({ ...adjustment, kind, categoryId: form.values.categoryId }) : words.title
 
   const save = (): Promise<void> => form.submit((record) => adjustAsking(t, record))
 
   const remove = (stored: WorkerAdjustment): Promise<void> =>
     form.finish(async () => {
-      const which = joined(
-        adjustmentLabel(t, worker, stored.kind),
-        formatMoney(stored.amountPaise),
-        dayLabel(t, stored.date),
-      )
+      const which = joined(nameOf(stored), formatMoney(stored.amountPaise), dayLabel(t, stored.date))
       if (!(await confirmDelete(t('common.deleteEntry'), which))) return null
       return { plan: deleteAdjustment(stored.id), message: t('ledger.adjustment.deleted'), undoable: true }
     })
@@ -144,7 +143,10 @@ function AdjustmentForm(props: AdjustmentStart & { newKind: AdjustmentKind; newP
         {adjustment && !isOpening(kind) && (
           <ChoiceField
             {...form.field('kind')}
-            options={EVERYDAY_KINDS.map((value) => ({ value, label: adjustmentLabel(t, worker, value) }))}
+            options={EVERYDAY_KINDS.map((value) => ({
+              value,
+              label: nameOf({ ...adjustment, kind: value, unit: null }),
+            }))}
           />
         )}
       </Card>

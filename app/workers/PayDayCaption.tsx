@@ -9,20 +9,25 @@ import { formatMoney, formatMoneyShort, paise, unsigned, ZERO } from '@/domain/m
 import type { Owed } from '@/domain/workers/payDay'
 import { hasLeft } from '@/domain/workers/roster'
 import { useTranslate } from '@/hooks/useLanguage'
+import { measuresLabel } from '@/i18n/accountWording'
 import { dayLabel, shortDayLabel } from '@/i18n/dates'
-import { daysLabel, joined } from '@/i18n/labels'
+import { daysLabel, joined, workLabel } from '@/i18n/labels'
 import type { Translate } from '@/i18n/translator'
 import { kindLabel } from '@/i18n/workerLabels'
 import { useToday } from '@/store/today'
 
-function sinceLabel(t: Translate, { worker, lastPaidOn, daysWorked }: Owed, today: Day): string {
+function sinceLabel(t: Translate, { worker, lastPaidOn, daysWorked, counted }: Owed, today: Day): string {
+  const works = counted.flatMap(({ work, measures }) => [work && workLabel(t, work), measuresLabel(t, measures)])
   const date = lastPaidOn && (yearOf(lastPaidOn) === yearOf(today) ? shortDayLabel : dayLabel)(t, lastPaidOn)
   if (worker.kind === 'daily' && daysWorked > 0) {
     const days = daysLabel(t, daysWorked)
-    return date ? t('workers.payDay.workedSince', { days, date }) : t('workers.payDay.workedUnpaid', { days })
+    return joined(
+      date ? t('workers.payDay.workedSince', { days, date }) : t('workers.payDay.workedUnpaid', { days }),
+      ...works,
+    )
   }
   const paid = date ? t('workers.payDay.lastPaid', { date }) : t('workers.payDay.neverPaid')
-  return joined(worker.kind !== 'daily' && kindLabel(t, worker), paid)
+  return joined(worker.kind !== 'daily' && kindLabel(t, worker), ...works, paid)
 }
 
 /** What a line says under the name: what is wrong with it, else what its amount leaves, else what it is for. */

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react'
 
+import { GangFields } from '@/app/workers/GangFields'
 import type { WorkerForm } from '@/app/workers/useWorkerForm'
 import { Segments } from '@/components/controls/Chips'
 import { PlaceSelector } from '@/components/farms/PlaceSelector'
@@ -95,6 +96,7 @@ export function MainFields(props: FieldsProps): ReactElement {
       )}
       <AmountField {...form.field(kind === 'daily' ? 'dailyRatePaise' : 'salaryPaise')} />
       {noteLeads(props) && <NoteField form={form} />}
+      {kind === 'daily' && <GangFields form={form} />}
       {kind === 'contract' && directory.farms.length > 0 && (
         <PlaceSelector directory={directory} value={form.values} onChange={form.set} />
       )}

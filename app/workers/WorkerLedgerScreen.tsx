@@ -10,6 +10,7 @@ import { Columns } from '@/components/layout/Layout'
 import type { Tone } from '@/constants/tokens'
 import type { Day } from '@/domain/days'
 import type { Worker } from '@/domain/schema/workers'
+import { isGangLine } from '@/domain/work/pieceWork'
 import type { WorkerDetail, WorkerLedgerLine } from '@/domain/workers/movements'
 import { hasLeft } from '@/domain/workers/roster'
 import { useTranslate } from '@/hooks/useLanguage'
@@ -54,7 +55,9 @@ export function WorkerLedgerScreen({ route, navigation }: RouteProps<'Ledger'>):
   const edit = (): void => navigation.navigate('WorkerForm', { id: workerId })
 
   function open(line: WorkerLedgerLine): void {
-    if (line.type === 'day') navigation.navigate('MarkForm', { workerId, date: line.date })
+    // A gang's lines are corrected together, since its commission may follow its heads.
+    const isOfDay = line.type === 'day' || (line.type === 'adjustment' && isGangLine(line.adjustment))
+    if (isOfDay) navigation.navigate('MarkForm', { workerId, date: line.date })
     else if (line.type === 'payment') navigation.navigate('PaymentForm', { workerId, id: line.payment.id })
     else if (line.type === 'adjustment') navigation.navigate('AdjustmentForm', { workerId, id: line.adjustment.id })
     else edit()

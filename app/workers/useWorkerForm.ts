@@ -5,6 +5,7 @@ import type { Day } from '@/domain/days'
 import { amountText } from '@/domain/money'
 import { NO_PLACE } from '@/domain/schema/farms'
 import type { Worker } from '@/domain/schema/workers'
+import { gangValues } from '@/domain/workers/gangForm'
 import { payKindOf } from '@/domain/workers/wages'
 import type { WorkerFile } from '@/domain/workers/workerEdits'
 import { parseWorkerForm, type TypedWorker, type WorkerValues } from '@/domain/workers/workerForm'
@@ -19,7 +20,7 @@ export function newWorker(everyone: readonly Worker[], startDate: Day): Worker {
     id: newId(),
     name: '',
     kind: 'daily',
-    dailyRatePaise: findLast(everyone, ({ kind }) => kind === 'daily')?.dailyRatePaise ?? null,
+    dailyRatePaise: findLast(everyone, ({ kind, gang }) => kind === 'daily' && !gang)?.dailyRatePaise ?? null,
     salaryPaise: null,
     salaryPer: null,
     gang: null,
@@ -42,6 +43,7 @@ export function useWorkerForm(start: () => Worker, file: WorkerFile | null = nul
         ...worker,
         dailyRatePaise: amountText(worker.dailyRatePaise),
         salaryPaise: amountText(worker.salaryPaise),
+        gang: worker.gang && gangValues(worker.gang),
         openingId: newId(),
         openingPaise: '',
         openingKind: 'openingDue',
@@ -50,7 +52,10 @@ export function useWorkerForm(start: () => Worker, file: WorkerFile | null = nul
     labels: (values) => ({
       kind: t('workers.kind'),
       name: t('common.name'),
-      dailyRatePaise: t('workers.pay.daily'),
+      dailyRatePaise: values.gang
+        ? t(`attendance.gang.rateFor.${values.gang.menRatePaise ? 'women' : 'all'}`)
+        : t('workers.pay.daily'),
+      gang: t('attendance.gang.title'),
       salaryPer: t('workers.salaryPer.label'),
       salaryPaise: t(`workers.pay.${payKindOf(values)}`),
       startDate: t('workers.startDate'),

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react'
 import { Tile } from '@/components/work/Tile'
 import { formatMoneyShort, type Paise } from '@/domain/money'
 import { useTranslate } from '@/hooks/useLanguage'
-import type { SheetFacts } from '@/services/work/attendance'
+import type { MarkFacts } from '@/services/work/attendance'
 
-interface LastWageOfferProps extends Pick<SheetFacts, 'lastWages'> {
+interface LastWageOfferProps extends Pick<MarkFacts, 'lastWages'> {
   categoryId: string | null
   hasWage: boolean
   onUse: (wage: Paise) => void
@@ -17,5 +17,5 @@ export function LastWageOffer({ lastWages, categoryId, hasWage, onUse }: LastWag
   const wage = lastWages.find((last) => last.categoryId === categoryId)?.ratePaise
   if (!wage || hasWage) return null
   const label = t('attendance.sheet.useLastWage', { amount: formatMoneyShort(wage) })
-  return <Tile label={label} icon="clock" look="empty" onPress={() => onUse(wage)} />
+  return <Tile label={label} look="empty" onPress={() => onUse(wage)} />
 }

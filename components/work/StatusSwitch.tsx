@@ -8,6 +8,9 @@ import { useTranslate } from '@/hooks/useLanguage'
 
 export const STATUS_TONES: Record<AttendanceStatus, Tone> = { present: 'teal', half: 'amber', absent: 'slate' }
 
+/** Each has its own shape, so that it reads without colour. */
+export const STATUS_SIGNS: Record<AttendanceStatus, string> = { present: '✓', half: '½', absent: '×' }
+
 interface StatusSwitchProps {
   /** Whose switch it is, for screen readers. */
   label: string

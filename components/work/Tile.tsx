@@ -9,19 +9,22 @@ import { colors, radii, sizes, space, tones } from '@/constants/tokens'
 
 interface TileProps {
   label: string
-  icon: IconName
-  /** `empty` is something optional that is not set yet; `action` marks many rows at once. */
+  icon?: IconName
+  /** `empty` is something optional that is not set yet; `action` changes many rows at once. */
   look: 'empty' | 'set' | 'action'
   testID?: string
   onPress: () => void
 }
 
+/** Tiles share one line, and the sheet's rows matter more than their size. */
+const MOST_SCALE = 1.15
+
 export function Tile({ label, icon, look, ...touch }: TileProps): ReactElement {
   const tone = look === 'empty' ? 'slate' : 'teal'
   return (
     <Touch {...touch} aria-label={label} style={[styles.tile, styles[look]]}>
-      <Icon name={icon} size={sizes.iconSmall} color={tones[tone].ink} />
-      <Txt variant="label" ink={tone} style={styles.label}>
+      {icon && <Icon name={icon} size={sizes.iconSmall} color={tones[tone].ink} />}
+      <Txt variant="small" ink={tone} maxFontSizeMultiplier={MOST_SCALE} style={styles.label}>
         {label}
       </Txt>
     </Touch>
@@ -31,12 +34,13 @@ export function Tile({ label, icon, look, ...touch }: TileProps): ReactElement {
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
-    maxWidth: '100%',
+    flexShrink: 1,
+    minWidth: '25%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: space.xs + space.xxs,
-    paddingHorizontal: space.sm,
+    gap: space.xs,
+    paddingHorizontal: space.xs + space.xxs,
     borderRadius: radii.chip,
     borderWidth: sizes.hairline,
   },

@@ -5,49 +5,76 @@ import { Field } from '@/components/forms/Field'
 import { AmountField } from '@/components/forms/TextField'
 import { LastWageOffer } from '@/components/work/LastWageOffer'
 import { WorkChips } from '@/components/work/WorkChips'
-import type { Day } from '@/domain/days'
 import { amountText, formatMoneyShort } from '@/domain/money'
-import type { FormValues, Problems } from '@/domain/schema/parser'
+import type { Place } from '@/domain/schema/farms'
+import type { Problem } from '@/domain/schema/parser'
 import type { Worker } from '@/domain/schema/workers'
-import type { Work } from '@/domain/work/marks'
+import { parseWork, withWork, type WorkValues } from '@/domain/work/markForm'
+import type { Task } from '@/domain/work/marks'
 import { rateOn } from '@/domain/workers/wages'
 import { useTranslate } from '@/hooks/useLanguage'
-import type { Directory } from '@/i18n/labels'
-import type { SheetFacts } from '@/services/work/attendance'
+import type { MarkFacts } from '@/services/work/attendance'
 
-interface WorkFieldsProps extends Pick<SheetFacts, 'lastWages'> {
+export interface DayOfWorker {
   worker: Worker
-  date: Day
-  directory: Directory
-  values: FormValues<Work>
-  problems: Problems<Work>
-  onChange: (change: Partial<FormValues<Work>>) => void
+  facts: MarkFacts
+  /** A save has been tried, so what is missing is pointed out. */
+  tried: boolean
 }
 
-/** One person's work, place and wage on one day. */
-export function WorkFields(props: WorkFieldsProps): ReactElement {
-  const { worker, date, directory, lastWages, values, problems, onChange } = props
+interface TaskFieldsProps {
+  facts: MarkFacts
+  task: Task
+  problem?: Problem
+  onWork: (categoryId: string) => void
+  onPlace: (place: Place) => void
+}
+
+/** What was done, and where. */
+export function TaskFields({ facts, task, problem, onWork, onPlace }: TaskFieldsProps): ReactElement {
   const t = useTranslate()
+  const { directory, categories } = facts
   return (
     <>
-      <Field label={t('common.workCategory')} problem={problems.categoryId}>
-        <WorkChips
-          categories={directory.workCategories}
-          value={values.categoryId}
-          onChange={(categoryId) => onChange({ categoryId })}
-        />
+      <Field label={t('common.workCategory')} problem={problem}>
+        <WorkChips categories={categories} value={task.categoryId} onChange={onWork} />
       </Field>
-      {directory.farms.length > 0 && <PlaceSelector directory={directory} value={values} onChange={onChange} />}
+      {directory.farms.length > 0 && <PlaceSelector directory={directory} value={task} onChange={onPlace} />}
+    </>
+  )
+}
+
+interface WorkFieldsProps extends DayOfWorker {
+  values: WorkValues
+  wageLabel: string
+  onChange: (change: Partial<WorkValues>) => void
+}
+
+/** One work of a day, with its place and wage. */
+export function WorkFields({ worker, facts, tried, values, wageLabel, onChange }: WorkFieldsProps): ReactElement {
+  const t = useTranslate()
+  const { date, choices } = facts.saved
+  const parsed = parseWork(values, { from: 'form', today: date })
+  const problems = tried && !parsed.ok ? parsed.problems : {}
+  return (
+    <>
+      <TaskFields
+        facts={facts}
+        task={values}
+        problem={problems.categoryId}
+        onWork={(categoryId) => onChange(withWork(choices, values, categoryId))}
+        onPlace={onChange}
+      />
       <AmountField
         optional
-        label={t('attendance.sheet.wage')}
+        label={wageLabel}
         hint={t('attendance.sheet.ownWageHint', { amount: formatMoneyShort(rateOn(worker, date)) })}
         value={values.ratePaise}
         problem={problems.ratePaise}
         onChange={(ratePaise) => onChange({ ratePaise })}
       />
       <LastWageOffer
-        lastWages={lastWages}
+        lastWages={facts.lastWages}
         categoryId={values.categoryId}
         hasWage={values.ratePaise !== ''}
         onUse={(wage) => onChange({ ratePaise: amountText(wage) })}

@@ -1,10 +1,12 @@
 import type { AttendanceStatus } from '@/domain/choices'
 import type { Day } from '@/domain/days'
-import type { Paise } from '@/domain/money'
-import type { Attendance } from '@/domain/schema/attendance'
+import { paise, sumPaise, type Paise } from '@/domain/money'
 import { NO_PLACE, type Place } from '@/domain/schema/farms'
 import type { WorkCategory } from '@/domain/schema/workCategories'
 import type { Worker } from '@/domain/schema/workers'
+import { isFilled, piecePay, type PiecePay } from '@/domain/work/piecePay'
+import { isSaved, type PieceWork } from '@/domain/work/pieceWork'
+import { workParts } from '@/domain/work/workParts'
 import { attendancePay } from '@/domain/workers/wages'
 
 /** What was done, where, and at what wage of its own. The category may still be unchosen. */
@@ -13,34 +15,65 @@ export interface Work extends Place {
   ratePaise: Paise | null
 }
 
-/** One worker's day while it is being marked. */
+/** One worker's day while it is being marked. Its own work and status are those of the day's wage. */
 export interface Mark extends Work {
   status: AttendanceStatus
+  second: Work | null
+  pieces: readonly PieceWork[]
 }
 
 export const NO_WORK: Work = { categoryId: null, ...NO_PLACE, ratePaise: null }
-export const ABSENT: Mark = { ...NO_WORK, status: 'absent' }
+export const ABSENT: Mark = { ...NO_WORK, status: 'absent', second: null, pieces: [] }
 
-export const hasWorked = ({ status }: Mark): boolean => status !== 'absent'
+/** Earns a day's wage, or half of one. */
+export const hasWorked = ({ status }: Pick<Mark, 'status'>): boolean => status !== 'absent'
 
-export const lacksWork = (mark: Mark): boolean => hasWorked(mark) && mark.categoryId === null
+export const hasPieces = ({ pieces }: Pick<Mark, 'pieces'>): boolean => pieces.some(isFilled)
+
+/** Was at work, however it is paid. */
+export const hasCome = (mark: Mark): boolean => hasWorked(mark) || hasPieces(mark)
+
+/** Piece work could once be saved without its work, and may stay so. */
+export const needsWork = (piece: PieceWork): boolean => piece.categoryId === null && !isSaved(piece) && isFilled(piece)
+
+export function lacksWork(mark: Mark): boolean {
+  return workParts(mark).some(({ categoryId }) => categoryId === null) || mark.pieces.some(needsWork)
+}
 
 export function workOf({ categoryId, farmId, cropCycleId, ratePaise }: Work): Work {
   return { categoryId, farmId, cropCycleId, ratePaise }
 }
 
-/** An absent day has no work, whatever its record says. */
-export function markOf(record: Mark | undefined): Mark {
-  return record && hasWorked(record) ? { ...workOf(record), status: record.status } : ABSENT
+/** An absent day has no work, whatever its record says, and only a present one has a second. */
+export function markOf(day: Omit<Mark, 'pieces'> | undefined, pieces: Mark['pieces'] = ABSENT.pieces): Mark {
+  if (!day || !hasWorked(day)) return pieces.length === 0 ? ABSENT : { ...ABSENT, pieces }
+  const second = day.status === 'present' && day.second ? workOf(day.second) : null
+  return { ...workOf(day), status: day.status, second, pieces }
 }
 
-/** Whether `mark` already has everything that `change` would give it. */
-export function hasAll(mark: Mark, change: Partial<Mark>): boolean {
-  return (Object.keys(change) as (keyof Mark)[]).every((field) => mark[field] === change[field])
+/** What a day's wage, its second half and piece work all name. */
+export type Task = Omit<Work, 'ratePaise'>
+
+/** Each work that the mark is paid for. */
+export const tasksOf = (mark: Mark): Task[] => [...workParts(mark), ...mark.pieces.filter(isFilled)]
+
+/** Changes each work of a mark. The mark stays the same object when all of them do. */
+export function mapTasks(mark: Mark, change: <Own extends Task>(task: Own) => Own): Mark {
+  const day = hasWorked(mark) ? change(mark) : mark
+  const second = mark.second && change(mark.second)
+  const pieces = mark.pieces.map(change)
+  const isSame = day === mark && second === mark.second && pieces.every((piece, at) => piece === mark.pieces[at])
+  return isSame ? mark : { ...day, second, pieces }
 }
 
-export function markPay(worker: Worker, date: Day, { status, ratePaise }: Mark): Paise {
-  return attendancePay(worker, { date, status, ratePaise })
+export function markPay(worker: Worker, date: Day, mark: Mark): Paise {
+  const days = sumPaise(workParts(mark), ({ status, ratePaise }) => attendancePay(worker, { date, status, ratePaise }))
+  return paise(days + sumPaise(mark.pieces, (piece) => piecePay(piece).amountPaise))
+}
+
+/** The first of the bad heads, weights and rates that a mark holds. */
+export function markProblem({ pieces }: Pick<Mark, 'pieces'>): PiecePay['problem'] {
+  return pieces.map((piece) => piecePay(piece).problem).find(Boolean) ?? null
 }
 
 /** A day before the start date can be marked. A worker who left without an end date is never offered. */
@@ -48,28 +81,7 @@ export function canBeMarked({ kind, active, endDate }: Worker, date: Day): boole
   return kind === 'daily' && (endDate === null ? active : date <= endDate)
 }
 
-/** The work that most of these did, without its wage. */
-export function commonestWork(marks: readonly Mark[]): Work {
-  const heads = new Map<string, number>()
-  let best = { work: NO_WORK, heads: 0 }
-  for (const mark of marks) {
-    if (mark.categoryId === null) continue
-    const work = { ...workOf(mark), ratePaise: null }
-    const key = JSON.stringify(work)
-    const count = (heads.get(key) ?? 0) + 1
-    heads.set(key, count)
-    if (count > best.heads) best = { work, heads: count }
-  }
-  return best.work
-}
-
 /** Every record needs a category, so an absent day is filed under one that is in use. */
 export function filingCategory(categories: readonly WorkCategory[], chosenId: string | null): string | null {
   return chosenId ?? (categories.find(({ archived }) => !archived) ?? categories[0])?.id ?? null
-}
-
-/** The record for a mark. `base` is the day's saved record, or the start of a new one. */
-export function recordOf(base: Pick<Attendance, 'id' | 'workerId' | 'date' | 'categoryId'>, mark: Mark): Attendance {
-  const own = markOf(mark)
-  return { ...base, ...own, second: null, categoryId: own.categoryId ?? base.categoryId }
 }

@@ -51,7 +51,7 @@ export interface AdjustmentValues extends FormValues<WorkerAdjustment> {
   pricing: Pricing
 }
 
-const USUAL_UNIT = 'kg'
+export const USUAL_UNIT = 'kg'
 
 /** The old notebook's balance is dated at the worker's start, and a contract's next job starts on its crop. */
 export function newAdjustmentValues(

@@ -1,6 +1,7 @@
 // What a worker's ledger is made of: line by line from the records, or in sums from their tallies.
 import type { DatedMovement, LedgerLine } from '@/domain/accounts/ledger'
 import { DAY_UNIT, type Item } from '@/domain/accounts/totals'
+import { GANG_PARTS } from '@/domain/choices'
 import { countDays, type Day, type Moment } from '@/domain/days'
 import type { Paise } from '@/domain/money'
 import { holds, type Period } from '@/domain/periods'
@@ -21,7 +22,8 @@ import {
 
 /** What a line stands for. A salary line with a rate of 0 is time away. */
 export type WorkerDetail =
-  | { type: 'day'; day: Attendance; ratePaise: Paise }
+  /** A day of two works is two lines, each for one `half`. */
+  | { type: 'day'; day: Attendance; ratePaise: Paise; half?: 'first' | 'second' }
   | { type: 'salary'; span: RateSpan; days: number }
   | { type: 'contract' }
   | { type: 'payment'; payment: WorkerPayment }
@@ -31,14 +33,18 @@ export type WorkerLedgerLine = LedgerLine<WorkerDetail>
 
 type WorkerMovement = WorkerDetail & DatedMovement
 
-/** A work's heading is this and its category's id. Any other is one of the next two, a mode or an adjustment's kind. */
+/** A work's heading is this and its category's id. Any other is one of the next three, a mode, a part or a kind. */
 export const WORK_HEADING = 'work-'
 export const FIXED_PAY = 'fixed'
 export const DAYS_OFF = 'daysOff'
+export const UNNAMED_QUANTITY = 'quantity'
 
 export type WorkTally = AttendanceTally & { categoryId: string }
 export type PaymentSum = Pick<WorkerPayment, 'mode' | 'amountPaise'>
-export type AdjustmentSum = Pick<WorkerAdjustment, 'kind' | 'amountPaise' | 'quantity' | 'unit' | 'categoryId'>
+export type AdjustmentSum = Pick<
+  WorkerAdjustment,
+  'kind' | 'amountPaise' | 'quantity' | 'unit' | 'categoryId' | 'gangPart'
+>
 
 const fixedPayItem = (amountPaise: Paise): Item => ({ part: 'earned', heading: FIXED_PAY, amountPaise })
 
@@ -53,11 +59,21 @@ function workItem(worker: Worker, tally: WorkTally): Item {
 
 const paymentItem = ({ mode, amountPaise }: PaymentSum): Item => ({ part: 'paid', heading: mode, amountPaise })
 
+/** Work goes under its own name. Only a bonus or overtime that names none is an extra, and a contract's is a job. */
+export function adjustmentHeading(worker: Worker, adjustment: AdjustmentSum): string {
+  const { kind, quantity, categoryId, gangPart } = adjustment
+  if (kind !== 'extra') return isDaysOff(adjustment) ? DAYS_OFF : kind
+  if (gangPart === 'commission' || gangPart === 'fare') return gangPart
+  if (worker.kind === 'contract') return kind
+  if (categoryId !== null) return WORK_HEADING + categoryId
+  return quantity === null ? kind : UNNAMED_QUANTITY
+}
+
 function adjustmentItem(worker: Worker, adjustment: AdjustmentSum): Item {
   const { kind, quantity, unit } = adjustment
   return {
     ...movementOf(worker, adjustment),
-    heading: isDaysOff(adjustment) ? DAYS_OFF : kind,
+    heading: adjustmentHeading(worker, adjustment),
     measure: quantity === null ? undefined : { quantity, unit },
     undated: isAlreadyPaid(worker, kind),
   }
@@ -95,9 +111,10 @@ const orderOf = (kind: (typeof ORDER_IN_DAY)[number], createdAt: Moment | null =
 /** A day with a second work is two lines. */
 function dayMovements(worker: Worker, record: Attendance): WorkerMovement[] {
   return workParts(record).map((day, index) => {
-    const detail = { type: 'day', day, ratePaise: attendanceWage(worker, day) } as const
-    const key = `day:${day.id}${index > 0 ? ':second' : ''}`
-    return { ...workItem(worker, { ...day, count: 1 }), ...detail, key, date: day.date, order: orderOf('work') }
+    const half = record.second ? (index === 0 ? 'first' : 'second') : undefined
+    const detail = { type: 'day', day, ratePaise: attendanceWage(worker, day), half } as const
+    const key = `${half ?? 'day'}:${day.id}`
+    return { ...workItem(worker, { ...day, count: 1 }), ...detail, key, date: day.date, order: orderOf('work') + index }
   })
 }
 
@@ -110,7 +127,8 @@ function paymentMovement(payment: WorkerPayment): WorkerMovement {
 function adjustmentMovement(worker: Worker, adjustment: WorkerAdjustment): WorkerMovement {
   const { id, kind, createdAt } = adjustment
   const date = isAlreadyPaid(worker, kind) ? worker.startDate : adjustment.date
-  const order = orderOf(kind, createdAt)
+  // The lines of a gang's day are saved at one moment.
+  const order = orderOf(kind, createdAt) + (adjustment.gangPart ? ` ${GANG_PARTS.indexOf(adjustment.gangPart)}` : '')
   return { ...adjustmentItem(worker, adjustment), type: 'adjustment', adjustment, key: `adjustment:${id}`, date, order }
 }
 

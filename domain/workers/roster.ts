@@ -1,7 +1,7 @@
 import groupBy from 'lodash/groupBy'
 
 import type { Day } from '@/domain/days'
-import { nameKey, nameMatches, sortByName } from '@/domain/names'
+import { nameKey, nameMatches } from '@/domain/names'
 import type { Worker } from '@/domain/schema/workers'
 import type { WorkerAccount } from '@/domain/workers/account'
 
@@ -34,10 +34,6 @@ export function filterAccounts(
     const ofKind = filter === 'all' || (kind === 'daily') === (filter === 'daily')
     return ofKind && (searching || isListed(account, today))
   })
-}
-
-export function byWorkerName<Item extends { worker: Worker }>(items: readonly Item[]): Item[] {
-  return sortByName(items, ({ worker }) => worker.name)
 }
 
 // Every row of a list asks about the same workers, so they are grouped once.

@@ -7,12 +7,14 @@ import { Invalid, recordParser, type FormValues, type Parsed, type Problems, typ
 import { SCHEMA } from '@/domain/schema/tables'
 import type { EarlierRate, Worker, WorkerAdjustment } from '@/domain/schema/workers'
 import { openingKindFor, type OpeningKind } from '@/domain/workers/adjustments'
+import { parseGang, type GangValues } from '@/domain/workers/gangForm'
 import { startDateFor } from '@/domain/workers/leaving'
 import type { DatedRate } from '@/domain/workers/rates'
 import { isMonthly } from '@/domain/workers/wages'
 import { breaksEarlierRates, type WorkerFile } from '@/domain/workers/workerEdits'
 
-export interface WorkerValues extends FormValues<Worker> {
+export interface WorkerValues extends Omit<FormValues<Worker>, 'gang'> {
+  gang: GangValues | null
   openingId: string
   openingPaise: string
   openingKind: OpeningKind
@@ -37,11 +39,21 @@ export function parseWorkerForm(
   const startDate =
     file && values.endDate ? startDateFor({ ...file, worker: values }, values.endDate) : values.startDate
   const parsed = SCHEMA.workers.parse(
-    { ...values, ...unused, startDate, salaryPer: isMonthly(values) ? 'month' : null },
+    {
+      ...values,
+      ...unused,
+      startDate,
+      salaryPer: isMonthly(values) ? 'month' : null,
+      gang: isDaily ? values.gang : null,
+    },
     source,
   )
   const amount = openingAmount(values.openingPaise, source)
-  const problems = parsed.ok ? {} : parsed.problems
+  const gang = isDaily && values.gang ? parseGang(values.gang, source) : null
+  const problems = {
+    ...(!parsed.ok && parsed.problems),
+    ...(gang?.ok === false && { gang: Object.values(gang.problems)[0] }),
+  }
   if (amount instanceof Invalid) return { ok: false, problems: { ...problems, openingPaise: amount.problem } }
   if (!parsed.ok) return { ok: false, problems }
 

@@ -1,125 +1,102 @@
-import { save, type Change } from '@/db/engine/changes'
-import type { Plan } from '@/db/engine/commit'
+import sortBy from 'lodash/sortBy'
+
 import type { Reader } from '@/db/engine/reader'
-import { selectAttendanceOn, selectLastCrew, selectLastWages, type LastWage } from '@/db/queries/work/attendance'
-import type { Day } from '@/domain/days'
-import { refuse, type Refused } from '@/domain/refusals'
-import type { Attendance } from '@/domain/schema/attendance'
-import type { Worker } from '@/domain/schema/workers'
 import {
-  choicesOf,
-  crewOf,
-  repeated,
+  selectLastWages,
+  selectLastWorkDay,
+  selectLately,
+  type LastWage,
+  type Lately,
+} from '@/db/queries/work/attendance'
+import { addDays, type Day } from '@/domain/days'
+import type { WorkCategory } from '@/domain/schema/workCategories'
+import { choicesOf } from '@/domain/work/markChoices'
+import { ABSENT, hasCome, hasWorked } from '@/domain/work/marks'
+import {
+  inSheetOrder,
+  LATELY_DAYS,
+  savedMarks,
   savedSheet,
-  sheetRows,
+  type DateRecords,
   type SavedSheet,
-  type Sheet,
-} from '@/domain/work/attendanceSheet'
-import {
-  canBeMarked,
-  commonestWork,
-  filingCategory,
-  hasAll,
-  hasWorked,
-  lacksWork,
-  markOf,
-  recordOf,
-  type Mark,
-} from '@/domain/work/marks'
-import type { Directory } from '@/i18n/labels'
-import { readDirectory } from '@/services/directory'
+  type SheetRow,
+} from '@/domain/work/savedSheet'
+import { readFirstLink } from '@/services/farms/firstLink'
+import { readDateFacts, readDateRecords, type DateFacts } from '@/services/work/dateFacts'
+import { readWorkersByName } from '@/services/workers/roster'
 
-interface DateFacts {
-  directory: Directory
-  workers: readonly Worker[]
-  records: readonly Attendance[]
-}
-
-async function readDateFacts(db: Reader, date: Day): Promise<DateFacts> {
-  const [directory, workers, records] = await Promise.all([
-    readDirectory(db),
-    db.list('workers'),
-    selectAttendanceOn(db, date),
-  ])
-  return { directory, workers, records }
-}
-
-export interface SheetFacts extends Omit<DateFacts, 'records'> {
+/** What the fields of one worker's day offer. */
+export interface MarkFacts extends Omit<DateFacts, 'records'> {
   saved: SavedSheet
-  lastTime: readonly Attendance[]
+  /** The most used first. */
+  categories: readonly WorkCategory[]
   lastWages: readonly LastWage[]
+  /** The day opens on a crop that is the app's guess, so saving may have to ask which one is meant. */
+  appChoseCrop: boolean
 }
+
+export interface SheetFacts extends MarkFacts {
+  /** Those who came on the latest earlier day on which anyone did. */
+  lastTime: readonly SheetRow[]
+  /** The date has been saved, if only with everyone Absent. */
+  isSaved: boolean
+}
+
+async function readBefore(db: Reader, date: Day): Promise<{ last: DateRecords; lately: Lately }> {
+  const lastDay = await selectLastWorkDay(db, date)
+  const [last, lately] = await Promise.all([
+    lastDay ? readDateRecords(db, lastDay) : { attendance: [], pieces: [] },
+    // Counted back from the last day of work, so that a gap between seasons forgets nobody.
+    selectLately(db, { from: addDays(lastDay ?? date, -LATELY_DAYS), to: date }),
+  ])
+  return { last, lately }
+}
+
+const whoCame = ({ attendance, pieces }: DateRecords): string[] =>
+  [...attendance.filter(hasWorked), ...pieces].map(({ workerId }) => workerId)
 
 export async function readSheet(db: Reader, date: Day): Promise<SheetFacts> {
-  const [{ directory, workers, records }, lastTime, lastWages] = await Promise.all([
-    readDateFacts(db, date),
-    selectLastCrew(db, date),
-    selectLastWages(db),
-  ])
-  return { directory, workers, saved: savedSheet(date, workers, records, directory), lastTime, lastWages }
-}
-
-interface Marking {
-  date: Day
-  marks: Sheet['changes']
-  /** The work that Absent rows are filed under, if one is chosen. */
-  chosenId: string | null
-  newId: () => string
-}
-
-/** Writes each mark over the record that the worker already has for the date, so that there is only ever one. */
-function changesFor({ directory, records }: DateFacts, { date, marks, chosenId, newId }: Marking): Change[] | Refused {
-  const categoryId = filingCategory(directory.workCategories, chosenId)
-  if (categoryId === null || marks.some(([, mark]) => lacksWork(mark))) return refuse({ cause: 'workMissing' })
-  const savedOf = new Map(records.map((record) => [record.workerId, record]))
-  return marks.flatMap(([workerId, mark]) => {
-    const saved = savedOf.get(workerId)
-    if (saved && hasAll(markOf(saved), markOf(mark))) return []
-    return save('attendance', recordOf(saved ?? { id: newId(), workerId, date, categoryId }, mark))
+  const [{ directory, workers, records }, byName, { last, lately }, lastWages, first, { lastCrews }] =
+    await Promise.all([
+      readDateFacts(db, date),
+      readWorkersByName(db),
+      readBefore(db, date),
+      selectLastWages(db),
+      readFirstLink(db, 'attendance'),
+      db.preferences(),
+    ])
+  const justNow = new Set([...whoCame(records), ...whoCame(last)])
+  const saved = savedSheet({
+    date,
+    workers: inSheetOrder(byName, { date, justNow, lately: new Set(lately.workerIds) }),
+    records,
+    choices: choicesOf(directory),
+    firstPlace: { farmId: first.link.farmId, cropCycleId: first.link.cropCycleId },
+    lastCrew: lastCrews.find(([day]) => day === date)?.[1],
   })
-}
-
-/** One row for each worker who can be marked on `date`. */
-export function saveSheet(date: Day, sheet: Sheet, newId: () => string): Plan {
-  return async (db) => {
-    const facts = await readDateFacts(db, date)
-    const saved = savedSheet(date, facts.workers, facts.records, facts.directory)
-    const marks = sheetRows(saved, sheet).map(({ worker, mark }) => [worker.id, mark] as const)
-    return changesFor(facts, { date, marks, chosenId: crewOf(saved, sheet).categoryId, newId })
+  const lastMarkOf = savedMarks(last)
+  const rank = new Map(lately.categoryIds.map((id, index) => [id, index]))
+  return {
+    directory,
+    workers,
+    saved,
+    lastWages,
+    appChoseCrop: first.appChoseCrop && saved.crew.categoryId === null,
+    lastTime: byName
+      .flatMap((worker) => (justNow.has(worker.id) ? { worker, mark: lastMarkOf(worker) } : []))
+      .filter(({ mark }) => hasCome(mark)),
+    categories: sortBy(directory.workCategories, ({ id }) => rank.get(id) ?? rank.size),
+    isSaved: records.attendance.length + records.pieces.length > 0,
   }
 }
 
-export interface MarkStart extends Omit<DateFacts, 'records'> {
-  worker: Worker
-  /** Someone who was absent starts with the main work of those who came, ready for a tap on Present. */
-  mark: Mark
-  lastWages: readonly LastWage[]
-}
+export interface MarkStart extends MarkFacts, SheetRow {}
 
+/** Null when the worker is gone. */
 export async function readMarkStart(db: Reader, workerId: string, date: Day): Promise<MarkStart | null> {
-  const [{ directory, workers, records }, lastWages] = await Promise.all([readDateFacts(db, date), selectLastWages(db)])
-  const worker = workers.find(({ id }) => id === workerId)
+  const facts = await readSheet(db, date)
+  const worker = facts.workers.find(({ id }) => id === workerId)
   if (!worker) return null
-  const own = markOf(records.find((record) => record.workerId === workerId))
-  if (hasWorked(own)) return { directory, workers, lastWages, worker, mark: own }
-  const choices = choicesOf(directory)
-  const others = commonestWork(records.filter(hasWorked).map((record) => repeated(choices, record)))
-  return { directory, workers, lastWages, worker, mark: { ...own, ...others } }
-}
-
-/** One worker's attendance on one date. A day already worked can be corrected even after the worker has left. */
-export function saveMark(
-  { workerId, date, mark }: { workerId: string; date: Day; mark: Mark },
-  newId: () => string,
-): Plan {
-  return async (db) => {
-    const facts = await readDateFacts(db, date)
-    const worker = facts.workers.find(({ id }) => id === workerId)
-    if (worker && hasWorked(mark) && !canBeMarked(worker, date)) {
-      if (worker.kind !== 'daily') return refuse({ cause: 'notDaily' })
-      const hadWorked = facts.records.some((record) => record.workerId === workerId && hasWorked(record))
-      if (!hadWorked) return refuse({ cause: 'notEmployed' })
-    }
-    return changesFor(facts, { date, marks: [[workerId, mark]], chosenId: mark.categoryId, newId })
-  }
+  const { listed, hidden } = facts.saved
+  return { ...facts, worker, mark: [...listed, ...hidden].find((row) => row.worker.id === workerId)?.mark ?? ABSENT }
 }

@@ -2,7 +2,9 @@ import { save } from '@/db/engine/changes'
 import type { Plan } from '@/db/engine/commit'
 import type { Reader } from '@/db/engine/reader'
 import { SEEDED_WORK, type Language } from '@/domain/choices'
+import { refuse } from '@/domain/refusals'
 import type { WorkCategory } from '@/domain/schema/workCategories'
+import type { Pay } from '@/domain/work/crews'
 import { workLabel } from '@/i18n/labels'
 import { translator } from '@/i18n/translator'
 import { NAME_TAKEN, namesakeAmong } from '@/services/namedCategories'
@@ -18,8 +20,9 @@ export async function findNamesake(db: Reader, category: WorkCategory): Promise<
 /** A seeded category that is given its own name, as `language` shows it, goes on following the language. */
 function named(category: WorkCategory, language: Language): WorkCategory {
   if (!Object.keys(SEEDED_WORK).includes(category.id)) return category
-  const seeded = { ...category, name: SEEDED_WORK[category.id as keyof typeof SEEDED_WORK] }
-  return workLabel(translator(language), seeded) === category.name ? seeded : category
+  const seeded = { ...category, name: SEEDED_WORK[category.id as keyof typeof SEEDED_WORK], renamed: null }
+  if (workLabel(translator(language), seeded) === category.name) return seeded
+  return { ...category, renamed: category.name === seeded.name || null }
 }
 
 /** Adds or renames a category, unless another has that name. */
@@ -30,4 +33,14 @@ export function saveWorkCategory(category: WorkCategory, language: Language): Pl
 
 export function archiveWorkCategory(category: WorkCategory, archived: boolean): Plan {
   return [save('workCategories', { ...category, archived })]
+}
+
+/** Saved days keep what they were given. */
+export function saveUsualPay(categoryId: string, pay: Pay): Plan {
+  return async (db) => {
+    const category = await db.get('workCategories', categoryId)
+    return category
+      ? [save('workCategories', { ...category, ...pay })]
+      : refuse({ cause: 'gone', table: 'workCategories' })
+  }
 }

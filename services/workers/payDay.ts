@@ -7,7 +7,7 @@ import { addDays, FIRST_DAY, type Day } from '@/domain/days'
 import { ZERO } from '@/domain/money'
 import type { Worker } from '@/domain/schema/workers'
 import { workerAccount, type WorkerAccount } from '@/domain/workers/account'
-import { dueOnPayDay, holdsAdvance, isOnPayDay, type Owed } from '@/domain/workers/payDay'
+import { countedByWork, dueOnPayDay, holdsAdvance, isOnPayDay, type Owed } from '@/domain/workers/payDay'
 import { byWorker } from '@/domain/workers/roster'
 import { DAYS_WORKED } from '@/domain/workers/wages'
 import { ACCOUNT_TABLES, readAccounts } from '@/services/workers/accounts'
@@ -23,10 +23,11 @@ export interface PayDay {
 }
 
 async function addUpPayDay(db: Reader, date: Day, today: Day): Promise<PayDay> {
-  const [roster, accounts, throughDate] = await Promise.all([
+  const [roster, accounts, throughDate, works] = await Promise.all([
     readRoster(db, today),
     readAccounts(db, today),
     readAccounts(db, today, date),
+    db.list('workCategories'),
   ])
   const earnedThroughDate = new Map(throughDate.map(({ worker, earnedPaise }) => [worker.id, earnedPaise]))
   const unsettled = roster.accounts
@@ -56,6 +57,7 @@ async function addUpPayDay(db: Reader, date: Day, today: Day): Promise<PayDay> {
       lastPaidOn,
       lastKeptPaise,
       daysWorked: sumBy(tallies.days, ({ status, count }) => DAYS_WORKED[status] * count),
+      counted: countedByWork(tallies.money, works),
       earnedSincePaise: workerAccount(worker, tallies, today, period).earnedPaise,
     }
   })
@@ -65,7 +67,7 @@ async function addUpPayDay(db: Reader, date: Day, today: Day): Promise<PayDay> {
 
 /** Remembered, because the screen reads it once to start its form, and again for the form's date. */
 export function readPayDay(db: Reader, date: Day, today: Day): Promise<PayDay> {
-  return db.remember({ name: 'payDay', variant: `${date} ${today}`, from: ACCOUNT_TABLES }, () =>
+  return db.remember({ name: 'payDay', variant: `${date} ${today}`, from: [...ACCOUNT_TABLES, 'workCategories'] }, () =>
     addUpPayDay(db, date, today),
   )
 }

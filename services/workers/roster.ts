@@ -13,14 +13,18 @@ export interface Roster {
 }
 
 /** Kept between payments, since comparing hundreds of names is slow on a phone. */
-function readIdsByName(db: Reader): Promise<string[]> {
+export function readWorkersByName(db: Reader): Promise<readonly Worker[]> {
   return db.remember({ name: 'workersByName', from: ['workers'] }, async () =>
-    sortByName(await db.list('workers'), ({ name }) => name).map(({ id }) => id),
+    sortByName(await db.list('workers'), ({ name }) => name),
   )
 }
 
 export async function readRoster(db: Reader, today: Day): Promise<Roster> {
-  const [accounts, everyone, ids] = await Promise.all([readAccounts(db, today), db.list('workers'), readIdsByName(db)])
+  const [accounts, everyone, byName] = await Promise.all([
+    readAccounts(db, today),
+    db.list('workers'),
+    readWorkersByName(db),
+  ])
   const byId = new Map(accounts.map((account) => [account.worker.id, account]))
-  return { accounts: ids.flatMap((id) => byId.get(id) ?? []), everyone }
+  return { accounts: byName.flatMap(({ id }) => byId.get(id) ?? []), everyone }
 }

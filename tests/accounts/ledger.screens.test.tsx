@@ -107,7 +107,7 @@ test('an old advance, a day’s own wage, a raise, piece work, a deduction and m
     '10 | Thu | Money returned | +₹200.00 | ₹202.26 due',
     '10 | Thu | Payment · Cash | −₹700.00 | ₹2.26 due',
     '10 | Thu | Deduction | −₹120.00 | ₹702.26 due',
-    '10 | Thu | Extra work | +₹309.38 | 37.5 kg × ₹8.25 | ₹822.26 due',
+    '10 | Thu | Piece work | +₹309.38 | 37.5 kg × ₹8.25 | ₹822.26 due',
     '7 | Mon | Weeding | +₹375.00 | ₹512.88 due',
     '3 | Thu | Spraying | +₹550.00 | Rate this day: ₹550 a day | ₹137.88 due',
     '2 | Wed | Weeding · Half day | +₹162.63 | ₹325.25 a day | ₹412.12 advance',

@@ -185,7 +185,7 @@ describe('an adjustment', () => {
   test('written as the wrong kind can be changed, and drops what no longer belongs', async () => {
     const extra = anAdjustment({ ...own, categoryId: 'sowing' })
     const { disk } = await open({ workerAdjustments: [extra] })
-    await tap(/Extra work/)
+    await tap(/Sowing/)
     await seeIn('balance-after', '₹900.00 due')
     await tap('Deduction')
     await see('This is cut from the wages.')

@@ -1,17 +1,55 @@
 import type { Walk } from '@/scripts/screenshots/walk'
 import type { App } from '@/tests/support/browser/app'
+import { PICKING } from '@/tests/support/generate/piecework'
 
-async function sheetWithWorkers({ app, shot }: Walk): Promise<void> {
+/** The work may be a chip already, and is always in the list under "More". */
+async function chooseWork(app: App, name: string): Promise<void> {
+  await app.tap(app.t('common.more'))
+  await app.tap(app.page.getByRole('dialog').getByRole('radio', { name }))
+}
+
+const inDialog = (app: App, name: string): Promise<void> =>
+  app.tap(app.page.getByRole('dialog').getByRole('button', { name }))
+
+async function gangAndPicking({ app, shot }: Walk): Promise<void> {
+  const { t, page } = app
+  const women = page.getByRole('textbox', { name: t('attendance.gang.women') })
+  const gang = page.getByTestId(/^mark-/).filter({ has: women })
+  await (await app.reach(women)).fill('14.3')
+  await shot('gang-bad-heads')
+  await women.fill('14')
+  await app.tap(gang.getByRole('button').first())
+  await shot('gang-day')
+  await app.tap(t('common.cancel'))
+
+  await chooseWork(app, PICKING.name)
+  const weights = page.getByPlaceholder(t('units.kg'))
+  await weights.nth(0).fill('37.5')
+  await weights.nth(1).fill('12.5+14')
+  await shot('picking')
+  await app.tap(app.byId('crew-wage'))
+  await shot('picking-rate')
+  await app.tap(t('common.cancel'))
+  await app.tap(t('common.save'))
+  await shot('wage-as-well')
+  await app.tap(t('common.cancel'))
+}
+
+async function sheetWithWorkers(walk: Walk): Promise<void> {
+  const { app, shot } = walk
   const { t } = app
   const cancel = (): Promise<void> => app.tap(t('common.cancel'))
 
   await app.tap(t('periods.previous'))
   await shot('sheet-yesterday')
+  await app.tap(t('attendance.clear.action'))
+  await shot('clear')
+  await cancel()
   await app.tap(t('periods.next'))
   await app.tap(t('statuses.half'))
   await app.tap(t('common.save'))
   await shot('sheet-work-missing')
-  await app.tap(t('seededWork.spraying'))
+  await chooseWork(app, t('seededWork.spraying'))
   await shot('sheet-work-chosen')
   await app.tap(t('attendance.sheet.allPresent'))
   await app.tap(app.byId('crew-wage'))
@@ -19,19 +57,17 @@ async function sheetWithWorkers({ app, shot }: Walk): Promise<void> {
   await app.type(t('common.amount'), '550')
   await app.tap(t('common.ok'))
   await shot('wage-for-whom')
-  await app.tap(app.page.getByRole('dialog').getByRole('button', { name: '₹' }))
-  await app.tap(app.byId('crew-place'))
-  await app.tap(app.page.getByRole('dialog').getByRole('radio').nth(1))
-  await app.tap(app.page.getByRole('dialog').getByRole('button', { name: '₹' }))
+  await inDialog(app, '₹')
   await shot('sheet-marked')
-  await app.tap(t('seededWork.sowing'))
+  await chooseWork(app, t('seededWork.sowing'))
   await shot('work-for-whom')
   await cancel()
-  await app.reach(app.page.getByTestId(/^mark-/).nth(3))
-  await shot('sheet-rows')
-  await app.tap(app.page.getByTestId(/^mark-/).getByRole('button'))
+  await app.tap(app.page.getByTestId(/^mark-/).getByRole('button', { name: '₹550' }))
   await shot('row')
+  await app.tap(t('attendance.day.addSecond'))
+  await shot('second-work')
   await cancel()
+  await gangAndPicking(walk)
   await app.tap(t('periods.previous'))
   await shot('unsaved')
   await app.tap(t('attendance.sheet.dropAndGo'))

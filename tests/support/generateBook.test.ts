@@ -30,6 +30,11 @@ describe.each([1, 2, 3])('the usual book from seed %i', (seed) => {
     expect(attendance.at(-1).date).toBe('2025-02-28')
   })
 
+  test('has a gang, picking and second works', () => {
+    const units = new Set(workerAdjustments.map(({ unit }) => unit))
+    expect([units.has('person'), units.has('kg'), attendance.some(({ second }) => second)]).toEqual([true, true, true])
+  })
+
   test('links rows to the farm of their crop and the species of their animal', () => {
     const cycleOf = keyBy(book.cropCycles, 'id')
     const animalOf = keyBy(book.animals, 'id')

@@ -7,6 +7,7 @@ import { makeAnimals } from './generate/herd'
 import { makeCropCycles, makeFarms } from './generate/land'
 import { largestEntry, makeTransactions } from './generate/money'
 import { makeAdjustments, makePayments } from './generate/pay'
+import { withGangs, withPiecework } from './generate/piecework'
 import { momentOn, planBook, type BookSize } from './generate/plan'
 
 export { type Backup, type BookSize }
@@ -24,9 +25,10 @@ export function generateBook({ size, seed, today }: { size: BookSize; seed: numb
   const entries = makeTransactions(plan, cropCycles, animals)
   if (size === 'small') entries.push(largestEntry(plan, cropCycles))
   const workCategories = size === 'empty' ? SEEDED_WORK : makeWorkCategories(plan)
-  const workers = makeWorkers(plan, cropCycles)
-  const attendance = makeAttendance(plan, workers, workCategories, cropCycles)
-  const adjustments = makeAdjustments(plan, workers, cropCycles)
+  const workers = withGangs(makeWorkers(plan, cropCycles))
+  const days = makeAttendance(plan, workers, workCategories, cropCycles)
+  const { attendance, pieces } = withPiecework(plan, workers, workCategories, days)
+  const adjustments = [...makeAdjustments(plan, workers, cropCycles), ...pieces]
   const payments = makePayments(plan, workers, attendance, adjustments)
 
   const { parties, transactions, partyPayments } = makeCredit(plan, entries, cropCycles)

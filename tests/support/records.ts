@@ -108,6 +108,17 @@ export const aWorker = builder('workers', {
   active: true,
 })
 
+/** Women at ₹250 and men at ₹400, with a commission of ₹10 a head and a fare of ₹300. */
+export function aGang(fields = {}, terms = {}) {
+  const usual = {
+    menRatePaise: rupees(400),
+    commissionPaise: rupees(10),
+    commissionPer: 'head',
+    farePaise: rupees(300),
+  }
+  return aWorker({ name: 'Gangubai', dailyRatePaise: rupees(250), gang: { ...usual, ...terms }, ...fields })
+}
+
 export const aWork = builder('workCategories', { renamed: null, ratePaise: null, unit: null, archived: false })
 
 export const anAttendance = builder('attendance', {

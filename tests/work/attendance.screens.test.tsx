@@ -1,5 +1,6 @@
 import { control, openApp, pickDay, screen, see, seeIn, setToday, tap, type, wait, within } from '@/tests/support/app'
 import { aCrop, aFarm, anAttendance, aWorker, rupees, TODAY } from '@/tests/support/records'
+import { mark, row, saved } from '@/tests/support/sheet'
 
 const YESTERDAY = '2025-07-09'
 const workers = [
@@ -15,19 +16,7 @@ async function openSheet(records = {}) {
   return app
 }
 
-const row = (id) => screen.getByTestId(`mark-${id}`)
-const mark = (id, status) => tap(status, row(id))
 const statusOf = (id) => within(row(id)).getByRole('radio', { checked: true })
-
-/** A day's saved rows, as `worker status category crop wage`. */
-async function saved(disk, date = TODAY) {
-  return (await disk.rows('attendance'))
-    .filter((day) => day.date === date)
-    .map(({ workerId, status, categoryId, cropCycleId, ratePaise }) =>
-      [workerId, status, status !== 'absent' && categoryId, cropCycleId, ratePaise / 100].filter(Boolean).join(' '),
-    )
-    .sort()
-}
 
 async function setWage(amount) {
   await tap('Day’s wage')
@@ -66,8 +55,9 @@ test('a fresh crew is priced as it is marked, saved with a row each, and can be 
   await tap(/North plot · Soybean/)
   await mark('asha', 'Present')
   await mark('babu', 'Half day')
-  await seeIn('mark-babu', '₹250Weeding · North plot · Soybean')
-  await seeIn('wage-bill', '2 at workWages ₹650')
+  await seeIn('mark-babu', '₹250 · Weeding')
+  await seeIn('crew-place', 'North plot · Soybean')
+  await seeIn('wage-bill', '1 full, 1 halfWages ₹650')
   await tap('Save')
   expect(await saved(disk)).toEqual(['asha present weeding soy', 'babu half weeding soy', 'chanda absent'])
 
@@ -99,6 +89,7 @@ test('two crews are marked in two visits', async () => {
   await tap('Attendance')
   await mark('babu', 'Present')
   await tap('Spraying')
+  await tap(/Also the 1 marked just now/)
   await tap('Save')
   expect(await saved(disk)).toEqual(['asha present weeding', 'babu present spraying', 'chanda absent'])
 })
@@ -129,7 +120,7 @@ describe('"Same as last time"', () => {
     ['Cancel', ['asha absent', 'babu absent']],
   ])('asks about a work, crop and wage that were just chosen: %s', async (answer, rows) => {
     const { disk } = await openSheet({ ...land, cropCycles, attendance: [worked('asha'), worked('babu')] })
-    for (const name of ['Harvesting', 'Farm and crop', /North plot · Wheat/]) await tap(name)
+    for (const name of ['Harvesting', 'North plot · Soybean', /North plot · Wheat/]) await tap(name)
     await setWage('600')
     await tap('Same as last time')
     await see(/^Harvesting · North plot · Wheat.*₹600.*: for whom/)
@@ -221,15 +212,17 @@ test('changing the date with unsaved marks asks first, and can stay, save or dro
   await pickDay('Attendance', '2025-05-20')
   await tap('Change the date without saving')
   await mark('chanda', 'Half day')
+  await tap('Sowing')
   await tap('Save')
-  await see('Attendance saved for 20 May 2025')
+  await see(/^Attendance saved for 20 May 2025/)
   expect(await saved(disk, YESTERDAY)).toEqual([])
-  expect(await saved(disk, '2025-05-20')).toEqual(['asha absent', 'babu absent', 'chanda half weeding'])
+  expect(await saved(disk, '2025-05-20')).toEqual(['asha absent', 'babu absent', 'chanda half sowing'])
 })
 
 test('a new labourer and a new category are added without losing marks', async () => {
   const { disk } = await openSheet()
   await mark('asha', 'Present')
+  await tap('More')
   await tap('New')
   await type('Name of the work', 'Cotton picking')
   await tap('Add')
@@ -269,7 +262,7 @@ test('past midnight an untouched sheet moves to the new day, and a marked one st
   await seeIn('sheet-date', 'Fri, 11 Jul')
 })
 
-test('a sheet with work chosen but no marks moves on at midnight, without the day’s wage', async () => {
+test('a sheet with work chosen but no marks moves on at midnight, without the day’s work and wage', async () => {
   const { disk } = await openSheet()
   await tap('Weeding')
   await setWage('600')
@@ -278,8 +271,9 @@ test('a sheet with work chosen but no marks moves on at midnight, without the da
   await setToday('2025-07-11')
   await wait()
   await mark('babu', 'Present')
+  await tap('Sowing')
   await tap('Save')
-  expect(await saved(disk, '2025-07-11')).toContain('babu present weeding')
+  expect(await saved(disk, '2025-07-11')).toContain('babu present sowing')
 })
 
 test('a failed write says so and keeps the marks', async () => {
@@ -319,6 +313,7 @@ test('a long list can be searched without losing marks, and namesakes are told a
   await openSheet({ workers: [...workers, ...many, aWorker({ id: 'other', name: 'Asha', note: 'Wadi' })] })
   await seeIn('mark-other', 'Asha · Wadi')
   await mark('asha', 'Present')
+  await tap('Search')
   await type('Search', 'CHAN')
   expect(screen.getAllByTestId(/^mark-/)).toHaveLength(1)
   await mark('chanda', 'Present')

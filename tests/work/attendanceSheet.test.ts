@@ -1,36 +1,45 @@
-import {
-  allPresent,
-  billOf,
-  changeCrew,
-  crewOf,
-  movableRows,
-  moveRows,
-  savedSheet,
-  setStatus,
-  sheetRows,
-} from '@/domain/work/attendanceSheet'
+import { awaitsStatus, crewOf, setStatus, sheetRows, UNTOUCHED } from '@/domain/work/attendanceSheet'
+import { billOf } from '@/domain/work/bill'
+import { changeCrew, movableRows, moveRows, workChoice } from '@/domain/work/crewChanges'
+import { NO_CREW } from '@/domain/work/crews'
 import { chosenWork, rowsAtOdds, sameAsLastTime } from '@/domain/work/lastTime'
-import { NO_WORK } from '@/domain/work/marks'
-import { aCrop, aFarm, anAttendance, aWorker, rupees, tablesOf, TODAY } from '@/tests/support/records'
+import { choicesOf } from '@/domain/work/markChoices'
+import { hasCome } from '@/domain/work/marks'
+import { savedSheet } from '@/domain/work/savedSheet'
+import { aCrop, aFarm, anAttendance, aWork, aWorker, rupees, tablesOf, TODAY } from '@/tests/support/records'
 
 const SOY = { farmId: 'north', cropCycleId: 'soy' }
 const crew = ['a', 'b', 'c'].map((id) => aWorker({ id, name: id }))
 const choices = tablesOf({
   farms: [aFarm({ id: 'north' }), aFarm({ id: 'sold', archived: true })],
   cropCycles: [aCrop({ id: 'soy', farmId: 'north' })],
-  workCategories: [{ id: 'ginning', name: 'Ginning', archived: true }],
+  workCategories: [aWork({ id: 'ginning', name: 'Ginning', archived: true })],
 })
 
-const FRESH = { crew: NO_WORK, changes: [] }
-const dayWith = (saved = [], workers = crew) => savedSheet(TODAY, workers, saved, choices)
+const FRESH = UNTOUCHED
+const dayWith = (attendance = [], workers = crew, tables = choices) =>
+  savedSheet({ date: TODAY, workers, records: { attendance, pieces: [] }, choices: choicesOf(tables) })
 const after = (day, ...steps) => steps.reduce((sheet, step) => step(day, sheet), FRESH)
 
-const mark = (id, status) => (day, sheet) => setStatus(day, sheet, id, status)
+const mark = (id, status) => (day, sheet) => setStatus(day, sheet, [id], status)
 const choose = (change) => (day, sheet) => changeCrew(day, sheet, change)
-const work = (categoryId) => choose({ categoryId })
+const work = (categoryId) => (day, sheet) => changeCrew(day, sheet, workChoice(day, sheet, categoryId))
 const wage = (amount) => choose({ ratePaise: rupees(amount) })
-const repeat = (days) => (day, sheet) => sameAsLastTime(day, sheet, days)
-const move = (change) => (day, sheet) => moveRows(day, sheet, change, movableRows(day, sheet, change)[0])
+const rowsOf = (records) => dayWith(records).listed.filter(({ mark }) => hasCome(mark))
+const repeat = (records) => (day, sheet) => sameAsLastTime(day, sheet, rowsOf(records))
+const allPresent = (day, sheet) =>
+  setStatus(
+    day,
+    sheet,
+    sheetRows(day, sheet)
+      .filter(awaitsStatus)
+      .map(({ worker }) => worker.id),
+    'present',
+  )
+const moveTo = (categoryId) => (day, sheet) => {
+  const change = workChoice(day, sheet, categoryId)
+  return moveRows(day, sheet, change, movableRows(day, sheet, change)[0])
+}
 
 const shown = (day, ...steps) =>
   sheetRows(day, after(day, ...steps)).map(({ mark: { status, categoryId, farmId, ratePaise } }) =>
@@ -47,22 +56,40 @@ test('a row shows its saved status, or else Absent', () => {
   expect(shown(day)).toEqual(['half weeding', 'absent', 'absent'])
 })
 
-test('a row takes the crew’s work when it leaves Absent, and keeps it between Present and Half day', () => {
+test('a row takes the crew’s work when it is first marked, and keeps it through any change of status', () => {
   const first = [work('spraying'), choose(SOY), wage(600), mark('a', 'present'), work('sowing')]
   expect(shown(dayWith(), ...first, mark('a', 'half'))[0]).toBe('half spraying north 600')
-  expect(shown(dayWith(), ...first, mark('a', 'absent'), mark('a', 'half'))[0]).toBe('half sowing north')
+  expect(shown(dayWith(), ...first, mark('a', 'absent'), mark('a', 'half'))[0]).toBe('half spraying north 600')
 })
 
-test('a slip to Absent and back, with no work chosen, leaves nothing to save', () => {
+test('a slip to Absent and back leaves nothing to save, whatever work is chosen', () => {
   const day = dayWith([anAttendance({ workerId: 'a', ...SOY, ratePaise: rupees(600) })])
   expect(after(day, mark('a', 'absent'), mark('a', 'present')).changes).toEqual([])
+  expect(after(day, mark('a', 'absent'), work('sowing'), mark('a', 'present')).changes).toEqual([])
 })
 
-test('the first category goes to the rows marked before it, and not to saved ones', () => {
-  const day = dayWith([anAttendance({ workerId: 'a' })])
+test('a latecomer on a saved day takes its work, place and wage', () => {
+  const day = dayWith([anAttendance({ workerId: 'a', categoryId: 'harvesting', ...SOY, ratePaise: rupees(600) })])
+  expect(shown(day, mark('b', 'present'))[1]).toBe('present harvesting north 600')
+})
+
+test('the first category goes to the rows marked before it', () => {
+  const day = dayWith()
   const before = [wage(600), mark('b', 'present')]
   expect(offered(day, after(day, ...before), { categoryId: 'spraying' })).toEqual([])
-  expect(shown(day, ...before, work('spraying'))).toEqual(['present weeding', 'present spraying 600', 'absent'])
+  expect(shown(day, ...before, work('spraying'))).toEqual(['absent', 'present spraying 600', 'absent'])
+})
+
+test('a second crew’s wage that is typed before its work is kept', () => {
+  const steps = [
+    work('weeding'),
+    mark('a', 'present'),
+    wage(600),
+    work('sowing'),
+    work('spraying'),
+    mark('b', 'present'),
+  ]
+  expect(shown(dayWith(), ...steps)).toEqual(['present weeding', 'present spraying 600', 'absent'])
 })
 
 test('another category is offered to the last crew and to everyone marked, and moves nobody by itself', () => {
@@ -70,7 +97,7 @@ test('another category is offered to the last crew and to everyone marked, and m
   const steps = [work('weeding'), mark('a', 'present'), work('sowing'), mark('b', 'half')]
   expect(offered(day, after(day, ...steps), { categoryId: 'spraying' })).toEqual(['b', 'ab'])
   expect(shown(day, ...steps, work('spraying'))).toEqual(['present weeding', 'half sowing', 'absent'])
-  expect(shown(day, ...steps, move({ categoryId: 'spraying' }))).toEqual(['present weeding', 'half spraying', 'absent'])
+  expect(shown(day, ...steps, moveTo('spraying'))).toEqual(['present weeding', 'half spraying', 'absent'])
 })
 
 test('a farm or wage is offered only to those on the chosen work', () => {
@@ -81,13 +108,7 @@ test('a farm or wage is offered only to those on the chosen work', () => {
 })
 
 test('one category’s wage carries over neither to the next marks nor to moved rows', () => {
-  const steps = [
-    work('spraying'),
-    wage(600),
-    mark('a', 'present'),
-    move({ categoryId: 'sowing' }),
-    mark('b', 'present'),
-  ]
+  const steps = [work('spraying'), wage(600), mark('a', 'present'), moveTo('sowing'), mark('b', 'present')]
   expect(shown(dayWith(), ...steps)).toEqual(['present sowing', 'present sowing', 'absent'])
 })
 
@@ -102,8 +123,8 @@ describe('"Same as last time"', () => {
     anAttendance({ workerId: 'b' }),
   ]
 
-  test('marks Present, each with that day’s work and place but not its wage', () => {
-    expect(shown(dayWith(), repeat(lastTime))).toEqual(['present spraying north', 'present weeding', 'absent'])
+  test('repeats half days, each with that day’s work and place but not its wage', () => {
+    expect(shown(dayWith(), repeat(lastTime))).toEqual(['half spraying north', 'present weeding', 'absent'])
   })
 
   test('leaves rows that are already marked', () => {
@@ -112,7 +133,7 @@ describe('"Same as last time"', () => {
 
   test('gives today’s wage only to those on today’s work', () => {
     const rows = shown(dayWith(), work('spraying'), wage(700), repeat(lastTime))
-    expect(rows).toEqual(['present spraying north 700', 'present weeding', 'absent'])
+    expect(rows).toEqual(['half spraying north 700', 'present weeding', 'absent'])
   })
 
   test('lets one more person join the main work with one tap', () => {
@@ -123,7 +144,7 @@ describe('"Same as last time"', () => {
     const day = dayWith()
     const atOdds = (...steps) => {
       const before = after(day, ...steps)
-      return rowsAtOdds(day, before, sameAsLastTime(day, before, lastTime), chosenWork(day, before)).map((group) =>
+      return rowsAtOdds(day, before, repeat(lastTime)(day, before), chosenWork(day, before)).map((group) =>
         group.map(({ worker }) => worker.id).join(''),
       )
     }
@@ -140,7 +161,7 @@ describe('"Same as last time"', () => {
     ['the farm alone', [], null],
   ])('gives a closed crop’s work to %s', (_, others, cropCycleId) => {
     const cropCycles = [aCrop({ id: 'soy', farmId: 'north', status: 'closed' }), ...others]
-    const day = savedSheet(TODAY, crew, [], { ...choices, cropCycles })
+    const day = dayWith([], crew, { ...choices, cropCycles })
     const sheet = after(day, repeat(lastTime))
     expect(sheetRows(day, sheet)[0].mark).toMatchObject({ farmId: 'north', cropCycleId })
     expect(sheet.crew).toMatchObject({ farmId: 'north', cropCycleId })
@@ -161,9 +182,9 @@ test('a saved row keeps its archived category, but unsaved marks lose what was a
   expect(shown(day, mark('a', 'half'))[0]).toBe('half ginning')
 
   const stale = { categoryId: 'ginning', farmId: 'north', cropCycleId: 'deleted', ratePaise: null }
-  const draft = { crew: stale, changes: [['b', { ...stale, status: 'present' }]] }
+  const draft = { ...FRESH, crew: stale, changes: [['b', { ...stale, status: 'present' }]] }
   expect(shown(day, () => draft)[1]).toBe('present')
-  expect(crewOf(day, draft)).toEqual(NO_WORK)
+  expect(crewOf(day, draft)).toEqual(NO_CREW)
 })
 
 test.each`
@@ -181,5 +202,5 @@ test('the bill prices each day at its own wage or that date’s rate, and rounds
   const earlierRates = [{ lastDay: TODAY, ratePaise: rupees(333.33) }]
   const day = dayWith([], [aWorker({ id: 'a', earlierRates }), aWorker({ id: 'b', earlierRates }), ...crew.slice(2)])
   const sheet = after(day, mark('a', 'half'), mark('b', 'half'), wage(600), mark('c', 'present'))
-  expect(billOf(day, sheetRows(day, sheet))).toEqual({ heads: 3, wagesPaise: rupees(933.34) })
+  expect(billOf(day, sheetRows(day, sheet))).toEqual({ heads: 3, halves: 2, measures: [], wagesPaise: rupees(933.34) })
 })

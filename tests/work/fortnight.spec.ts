@@ -160,13 +160,13 @@ test('after a fortnight, the list, ledgers, month sheet, Home and the PDFs agree
 
   await test.step('the month sheet', async () => {
     await app.tap('Month sheet')
-    for (const [name, { days, wages }] of Object.entries(CREW)) {
+    for (const [name, { days, wages, extra }] of Object.entries(CREW)) {
       await expect(
         app.page
           .getByTestId(/^month-/)
           .getByText(name)
           .locator('..'),
-      ).toHaveText(`${name}${days} days${short(wages)}`)
+      ).toHaveText(`${name}${days} days${extra ? ' · 42.5 kg' : ''}${short(wages + extra)}`)
     }
   })
 

@@ -6,18 +6,47 @@ import type { Period } from '@/domain/periods'
 import type { Attendance } from '@/domain/schema/attendance'
 import type { MonthStatuses } from '@/domain/work/monthSheet'
 
+const IS_NAMED_QUANTITY = `kind = 'extra' AND quantity IS NOT NULL AND categoryId IS NOT NULL`
+
 export function selectAttendanceOn(db: Reader, date: Day): Promise<Attendance[]> {
   return db.select('attendance', 'WHERE date = ?', [date])
 }
 
-/** Those who worked on the latest day before `date` on which anyone did. */
-export function selectLastCrew(db: Reader, date: Day): Promise<Attendance[]> {
-  return db.select(
-    'attendance',
-    `WHERE status <> 'absent'
-     AND date = (SELECT date FROM attendance WHERE date < ? AND status <> 'absent' ORDER BY date DESC LIMIT 1)`,
+/** The latest day before `date` on which anyone worked. Work by quantity counts when it names its work. */
+export async function selectLastWorkDay(db: Reader, date: Day): Promise<Day | null> {
+  const [last] = await db.all<{ date: Day | null }>(
+    `SELECT max(date) AS date FROM (
+       SELECT (SELECT date FROM attendance WHERE date < ?1 AND status <> 'absent' ORDER BY date DESC LIMIT 1) AS date
+       UNION ALL
+       SELECT (SELECT date FROM workerAdjustments WHERE date < ?1 AND ${IS_NAMED_QUANTITY} ORDER BY date DESC LIMIT 1)
+     )`,
     [date],
   )
+  return last?.date ?? null
+}
+
+export interface Lately {
+  workerIds: string[]
+  /** The most used first. */
+  categoryIds: string[]
+}
+
+/** Who came in `period`, and which works were done. */
+export async function selectLately(db: Reader, { from, to }: Period): Promise<Lately> {
+  const [lately] = await db.all<{ workers: string; works: string }>(
+    `WITH done AS MATERIALIZED (
+       SELECT workerId, categoryId, date FROM attendance WHERE date BETWEEN ?1 AND ?2 AND status <> 'absent'
+       UNION ALL
+       SELECT workerId, categoryId, date FROM workerAdjustments WHERE date BETWEEN ?1 AND ?2 AND ${IS_NAMED_QUANTITY}
+     )
+     SELECT
+       (SELECT json_group_array(DISTINCT workerId) FROM done) AS workers,
+       (SELECT json_group_array(categoryId) FROM (
+          SELECT categoryId FROM done GROUP BY categoryId ORDER BY count(DISTINCT date) DESC, max(date) DESC
+       )) AS works`,
+    [from, to],
+  )
+  return { workerIds: JSON.parse(lately?.workers ?? '[]'), categoryIds: JSON.parse(lately?.works ?? '[]') }
 }
 
 export interface LastWage {

@@ -5,7 +5,7 @@ import { FIRST_DAY } from '@/domain/days'
  * balance comes before every other line, and what was already paid of a salary or contract follows the start date.
  */
 export const LEDGER_ADJUSTMENTS = `(
-  SELECT id, workerId, kind, amountPaise, quantity, unit, categoryId,
+  SELECT id, workerId, kind, amountPaise, quantity, unit, categoryId, gangPart,
     CASE kind
       WHEN 'openingDue' THEN '${FIRST_DAY}'
       WHEN 'openingAdvance' THEN

@@ -40,7 +40,9 @@ export async function findDateBehind(
 
 /** The columns of an `AdjustmentSum`. Quantities are added in whole thousandths. */
 export const ADJUSTMENT_SUMS =
-  'kind, categoryId, unit, sum(round(quantity * 1000)) / 1000 AS quantity, sum(amountPaise) AS amountPaise'
+  'kind, categoryId, gangPart, unit, sum(round(quantity * 1000)) / 1000 AS quantity, sum(amountPaise) AS amountPaise'
+
+export const ADJUSTMENT_GROUPS = 'kind, categoryId, gangPart, unit, quantity IS NULL'
 
 /** The same records in counts and sums. */
 export async function tallyLedger(db: Reader, workerId: string, period: Period): Promise<LedgerTallies> {
@@ -52,7 +54,7 @@ export async function tallyLedger(db: Reader, workerId: string, period: Period):
       values,
     ),
     db.all<AdjustmentSum>(
-      `SELECT ${ADJUSTMENT_SUMS} FROM ${LEDGER_ADJUSTMENTS} ${where} GROUP BY kind, categoryId, unit`,
+      `SELECT ${ADJUSTMENT_SUMS} FROM ${LEDGER_ADJUSTMENTS} ${where} GROUP BY ${ADJUSTMENT_GROUPS}`,
       values,
     ),
   ])

@@ -3,14 +3,14 @@ import { rowFilterSql, type RowFilter } from '@/db/queries/rowFilterSql'
 import { LEDGER_ADJUSTMENTS } from '@/db/queries/workers/ledgerAdjustments'
 import type { Day } from '@/domain/days'
 
-/** Days worked, payments and adjustments. A worker has up to three rows, and none without such records. */
+/** Days worked, second works, payments and adjustments. A worker has up to three rows, and none without such records. */
 export function countLedgerRecords(
   db: Reader,
   rowFilter: Pick<RowFilter, 'workerId' | 'period'>,
 ): Promise<{ workerId: string; count: number }[]> {
   const { where, values } = rowFilterSql(rowFilter)
   return db.all(
-    `SELECT workerId, count(*) AS count FROM attendance ${where} AND status <> 'absent' GROUP BY workerId
+    `SELECT workerId, count(*) + count(second) AS count FROM attendance ${where} AND status <> 'absent' GROUP BY workerId
      UNION ALL SELECT workerId, count(*) FROM workerPayments ${where} GROUP BY workerId
      UNION ALL SELECT workerId, count(*) FROM ${LEDGER_ADJUSTMENTS} ${where} GROUP BY workerId`,
     [...values, ...values, ...values],

@@ -1,5 +1,6 @@
 import type { Attendance, CropCycle, Row, Worker } from './backup'
 import { cyclesOn, linkTo } from './land'
+import { PICKING } from './piecework'
 import { addDays, dayBetween, daysFrom, type Plan } from './plan'
 
 const FIRST_WORKERS = ['Sunita Pawar', 'सौ. लक्ष्मीबाई विठ्ठलराव देशमुख-पाटील', 'Ramchandra Dnyaneshwar Suryawanshi Patil']
@@ -22,8 +23,11 @@ export const SEEDED_WORK: Row[] = ['Harvesting', 'Sowing', 'Spraying', 'Weeding'
 }))
 
 export function makeWorkCategories({ random }: Plan): Row[] {
-  const own = ['कापूस वेचणी', 'Irrigation', 'ठिबक सिंचनाच्या नळ्या अंथरणे', 'Stone picking']
-  return [...SEEDED_WORK, ...own.map((name, index) => ({ id: random.id(), name, archived: index === own.length - 1 }))]
+  const own = [PICKING, { name: 'Irrigation' }, { name: 'ठिबक सिंचनाच्या नळ्या अंथरणे' }, { name: 'Stone picking' }]
+  return [
+    ...SEEDED_WORK,
+    ...own.map((work, index) => ({ id: random.id(), ...work, archived: index === own.length - 1 })),
+  ]
 }
 
 /** The present rate, and one lower rate for each raise since the start. */
@@ -71,13 +75,14 @@ export function makeAttendance(plan: Plan, workers: Worker[], categories: Row[],
     .slice(-RECENT_DAYS)
     .reverse()
     .filter((_, index) => index % 7 !== 6)
-  const inUse = categories.filter(({ archived }) => !archived)
+  const byTheDay = categories.filter(({ unit }) => !unit)
+  const inUse = byTheDay.filter(({ archived }) => !archived)
   const rows: Attendance[] = []
 
   for (const date of [...recent, ...random.shuffled(days.slice(0, -RECENT_DAYS))]) {
     if (rows.length >= counts.attendance) break
     const crews = Array.from({ length: random.int(1, 3) }, () => {
-      const categoryId = random.pick(recent.includes(date) ? inUse : categories).id
+      const categoryId = random.pick(recent.includes(date) ? inUse : byTheDay).id
       const cycle = random.chance(80) ? random.pick(cyclesOn(cycles, date)) : undefined
       return {
         categoryId,
