@@ -6,29 +6,31 @@ import { CrewBar } from '@/app/work/CrewBar'
 import { SheetDate } from '@/app/work/SheetDate'
 import { SheetFoot } from '@/app/work/SheetFoot'
 import { SheetList, type SheetListHandle } from '@/app/work/SheetList'
-import { useNameSearch } from '@/app/work/useNameSearch'
 import { useSheetActions } from '@/app/work/useSheetActions'
 import { useSheetForm } from '@/app/work/useSheetForm'
 import { Totals } from '@/app/work/WageTotals'
+import { useNameSearch } from '@/components/controls/useNameSearch'
 import { DraftNotice, FormScreen } from '@/components/forms/FormScreen'
 import { EmptyState } from '@/components/layout/EmptyState'
 import { Screen } from '@/components/layout/Screen'
-import type { Refusal } from '@/domain/refusals'
+import { ToastStrip } from '@/components/overlays/Toasts'
 import { crewOf, sheetRows } from '@/domain/work/attendanceSheet'
 import { billOf } from '@/domain/work/bill'
-import { markProblem } from '@/domain/work/marks'
+import { lacksWork, markProblem } from '@/domain/work/marks'
 import { useTranslate } from '@/hooks/useLanguage'
 import { billLabel } from '@/i18n/workLabels'
+
+const TOASTS = <ToastStrip />
 
 export function AttendanceScreen({ route }: RouteProps<'Attendance'>): ReactElement {
   const t = useTranslate()
   const list = useRef<SheetListHandle>(null)
-  const { form, date, facts, save, clear, changeDate } = useSheetForm(route.params?.date, (reason) => showCause(reason))
+  const { form, date, facts, save, clear, changeDate } = useSheetForm(route.params?.date)
   const { crew: chosen, changes } = form.values
   const crew = useMemo(() => facts && crewOf(facts.saved, { crew: chosen }), [facts, chosen])
   const search = useNameSearch(facts?.saved.listed.length ?? 0)
   const rows = facts ? sheetRows(facts.saved, { changes }) : []
-  const shown = search.matches ? rows.filter(({ worker }) => search.matches?.(worker)) : rows
+  const shown = search.matches ? rows.filter(({ worker }) => search.matches?.(worker.name)) : rows
   const actions = useSheetActions({
     facts: facts?.saved.date === date ? facts : undefined,
     sheet: form.values,
@@ -36,14 +38,16 @@ export function AttendanceScreen({ route }: RouteProps<'Attendance'>): ReactElem
     set: form.set,
   })
 
-  function showCause({ cause }: Refusal): void {
-    if (cause === 'workMissing') return list.current?.showTop()
+  /** A save that is refused says why in the footer, and this brings the place into view. */
+  function saveOrShowWhyNot(): void {
     const index = rows.findIndex(({ mark }) => markProblem(mark))
-    if (index < 0) return
-    // A line holds back its message about an unfinished sum while it has the keyboard.
-    Keyboard.dismiss()
-    search.close()
-    list.current?.showRow(index)
+    if (index >= 0) {
+      // A line holds back its message about an unfinished sum while it has the keyboard.
+      Keyboard.dismiss()
+      search.close()
+      list.current?.showRow(index)
+    } else if (rows.some(({ mark }) => lacksWork(mark))) list.current?.showTop()
+    save()
   }
 
   const frame = {
@@ -76,7 +80,7 @@ export function AttendanceScreen({ route }: RouteProps<'Attendance'>): ReactElem
     </>
   )
   return (
-    <FormScreen {...frame} scroll={false} form={form} onSave={save} besideSave={totals}>
+    <FormScreen {...frame} scroll={false} form={form} onSave={saveOrShowWhyNot} summary={TOASTS} besideSave={totals}>
       <SheetList ref={list} rows={shown} facts={facts} crew={crew} actions={actions} header={header} />
     </FormScreen>
   )

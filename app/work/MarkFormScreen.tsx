@@ -9,7 +9,7 @@ import { MarkPay } from '@/components/work/MarkPay'
 import type { Day } from '@/domain/days'
 import { draftOf } from '@/domain/drafts'
 import { parseMark, parseSheetDate, startingValues, type MarkValues } from '@/domain/work/markForm'
-import { hasPieces, type Mark } from '@/domain/work/marks'
+import type { Mark } from '@/domain/work/marks'
 import { useForm } from '@/hooks/useForm'
 import { useTranslate } from '@/hooks/useLanguage'
 import { useQueryOnce } from '@/hooks/useQuery'
@@ -45,13 +45,12 @@ function MarkForm(facts: MarkStart): ReactElement {
     form.set(typed)
   }
 
-  // The month sheet's square corrects the day, so there is Undo only for heads and quantities, which can be deleted here.
   const save = (): Promise<void> =>
     form.submit(async (mark) => {
       const placed = await askAboutGuessedCrop(t, facts, placeIsChosen ? [] : [mark])
       if (!placed) return null
       const asking = markingAsked(t, facts, (marking) => saveMark(worker.id, placed(mark), marking))
-      return { ...asking, message: t('attendance.sheet.saved'), undoable: hasPieces(facts.mark) }
+      return { ...asking, message: t('attendance.sheet.saved'), undoable: true }
     })
 
   return (

@@ -3,11 +3,12 @@ import { View } from 'react-native'
 
 import type { RouteProps } from '@/app/routes'
 import { MonthGrid } from '@/app/work/MonthGrid'
-import { useNameSearch } from '@/app/work/useNameSearch'
 import { Totals } from '@/app/work/WageTotals'
+import { useNameSearch } from '@/components/controls/useNameSearch'
 import { EmptyState } from '@/components/layout/EmptyState'
 import { Wrap } from '@/components/layout/Layout'
 import { Screen } from '@/components/layout/Screen'
+import { ToastStrip } from '@/components/overlays/Toasts'
 import { Txt } from '@/components/text/Txt'
 import { STATUS_SIGNS, STATUS_TONES } from '@/components/work/StatusSwitch'
 import { ATTENDANCE_STATUSES } from '@/domain/choices'
@@ -25,6 +26,7 @@ function Foot(sheet: MonthFacts): ReactElement {
   const t = useTranslate()
   return (
     <View>
+      <ToastStrip />
       <Totals testID="month-total" work={workDoneLabel(t, sheet) || daysLabel(t, 0)} wagesPaise={sheet.wagesPaise} />
       <Wrap gap="md">
         {ATTENDANCE_STATUSES.map((status) => (
@@ -48,7 +50,8 @@ export function MonthSheetScreen({ navigation }: RouteProps<'MonthSheet'>): Reac
 
   const frame = {
     title: monthLabel(t, month.from),
-    subtitle: search.box ? undefined : t('attendance.monthSheet.title'),
+    // Beside a third button, a long month's name takes both lines.
+    subtitle: search.actions.length > 0 ? undefined : t('attendance.monthSheet.title'),
     titleControl: search.box,
     dense: true,
     accent: 'teal',
@@ -86,7 +89,7 @@ export function MonthSheetScreen({ navigation }: RouteProps<'MonthSheet'>): Reac
       <MonthGrid
         key={sheet.period.to}
         {...sheet}
-        rows={sheet.rows.filter(({ worker }) => search.matches?.(worker) ?? true)}
+        rows={sheet.rows.filter(({ worker }) => search.matches?.(worker.name) ?? true)}
       />
     </Screen>
   )

@@ -36,8 +36,8 @@ export function StatusKeys({ t, label, value, onChange }: StatusKeysProps): Reac
           style={status === value ? CHOSEN[status] : styles.key}
         >
           <Txt
-            variant={status === value ? 'figure' : 'body'}
-            ink={status !== value ? 'secondary' : status === 'absent' ? 'heading' : 'onDark'}
+            variant="figure"
+            ink={status !== value ? 'secondary' : status === 'absent' ? 'text' : 'onDark'}
             align="center"
             maxFontSizeMultiplier={1}
           >
@@ -59,12 +59,12 @@ const styles = StyleSheet.create({
     borderRadius: radii.row,
     borderWidth: space.xs - sizes.hairline,
     borderColor: colors.card,
-    backgroundColor: colors.field,
+    backgroundColor: colors.track,
   },
   present: { backgroundColor: tones.teal.ink },
   half: { backgroundColor: tones.amber.ink },
-  // Absent stays pale, so that those who came stand out in glare.
-  absent: { backgroundColor: colors.border },
+  // Absent is grey, so that those who came stand out in glare.
+  absent: { backgroundColor: colors.outline },
 })
 
 const CHOSEN = {

@@ -5,7 +5,6 @@ import { ask, confirm } from '@/components/overlays/ask'
 import type { Day } from '@/domain/days'
 import type { DraftScope } from '@/domain/drafts'
 import { formatMoneyShort } from '@/domain/money'
-import type { Refusal } from '@/domain/refusals'
 import { namedBy } from '@/domain/schema/references'
 import { UNTOUCHED, type Sheet } from '@/domain/work/attendanceSheet'
 import { billOf } from '@/domain/work/bill'
@@ -44,7 +43,7 @@ function sheetScope({ date, crew, changes }: DatedSheet): DraftScope {
   }
 }
 
-export function useSheetForm(openedOn: Day | undefined, onRefused: (reason: Refusal) => void): SheetForm {
+export function useSheetForm(openedOn: Day | undefined): SheetForm {
   const t = useTranslate()
   const today = useToday()
   const form = useForm<DatedSheet, { date: Day }>({
@@ -53,7 +52,6 @@ export function useSheetForm(openedOn: Day | undefined, onRefused: (reason: Refu
     parse: (values, source) => parseSheetDate({ date: values.date ?? today }, source),
     isDirty: ({ changes }) => changes.length > 0,
     draft: sheetScope,
-    onStopped: (_, reason) => reason && onRefused(reason),
   })
   const date = form.values.date ?? today
   const facts = useQuery(readSheet, date)

@@ -2,8 +2,10 @@ import partition from 'lodash/partition'
 import type { ReactElement } from 'react'
 
 import { askCategoryName, type CategoryTable } from '@/components/categories/CategoryNameDialog'
+import { useNameSearch } from '@/components/controls/useNameSearch'
 import type { IconName } from '@/components/icons/icons'
-import { Row, RowGroup } from '@/components/layout/Row'
+import { List } from '@/components/layout/List'
+import { Row } from '@/components/layout/Row'
 import { Screen } from '@/components/layout/Screen'
 import { ask } from '@/components/overlays/ask'
 import { Heading } from '@/components/text/Heading'
@@ -35,6 +37,7 @@ export function CategoryList<One extends NamedCategory>({
   const { words } = table
   const t = useTranslate()
   const write = useWrite()
+  const search = useNameSearch(categories?.length ?? 0)
   const [archived, inUse] = partition(categories, (category) => category.archived)
 
   async function open(category: One): Promise<void> {
@@ -60,31 +63,39 @@ export function CategoryList<One extends NamedCategory>({
     }
   }
 
-  const rows = (group: readonly One[]): ReactElement => (
-    <RowGroup>
-      {group.map((category) => (
-        <Row
-          key={category.id}
-          flat
-          title={table.label(t, category)}
-          icon={category.archived ? 'archive' : icon}
-          caption={captionOf?.(category)}
-          tone={category.archived ? 'slate' : 'teal'}
-          onPress={() => open(category)}
-        />
-      ))}
-    </RowGroup>
-  )
+  const found = (group: readonly One[]): readonly One[] =>
+    group.filter((category) => search.matches?.(table.label(t, category)) ?? true)
+  const [firstArchived] = found(archived)
 
   return (
-    <Screen title={t(`${words}.title`)} accent="teal" add={{ label: t(`${words}.add`), onPress: onAdd }}>
+    <Screen
+      title={t(`${words}.title`)}
+      titleControl={search.box}
+      actions={search.actions}
+      accent="teal"
+      scroll={false}
+      add={{ label: t(`${words}.add`), onPress: onAdd }}
+    >
       {categories && (
-        <>
-          <Txt variant="caption">{t(inUse.length > 0 ? `${words}.intro` : `${words}.noneInUse`)}</Txt>
-          {rows(inUse)}
-          {archived.length > 0 && <Heading title={t('attendance.work.archived')} />}
-          {rows(archived)}
-        </>
+        <List
+          dense
+          data={[...found(inUse), ...found(archived)]}
+          keyExtractor={({ id }) => id}
+          initialNumToRender={10}
+          header={<Txt variant="caption">{t(inUse.length > 0 ? `${words}.intro` : `${words}.noneInUse`)}</Txt>}
+          renderItem={({ item: category }) => (
+            <>
+              {category === firstArchived && <Heading title={t('attendance.work.archived')} />}
+              <Row
+                title={table.label(t, category)}
+                icon={category.archived ? 'archive' : icon}
+                caption={captionOf?.(category)}
+                tone={category.archived ? 'slate' : 'teal'}
+                onPress={() => open(category)}
+              />
+            </>
+          )}
+        />
       )}
     </Screen>
   )

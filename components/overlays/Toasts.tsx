@@ -1,7 +1,9 @@
-import { useEffect, useState, type ReactElement } from 'react'
+import { useIsFocused } from '@react-navigation/native'
+import { useEffect, useLayoutEffect, useState, type ReactElement } from 'react'
 import { AccessibilityInfo, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import Toast from 'react-native-toast-message'
+import { create } from 'zustand'
 
 import { Touch } from '@/components/controls/Touch'
 import { Icon } from '@/components/icons/Icon'
@@ -38,8 +40,35 @@ function Message({ toast }: { toast: ToastMessage }): ReactElement {
   )
 }
 
-function Messages(): ReactElement {
+/** How many screens in view have a strip for the toasts. */
+const useStrips = create(() => 0)
+
+const useIsCovered = (): boolean => useOverlays((overlays) => overlays.length > 0)
+
+/** Goes in the footer of a screen that is tapped all over. The toasts then take room there, and lie over nothing. */
+export function ToastStrip(): ReactElement | null {
+  const isShown = useIsFocused()
+  const isCovered = useIsCovered()
+  const isInUse = isShown && !isCovered
   const toasts = useToasts().filter(({ held }) => !held)
+  useLayoutEffect(() => {
+    if (!isInUse) return undefined
+    useStrips.setState((count) => count + 1, true)
+    return () => useStrips.setState((count) => count - 1, true)
+  }, [isInUse])
+  if (!isInUse || toasts.length === 0) return null
+  return (
+    <View style={styles.strip}>
+      {toasts.map((toast) => (
+        <Message key={toast.key} toast={toast} />
+      ))}
+    </View>
+  )
+}
+
+function Messages(): ReactElement {
+  const hasStrip = useStrips() > 0
+  const toasts = useToasts().filter(({ held }) => !held && !hasStrip)
   return (
     <View style={[styles.messages, toasts.some(({ undo }) => undo) && styles.raised]}>
       {toasts.map((toast) => (
@@ -55,7 +84,7 @@ const LAYOUTS = { messages: () => <Messages /> }
 function ShownToasts(): ReactElement {
   const { top, bottom } = useSafeAreaInsets()
   // A dialog lies at the foot, so what is said while it is open goes above it.
-  const covered = useOverlays((overlays) => overlays.length > 0)
+  const covered = useIsCovered()
   const position = useToasts((toasts) => covered && toasts.some(({ held }) => !held)) ? 'top' : 'bottom'
   useEffect(() => Toast.show({ type: 'messages', position }), [position])
   return (
@@ -90,6 +119,7 @@ const styles = StyleSheet.create({
     gap: space.sm,
     pointerEvents: 'box-none',
   },
+  strip: { gap: space.xs, paddingVertical: space.xxs },
   // Undo keeps clear of the add pill, which is where the thumb goes next.
   raised: { paddingBottom: sizes.bigTouch + space.sm },
   toast: {

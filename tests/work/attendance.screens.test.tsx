@@ -343,7 +343,7 @@ describe('the month sheet', () => {
     await type('Day’s wage', '450')
     await tap('Save')
     await seeIn(`heads-${YESTERDAY}`, '2')
-    expect(screen.queryByText('Undo')).toBeNull()
+    expect(within(screen.getByTestId('footer')).getByText('Undo')).toBeOnTheScreen()
     await seeIn('month-total', '2.5 daysWages ₹1,050')
     expect(await saved(disk, YESTERDAY)).toEqual(['asha present weeding', 'babu present weeding 450'])
 

@@ -203,9 +203,9 @@ test('after a cotton week, the sheets, ledgers, labour by work, the crop and the
   await test.step('labour by work, the crop and the financial PDF', async () => {
     await morningOf(app, 9)
     await tapAll(app, 'Reports', /Labour by work/)
-    await expect(app.byId('work-weeding')).toContainText(new RegExp(`35 days.*${short(WEEDING)}`))
-    await expect(app.byId('work-picking')).toContainText(new RegExp(`103.5 kg.*${short(PICKING)}`))
-    await expect(app.byId('work-spraying')).toContainText(new RegExp(`0.5 days.*${short(SPRAYING)}`))
+    await expect(app.byId('labour-weeding')).toContainText(new RegExp(`35 days.*${short(WEEDING)}`))
+    await expect(app.byId('labour-picking')).toContainText(new RegExp(`103.5 kg.*${short(PICKING)}`))
+    await expect(app.byId('labour-spraying')).toContainText(new RegExp(`0.5 days.*${short(SPRAYING)}`))
     await app.back()
     await app.tap('Financial PDF')
     const { text } = await pdf((await sharePdf(app)).html, 'cotton-financial')

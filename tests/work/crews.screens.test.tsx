@@ -324,6 +324,15 @@ test('a draft of version 1 opens with its marks, on the sheet and for one day, a
   expect(await saved(app.disk, YESTERDAY)).toEqual(['babu present sowing 550'])
 })
 
+test('a seeded work that is renamed to its English name in Marathi shows that name', async () => {
+  await openApp({ language: 'mr', records: { workers: [asha] } })
+  await tapAll('हजेरी', 'कामाचे प्रकार', 'खुरपणी', /^नाव बदला/)
+  await type('कामाचे नाव', 'Weeding')
+  await tap('सेव्ह करा')
+  await control('Weeding')
+  expect(screen.queryByText('खुरपणी')).toBeNull()
+})
+
 test('typed weights survive a kill, as they were typed', async () => {
   const app = await openSheet()
   await tapAll('More', /^Picking/)

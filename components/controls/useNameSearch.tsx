@@ -5,12 +5,11 @@ import { SearchBox } from '@/components/controls/SearchBox'
 import type { ScreenProps } from '@/components/layout/Screen'
 import { SEARCH_FROM } from '@/constants/limits'
 import { nameMatches } from '@/domain/names'
-import type { Worker } from '@/domain/schema/workers'
 import { useTranslate } from '@/hooks/useLanguage'
 
 interface NameSearch {
   /** Null while the search is closed or empty. */
-  matches: ((worker: Worker) => boolean) | null
+  matches: ((name: string) => boolean) | null
   /** Stands in the title's place while the search is open. */
   box: ReactElement | null
   /** The header's button, for a list that is long enough to need it. */
@@ -22,7 +21,7 @@ interface NameSearch {
 export function useNameSearch(count: number): NameSearch {
   const t = useTranslate()
   const [typed, setTyped] = useState<string | null>(null)
-  const matches = useMemo(() => (typed ? memoize(({ name }: Worker) => nameMatches(name, typed)) : null), [typed])
+  const matches = useMemo(() => (typed ? memoize((name: string) => nameMatches(name, typed)) : null), [typed])
   const close = (): void => setTyped(null)
   if (typed !== null) {
     const box = <SearchBox autoFocus value={typed} onChange={setTyped} />
