@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native'
 
 import type { SheetActions } from '@/app/work/useSheetActions'
 import { pickPlace } from '@/components/farms/PlaceSelector'
-import { LastWageOffer } from '@/components/work/LastWageOffer'
+import { lastWageOf, LastWageOffer } from '@/components/work/LastWageOffer'
 import { Tile } from '@/components/work/Tile'
 import { ListedWorkChips } from '@/components/work/WorkChips'
 import { space } from '@/constants/tokens'
@@ -29,6 +29,7 @@ export const CrewBar = memo(function CrewBar({ facts, crew, isChosen, actions, o
   const t = useTranslate()
   const { directory, categories, lastWages, lastTime, isSaved } = facts
   const byTheDay = crew.unit === null
+  const lastWage = isChosen && crew.ratePaise === null ? lastWageOf(lastWages, crew.categoryId) : null
 
   async function choosePlace(): Promise<void> {
     const place = await pickPlace(t, directory, crew)
@@ -49,7 +50,7 @@ export const CrewBar = memo(function CrewBar({ facts, crew, isChosen, actions, o
         {directory.farms.length > 0 && (
           <Tile
             label={placeLabel(directory, crew) || t('common.farmAndCrop')}
-            icon="place"
+            icon={lastWage ? undefined : 'place'}
             look={crew.farmId ? 'set' : 'empty'}
             testID="crew-place"
             onPress={choosePlace}
@@ -57,18 +58,13 @@ export const CrewBar = memo(function CrewBar({ facts, crew, isChosen, actions, o
         )}
         <Tile
           label={crew.ratePaise ? workPayLabel(t, crew) : t('attendance.sheet.wage')}
-          icon="cash"
+          icon={lastWage ? undefined : 'cash'}
           look={crew.ratePaise ? 'set' : 'empty'}
           testID="crew-wage"
           onPress={actions.choosePay}
         />
-        {isChosen && (
-          <LastWageOffer
-            lastWages={lastWages}
-            categoryId={crew.categoryId}
-            hasWage={crew.ratePaise !== null}
-            onUse={(ratePaise) => actions.changeCrew({ ratePaise, unit: null })}
-          />
+        {lastWage && (
+          <LastWageOffer wage={lastWage} onUse={() => actions.changeCrew({ ratePaise: lastWage, unit: null })} />
         )}
       </View>
       <View style={styles.line}>

@@ -21,7 +21,7 @@ import { useTranslate } from '@/hooks/useLanguage'
 import { measuresLabel } from '@/i18n/accountWording'
 import { joined, workLabelOf } from '@/i18n/labels'
 import type { Translate } from '@/i18n/translator'
-import { rateLabel, workerLabel } from '@/i18n/workerLabels'
+import { ownRateLabel, workerLabel } from '@/i18n/workerLabels'
 import { markWorksLabel } from '@/i18n/workLabels'
 import type { SheetFacts } from '@/services/work/attendance'
 
@@ -32,6 +32,10 @@ interface MarkRowProps {
   actions: SheetActions
   boxes: Boxes
 }
+
+/** A name has half of the line, so a long one is set smaller, and none grows as far as other text. */
+const LONG_NAME = 18
+const MOST_SCALE = 1.25
 
 function caption(t: Translate, { row: { worker, mark }, facts, crew }: MarkRowProps, piece: PieceWork | null): string {
   const { date } = facts.saved
@@ -44,8 +48,9 @@ function caption(t: Translate, { row: { worker, mark }, facts, crew }: MarkRowPr
       markWorksLabel(t, facts.directory, mark, crew),
     )
   }
-  if (!piece) return rateLabel(t, 'daily', rateOn(worker, date))
-  return hasHeads(piece) ? t('attendance.gang.title') : workLabelOf(t, facts.directory, piece.categoryId)
+  if (piece && !hasHeads(piece)) return workLabelOf(t, facts.directory, piece.categoryId)
+  // Two rates would not fit beside two boxes.
+  return worker.gang?.menRatePaise ? t('attendance.gang.title') : ownRateLabel(t, worker, rateOn(worker, date))
 }
 
 /** One worker's line: the name over what the day earns, and beside it the switch, the heads or the quantity. */
@@ -63,8 +68,14 @@ export const MarkRow = memo(function MarkRow(props: MarkRowProps): ReactElement 
   return (
     <View testID={`mark-${worker.id}`} style={styles.row}>
       <Touch onPress={() => actions.editRow(row)} style={styles.words}>
-        <Txt variant="strong">{name}</Txt>
-        <Txt variant="small" ink={lacksWork(mark) ? 'red' : hasCome(mark) ? 'teal' : 'secondary'}>
+        <Txt variant={name.length > LONG_NAME ? 'label' : 'strong'} maxFontSizeMultiplier={MOST_SCALE}>
+          {name}
+        </Txt>
+        <Txt
+          variant="small"
+          maxFontSizeMultiplier={MOST_SCALE}
+          ink={lacksWork(mark) ? 'red' : hasCome(mark) ? 'teal' : 'secondary'}
+        >
           {caption(t, props, piece)}
         </Txt>
       </Touch>

@@ -17,6 +17,9 @@ import { daysLabel } from '@/i18n/labels'
 import { workDoneLabel } from '@/i18n/labourLabels'
 import { useToday } from '@/store/today'
 
+/** The names' column stops widening, so a long word has to stop growing too. */
+const MOST_NAME_SCALE = 1.3
+
 interface LineProps {
   band: Band
   columns: readonly MonthColumn[]
@@ -110,7 +113,9 @@ export const WorkerLine = memo(function WorkerLine({ row, name, onOpen, ...line 
 
   const start = (
     <View accessible testID={`month-${row.worker.id}`}>
-      <Txt variant="small">{name}</Txt>
+      <Txt variant="small" maxFontSizeMultiplier={MOST_NAME_SCALE}>
+        {name}
+      </Txt>
       <View style={styles.figures}>
         <Txt variant="small" ink="secondary">
           {workDoneLabel(t, row) || daysLabel(t, 0)}

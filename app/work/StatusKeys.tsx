@@ -36,7 +36,7 @@ export function StatusKeys({ t, label, value, onChange }: StatusKeysProps): Reac
           style={status === value ? CHOSEN[status] : styles.key}
         >
           <Txt
-            variant="figure"
+            variant={status === value ? 'figure' : 'heading'}
             ink={status !== value ? 'secondary' : status === 'absent' ? 'text' : 'onDark'}
             align="center"
             maxFontSizeMultiplier={1}
@@ -59,12 +59,12 @@ const styles = StyleSheet.create({
     borderRadius: radii.row,
     borderWidth: space.xs - sizes.hairline,
     borderColor: colors.card,
-    backgroundColor: colors.track,
+    backgroundColor: colors.field,
   },
   present: { backgroundColor: tones.teal.ink },
   half: { backgroundColor: tones.amber.ink },
-  // Absent is grey, so that those who came stand out in glare.
-  absent: { backgroundColor: colors.outline },
+  // Absent stays pale, so that those who came stand out in glare.
+  absent: { backgroundColor: colors.border },
 })
 
 const CHOSEN = {

@@ -5,7 +5,7 @@ import type { Action } from '@/components/controls/Button'
 import { chipWidth, leadingOptions, rowsNeeded } from '@/components/controls/chipRows'
 import { Chip, Chips, type ChipsProps, type Option } from '@/components/controls/Chips'
 import { pick } from '@/components/overlays/pick'
-import { TextScaleContext } from '@/components/text/fonts'
+import { ScriptContext, TextScaleContext } from '@/components/text/fonts'
 import { sizes, space } from '@/constants/tokens'
 import { useTranslate } from '@/hooks/useLanguage'
 
@@ -21,6 +21,9 @@ export interface TopChipsProps<Value> extends ChipsProps<Value> {
 /** A card's padding and border inside a screen's gutters. */
 const IN_CARD = 4 * space.lg + 2 * sizes.hairline
 
+/** Poppins, which Hindi and Marathi are set in, runs wider than Inter. */
+const FONT_WIDTHS = { latin: 1, devanagari: 1.1 }
+
 /** The most used choices as chips, ending in "More", which lists them all. The chosen one is always a chip. */
 export function TopChips<Value>({
   rows,
@@ -30,7 +33,7 @@ export function TopChips<Value>({
 }: TopChipsProps<Value>): ReactElement {
   const { label, options, value, onChange, dense } = choice
   const t = useTranslate()
-  const scale = useContext(TextScaleContext)
+  const scale = useContext(TextScaleContext) * FONT_WIDTHS[useContext(ScriptContext)]
   const screenWidth = Math.min(useWindowDimensions().width, sizes.maxWidth)
   const [measured, setMeasured] = useState<number>()
   const rowWidth = measured ?? screenWidth - inset

@@ -5,17 +5,14 @@ import { formatMoneyShort, type Paise } from '@/domain/money'
 import { useTranslate } from '@/hooks/useLanguage'
 import type { MarkFacts } from '@/services/work/attendance'
 
-interface LastWageOfferProps extends Pick<MarkFacts, 'lastWages'> {
-  categoryId: string | null
-  hasWage: boolean
-  onUse: (wage: Paise) => void
+export function lastWageOf(lastWages: MarkFacts['lastWages'], categoryId: string | null): Paise | null {
+  return lastWages.find((last) => last.categoryId === categoryId)?.ratePaise ?? null
 }
 
-/** Offers the day's wage last used for this work, while none is set. */
-export function LastWageOffer({ lastWages, categoryId, hasWage, onUse }: LastWageOfferProps): ReactElement | null {
+/** Offers the day's wage that was last used for a work, while none is set. */
+export function LastWageOffer({ wage, onUse }: { wage: Paise; onUse: () => void }): ReactElement {
   const t = useTranslate()
-  const wage = lastWages.find((last) => last.categoryId === categoryId)?.ratePaise
-  if (!wage || hasWage) return null
-  const label = t('attendance.sheet.useLastWage', { amount: formatMoneyShort(wage) })
-  return <Tile label={label} look="empty" onPress={() => onUse(wage)} />
+  return (
+    <Tile label={t('attendance.sheet.useLastWage', { amount: formatMoneyShort(wage) })} look="empty" onPress={onUse} />
+  )
 }

@@ -35,7 +35,7 @@ const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
     flexShrink: 1,
-    minWidth: '25%',
+    minWidth: '28%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react'
 import { PlaceSelector } from '@/components/farms/PlaceSelector'
 import { Field } from '@/components/forms/Field'
 import { AmountField } from '@/components/forms/TextField'
-import { LastWageOffer } from '@/components/work/LastWageOffer'
+import { lastWageOf, LastWageOffer } from '@/components/work/LastWageOffer'
 import { WorkChips } from '@/components/work/WorkChips'
 import { amountText, formatMoneyShort } from '@/domain/money'
 import type { Place } from '@/domain/schema/farms'
@@ -55,6 +55,7 @@ export function WorkFields({ worker, facts, tried, values, wageLabel, onChange }
   const t = useTranslate()
   const { date, choices } = facts.saved
   const parsed = parseWork(values, { from: 'form', today: date })
+  const lastWage = values.ratePaise === '' ? lastWageOf(facts.lastWages, values.categoryId) : null
   const problems = tried && !parsed.ok ? parsed.problems : {}
   return (
     <>
@@ -73,12 +74,7 @@ export function WorkFields({ worker, facts, tried, values, wageLabel, onChange }
         problem={problems.ratePaise}
         onChange={(ratePaise) => onChange({ ratePaise })}
       />
-      <LastWageOffer
-        lastWages={facts.lastWages}
-        categoryId={values.categoryId}
-        hasWage={values.ratePaise !== ''}
-        onUse={(wage) => onChange({ ratePaise: amountText(wage) })}
-      />
+      {lastWage && <LastWageOffer wage={lastWage} onUse={() => onChange({ ratePaise: amountText(lastWage) })} />}
     </>
   )
 }

@@ -44,7 +44,7 @@ export const attendance: typeof english = {
     alsoWorked: 'इस दिन इन्होंने भी काम किया',
     forJustMarked: 'जिनकी हाज़िरी अभी लगाई, वे भी ({{heads}} मज़दूर)',
     forWhom: '{{change}}: किनके लिए?',
-    usualRate: 'रोज़ की मज़दूरी',
+    usualRate: 'सबकी अपनी रोज़ की मज़दूरी',
     wageStaysBehind: 'पिछले काम की तय मज़दूरी नए काम पर नहीं लगेगी।',
     forNext: 'सिर्फ़ जिनकी हाज़िरी लगनी बाकी है',
     forNextHint: 'लगी हुई हाज़िरी वैसी ही रहेगी।',

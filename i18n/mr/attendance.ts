@@ -44,7 +44,7 @@ export const attendance: typeof english = {
     alsoWorked: 'या दिवशी यांनीही काम केले',
     forJustMarked: 'ज्यांची हजेरी आत्ता लावली, तेसुद्धा ({{heads}} मजूर)',
     forWhom: '{{change}}: कोणासाठी?',
-    usualRate: 'रोजची मजुरी',
+    usualRate: 'ज्याची-त्याची रोजची मजुरी',
     wageStaysBehind: 'आधीच्या कामाची ठरलेली मजुरी नव्या कामाला लागणार नाही.',
     forNext: 'फक्त ज्यांची हजेरी लावायची बाकी आहे',
     forNextHint: 'लावलेली हजेरी तशीच राहील.',
