@@ -3,9 +3,9 @@ import truncate from 'lodash/truncate'
 import { MAX_NAME_LENGTH } from '@/constants/limits'
 import { addDays, type Day } from '@/domain/days'
 import { formatMoneyShort, type Paise } from '@/domain/money'
+import { thoseNamed } from '@/domain/names'
 import type { Worker } from '@/domain/schema/workers'
 import { isAway, type DatedRate } from '@/domain/workers/rates'
-import { workersNamed } from '@/domain/workers/roster'
 import { isMonthly, payKindOf, stepsOf, type PayKind } from '@/domain/workers/wages'
 import { dayLabel, rangeLabel } from '@/i18n/dates'
 import { joined } from '@/i18n/labels'
@@ -47,7 +47,7 @@ export function ownHint(t: Translate, { note, phone, startDate }: Worker): strin
 
 /** What tells a worker from others of the same name; empty when there are none. `everyone` is in the order added. */
 export function namesakeHint(t: Translate, worker: Worker, everyone: readonly Worker[]): string {
-  const namesakes = workersNamed(everyone, worker.name)
+  const namesakes = thoseNamed(everyone, worker.name)
   if (namesakes.length < 2) return ''
   const mark = ownHint(t, worker)
   // Start dates are compared as they are stored, which spares a translation for each namesake in each row.

@@ -12,8 +12,9 @@ import { Notice } from '@/components/layout/Notice'
 import { Fact } from '@/components/layout/Row'
 import { SALARY_PERIODS, WORKER_KINDS } from '@/domain/choices'
 import { LAST_DAY } from '@/domain/days'
+import { thoseNamed } from '@/domain/names'
 import type { Worker } from '@/domain/schema/workers'
-import { hasLeft, workersNamed } from '@/domain/workers/roster'
+import { hasLeft } from '@/domain/workers/roster'
 import { isKindLocked } from '@/domain/workers/workerEdits'
 import { useTranslate } from '@/hooks/useLanguage'
 import { joined } from '@/i18n/labels'
@@ -54,7 +55,7 @@ function OpeningFields({ form }: { form: WorkerForm }): ReactElement {
 type FieldsProps = WorkerFormFacts & { form: WorkerForm }
 
 const namesakesIn = ({ form: { values }, everyone }: FieldsProps): Worker[] =>
-  workersNamed(everyone, values.name).filter(({ id }) => id !== values.id)
+  thoseNamed(everyone, values.name).filter(({ id }) => id !== values.id)
 
 /** The note comes up to the first card when it matters: it says what a contract is for, and tells namesakes apart. */
 const noteLeads = (props: FieldsProps): boolean =>

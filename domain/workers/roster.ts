@@ -1,7 +1,7 @@
 import groupBy from 'lodash/groupBy'
 
 import type { Day } from '@/domain/days'
-import { nameKey, nameMatches } from '@/domain/names'
+import { nameMatches } from '@/domain/names'
 import type { Worker } from '@/domain/schema/workers'
 import type { WorkerAccount } from '@/domain/workers/account'
 
@@ -34,17 +34,6 @@ export function filterAccounts(
     const ofKind = filter === 'all' || (kind === 'daily') === (filter === 'daily')
     return ofKind && (searching || isListed(account, today))
   })
-}
-
-// Every row of a list asks about the same workers, so they are grouped once.
-const groupedByName = new WeakMap<readonly Worker[], Map<string, Worker[]>>()
-
-/** Those of `everyone` who go by this name, in the order given. */
-export function workersNamed(everyone: readonly Worker[], name: string): readonly Worker[] {
-  const groups =
-    groupedByName.get(everyone) ?? new Map(Object.entries(groupBy(everyone, (worker) => nameKey(worker.name))))
-  groupedByName.set(everyone, groups)
-  return groups.get(nameKey(name)) ?? []
 }
 
 /** Sorts rows by worker once, and then gives any worker's own. */
