@@ -9,7 +9,7 @@ import type { Animal } from '@/domain/schema/livestock'
 import type { WorkCategory } from '@/domain/schema/workCategories'
 import { PERSON } from '@/domain/work/labour'
 import { seasonLabel } from '@/i18n/dates'
-import { i18n, type Translate } from '@/i18n/translator'
+import type { Translate } from '@/i18n/translator'
 
 /** Sets labels side by side, leaving out the missing ones. It is for lists of facts, never for a sentence. */
 export function joined(...labels: (string | null | undefined | false)[]): string {
@@ -114,17 +114,17 @@ function cropHint(t: Translate, cycle: CropCycle, cycles: readonly CropCycle[]):
 }
 
 /** North plot · Soybean, with whatever tells either from its namesakes; empty for no place. */
-export function placeLabel(directory: Directory, { farmId, cropCycleId }: Place): string {
+export function placeLabel(t: Translate, directory: Directory, { farmId, cropCycleId }: Place): string {
   const { farms, cropCycles } = directory
   const [farm, cycle] = [find(farms, farmId), find(cropCycles, cropCycleId)]
-  return joined(farm && farmLabel(i18n.t, farm, farms), cycle?.crop, cycle && cropHint(i18n.t, cycle, cropCycles))
+  return joined(farm && farmLabel(t, farm, farms), cycle?.crop, cycle && cropHint(t, cycle, cropCycles))
 }
 
 /** An entry's place, animal or species; empty for none. */
 export function linkLabel(t: Translate, directory: Directory, link: Link): string {
   const animal = find(directory.animals, link.animalId)
   if (animal) return animalLabel(t, animal)
-  return link.species ? t(`species.${link.species}`) : placeLabel(directory, link)
+  return link.species ? t(`species.${link.species}`) : placeLabel(t, directory, link)
 }
 
 export function workLabelOf(t: Translate, directory: Directory, categoryId: string | null): string {

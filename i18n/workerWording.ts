@@ -49,7 +49,7 @@ function workerLineWords(t: Translate, directory: Directory, worker: Worker, lin
         ),
         detail: joined(
           hasOwnWage ? t('ledger.lines.ownWage', { rate }) : isHalf && rateLabel(t, 'daily', line.ratePaise),
-          placeLabel(directory, day),
+          placeLabel(t, directory, day),
         ),
       }
     }
@@ -62,7 +62,7 @@ function workerLineWords(t: Translate, directory: Directory, worker: Worker, lin
       }
     }
     case 'contract':
-      return { title: t('workerKinds.contract'), detail: joined(worker.note, placeLabel(directory, worker)) }
+      return { title: t('workerKinds.contract'), detail: joined(worker.note, placeLabel(t, directory, worker)) }
     case 'payment': {
       const { isAdvance, mode, note } = line.payment
       return {
@@ -86,7 +86,7 @@ function workerLineWords(t: Translate, directory: Directory, worker: Worker, lin
             t('attendance.gang.oneRate', { amount: formatMoneyShort(ratePaise) }),
           !heading.startsWith(WORK_HEADING) && workLabelOf(t, directory, adjustment.categoryId),
           adjustment.note,
-          placeLabel(directory, adjustment),
+          placeLabel(t, directory, adjustment),
         ),
       }
     }

@@ -115,7 +115,7 @@ export function ShareFields({ form, directory }: { form: EntryFormState; directo
   function row(cycle: CropCycle): ReactElement {
     const at = shares.findIndex(({ cropCycleId }) => cropCycleId === cycle.id)
     const [share, part] = [shares[at], parts?.[at]]
-    const name = placeLabel(directory, placeOf(cycle))
+    const name = placeLabel(t, directory, placeOf(cycle))
     return (
       <View key={cycle.id}>
         <Touch

@@ -49,7 +49,7 @@ export const CrewBar = memo(function CrewBar({ facts, crew, isChosen, actions, o
       <View style={styles.line}>
         {directory.farms.length > 0 && (
           <Tile
-            label={placeLabel(directory, crew) || t('common.farmAndCrop')}
+            label={placeLabel(t, directory, crew) || t('common.farmAndCrop')}
             icon={lastWage ? undefined : 'place'}
             look={crew.farmId ? 'set' : 'empty'}
             testID="crew-place"

@@ -31,7 +31,7 @@ function termsOf(t: Translate, { holder: worker, directory }: LedgerPage<Worker,
     kind === 'contract' ? '' : kindLabel(t, worker),
     payLabel(t, worker, today),
     note ?? '',
-    placeLabel(directory, worker),
+    placeLabel(t, directory, worker),
     hasLeft(worker, today) ? t('workers.left') : '',
     endDate ? t('ledger.lastDay', { date: dayLabel(t, endDate) }) : '',
   ]

@@ -22,7 +22,7 @@ function seasonBeside(t: Translate, directory: Directory, place: Place, label: s
 
 /** North plot · Soybean · Kharif 2025, or "No farm in particular". */
 export function fullPlaceLabel(t: Translate, directory: Directory, place: Place): string {
-  const label = placeLabel(directory, place)
+  const label = placeLabel(t, directory, place)
   return joined(label, seasonBeside(t, directory, place, label)) || t('common.noFarm')
 }
 
@@ -37,7 +37,7 @@ export function placeOptions(
   const [open, notOpen] = partition(cycles, isOpenCrop)
 
   function option(place: Place, cycle?: CropCycle): PickerOption<Place> {
-    const label = placeLabel(directory, place)
+    const label = placeLabel(t, directory, place)
     const status = cycle && !isOpenCrop(cycle) && t(`farms.statuses.${cycle.status}`)
     return {
       value: place,

@@ -16,7 +16,7 @@ test.each`
 `('crops read $labels', ({ crops, labels }) => {
   const cropCycles = crops.map(onion)
   const directory = tablesOf({ farms: [farm], cropCycles })
-  expect(cropCycles.map((cycle) => placeLabel(directory, cropLink(cycle)))).toEqual(
+  expect(cropCycles.map((cycle) => placeLabel(i18n.t, directory, cropLink(cycle)))).toEqual(
     labels.map((label) => `North plot · ${label}`),
   )
 })
