@@ -14,7 +14,6 @@ export type YieldUnit = (typeof YIELD_UNITS)[number]
 export const QUANTITY_UNITS = ['kg', 'quintal', 'tonne', 'litre', 'bag', 'hour', 'acre', 'count'] as const
 
 export const CROP_STATUSES = ['planned', 'growing', 'harvested', 'closed'] as const
-export type CropStatus = (typeof CROP_STATUSES)[number]
 
 export const ENTRY_KINDS = ['expense', 'income'] as const
 export type EntryKind = (typeof ENTRY_KINDS)[number]
@@ -60,7 +59,6 @@ export const SPECIES = ['cow', 'buffalo', 'poultry', 'goat', 'sheep', 'pig'] as 
 export type Species = (typeof SPECIES)[number]
 
 export const SEXES = ['female', 'male', 'mixed', 'unknown'] as const
-export type Sex = (typeof SEXES)[number]
 
 export const ANIMAL_STATUSES = ['active', 'sold', 'dead'] as const
 export type AnimalStatus = (typeof ANIMAL_STATUSES)[number]
@@ -69,7 +67,6 @@ export const WORKER_KINDS = ['daily', 'annual', 'contract'] as const
 export type WorkerKind = (typeof WORKER_KINDS)[number]
 
 export const SALARY_PERIODS = ['year', 'month'] as const
-export type SalaryPeriod = (typeof SALARY_PERIODS)[number]
 
 export const ATTENDANCE_STATUSES = ['present', 'half', 'absent'] as const
 export type AttendanceStatus = (typeof ATTENDANCE_STATUSES)[number]

@@ -19,7 +19,7 @@ import { Money } from '@/components/text/Money'
 import { Txt } from '@/components/text/Txt'
 import { sizes, space, tones } from '@/constants/tokens'
 import { lineProblem, sumOfLines } from '@/domain/entries/parseBill'
-import { areaOfPlace, SHARE_METHODS, shareableCrops, shareOut, type ShareMethod } from '@/domain/entries/shares'
+import { SHARE_METHODS, shareableCrops, sharedAreas, shareOut, type ShareMethod } from '@/domain/entries/shares'
 import { amountText, paise, unsigned, ZERO } from '@/domain/money'
 import type { CropCycle, Place } from '@/domain/schema/farms'
 import type { Problem } from '@/domain/schema/parser'
@@ -79,7 +79,8 @@ export function ShareFields({ form, directory }: { form: EntryFormState; directo
 
   const placeOf = ({ id, farmId }: CropCycle): Place => ({ farmId, cropCycleId: id })
   const areaOf = (cycle: CropCycle): string => {
-    const area = areaOfPlace(directory, placeOf(cycle))
+    const ticked = shares.filter(({ cropCycleId }) => cropCycleId !== cycle.id)
+    const [area] = sharedAreas(directory, [placeOf(cycle), ...ticked])
     return area ? quantityLabel(t, area.area, area.areaUnit) : ''
   }
 

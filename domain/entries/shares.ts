@@ -3,7 +3,7 @@ import sortBy from 'lodash/sortBy'
 import sum from 'lodash/sum'
 import uniqBy from 'lodash/uniqBy'
 
-import { cropArea, inAcres, type Area } from '@/domain/farms/area'
+import { cropArea, inAcres, leftoverArea, type Area } from '@/domain/farms/area'
 import { isOpenCrop, latestFirst } from '@/domain/farms/crops'
 import { paise, type Paise } from '@/domain/money'
 import { sameData } from '@/domain/sameData'
@@ -27,18 +27,26 @@ export interface Land {
   cropCycles: readonly CropCycle[]
 }
 
-/** Null for a crop that is no longer there. */
-export function areaOfPlace({ farms, cropCycles }: Land, { cropCycleId }: Place): Area | null {
-  const cycle = cropCycles.find(({ id }) => id === cropCycleId)
-  const farm = farms.find(({ id }) => id === cycle?.farmId)
-  return cycle && farm ? cropArea(cycle, farm) : null
+/** The area that each place counts for in one bill; null for a crop that is no longer there. */
+export function sharedAreas({ farms, cropCycles }: Land, places: readonly Place[]): (Area | null)[] {
+  const cycles = places.map(({ cropCycleId }) => cropCycles.find(({ id }) => id === cropCycleId))
+  return cycles.map((cycle) => {
+    const farm = farms.find(({ id }) => id === cycle?.farmId)
+    if (!cycle || !farm) return null
+    return cycle.area === null
+      ? leftoverArea(
+          farm,
+          compact(cycles).filter(({ farmId }) => farmId === farm.id),
+        )
+      : cropArea(cycle, farm)
+  })
 }
 
 const PARTS_OF_ACRE = 1e9
 
 /** Null when the areas cannot be compared, as bigha and acres cannot. */
 function areaWeights(land: Land, places: readonly Place[]): number[] | null {
-  const areas = places.map((place) => areaOfPlace(land, place)).map((area) => area && inAcres(area))
+  const areas = sharedAreas(land, places).map((area) => area && inAcres(area))
   if (uniqBy(compact(areas), 'areaUnit').length > 1) return null
   // A draft's crop may have been deleted. The save refuses that, in its own words.
   return areas.map((own) => Math.max(1, Math.round((own?.area ?? 1) * PARTS_OF_ACRE)))

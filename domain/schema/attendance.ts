@@ -30,5 +30,3 @@ export const attendance = defineTable(
 )
 
 export type Attendance = RowOf<typeof attendance>
-
-export type SecondWork = NonNullable<Attendance['second']>

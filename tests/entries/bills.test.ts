@@ -50,6 +50,24 @@ test('a crop’s own area counts in place of its farm’s', () => {
   expect(shareOut(rupees(300), 'area', land.places, own)).toEqual([rupees(100), rupees(200)])
 })
 
+test.each`
+  first   | second  | parts
+  ${null} | ${null} | ${[200, 200, 200]}
+  ${1}    | ${null} | ${[100, 300, 200]}
+  ${4}    | ${null} | ${[240, 240, 120]}
+`(
+  'crops of $first and $second acres in one field of 4, beside 2 acres, share ₹600 as $parts',
+  ({ first, second, parts }) => {
+    const [north, south] = land.farms
+    const cropCycles = [
+      ...[first, second].map((area) => aCrop({ farmId: north.id, area })),
+      aCrop({ farmId: south.id }),
+    ]
+    const places = cropCycles.map(({ id, farmId }) => ({ farmId, cropCycleId: id }))
+    expect(shareOut(rupees(600), 'area', places, { ...land, cropCycles })).toEqual(parts.map(rupees))
+  },
+)
+
 test('the parts add up to the whole, and none is a paisa or more from its exact share', () => {
   const weights = fc.array(fc.integer({ min: 1, max: 1e6 }), { minLength: 1, maxLength: 12 })
   fc.assert(
