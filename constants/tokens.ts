@@ -1,4 +1,4 @@
-// Every colour, and every measure of the screens. LOOK.md says how they are used.
+// Every colour, and every measure of the screens. docs/look.md says how they are used.
 
 export const colors = {
   page: '#F8FAF7',
