@@ -1,4 +1,5 @@
 import { create } from 'zustand'
+import { useShallow } from 'zustand/react/shallow'
 
 import { UNDO_MS } from '@/constants/limits'
 
@@ -16,6 +17,19 @@ const BAD_NEWS_MS = 7000
 
 /** The toasts whose time is not up. Those with an Undo are the undo buffer. */
 export const useToasts = create<readonly ToastMessage[]>(() => [])
+
+/** The toasts in sight, or none for a caller that is not showing them, which is then not redrawn for them. */
+export const useShownToasts = (isShowing: boolean): readonly ToastMessage[] =>
+  useToasts(useShallow((toasts) => toasts.filter(({ held }) => isShowing && !held)))
+
+/** The strip of the screen in view, if it has one. */
+export const useToastStrip = create<string | null>(() => null)
+
+/** Sends the toasts to this strip until the result is called. */
+export function claimToasts(strip: string): () => void {
+  useToastStrip.setState(strip, true)
+  return () => useToastStrip.setState((current) => (current === strip ? null : current), true)
+}
 
 let lastKey = 0
 

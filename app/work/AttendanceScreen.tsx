@@ -13,14 +13,11 @@ import { useNameSearch } from '@/components/controls/useNameSearch'
 import { DraftNotice, FormScreen } from '@/components/forms/FormScreen'
 import { EmptyState } from '@/components/layout/EmptyState'
 import { Screen } from '@/components/layout/Screen'
-import { ToastStrip } from '@/components/overlays/Toasts'
 import { crewOf, sheetRows } from '@/domain/work/attendanceSheet'
 import { billOf } from '@/domain/work/bill'
 import { lacksWork, markProblem } from '@/domain/work/marks'
 import { useTranslate } from '@/hooks/useLanguage'
 import { billLabel } from '@/i18n/workLabels'
-
-const TOASTS = <ToastStrip />
 
 export function AttendanceScreen({ route }: RouteProps<'Attendance'>): ReactElement {
   const t = useTranslate()
@@ -80,7 +77,7 @@ export function AttendanceScreen({ route }: RouteProps<'Attendance'>): ReactElem
     </>
   )
   return (
-    <FormScreen {...frame} scroll={false} form={form} onSave={saveOrShowWhyNot} summary={TOASTS} besideSave={totals}>
+    <FormScreen {...frame} scroll={false} form={form} onSave={saveOrShowWhyNot} besideSave={totals}>
       <SheetList ref={list} rows={shown} facts={facts} crew={crew} actions={actions} header={header} />
     </FormScreen>
   )

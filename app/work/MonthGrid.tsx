@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native'
 import { useCallback, useLayoutEffect, useRef, type ReactElement } from 'react'
-import { Animated, FlatList, StyleSheet, View, type ScrollView } from 'react-native'
+import { Animated, StyleSheet, View, type ScrollView } from 'react-native'
 
 import { DaysLine, WorkerLine } from '@/app/work/MonthLines'
 import { useSidewaysScroll } from '@/app/work/useSidewaysScroll'
+import { List } from '@/components/layout/List'
 import type { Day } from '@/domain/days'
 import type { MonthRow } from '@/domain/work/monthSheet'
 import { useTranslate } from '@/hooks/useLanguage'
@@ -43,7 +44,8 @@ export function MonthGrid({ rows, columns, workers }: MonthFacts): ReactElement 
     >
       <View style={{ width }}>
         <DaysLine band={band} columns={columns} onOpen={openSheet} />
-        <FlatList
+        <List
+          flush
           data={rows}
           keyExtractor={keyOf}
           renderItem={({ item }) => (
@@ -56,10 +58,8 @@ export function MonthGrid({ rows, columns, workers }: MonthFacts): ReactElement 
             />
           )}
           initialNumToRender={8}
-          keyboardShouldPersistTaps="handled"
           maxToRenderPerBatch={4}
           windowSize={3}
-          removeClippedSubviews={false}
           style={styles.fill}
         />
       </View>

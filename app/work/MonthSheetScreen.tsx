@@ -8,7 +8,6 @@ import { useNameSearch } from '@/components/controls/useNameSearch'
 import { EmptyState } from '@/components/layout/EmptyState'
 import { Wrap } from '@/components/layout/Layout'
 import { Screen } from '@/components/layout/Screen'
-import { ToastStrip } from '@/components/overlays/Toasts'
 import { Txt } from '@/components/text/Txt'
 import { STATUS_SIGNS, STATUS_TONES } from '@/components/work/StatusSwitch'
 import { ATTENDANCE_STATUSES } from '@/domain/choices'
@@ -26,7 +25,6 @@ function Foot(sheet: MonthFacts): ReactElement {
   const t = useTranslate()
   return (
     <View>
-      <ToastStrip />
       <Totals testID="month-total" work={workDoneLabel(t, sheet) || daysLabel(t, 0)} wagesPaise={sheet.wagesPaise} />
       <Wrap gap="md">
         {ATTENDANCE_STATUSES.map((status) => (

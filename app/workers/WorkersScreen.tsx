@@ -99,7 +99,7 @@ export function WorkersScreen(): ReactElement {
     )
   }
   return (
-    <Screen {...screen} actions={[search, { ...add, icon: 'plus' }]} scroll={false}>
+    <Screen {...screen} actions={[search]} add={add} scroll={false}>
       <WorkerList {...roster} />
     </Screen>
   )

@@ -1,8 +1,7 @@
 import type { ReactElement, ReactNode, Ref } from 'react'
 import { FlatList, StyleSheet, View, type FlatListProps, type ScrollViewProps } from 'react-native'
 
-import { contentStyle, useBottomPadding } from '@/components/layout/contentPadding'
-import { FieldScrollView } from '@/components/layout/keyboard'
+import { ContentScrollView, contentStyle } from '@/components/layout/ContentScrollView'
 import { space } from '@/constants/tokens'
 
 interface ListProps<Item> extends FlatListProps<Item> {
@@ -17,7 +16,7 @@ interface ListProps<Item> extends FlatListProps<Item> {
   strictMode?: boolean
 }
 
-const renderScrollView = (props: ScrollViewProps): ReactElement<ScrollViewProps> => <FieldScrollView {...props} />
+const renderScrollView = (props: ScrollViewProps): ReactElement<ScrollViewProps> => <ContentScrollView {...props} />
 
 /** A screen's virtualised list. Give the `Screen` `scroll={false}`. */
 export function List<Item>({ header, dense, flush, ...list }: ListProps<Item>): ReactElement {
@@ -35,7 +34,7 @@ export function List<Item>({ header, dense, flush, ...list }: ListProps<Item>): 
       ListHeaderComponent={
         header ? <View style={!flush && (dense ? styles.denseHeader : styles.header)}>{header}</View> : null
       }
-      contentContainerStyle={[!flush && contentStyle, { paddingBottom: useBottomPadding() }]}
+      contentContainerStyle={!flush && contentStyle}
     />
   )
 }

@@ -3,14 +3,16 @@ import { useCallback, type ReactElement, type ReactNode } from 'react'
 import { ActivityIndicator, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
-import { Button, IconButton, type Action } from '@/components/controls/Button'
+import { IconButton, type Action } from '@/components/controls/Button'
 import type { IconName } from '@/components/icons/icons'
+import { AboveToasts } from '@/components/layout/AboveToasts'
 import { AccentContext, shownScreen, useAccent } from '@/components/layout/accent'
-import { BottomPadding, contentStyle, useBottomPadding } from '@/components/layout/contentPadding'
-import { AboveKeyboard, FieldScrollView } from '@/components/layout/keyboard'
+import { AddButton } from '@/components/layout/AddButton'
+import { ContentScrollView, contentStyle } from '@/components/layout/ContentScrollView'
+import { AboveKeyboard } from '@/components/layout/keyboard'
 import { SCROLLING } from '@/components/layout/scrollProps'
 import { Txt } from '@/components/text/Txt'
-import { colors, opacities, radii, shadows, sizes, space, tones, type Accent } from '@/constants/tokens'
+import { colors, opacities, radii, sizes, space, tones, type Accent } from '@/constants/tokens'
 import { useTranslate } from '@/hooks/useLanguage'
 
 export interface ScreenProps {
@@ -25,7 +27,7 @@ export interface ScreenProps {
   actions?: readonly (Action & { icon: IconName })[]
   /** Pinned at the foot, above the keyboard. */
   footer?: ReactNode
-  /** A floating pill at the bottom right. */
+  /** The plus pill, last in the header. */
   add?: Action
   /** A lower header and footer, for a list that needs every row. */
   dense?: boolean
@@ -39,7 +41,7 @@ export interface ScreenProps {
 // The header does not scroll away, and a long name at full size would fill a third of the screen.
 const MOST_TITLE_SCALE = 1.15
 
-function Header({ title, subtitle, titleControl, tab, actions, dense }: ScreenProps): ReactElement {
+function Header({ title, subtitle, titleControl, tab, actions, add, dense }: ScreenProps): ReactElement {
   const t = useTranslate()
   const navigation = useNavigation()
   return (
@@ -58,25 +60,25 @@ function Header({ title, subtitle, titleControl, tab, actions, dense }: ScreenPr
       {actions?.map((action) => (
         <IconButton key={action.icon} {...action} />
       ))}
+      {add && <AddButton {...add} round={!tab && Boolean(actions?.length)} mostScale={MOST_TITLE_SCALE} />}
     </View>
   )
 }
 
 function Body({ scroll = true, children }: ScreenProps): ReactNode {
   const t = useTranslate()
-  const paddingBottom = useBottomPadding()
   const { ink } = tones[useAccent()]
   if (!children) return <ActivityIndicator aria-label={t('common.loading')} color={ink} style={styles.fill} />
   if (!scroll) return <View style={styles.fill}>{children}</View>
   return (
-    <FieldScrollView {...SCROLLING} contentContainerStyle={[contentStyle, styles.stack, { paddingBottom }]}>
+    <ContentScrollView {...SCROLLING} contentContainerStyle={[contentStyle, styles.stack]}>
       {children}
-    </FieldScrollView>
+    </ContentScrollView>
   )
 }
 
 export function Screen(props: ScreenProps): ReactElement {
-  const { accent = 'green', tab, footer, add, dense, testID } = props
+  const { accent = 'green', tab, footer, dense, testID } = props
   const insets = useSafeAreaInsets()
   useFocusEffect(useCallback(() => void (shownScreen.accent = accent), [accent]))
   const underContent = footer ? 0 : insets.bottom + (tab ? sizes.dock + space.sm : 0)
@@ -94,20 +96,15 @@ export function Screen(props: ScreenProps): ReactElement {
   ) : null
   return (
     <AccentContext value={accent}>
-      <BottomPadding value={underContent + space.lg + (add ? sizes.bigTouch + space.md : 0)}>
-        <View testID={testID} style={[styles.page, { paddingTop: insets.top }]}>
-          <View style={[styles.circle, { backgroundColor: tones[accent].wash }]} />
-          <AboveKeyboard inset={footer ? insets.bottom : 0} style={styles.fill} footer={pinned}>
-            <Header {...props} />
+      <View testID={testID} style={[styles.page, { paddingTop: insets.top }]}>
+        <View style={[styles.circle, { backgroundColor: tones[accent].wash }]} />
+        <AboveKeyboard inset={footer ? insets.bottom : 0} style={styles.fill} footer={pinned}>
+          <Header {...props} />
+          <AboveToasts floor={underContent}>
             <Body {...props} />
-          </AboveKeyboard>
-          {add && (
-            <View style={[styles.add, { bottom: underContent + space.md }]}>
-              <Button icon="plus" {...add} />
-            </View>
-          )}
-        </View>
-      </BottomPadding>
+          </AboveToasts>
+        </AboveKeyboard>
+      </View>
     </AccentContext>
   )
 }
@@ -142,12 +139,5 @@ const styles = StyleSheet.create({
     borderTopWidth: sizes.hairline,
     borderTopColor: colors.border,
     backgroundColor: colors.card,
-  },
-  add: {
-    position: 'absolute',
-    right: space.lg,
-    maxWidth: '90%',
-    borderRadius: radii.button,
-    boxShadow: shadows.floating,
   },
 })

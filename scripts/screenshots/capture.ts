@@ -3,8 +3,11 @@ import axe from 'axe-core'
 
 import { COVERED_SCREEN } from '@/tests/support/browser/app'
 import { SCREEN } from '@/tests/support/browser/chromium'
+import { rowsInView } from '@/tests/support/browser/rowsInView'
 
 import { hiddenHeight, layoutFaults, settle } from './in-page'
+import { overlapFaults } from './overlaps'
+import type { InView } from './walk'
 
 /** A paged list has no end to reach. */
 const TALLEST = 2_400
@@ -33,13 +36,22 @@ async function accessFaults(page: Page): Promise<string[]> {
   }, COVERED_SCREEN)
 }
 
+export async function rowFaults({ rows, least, leastIfLarge }: InView, isLargeText: boolean): Promise<string[]> {
+  await rows.first().waitFor()
+  await rows.page().evaluate(settle)
+  const wanted = isLargeText ? (leastIfLarge ?? Math.floor(least / 2)) : least
+  const whole = await rowsInView(rows)
+  return whole < wanted ? [`Only ${whole} of ${wanted} rows are whole in view`] : []
+}
+
 /** Writes PATH.png and, if the screen scrolls, PATH-whole.png. */
 export async function capture(page: Page, path: string): Promise<Capture> {
   await page.evaluate(settle)
   const screen = `${path}.png`
   await page.screenshot({ path: screen })
   const layout = await page.evaluate(layoutFaults, { coveredScreen: COVERED_SCREEN, width: SCREEN.width })
-  const findings = [...layout, ...(await accessFaults(page))]
+  const overlaps = await page.evaluate(overlapFaults, COVERED_SCREEN)
+  const findings = [...layout, ...overlaps, ...(await accessFaults(page))]
 
   const hidden = await page.evaluate(hiddenHeight)
   const whole = hidden > 1 ? `${path}-whole.png` : undefined

@@ -14,9 +14,9 @@ import { launchOptions, PHONE } from '@/tests/support/browser/chromium'
 import { serveBuild } from '@/tests/support/browser/server'
 import { generateBook } from '@/tests/support/generateBook'
 
-import { capture, type Capture } from './capture'
+import { capture, rowFaults, type Capture } from './capture'
 import { drawSheets } from './contact-sheets'
-import type { Feature } from './walk'
+import type { Feature, InView } from './walk'
 
 const USUAL_FONT_SIZE = 16
 const FOLDER = join('out', 'gallery')
@@ -47,15 +47,19 @@ async function visit(browser: Browser, url: string, { feature, language, book, s
   console.error(`${label}…`)
   const context = await browser.newContext(PHONE)
   const app = new App(context, url)
+  const small = BOOKS[book]
+  const records = small && feature.changeBook ? feature.changeBook(small) : small
   const shots: Shot[] = []
-  const shot = async (screen: string): Promise<void> => {
+  const shot = async (screen: string, inView?: InView): Promise<void> => {
     const name = `${feature.name}-${screen}`
-    shots.push({ name, variant, ...(await capture(app.page, join(FOLDER, variant, name))) })
+    const hidden = inView ? await rowFaults(inView, scale !== '100') : []
+    const { findings, ...pictures } = await capture(app.page, join(FOLDER, variant, name))
+    shots.push({ name, variant, ...pictures, findings: [...hidden, ...findings] })
   }
   try {
-    await (feature.startsAtFirstRun ? app.launch() : app.open({ language, book: BOOKS[book] }))
+    await (feature.startsAtFirstRun ? app.launch() : app.open({ language, book: records }))
     app.language = language
-    await feature.default({ app, book: BOOKS[book], shot })
+    await feature.default({ app, book: records, shot })
   } catch (error) {
     app.problems.push(messageOf(error))
     await app.page.screenshot({ path: join(FOLDER, 'failed', `${label}.png`) })

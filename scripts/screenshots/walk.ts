@@ -1,3 +1,5 @@
+import type { Locator } from '@playwright/test'
+
 import type { App } from '@/tests/support/browser/app'
 import type { Backup } from '@/tests/support/generateBook'
 
@@ -7,7 +9,16 @@ export interface Walk {
   /** The small generated book, or undefined on the walk through an empty app. */
   book: Backup | undefined
   /** Photographs and checks the screen at each text size, and leaves it as it was. */
-  shot: (name: string) => Promise<void>
+  shot: (name: string, inView?: InView) => Promise<void>
+}
+
+/** What must be whole in view, with nothing over it. */
+export interface InView {
+  rows: Locator
+  /** How many, at the usual text size. */
+  least: number
+  /** How many with large text. Half, unless given. */
+  leastIfLarge?: number
 }
 
 /** Photographs the sheet that the selector with this label opens, and closes it. */
@@ -23,4 +34,6 @@ export interface Feature {
   default: (walk: Walk) => Promise<void>
   /** A file exports this as true to start on the first-run screen, with nothing restored. */
   startsAtFirstRun?: boolean
+  /** A file exports this to walk through a changed copy of the small book. */
+  changeBook?: (small: Backup) => Backup
 }

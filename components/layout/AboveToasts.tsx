@@ -1,0 +1,43 @@
+import { useFocusEffect } from '@react-navigation/native'
+import { useCallback, useId, useState, type ReactElement, type ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { BottomPadding } from '@/components/layout/ContentScrollView'
+import { ToastMessages } from '@/components/overlays/ToastMessages'
+import { space } from '@/constants/tokens'
+import { useOverlays } from '@/store/overlays'
+import { claimToasts, useShownToasts, useToastStrip } from '@/store/toasts'
+
+interface AboveToastsProps {
+  /** How much of the screen's foot the dock and the home bar take. */
+  floor: number
+  children: ReactNode
+}
+
+/**
+ * A screen's content, which gives up a strip at its foot while a toast is up. Nothing moves for it: the content's top,
+ * the footer and the dock stay where they are.
+ */
+export function AboveToasts({ floor, children }: AboveToastsProps): ReactElement {
+  const id = useId()
+  useFocusEffect(useCallback(() => claimToasts(id), [id]))
+  const isCovered = useOverlays((overlays) => overlays.length > 0)
+  const isInView = useToastStrip((strip) => strip === id)
+  const toasts = useShownToasts(isInView && !isCovered)
+  const [height, setHeight] = useState(0)
+  const isUp = toasts.length > 0
+  // The room of a strip that has gone stays as padding. Without it, a list scrolled to its end would drop by as much.
+  const padding = space.lg + (isUp ? 0 : floor + height)
+  return (
+    <>
+      <BottomPadding value={padding}>{children}</BottomPadding>
+      {isUp && (
+        <View testID="toast-strip" style={[styles.strip, { height, marginBottom: floor }]}>
+          <ToastMessages toasts={toasts} position="bottom" onHeight={setHeight} />
+        </View>
+      )}
+    </>
+  )
+}
+
+const styles = StyleSheet.create({ strip: { overflow: 'hidden' } })
