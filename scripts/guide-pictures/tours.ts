@@ -65,4 +65,28 @@ const raise: Tour = async (app, shot) => {
   await shot('raise.webp')
 }
 
-export const TOURS: readonly Tour[] = [money, attendance, paying, payDay, raise]
+const picking: Tour = async (app, shot) => {
+  await app.tap('Attendance')
+  await app.tap('More')
+  await app.tap(app.page.getByRole('dialog').getByRole('radio', { name: 'Picking' }))
+  for (const [id, weight] of Object.entries({ anita: '37.5', kavita: '12.5+14', sunita: '41' })) {
+    await app.byId(`mark-${id}`).getByRole('textbox').fill(weight)
+  }
+  await shot('picking.webp')
+}
+
+const credit: Tour = async (app, shot) => {
+  await app.tap(/To pay/)
+  await app.tap(/^Krishi Seva Kendra/)
+  await shot('shop.png')
+  await app.goHome()
+  await app.tap('See all')
+  await shot('day-book.webp')
+  await app.goHome()
+  await app.tap('Farms')
+  await app.tap(/North plot/)
+  await app.tap(/^Soybean/)
+  await shot('crop.webp')
+}
+
+export const TOURS: readonly Tour[] = [money, attendance, paying, payDay, raise, picking, credit]
