@@ -5,7 +5,7 @@ export const home: typeof english = {
   wagesInExpense: 'इसमें मज़दूरी',
   savedIn: '{{season}} में सेव हुआ',
   payWorker: 'भुगतान',
-  dues: 'मज़दूरों को देना बाकी',
+  dues: 'मज़दूरों को देना',
   advances: 'एडवांस बाकी: {{amount}}',
   livestockNet: 'पशुओं से मुनाफ़ा',
   livestockLoss: 'पशुओं में घाटा',
