@@ -61,7 +61,8 @@ export function savedSheet({ date, workers, records, choices, firstPlace, lastCr
   const markFor = savedMarks(records)
   const rows = workers.map((worker) => ({ worker, mark: markFor(worker) }))
   const [listed, others] = partition(rows, ({ worker }) => canBeMarked(worker, date))
-  const crews = listed.flatMap(({ mark }) => crewsOf(mark))
+  // Piece work that was written in one worker's ledger does not decide how an unmarked day opens for everyone.
+  const crews = records.attendance.length === 0 ? [] : listed.flatMap(({ mark }) => crewsOf(mark))
   const crew = crews.find((one) => isEqual(one, lastCrew)) ?? commonestCrew(crews)
   return {
     date,

@@ -35,7 +35,12 @@ export const reports = {
   labour: {
     title: 'Labour by work',
     byWork: 'Wages by work',
-    sources: { extra: 'Extra work', contract: 'Contracts', salary: 'Salaries', deduction: 'Deductions' },
+    sources: {
+      extra: 'Piece work, overtime and bonus',
+      contract: 'Contracts',
+      salary: 'Salaries',
+      deduction: 'Deductions',
+    },
     days: 'Days worked',
     empty: 'No work in this period',
     emptyHint: 'Mark attendance, or choose another period or farm.',

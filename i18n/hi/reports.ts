@@ -37,7 +37,7 @@ export const reports: typeof english = {
   labour: {
     title: 'किस काम पर कितनी मज़दूरी',
     byWork: 'काम के हिसाब से मज़दूरी',
-    sources: { extra: 'अलग काम', contract: 'ठेके', salary: 'तनख़्वाह', deduction: 'कटौती' },
+    sources: { extra: 'नाप-तौल का काम, ओवरटाइम और इनाम', contract: 'ठेके', salary: 'तनख़्वाह', deduction: 'कटौती' },
     days: 'काम के दिन',
     empty: 'इन तारीखों में कोई काम नहीं',
     emptyHint: 'हाज़िरी लगाएँ, या दूसरी तारीखें या दूसरा खेत चुनें।',

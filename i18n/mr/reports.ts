@@ -37,7 +37,7 @@ export const reports: typeof english = {
   labour: {
     title: 'कामानुसार मजुरी',
     byWork: 'कामानुसार मजुरी',
-    sources: { extra: 'जादा काम', contract: 'उक्ते काम', salary: 'पगार', deduction: 'कपात' },
+    sources: { extra: 'मापावरचे काम, जादा तास आणि बक्षीस', contract: 'उक्ते काम', salary: 'पगार', deduction: 'कपात' },
     days: 'कामाचे दिवस',
     empty: 'या तारखांमध्ये काहीच काम नाही',
     emptyHint: 'हजेरी लावा, किंवा दुसऱ्या तारखा किंवा दुसरे शेत निवडा.',

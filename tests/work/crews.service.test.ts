@@ -123,6 +123,13 @@ test('a saved day reopens on the crew that was marked last, though it is the sma
   expect((await sheetOn(book, TODAY)).saved.crew).toMatchObject({ categoryId: 'spraying', ratePaise: rupees(600.25) })
 })
 
+test('piece work from one ledger shows on its line, and leaves an unmarked day to open on no work', async () => {
+  const overtime = anAdjustment({ workerId: 'a', quantity: 2, unit: 'hour', categoryId: 'sowing' })
+  const { saved } = await sheetOn((await openTestBook({ ...records, workerAdjustments: [overtime] })).book, TODAY)
+  expect(saved.crew).toMatchObject({ categoryId: null, unit: null })
+  expect(billOf(saved, saved.listed).measures).toEqual([{ quantity: 2, unit: 'hour' }])
+})
+
 test('those who came last time lead the sheet, then those who came lately, and the most used work leads the chips', async () => {
   const workers = ['a', 'b', 'c', 'd'].map((id) => aWorker({ id, name: id, startDate: '2024-01-01' }))
   const { book } = await openTestBook({

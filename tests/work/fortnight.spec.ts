@@ -201,5 +201,5 @@ test('after a fortnight, the list, ledgers, month sheet, Home and the PDFs agree
   await morningOf(app, 14)
   await tapAll(app, 'Reports', 'Financial PDF')
   const { text } = await pdf((await sharePdf(app)).html, 'fortnight-financial')
-  expect(text.replace(/ +/g, ' ')).toContain(`Wages paid ${money(WAGES_PAID)}`)
+  expect(text.replace(/ +/g, ' ')).toContain(`Wages ${money(WAGES_PAID + DUE - ADVANCES)}`)
 })

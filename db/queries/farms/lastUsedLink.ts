@@ -17,8 +17,10 @@ async function selectLastEntry(db: Reader, kinds: readonly Job[], offer: Offerab
 }
 
 async function selectLastWorked(db: Reader, { crops }: Offerable): Promise<Attendance | undefined> {
-  const clause = `WHERE cropCycleId ${IN_LIST} AND status <> 'absent' ORDER BY date DESC LIMIT 1`
-  return (await db.select('attendance', clause, [ids(crops)]))[0]
+  // The plus makes SQLite walk back from the latest date, rather than sort every day of these crops.
+  const clause = `WHERE EXISTS (SELECT 1 FROM attendance WHERE cropCycleId ${IN_LIST})
+    AND +cropCycleId ${IN_LIST} AND status <> 'absent' ORDER BY date DESC LIMIT 1`
+  return (await db.select('attendance', clause, [ids(crops), ids(crops)]))[0]
 }
 
 /** The link of the latest record of these jobs that names something on offer. */
