@@ -83,6 +83,8 @@ export function excessOf(
   if (!takesAway(kind)) return null
   const part = kind === 'deduction' ? 'earnedPaise' : 'paidPaise'
   const saved = sumMovements(replaced ? [movementOf(worker, replaced)] : [])[part]
-  const totalPaise = paise(account[part] - saved)
+  // An advance from the old notebook can be handed back, and wages due from it can be cut.
+  const fromNotebook = Math.max(0, kind === 'deduction' ? account.openingPaise : -account.openingPaise)
+  const totalPaise = paise(account[part] - saved + fromNotebook)
   return amountPaise > totalPaise && amountPaise > -saved ? { kind, totalPaise } : null
 }

@@ -185,6 +185,20 @@ describe('questions before saving', () => {
     expect(await disk.rows('workerAdjustments')).toMatchObject([{ amountPaise: rupees(7500), note: 'Checked' }])
   })
 
+  test.each`
+    kind                | opening             | message
+    ${'Money returned'} | ${'openingAdvance'} | ${'This returns ₹750.00, but only ₹700.00 has been paid.'}
+    ${'Deduction'}      | ${'openingDue'}     | ${'This cuts ₹750.00, but only ₹700.00 has been earned.'}
+  `('$kind asks nothing while the old notebook’s ₹900 covers it', async ({ kind, opening, message }) => {
+    const { disk } = await openOwnLedger({
+      workerAdjustments: [anAdjustment({ ...own, kind: opening, amountPaise: rupees(900) })],
+    })
+    await addOther(kind, '200')
+    expect(await disk.rows('workerAdjustments')).toHaveLength(2)
+    await addOther(kind, '750')
+    await see(message)
+  })
+
   test('a saved advance asks again only when it grows', async () => {
     const { disk } = await openOwnLedger({
       workerPayments: [aPayment({ ...own, amountPaise: rupees(500), isAdvance: true })],
