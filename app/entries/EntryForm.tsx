@@ -20,13 +20,11 @@ import { FormScreen } from '@/components/forms/FormScreen'
 import { AmountField, TextField } from '@/components/forms/TextField'
 import { Card } from '@/components/layout/Card'
 import { Stack } from '@/components/layout/Layout'
-import { Notice } from '@/components/layout/Notice'
 import { Txt } from '@/components/text/Txt'
 import { useChooseWorkerToPay } from '@/components/workers/useChooseWorkerToPay'
 import { newId } from '@/device/crypto'
 import type { Bill } from '@/domain/entries/bills'
 import { isOpen, type EntryValues } from '@/domain/entries/entryValues'
-import { isOldCrop } from '@/domain/farms/crops'
 import type { EventQuestion } from '@/domain/livestock/questions'
 import { useTranslate } from '@/hooks/useLanguage'
 import type { Write } from '@/hooks/useWrite'
@@ -123,9 +121,6 @@ export function EntryForm({ start, bill, alone = false, initial, navigation }: E
             value={values}
             onChange={(link) => form.set({ ...link, appChoseCrop: false })}
           />
-        )}
-        {!bill && !isShared && isOldCrop(directory.cropCycles, values.cropCycleId, values.date) && (
-          <Notice title={t('money.oldCrop')} />
         )}
         <AmountField
           large

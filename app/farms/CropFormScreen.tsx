@@ -26,6 +26,7 @@ import { useForm, type FieldProps } from '@/hooks/useForm'
 import { useTranslate } from '@/hooks/useLanguage'
 import { useQueryOnce } from '@/hooks/useQuery'
 import { seasonLabel } from '@/i18n/dates'
+import { farmLabel } from '@/i18n/labels'
 import { readCropStart, saveCrop, type CropStart } from '@/services/farms/farms'
 import { currentDay } from '@/store/today'
 
@@ -124,7 +125,7 @@ function CropForm(start: CropFormProps): ReactElement {
     <FormScreen
       form={form}
       title={t(cycle ? 'farms.editCrop' : 'farms.newCrop')}
-      subtitle={farm.name}
+      subtitle={farmLabel(t, farm, start.farms)}
       actions={cycle ? [{ label: t('common.delete'), icon: 'delete', onPress: () => remove(cycle) }] : undefined}
       onSave={save}
     >

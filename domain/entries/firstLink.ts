@@ -4,7 +4,7 @@ import sortBy from 'lodash/sortBy'
 import type { EntryKind } from '@/domain/choices'
 import type { Day } from '@/domain/days'
 import { animalLink, cropLink, linkOf, speciesLink } from '@/domain/entries/links'
-import { cropStart, isOpenCrop } from '@/domain/farms/crops'
+import { cropStart, isOfEarlierYear, isOpenCrop, isYearPast } from '@/domain/farms/crops'
 import { sameData } from '@/domain/sameData'
 import type { Link } from '@/domain/schema/entries'
 import type { CropCycle, Farm } from '@/domain/schema/farms'
@@ -70,12 +70,17 @@ export function firstOffered(links: readonly Link[], { crops, animals }: Offerab
 
 const MOST_RIVALS = 3
 
-/** The other crops of the farm that a record may be meant for, when its date comes before its own crop began. */
+/**
+ * The other crops of the farm that a record may be meant for: those that had begun when its own had not, or those of a
+ * later year once its own is a year past.
+ */
 export function rivalCrops(cycles: readonly CropCycle[], cropCycleId: string | null, date: Day): CropCycle[] {
   const own = cycles.find(({ id }) => id === cropCycleId)
-  if (!own || date >= cropStart(own)) return []
+  if (!own) return []
   const begun = cycles.filter(
     (cycle) => cycle.farmId === own.farmId && cycle.status !== 'planned' && cropStart(cycle) <= date,
   )
-  return sortBy(begun, cropStart).reverse().slice(0, MOST_RIVALS)
+  const rivals =
+    date < cropStart(own) ? begun : begun.filter((cycle) => isYearPast(own, date) && isOfEarlierYear(own, cycle))
+  return sortBy(rivals, cropStart).reverse().slice(0, MOST_RIVALS)
 }

@@ -46,13 +46,9 @@ export function isOfEarlierYear(cycle: CropCycle, other: CropCycle): boolean {
   return cycle.season !== 'perennial' && cycle.year < other.year
 }
 
-/** Whether money on `day` may be meant for a later crop: the farm has one, and this crop's season has come round again. */
-export function isOldCrop(cycles: readonly CropCycle[], cropCycleId: string | null, day: Day): boolean {
-  const cycle = cycles.find(({ id }) => id === cropCycleId)
-  if (!cycle) return false
-  const sown = cycles.filter(({ farmId, status }) => farmId === cycle.farmId && status !== 'planned')
-  return sown.some((other) => isOfEarlierYear(cycle, other)) && day >= seasonStart({ ...cycle, year: cycle.year + 1 })
-}
+/** Whether a crop's season has come round again by `day`. A perennial's never does. */
+export const isYearPast = (cycle: CropCycle, day: Day): boolean =>
+  cycle.season !== 'perennial' && day >= seasonStart({ ...cycle, year: cycle.year + 1 })
 
 /** A farm's card shows money that names no crop from this day: the start of its crops' seasons or of today's. */
 export function cardStart(shown: readonly CropCycle[], today: Day): Day {

@@ -51,6 +51,7 @@ export const farms = {
   },
   whichCrop: 'Which crop is this for?',
   beforeCrop: 'On {{day}}, “{{crop}}” had not begun.',
+  afterCrop: 'On {{day}}, “{{crop}}” was a crop of an earlier year.',
   sownOn: 'Sown {{day}}',
   cropDeleted: 'Crop deleted',
   cannotDeleteCrop: 'This crop cannot be deleted',

@@ -4,7 +4,6 @@ export const money = {
   link: 'Farm or animal',
   wholeSpecies: 'All animals of this kind',
   bareQuantity: 'Quantity: {{quantity}}',
-  oldCrop: 'This is an old crop. Check the crop and the date.',
   listedWorkerHint: 'This expense is only for people not in your Workers list.',
   payListedWorker: 'Pay a listed worker',
   bill: 'Bill',

@@ -53,6 +53,7 @@ export const farms: typeof english = {
   },
   whichCrop: 'यह किस फसल के लिए है?',
   beforeCrop: '{{day}} को “{{crop}}” की फसल शुरू नहीं हुई थी।',
+  afterCrop: '{{day}} को “{{crop}}” पुराने साल की फसल थी।',
   sownOn: 'बुवाई {{day}}',
   cropDeleted: 'फसल हटा दी',
   cannotDeleteCrop: 'यह फसल हटाई नहीं जा सकती',

@@ -6,7 +6,6 @@ export const money: typeof english = {
   link: 'खेत या पशु',
   wholeSpecies: 'इस तरह के सभी पशु',
   bareQuantity: 'मात्रा: {{quantity}}',
-  oldCrop: 'यह पुरानी फसल है। फसल और तारीख देख लें।',
   listedWorkerHint: 'यह खर्च सिर्फ़ उनके लिए है जो आपकी मज़दूर सूची में नहीं हैं।',
   payListedWorker: 'सूची के मज़दूर को पैसे दें',
   bill: 'बिल',

@@ -53,6 +53,7 @@ export const farms: typeof english = {
   },
   whichCrop: 'हे कोणत्या पिकासाठी आहे?',
   beforeCrop: '{{day}} रोजी “{{crop}}” हे पीक सुरू झाले नव्हते.',
+  afterCrop: '{{day}} रोजी “{{crop}}” हे जुन्या वर्षाचे पीक होते.',
   sownOn: 'पेरणी {{day}}',
   cropDeleted: 'पीक काढून टाकले',
   cannotDeleteCrop: 'हे पीक काढता येत नाही',

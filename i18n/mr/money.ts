@@ -6,7 +6,6 @@ export const money: typeof english = {
   link: 'शेत किंवा जनावर',
   wholeSpecies: 'या प्रकारची सर्व जनावरे',
   bareQuantity: 'प्रमाण: {{quantity}}',
-  oldCrop: 'हे जुने पीक आहे. पीक आणि तारीख तपासा.',
   listedWorkerHint: 'हा खर्च फक्त यादीत नसलेल्या मजुरांसाठी.',
   payListedWorker: 'यादीतील मजुराला पैसे द्या',
   bill: 'बिल',

@@ -76,6 +76,7 @@ export function setFarmArchived(id: string, archived: boolean): Plan {
 
 export interface CropStart {
   farm: Farm
+  farms: readonly Farm[]
   /** Null for a new one. */
   cycle: CropCycle | null
   earlierNames: string[]
@@ -86,7 +87,7 @@ export async function readCropStart(db: Reader, of: { id: string } | { farmId: s
   const cycle = 'id' in of ? (cycles.find(({ id }) => id === of.id) ?? null) : null
   const farmId = 'farmId' in of ? of.farmId : cycle?.farmId
   const farm = farms.find(({ id }) => id === farmId)
-  return farm ? { farm, cycle, earlierNames: cropNames(cycles) } : null
+  return farm ? { farm, farms, cycle, earlierNames: cropNames(cycles) } : null
 }
 
 /** A crop that opens, as it is added or later, is where the next forms start. A saved crop stays on its farm. */

@@ -50,15 +50,17 @@ test('two expenses on a new farm’s crop show on its card as its expense and ne
 })
 
 describe('the entry form', () => {
-  test('starts on last year’s crop once that is added, and warns while the date is this year’s', async () => {
-    await openApp({ records: land })
+  test('starts on last year’s crop once that is added, and asks which crop is meant for this year’s date', async () => {
+    const { disk } = await openApp({ records: land })
     for (const name of ['Farms', /^North plot/, 'Add crop', 'Soybean']) await tap(name)
     await type('Year', '2024')
     for (const name of ['Save', 'Back', 'Home', 'Expense']) await tap(name)
     await control('Farm or animal: North plot · Soybean · Kharif 2024')
-    await see(/This is an old crop/)
-    await pickDay('Date', '2024-07-01')
-    expect(screen.queryByText(/This is an old crop/)).toBeNull()
+    await type('Amount', '900')
+    for (const name of ['Seed', 'Save']) await tap(name)
+    await see(/was a crop of an earlier year/)
+    await tap(/^Soybean · Kharif 2025/)
+    expect(await disk.rows('transactions')).toMatchObject([{ cropCycleId: land.cropCycles[0].id }])
   })
 
   test('a first expense needs no farm, and a double tap saves it once', async () => {

@@ -105,3 +105,15 @@ test.each`
 `('$date on $crop.crop may be meant for $rivals.length other crops', ({ crop, date, rivals }) => {
   expect(rivalCrops([soybean, wheat, mustard, ...elsewhere], crop.id, date)).toEqual(rivals)
 })
+
+test.each`
+  season         | later    | day             | asks
+  ${'kharif'}    | ${true}  | ${'2025-05-31'} | ${false}
+  ${'kharif'}    | ${true}  | ${'2025-06-01'} | ${true}
+  ${'kharif'}    | ${false} | ${'2025-06-01'} | ${false}
+  ${'rabi'}      | ${true}  | ${'2025-10-31'} | ${false}
+  ${'perennial'} | ${true}  | ${'2026-06-01'} | ${false}
+`('$day on a $season crop of 2024, with a later one: $later, asks: $asks', ({ season, later, day, asks }) => {
+  const old = aCrop({ farmId: farm.id, season, year: 2024 })
+  expect(rivalCrops(later ? [old, soybean] : [old], old.id, day)).toEqual(asks ? [soybean] : [])
+})

@@ -130,3 +130,9 @@ test.each([
   await tap('Continue')
   expect(screen.getByDisplayValue('Half-typed')).toBeOnTheScreen()
 })
+
+test('the crop form says which of two farms of one name it is for', async () => {
+  await openApp({ records: { farms: [farm, aFarm({ name: farm.name, note: 'By the canal' })] } })
+  for (const name of ['Farms', /By the canal/, 'Add crop']) await tap(name)
+  await see('North plot · By the canal')
+})
