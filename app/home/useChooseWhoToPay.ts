@@ -43,7 +43,7 @@ export function useChooseWhoToPay(): () => void {
       })),
     )
     const picked = await pick<() => void>({
-      title: t('workers.whoToPay'),
+      title: t(offered.some(({ balancePaise }) => balancePaise < 0) ? 'parties.whosePayment' : 'workers.whoToPay'),
       options: [
         // Whoever has something to settle comes first.
         ...[workers[0], parties[0], workers[1], parties[1]].flatMap((group) => group ?? []),

@@ -7,6 +7,7 @@ export const parties: typeof en = {
   allParties: 'सर्व दुकाने आणि व्यापारी',
   show: 'कोणती खाती दाखवायची',
   choose: 'कोणाच्या खात्यावर?',
+  whosePayment: 'पैसे कोणाला दिले, किंवा कोणाकडून मिळाले?',
   newName: 'नवीन नाव',
   add: 'नाव जोडा',
   addAny: 'दुकान, व्यापारी किंवा कर्ज देणारे जोडा',
@@ -52,7 +53,7 @@ export const parties: typeof en = {
     direction: 'दिले की मिळाले',
     loan: 'कर्ज',
     receivedBy: 'कसे मिळाले',
-    loanHints: { paid: 'तुम्ही हे पैसे कर्जाऊ देत आहात', received: 'तुम्ही हे पैसे कर्जाऊ घेत आहात' },
+    loanHints: { paid: 'हे पैसे कर्जाऊ देत असाल तर चालू करा', received: 'हे पैसे कर्जाऊ घेत असाल तर चालू करा' },
     done: { paid: '{{name}} यांना {{amount}} दिले', received: '{{name}} यांच्याकडून {{amount}} मिळाले' },
     overTitles: { paid: 'देण्यापेक्षा जास्त द्यायचे?', received: 'येण्यापेक्षा जास्त घ्यायचे?' },
     leaves: {

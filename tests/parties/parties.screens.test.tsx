@@ -4,6 +4,7 @@ import { Linking } from 'react-native'
 import { control, openApp, see, seeIn, tap, type, wait } from '@/tests/support/app'
 import { AFTER_HARVEST, bank, CREDIT_BOOK, shop } from '@/tests/support/credit'
 import { ledgerLines } from '@/tests/support/ledger'
+import { aParty } from '@/tests/support/records'
 
 const openCredit = (records = CREDIT_BOOK) => openApp({ records, today: AFTER_HARVEST })
 
@@ -208,4 +209,10 @@ test('the ledger calls the party', async () => {
   await openParty('Krishi Kendra')
   await tap('Call 9876543210')
   expect(dial).toHaveBeenCalledWith('tel:9876543210')
+})
+
+test('Payment speaks of receiving too once someone owes the farmer', async () => {
+  await openCredit({ parties: [aParty({ openingPaise: -50_000 })] })
+  await tap('Payment')
+  await see('Paid to or received from whom?')
 })
