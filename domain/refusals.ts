@@ -14,7 +14,7 @@ export type Refusal =
   | { cause: 'notSettled' }
   | { cause: 'workMissing' | 'notDaily' | 'notEmployed' }
   | { cause: 'kindLocked' }
-  | { cause: 'alreadyGone' | 'alreadyBought' | 'partOfEvent' | 'eventGone' }
+  | { cause: 'alreadyGone' | 'alreadyBought' | 'partOfEvent' | 'billHoldsEvent' | 'eventGone' }
 
 /** The write can be made once the farmer has answered `question`. */
 export interface Unconfirmed<Question> {

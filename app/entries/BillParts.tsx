@@ -17,7 +17,8 @@ import { dayLabel } from '@/i18n/dates'
 import { categoryLabel, joined, linkLabel } from '@/i18n/labels'
 import { partyLabel, partyPaymentLabel } from '@/i18n/partyLabels'
 import { readDirectory } from '@/services/directory'
-import { deleteBill, readBill } from '@/services/entries/bills'
+import { readBill } from '@/services/entries/bills'
+import { deleteBillWithoutEvent } from '@/services/livestock/trades'
 import { readParties } from '@/services/parties/parties'
 
 /** A bill that the form could not have made, from a backup. Its records are corrected one by one, and deleted as one. */
@@ -36,7 +37,7 @@ export function BillParts({
 
   const remove = (): Promise<boolean> =>
     write(async () => {
-      const asked = await askToDeleteBill(t, directory, records, deleteBill(lead.id))
+      const asked = await askToDeleteBill(t, directory, records, deleteBillWithoutEvent(lead.id))
       return asked && { ...asked, next: () => navigation.goBack() }
     })
 

@@ -13,8 +13,9 @@ import {
   type SeededCategory,
   type Species,
 } from '@/domain/choices'
+import { speciesLink } from '@/domain/entries/links'
 import { paise, priceOf, type Paise } from '@/domain/money'
-import type { Entry } from '@/domain/schema/entries'
+import type { Entry, Link } from '@/domain/schema/entries'
 import type { EntryCategory } from '@/domain/schema/entryCategories'
 
 /** In the order in which a form offers them until some have been used. */
@@ -76,13 +77,19 @@ export interface CategoryUse {
 /** Sold day after day at one rate, each in this unit until the farmer uses another. */
 export const DAILY_PRODUCE = { milk: 'litre', eggs: 'count' } as const
 
-/** The latest sale of one kind of daily produce by one species. */
-export type LastSale = Pick<Entry, 'category' | 'species' | 'amountPaise' | 'unit' | 'ratePaise'> & { quantity: number }
+/** The latest sale of one kind of daily produce by one species. It names its animal only while that is kept. */
+export interface LastSale extends Pick<
+  Entry,
+  'category' | 'species' | 'animalId' | 'amountPaise' | 'unit' | 'ratePaise'
+> {
+  quantity: number
+}
 
 /** What decides the categories that a form offers, and what they bring with them. */
 export interface CategoryFacts {
   own: readonly EntryCategory[]
   uses: readonly CategoryUse[]
+  /** The latest first. */
   lastSales: readonly LastSale[]
 }
 
@@ -124,6 +131,18 @@ export function usualMeasure(
   if (!isDailyProduce(category)) return null
   const last = lastSales.find((sale) => sale.category === category && sale.species === species)
   return { unit: last?.unit ?? DAILY_PRODUCE[category], ratePaise: last ? rateOf(last) : null }
+}
+
+/** Where milk goes from a form that is on the hens, and eggs from one that is on other animals. Null when they fit. */
+export function producerOf(
+  { lastSales }: CategoryFacts,
+  { category, species }: { category: Category | null; species: Species | null },
+): Link | null {
+  const gives = (one: Species | null): boolean => one !== null && (one === 'poultry') === (category === 'eggs')
+  if (!isDailyProduce(category) || species === null || gives(species)) return null
+  const last = lastSales.find((sale) => sale.category === category && gives(sale.species))
+  if (last?.species) return { ...speciesLink(last.species), animalId: last.animalId }
+  return category === 'eggs' ? speciesLink('poultry') : null
 }
 
 const LIKELY_UNITS = new Map<Category | null, string>([

@@ -2,7 +2,13 @@
 import type { Category } from '@/domain/choices'
 import { draftOf, type DraftScope } from '@/domain/drafts'
 import type { Bill } from '@/domain/entries/bills'
-import { categoryScope, offeredCategories, usualMeasure, type CategoryFacts } from '@/domain/entries/categories'
+import {
+  categoryScope,
+  offeredCategories,
+  producerOf,
+  usualMeasure,
+  type CategoryFacts,
+} from '@/domain/entries/categories'
 import { creditValuesOf, NO_CREDIT, type CreditValues } from '@/domain/entries/credit'
 import type { FirstLink } from '@/domain/entries/firstLink'
 import { methodOf, type Land, type ShareMethod } from '@/domain/entries/shares'
@@ -101,7 +107,9 @@ function refit(old: EntryValues, next: EntryValues, facts: CategoryFacts): Entry
 
 /** The form's values after the farmer has made `change`. */
 export function withChange(old: EntryValues, change: Partial<EntryValues>, facts: CategoryFacts): EntryValues {
-  return reprice(old, recall(old, refit(old, { ...old, ...change }, facts), facts))
+  const typed = { ...old, ...change }
+  const next = typed.category === old.category ? typed : { ...typed, ...producerOf(facts, typed) }
+  return reprice(old, recall(old, refit(old, next, facts), facts))
 }
 
 export function billValues(bill: Bill, land: Land): EntryValues {

@@ -46,7 +46,7 @@ export const livestock = {
   leavesList: '“{{name}}” is removed from Livestock.',
   saleGoes: 'The income of {{amount}} on {{day}} is removed.',
   purchaseGoes: 'The expense of {{amount}} on {{day}} is removed.',
-  billGoes: 'The rest of its bill goes with it.',
+  billGoes: 'Any money paid or received with it goes too, and so do its cuts.',
   dropSaleTitle: 'Remove the money of this sale?',
   dropSale: 'Remove the money',
   takenBack: 'Taken back',

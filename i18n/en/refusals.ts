@@ -16,6 +16,7 @@ export const refusals = {
   alreadyBought: 'The purchase of this animal is already written. Correct it on its page.',
   partOfEvent:
     'This entry is an animal’s sale or purchase, so its animal and category stay. If it is wrong, delete it.',
+  billHoldsEvent: 'This bill holds an animal’s sale or purchase. Open that and delete it first.',
   eventGone: 'This purchase, sale or death is no longer there.',
   alreadyGone: 'This is already marked as sold or died',
 }

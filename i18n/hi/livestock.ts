@@ -48,7 +48,7 @@ export const livestock: typeof english = {
   leavesList: '“{{name}}” पशुओं की सूची से हटेगा।',
   saleGoes: '{{day}} की {{amount}} की आमदनी हट जाएगी।',
   purchaseGoes: '{{day}} का {{amount}} का खर्च हट जाएगा।',
-  billGoes: 'उसके बिल की बाकी एंट्री भी हटेंगी।',
+  billGoes: 'उसके साथ दिए या मिले पैसे, और कटौती भी हट जाएगी।',
   dropSaleTitle: 'इस बिक्री की रकम हटाएँ?',
   dropSale: 'रकम हटाएँ',
   takenBack: 'एंट्री वापस ले ली',

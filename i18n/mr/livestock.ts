@@ -48,7 +48,7 @@ export const livestock: typeof english = {
   leavesList: '“{{name}}” जनावरांच्या यादीतून जाईल.',
   saleGoes: '{{day}} चे {{amount}} उत्पन्न काढले जाईल.',
   purchaseGoes: '{{day}} चा {{amount}} खर्च काढला जाईल.',
-  billGoes: 'त्या बिलातील बाकी नोंदीही जातील.',
+  billGoes: 'त्यासोबत दिलेले किंवा मिळालेले पैसे आणि कपातही जाईल.',
   dropSaleTitle: 'या विक्रीची रक्कम काढायची?',
   dropSale: 'रक्कम काढा',
   takenBack: 'नोंद मागे घेतली',

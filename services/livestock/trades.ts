@@ -1,8 +1,9 @@
 // A sale or purchase as the entry form writes it.
 import { remove } from '@/db/engine/changes'
+import type { Plan } from '@/db/engine/commit'
 import type { Reader } from '@/db/engine/reader'
 import { deletesNamedRecord } from '@/db/engine/referenceChecks'
-import type { Bill } from '@/domain/entries/bills'
+import { NO_RECORDS, type Bill } from '@/domain/entries/bills'
 import { animalLink } from '@/domain/entries/links'
 import { withDeparture, withoutPurchase, withPurchase, type Changed } from '@/domain/livestock/events'
 import {
@@ -20,6 +21,7 @@ import { askFirst, refuse, type Refusal, type Refused, type Unconfirmed } from '
 import type { Entry } from '@/domain/schema/entries'
 import * as field from '@/domain/schema/fields'
 import { Invalid } from '@/domain/schema/parser'
+import { readBillRecords, replaceRecords } from '@/services/entries/bills'
 import { rememberLink } from '@/services/farms/firstLink'
 import {
   historyChanges,
@@ -122,5 +124,14 @@ export function takeBackPurchase(entryId: string, heads: boolean, saving: EventS
     if (going === null) return refuse({ cause: 'inUse' })
     if (going === 'animal') return [remove('animals', history.animal.id), ...(await moneyRemoval(db, event.entry))]
     return historyChanges(db, history, withoutPurchase(history, entryId, heads), saving)
+  }
+}
+
+/** Deletes a bill that is shown record by record, unless that would take an event's money and leave its heads. */
+export function deleteBillWithoutEvent(entryId: string): Plan {
+  return async (db) => {
+    const records = await readBillRecords(db, entryId)
+    const events = await Promise.all(records.entries.map((entry) => readEventOf(db, entry)))
+    return events.some(Boolean) ? refuse({ cause: 'billHoldsEvent' }) : replaceRecords(records, NO_RECORDS)
   }
 }

@@ -1,4 +1,4 @@
-import { cropLink, speciesLink } from '@/domain/entries/links'
+import { animalLink, cropLink, speciesLink } from '@/domain/entries/links'
 import { openApp, screen, see, seeIn, tap, type, wait } from '@/tests/support/app'
 import { aCrop, aFarm, anAnimal, anEntry, aParty, aPartyPayment, rupees, TODAY } from '@/tests/support/records'
 
@@ -127,6 +127,41 @@ test('milk remembers its rate and unit, so only the litres are typed', async () 
   await type('Quantity', '6.5+4')
   await tap('Save')
   expect((await added(disk))[2]).toMatchObject({ amountPaise: 40425, quantity: 10.5, unit: 'litre', ratePaise: 3850 })
+})
+
+test('milk and eggs each go to their own animals, whichever was sold last', async () => {
+  const [kali, sold] = [anAnimal({ species: 'buffalo' }), anAnimal({ status: 'sold' })]
+  const milk = { kind: 'income', category: 'milk', quantity: 5, unit: 'litre' }
+  const transactions = [
+    anEntry({ ...milk, ...animalLink(sold), amountPaise: rupees(200), date: '2025-07-01' }),
+    anEntry({ ...milk, ...animalLink(kali), amountPaise: rupees(290), date: '2025-07-09' }),
+  ]
+  const { disk } = await openApp({ records: { animals: [kali, sold], transactions } })
+  await tapAll('Income', 'Eggs')
+  await type('Quantity', '30')
+  await type('Rate', '6')
+  await tapAll('Save', 'Income', 'Milk')
+  await type('Quantity', '6')
+  await tap('Save')
+  expect((await added(disk)).slice(2)).toMatchObject([
+    { category: 'eggs', ...speciesLink('poultry'), amountPaise: rupees(180) },
+    { category: 'milk', ...animalLink(kali), amountPaise: rupees(348) },
+  ])
+})
+
+test('a backup’s bill that holds an animal’s sale is not deleted while the animal stays sold', async () => {
+  const cow = anAnimal({ status: 'sold', statusDate: TODAY })
+  const transactions = [
+    anEntry({ ...animalLink(cow), billId: 'mixed', kind: 'income', category: 'animalSale' }),
+    anEntry({ billId: 'mixed', category: 'diesel', date: '2025-07-01' }),
+  ]
+  const { disk } = await openApp({ records: { animals: [cow], transactions } })
+  await tapAll(/^Diesel/, 'Delete', 'Delete')
+  await see(/holds an animal’s sale or purchase/)
+  expect(await added(disk)).toEqual(transactions)
+  await tapAll(/^Animal sale/, 'Delete', 'Delete')
+  expect(await disk.rows('animals')).toMatchObject([{ status: 'active' }])
+  expect(await added(disk)).toEqual([transactions[1]])
 })
 
 test('a backup’s bill of two dates and categories is corrected record by record, and deleted as one', async () => {

@@ -16,15 +16,16 @@ export function tallyCategoryUses(db: Reader): Promise<CategoryUse[]> {
 }
 
 export function selectLastSales(db: Reader): Promise<LastSale[]> {
-  return db.remember({ name: 'lastSales', from: ['transactions'] }, () =>
+  return db.remember({ name: 'lastSales', from: ['transactions', 'animals'] }, () =>
     // With one max() in a query, SQLite takes the other columns from the row that holds it.
     db.all<LastSale>(
-      `SELECT category, species, amountPaise, quantity, unit, ratePaise, max(date || createdAt) AS latest
+      `SELECT category, species, amountPaise, quantity, unit, ratePaise, max(date || createdAt) AS latest,
+         (SELECT id FROM animals WHERE animals.id = animalId AND status = 'active') AS animalId
        FROM transactions
        WHERE quantity IS NOT NULL AND position IN (
          SELECT position FROM (SELECT position, category FROM transactions ORDER BY date DESC LIMIT ${LATEST_ENTRIES})
          WHERE category ${IN_LIST})
-       GROUP BY category, species`,
+       GROUP BY category, species ORDER BY latest DESC`,
       [JSON.stringify(Object.keys(DAILY_PRODUCE))],
     ),
   )
