@@ -28,9 +28,9 @@ export const reports = {
     others_other: '{{count}} more names',
   },
   monthEnds: {
-    title: 'Dues at each month’s end',
+    title: 'Workers’ dues at each month’s end',
     span: 'All workers together, for up to 12 months.',
-    empty: 'Nothing was due at the end of these months',
+    empty: 'Nothing was due to any worker at the end of these months',
   },
   labour: {
     title: 'Labour by work',

@@ -42,7 +42,7 @@ describe('the charts', () => {
     await seeIn('trend', 'No entries in this period')
     await seeIn('shares', 'No expense in this period')
     await seeIn('dues', 'Nothing is due to any worker')
-    await seeIn('month-ends', 'Nothing was due')
+    await seeIn('month-ends', 'Nothing was due to any worker')
     expect(await drawCharts()).toBe(0)
   })
 
