@@ -61,7 +61,7 @@ export function createReader(driver: Driver): { reader: Reader; forget: Forget }
   const reader: Reader = {
     remember,
     getAll,
-    all: (sql, values) => driver.all(sql, values),
+    all: driver.all,
     select: (table, clause, values) => selectRecords(driver, table, clause, values),
     get: async (table, id) => (await getAll(table, [id]))[0] ?? null,
     list: (table) => remember({ name: table, from: [table] }, () => reader.select(table, 'ORDER BY rowid')),
