@@ -4,7 +4,7 @@ import { create } from 'zustand'
 import { loadFonts, scriptOf } from '@/components/text/fonts'
 import { clearLanguageChoice, readLanguageChoice, writeLanguageChoice } from '@/device/languageChoice'
 import { isOneOf, LANGUAGES, type Language } from '@/domain/choices'
-import { i18n } from '@/i18n/translator'
+import { changeLanguage, i18n } from '@/i18n/translator'
 import { showToast } from '@/store/toasts'
 
 /** `unchosen` is the first run. */
@@ -13,7 +13,7 @@ export const useLanguageStage = create<'loading' | 'unchosen' | 'chosen'>(() => 
 /** Changes the words on screen without storing a choice. */
 export async function showLanguage(language: Language): Promise<void> {
   await loadFonts(scriptOf(language))
-  await i18n.changeLanguage(language)
+  await changeLanguage(language)
   if (Platform.OS === 'web') document.documentElement.lang = language
 }
 
