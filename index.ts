@@ -6,12 +6,13 @@ import { App } from '@/app/App'
 import { createBook } from '@/db/engine/book'
 import { openPhoneDriver } from '@/db/engine/phoneDriver'
 import { dayAt } from '@/domain/days'
+import { readAhead } from '@/hooks/keptAnswers'
 import { readHome } from '@/services/home'
 
 const book = createBook(openPhoneDriver, () => new Date())
 
 // The database opens and adds up Home while the first screen's code loads. `BookGate` reports a failure.
-book.read((db) => readHome(db, null, dayAt(new Date()))).catch(() => undefined)
+readAhead(book, readHome, null, dayAt(new Date()))
 void preventAutoHideAsync()
 
 registerRootComponent(() => createElement(App, { book }))

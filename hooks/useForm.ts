@@ -7,6 +7,7 @@ import type { Refusal } from '@/domain/refusals'
 import { sameData } from '@/domain/sameData'
 import type { Problem, Problems, Source } from '@/domain/schema/parser'
 import type { RecordKey } from '@/domain/schema/references'
+import { readBeneath, whileSaving } from '@/hooks/handOver'
 import { useDraft, type ScopeOf } from '@/hooks/useDraft'
 import { useTranslate } from '@/hooks/useLanguage'
 import { useWrite, type PrepareWrite } from '@/hooks/useWrite'
@@ -154,10 +155,13 @@ export function useForm<Values extends object, Row>(options: FormOptions<Values,
     if (finished.current || saving.current) return
     draft?.flush()
     saving.current = true
-    await write(async (book) => {
-      const prepared = await prepare(book)
-      return prepared && { ...prepared, next: () => leave(prepared.next) }
-    })
+    await whileSaving(navigation, () =>
+      write(async (book) => {
+        const prepared = await prepare(book)
+        if (!prepared) return null
+        return { ...prepared, beforeNext: prepared.next ? undefined : readBeneath, next: () => leave(prepared.next) }
+      }),
+    )
     saving.current = false
   }
 

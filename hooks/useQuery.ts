@@ -1,54 +1,71 @@
 import { NavigationContext } from '@react-navigation/native'
-import { useContext, useEffect, useState } from 'react'
+import noop from 'lodash/noop'
+import { startTransition, useContext, useEffect, useEffectEvent, useState } from 'react'
 
+import { forgetCovered, noteCovered, unlessSaving, type Reread } from '@/hooks/handOver'
+import { answerTo, askingOf, isSameAsking, keptAnswer, type Asking, type Query } from '@/hooks/keptAnswers'
 import { useBook } from '@/hooks/useBook'
-import type { Book, Reader } from '@/services/book'
-
-/** A service function. Its arguments are plain data, compared as JSON. */
-type Query<Args extends unknown[], Result> = (db: Reader, ...args: Args) => Promise<Result>
-
-type Answer<Result> = { argsKey: string } & ({ result: Result } | { error: unknown })
+import type { Book } from '@/services/book'
 
 /** `isCurrent` is false while the result is still that of earlier arguments. */
 type Answered<Result> = { result: Result; isCurrent: boolean } | undefined
+
+/** A `long` query is as `live`, but no save waits for it. */
+type Kind = 'once' | 'live' | 'long'
 
 /** `run` follows from `query` and `args` alone. */
 function useAnswer<Result>(
   query: object,
   args: unknown[],
-  live: boolean,
+  kind: Kind,
   run: (read: Book['read']) => Promise<Result>,
 ): Answered<Result> {
   const book = useBook()
   // Dialogs lie outside the navigator, and are always shown.
   const navigation = useContext(NavigationContext)
   const argsKey = JSON.stringify(args)
-  const [answer, setAnswer] = useState<Answer<Result>>()
+  const [answer, setAnswer] = useState(() => keptAnswer<Result>(book, askingOf(book, query, argsKey)))
+  const latest = useEffectEvent(() => ({ answer, run }))
 
   useEffect(() => {
-    let latestRun = 0
-    let readAt: number
-    function read(): void {
-      readAt = book.revision()
-      const thisRun = ++latestRun
-      const isWanted = (): boolean => thisRun === latestRun
-      // A run that nobody waits for any longer stops at its next read.
-      run((step) => (isWanted() ? book.read(step) : new Promise(() => undefined))).then(
-        (result) => isWanted() && setAnswer({ argsKey, result }),
-        (error: unknown) => isWanted() && setAnswer({ argsKey, error }),
+    const { answer: shown, run: runQuery } = latest()
+    let wanted: Asking | undefined = shown
+    let isOver = false
+    const isShown = (): boolean => navigation?.isFocused() ?? true
+
+    const reread: Reread = async () => {
+      const asking = askingOf(book, query, argsKey)
+      if (isSameAsking(wanted, asking)) return noop
+      wanted = asking
+      const isWanted = (): boolean => !isOver && wanted === asking
+      // A long run that nobody waits for any longer stops at its next read.
+      const fresh = await answerTo(book, asking, () =>
+        runQuery((step) => (isWanted() ? book.read(step) : new Promise(noop))),
       )
+      return () => isWanted() && setAnswer(fresh)
     }
-    function catchUp(): void {
-      if (readAt !== book.revision() && (navigation?.isFocused() ?? true)) read()
-    }
+    // A screen that is built ahead, out of sight, is drawn in slices so that it never holds up a tap.
+    const read = (): void => void reread().then((show) => (isShown() ? show() : startTransition(show)))
+    const catchUp = (): void => unlessSaving(navigation, () => !isOver && isShown() && read())
+    const cover = (): void => navigation && (kind === 'live' ? noteCovered(navigation, reread) : undefined)
+    const uncover = (): void => navigation && forgetCovered(navigation, reread)
+
     read()
-    const stops = live ? [book.subscribe(catchUp), navigation?.addListener('focus', catchUp)] : []
+    const stops =
+      kind === 'once'
+        ? []
+        : [
+            book.subscribe(catchUp),
+            navigation?.addListener('focus', catchUp),
+            navigation?.addListener('focus', uncover),
+            navigation?.addListener('blur', cover),
+          ]
     return () => {
-      latestRun += 1
+      isOver = true
+      uncover()
       for (const stop of stops) stop?.()
     }
-    // eslint-disable-next-line react-hooks/exhaustive-deps -- `query` and `argsKey` stand for `run`
-  }, [book, navigation, query, argsKey, live])
+  }, [book, navigation, query, argsKey, kind])
 
   // The screen's error boundary shows it, with Retry.
   if (answer && 'error' in answer) throw answer.error
@@ -63,7 +80,7 @@ export function useQuery<Args extends unknown[], Result>(
   query: Query<Args, Result>,
   ...args: Args
 ): Result | undefined {
-  return useAnswer(query, args, true, (read) => read((db) => query(db, ...args)))?.result
+  return useAnswer(query, args, 'live', (read) => read((db) => query(db, ...args)))?.result
 }
 
 /** For what a form starts from: read once, and undefined until the answer to these very arguments arrives. */
@@ -71,7 +88,7 @@ export function useQueryOnce<Args extends unknown[], Result>(
   query: Query<Args, Result>,
   ...args: Args
 ): Result | undefined {
-  const answer = useAnswer(query, args, false, (read) => read((db) => query(db, ...args)))
+  const answer = useAnswer(query, args, 'once', (read) => read((db) => query(db, ...args)))
   return answer?.isCurrent ? answer.result : undefined
 }
 
@@ -80,5 +97,5 @@ export function useLongQuery<Args extends unknown[], Result>(
   query: (read: Book['read'], ...args: Args) => Promise<Result>,
   ...args: Args
 ): Answered<Result> {
-  return useAnswer(query, args, true, (read) => query(read, ...args))
+  return useAnswer(query, args, 'long', (read) => query(read, ...args))
 }

@@ -14,6 +14,8 @@ import { currentDay } from '@/store/today'
 export interface Write<Question = never> extends AskingPlan<Question>, Omit<Done, 'undo'> {
   /** The toast offers Undo. */
   undoable?: boolean
+  /** Awaited between the save and `next`. It must not reject, since the record is saved by then. */
+  beforeNext?: () => Promise<void>
 }
 
 /** Asks the farmer whatever has to come first, and gives the write, or null when they back out. */
@@ -56,6 +58,7 @@ export function useWrite({ draftKey, onRefused = toastRefusal, onFailure }: Writ
       if (!write || !outcome) return null
       if (outcome.saved) {
         const message = await savedMessage(book, outcome.receipt, write.message)
+        await write.beforeNext?.()
         return { ...write, message, undo: write.undoable ? outcome.receipt : undefined }
       }
       onRefused(outcome.reason)

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
-import { useState, type ReactElement } from 'react'
+import { useDeferredValue, useState, type ReactElement } from 'react'
 
 import { CreditLine } from '@/app/home/CreditLine'
 import { DraftNotices } from '@/app/home/DraftNotices'
@@ -7,6 +7,7 @@ import { HomeTiles } from '@/app/home/HomeTiles'
 import { QuickAdds } from '@/app/home/QuickAdds'
 import { RecentLines } from '@/app/home/RecentLines'
 import { SeasonCard } from '@/app/home/SeasonCard'
+import { useLikelyScreens } from '@/app/home/useLikelyScreens'
 import { BackupReminder } from '@/components/backup/BackupReminder'
 import { Notice } from '@/components/layout/Notice'
 import { Row } from '@/components/layout/Row'
@@ -27,6 +28,9 @@ export function HomeScreen(): ReactElement {
   // Null follows the leading season, also into a new one at midnight.
   const [chosen, setChosen] = useState<NamedPeriod | null>(null)
   const home = useQuery(readHome, chosen, today)
+  // The latest entries start at the foot of the screen, so they are drawn after the figures.
+  const later = useDeferredValue(home ?? null, null)
+  useLikelyScreens()
 
   function step(by: -1 | 1): void {
     if (!home) return
@@ -61,7 +65,7 @@ export function HomeScreen(): ReactElement {
           {home.credit && <CreditLine {...home.credit} />}
           <DraftNotices />
           <BackupReminder />
-          <RecentLines lines={home.recent} names={home.directory} />
+          {later && <RecentLines lines={later.recent} names={later.directory} />}
         </>
       )}
     </Screen>

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
-import type { ReactElement } from 'react'
+import { memo, type ReactElement } from 'react'
 
 import { DayBookRow } from '@/components/entries/DayBookRow'
 import { EmptyState } from '@/components/layout/EmptyState'
@@ -12,7 +12,13 @@ import type { DayBookNames } from '@/i18n/dayBookLines'
 import { useToday } from '@/store/today'
 
 /** The top of the day book. */
-export function RecentLines({ lines, names }: { lines: readonly DayBookLine[]; names: DayBookNames }): ReactElement {
+export const RecentLines = memo(function RecentLines({
+  lines,
+  names,
+}: {
+  lines: readonly DayBookLine[]
+  names: DayBookNames
+}): ReactElement {
   const t = useTranslate()
   const navigation = useNavigation()
   const today = useToday()
@@ -30,4 +36,4 @@ export function RecentLines({ lines, names }: { lines: readonly DayBookLine[]; n
       ))}
     </Stack>
   )
-}
+})
