@@ -40,13 +40,14 @@ export async function readPlacedWages(
   filter: CostFilter,
   splits: readonly WageSplit[] = [],
 ): Promise<WageSum[]> {
-  // Days are the one long count, so each answer is kept while only entries and payments are written.
-  const name = `dayWages ${JSON.stringify([filter, splits])}`
-  const memo = { name, from: ['attendance', 'workers', 'cropCycles'] } as const
+  // Each answer is kept while only entries and payments are written.
+  const asked = JSON.stringify([filter, splits])
+  const daysMemo = { name: `dayWages ${asked}`, from: ['attendance', 'workers', 'cropCycles'] } as const
+  const extrasMemo = { name: `adjustmentWages ${asked}`, from: ['workerAdjustments', 'cropCycles'] } as const
   const [workers, cycles] = await Promise.all([db.list('workers'), db.list('cropCycles')])
   const [days, adjustments] = await Promise.all([
-    db.remember(memo, async () => dayWages(workers, await tallyAttendanceByWage(db, filter, splits))),
-    tallyEarnedAdjustments(db, filter, splits),
+    db.remember(daysMemo, async () => dayWages(workers, await tallyAttendanceByWage(db, filter, splits))),
+    db.remember(extrasMemo, () => tallyEarnedAdjustments(db, filter, splits)),
   ])
   const contracts = contractWages(workers).filter((contract) => passes(filter, contract, cycles))
   return [...days, ...adjustments.map(adjustmentWages), ...contracts]

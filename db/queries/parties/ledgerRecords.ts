@@ -1,4 +1,5 @@
 import type { Reader } from '@/db/engine/reader'
+import { asNamed, selectAsJson } from '@/db/engine/selectAsJson'
 import { selectBillSums } from '@/db/queries/entries/dayBook'
 import { rowFilterSql } from '@/db/queries/rowFilterSql'
 import type { Day } from '@/domain/days'
@@ -19,12 +20,16 @@ export async function selectPartyRecords(db: Reader, partyId: string, period: Pe
 export async function tallyPartyLedger(db: Reader, partyId: string, period: Period): Promise<PartyTallies> {
   const { where, values } = rowFilterSql({ partyId, period })
   const [entries, payments] = await Promise.all([
-    db.all<PartyTallies['entries'][number]>(
+    selectAsJson<PartyTallies['entries'][number]>(
+      db,
+      asNamed(['kind', 'category', 'unit', 'quantity', 'amountPaise']),
       `SELECT kind, category, unit, sum(round(quantity * 1000)) / 1000 AS quantity, sum(amountPaise) AS amountPaise
        FROM transactions ${where} GROUP BY kind, category, unit`,
       values,
     ),
-    db.all<PartyTallies['payments'][number]>(
+    selectAsJson<PartyTallies['payments'][number]>(
+      db,
+      asNamed(['direction', 'mode', 'isLoan', 'amountPaise']),
       `SELECT direction, mode, isLoan, sum(amountPaise) AS amountPaise
        FROM partyPayments ${where} GROUP BY direction, mode, isLoan`,
       values,

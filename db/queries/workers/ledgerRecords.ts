@@ -1,8 +1,9 @@
 import type { Reader } from '@/db/engine/reader'
+import { asNamed, selectAsJson } from '@/db/engine/selectAsJson'
 import { rowFilterSql } from '@/db/queries/rowFilterSql'
 import { tallyAttendance } from '@/db/queries/tallies'
 import { LEDGER_ADJUSTMENTS } from '@/db/queries/workers/ledgerAdjustments'
-import type { Day } from '@/domain/days'
+import { LAST_DAY, type Day } from '@/domain/days'
 import type { Period } from '@/domain/periods'
 import type { AdjustmentSum, LedgerRecords, LedgerTallies, PaymentSum } from '@/domain/workers/movements'
 
@@ -38,6 +39,8 @@ export async function findDateBehind(
   return row?.date ?? null
 }
 
+export const ADJUSTMENT_SUM = ['kind', 'categoryId', 'gangPart', 'unit', 'quantity', 'amountPaise']
+
 /** The columns of an `AdjustmentSum`. Quantities are added in whole thousandths. */
 export const ADJUSTMENT_SUMS =
   'kind, categoryId, gangPart, unit, sum(round(quantity * 1000)) / 1000 AS quantity, sum(amountPaise) AS amountPaise'
@@ -47,13 +50,20 @@ export const ADJUSTMENT_GROUPS = 'kind, categoryId, gangPart, unit, quantity IS 
 /** The same records in counts and sums. */
 export async function tallyLedger(db: Reader, workerId: string, period: Period): Promise<LedgerTallies> {
   const { where, values } = rowFilterSql({ workerId, period })
+  // Days are the one long count. Those of all time and those of one other period are kept while only money is written.
+  const name = `ledgerDays ${period.to === LAST_DAY}`
+  const memo = { name, variant: JSON.stringify([workerId, period]), from: ['attendance', 'workers'] } as const
   const [days, payments, adjustments] = await Promise.all([
-    tallyAttendance(db, { workerId, period }, ['categoryId']),
-    db.all<PaymentSum>(
+    db.remember(memo, () => tallyAttendance(db, { workerId, period }, ['categoryId'])),
+    selectAsJson<PaymentSum>(
+      db,
+      asNamed(['mode', 'amountPaise']),
       `SELECT mode, sum(amountPaise) AS amountPaise FROM workerPayments ${where} GROUP BY mode`,
       values,
     ),
-    db.all<AdjustmentSum>(
+    selectAsJson<AdjustmentSum>(
+      db,
+      asNamed(ADJUSTMENT_SUM),
       `SELECT ${ADJUSTMENT_SUMS} FROM ${LEDGER_ADJUSTMENTS} ${where} GROUP BY ${ADJUSTMENT_GROUPS}`,
       values,
     ),

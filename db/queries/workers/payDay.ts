@@ -1,7 +1,7 @@
 import type { Reader } from '@/db/engine/reader'
 import { asNamed, selectAsJson } from '@/db/engine/selectAsJson'
 import { ATTENDANCE_TALLY } from '@/db/queries/tallies'
-import { ADJUSTMENT_GROUPS, ADJUSTMENT_SUMS } from '@/db/queries/workers/ledgerRecords'
+import { ADJUSTMENT_GROUPS, ADJUSTMENT_SUM, ADJUSTMENT_SUMS } from '@/db/queries/workers/ledgerRecords'
 import type { Day } from '@/domain/days'
 import type { AdjustmentSum } from '@/domain/workers/movements'
 import type { Owed } from '@/domain/workers/payDay'
@@ -49,7 +49,9 @@ export async function tallySinceLastPayment(
        FROM since GROUP BY workerId, rateEnd, status, ratePaise`,
       [ids, day],
     ),
-    db.all<Own<AdjustmentSum>>(
+    selectAsJson<Own<AdjustmentSum>>(
+      db,
+      asNamed(['workerId', ...ADJUSTMENT_SUM]),
       `WITH ${LAST_PAID} SELECT workerId, ${ADJUSTMENT_SUMS}
        FROM paid CROSS JOIN workerAdjustments WHERE kind IN ('extra', 'deduction') AND ${SINCE_PAID}
        GROUP BY workerId, ${ADJUSTMENT_GROUPS}`,
