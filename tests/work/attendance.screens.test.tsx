@@ -343,7 +343,7 @@ describe('the month sheet', () => {
     await type('Day’s wage', '450')
     await tap('Save')
     await seeIn(`heads-${YESTERDAY}`, '2')
-    expect(within(screen.getByTestId('footer')).getByText('Undo')).toBeOnTheScreen()
+    expect(within(screen.getByTestId('toast-strip')).getByText('Undo')).toBeOnTheScreen()
     await seeIn('month-total', '2.5 daysWages ₹1,050')
     expect(await saved(disk, YESTERDAY)).toEqual(['asha present weeding', 'babu present weeding 450'])
 
