@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { BalanceFact } from '@/components/accounts/BalanceFact'
 import { Card } from '@/components/layout/Card'
+import { FirstDozen } from '@/components/layout/FirstDozen'
 import { Spread } from '@/components/layout/Layout'
 import { Fact } from '@/components/layout/Row'
 import { Money } from '@/components/text/Money'
@@ -31,13 +32,15 @@ function Section<Holder, Detail>({
         />
       </View>
       <View style={styles.parts}>
-        {totals.subtotals
-          .filter((subtotal) => subtotal.part === part)
-          .map((subtotal) => (
-            <Fact key={subtotal.heading} label={subtotalLabel(worded, subtotal)} testID={`total-${subtotal.heading}`}>
-              <Money amount={subtotal.amountPaise} variant="body" />
-            </Fact>
-          ))}
+        <FirstDozen items={totals.subtotals.filter((subtotal) => subtotal.part === part)}>
+          {(shown) =>
+            shown.map((subtotal) => (
+              <Fact key={subtotal.heading} label={subtotalLabel(worded, subtotal)} testID={`total-${subtotal.heading}`}>
+                <Money amount={subtotal.amountPaise} variant="body" />
+              </Fact>
+            ))
+          }
+        </FirstDozen>
       </View>
     </View>
   )

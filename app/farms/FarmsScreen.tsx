@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 
 import { Figures, ResultCard, WithoutCrop } from '@/app/farms/ResultCard'
+import { useNameSearch } from '@/components/controls/useNameSearch'
 import { EmptyState } from '@/components/layout/EmptyState'
 import { Stack } from '@/components/layout/Layout'
 import { List } from '@/components/layout/List'
@@ -63,6 +64,7 @@ export function FarmsScreen(): ReactElement {
   const everyFarm = useQuery(readAllFarms) ?? []
   // A query of its own, so that the cards do not wait for it.
   const withoutCrop = useQuery(readCardsWithoutCrop, useToday())
+  const search = useNameSearch(farms?.length ?? 0)
   const add = { label: t('farms.add'), onPress: () => navigation.navigate('FarmForm') }
   const screen = { title: t('tabs.Farms'), tab: true, testID: farms && 'farms-ready' }
 
@@ -74,15 +76,21 @@ export function FarmsScreen(): ReactElement {
     )
   }
 
-  const firstArchived = farms.find(({ farm }) => farm.archived)
+  const found = farms.filter(({ farm }) => search.matches?.(farm.name) ?? true)
+  const firstArchived = found.find(({ farm }) => farm.archived)
   return (
-    <Screen {...screen} add={add} scroll={false}>
+    <Screen {...screen} titleControl={search.box} actions={search.actions} add={add} scroll={false}>
       <List
-        data={farms}
+        data={found}
         extraData={withoutCrop}
         keyExtractor={({ farm }) => farm.id}
         initialNumToRender={4}
-        header={<Row icon="compare" title={t('farms.compare')} onPress={() => navigation.navigate('Compare')} />}
+        header={
+          !search.box && (
+            <Row icon="compare" title={t('farms.compare')} onPress={() => navigation.navigate('Compare')} />
+          )
+        }
+        ListEmptyComponent={<EmptyState icon="search" title={t('common.noMatches')} />}
         renderItem={({ item }) => (
           <Stack gap="sm">
             {item === firstArchived && <Heading title={t('farms.archivedFarms')} />}

@@ -3,6 +3,7 @@ import { memo, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { Button } from '@/components/controls/Button'
+import { FirstDozen } from '@/components/layout/FirstDozen'
 import { Row } from '@/components/layout/Row'
 import { Heading } from '@/components/text/Heading'
 import { Money } from '@/components/text/Money'
@@ -25,19 +26,23 @@ export const SheetFoot = memo(function SheetFoot({ facts }: { facts: SheetFacts 
   return (
     <View style={styles.foot}>
       {hidden.length > 0 && <Heading title={t('attendance.sheet.alsoWorked')} />}
-      {hidden.map(({ worker, mark }) => (
-        <Row
-          key={worker.id}
-          title={workerLabel(t, worker, facts.workers)}
-          caption={joined(
-            hasWorked(mark) && t(`statuses.${mark.status}`),
-            measuresLabel(t, mark.pieces.flatMap(measuresOf)),
-            markWorksLabel(t, facts.directory, mark, NO_PLACE),
-          )}
-          trailing={<Money amount={markPay(worker, date, mark)} />}
-          onPress={() => navigation.navigate('MarkForm', { workerId: worker.id, date })}
-        />
-      ))}
+      <FirstDozen items={hidden}>
+        {(shown) =>
+          shown.map(({ worker, mark }) => (
+            <Row
+              key={worker.id}
+              title={workerLabel(t, worker, facts.workers)}
+              caption={joined(
+                hasWorked(mark) && t(`statuses.${mark.status}`),
+                measuresLabel(t, mark.pieces.flatMap(measuresOf)),
+                markWorksLabel(t, facts.directory, mark, NO_PLACE),
+              )}
+              trailing={<Money amount={markPay(worker, date, mark)} />}
+              onPress={() => navigation.navigate('MarkForm', { workerId: worker.id, date })}
+            />
+          ))
+        }
+      </FirstDozen>
       <Button
         label={t('workers.add')}
         icon="addWorker"

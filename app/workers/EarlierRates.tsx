@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 
+import { FirstDozen } from '@/components/layout/FirstDozen'
 import { Row, RowGroup } from '@/components/layout/Row'
 import { Heading } from '@/components/text/Heading'
 import { addDays } from '@/domain/days'
@@ -23,19 +24,23 @@ export function EarlierRates({ worker }: { worker: Worker }): ReactElement | nul
   return (
     <>
       <Heading title={t('workers.earlier.heading')} />
-      <RowGroup>
-        {rates.map((rate) => (
-          <Row
-            key={rate.lastDay}
-            flat
-            icon={isAway(rate) ? 'clock' : 'rupee'}
-            tone={isAway(rate) ? 'slate' : 'teal'}
-            title={isAway(rate) ? t('common.away') : rateLabel(t, payKindOf(worker), rate.ratePaise)}
-            caption={joined(rateDatesLabel(t, rate), afterTodayLabel(t, addDays(rate.lastDay, 1), today))}
-            onPress={() => navigation.navigate('EarlierRateForm', { workerId: worker.id, lastDay: rate.lastDay })}
-          />
-        ))}
-      </RowGroup>
+      <FirstDozen items={rates}>
+        {(shown) => (
+          <RowGroup>
+            {shown.map((rate) => (
+              <Row
+                key={rate.lastDay}
+                flat
+                icon={isAway(rate) ? 'clock' : 'rupee'}
+                tone={isAway(rate) ? 'slate' : 'teal'}
+                title={isAway(rate) ? t('common.away') : rateLabel(t, payKindOf(worker), rate.ratePaise)}
+                caption={joined(rateDatesLabel(t, rate), afterTodayLabel(t, addDays(rate.lastDay, 1), today))}
+                onPress={() => navigation.navigate('EarlierRateForm', { workerId: worker.id, lastDay: rate.lastDay })}
+              />
+            ))}
+          </RowGroup>
+        )}
+      </FirstDozen>
     </>
   )
 }

@@ -60,7 +60,13 @@ function Header({ title, subtitle, titleControl, tab, actions, add, dense }: Scr
       {actions?.map((action) => (
         <IconButton key={action.icon} {...action} />
       ))}
-      {add && <AddButton {...add} round={!tab && Boolean(actions?.length)} mostScale={MOST_TITLE_SCALE} />}
+      {add && (
+        <AddButton
+          {...add}
+          round={Boolean(titleControl) || (!tab && Boolean(actions?.length))}
+          mostScale={MOST_TITLE_SCALE}
+        />
+      )}
     </View>
   )
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react'
 
 import type { Look } from '@/components/icons/looks'
+import { FirstDozen } from '@/components/layout/FirstDozen'
 import { Row, RowGroup } from '@/components/layout/Row'
 import { Money } from '@/components/text/Money'
 import type { WageSource } from '@/domain/work/labour'
@@ -21,18 +22,22 @@ const LOOKS: Record<WageSource, Look> = {
 export function LabourRows({ lines, directory }: { lines: readonly LabourLine[]; directory: Directory }): ReactElement {
   const t = useTranslate()
   return (
-    <RowGroup>
-      {lines.map((line) => (
-        <Row
-          key={`${line.source} ${line.categoryId}`}
-          flat
-          {...LOOKS[line.source]}
-          title={labourLabel(t, directory, line)}
-          caption={workDoneLabel(t, line)}
-          trailing={<Money amount={line.earnedPaise} />}
-          testID={`labour-${line.categoryId ?? `${line.source}s`}`}
-        />
-      ))}
-    </RowGroup>
+    <FirstDozen items={lines}>
+      {(shown) => (
+        <RowGroup>
+          {shown.map((line) => (
+            <Row
+              key={`${line.source} ${line.categoryId}`}
+              flat
+              {...LOOKS[line.source]}
+              title={labourLabel(t, directory, line)}
+              caption={workDoneLabel(t, line)}
+              trailing={<Money amount={line.earnedPaise} />}
+              testID={`labour-${line.categoryId ?? `${line.source}s`}`}
+            />
+          ))}
+        </RowGroup>
+      )}
+    </FirstDozen>
   )
 }
