@@ -50,7 +50,7 @@ export function AccountLedger<Holder extends AccountHolder, Detail>(
   const isAllTime = period.kind === 'all'
   const view = { period, leastLines, withTotals: totalsAsked || !isAllTime }
   const page = useQuery(readLedgerPage<Holder, Detail>, source, holderId, view, today)
-  if (!page) return <PendingScreen record={page} accent={accent} title={t('common.ledger')} />
+  if (!page) return <PendingScreen dense record={page} accent={accent} title={t('common.ledger')} />
 
   const { holder, account, latest, hasEarlier, totals, directory, everyone } = page
   const wording = source.wording(t, directory, everyone)
@@ -71,7 +71,7 @@ export function AccountLedger<Holder extends AccountHolder, Detail>(
       <AccountCard account={account} wording={wording} terms={props.terms(page)} />
       <View style={styles.controls}>
         <View style={isAllTime ? styles.allTime : styles.period}>
-          <PeriodPicker value={period} onChange={showPeriod} />
+          <PeriodPicker short={isAllTime} value={period} onChange={showPeriod} />
         </View>
         {isAllTime && (
           <Button
@@ -95,6 +95,7 @@ export function AccountLedger<Holder extends AccountHolder, Detail>(
 
   return (
     <Screen
+      dense
       accent={accent}
       title={holder.name}
       subtitle={wording.hint(holder)}

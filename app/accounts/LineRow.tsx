@@ -28,6 +28,9 @@ interface LineRowProps extends LineWords, LineLook {
   onOpen: (lineKey: string) => void
 }
 
+/** A detail of up to this many letters wraps beside the balance. A longer one takes the whole width. */
+const MOST_BESIDE = 48
+
 /** A line as a notebook has it: the date, what it was, what it added or took, and the balance that it left. */
 export const LineRow = memo(function LineRow(props: LineRowProps): ReactElement {
   const { lineKey, date, tone, title, detail, changePaise, changeTone, balance, standing, onOpen } = props
@@ -63,7 +66,7 @@ export const LineRow = memo(function LineRow(props: LineRowProps): ReactElement 
         </View>
         {detail ? (
           <View style={styles.pair}>
-            <Txt variant="small" ink="secondary" style={styles.detail}>
+            <Txt variant="small" ink="secondary" style={detail.length > MOST_BESIDE ? styles.longDetail : styles.title}>
               {detail}
             </Txt>
             <View style={styles.figure}>{left}</View>
@@ -97,6 +100,6 @@ const styles = StyleSheet.create({
   pair: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
   centred: { alignItems: 'center' },
   title: { flexGrow: 1000, flexBasis: '40%' },
-  detail: { maxWidth: '100%' },
+  longDetail: { maxWidth: '100%' },
   figure: { flexGrow: 1, maxWidth: '100%' },
 })

@@ -90,7 +90,8 @@ const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
     maxWidth: '100%',
-    padding: space.md,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
     borderRadius: radii.tile,
     backgroundColor: colors.card,
     boxShadow: shadows.row,

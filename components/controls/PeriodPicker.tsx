@@ -22,6 +22,8 @@ interface PeriodPickerProps {
   lastDay?: Day
   /** The kinds of period on offer; all unless given. */
   kinds?: readonly NamedPeriod['kind'][]
+  /** Shows the period's name alone, where height is scarce. */
+  short?: boolean
 }
 
 function CustomDates({ value, onChange, onWrongDates }: PeriodPickerProps): ReactElement {
@@ -54,7 +56,7 @@ function CustomDates({ value, onChange, onWrongDates }: PeriodPickerProps): Reac
 
 /** A month, season or year with arrows, any two dates, or all time. It always shows the dates that it means. */
 export function PeriodPicker(props: PeriodPickerProps): ReactElement {
-  const { value, onChange, lastDay, kinds = PERIOD_KINDS } = props
+  const { value, onChange, lastDay, short, kinds = PERIOD_KINDS } = props
   const t = useTranslate()
   const today = useToday()
   const steps = value.kind !== 'custom' && value.kind !== 'all'
@@ -73,6 +75,7 @@ export function PeriodPicker(props: PeriodPickerProps): ReactElement {
     <Selector
       label={steps ? rangeLabel(t, value) : t('periods.label')}
       value={periodLabel(t, value)}
+      short={short}
       testID="period"
       onPress={chooseKind}
     />

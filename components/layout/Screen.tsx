@@ -49,7 +49,7 @@ function Header({ title, subtitle, titleControl, tab, actions, add, dense }: Scr
       {!tab && (
         <IconButton label={t('common.back')} icon="back" testID="back" repeats onPress={() => navigation.goBack()} />
       )}
-      <View style={styles.fill}>
+      <View style={[styles.fill, dense && !titleControl && styles.denseTitle]}>
         {titleControl ?? (
           <Txt variant={tab ? 'title' : 'heading'} role="heading" maxFontSizeMultiplier={MOST_TITLE_SCALE}>
             {title}
@@ -136,6 +136,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
   },
   denseHeader: { gap: space.xs, minHeight: sizes.bigTouch, paddingHorizontal: space.sm, paddingVertical: 0 },
+  denseTitle: { paddingLeft: space.xs },
   denseFooter: { gap: space.xs, paddingHorizontal: space.md, paddingTop: space.xs - sizes.hairline },
   stack: { gap: space.md },
   footer: {

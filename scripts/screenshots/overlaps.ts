@@ -22,7 +22,8 @@ export function overlapFaults(coveredScreen: string): string[] {
 
   function paintsAt(element: Element, x: number, y: number): boolean {
     const { backgroundColor, backgroundImage } = getComputedStyle(element)
-    if (!isShown(element)) return false
+    // The browser also counts an element that starts within a pixel of the point.
+    if (!isShown(element) || !holds(element.getBoundingClientRect(), x, y)) return false
     if (element.matches('svg, img') || backgroundImage !== 'none' || !/^rgba.*, 0\)$/.test(backgroundColor)) return true
     return [...element.childNodes].some((node) => {
       if (node.nodeType !== Node.TEXT_NODE) return false
@@ -53,10 +54,14 @@ export function overlapFaults(coveredScreen: string): string[] {
   }
 
   function check(subject: Element, box: DOMRect, name: string): void {
+    const windows = parentsOf(subject.parentElement)
+      .filter((parent) => /auto|scroll/.test(getComputedStyle(parent).overflow))
+      .map((parent) => parent.getBoundingClientRect())
     const inset = Math.min(box.width / 4, EDGE)
     for (const x of [box.left + inset, box.left + box.width / 2, box.right - inset]) {
       for (const y of [0.3, 0.7].map((part) => box.top + box.height * part)) {
-        // Topmost first. The subject is missing where it is scrolled out of its list.
+        if (!windows.every((view) => holds(view, x, y))) continue
+        // Topmost first.
         const stack = document.elementsFromPoint(x, y)
         const cover = stack
           .slice(0, Math.max(stack.indexOf(subject), 0))

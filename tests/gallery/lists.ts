@@ -1,4 +1,11 @@
 import type { Walk } from '@/scripts/screenshots/walk'
+import type { Backup } from '@/tests/support/generateBook'
+
+/** The counts are for everyday names. One of forty letters wraps and takes a second row's room, rather than be cut. */
+export function changeBook(small: Backup): Backup {
+  const workers = small.workers.map((one) => ({ ...one, name: one.name.split(' ').slice(-2).join(' ') }))
+  return { ...small, workers }
+}
 
 /** The lists that a farmer opens every day, and how many rows each must show on opening. */
 export default async function lists({ app, book, shot }: Walk): Promise<void> {
