@@ -29,7 +29,8 @@ export function markWorksLabel(t: Translate, directory: Directory, mark: Mark, s
     farmId === shown.farmId && cropCycleId === shown.cropCycleId
       ? undefined
       : (directory.cropCycles.find(({ id }) => id === cropCycleId)?.crop ??
-        directory.farms.find(({ id }) => id === farmId)?.name)
+        directory.farms.find(({ id }) => id === farmId)?.name ??
+        t('common.noFarm'))
   const works = tasksOf(mark).map((task) => joined(workLabelOf(t, directory, task.categoryId), placeOf(task)))
   return [...new Set(works)].filter(Boolean).join(' + ')
 }

@@ -22,7 +22,7 @@ import { measuresLabel } from '@/i18n/accountWording'
 import { joined, workLabelOf } from '@/i18n/labels'
 import type { Translate } from '@/i18n/translator'
 import { ownRateLabel, workerLabel } from '@/i18n/workerLabels'
-import { markWorksLabel } from '@/i18n/workLabels'
+import { markWorksLabel, workPayLabel } from '@/i18n/workLabels'
 import type { SheetFacts } from '@/services/work/attendance'
 
 interface MarkRowProps {
@@ -49,6 +49,8 @@ function caption(t: Translate, { row: { worker, mark }, facts, crew }: MarkRowPr
     )
   }
   if (piece && !hasHeads(piece)) return workLabelOf(t, facts.directory, piece.categoryId)
+  // A gang keeps its own rates, whatever the work pays.
+  if (!worker.gang && crew.ratePaise) return workPayLabel(t, crew)
   // Two rates would not fit beside two boxes.
   return worker.gang?.menRatePaise ? t('attendance.gang.title') : ownRateLabel(t, worker, rateOn(worker, date))
 }

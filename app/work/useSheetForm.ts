@@ -7,7 +7,7 @@ import type { DraftScope } from '@/domain/drafts'
 import { formatMoneyShort } from '@/domain/money'
 import { namedBy } from '@/domain/schema/references'
 import { UNTOUCHED, type Sheet } from '@/domain/work/attendanceSheet'
-import { billOf } from '@/domain/work/bill'
+import { clearedWages } from '@/domain/work/bill'
 import { parseSheetDate } from '@/domain/work/markForm'
 import { ABSENT, tasksOf } from '@/domain/work/marks'
 import { useForm, type Form } from '@/hooks/useForm'
@@ -79,8 +79,7 @@ export function useSheetForm(openedOn: Day | undefined): SheetForm {
   const clear = useStableCallback(() =>
     form.finish(async () => {
       if (facts?.saved.date !== date) return null
-      const { wagesPaise } = billOf(facts.saved, facts.saved.listed)
-      const words = { date: dayLabel(t, date), amount: formatMoneyShort(wagesPaise) }
+      const words = { date: dayLabel(t, date), amount: formatMoneyShort(clearedWages(facts.saved)) }
       const question = { title: t('attendance.clear.title', words), message: t('attendance.clear.message', words) }
       if (!(await confirm({ ...question, label: t('attendance.clear.confirm'), danger: true }))) return null
       return { ...markingAsked(t, facts, clearDate), message: t('attendance.clear.done', words), undoable: true }

@@ -26,6 +26,8 @@ function sinceLabel(t: Translate, { worker, lastPaidOn, daysWorked, counted }: O
       ...works,
     )
   }
+  // With the last payment's date beside them, heads or weights would take a second line.
+  if (worker.kind === 'daily' && works.length > 0 && date) return joined(...works)
   const paid = date ? t('workers.payDay.lastPaid', { date }) : t('workers.payDay.neverPaid')
   return joined(worker.kind !== 'daily' && kindLabel(t, worker), ...works, paid)
 }

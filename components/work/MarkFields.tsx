@@ -96,7 +96,7 @@ export function MarkFields(props: MarkFieldsProps): ReactElement {
           label={t('attendance.day.addHeads')}
           icon="plus"
           look="plain"
-          onPress={() => add(newGangWork(values, worker, date))}
+          onPress={() => add(newGangWork(values, worker, date, values.pieces))}
         />
       )}
       <Button label={t('attendance.day.addQuantity')} icon="plus" look="plain" onPress={addQuantity} />

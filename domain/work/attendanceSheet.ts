@@ -2,11 +2,20 @@ import isEqual from 'lodash/isEqual'
 
 import type { AttendanceStatus } from '@/domain/choices'
 import type { Day } from '@/domain/days'
-import type { Worker } from '@/domain/schema/workers'
+import type { Worker, WorkerAdjustment } from '@/domain/schema/workers'
 import { dayWorkOf, type Crew } from '@/domain/work/crews'
 import { usable } from '@/domain/work/markChoices'
 import { ABSENT, hasPieces, hasWorked, mapTasks, markOf, workOf, type Mark, type Work } from '@/domain/work/marks'
-import { hasCount, hasHeads, newGangWork, newMeasuredWork, withLine, type PieceWork } from '@/domain/work/pieceWork'
+import {
+  hasCount,
+  hasHeads,
+  isSameTask,
+  isSaved,
+  newGangWork,
+  newMeasuredWork,
+  withLine,
+  type PieceWork,
+} from '@/domain/work/pieceWork'
 import type { SavedSheet, SheetRow } from '@/domain/work/savedSheet'
 import { rateOn } from '@/domain/workers/wages'
 
@@ -30,11 +39,22 @@ export function crewOf(saved: SavedSheet, { crew }: Pick<Sheet, 'crew'>): Crew {
   return usable(saved.choices, { ...saved.crew, ...('ratePaise' in crew && { unit: null }), ...crew })
 }
 
-/** A drafted mark keeps piece work that it knows nothing of: that of version 1, or what was saved from the ledger since. */
-export function withSavedPieces(mark: Mark, savedMark: Mark): Mark {
-  const known = new Set(mark.pieces.flatMap(({ lines }) => lines.map(({ saved }) => saved?.id)))
-  const unknown = savedMark.pieces.filter(({ lines }) => !lines.some(({ saved }) => saved && known.has(saved.id)))
-  return unknown.length === 0 ? mark : { ...mark, pieces: [...mark.pieces, ...unknown] }
+const recordsOf = ({ lines }: PieceWork): WorkerAdjustment[] => lines.flatMap(({ saved }) => saved ?? [])
+
+/**
+ * Holds a mark that may be an old draft against the piece work that is saved now. Work that was added, corrected,
+ * moved or deleted since is taken as it is saved, so that the draft neither doubles it nor brings back its old figures.
+ */
+export function withSavedPieces<Drafted extends Pick<Mark, 'pieces'>>(mark: Drafted, savedMark: Mark): Drafted {
+  const isAmong = (pieces: Mark['pieces'], piece: PieceWork): boolean =>
+    pieces.some((one) => isEqual(recordsOf(one), recordsOf(piece)))
+  const unknown = savedMark.pieces.filter((piece) => !isAmong(mark.pieces, piece))
+  const current = mark.pieces.filter((piece) =>
+    isSaved(piece) ? isAmong(savedMark.pieces, piece) : !unknown.some((one) => isSameTask(one, piece)),
+  )
+  return unknown.length === 0 && current.length === mark.pieces.length
+    ? mark
+    : { ...mark, pieces: [...current, ...unknown] }
 }
 
 function standing({ choices }: SavedSheet, savedMark: Mark, drafted: Mark): Mark {
@@ -107,11 +127,14 @@ export function linePiece({ worker, mark }: SheetRow, crew: Crew, date: Day): Pi
   const counted = mark.pieces.filter((piece) => !piece.isRemoved && hasCount(piece))
   const onCrewsWork = counted.find(({ categoryId }) => categoryId === crew.categoryId)
   if (crew.unit !== null) {
-    const own = onCrewsWork ?? counted.find((piece) => piece.categoryId === null || hasHeads(piece))
+    // A quantity that names no work may be this one, but never in another unit: hours of overtime are no weight.
+    const mayBeIt = ({ categoryId, lines }: PieceWork): boolean =>
+      categoryId === null && lines.some(({ unit }) => unit === crew.unit)
+    const own = onCrewsWork ?? counted.find((piece) => mayBeIt(piece) || hasHeads(piece))
     return own ?? newMeasuredWork(crew, crew.unit, crew.ratePaise, worker)
   }
   if (hasWorked(mark)) return null
-  return onCrewsWork ?? counted[0] ?? (worker.gang && newGangWork(crew, worker, date))
+  return onCrewsWork ?? counted[0] ?? (worker.gang && newGangWork(crew, worker, date, mark.pieces))
 }
 
 export interface TypedQuantity {

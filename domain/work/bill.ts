@@ -2,6 +2,7 @@ import sumBy from 'lodash/sumBy'
 
 import { sumMeasures, type Measure } from '@/domain/accounts/totals'
 import { sumPaise, type Paise } from '@/domain/money'
+import type { Worker } from '@/domain/schema/workers'
 import { hasCome, hasWorked, markPay } from '@/domain/work/marks'
 import { measuresOf, piecePay } from '@/domain/work/piecePay'
 import type { SavedSheet, SheetRow } from '@/domain/work/savedSheet'
@@ -34,4 +35,12 @@ export function billOf({ date, hidden }: Pick<SavedSheet, 'date' | 'hidden'>, ro
     measures: sumMeasures(came.flatMap(({ mark }) => mark.pieces.flatMap(measuresOf))),
     wagesPaise: sumPaise(came, ({ worker, mark }) => markPay(worker, date, mark)),
   }
+}
+
+/** A contractor's job and an annual hand's overtime show beside the sheet, but were never marked on it. */
+export const hasAttendance = ({ kind }: Worker): boolean => kind === 'daily'
+
+/** The wages that clearing a saved date takes away. */
+export function clearedWages({ date, listed, hidden }: SavedSheet): Paise {
+  return billOf({ date, hidden: hidden.filter(({ worker }) => hasAttendance(worker)) }, listed).wagesPaise
 }

@@ -1,13 +1,14 @@
-import { isSaved } from '@/domain/work/pieceWork'
-import isEqual from 'lodash/isEqual'
 // What a change to the work, place or pay at the top of the sheet does to the rows.
+import isEqual from 'lodash/isEqual'
 import uniqBy from 'lodash/uniqBy'
 
 import { crewOf, remark, sheetRows, type Sheet } from '@/domain/work/attendanceSheet'
-import { completed, crewsOf, usualPay, withCrew, type Crew } from '@/domain/work/crews'
+import { completed, crewsOf, usualPay, type Crew } from '@/domain/work/crews'
 import { usualPayOf } from '@/domain/work/markChoices'
 import { ABSENT, hasCome, lacksWork } from '@/domain/work/marks'
+import { movedMark } from '@/domain/work/movedMark'
 import { isFilled } from '@/domain/work/piecePay'
+import { isSaved } from '@/domain/work/pieceWork'
 import type { SavedSheet, SheetRow } from '@/domain/work/savedSheet'
 
 /** A typed pay waits for its work until a row has taken it, so a second crew's wage can be typed first. */
@@ -36,8 +37,10 @@ export function changeCrew(saved: SavedSheet, sheet: Sheet, change: Partial<Crew
   const crew = crewOf(saved, next)
   return remark(saved, next, ({ mark }) => {
     if (mark === ABSENT) return mark
-    const pieces = mark.pieces.filter((piece) => isFilled(piece) || isSaved(piece))
-    return completed(pieces.length < mark.pieces.length ? { ...mark, pieces } : mark, crew)
+    const pieces = mark.pieces.flatMap((piece) =>
+      isFilled(piece) || piece.isRemoved ? piece : isSaved(piece) ? { ...piece, isRemoved: true } : [],
+    )
+    return completed(isEqual(pieces, mark.pieces) ? mark : { ...mark, pieces }, crew)
   })
 }
 
@@ -67,7 +70,9 @@ export function movableRows(saved: SavedSheet, sheet: Sheet, change: Partial<Cre
   if (change.categoryId === before.categoryId) return []
   const next = changeCrew(saved, sheet, change)
   const crew = crewOf(saved, next)
-  const marked = sheetRows(saved, next).filter(({ mark }) => hasCome(mark) && withCrew(mark, change, crew) !== mark)
+  const marked = sheetRows(saved, next).filter(
+    ({ mark }) => hasCome(mark) && movedMark(mark, change, before, crew) !== mark,
+  )
   const ownCrew = marked.filter((row) => movableWorks(row, crew).includes(before.categoryId))
   const justMarked = markedInThisVisit(saved, ownCrew)
   if (change.categoryId === undefined && before.categoryId !== null) return widening(justMarked, ownCrew)
@@ -79,6 +84,7 @@ export function movableRows(saved: SavedSheet, sheet: Sheet, change: Partial<Cre
 /** Changes the crew and moves these rows along. */
 export function moveRows(saved: SavedSheet, sheet: Sheet, change: Partial<Crew>, rows: readonly SheetRow[]): Sheet {
   const next = changeCrew(saved, sheet, change)
-  const [ids, crew] = [new Set(rows.map(({ worker }) => worker.id)), crewOf(saved, next)]
-  return remark(saved, next, ({ worker, mark }) => (ids.has(worker.id) ? withCrew(mark, change, crew) : mark))
+  const ids = new Set(rows.map(({ worker }) => worker.id))
+  const [before, crew] = [crewOf(saved, sheet), crewOf(saved, next)]
+  return remark(saved, next, ({ worker, mark }) => (ids.has(worker.id) ? movedMark(mark, change, before, crew) : mark))
 }

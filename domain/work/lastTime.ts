@@ -1,10 +1,11 @@
 import { nextPlace } from '@/domain/entries/links'
 import { crewOf, remark, sheetRows, type Sheet } from '@/domain/work/attendanceSheet'
 import { changeCrew, movableWorks, widening } from '@/domain/work/crewChanges'
-import { commonestCrew, crewsOf, usualPay, withCrew, type Crew, type Pay } from '@/domain/work/crews'
+import { commonestCrew, crewsOf, usualPay, type Crew, type Pay } from '@/domain/work/crews'
 import { offered, usualPayOf, type Choices } from '@/domain/work/markChoices'
 import { ABSENT, hasCome, hasWorked, mapTasks, markOf, type Mark, type Task, type Work } from '@/domain/work/marks'
-import { hasHeads, isSaved, newMeasuredWork, repeatedPieceWork } from '@/domain/work/pieceWork'
+import { movedMark } from '@/domain/work/movedMark'
+import { hasHeads, isSaved, newMeasuredWork, repeatedPieceWork, type PieceLine } from '@/domain/work/pieceWork'
 import type { SavedSheet, SheetRow } from '@/domain/work/savedSheet'
 
 /** An earlier day's work as a new day may take it. A closed crop gives way to its farm's current one. */
@@ -34,7 +35,12 @@ function repeatedMark(saved: SavedSheet, crew: Crew, chosenId: string | null, { 
     const own = crewsOf({ ...ABSENT, pieces: [piece] })[0]
     const pay = own?.unit ? [payFor(own), payNow(saved, own)].find(({ unit }) => unit !== null) : undefined
     // Overtime or picking beside a day's wage is not repeated.
-    return pay?.unit && !hasWorked(mark) ? newMeasuredWork(piece, pay.unit, pay.ratePaise, worker) : []
+    if (!pay?.unit || hasWorked(mark)) return []
+    const { lines } = repeatedPieceWork(piece, worker, saved.date)
+    const empty = newMeasuredWork(piece, pay.unit, pay.ratePaise, worker)
+    const asLastTime = (line: PieceLine): PieceLine =>
+      (line.gangPart && lines.find(({ gangPart }) => gangPart === line.gangPart)) || line
+    return { ...empty, lines: empty.lines.map(asLastTime) }
   })
   return markOf({ ...atUsualWage(mark), second: mark.second && atUsualWage(mark.second) }, pieces)
 }
@@ -85,7 +91,7 @@ export function newlyMarked(saved: SavedSheet, before: Sheet, after: Sheet): She
 /** The groups of newly marked rows that lack what was chosen, the narrower first. */
 export function rowsAtOdds(saved: SavedSheet, before: Sheet, after: Sheet, chosen: Partial<Crew>): SheetRow[][] {
   const crew = crewOf(saved, after)
-  const rows = newlyMarked(saved, before, after).filter(({ mark }) => withCrew(mark, chosen, crew) !== mark)
+  const rows = newlyMarked(saved, before, after).filter(({ mark }) => movedMark(mark, chosen, crew, crew) !== mark)
   return widening(
     rows.filter((row) => movableWorks(row, crew).includes(crew.categoryId)),
     rows,

@@ -8,6 +8,7 @@ import { GANG_PARTS, type GangPart } from '@/domain/choices'
 import type { Day } from '@/domain/days'
 import { amountText, paise, ZERO, type Paise } from '@/domain/money'
 import { quantityText } from '@/domain/numbers'
+import { sameData } from '@/domain/sameData'
 import type { Place } from '@/domain/schema/farms'
 import type { Worker, WorkerAdjustment } from '@/domain/schema/workers'
 import { PERSON } from '@/domain/work/labour'
@@ -15,8 +16,8 @@ import { pieceWorkPay } from '@/domain/workers/adjustments'
 import { rateOn } from '@/domain/workers/wages'
 
 export interface PieceLine {
-  /** The saved record that the line stands for, with the quantity that it was saved with. */
-  saved: Pick<WorkerAdjustment, 'id' | 'quantity'> | null
+  /** The record that the line stands for, as it was when the line was opened. */
+  saved: WorkerAdjustment | null
   gangPart: GangPart | null
   /** What `price` is for: one of `unit`, one of the gang's heads, or the whole line. */
   per: 'unit' | 'head' | 'line'
@@ -83,26 +84,35 @@ type Task = Pick<PieceWork, 'categoryId' | 'farmId' | 'cropCycleId'>
 
 const taskOf = ({ categoryId, farmId, cropCycleId }: Task): Task => ({ categoryId, farmId, cropCycleId })
 
-/** A gang's day on its usual terms, waiting for the head count. */
-export function newGangWork(task: Task, worker: Worker, date: Day): PieceWork {
-  return { ...taskOf(task), lines: [...headLines(worker, date), ...leaderLines(worker, 'usual')] }
+export const isSameTask = (one: Task, other: Task): boolean => sameData(taskOf(one), taskOf(other))
+
+/** A gang's work on its usual terms, waiting for the head count. What is given by the day is given once, with `others`. */
+export function newGangWork(task: Task, worker: Worker, date: Day, others: readonly PieceWork[] = []): PieceWork {
+  const given = others.flatMap(({ lines, isRemoved }) => (isRemoved ? [] : lines.filter(({ price }) => price !== '')))
+  const leader = leaderLines(worker, 'usual').map((line) =>
+    line.per === 'line' && given.some(({ gangPart }) => gangPart === line.gangPart) ? { ...line, price: '' } : line,
+  )
+  return { ...taskOf(task), lines: [...headLines(worker, date), ...leader] }
 }
+
+/** Beside a weight there are no heads, so a commission is a plain amount. */
+const leaderLinesByWeight = ({ gang }: Worker): PieceLine[] =>
+  gang ? [blankLine('commission', 'line', null), blankLine('fare', 'line', null)] : []
 
 /** Waits for the quantity. A gang may be given a commission and a fare for it, but gets none unasked. */
 export function newMeasuredWork(task: Task, unit: string, rate: Paise | null, worker: Worker): PieceWork {
-  const leader = worker.gang ? [blankLine('commission', 'line', null), blankLine('fare', 'line', null)] : []
-  return { ...taskOf(task), lines: [quantityLine(unit, rate), ...leader] }
+  return { ...taskOf(task), lines: [quantityLine(unit, rate), ...leaderLinesByWeight(worker)] }
 }
 
 /** A line is priced by a rate only where that gives its saved amount back, so that opening it changes no figure. */
 function savedLine(record: WorkerAdjustment, heads: number): PieceLine {
-  const { id, quantity, unit, gangPart, amountPaise } = record
+  const { quantity, unit, gangPart, amountPaise } = record
   const count = quantity ?? (gangPart === 'commission' && record.ratePaise !== null ? heads : 0)
   const rate = record.ratePaise ?? (count >= 0.001 ? paise(Math.round(amountPaise / count)) : ZERO)
   const pay = pieceWorkPay(count, rate)
   const byRate = pay.ok && pay.paise === amountPaise && rate <= MAX_AMOUNT_PAISE
   return {
-    saved: { id, quantity },
+    saved: record,
     gangPart,
     per: !byRate ? 'line' : quantity === null ? 'head' : 'unit',
     price: amountText(byRate ? rate : amountPaise),
@@ -116,10 +126,10 @@ const placeInOrder = ({ gangPart, quantity }: PieceLine): number =>
 
 /** Adds the empty lines that a gang's day could still be given: men who came late, a forgotten fare. */
 function withSpareLines(work: PieceWork, worker: Worker, date: Day): PieceWork {
-  if (!hasHeads(work)) return work
   const has = (part: GangPart | null): boolean => work.lines.some(({ gangPart }) => gangPart === part)
-  const heads = has('women') || has('men') ? headLines(worker, date) : []
-  const spare = [...heads, ...leaderLines(worker, 'empty')].filter(({ gangPart }) => gangPart && !has(gangPart))
+  const heads = hasHeads(work) && (has('women') || has('men')) ? headLines(worker, date) : []
+  const leader = hasHeads(work) ? leaderLines(worker, 'empty') : leaderLinesByWeight(worker)
+  const spare = [...heads, ...leader].filter(({ gangPart }) => gangPart && !has(gangPart))
   return { ...work, lines: sortBy([...work.lines, ...spare], placeInOrder) }
 }
 

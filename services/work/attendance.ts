@@ -10,6 +10,7 @@ import {
 } from '@/db/queries/work/attendance'
 import { addDays, type Day } from '@/domain/days'
 import type { WorkCategory } from '@/domain/schema/workCategories'
+import { hasAttendance } from '@/domain/work/bill'
 import { choicesOf } from '@/domain/work/markChoices'
 import { ABSENT, hasCome, hasWorked } from '@/domain/work/marks'
 import {
@@ -86,7 +87,9 @@ export async function readSheet(db: Reader, date: Day): Promise<SheetFacts> {
       .flatMap((worker) => (justNow.has(worker.id) ? { worker, mark: lastMarkOf(worker) } : []))
       .filter(({ mark }) => hasCome(mark)),
     categories: sortBy(directory.workCategories, ({ id }) => rank.get(id) ?? rank.size),
-    isSaved: records.attendance.length + records.pieces.length > 0,
+    isSaved:
+      records.attendance.length > 0 ||
+      [...saved.listed, ...saved.hidden].some(({ worker, mark }) => hasAttendance(worker) && hasCome(mark)),
   }
 }
 

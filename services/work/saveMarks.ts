@@ -9,6 +9,7 @@ import { ZERO } from '@/domain/money'
 import { askFirst, refuse, type Refusal, type Refused, type Unconfirmed } from '@/domain/refusals'
 import { sameData } from '@/domain/sameData'
 import { crewOf, sheetRows, withSavedPieces, type Sheet } from '@/domain/work/attendanceSheet'
+import { hasAttendance } from '@/domain/work/bill'
 import { crewsOf } from '@/domain/work/crews'
 import { choicesOf } from '@/domain/work/markChoices'
 import {
@@ -33,6 +34,7 @@ import {
   type Task,
 } from '@/domain/work/marks'
 import { savedMarks, savedSheet, withLastCrew, type DateRecords } from '@/domain/work/savedSheet'
+import { byWorker } from '@/domain/workers/roster'
 import { rememberLink } from '@/services/farms/firstLink'
 import { readDateFacts, type DateFacts } from '@/services/work/dateFacts'
 import { readAccounts } from '@/services/workers/accounts'
@@ -153,16 +155,17 @@ export function saveMark(workerId: string, mark: Mark, marking: Marking): MarksP
   }
 }
 
-/** Takes a date back to "not marked", with its heads and quantities. */
+/** Takes a date back to "not marked", with the daily workers' heads and quantities. */
 export function clearDate(marking: Marking): MarksPlan {
   return async (db) => {
     const { workers, records } = await readDateFacts(db, marking.date)
     const markFor = savedMarks(records)
-    const remarked = workers.map((worker) => ({ worker, before: markFor(worker), after: ABSENT }))
+    const [cleared, piecesOf] = [workers.filter(hasAttendance), byWorker(records.pieces)]
+    const remarked = cleared.map((worker) => ({ worker, before: markFor(worker), after: ABSENT }))
     return (
       (await askAboutAdvances(db, remarked, marking)) ?? [
         ...records.attendance.map(({ id }) => remove('attendance', id)),
-        ...records.pieces.map(({ id }) => remove('workerAdjustments', id)),
+        ...cleared.flatMap((worker) => piecesOf(worker)).map(({ id }) => remove('workerAdjustments', id)),
       ]
     )
   }

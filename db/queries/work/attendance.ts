@@ -6,7 +6,9 @@ import type { Period } from '@/domain/periods'
 import type { Attendance } from '@/domain/schema/attendance'
 import type { MonthStatuses } from '@/domain/work/monthSheet'
 
-const IS_NAMED_QUANTITY = `kind = 'extra' AND quantity IS NOT NULL AND categoryId IS NOT NULL`
+/** A contractor's job or an annual hand's overtime is no day of the crew's. */
+const IS_NAMED_QUANTITY = `kind = 'extra' AND quantity IS NOT NULL AND categoryId IS NOT NULL
+  AND EXISTS (SELECT 1 FROM workers WHERE workers.id = workerId AND workers.kind = 'daily')`
 
 export function selectAttendanceOn(db: Reader, date: Day): Promise<Attendance[]> {
   return db.select('attendance', 'WHERE date = ?', [date])
