@@ -11,6 +11,7 @@ const onAndroid: KeptFolders = {
   // An address ends with the folder's path, such as `primary%3ADocuments%2FFarm/`.
   nameOf: (folder) => decodeURIComponent(folder).split(/[:/]/).filter(Boolean).pop() ?? '',
   exists: (folder) => new Directory(folder).exists,
+  hasFile: (address) => new File(address).exists,
   create: (folder, { name, mimeType }) => new Directory(folder).createFile(name, mimeType).uri,
   fill: (address, { name }) => fillAndCheck(cachedExport(name), new File(address)),
   remove({ address, size }) {

@@ -36,6 +36,7 @@ export type KeptFolders = {
   nameOf(folder: string): string
   /** False also once the permission to use it is gone. */
   exists(folder: string): boolean
+  hasFile(address: string): boolean
   /** Makes an empty file, never in place of one that is there. */
   create(folder: string, file: ExportFile): string
   /** Copies `file` to the address and reads it back. Resolves to its size, or rejects and leaves nothing there. */

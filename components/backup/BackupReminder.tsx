@@ -10,7 +10,7 @@ import { lastBackupLabel } from '@/i18n/backupLabels'
 import { readBackupStatus } from '@/services/backup/backup'
 import { useToday } from '@/store/today'
 
-/** Home's notices: a daily backup that is failing, the reminder when a backup is due, or else the offer of daily ones. */
+/** Home's notices: the daily backup while it is on offer or failing, and the reminder when one by hand is due. */
 export function BackupReminder(): ReactElement {
   const t = useTranslate()
   const navigation = useNavigation()
@@ -19,9 +19,7 @@ export function BackupReminder(): ReactElement {
   const daily = useDailyBackup()
   return (
     <>
-      {(daily?.problem || (daily?.isOffered && status?.due === false)) && (
-        <DailyBackupNotice daily={daily} mayDecline />
-      )}
+      {(daily?.problem || daily?.isOffered) && <DailyBackupNotice daily={daily} mayDecline />}
       {status?.due && (
         <Notice
           testID="backup-reminder"

@@ -15,7 +15,7 @@ export const settings = {
   erase: {
     title: 'Delete all data',
     warning: 'This cannot be undone',
-    what: 'All farms, animals, entries, workers, attendance and payments on this phone will go, with the safety copies and the PIN. Backups that you sent or saved stay.',
+    what: 'All farms, animals, entries, workers, attendance and payments on this phone will go, with the safety copies and the PIN. Backups that you sent or saved stay, and so do the daily ones in their folder.',
     word: 'DELETE',
     typeWord: 'Type DELETE to confirm',
     confirm: 'Delete everything',

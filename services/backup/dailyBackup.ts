@@ -57,6 +57,8 @@ async function note(book: Book, series: DailySeries): Promise<void> {
 
 /** Each step is noted before the next, so a kill at any point leaves every checked file as it was. */
 async function addToSeries(book: Book, folders: KeptFolders, series: DailySeries, snapshot: Snapshot): Promise<void> {
+  // The file that an earlier try began may be whole, so it stays until another is ready to take its place.
+  if (series.unfinished) folders.remove({ address: series.unfinished })
   const address = folders.create(series.folder, snapshot.file)
   try {
     await note(book, { ...series, unfinished: address })
@@ -72,7 +74,7 @@ async function addToSeries(book: Book, folders: KeptFolders, series: DailySeries
 }
 
 /**
- * Writes a backup to the farmer's folder if the book has changed since the last one.
+ * Writes a backup to the farmer's folder if the book has changed since the last one, or that one is gone.
  * 'interrupted' means that the book changed meanwhile, and that it should be tried again.
  */
 export async function writeDailyBackup(
@@ -83,11 +85,11 @@ export async function writeDailyBackup(
   const { dailySeries: series, changeCount } = await book.read((db) => db.preferences())
   if (!series) return 'done'
   if (!folders.exists(series.folder)) return 'lostFolder'
-  if (series.heldCount === changeCount) return 'done'
+  const newest = series.files.at(-1)
+  if (series.heldCount === changeCount && newest && folders.hasFile(newest.address)) return 'done'
 
   let snapshot: Snapshot | undefined
   try {
-    if (series.unfinished) folders.remove({ address: series.unfinished })
     snapshot = await writeSnapshot(book.read, writeFile, { ...options, number: series.lastNumber + 1 })
     // Such a file must not push out those that can still be restored.
     if (snapshot.tooLarge) return 'tooLarge'

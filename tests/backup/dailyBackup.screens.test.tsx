@@ -92,3 +92,11 @@ test('it does not stop the reminder to send a copy off the phone', async () => {
   await setToday('2025-07-24')
   await seeIn('backup-reminder', 'New entries are only on this phone')
 })
+
+test('a farmer who has let the reminder stand for weeks is offered it too', async () => {
+  await openApp()
+  await addExpense()
+  await setToday('2025-08-24')
+  await seeIn('backup-reminder', 'No backup yet')
+  await seeIn('daily-backup-offer', 'Save a backup every day')
+})

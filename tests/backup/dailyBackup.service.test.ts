@@ -172,3 +172,20 @@ test('an iPhone is not offered a folder that it would forget', () => {
     jest.requireActual('react-native').Platform.OS = 'android'
   })
 })
+
+test('a whole file that a full disk left unnoted stays until another can take its place', async () => {
+  const { book, disk } = await afterDays(1)
+  await enter(book)
+  const fill = (...args) => keptFolders.fill(...args).finally(() => disk.failWhen((sql) => sql.startsWith('INSERT')))
+  expect(await backUpOn(book, TOMORROW, { folders: { ...keptFolders, fill } })).toBe('failed')
+  phone.fail('writeCache')
+  expect(await backUpOn(book, TOMORROW)).toBe('failed')
+  expect(phone.saved.map(entriesIn)).toEqual([1, 2])
+})
+
+test('a folder that someone has emptied gets a backup again, though nothing was entered', async () => {
+  const { book, earlier } = await afterDays(2)
+  for (const { name } of earlier) new File(await keptFolders.pick(), name).delete()
+  await backUpOn(book, TOMORROW)
+  expect(phone.saved.map(entriesIn)).toEqual([2])
+})
