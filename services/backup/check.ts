@@ -9,6 +9,8 @@ import { progressCounter, type OnProgress } from '@/services/backup/progress'
 
 const PIECE_BYTES = 256 * 1024
 
+class NotTextError extends Error {}
+
 const refused = (fault: BackupFault): BackupReading => ({ ok: false, fault })
 
 /** `nextPiece` gives null after the last. Reading stops at the first fault. */
@@ -21,7 +23,7 @@ async function checkPieces(nextPiece: () => Promise<string | null>): Promise<Bac
   return reader.end()
 }
 
-/** Judges a file by its content alone. One that is too large is refused unread. */
+/** Judges a file by its content alone. One that is too large is refused unread. Rejects if the phone cannot read it. */
 export async function checkBackupFile(
   file: Pick<PickedFile, 'size' | 'readBytes'>,
   onProgress?: OnProgress,
@@ -37,13 +39,17 @@ export async function checkBackupFile(
     if (bytes.length === 0) throw new Error('The file is shorter than its size')
     offset += bytes.length
     count(bytes.length)
-    return decoder.decode(bytes, { stream: offset < file.size })
+    try {
+      return decoder.decode(bytes, { stream: offset < file.size })
+    } catch {
+      throw new NotTextError()
+    }
   }
 
-  // The decoder refuses what is not UTF-8 with a TypeError.
-  return checkPieces(nextPiece).catch(({ name }: Error) =>
-    refused({ cause: name === 'TypeError' ? 'notText' : 'unreadable' }),
-  )
+  return checkPieces(nextPiece).catch((error: unknown) => {
+    if (error instanceof NotTextError) return refused({ cause: 'notText' })
+    throw error
+  })
 }
 
 export async function checkSafetyCopy(book: Book, copy: number, onProgress?: OnProgress): Promise<BackupReading> {

@@ -4,6 +4,7 @@ import fc from 'fast-check'
 import { logError, readErrorLog } from '@/device/errorLog'
 import { errorTrace } from '@/domain/errorTrace'
 import { launch, openApp, screen, see, seeIn, tap, type } from '@/tests/support/app'
+import { SAMPLE } from '@/tests/support/backup'
 import { phone } from '@/tests/support/phone'
 
 async function saveExpense() {
@@ -123,4 +124,15 @@ test('whatever a message holds, even lines that look like calls, the trace is th
     }),
   )
   expect(errorTrace('Sunita')).toEqual({ kind: 'string', calls: [] })
+})
+
+test('a backup file that the phone fails to read leaves a trace, without the file’s name', async () => {
+  await openApp()
+  phone.willPick(SAMPLE, 'Sunita.json')
+  phone.fail('readFile')
+  for (const name of ['Settings', 'Restore a backup', 'Choose a file']) await tap(name)
+  await seeIn('restore-refused', 'could not be read')
+  const [{ text }] = await readErrorLog()
+  expect(text).toContain('restore: Error')
+  expect(text).not.toContain('Sunita')
 })
