@@ -22,8 +22,9 @@ export function workLabel(t: Translate, { id, name, renamed }: WorkCategory): st
   return SEEDED_WORK[seededId] === name && !renamed ? t(`seededWork.${seededId}`) : name
 }
 
+/** A unit from a backup can be any text, and sums by unit come from SQL as it is stored. */
 export function unitLabel(t: Translate, unit: string): string {
-  return isOneOf([...QUANTITY_UNITS, ...AREA_UNITS], unit) ? t(`units.${unit}`) : unit
+  return isOneOf([...QUANTITY_UNITS, ...AREA_UNITS], unit) ? t(`units.${unit}`) : shownName(unit)
 }
 
 /** The usual units, and a record's `own` if a backup brought another. */

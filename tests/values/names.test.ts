@@ -1,6 +1,8 @@
 import fc from 'fast-check'
 
 import { SCHEMA } from '@/domain/schema/tables'
+import { quantityLabel } from '@/i18n/labels'
+import { i18n } from '@/i18n/translator'
 import { anAnimal, aWorker, TODAY } from '@/tests/support/records'
 
 const FORM = { from: 'form', today: TODAY } as const
@@ -36,4 +38,9 @@ test('a form takes any shown name back unchanged', () => {
     }),
     { seed: 9, numRuns: 500 },
   )
+})
+
+test('a unit that SQL summed by, and so gave as it is stored, is shown cleaned and shortened', () => {
+  expect(quantityLabel(i18n.t, 5, 'bag\u202e')).toBe('5 bag')
+  expect(quantityLabel(i18n.t, 5, 'x'.repeat(10_000))).toBe(`5 ${'x'.repeat(39)}…`)
 })
