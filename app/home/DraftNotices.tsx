@@ -6,6 +6,7 @@ import { confirmDiscard, draftTitle, useDraftCaption } from '@/components/forms/
 import { Notice } from '@/components/layout/Notice'
 import { ENTRY_KINDS, isOneOf } from '@/domain/choices'
 import { formatMoney, parseAmount } from '@/domain/money'
+import { shownName } from '@/domain/names'
 import { useAction, type Done } from '@/hooks/useAction'
 import { useBook } from '@/hooks/useBook'
 import type { DraftRoute } from '@/hooks/useDraft'
@@ -18,6 +19,8 @@ import type { Book } from '@/services/book'
 interface Glimpse {
   kind?: unknown
   amountPaise?: unknown
+  name?: string | null
+  crop?: string
 }
 
 function formName(t: Translate, screen: keyof Routes, { kind }: Glimpse): string {
@@ -27,6 +30,7 @@ function formName(t: Translate, screen: keyof Routes, { kind }: Glimpse): string
   if (screen === 'AnimalForm') return t('livestock.species')
   if (screen === 'DepartureForm') return t('livestock.gone')
   if (screen === 'Attendance' || screen === 'MarkForm') return t('common.attendance')
+  if (screen === 'WorkerForm') return t('attendance.sheet.worker')
   if (screen === 'PayDay') return t('workers.payDay.title')
   if (screen === 'PartyForm') return t('parties.party')
   return screen === 'PaymentForm' || screen === 'PartyPaymentForm' ? t('common.payment') : t('common.ledger')
@@ -40,7 +44,13 @@ function UnfinishedForm({ draftKey, json }: { draftKey: string; json: string }):
   const values: Glimpse = JSON.parse(json)
   const amount = parseAmount(typeof values.amountPaise === 'string' ? values.amountPaise : '')
   const caption = useDraftCaption(params, values)
-  const form = joined(formName(t, screen as keyof Routes, values), amount.ok && formatMoney(amount.paise), caption)
+  const name = shownName(values.name ?? values.crop ?? '')
+  const form = joined(
+    formName(t, screen as keyof Routes, values),
+    name,
+    amount.ok && formatMoney(amount.paise),
+    caption,
+  )
 
   async function discard(book: Book): Promise<Done | null> {
     if (!(await confirmDiscard(t, params))) return null

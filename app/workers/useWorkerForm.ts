@@ -2,6 +2,7 @@ import findLast from 'lodash/findLast'
 
 import { newId } from '@/device/crypto'
 import type { Day } from '@/domain/days'
+import { draftOf } from '@/domain/drafts'
 import { amountText } from '@/domain/money'
 import { NO_PLACE } from '@/domain/schema/farms'
 import type { Worker } from '@/domain/schema/workers'
@@ -66,5 +67,6 @@ export function useWorkerForm(start: () => Worker, file: WorkerFile | null = nul
       note: t('common.note'),
     }),
     parse: (values, source) => parseWorkerForm(values, source, file),
+    draft: (values) => draftOf('workers', values, ['id']),
   })
 }

@@ -9,6 +9,7 @@ import { archiveWorkCategory } from '@/services/work/workCategories'
 import { changeWorker, deleteWorker } from '@/services/workers/workers'
 import { openApp, screen, see, seeIn, tap, type, wait } from '@/tests/support/app'
 import { committed } from '@/tests/support/book'
+import { openLedger } from '@/tests/support/ledger'
 import { aFarm, anAnimal, anEntry, aWorker, rupees, TODAY } from '@/tests/support/records'
 
 const asha = aWorker({ id: 'asha', name: 'Asha', startDate: TODAY })
@@ -170,4 +171,27 @@ test.each([
   await tap('Save')
   await seeIn('complaint', words)
   expect(await app.disk.rows('transactions')).toEqual([])
+})
+
+test('a half-filled new worker survives a kill, and Home says who it is', async () => {
+  const app = await openApp()
+  await taps('Workers', 'Add worker')
+  await type('Name', 'Ganpat')
+  await type('Daily rate', '350')
+  await kill(app)
+  await seeIn('draft', 'Worker · Ganpat')
+  await taps('Continue', 'Save')
+  expect(await app.disk.rows('workers')).toMatchObject([{ name: 'Ganpat', dailyRatePaise: rupees(350) }])
+  expect(await drafts(app.disk)).toEqual([])
+})
+
+test('a change to a worker survives a kill, and goes when that worker is saved from elsewhere', async () => {
+  const app = await openApp({ records: { workers: [asha] } })
+  await openLedger('Asha')
+  await tap('Edit')
+  await type('Daily rate', '450')
+  await kill(app)
+  await seeIn('draft', 'Worker · Asha')
+  await elsewhere(changeWorker('asha', (stored) => ({ ...stored, name: 'Asha Patil' }), TODAY))
+  expect(await drafts(app.disk)).toEqual([])
 })
