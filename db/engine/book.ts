@@ -5,6 +5,7 @@ import { inTransaction, type Driver } from '@/db/engine/driver'
 import { createQueue } from '@/db/engine/queue'
 import { createReader, type Forget, type Reader } from '@/db/engine/reader'
 import { checkNewChoices, checkReferences } from '@/db/engine/referenceChecks'
+import { checkValues } from '@/db/engine/valueCheck'
 import { failWrite, notingFailures } from '@/db/engine/writeFailure'
 import { migrate } from '@/db/migrations/migrate'
 import { isEndedBy, type Draft } from '@/domain/drafts'
@@ -98,7 +99,8 @@ export function createBook(openDriver: () => Promise<Driver>, now: () => Date): 
   return {
     open: async () => void (await open()),
     read: (query) => inTurn(({ reader }) => query(reader)),
-    commit: (plan, draftKey) => inTurn((opened) => write(opened, plan, [checkReferences, checkNewChoices], draftKey)),
+    commit: (plan, draftKey) =>
+      inTurn((opened) => write(opened, plan, [checkReferences, checkNewChoices, checkValues], draftKey)),
     // Undo chooses nothing anew, so it may bring back a record that names something archived.
     undo: (receipt) => inTurn((opened) => write(opened, undoPlan(opened.driver, receipt), [checkReferences])),
     rewriteAll: (work) =>

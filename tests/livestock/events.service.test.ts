@@ -1,6 +1,7 @@
 import fc from 'fast-check'
 import sumBy from 'lodash/sumBy'
 
+import { MAX_QUANTITY } from '@/constants/limits'
 import { replaceAllRecords } from '@/db/backup/replaceAllRecords'
 import { inTransaction } from '@/db/engine/driver'
 import { plainBill } from '@/domain/entries/bills'
@@ -12,6 +13,7 @@ import { saveDeparture, takeBackDeparture } from '@/services/livestock/departure
 import { readHistory } from '@/services/livestock/history'
 import { saveTrade, takeBackPurchase } from '@/services/livestock/trades'
 import { readPartyAccount } from '@/services/parties/accounts'
+import { backUp, checked } from '@/tests/support/backup'
 import { committed, openTestBook, refusedFor } from '@/tests/support/book'
 import { aDeparture, aPurchase, aSale, asTrade, saving } from '@/tests/support/departure'
 import { anAnimal, aParty, rupees, tablesOf, TODAY } from '@/tests/support/records'
@@ -352,4 +354,11 @@ test('after any run of purchases, sales, deaths, corrections and takings-back, h
     }
   }
   await fc.assert(fc.asyncProperty(fc.array(step, { minLength: 8, maxLength: 20 }), run), { seed: 7, numRuns: 40 })
+})
+
+test('heads that add up to more than a backup may hold are refused, so the book stays restorable', async () => {
+  const { book } = await boughtFlock()
+  const outcome = await book.commit(saveTrade(asTrade(aPurchase(flock), MAX_QUANTITY, true), saving()))
+  expect(checked((await backUp(book)).text).tables.animals).toMatchObject([{ count: 200 }])
+  expect(outcome).toEqual(refusedFor('badFields', { problems: { count: 'tooLarge' } }))
 })
