@@ -5,8 +5,8 @@ import type { ClearExportFiles, DiscardExportFile, SaveToFolder, ShareFile, Writ
 const cache = new Map<string, { file: File; url: string }>()
 
 function forget(name: string): void {
-  const entry = cache.get(name)
-  if (entry) URL.revokeObjectURL(entry.url)
+  const cached = cache.get(name)
+  if (cached) URL.revokeObjectURL(cached.url)
   cache.delete(name)
 }
 
@@ -22,14 +22,14 @@ export const writeExportFile: WriteExportFile = async (requestedName, mimeType, 
 }
 
 export const shareFile: ShareFile = async ({ name }, dialogTitle) => {
-  const entry = cache.get(name)
-  return entry && (await openShareSheet({ files: [entry.file], title: dialogTitle })) ? 'opened' : 'unavailable'
+  const cached = cache.get(name)
+  return cached && (await openShareSheet({ files: [cached.file], title: dialogTitle })) ? 'opened' : 'unavailable'
 }
 
 export const saveToFolder: SaveToFolder = async ({ name }) => {
-  const entry = cache.get(name)
-  if (!entry) throw new Error(`${name} is no longer in the cache`)
-  Object.assign(document.createElement('a'), { href: entry.url, download: name }).click()
+  const cached = cache.get(name)
+  if (!cached) throw new Error(`${name} is no longer in the cache`)
+  Object.assign(document.createElement('a'), { href: cached.url, download: name }).click()
   return 'saved'
 }
 

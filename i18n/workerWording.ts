@@ -39,17 +39,17 @@ export function adjustmentLabel(t: Translate, worker: Worker, kind: AdjustmentKi
 function workerLineWords(t: Translate, directory: Directory, worker: Worker, line: WorkerLedgerLine): LineWords {
   switch (line.type) {
     case 'day': {
-      const { day } = line
-      const [isHalf, hasOwnWage] = [day.status === 'half', day.ratePaise !== null]
+      const { attendance } = line
+      const [isHalf, hasOwnWage] = [attendance.status === 'half', attendance.ratePaise !== null]
       const rate = formatMoneyShort(line.ratePaise)
       return {
         title: joined(
-          workLabelOf(t, directory, day.categoryId),
+          workLabelOf(t, directory, attendance.categoryId),
           isHalf && t(line.half === 'second' ? 'attendance.day.secondHalf' : 'statuses.half'),
         ),
         detail: joined(
           hasOwnWage ? t('ledger.lines.ownWage', { rate }) : isHalf && rateLabel(t, 'daily', line.ratePaise),
-          placeLabel(t, directory, day),
+          placeLabel(t, directory, attendance),
         ),
       }
     }
@@ -125,7 +125,7 @@ function isWork(line: WorkerLedgerLine): boolean {
 
 /** What sets one date's work apart from a plain full day: Half day, 14 people, 37.5 kg. */
 function dateNote(t: Translate, lines: readonly WorkerLedgerLine[]): string {
-  const isHalf = lines.some((line) => line.type === 'day' && line.day.status === 'half' && !line.half)
+  const isHalf = lines.some((line) => line.type === 'day' && line.attendance.status === 'half' && !line.half)
   const counted = lines.flatMap((line) => (line.type === 'adjustment' && line.measure) || [])
   return joined(isHalf && t('statuses.half'), measuresLabel(t, sumMeasures(counted)))
 }

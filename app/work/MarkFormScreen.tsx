@@ -32,8 +32,8 @@ function MarkForm(facts: MarkStart): ReactElement {
       second: t('attendance.day.second'),
     },
     parse: (values, source) => {
-      const day = parseSheetDate(values, source)
-      return day.ok ? parseMark(values, source) : day
+      const dated = parseSheetDate(values, source)
+      return dated.ok ? parseMark(values, source) : dated
     },
     draft: (typed) => draftOf('attendance', { ...typed, workerId: worker.id }, ['date', 'workerId']),
   })

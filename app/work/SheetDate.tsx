@@ -19,8 +19,8 @@ export const SheetDate = memo(function SheetDate({ date, onChange }: SheetDatePr
   const t = useTranslate()
   const today = useToday()
   const short = narrowDayLabel(t, date)
-  const day = yearOf(date) === yearOf(today) ? `${weekdayLabel(t, date)}, ${short}` : `${short} ${yearOf(date)}`
-  const face = { label: t('common.attendance'), value: date === today ? t('common.today') : day, short: true }
+  const dateLabel = yearOf(date) === yearOf(today) ? `${weekdayLabel(t, date)}, ${short}` : `${short} ${yearOf(date)}`
+  const face = { label: t('common.attendance'), value: date === today ? t('common.today') : dateLabel, short: true }
   const step = (days: number): void => onChange(addDays(date, days))
   return (
     <View testID="sheet-date" style={styles.line}>

@@ -18,7 +18,7 @@ interface MarkFieldsProps extends DayOfWorker {
   onChange: (change: Partial<MarkValues>) => void
 }
 
-function SecondWork({ values: { second }, onChange, ...day }: MarkFieldsProps): ReactElement {
+function SecondWork({ values: { second }, onChange, ...context }: MarkFieldsProps): ReactElement {
   const t = useTranslate()
   if (!second) {
     const add = (): void => onChange({ second: workValues(NO_WORK) })
@@ -29,7 +29,7 @@ function SecondWork({ values: { second }, onChange, ...day }: MarkFieldsProps): 
       <Heading title={t('attendance.day.second')} />
       <Txt variant="caption">{t('attendance.day.secondHint')}</Txt>
       <WorkFields
-        {...day}
+        {...context}
         values={second}
         wageLabel={t('attendance.day.secondWage')}
         onChange={(change) => onChange({ second: { ...second, ...change } })}
@@ -46,8 +46,8 @@ function SecondWork({ values: { second }, onChange, ...day }: MarkFieldsProps): 
 
 /** All of one worker's day: the status, one or two works, and any heads or quantities. */
 export function MarkFields(props: MarkFieldsProps): ReactElement {
-  const { values, onChange, ...day } = props
-  const { worker, facts } = day
+  const { values, onChange, ...context } = props
+  const { worker, facts } = context
   const { date, choices } = facts.saved
   const t = useTranslate()
   const isDaily = worker.kind === 'daily'
@@ -67,7 +67,7 @@ export function MarkFields(props: MarkFieldsProps): ReactElement {
       )}
       {hasWorked(values) && (
         <WorkFields
-          {...day}
+          {...context}
           values={values}
           wageLabel={t('attendance.sheet.wage')}
           onChange={(change) => onChange(withDayChange(choices, worker, values, change))}
@@ -82,7 +82,7 @@ export function MarkFields(props: MarkFieldsProps): ReactElement {
                 <Heading title={t(hasHeads(piece) ? 'attendance.gang.title' : 'attendance.pay.byQuantity')} />
               )}
               <PieceFields
-                {...day}
+                {...context}
                 piece={piece}
                 onChange={(changed) =>
                   onChange({ pieces: values.pieces.map((one) => (one === piece ? changed : one)) })

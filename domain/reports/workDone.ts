@@ -44,7 +44,7 @@ export function workDone(
     const row = { ...BLANK, workerId: worker.id, date, amountPaise }
     switch (line.type) {
       case 'day': {
-        const { categoryId, farmId, cropCycleId, status } = line.day
+        const { categoryId, farmId, cropCycleId, status } = line.attendance
         return [
           {
             ...row,

@@ -42,8 +42,8 @@ function pieceCrew(piece: PieceWork): Crew {
 
 /** The crews that a line was marked with. */
 export function crewsOf(mark: Mark): Crew[] {
-  const day = hasWorked(mark) ? [{ ...workOf(mark), unit: null }] : []
-  return [...day, ...mark.pieces.filter(isFilled).map(pieceCrew)]
+  const byWage = hasWorked(mark) ? [{ ...workOf(mark), unit: null }] : []
+  return [...byWage, ...mark.pieces.filter(isFilled).map(pieceCrew)]
 }
 
 /** The crew that most of these belong to. Work by the day comes before work by quantity, whose lines show it anyway. */
@@ -69,8 +69,8 @@ export function withCrew(mark: Mark, change: Partial<Crew>, { unit }: Pick<Crew,
       lines: unit && change.ratePaise ? atRate(piece.lines, unit, change.ratePaise) : piece.lines,
     }
   })
-  const day = unit === null && hasWorked(mark) && work
-  const moved = { ...mark, ...day, pieces }
+  const byWage = unit === null && hasWorked(mark) && work
+  const moved = { ...mark, ...byWage, pieces }
   return sameData(moved, mark) ? mark : moved
 }
 
@@ -85,8 +85,8 @@ export function completed(mark: Mark, crew: Crew): Mark {
   }))
   const isNameless = hasWorked(mark) && mark.categoryId === null && categoryId !== null
   // Those who were marked before a work by quantity was chosen wait for their quantity, and earn no day's wage.
-  const day = isNameless && (unit === null ? { categoryId, ratePaise: mark.ratePaise ?? ratePaise } : ABSENT)
+  const byWage = isNameless && (unit === null ? { categoryId, ratePaise: mark.ratePaise ?? ratePaise } : ABSENT)
   const second = mark.second && { ...mark.second, categoryId: mark.second.categoryId ?? categoryId }
-  const whole = { ...mark, second, ...day, pieces }
+  const whole = { ...mark, second, ...byWage, pieces }
   return sameData(whole, mark) ? mark : whole
 }

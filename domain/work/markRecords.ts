@@ -10,9 +10,9 @@ export function attendanceOf(
   base: Pick<Attendance, 'id' | 'workerId' | 'date' | 'categoryId'>,
   mark: Mark,
 ): Attendance {
-  const day = markOf(mark)
-  const second = day.second?.categoryId ? { ...day.second, categoryId: day.second.categoryId } : null
-  return { ...base, ...workOf(day), status: day.status, second, categoryId: day.categoryId ?? base.categoryId }
+  const worked = markOf(mark)
+  const second = worked.second?.categoryId ? { ...worked.second, categoryId: worked.second.categoryId } : null
+  return { ...base, ...workOf(worked), status: worked.status, second, categoryId: worked.categoryId ?? base.categoryId }
 }
 
 type NewRecord = Pick<WorkerAdjustment, 'id' | 'workerId' | 'date' | 'createdAt'>

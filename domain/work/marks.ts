@@ -45,10 +45,10 @@ export function workOf({ categoryId, farmId, cropCycleId, ratePaise }: Work): Wo
 }
 
 /** An absent day has no work, whatever its record says, and only a present one has a second. */
-export function markOf(day: Omit<Mark, 'pieces'> | undefined, pieces: Mark['pieces'] = ABSENT.pieces): Mark {
-  if (!day || !hasWorked(day)) return pieces.length === 0 ? ABSENT : { ...ABSENT, pieces }
-  const second = day.status === 'present' && day.second ? workOf(day.second) : null
-  return { ...workOf(day), status: day.status, second, pieces }
+export function markOf(worked: Omit<Mark, 'pieces'> | undefined, pieces: Mark['pieces'] = ABSENT.pieces): Mark {
+  if (!worked || !hasWorked(worked)) return pieces.length === 0 ? ABSENT : { ...ABSENT, pieces }
+  const second = worked.status === 'present' && worked.second ? workOf(worked.second) : null
+  return { ...workOf(worked), status: worked.status, second, pieces }
 }
 
 /** What a day's wage, its second half and piece work all name. */
@@ -59,11 +59,11 @@ export const tasksOf = (mark: Mark): Task[] => [...workParts(mark), ...mark.piec
 
 /** Changes each work of a mark. The mark stays the same object when all of them do. */
 export function mapTasks(mark: Mark, change: <Own extends Task>(task: Own) => Own): Mark {
-  const day = hasWorked(mark) ? change(mark) : mark
+  const worked = hasWorked(mark) ? change(mark) : mark
   const second = mark.second && change(mark.second)
   const pieces = mark.pieces.map(change)
-  const isSame = day === mark && second === mark.second && pieces.every((piece, at) => piece === mark.pieces[at])
-  return isSame ? mark : { ...day, second, pieces }
+  const isSame = worked === mark && second === mark.second && pieces.every((piece, at) => piece === mark.pieces[at])
+  return isSame ? mark : { ...worked, second, pieces }
 }
 
 export function markPay(worker: Worker, date: Day, mark: Mark): Paise {
