@@ -25,7 +25,7 @@ export function LastDayQuestion({ file, close }: DayQuestionProps): ReactElement
   const [day, setDay] = useState(offeredLastDay(worker, today))
   const startDate = startDateFor(file, day)
   const tooEarly = day < startDate
-  const laterDays = new Set(file.tallies.days.map(({ date }) => date).filter((date) => date > day)).size
+  const laterDays = new Set(file.tallies.attendance.map(({ date }) => date).filter((date) => date > day)).size
   return (
     <Question
       title={t('workers.leaving.question', { name: worker.name })}

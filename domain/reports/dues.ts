@@ -27,14 +27,17 @@ export interface MonthEndDues extends Dues {
  */
 export function duesAtMonthEnds(
   closing: readonly WorkerAccount[],
-  tallies: { days: readonly Monthly<AttendanceTally>[]; money: readonly Monthly<WorkerMoney & { workerId: string }>[] },
+  tallies: {
+    attendance: readonly Monthly<AttendanceTally>[]
+    money: readonly Monthly<WorkerMoney & { workerId: string }>[]
+  },
   ends: readonly Day[],
   through: Day,
 ): MonthEndDues[] {
   // What a wrong clock dated after the last month counts in that month.
   const lastMonth = ends.at(-1)?.slice(0, 7) ?? ''
   const keyOf = ({ month, workerId }: Monthly<{ workerId: string }>): string => earlierDay(month, lastMonth) + workerId
-  const [days, money] = [groupBy(tallies.days, keyOf), groupBy(tallies.money, keyOf)]
+  const [attendance, money] = [groupBy(tallies.attendance, keyOf), groupBy(tallies.money, keyOf)]
   let balances: readonly Pick<WorkerAccount, 'worker' | 'balancePaise'>[] = closing
 
   const newestFirst = [...ends].reverse()
@@ -44,7 +47,12 @@ export function duesAtMonthEnds(
       balances = balances.map(({ worker, balancePaise }) => {
         const key = nextEnd.slice(0, 7) + worker.id
         const month = { from: addDays(day, 1), to: index === 1 ? through : nextEnd }
-        const account = workerAccount(worker, { days: days[key] ?? [], money: money[key] ?? [] }, nextEnd, month)
+        const account = workerAccount(
+          worker,
+          { attendance: attendance[key] ?? [], money: money[key] ?? [] },
+          nextEnd,
+          month,
+        )
         return { worker, balancePaise: paise(balancePaise - account.balancePaise) }
       })
     }

@@ -50,13 +50,20 @@ export function fixedPayWithin(worker: Worker, period: Period, today: Day): Pais
 
 /** One worker's days and money, counted over some period. */
 export interface WorkerTallies {
-  days: readonly AttendanceTally[]
+  attendance: readonly AttendanceTally[]
   money: readonly WorkerMoney[]
 }
 
 /** The account over the `period` that the tallies cover. */
-export function workerAccount(worker: Worker, { days, money }: WorkerTallies, today: Day, period = ALL_TIME): Account {
-  const workPaise = paise(fixedPayWithin(worker, period, today) + sumPaise(days, (tally) => tallyPay(worker, tally)))
+export function workerAccount(
+  worker: Worker,
+  { attendance, money }: WorkerTallies,
+  today: Day,
+  period = ALL_TIME,
+): Account {
+  const workPaise = paise(
+    fixedPayWithin(worker, period, today) + sumPaise(attendance, (tally) => tallyPay(worker, tally)),
+  )
   return sumMovements([{ part: 'earned', amountPaise: workPaise }, ...money.map((sum) => movementOf(worker, sum))])
 }
 

@@ -8,12 +8,12 @@ export function offeredLastDay({ endDate }: Worker, today: Day): Day {
   return earlierDay(endDate ?? today, today)
 }
 
-type MarkedDays = { worker: Pick<Worker, 'kind' | 'startDate'>; tallies: { days: readonly { date: Day }[] } }
+type Attended = { worker: Pick<Worker, 'kind' | 'startDate'>; tallies: { attendance: readonly { date: Day }[] } }
 
 /** Days can be marked before a daily worker's start date. A last day among them moves the start back to the first. */
-export function startDateFor({ worker, tallies }: MarkedDays, lastDay: Day): Day {
+export function startDateFor({ worker, tallies }: Attended, lastDay: Day): Day {
   if (worker.kind !== 'daily' || lastDay >= worker.startDate) return worker.startDate
-  return tallies.days.reduce((first, { date }) => earlierDay(first, date), worker.startDate)
+  return tallies.attendance.reduce((first, { date }) => earlierDay(first, date), worker.startDate)
 }
 
 export function afterLeaving(worker: Worker, lastDay: Day, startDate = worker.startDate): Worker {

@@ -81,7 +81,7 @@ function adjustmentItem(worker: Worker, adjustment: AdjustmentSum): Item {
 
 /** One worker's counts and sums within a period. */
 export interface LedgerTallies {
-  days: readonly WorkTally[]
+  attendance: readonly WorkTally[]
   payments: readonly PaymentSum[]
   adjustments: readonly AdjustmentSum[]
 }
@@ -89,7 +89,7 @@ export interface LedgerTallies {
 export function workerSums(worker: Worker, tallies: LedgerTallies, period: Period, today: Day): Item[] {
   return [
     fixedPayItem(fixedPayWithin(worker, period, today)),
-    ...tallies.days.map((tally) => workItem(worker, tally)),
+    ...tallies.attendance.map((tally) => workItem(worker, tally)),
     ...tallies.payments.map(paymentItem),
     ...tallies.adjustments.map((sum) => adjustmentItem(worker, sum)),
   ]

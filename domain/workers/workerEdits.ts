@@ -79,7 +79,7 @@ export function returnedWorker(stored: Worker, edited: Worker, backOn: Day, toda
 
 /** The balance that saving the form would leave. Null when it would not move, or hangs on a question yet to be asked. */
 export function movedBalance(file: WorkerFile | null, { worker, opening }: TypedWorker, today: Day): Paise | null {
-  if (!file) return balanceAs(worker, { tallies: { days: [], money: opening ? [opening] : [] } }, today) || null
+  if (!file) return balanceAs(worker, { tallies: { attendance: [], money: opening ? [opening] : [] } }, today) || null
   if (rateNeedsAsking(file, worker) || returnNeedsAsking(file.worker, worker, today)) return null
   const after = balanceAs(editedWorker(file.worker, worker, null, today), file, today)
   return after === balanceAs(file.worker, file, today) ? null : after

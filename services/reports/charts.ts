@@ -51,7 +51,7 @@ export async function readDuesCharts(db: Reader, period: Period, today: Day): Pr
   const { day, through, workers, parties } = await readClosingBalances(db, period, today)
   const ends = monthEnds({ from: period.from, to: day }, today)
   const afterFirstEnd = { from: addDays(ends[0] ?? day, 1), to: through }
-  const [days, money] = await Promise.all([
+  const [attendance, money] = await Promise.all([
     tallyAttendance(db, { period: afterFirstEnd }, ['month']),
     tallyAllMoneyByMonth(db, afterFirstEnd),
   ])
@@ -62,6 +62,6 @@ export async function readDuesCharts(db: Reader, period: Period, today: Day): Pr
     ranked: rankDues(workers, NAMES_CHARTED),
     parties: parties.map(({ party }) => party),
     credit: { due: rankDues(parties, NAMES_CHARTED), advance: rankDues(turnedRound, NAMES_CHARTED) },
-    monthEnds: duesAtMonthEnds(workers, { days, money }, ends, through),
+    monthEnds: duesAtMonthEnds(workers, { attendance, money }, ends, through),
   }
 }

@@ -45,12 +45,12 @@ export async function readPlacedWages(
   const daysMemo = { name: `dayWages ${asked}`, from: ['attendance', 'workers', 'cropCycles'] } as const
   const extrasMemo = { name: `adjustmentWages ${asked}`, from: ['workerAdjustments', 'cropCycles'] } as const
   const [workers, cycles] = await Promise.all([db.list('workers'), db.list('cropCycles')])
-  const [days, adjustments] = await Promise.all([
+  const [attendance, adjustments] = await Promise.all([
     db.remember(daysMemo, async () => dayWages(workers, await tallyAttendanceByWage(db, filter, splits))),
     db.remember(extrasMemo, () => tallyEarnedAdjustments(db, filter, splits)),
   ])
   const contracts = contractWages(workers).filter((contract) => passes(filter, contract, cycles))
-  return [...days, ...adjustments.map(adjustmentWages), ...contracts]
+  return [...attendance, ...adjustments.map(adjustmentWages), ...contracts]
 }
 
 /** The wages in a report's expense. */

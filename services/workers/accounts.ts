@@ -14,7 +14,7 @@ export function readAccounts(db: Reader, today: Day, through: Day = LAST_DAY): P
   // Remembered apart, so that a chart of the past does not make Home count again.
   const span = through === LAST_DAY ? 'ever' : 'dated'
   return db.remember({ name: `accounts ${span}`, variant: `${today} ${through}`, from: ACCOUNT_TABLES }, async () => {
-    const [workers, days, money] = await Promise.all([
+    const [workers, attendance, money] = await Promise.all([
       db.list('workers'),
       db.remember({ name: `allAttendance ${span}`, variant: through, from: ['workers', 'attendance'] }, () =>
         tallyAllAttendanceThrough(db, through),
@@ -24,11 +24,11 @@ export function readAccounts(db: Reader, today: Day, through: Day = LAST_DAY): P
         () => tallyAllMoneyThrough(db, through),
       ),
     ])
-    const [daysOf, moneyOf] = [byWorker(days), byWorker(money)]
+    const [attendanceOf, moneyOf] = [byWorker(attendance), byWorker(money)]
     const period = { from: FIRST_DAY, to: through }
     return workers.map((worker) => ({
       worker,
-      ...workerAccount(worker, { days: daysOf(worker), money: moneyOf(worker) }, today, period),
+      ...workerAccount(worker, { attendance: attendanceOf(worker), money: moneyOf(worker) }, today, period),
     }))
   })
 }

@@ -41,22 +41,22 @@ async function addUpPayDay(db: Reader, date: Day, today: Day): Promise<PayDay> {
     unsettled.map(({ worker }) => worker.id),
     date,
   )
-  const [lastOf, daysOf, adjustmentsOf] = [
+  const [lastOf, attendanceOf, adjustmentsOf] = [
     byWorker(since.lastPayments),
-    byWorker(since.days),
+    byWorker(since.attendance),
     byWorker(since.adjustments),
   ]
 
   const owed = unsettled.map((account): Owed => {
     const { worker } = account
     const { lastPaidOn = null, lastKeptPaise = null } = lastOf(worker)[0] ?? {}
-    const tallies = { days: daysOf(worker), money: adjustmentsOf(worker) }
+    const tallies = { attendance: attendanceOf(worker), money: adjustmentsOf(worker) }
     const period = { from: lastPaidOn ? addDays(lastPaidOn, 1) : FIRST_DAY, to: date }
     return {
       ...account,
       lastPaidOn,
       lastKeptPaise,
-      daysWorked: sumBy(tallies.days, ({ status, count }) => DAYS_WORKED[status] * count),
+      daysWorked: sumBy(tallies.attendance, ({ status, count }) => DAYS_WORKED[status] * count),
       counted: countedByWork(tallies.money, works),
       earnedSincePaise: workerAccount(worker, tallies, today, period).earnedPaise,
     }

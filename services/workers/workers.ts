@@ -16,13 +16,13 @@ export function readWorkers(db: Reader): Promise<readonly Worker[]> {
 }
 
 export async function readWorkerFile(db: Reader, workerId: string): Promise<WorkerFile | null> {
-  const [worker, days, money, history] = await Promise.all([
+  const [worker, attendance, money, history] = await Promise.all([
     db.get('workers', workerId),
     tallyAttendanceByDate(db, workerId),
     tallyWorkerMoney(db, { workerId }),
     countHistory(db, workerId),
   ])
-  return worker && { worker, tallies: { days, money }, history }
+  return worker && { worker, tallies: { attendance, money }, history }
 }
 
 export interface WorkerFormFacts {

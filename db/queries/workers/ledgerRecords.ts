@@ -53,7 +53,7 @@ export async function tallyLedger(db: Reader, workerId: string, period: Period):
   // Days are the one long count. Those of all time and those of one other period are kept while only money is written.
   const name = `ledgerDays ${period.to === LAST_DAY}`
   const memo = { name, variant: JSON.stringify([workerId, period]), from: ['attendance', 'workers'] } as const
-  const [days, payments, adjustments] = await Promise.all([
+  const [attendance, payments, adjustments] = await Promise.all([
     db.remember(memo, () => tallyAttendance(db, { workerId, period }, ['categoryId'])),
     selectAsJson<PaymentSum>(
       db,
@@ -68,7 +68,7 @@ export async function tallyLedger(db: Reader, workerId: string, period: Period):
       values,
     ),
   ])
-  return { days, payments, adjustments }
+  return { attendance, payments, adjustments }
 }
 
 /** The id of the balance that was carried over from the old notebook, if one was. */

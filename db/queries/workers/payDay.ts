@@ -18,7 +18,7 @@ type Own<Row> = Row & { workerId: string }
 
 interface SinceLastPayment {
   lastPayments: Own<Pick<Owed, 'lastPaidOn' | 'lastKeptPaise'>>[]
-  days: AttendanceTally[]
+  attendance: AttendanceTally[]
   adjustments: Own<AdjustmentSum>[]
 }
 
@@ -29,7 +29,7 @@ export async function tallySinceLastPayment(
   day: Day,
 ): Promise<SinceLastPayment> {
   const ids = JSON.stringify(workerIds)
-  const [lastPayments, days, adjustments] = await Promise.all([
+  const [lastPayments, attendance, adjustments] = await Promise.all([
     selectAsJson<SinceLastPayment['lastPayments'][number]>(
       db,
       asNamed(['workerId', 'lastPaidOn', 'lastKeptPaise']),
@@ -58,5 +58,5 @@ export async function tallySinceLastPayment(
       [ids, day],
     ),
   ])
-  return { lastPayments, days, adjustments }
+  return { lastPayments, attendance, adjustments }
 }
