@@ -10,10 +10,14 @@ import { List } from '@/components/layout/List'
 import { Screen, type ScreenProps } from '@/components/layout/Screen'
 import { WorkerRow } from '@/components/workers/WorkerRow'
 import { filterAccounts, WORKER_FILTERS } from '@/domain/workers/roster'
+import { readAhead } from '@/hooks/keptAnswers'
+import { useBook } from '@/hooks/useBook'
+import { useIdle } from '@/hooks/useIdle'
 import { useTranslate } from '@/hooks/useLanguage'
 import { useQuery } from '@/hooks/useQuery'
+import { readPayDay } from '@/services/workers/payDay'
 import { readRoster, type Roster } from '@/services/workers/roster'
-import { useToday } from '@/store/today'
+import { currentDay, useToday } from '@/store/today'
 import { showAllWorkers, useWorkerList } from '@/store/workerList'
 
 function WorkerList({ accounts, everyone }: Roster): ReactElement {
@@ -73,6 +77,8 @@ export function WorkersScreen(): ReactElement {
   const t = useTranslate()
   const navigation = useNavigation()
   const roster = useQuery(readRoster, useToday())
+  const book = useBook()
+  useIdle(() => readAhead(book, readPayDay, currentDay(), currentDay()))
   const searching = useWorkerList(({ search }) => search !== null)
 
   const add = {
