@@ -1,9 +1,9 @@
-import ThemedButton from '@rneui/themed/dist/Button'
 import { LinearGradient } from 'expo-linear-gradient'
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 
 import { useSingleTap } from '@/components/controls/singleTap'
+import { ThemedButton } from '@/components/controls/ThemedButton'
 import { Touch } from '@/components/controls/Touch'
 import { withSteadyPress } from '@/components/controls/withSteadyPress'
 import { Icon } from '@/components/icons/Icon'

@@ -1,165 +1,93 @@
-import Archive from 'lucide-react-native/icons/archive'
-import ArrowLeft from 'lucide-react-native/icons/arrow-left'
-import Banknote from 'lucide-react-native/icons/banknote'
-import CalendarCheck from 'lucide-react-native/icons/calendar-check'
-import CalendarDays from 'lucide-react-native/icons/calendar-days'
-import ChartColumn from 'lucide-react-native/icons/chart-column'
-import Check from 'lucide-react-native/icons/check'
-import CheckCheck from 'lucide-react-native/icons/check-check'
-import ChevronDown from 'lucide-react-native/icons/chevron-down'
-import ChevronLeft from 'lucide-react-native/icons/chevron-left'
-import ChevronRight from 'lucide-react-native/icons/chevron-right'
-import Clock from 'lucide-react-native/icons/clock'
-import Delete from 'lucide-react-native/icons/delete'
-import Download from 'lucide-react-native/icons/download'
-import Droplets from 'lucide-react-native/icons/droplets'
-import Egg from 'lucide-react-native/icons/egg'
-import Ellipsis from 'lucide-react-native/icons/ellipsis'
-import FileText from 'lucide-react-native/icons/file-text'
-import FlaskConical from 'lucide-react-native/icons/flask-conical'
-import FolderDown from 'lucide-react-native/icons/folder-down'
-import Fuel from 'lucide-react-native/icons/fuel'
-import Funnel from 'lucide-react-native/icons/funnel'
-import HandCoins from 'lucide-react-native/icons/hand-coins'
-import House from 'lucide-react-native/icons/house'
-import IndianRupee from 'lucide-react-native/icons/indian-rupee'
-import Info from 'lucide-react-native/icons/info'
-import LandPlot from 'lucide-react-native/icons/land-plot'
-import Landmark from 'lucide-react-native/icons/landmark'
-import Languages from 'lucide-react-native/icons/languages'
-import Leaf from 'lucide-react-native/icons/leaf'
-import List from 'lucide-react-native/icons/list'
-import Lock from 'lucide-react-native/icons/lock'
-import MapPin from 'lucide-react-native/icons/map-pin'
-import MessageSquareText from 'lucide-react-native/icons/message-square-text'
-import Milk from 'lucide-react-native/icons/milk'
-import Minus from 'lucide-react-native/icons/minus'
-import NotebookPen from 'lucide-react-native/icons/notebook-pen'
-import Pencil from 'lucide-react-native/icons/pencil'
-import Percent from 'lucide-react-native/icons/percent'
-import Phone from 'lucide-react-native/icons/phone'
-import Plus from 'lucide-react-native/icons/plus'
-import Printer from 'lucide-react-native/icons/printer'
-import Recycle from 'lucide-react-native/icons/recycle'
-import Repeat from 'lucide-react-native/icons/repeat'
-import Scale from 'lucide-react-native/icons/scale'
-import Scissors from 'lucide-react-native/icons/scissors'
-import Search from 'lucide-react-native/icons/search'
-import Settings from 'lucide-react-native/icons/settings'
-import Share2 from 'lucide-react-native/icons/share-2'
-import ShieldCheck from 'lucide-react-native/icons/shield-check'
-import ShoppingCart from 'lucide-react-native/icons/shopping-cart'
-import Shovel from 'lucide-react-native/icons/shovel'
-import Smartphone from 'lucide-react-native/icons/smartphone'
-import Split from 'lucide-react-native/icons/split'
-import SprayCan from 'lucide-react-native/icons/spray-can'
-import Sprout from 'lucide-react-native/icons/sprout'
-import Stethoscope from 'lucide-react-native/icons/stethoscope'
-import Store from 'lucide-react-native/icons/store'
-import Table from 'lucide-react-native/icons/table'
-import Tag from 'lucide-react-native/icons/tag'
-import Tractor from 'lucide-react-native/icons/tractor'
-import Trash from 'lucide-react-native/icons/trash'
-import TrendingDown from 'lucide-react-native/icons/trending-down'
-import TrendingUp from 'lucide-react-native/icons/trending-up'
-import TriangleAlert from 'lucide-react-native/icons/triangle-exclamation-point'
-import Truck from 'lucide-react-native/icons/truck'
-import Umbrella from 'lucide-react-native/icons/umbrella'
-import Undo2 from 'lucide-react-native/icons/undo-2'
-import Upload from 'lucide-react-native/icons/upload'
-import UserMinus from 'lucide-react-native/icons/user-minus'
-import UserPlus from 'lucide-react-native/icons/user-plus'
-import Users from 'lucide-react-native/icons/users'
-import Wheat from 'lucide-react-native/icons/wheat'
-import X from 'lucide-react-native/icons/x'
-import Zap from 'lucide-react-native/icons/zap'
+/* eslint-disable @typescript-eslint/no-require-imports -- Metro would run all default imports at the first icon */
+import type { LucideProps } from 'lucide-react-native'
+import type { ComponentType } from 'react'
 
 import { Buffalo, Cow, Goat, Hen, Pig, Sheep } from '@/components/icons/animalIcons'
 
 /** Each icon is behind a function, so that its module runs only when it is first drawn. */
 export const ICONS = {
-  addWorker: () => UserPlus,
-  archive: () => Archive,
-  attendance: () => CalendarCheck,
-  back: () => ArrowLeft,
-  backspace: () => Delete,
+  addWorker: () => require('lucide-react-native/icons/user-plus').default,
+  archive: () => require('lucide-react-native/icons/archive').default,
+  attendance: () => require('lucide-react-native/icons/calendar-check').default,
+  back: () => require('lucide-react-native/icons/arrow-left').default,
+  backspace: () => require('lucide-react-native/icons/delete').default,
   buffalo: () => Buffalo,
-  calendar: () => CalendarDays,
-  call: () => Phone,
-  cart: () => ShoppingCart,
-  bank: () => Landmark,
-  cash: () => Banknote,
-  check: () => Check,
-  checkAll: () => CheckCheck,
-  clock: () => Clock,
-  close: () => X,
-  compare: () => Scale,
+  calendar: () => require('lucide-react-native/icons/calendar-days').default,
+  call: () => require('lucide-react-native/icons/phone').default,
+  cart: () => require('lucide-react-native/icons/shopping-cart').default,
+  bank: () => require('lucide-react-native/icons/landmark').default,
+  cash: () => require('lucide-react-native/icons/banknote').default,
+  check: () => require('lucide-react-native/icons/check').default,
+  checkAll: () => require('lucide-react-native/icons/check-check').default,
+  clock: () => require('lucide-react-native/icons/clock').default,
+  close: () => require('lucide-react-native/icons/x').default,
+  compare: () => require('lucide-react-native/icons/scale').default,
   cow: () => Cow,
-  cut: () => Scissors,
-  delete: () => Trash,
-  document: () => FileText,
-  down: () => ChevronDown,
-  download: () => Download,
-  edit: () => Pencil,
-  egg: () => Egg,
-  expense: () => TrendingDown,
-  farm: () => LandPlot,
-  filter: () => Funnel,
-  flask: () => FlaskConical,
-  folder: () => FolderDown,
-  fuel: () => Fuel,
+  cut: () => require('lucide-react-native/icons/scissors').default,
+  delete: () => require('lucide-react-native/icons/trash').default,
+  document: () => require('lucide-react-native/icons/file-text').default,
+  down: () => require('lucide-react-native/icons/chevron-down').default,
+  download: () => require('lucide-react-native/icons/download').default,
+  edit: () => require('lucide-react-native/icons/pencil').default,
+  egg: () => require('lucide-react-native/icons/egg').default,
+  expense: () => require('lucide-react-native/icons/trending-down').default,
+  farm: () => require('lucide-react-native/icons/land-plot').default,
+  filter: () => require('lucide-react-native/icons/funnel').default,
+  flask: () => require('lucide-react-native/icons/flask-conical').default,
+  folder: () => require('lucide-react-native/icons/folder-down').default,
+  fuel: () => require('lucide-react-native/icons/fuel').default,
   goat: () => Goat,
   hen: () => Hen,
-  home: () => House,
-  income: () => TrendingUp,
-  info: () => Info,
-  language: () => Languages,
-  leaf: () => Leaf,
-  leave: () => UserMinus,
-  list: () => List,
+  home: () => require('lucide-react-native/icons/house').default,
+  income: () => require('lucide-react-native/icons/trending-up').default,
+  info: () => require('lucide-react-native/icons/info').default,
+  language: () => require('lucide-react-native/icons/languages').default,
+  leaf: () => require('lucide-react-native/icons/leaf').default,
+  leave: () => require('lucide-react-native/icons/user-minus').default,
+  list: () => require('lucide-react-native/icons/list').default,
   livestock: () => Cow,
-  lock: () => Lock,
-  manure: () => Recycle,
-  message: () => MessageSquareText,
-  milk: () => Milk,
-  minus: () => Minus,
-  mobile: () => Smartphone,
-  next: () => ChevronRight,
-  notebook: () => NotebookPen,
-  other: () => Ellipsis,
-  payment: () => HandCoins,
-  percent: () => Percent,
+  lock: () => require('lucide-react-native/icons/lock').default,
+  manure: () => require('lucide-react-native/icons/recycle').default,
+  message: () => require('lucide-react-native/icons/message-square-text').default,
+  milk: () => require('lucide-react-native/icons/milk').default,
+  minus: () => require('lucide-react-native/icons/minus').default,
+  mobile: () => require('lucide-react-native/icons/smartphone').default,
+  next: () => require('lucide-react-native/icons/chevron-right').default,
+  notebook: () => require('lucide-react-native/icons/notebook-pen').default,
+  other: () => require('lucide-react-native/icons/ellipsis').default,
+  payment: () => require('lucide-react-native/icons/hand-coins').default,
+  percent: () => require('lucide-react-native/icons/percent').default,
   pig: () => Pig,
-  place: () => MapPin,
-  plus: () => Plus,
-  power: () => Zap,
-  previous: () => ChevronLeft,
-  print: () => Printer,
-  repeat: () => Repeat,
-  reports: () => ChartColumn,
-  rupee: () => IndianRupee,
-  search: () => Search,
-  settings: () => Settings,
-  share: () => Share2,
+  place: () => require('lucide-react-native/icons/map-pin').default,
+  plus: () => require('lucide-react-native/icons/plus').default,
+  power: () => require('lucide-react-native/icons/zap').default,
+  previous: () => require('lucide-react-native/icons/chevron-left').default,
+  print: () => require('lucide-react-native/icons/printer').default,
+  repeat: () => require('lucide-react-native/icons/repeat').default,
+  reports: () => require('lucide-react-native/icons/chart-column').default,
+  rupee: () => require('lucide-react-native/icons/indian-rupee').default,
+  search: () => require('lucide-react-native/icons/search').default,
+  settings: () => require('lucide-react-native/icons/settings').default,
+  share: () => require('lucide-react-native/icons/share-2').default,
   sheep: () => Sheep,
-  shield: () => ShieldCheck,
-  shop: () => Store,
-  split: () => Split,
-  spray: () => SprayCan,
-  sprout: () => Sprout,
-  table: () => Table,
-  tag: () => Tag,
-  tractor: () => Tractor,
-  truck: () => Truck,
-  umbrella: () => Umbrella,
-  undo: () => Undo2,
-  upload: () => Upload,
-  vet: () => Stethoscope,
-  warning: () => TriangleAlert,
-  water: () => Droplets,
-  wheat: () => Wheat,
-  work: () => Shovel,
-  workers: () => Users,
-}
+  shield: () => require('lucide-react-native/icons/shield-check').default,
+  shop: () => require('lucide-react-native/icons/store').default,
+  split: () => require('lucide-react-native/icons/split').default,
+  spray: () => require('lucide-react-native/icons/spray-can').default,
+  sprout: () => require('lucide-react-native/icons/sprout').default,
+  table: () => require('lucide-react-native/icons/table').default,
+  tag: () => require('lucide-react-native/icons/tag').default,
+  tractor: () => require('lucide-react-native/icons/tractor').default,
+  truck: () => require('lucide-react-native/icons/truck').default,
+  umbrella: () => require('lucide-react-native/icons/umbrella').default,
+  undo: () => require('lucide-react-native/icons/undo-2').default,
+  upload: () => require('lucide-react-native/icons/upload').default,
+  vet: () => require('lucide-react-native/icons/stethoscope').default,
+  warning: () => require('lucide-react-native/icons/triangle-exclamation-point').default,
+  water: () => require('lucide-react-native/icons/droplets').default,
+  wheat: () => require('lucide-react-native/icons/wheat').default,
+  work: () => require('lucide-react-native/icons/shovel').default,
+  workers: () => require('lucide-react-native/icons/users').default,
+} satisfies Record<string, () => ComponentType<LucideProps>>
 
 export type IconName = keyof typeof ICONS

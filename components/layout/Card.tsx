@@ -1,9 +1,9 @@
-import ThemedCard from '@rneui/themed/dist/Card'
 import { LinearGradient } from 'expo-linear-gradient'
 import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { useAccent } from '@/components/layout/accent'
+import { ThemedCard } from '@/components/layout/ThemedCard'
 import { Txt } from '@/components/text/Txt'
 import { colors, gradients, radii, shadows, space } from '@/constants/tokens'
 

@@ -5,8 +5,11 @@ import { PAYMENT_SUMS } from '@/db/migrations/001-paymentSums'
 import { RECORDS } from '@/db/migrations/001-records'
 import { MIGRATION_2 } from '@/db/migrations/002'
 import { runStep, type Step } from '@/db/migrations/steps'
-/** Append only: a database's `user_version` is how many of these it has been through. */
-const MIGRATIONS: readonly (readonly Step[])[] = [[RECORDS, DAY_COUNTS, PAYMENT_SUMS], MIGRATION_2]
+/**
+ * Append only: a database's `user_version` is how many of these it has been through. Each is a function, so that a
+ * launch with nothing to migrate loads none of them.
+ */
+const MIGRATIONS: readonly (() => readonly Step[])[] = [() => [RECORDS, DAY_COUNTS, PAYMENT_SUMS], () => MIGRATION_2]
 
 /** The database was written by a later version of the app, and is left untouched. */
 export class NewerDatabaseError extends Error {}
@@ -28,7 +31,7 @@ async function upgrade(driver: Driver, version: number): Promise<void> {
   try {
     await inTransaction(driver, async () => {
       await dropDerived(driver)
-      for (const step of MIGRATIONS.slice(version).flat()) await runStep(driver, step)
+      for (const step of MIGRATIONS.slice(version).flatMap((steps) => steps())) await runStep(driver, step)
       const [broken] = await driver.all<{ table: string }>('SELECT * FROM pragma_foreign_key_check LIMIT 1')
       if (broken) throw new Error(`A migration broke a reference in ${broken.table}`)
       await buildDerived(driver)
