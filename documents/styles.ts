@@ -1,5 +1,5 @@
 import { colors, tones } from '@/constants/tokens'
-import { PAPER } from '@/device/pageSize'
+import { PAPER } from '@/device/documents/pageSize'
 import { html, type Html } from '@/documents/html'
 
 // The printing WebView cannot see the app's fonts. No meaning rests on a colour or a fill, since most copies are

@@ -1,4 +1,4 @@
-import { logError } from '@/device/errorLog'
+import { logError } from '@/device/errors/errorLog'
 import { i18n } from '@/i18n/translator'
 import { WriteFailedError } from '@/services/book'
 

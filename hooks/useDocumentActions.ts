@@ -1,5 +1,5 @@
-import { makePdf, printDocument, REPEATS_TABLE_HEADERS } from '@/device/pdf'
-import { shareText } from '@/device/shareText'
+import { makePdf, printDocument, REPEATS_TABLE_HEADERS } from '@/device/documents/pdf'
+import { shareText } from '@/device/documents/shareText'
 import { useAction, type Done } from '@/hooks/useAction'
 import { toastFileFailure, useFileActions, type FileActions } from '@/hooks/useFileActions'
 import { useLanguage, useTranslate } from '@/hooks/useLanguage'

@@ -3,7 +3,7 @@ import debounce from 'lodash/debounce'
 import { useEffect, useState } from 'react'
 import { AppState } from 'react-native'
 
-import { logError } from '@/device/errorLog'
+import { logError } from '@/device/errors/errorLog'
 import type { DraftScope } from '@/domain/drafts'
 import { sameData } from '@/domain/sameData'
 import { useBook } from '@/hooks/useBook'

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native'
 import { useState } from 'react'
 
-import { logError } from '@/device/errorLog'
-import { saveToFolder, shareFile } from '@/device/exportFiles'
+import { logError } from '@/device/errors/errorLog'
+import { saveToFolder, shareFile } from '@/device/files/exportFiles'
 import type { ExportFile } from '@/device/types'
 import { useAction, type Done } from '@/hooks/useAction'
 import { useTranslate } from '@/hooks/useLanguage'

@@ -9,7 +9,7 @@ export function labourLabel(
   directory: Directory,
   { categoryId, source }: Pick<LabourLine, 'categoryId' | 'source'>,
 ): string {
-  return source === 'day' ? workLabelOf(t, directory, categoryId) : t(`reports.labour.sources.${source}`)
+  return source === 'attendance' ? workLabelOf(t, directory, categoryId) : t(`reports.labour.sources.${source}`)
 }
 
 /** 28 days · 80 kg */

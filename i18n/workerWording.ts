@@ -38,7 +38,7 @@ export function adjustmentLabel(t: Translate, worker: Worker, kind: AdjustmentKi
 
 function workerLineWords(t: Translate, directory: Directory, worker: Worker, line: WorkerLedgerLine): LineWords {
   switch (line.type) {
-    case 'day': {
+    case 'attendance': {
       const { attendance } = line
       const [isHalf, hasOwnWage] = [attendance.status === 'half', attendance.ratePaise !== null]
       const rate = formatMoneyShort(line.ratePaise)
@@ -118,14 +118,14 @@ function paidAheadCaveat(t: Translate, worker: Worker, totals: LedgerTotals): st
 }
 
 function isWork(line: WorkerLedgerLine): boolean {
-  if (line.type !== 'adjustment') return line.type === 'day'
+  if (line.type !== 'adjustment') return line.type === 'attendance'
   const { kind, quantity, categoryId } = line.adjustment
   return kind === 'extra' && (quantity !== null || categoryId !== null)
 }
 
 /** What sets one date's work apart from a plain full day: Half day, 14 people, 37.5 kg. */
 function dateNote(t: Translate, lines: readonly WorkerLedgerLine[]): string {
-  const isHalf = lines.some((line) => line.type === 'day' && line.attendance.status === 'half' && !line.half)
+  const isHalf = lines.some((line) => line.type === 'attendance' && line.attendance.status === 'half' && !line.half)
   const counted = lines.flatMap((line) => (line.type === 'adjustment' && line.measure) || [])
   return joined(isHalf && t('statuses.half'), measuresLabel(t, sumMeasures(counted)))
 }

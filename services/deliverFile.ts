@@ -1,6 +1,6 @@
 import type { ExportFile, SaveToFolder, ShareFile } from '@/device/types'
 
-/** The ways in which a file leaves the app. `device/exportFiles` has both. */
+/** The ways in which a file leaves the app. `device/files/exportFiles` has both. */
 interface FileOutlets {
   shareFile: ShareFile
   saveToFolder: SaveToFolder

@@ -30,7 +30,7 @@ function formName(t: Translate, screen: keyof Routes, { kind }: Glimpse): string
   if (screen === 'AnimalForm') return t('livestock.species')
   if (screen === 'DepartureForm') return t('livestock.gone')
   if (screen === 'Attendance' || screen === 'MarkForm') return t('common.attendance')
-  if (screen === 'WorkerForm') return t('attendance.sheet.worker')
+  if (screen === 'WorkerForm' || screen === 'EarlierRateForm') return t('attendance.sheet.worker')
   if (screen === 'PayDay') return t('workers.payDay.title')
   if (screen === 'PartyForm') return t('parties.party')
   return screen === 'PaymentForm' || screen === 'PartyPaymentForm' ? t('common.payment') : t('common.ledger')

@@ -6,7 +6,7 @@ import { Button } from '@/components/controls/Button'
 import { AppLogo } from '@/components/icons/AppLogo'
 import { Notice } from '@/components/layout/Notice'
 import { Page } from '@/components/layout/Page'
-import { logError } from '@/device/errorLog'
+import { logError } from '@/device/errors/errorLog'
 import { useTranslate } from '@/hooks/useLanguage'
 import { showToast } from '@/store/toasts'
 

@@ -2,7 +2,7 @@ import { useEffect, useState, type ReactElement } from 'react'
 
 import { useLock } from '@/app/lock/lockState'
 import { PinPad } from '@/app/lock/PinPad'
-import { logError } from '@/device/errorLog'
+import { logError } from '@/device/errors/errorLog'
 import { useTranslate } from '@/hooks/useLanguage'
 
 interface PinCheckProps {

@@ -1,7 +1,7 @@
 import { sendErrorReport } from '@/components/layout/sendErrorReport'
 import { Question } from '@/components/overlays/Question'
 import { Txt } from '@/components/text/Txt'
-import { errorReport, readErrorLog } from '@/device/errorLog'
+import { errorReport, readErrorLog } from '@/device/errors/errorLog'
 import { i18n } from '@/i18n/translator'
 import { present } from '@/store/overlays'
 

@@ -10,6 +10,7 @@ import { Card } from '@/components/layout/Card'
 import { Fact } from '@/components/layout/Row'
 import { Question } from '@/components/overlays/Question'
 import { laterDay } from '@/domain/days'
+import { draftOf } from '@/domain/drafts'
 import { amountText } from '@/domain/money'
 import type { Period } from '@/domain/periods'
 import type { FormValues, Parsed, Source } from '@/domain/schema/parser'
@@ -114,6 +115,7 @@ function RateForm({ file, rate }: RateProps): ReactElement {
     initial: () => ({ lastDay, ratePaise: amountText(rate.ratePaise) }),
     labels: { ratePaise: t(`workers.pay.${payKindOf(file.worker)}`), lastDay: t('workers.earlier.lastDay') },
     parse,
+    draft: () => draftOf('workers', file.worker, ['id']),
   })
   return (
     <RateFrame
@@ -138,6 +140,7 @@ function AwayForm({ file, rate }: RateProps): ReactElement {
     initial: () => ({ from: laterDay(rate.firstDay ?? startDate, startDate), to: rate.lastDay }),
     labels: { from: t('workers.earlier.firstDayAway'), to: t('workers.earlier.lastDayAway') },
     parse,
+    draft: () => draftOf('workers', file.worker, ['id']),
   })
   return (
     <RateFrame

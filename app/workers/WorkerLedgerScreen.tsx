@@ -56,7 +56,7 @@ export function WorkerLedgerScreen({ route, navigation }: RouteProps<'Ledger'>):
 
   function open(line: WorkerLedgerLine): void {
     // A gang's lines are corrected together, since its commission may follow its heads.
-    const isOfDay = line.type === 'day' || (line.type === 'adjustment' && isGangLine(line.adjustment))
+    const isOfDay = line.type === 'attendance' || (line.type === 'adjustment' && isGangLine(line.adjustment))
     if (isOfDay) navigation.navigate('MarkForm', { workerId, date: line.date })
     else if (line.type === 'payment') navigation.navigate('PaymentForm', { workerId, id: line.payment.id })
     else if (line.type === 'adjustment') navigation.navigate('AdjustmentForm', { workerId, id: line.adjustment.id })

@@ -1,4 +1,4 @@
-import { keptFolders } from '@/device/keptFolders'
+import { keptFolders } from '@/device/files/keptFolders'
 import { shownName } from '@/domain/names'
 import { useAction, type Done } from '@/hooks/useAction'
 import { useTranslate } from '@/hooks/useLanguage'

@@ -13,8 +13,8 @@ import { readWorkers } from '@/services/workers/workers'
 
 /** A form with these params corrects a saved record. */
 function isCorrection(params: object | null | undefined): boolean {
-  const { id, workerId, date }: { id?: string; workerId?: string; date?: string } = { ...params }
-  return Boolean(id ?? (workerId && date))
+  const { id, workerId, date, lastDay }: { id?: string; workerId?: string; date?: Day; lastDay?: Day } = { ...params }
+  return Boolean(id ?? (workerId && (date ?? lastDay)))
 }
 
 /** Whose a draft is and which day it is for, as far as its screen's params and its values say. */

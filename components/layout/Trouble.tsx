@@ -5,7 +5,7 @@ import { Button, type Action } from '@/components/controls/Button'
 import { EmptyState } from '@/components/layout/EmptyState'
 import { sendErrorReport } from '@/components/layout/sendErrorReport'
 import { colors, space } from '@/constants/tokens'
-import { logError } from '@/device/errorLog'
+import { logError } from '@/device/errors/errorLog'
 import { useTranslate } from '@/hooks/useLanguage'
 
 interface TroubleProps {

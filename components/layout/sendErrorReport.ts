@@ -1,5 +1,5 @@
-import { errorReport, logError, readErrorLog } from '@/device/errorLog'
-import { shareText } from '@/device/shareText'
+import { shareText } from '@/device/documents/shareText'
+import { errorReport, logError, readErrorLog } from '@/device/errors/errorLog'
 import { i18n } from '@/i18n/translator'
 import { showToast } from '@/store/toasts'
 

@@ -11,7 +11,7 @@ import type { Directory } from '@/i18n/labels'
 import { labourLabel, workDoneLabel } from '@/i18n/labourLabels'
 
 const LOOKS: Record<WageSource, Look> = {
-  day: { icon: 'work', tone: 'teal' },
+  attendance: { icon: 'work', tone: 'teal' },
   extra: { icon: 'plus', tone: 'violet' },
   contract: { icon: 'notebook', tone: 'blue' },
   salary: { icon: 'workers', tone: 'green' },

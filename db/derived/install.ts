@@ -1,10 +1,10 @@
 // Derived tables, views and triggers hold nothing that the records do not, so they need no migration: when their
-// statements change, they are dropped and built again. They are known by the start of their names.
+// definitions change, they are dropped and built again. They are known by the start of their names.
 import { ATTENDANCE_COUNTS } from '@/db/derived/attendanceCounts'
 import { inTransaction, type Driver } from '@/db/engine/driver'
 
 interface Derived {
-  /** One CREATE statement each, spelt as SQLite keeps it: capitals, single spaces up to the name, no semicolon after. */
+  /** One CREATE command each, spelt as SQLite keeps it: capitals, single spaces up to the name, no semicolon after. */
   create: readonly string[]
   /** Fills the new, empty tables from the records. */
   fill: string
@@ -12,7 +12,7 @@ interface Derived {
 
 const DERIVED: readonly Derived[] = [ATTENDANCE_COUNTS]
 
-const STATEMENTS = DERIVED.flatMap(({ create }) => create)
+const DEFINITIONS = DERIVED.flatMap(({ create }) => create)
 
 const INSTALLED = "SELECT type, name, sql FROM sqlite_schema WHERE name GLOB 'derived_*' ORDER BY sql"
 
@@ -23,14 +23,14 @@ export async function dropDerived(driver: Driver): Promise<void> {
 
 /** Run it after `dropDerived`, in the same transaction. */
 export async function buildDerived(driver: Driver): Promise<void> {
-  await driver.exec(STATEMENTS.join(';'))
+  await driver.exec(DEFINITIONS.join(';'))
   for (const { fill } of DERIVED) await driver.exec(fill)
 }
 
 /** Costs one small query when what is installed is what this version defines. */
 export async function refreshDerived(driver: Driver): Promise<void> {
   const differs = `SELECT 1 WHERE (SELECT group_concat(sql, ';') FROM (${INSTALLED})) IS NOT ?`
-  if ((await driver.all(differs, [[...STATEMENTS].sort().join(';')])).length === 0) return
+  if ((await driver.all(differs, [[...DEFINITIONS].sort().join(';')])).length === 0) return
   await inTransaction(driver, async () => {
     await dropDerived(driver)
     await buildDerived(driver)

@@ -1,8 +1,8 @@
 export type SqlValue = string | number | null
 
-/** All that the app asks of SQLite. Values are always bound, never written into the statement. */
+/** All that the app asks of SQLite. Values are always bound, never written into the SQL. */
 export interface Driver {
-  /** Several statements, with no values. */
+  /** Several SQL commands, with no values. */
   exec(sql: string): Promise<void>
   run(sql: string, values?: readonly SqlValue[]): Promise<void>
   all<Row>(sql: string, values?: readonly SqlValue[]): Promise<Row[]>

@@ -14,13 +14,13 @@ export async function openMemoryDriver(file?: Uint8Array): Promise<MemoryDriver>
     exec: async (sql) => void database.exec(sql),
     run: async (sql, values = []) => void database.run(sql, [...values]),
     all: async <Row>(sql: string, values: readonly SqlValue[] = []) => {
-      const statement = database.prepare(sql, [...values])
+      const prepared = database.prepare(sql, [...values])
       try {
         const rows: Row[] = []
-        while (statement.step()) rows.push(statement.getAsObject() as Row)
+        while (prepared.step()) rows.push(prepared.getAsObject() as Row)
         return rows
       } finally {
-        statement.free()
+        prepared.free()
       }
     },
     close: async () => database.close(),

@@ -13,7 +13,7 @@ interface Asked {
   reject: (error: unknown) => void
 }
 
-/** SQLite joins at most 500 queries into one statement. */
+/** SQLite joins at most 500 queries into one. */
 const MOST_TOGETHER = 50
 
 /** For each connection that is answering, the queries that wait to be sent next. */
@@ -41,7 +41,7 @@ async function sendWaiting(all: Driver['all'], waiting: Asked[]): Promise<void> 
 /**
  * Brings a query's rows over as one JSON text. Value by value, a few thousand rows take several times as long to
  * cross from SQLite as to find. The rows keep their order: SQLite honours a subquery's ORDER BY under this aggregate.
- * Each statement costs three or four calls across, so queries that are asked side by side share one.
+ * Sending SQL costs three or four calls across, so queries that are asked side by side are sent together.
  */
 export async function selectAsJson<Row>(
   { all }: Pick<Driver, 'all'>,

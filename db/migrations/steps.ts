@@ -7,7 +7,7 @@ interface Rebuild {
   as: string
 }
 
-/** One step of a migration: SQL statements, or the rebuilding of a table. */
+/** One step of a migration: SQL, or the rebuilding of a table. */
 export type Step = string | Rebuild
 
 /** The four steps of https://sqlite.org/lang_altertable.html#otheralter. Foreign keys must be off. */

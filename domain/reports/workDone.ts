@@ -28,7 +28,7 @@ function adjustmentDetails(adjustment: WorkerAdjustment): Partial<WorkDone> & Pi
   const { kind, farmId, cropCycleId, categoryId, quantity, unit, ratePaise, note } = adjustment
   if (kind === 'deduction') return { source: kind, farmId, cropCycleId, note }
   const measure = unit === PERSON ? { days: quantity } : { quantity, unit }
-  return { source: categoryId ? 'day' : 'extra', categoryId, farmId, cropCycleId, ...measure, ratePaise, note }
+  return { source: categoryId ? 'attendance' : 'extra', categoryId, farmId, cropCycleId, ...measure, ratePaise, note }
 }
 
 /** The lines of one worker's ledger that are wages, which add up to that worker's part of the period's expense. */
@@ -43,12 +43,12 @@ export function workDone(
     if (line.part !== 'earned' || amountPaise === 0) return []
     const row = { ...BLANK, workerId: worker.id, date, amountPaise }
     switch (line.type) {
-      case 'day': {
+      case 'attendance': {
         const { categoryId, farmId, cropCycleId, status } = line.attendance
         return [
           {
             ...row,
-            source: 'day',
+            source: 'attendance',
             categoryId,
             farmId,
             cropCycleId,

@@ -19,7 +19,7 @@ interface WageSplits extends Place {
 
 export type WageSplit = keyof WageSplits
 
-export const WAGE_SOURCES = ['day', 'extra', 'contract', 'salary', 'deduction'] as const
+export const WAGE_SOURCES = ['attendance', 'extra', 'contract', 'salary', 'deduction'] as const
 export type WageSource = (typeof WAGE_SOURCES)[number]
 
 /** Some wages of one source, with whichever splits were asked for. */
@@ -44,7 +44,15 @@ export function dayWages(
     const worker = byId.get(workerId)
     if (!worker) throw new Error(`No worker ${workerId}`)
     const measure = { unit: PERSON, quantity: DAYS_WORKED[status] * count }
-    return { source: 'day', amountPaise: tallyPay(worker, tally), measure, categoryId, farmId, cropCycleId, month }
+    return {
+      source: 'attendance',
+      amountPaise: tallyPay(worker, tally),
+      measure,
+      categoryId,
+      farmId,
+      cropCycleId,
+      month,
+    }
   })
 }
 

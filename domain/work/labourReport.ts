@@ -38,7 +38,12 @@ export function labourReport(sums: readonly WageSum[]): LabourReport {
   const groups = groupBy(sums, ({ source, categoryId }) => (categoryId ? `work ${categoryId}` : source))
   const lines = Object.values(groups).map((group): LabourLine => {
     const { categoryId = null, source } = group[0] as WageSum
-    return { categoryId, source: categoryId ? 'day' : source, ...measuresOf(group), earnedPaise: totalWages(group) }
+    return {
+      categoryId,
+      source: categoryId ? 'attendance' : source,
+      ...measuresOf(group),
+      earnedPaise: totalWages(group),
+    }
   })
   return {
     lines: sortBy(

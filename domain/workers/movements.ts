@@ -23,7 +23,7 @@ import {
 /** What a line stands for. A salary line with a rate of 0 is time away. */
 export type WorkerDetail =
   /** A day of two works is two lines, each for one `half`. */
-  | { type: 'day'; attendance: Attendance; ratePaise: Paise; half?: 'first' | 'second' }
+  | { type: 'attendance'; attendance: Attendance; ratePaise: Paise; half?: 'first' | 'second' }
   | { type: 'salary'; span: RateSpan; days: number }
   | { type: 'contract' }
   | { type: 'payment'; payment: WorkerPayment }
@@ -112,8 +112,8 @@ const orderOf = (kind: (typeof ORDER_IN_DAY)[number], createdAt: Moment | null =
 function dayMovements(worker: Worker, record: Attendance): WorkerMovement[] {
   return workParts(record).map((attendance, index) => {
     const half = record.second ? (index === 0 ? 'first' : 'second') : undefined
-    const detail = { type: 'day', attendance, ratePaise: attendanceWage(worker, attendance), half } as const
-    const key = `${half ?? 'day'}:${attendance.id}`
+    const detail = { type: 'attendance', attendance, ratePaise: attendanceWage(worker, attendance), half } as const
+    const key = `${half ?? 'attendance'}:${attendance.id}`
     return {
       ...workItem(worker, { ...attendance, count: 1 }),
       ...detail,

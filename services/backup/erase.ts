@@ -1,6 +1,7 @@
 import { emptyDatabase, removeTraces } from '@/db/backup/erase'
 import type { Book } from '@/db/engine/book'
 import type { ClearExportFiles } from '@/device/types'
+import { tidyUp } from '@/services/tidyUp'
 
 /**
  * Rejects, with nothing deleted, if the records cannot be deleted. The PIN stops applying in their transaction,
@@ -11,5 +12,5 @@ export async function eraseEverything(
   { removePin, clearExportFiles }: { removePin: () => Promise<void>; clearExportFiles: ClearExportFiles },
 ): Promise<void> {
   await book.rewriteAll(emptyDatabase)
-  await Promise.allSettled([book.rewriteAll(removeTraces), removePin(), clearExportFiles()])
+  await tidyUp([book.rewriteAll(removeTraces), removePin(), clearExportFiles()])
 }

@@ -217,5 +217,5 @@ test('within a day, earnings come before payments', async () => {
     attendance: [anAttendance(own)],
   })
   const { lines } = await book.read((db) => readLedger(db, accountFor(worker), ALL_TIME))
-  expect(lines.map(({ type }) => type)).toEqual(['day', 'adjustment', 'payment'])
+  expect(lines.map(({ type }) => type)).toEqual(['attendance', 'adjustment', 'payment'])
 })

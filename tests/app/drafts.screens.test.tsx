@@ -195,3 +195,15 @@ test('a change to a worker survives a kill, and goes when that worker is saved f
   await elsewhere(changeWorker('asha', (stored) => ({ ...stored, name: 'Asha Patil' }), TODAY))
   expect(await drafts(app.disk)).toEqual([])
 })
+
+test('the correction of an earlier rate survives a kill', async () => {
+  const raised = { ...babu, earlierRates: [{ lastDay: '2025-07-04', ratePaise: rupees(300) }] }
+  const app = await openApp({ records: { workers: [raised] } })
+  await taps('Workers', /Babu/, 'Edit', /₹300 a day/)
+  await type('Daily rate', '325')
+  await kill(app)
+  await seeIn('draft', 'Babu')
+  await taps('Continue', 'Save')
+  expect(await app.disk.rows('workers')).toMatchObject([{ earlierRates: [{ ratePaise: rupees(325) }] }])
+  expect(await drafts(app.disk)).toEqual([])
+})

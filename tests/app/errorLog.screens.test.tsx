@@ -1,7 +1,7 @@
 import { act } from '@testing-library/react-native'
 import fc from 'fast-check'
 
-import { logError, readErrorLog } from '@/device/errorLog'
+import { logError, readErrorLog } from '@/device/errors/errorLog'
 import { errorTrace } from '@/domain/errorTrace'
 import { launch, openApp, screen, see, seeIn, tap, type } from '@/tests/support/app'
 import { SAMPLE } from '@/tests/support/backup'

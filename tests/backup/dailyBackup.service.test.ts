@@ -1,8 +1,8 @@
 import { File } from 'expo-file-system'
 
 import { save } from '@/db/engine/changes'
-import { clearExportFiles, discardExportFile, writeExportFile } from '@/device/exportFiles'
-import { keptFolders } from '@/device/keptFolders'
+import { clearExportFiles, discardExportFile, writeExportFile } from '@/device/files/exportFiles'
+import { keptFolders } from '@/device/files/keptFolders'
 import { addDays, noonOf } from '@/domain/days'
 import { readBackupStatus } from '@/services/backup/backup'
 import { keepDailyBackupsIn, writeDailyBackup } from '@/services/backup/dailyBackup'
@@ -168,7 +168,7 @@ test('a backup too large to restore pushes out no other', async () => {
 test('an iPhone is not offered a folder that it would forget', () => {
   jest.isolateModules(() => {
     jest.requireActual('react-native').Platform.OS = 'ios'
-    expect(jest.requireActual('@/device/keptFolders').keptFolders).toBeNull()
+    expect(jest.requireActual('@/device/files/keptFolders').keptFolders).toBeNull()
     jest.requireActual('react-native').Platform.OS = 'android'
   })
 })

@@ -1,6 +1,6 @@
 import { newId, sha256 } from '@/device/crypto'
-import { clearExportFiles, writeExportFile } from '@/device/exportFiles'
-import { deleteSecret, readSecret, writeSecret } from '@/device/secrets'
+import { clearExportFiles, writeExportFile } from '@/device/files/exportFiles'
+import { deleteSecret, readSecret, writeSecret } from '@/device/lock/secrets'
 import { NO_PREFERENCES } from '@/domain/preferences'
 import { writeBackup } from '@/services/backup/backup'
 import { eraseEverything } from '@/services/backup/erase'

@@ -58,3 +58,15 @@ test.each([
   expect(await disk.rows(table)).toContainEqual(expect.objectContaining(saved))
   expect(await disk.memory.all('SELECT key FROM drafts')).toHaveLength(7)
 })
+
+test('the drafts of a worker who was deleted in version 1 go with the upgrade', async () => {
+  const disk = await createDisk(fixture('version-1-phone.db'))
+  const owned = ['workerPayments', 'workerAdjustments', 'attendance'].map(
+    (table) => `DELETE FROM ${table} WHERE workerId = 'babu';`,
+  )
+  await disk.memory.exec(`${owned.join('')} DELETE FROM workers WHERE id = 'babu'`)
+  const book = disk.openBook()
+  await book.open()
+  const screens = [...book.drafts().keys()].map((key) => JSON.parse(key)[0])
+  expect(screens).toEqual(['EntryForm', 'EntryForm', 'PaymentForm', 'PayDay', 'Attendance', 'DepartureForm'])
+})

@@ -1,8 +1,8 @@
 import { Platform } from 'react-native'
 
-import { clearExportFiles, saveToFolder, shareFile, writeExportFile } from '@/device/exportFiles'
-import { makePdf } from '@/device/pdf'
-import { pickFile } from '@/device/pickFile'
+import { makePdf } from '@/device/documents/pdf'
+import { clearExportFiles, saveToFolder, shareFile, writeExportFile } from '@/device/files/exportFiles'
+import { pickFile } from '@/device/files/pickFile'
 import { phone } from '@/tests/support/phone'
 
 const JSON_TYPE = 'application/json'

@@ -1,6 +1,6 @@
 import fc from 'fast-check'
 
-import { safeFileName } from '@/device/fileName'
+import { safeFileName } from '@/device/files/fileName'
 
 test.each([
   ['सीता पाटील 2025-07.pdf', 'सीता पाटील 2025-07.pdf'],

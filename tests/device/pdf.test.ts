@@ -1,4 +1,4 @@
-import { makePdf, printDocument } from '@/device/pdf'
+import { makePdf, printDocument } from '@/device/documents/pdf'
 import { phone } from '@/tests/support/phone'
 import { print } from '@/tests/support/phone/libraries'
 import { codedError } from '@/tests/support/phone/state'

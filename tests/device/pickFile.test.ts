@@ -1,4 +1,4 @@
-import { pickFile } from '@/device/pickFile'
+import { pickFile } from '@/device/files/pickFile'
 import { phone } from '@/tests/support/phone'
 
 test('closing the picker gives null', async () => {

@@ -2,10 +2,10 @@ import { Platform } from 'react-native'
 
 import { callNumber } from '@/device/call'
 import { newId, sha256 } from '@/device/crypto'
+import { shareText } from '@/device/documents/shareText'
 import { successFeedback, tapFeedback } from '@/device/haptics'
 import { clearLanguageChoice, readLanguageChoice, writeLanguageChoice } from '@/device/languageChoice'
-import { deleteSecret, readSecret, writeSecret } from '@/device/secrets'
-import { shareText } from '@/device/shareText'
+import { deleteSecret, readSecret, writeSecret } from '@/device/lock/secrets'
 import { phone } from '@/tests/support/phone'
 
 afterEach(() => jest.restoreAllMocks())

@@ -53,7 +53,7 @@ describe('income and expense over time', () => {
   test('runs from the first record to today, with quiet months as zero and wages as expense', () => {
     const wages = [
       { month: '2025-01', source: 'salary' as const, amountPaise: rupees(0) },
-      { month: '2025-04', source: 'day' as const, amountPaise: rupees(50) },
+      { month: '2025-04', source: 'attendance' as const, amountPaise: rupees(50) },
       { month: '2025-06', source: 'deduction' as const, amountPaise: rupees(-20) },
     ]
     const trend = moneyTrend({ entries: [spent('2025-04', 100)], wages }, periodAround('year', TODAY), TODAY)

@@ -1,4 +1,4 @@
-import * as outlets from '@/device/exportFiles'
+import * as outlets from '@/device/files/exportFiles'
 import { deliverFile } from '@/services/deliverFile'
 import { phone } from '@/tests/support/phone'
 

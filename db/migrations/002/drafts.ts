@@ -6,7 +6,7 @@ const belongsTo = (table: string, where: string): string =>
 const OWN_ID = "'id', json ->> 'id'"
 const OWN_DATE = "'date', json ->> 'date'"
 
-/** Each draft learns the record or day that it belongs to. A draft's key is `[screen, params]`. */
+/** Each draft learns the record or day that it belongs to, and goes if its worker is gone. A key is `[screen, params]`. */
 export const DRAFT_STEPS: readonly Step[] = [
   `ALTER TABLE drafts ADD COLUMN belongsTo TEXT NOT NULL DEFAULT 'null';
    UPDATE drafts SET belongsTo = CASE key ->> 0
@@ -18,5 +18,7 @@ export const DRAFT_STEPS: readonly Step[] = [
      WHEN 'DepartureForm' THEN ${belongsTo('animals', "'id', json ->> 'animalId'")}
      ELSE 'null' END
    WHERE json_valid(key);
+   DELETE FROM drafts WHERE belongsTo ->> '$.where.workerId' IS NOT NULL
+     AND belongsTo ->> '$.where.workerId' NOT IN (SELECT id FROM workers);
    UPDATE drafts SET key = replace(key, '["DayForm",', '["MarkForm",');`,
 ]

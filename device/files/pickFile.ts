@@ -1,9 +1,9 @@
 import { getDocumentAsync } from 'expo-document-picker'
 import { File, FileMode } from 'expo-file-system'
 
-import { deleteQuietly } from '@/device/cache'
-import { unlessBusy } from '@/device/dialogs'
+import { deleteQuietly } from '@/device/files/cache'
 import type { PickedFile, PickFile } from '@/device/types'
+import { unlessBusy } from '@/device/unlessBusy'
 
 async function readBytes(file: File, offset: number, length: number): Promise<Uint8Array> {
   // Reading blocks, so the screen gets a turn between the pieces.

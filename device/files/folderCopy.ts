@@ -1,8 +1,8 @@
 import { File, FileMode, type Directory } from 'expo-file-system'
 import { AppState } from 'react-native'
 
-import { deleteQuietly } from '@/device/cache'
-import { freeFileName } from '@/device/fileName'
+import { deleteQuietly } from '@/device/files/cache'
+import { freeFileName } from '@/device/files/fileName'
 import type { ExportFile } from '@/device/types'
 
 const PIECE_BYTES = 4 * 1024 * 1024

@@ -1,4 +1,4 @@
-import { openShareSheet } from '@/device/browserShare'
+import { openShareSheet } from '@/device/files/browserShare'
 import type { ShareText } from '@/device/types'
 
 export const shareText: ShareText = async (message) => {

@@ -1,4 +1,4 @@
-import { logError } from '@/device/errorLog'
+import { logError } from '@/device/errors/errorLog'
 
 export function logUncaughtErrors(): () => void {
   const listening = new AbortController()

@@ -1,10 +1,10 @@
 import { Directory, File } from 'expo-file-system'
 import { Platform } from 'react-native'
 
-import { cachedExport, deleteQuietly } from '@/device/cache'
-import { nullIfDismissed, unlessBusy } from '@/device/dialogs'
-import { fillAndCheck } from '@/device/folderCopy'
+import { cachedExport, deleteQuietly } from '@/device/files/cache'
+import { fillAndCheck } from '@/device/files/folderCopy'
 import type { KeptFolders } from '@/device/types'
+import { nullIfDismissed, unlessBusy } from '@/device/unlessBusy'
 
 const onAndroid: KeptFolders = {
   pick: unlessBusy(null, async () => (await Directory.pickDirectoryAsync().catch(nullIfDismissed))?.uri ?? null),

@@ -1,5 +1,5 @@
-import { openShareSheet } from '@/device/browserShare'
-import { safeFileName } from '@/device/fileName'
+import { openShareSheet } from '@/device/files/browserShare'
+import { safeFileName } from '@/device/files/fileName'
 import type { ClearExportFiles, DiscardExportFile, SaveToFolder, ShareFile, WriteExportFile } from '@/device/types'
 
 const cache = new Map<string, { file: File; url: string }>()

@@ -1,5 +1,5 @@
-import { writeExportFile } from '@/device/exportFiles'
-import { withExtension } from '@/device/fileName'
+import { writeExportFile } from '@/device/files/exportFiles'
+import { withExtension } from '@/device/files/fileName'
 import type { ExportFile, MakePdf, PrintDocument } from '@/device/types'
 
 export const REPEATS_TABLE_HEADERS: boolean = true

@@ -2,11 +2,11 @@ import { File } from 'expo-file-system'
 import { printAsync, printToFileAsync, type FilePrintOptions } from 'expo-print'
 import { Platform } from 'react-native'
 
-import { cachedExport, deleteQuietly } from '@/device/cache'
-import { nullIfDismissed, unlessBusy } from '@/device/dialogs'
-import { safeFileName, withExtension } from '@/device/fileName'
-import { PAPER } from '@/device/pageSize'
+import { PAPER } from '@/device/documents/pageSize'
+import { cachedExport, deleteQuietly } from '@/device/files/cache'
+import { safeFileName, withExtension } from '@/device/files/fileName'
 import type { ExportFile, MakePdf, PrintDocument } from '@/device/types'
+import { nullIfDismissed, unlessBusy } from '@/device/unlessBusy'
 
 /** WebKit prints a table's header once and cuts rows at the page's end, so there a template starts a table per page. */
 export const REPEATS_TABLE_HEADERS: boolean = Platform.OS !== 'ios'

@@ -1,7 +1,7 @@
 import { Share } from 'react-native'
 
-import { unlessBusy } from '@/device/dialogs'
 import type { ShareText } from '@/device/types'
+import { unlessBusy } from '@/device/unlessBusy'
 
 export const shareText: ShareText = unlessBusy('opened', async (message) => {
   await Share.share({ message })

@@ -1,11 +1,10 @@
 import { Directory, FileMode } from 'expo-file-system'
 import { shareAsync } from 'expo-sharing'
 
-import { cachedExport, deleteQuietly, emptyCache } from '@/device/cache'
-import { nullIfDismissed, unlessBusy } from '@/device/dialogs'
-import { logError } from '@/device/errorLog'
-import { safeFileName } from '@/device/fileName'
-import { copyToFolder } from '@/device/folderCopy'
+import { logError } from '@/device/errors/errorLog'
+import { cachedExport, deleteQuietly, emptyCache } from '@/device/files/cache'
+import { safeFileName } from '@/device/files/fileName'
+import { copyToFolder } from '@/device/files/folderCopy'
 import type {
   ClearExportFiles,
   DiscardExportFile,
@@ -14,6 +13,7 @@ import type {
   ShareFile,
   WriteExportFile,
 } from '@/device/types'
+import { nullIfDismissed, unlessBusy } from '@/device/unlessBusy'
 
 export type { ExportFile }
 

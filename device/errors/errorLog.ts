@@ -13,6 +13,7 @@ type Doing =
   | 'action'
   | 'backup'
   | 'crash'
+  | 'tidying'
   | 'document'
   | 'draft'
   | 'erase'

@@ -1,4 +1,4 @@
-import { logError } from '@/device/errorLog'
+import { logError } from '@/device/errors/errorLog'
 
 interface Hermes {
   enablePromiseRejectionTracker?: (options: {
