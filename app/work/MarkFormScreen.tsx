@@ -8,6 +8,7 @@ import { MarkFields } from '@/components/work/MarkFields'
 import { MarkPay } from '@/components/work/MarkPay'
 import type { Day } from '@/domain/days'
 import { draftOf } from '@/domain/drafts'
+import { withSavedPieces } from '@/domain/work/attendanceSheet'
 import { parseMark, parseSheetDate, startingValues, type MarkValues } from '@/domain/work/markForm'
 import type { Mark } from '@/domain/work/marks'
 import { useForm } from '@/hooks/useForm'
@@ -33,11 +34,11 @@ function MarkForm(facts: MarkStart): ReactElement {
     },
     parse: (values, source) => {
       const dated = parseSheetDate(values, source)
-      return dated.ok ? parseMark(values, source) : dated
+      return dated.ok ? parseMark(withSavedPieces(values, facts.mark), source) : dated
     },
     draft: (typed) => draftOf('attendance', { ...typed, workerId: worker.id }, ['date', 'workerId']),
   })
-  const { values } = form
+  const values = withSavedPieces(form.values, facts.mark)
   const [placeIsChosen, setPlaceIsChosen] = useState(false)
 
   function change(typed: Partial<MarkValues>): void {

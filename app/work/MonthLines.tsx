@@ -13,8 +13,7 @@ import { canBeMarked } from '@/domain/work/marks'
 import { countsOn, statusOn, type MonthColumn, type MonthRow } from '@/domain/work/monthSheet'
 import { useTranslate } from '@/hooks/useLanguage'
 import { shortDayLabel, weekdayLabel } from '@/i18n/dates'
-import { daysLabel } from '@/i18n/labels'
-import { workDoneLabel } from '@/i18n/labourLabels'
+import { daysLabel, quantityLabel } from '@/i18n/labels'
 import { useToday } from '@/store/today'
 
 /** The names' column stops widening, so a long word has to stop growing too. */
@@ -111,15 +110,22 @@ export const WorkerLine = memo(function WorkerLine({ row, name, onOpen, ...line 
     )
   }
 
+  // Each figure wraps as a whole, which keeps a line of both days and kilos short.
+  const done = [
+    ...(row.days > 0 || row.quantities.length === 0 ? [daysLabel(t, row.days)] : []),
+    ...row.quantities.map(({ quantity, unit }) => quantityLabel(t, quantity, unit)),
+  ]
   const start = (
     <View accessible testID={`month-${row.worker.id}`}>
       <Txt variant="small" maxFontSizeMultiplier={MOST_NAME_SCALE}>
         {name}
       </Txt>
       <View style={styles.figures}>
-        <Txt variant="small" ink="secondary">
-          {workDoneLabel(t, row) || daysLabel(t, 0)}
-        </Txt>
+        {done.map((figure) => (
+          <Txt key={figure} variant="small" ink="secondary">
+            {figure}
+          </Txt>
+        ))}
         <Txt variant="small" ink="teal">
           {formatMoneyShort(row.wagesPaise)}
         </Txt>

@@ -1,7 +1,7 @@
 // What is done to one work on the sheet leaves a person's other work, and other people's, as it was.
 import { fireEvent, within } from '@testing-library/react-native'
 
-import { openApp, screen, see, seeIn, tap, type } from '@/tests/support/app'
+import { openApp, screen, see, seeIn, tap, type, wait } from '@/tests/support/app'
 import {
   aCrop,
   aFarm,
@@ -168,4 +168,20 @@ test('pay day gives a picker’s line its weights alone', async () => {
   await tap('Workers')
   await tap('Pay day')
   await see('Picking · 30 kg')
+})
+
+test('a draft of one person’s day shows the weight that was corrected in the ledger since', async () => {
+  const records = {
+    workers: [aWorker({ id: 'asha', name: 'Asha' })],
+    workerAdjustments: [piece('asha', 'harvesting', 30, 'kg', 10)],
+  }
+  const app = await openApp({ records })
+  for (const name of ['Workers', 'Month sheet', /^Asha · 10 Jul/]) await tap(name)
+  await type('Quantity', '35')
+  await wait(300)
+  await app.restart()
+  for (const name of ['Workers', /Asha/, /Harvesting/]) await tap(name)
+  await type('Quantity', '32')
+  for (const name of ['Save', 'Back', 'Month sheet', /^Asha · 10 Jul/]) await tap(name)
+  expect(screen.getByLabelText('Quantity').props.value).toBe('32')
 })

@@ -4,7 +4,7 @@ import type { App } from '@/tests/support/browser/app'
 import { rowsInView } from '@/tests/support/browser/rowsInView'
 import { sharePdf } from '@/tests/support/browser/share'
 import { expect, test } from '@/tests/support/browser/test'
-import { aCrop, aFarm, anAttendance, aPayment, aWork, aWorker, backupOf } from '@/tests/support/records'
+import { aCrop, aFarm, anAdjustment, anAttendance, aPayment, aWork, aWorker, backupOf } from '@/tests/support/records'
 
 // In paise. The named workers are at ₹300 a day.
 const GANG_MONDAY = 14 * 250_00 + 2 * 400_00 + 16 * 10_00 + 300_00
@@ -165,7 +165,7 @@ test('after a cotton week, the sheets, ledgers, labour by work, the crop and the
           .getByTestId(/^month-/)
           .getByText(name)
           .locator('..'),
-      ).toHaveText(name + done + short(earned))
+      ).toHaveText(name + done.replace(' · ', '') + short(earned))
     }
     for (const [day, heads] of [
       [3, 19],
@@ -229,6 +229,16 @@ for (const language of ['en', 'hi', 'mr']) {
       book: {
         ...book,
         attendance: [anAttendance({ workerId: 'Asha', date: '2025-11-11', farmId: 'well', cropCycleId: 'cotton' })],
+        workerAdjustments: book.workers.map(({ id: workerId }) =>
+          anAdjustment({
+            workerId,
+            date: '2025-11-04',
+            categoryId: 'picking',
+            quantity: 26.5,
+            unit: 'kg',
+            amountPaise: 265_00,
+          }),
+        ),
       },
     })
     const { t, page } = app
