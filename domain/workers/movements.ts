@@ -133,8 +133,8 @@ function paymentMovement(payment: WorkerPayment): WorkerMovement {
 function adjustmentMovement(worker: Worker, adjustment: WorkerAdjustment): WorkerMovement {
   const { id, kind, createdAt } = adjustment
   const date = isAlreadyPaid(worker, kind) ? worker.startDate : adjustment.date
-  // The lines of a gang's day are saved at one moment.
-  const order = orderOf(kind, createdAt) + (adjustment.gangPart ? ` ${GANG_PARTS.indexOf(adjustment.gangPart)}` : '')
+  // The lines of a gang's day are saved at one moment. The work itself comes before its commission and fare.
+  const order = `${orderOf(kind, createdAt)} ${[null, ...GANG_PARTS].indexOf(adjustment.gangPart)}`
   return { ...adjustmentItem(worker, adjustment), type: 'adjustment', adjustment, key: `adjustment:${id}`, date, order }
 }
 

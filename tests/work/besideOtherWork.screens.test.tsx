@@ -185,3 +185,10 @@ test('a draft of one person’s day shows the weight that was corrected in the l
   for (const name of ['Save', 'Back', 'Month sheet', /^Asha · 10 Jul/]) await tap(name)
   expect(screen.getByLabelText('Quantity').props.value).toBe('32')
 })
+
+test('a gang’s weight comes before its fare in the ledger', async () => {
+  const fare = anAdjustment({ workerId: 'gang', categoryId: 'picking', gangPart: 'fare', amountPaise: rupees(300) })
+  await sheetWith({ workerAdjustments: [piece('gang', 'picking', 410, 'kg', 10), fare] })
+  for (const name of ['Back', 'Workers', /Gangubai/]) await tap(name)
+  await see('₹4,100.00 due')
+})
