@@ -95,7 +95,6 @@ test('an old advance, a day’s own wage, a raise, piece work, a deduction and m
   await tap('Save')
   await addOther('Deduction', '120')
   await addOther('Money returned', '200')
-  await tap('Yes, save ₹200.00')
   await tap('Pay')
   await type('Amount', '700')
   await tap('Save')
