@@ -7,6 +7,7 @@ import { longTable, table, type Column, type TableRow } from '@/documents/table'
 import { totalDues, type Dues } from '@/domain/accounts/accounts'
 import type { Category, EntryKind } from '@/domain/choices'
 import type { Day } from '@/domain/days'
+import { spokenUnit } from '@/domain/entries/categories'
 import { formatMoney, sumPaise } from '@/domain/money'
 import type { PartyAccount } from '@/domain/parties/balances'
 import type { NamedPeriod } from '@/domain/periods'
@@ -37,7 +38,7 @@ interface FinancialReport {
 export function entryRow({ t, directory }: Context, parties: readonly Party[], entry: Entry): TableRow {
   const { quantity, unit, note } = entry
   const detail = joined(
-    quantity !== null && quantityLabel(t, quantity, unit),
+    quantity !== null && quantityLabel(t, quantity, spokenUnit(entry.category, unit)),
     linkLabel(t, directory, entry),
     partyLabel(t, parties, entry.partyId),
     note,

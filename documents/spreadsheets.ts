@@ -4,6 +4,7 @@ import memoize from 'lodash/memoize'
 
 import { CSV_START, csvLines, type CsvCell } from '@/documents/csv'
 import { totalDues, type Account } from '@/domain/accounts/accounts'
+import { spokenUnit } from '@/domain/entries/categories'
 import type { DayBookLine } from '@/domain/entries/dayBook'
 import { seasonOfRecord, type Counted } from '@/domain/reports/seasons'
 import type { WorkDone } from '@/domain/reports/workDone'
@@ -98,7 +99,7 @@ function entryRow({ t, names, party, place }: SpreadsheetWords, entry: Entry): S
     ...place(entry),
     animal: entry.species && linkLabel(t, names, entry),
     quantity,
-    unit: unit && unitLabel(t, unit),
+    unit: unit && unitLabel(t, spokenUnit(entry.category, unit)),
     [kind]: amount,
     ...(partyId === null ? { [kind === 'income' ? 'moneyIn' : 'moneyOut']: amount } : { mode: t('parties.onCredit') }),
     note,

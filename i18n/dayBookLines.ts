@@ -2,6 +2,7 @@ import partition from 'lodash/partition'
 import uniq from 'lodash/uniq'
 
 import { sumMeasures } from '@/domain/accounts/totals'
+import { spokenUnit } from '@/domain/entries/categories'
 import { lineAmount, type DayBookLine } from '@/domain/entries/dayBook'
 import { formatMoneyShort, sumPaise, unsigned, type Paise } from '@/domain/money'
 import type { Entry } from '@/domain/schema/entries'
@@ -29,7 +30,11 @@ export function noteOpening(note: string | null): string {
 
 /** The quantity of the entries, added up by unit, with their rate if they have one: 12 quintal × ₹4,600 */
 export function entriesQuantityLabel(t: Translate, entries: readonly Entry[]): string {
-  const measures = sumMeasures(entries.flatMap(({ quantity, unit }) => (quantity === null ? [] : { quantity, unit })))
+  const measures = sumMeasures(
+    entries.flatMap(({ quantity, category, unit }) =>
+      quantity === null ? [] : { quantity, unit: spokenUnit(category, unit) },
+    ),
+  )
   const [rate, ...otherRates] = uniq(entries.map(({ ratePaise }) => ratePaise))
   return joined(
     ...measures.map(({ quantity, unit }) => {

@@ -1,7 +1,9 @@
 import { AREA_UNITS, isOneOf, QUANTITY_UNITS, SEEDED_CATEGORIES, SEEDED_WORK, type Category } from '@/domain/choices'
+import type { Day } from '@/domain/days'
 import { cropsNamed, farmsNamed } from '@/domain/farms/namesakes'
 import { nameKey, shownName } from '@/domain/names'
 import { formatQuantity } from '@/domain/numbers'
+import { seasonAt } from '@/domain/periods'
 import type { Link } from '@/domain/schema/entries'
 import type { EntryCategory } from '@/domain/schema/entryCategories'
 import type { CropCycle, Farm, Place } from '@/domain/schema/farms'
@@ -24,6 +26,7 @@ export function workLabel(t: Translate, { id, name, renamed }: WorkCategory): st
 
 /** A unit from a backup can be any text, and sums by unit come from SQL as it is stored. */
 export function unitLabel(t: Translate, unit: string): string {
+  if (unit === PERSON) return t('attendance.gang.people')
   return isOneOf([...QUANTITY_UNITS, ...AREA_UNITS], unit) ? t(`units.${unit}`) : shownName(unit)
 }
 
@@ -114,11 +117,21 @@ function cropHint(t: Translate, cycle: CropCycle, cycles: readonly CropCycle[]):
   return joined(ofSeason.length > 1 && cycle.variety, seasonLabel(t, cycle), number)
 }
 
-/** North plot · Soybean, with whatever tells either from its namesakes; empty for no place. */
-export function placeLabel(t: Translate, directory: Directory, { farmId, cropCycleId }: Place): string {
+function isInSeason(cycle: CropCycle, date: Day): boolean {
+  const { season, year } = seasonAt(date)
+  return cycle.season === season && cycle.year === year
+}
+
+/**
+ * North plot · Soybean, with whatever tells either from its namesakes; empty for no place.
+ * A line that shows a `date` in the crop's own season has said that season already.
+ */
+export function placeLabel(t: Translate, directory: Directory, { farmId, cropCycleId }: Place, date?: Day): string {
   const { farms, cropCycles } = directory
   const [farm, cycle] = [find(farms, farmId), find(cropCycles, cropCycleId)]
-  return joined(farm && farmLabel(t, farm, farms), cycle?.crop, cycle && cropHint(t, cycle, cropCycles))
+  const inSeason = date && cycle && isInSeason(cycle, date)
+  const others = inSeason ? cropsNamed(cropCycles, cycle).filter((other) => isInSeason(other, date)) : cropCycles
+  return joined(farm && farmLabel(t, farm, farms), cycle?.crop, cycle && cropHint(t, cycle, others))
 }
 
 /** An entry's place, animal or species; empty for none. */

@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { Touch } from '@/components/controls/Touch'
+import { useIsLargeText } from '@/components/text/fonts'
 import { STANDING_TONES } from '@/components/text/Money'
 import { Txt } from '@/components/text/Txt'
 import { colors, radii, shadows, sizes, space, tones, type Tone } from '@/constants/tokens'
@@ -35,6 +36,7 @@ const MOST_BESIDE = 48
 export const LineRow = memo(function LineRow(props: LineRowProps): ReactElement {
   const { lineKey, date, tone, title, detail, changePaise, changeTone, balance, standing, onOpen } = props
   const t = useTranslate()
+  const isLargeText = useIsLargeText()
   const change = `${changePaise > 0 ? '+' : ''}${formatMoney(changePaise)}`
   const left = (
     <Txt variant="small" ink={STANDING_TONES[standing]} align="right">
@@ -66,7 +68,11 @@ export const LineRow = memo(function LineRow(props: LineRowProps): ReactElement 
         </View>
         {detail ? (
           <View style={styles.pair}>
-            <Txt variant="small" ink="secondary" style={detail.length > MOST_BESIDE ? styles.longDetail : styles.title}>
+            <Txt
+              variant="small"
+              ink="secondary"
+              style={isLargeText || detail.length > MOST_BESIDE ? styles.longDetail : styles.title}
+            >
               {detail}
             </Txt>
             <View style={styles.figure}>{left}</View>

@@ -9,9 +9,9 @@ import { Card } from '@/components/layout/Card'
 import { Columns } from '@/components/layout/Layout'
 import { Fact } from '@/components/layout/Row'
 import { Money } from '@/components/text/Money'
-import { likelyUnit } from '@/domain/entries/categories'
+import { likelyUnit, spokenUnit } from '@/domain/entries/categories'
 import { useTranslate } from '@/hooks/useLanguage'
-import { unitOptions } from '@/i18n/labels'
+import { unitLabel, unitOptions } from '@/i18n/labels'
 
 /** Quantity, unit and rate. A rate is optional: with one, the two fill in the amount. */
 export function QuantityFields({ form, autoFocus }: { form: EntryFormState; autoFocus: boolean }): ReactElement {
@@ -19,7 +19,11 @@ export function QuantityFields({ form, autoFocus }: { form: EntryFormState; auto
   const { values, totalPaise } = form
   const [cameWith] = useState(values.unit)
   const { problem, ...unit } = form.field('unit')
-  const units = sortBy(unitOptions(t, cameWith), ({ value }) => value !== likelyUnit(values.category))
+  const options = unitOptions(t, cameWith).map(({ value }) => ({
+    value,
+    label: unitLabel(t, spokenUnit(values.category, value)),
+  }))
+  const units = sortBy(options, ({ value }) => value !== likelyUnit(values.category))
   return (
     <Card>
       <Columns>

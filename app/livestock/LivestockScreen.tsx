@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native'
 import sumBy from 'lodash/sumBy'
-import { memo, useDeferredValue, useMemo, useState, type ReactElement } from 'react'
+import { memo, useDeferredValue, useMemo, type ReactElement } from 'react'
 
-import { NetCard } from '@/app/livestock/NetCard'
-import { SearchBox } from '@/components/controls/SearchBox'
+import { ShortNetCard } from '@/app/livestock/NetCard'
 import { Touch } from '@/components/controls/Touch'
+import { useNameSearch, type NameSearch } from '@/components/controls/useNameSearch'
 import { SPECIES_LOOKS } from '@/components/icons/looks'
 import { EmptyState } from '@/components/layout/EmptyState'
 import { List } from '@/components/layout/List'
@@ -12,9 +12,7 @@ import { Row } from '@/components/layout/Row'
 import { Screen } from '@/components/layout/Screen'
 import { Heading } from '@/components/text/Heading'
 import { Txt } from '@/components/text/Txt'
-import { SEARCH_FROM } from '@/constants/limits'
 import type { Herd } from '@/domain/livestock/herd'
-import { nameMatches } from '@/domain/names'
 import { formatQuantity } from '@/domain/numbers'
 import { monthAround } from '@/domain/periods'
 import type { Animal } from '@/domain/schema/livestock'
@@ -30,11 +28,11 @@ import { useToday } from '@/store/today'
 /** A heading, or an animal under it. */
 type Item = string | Animal
 
-function itemsOf(t: Translate, { kept, gone }: Pick<Herd, 'kept' | 'gone'>, search: string): Item[] {
+function itemsOf(t: Translate, { kept, gone }: Pick<Herd, 'kept' | 'gone'>, matches: NameSearch['matches']): Item[] {
   const isFound = (animal: Animal): boolean =>
-    nameMatches(joined(animalLabel(t, animal), t(`species.${animal.species}`), animal.breed), search)
+    matches?.(joined(animalLabel(t, animal), t(`species.${animal.species}`), animal.breed)) ?? true
   const under = (heading: string, animals: Animal[]): Item[] => {
-    const found = search === '' ? animals : animals.filter(isFound)
+    const found = animals.filter(isFound)
     return found.length > 0 ? [heading, ...found] : []
   }
   return [
@@ -57,6 +55,7 @@ const AnimalRow = memo(function AnimalRow({ animal }: { animal: Animal }): React
       : joined(group, t(`livestock.statuses.${status}`), statusDate && dayLabel(t, statusDate))
   return (
     <Row
+      dense
       title={animalLabel(t, animal)}
       caption={caption}
       icon={icon}
@@ -76,10 +75,10 @@ export function LivestockScreen(): ReactElement {
   const t = useTranslate()
   const navigation = useNavigation()
   const herd = useQuery(readHerd, monthAround(useToday()))
-  const [search, setSearch] = useState('')
-  const sought = useDeferredValue(search)
-  const items = useMemo(() => (herd ? itemsOf(t, herd, sought) : []), [t, herd, sought])
   const listed = herd ? sumBy(herd.kept, ({ animals }) => animals.length) + herd.gone.length : 0
+  const search = useNameSearch(listed)
+  const sought = useDeferredValue(search.matches)
+  const items = useMemo(() => (herd ? itemsOf(t, herd, sought) : []), [t, herd, sought])
   const add = { label: t('livestock.add'), onPress: () => navigation.navigate('AnimalForm') }
   const isEmpty = listed === 0
 
@@ -88,27 +87,29 @@ export function LivestockScreen(): ReactElement {
     navigation.navigate('LivestockResult')
   }
 
-  const header = herd && (
+  // A search hides it, so that what is found shows above the keyboard.
+  const header = herd && !search.box && (
     <>
       {isEmpty && <EmptyState icon="cow" title={t('livestock.none')} message={t('livestock.noneHelp')} action={add} />}
       {/* An entry may name just a species, so there can be money with no animal listed. */}
       {(!isEmpty || herd.totals.incomePaise > 0 || herd.totals.expensePaise > 0) && (
         <Touch onPress={showThisMonth}>
-          <NetCard
+          <ShortNetCard
             label={t(herd.totals.netPaise < 0 ? 'livestock.lossThisMonth' : 'livestock.netThisMonth')}
             totals={herd.totals}
             testID="herd-net"
           />
         </Touch>
       )}
-      <Row icon="reports" title={t('livestock.result')} onPress={() => navigation.navigate('LivestockResult')} />
-      {(listed >= SEARCH_FROM || search !== '') && <SearchBox value={search} onChange={setSearch} />}
+      <Row dense icon="reports" title={t('livestock.result')} onPress={() => navigation.navigate('LivestockResult')} />
     </>
   )
   return (
     <Screen
       tab
       title={t('tabs.Livestock')}
+      titleControl={search.box}
+      actions={search.actions}
       accent="terracotta"
       add={isEmpty ? undefined : add}
       scroll={false}
@@ -116,6 +117,8 @@ export function LivestockScreen(): ReactElement {
     >
       {herd && (
         <List
+          dense
+          initialNumToRender={8}
           data={items}
           keyExtractor={keyOf}
           header={header}

@@ -53,21 +53,24 @@ export function MonthSheetScreen({ navigation }: RouteProps<'MonthSheet'>): Reac
     titleControl: search.box,
     dense: true,
     accent: 'teal',
-    actions: [
-      {
-        label: t('periods.previous'),
-        icon: 'previous',
-        disabled: month.from <= FIRST_DAY,
-        onPress: () => setChosen(addDays(month.from, -1)),
-      },
-      {
-        label: t('periods.next'),
-        icon: 'next',
-        disabled: month.to >= today,
-        onPress: () => setChosen(addDays(month.to, 1)),
-      },
-      ...search.actions,
-    ],
+    // The search box needs the arrows' room.
+    actions: search.box
+      ? search.actions
+      : [
+          {
+            label: t('periods.previous'),
+            icon: 'previous',
+            disabled: month.from <= FIRST_DAY,
+            onPress: () => setChosen(addDays(month.from, -1)),
+          },
+          {
+            label: t('periods.next'),
+            icon: 'next',
+            disabled: month.to >= today,
+            onPress: () => setChosen(addDays(month.to, 1)),
+          },
+          ...search.actions,
+        ],
   } as const
   if (!sheet) return <Screen {...frame} />
   if (sheet.rows.length === 0) {

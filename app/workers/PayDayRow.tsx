@@ -121,7 +121,7 @@ export const PayDayRow = memo(function PayDayRow({ owed, read, hint, onChange }:
       )}
       {line.ticked && line.recovery && (
         <View style={[styles.line, styles.spaced]}>
-          <View style={styles.words}>
+          <View style={[styles.keep, { flexBasis: columnWidths.usual * scale }]}>
             <Txt variant="label">{t('workers.payDay.keep')}</Txt>
             <Txt variant="small" ink={STANDING_TONES.advance}>
               {joined(t('ledger.after'), balanceLabel(t, paise(balancePaise - (read.paise ?? 0))))}
@@ -147,6 +147,7 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end', gap: space.xs },
   who: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: space.sm },
   words: { flex: 1 },
+  keep: { flexGrow: 1 },
   box: { maxWidth: '100%' },
   mode: { maxWidth: '33%', justifyContent: 'center', paddingHorizontal: space.xs, borderRadius: radii.field },
   spaced: { paddingVertical: space.xs },

@@ -110,6 +110,7 @@ function PayDaySheet({ first }: { first: PayDay }): ReactElement {
 
   return (
     <FormScreen
+      dense
       form={form}
       accent="teal"
       scroll={false}
@@ -154,7 +155,7 @@ export function PayDayScreen(): ReactElement {
   const payDay = useQueryOnce(readPayDay, openedOn, openedOn)
   if (payDay && payDay.owed.length > 0) return <PayDaySheet first={payDay} />
   return (
-    <Screen accent="teal" title={t('workers.payDay.title')}>
+    <Screen dense accent="teal" title={t('workers.payDay.title')}>
       {payDay && (
         <EmptyState
           icon="checkAll"

@@ -7,7 +7,7 @@ import { SEARCH_FROM } from '@/constants/limits'
 import { nameMatches } from '@/domain/names'
 import { useTranslate } from '@/hooks/useLanguage'
 
-interface NameSearch {
+export interface NameSearch {
   /** Null while the search is closed or empty. */
   matches: ((name: string) => boolean) | null
   /** Stands in the title's place while the search is open. */

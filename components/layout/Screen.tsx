@@ -55,7 +55,11 @@ function Header({ title, subtitle, titleControl, tab, actions, add, dense }: Scr
             {title}
           </Txt>
         )}
-        {subtitle ? <Txt variant="caption">{subtitle}</Txt> : null}
+        {subtitle ? (
+          <Txt variant="caption" maxFontSizeMultiplier={MOST_TITLE_SCALE}>
+            {subtitle}
+          </Txt>
+        ) : null}
       </View>
       {actions?.map((action) => (
         <IconButton key={action.icon} {...action} />

@@ -5,7 +5,7 @@ import Toast from 'react-native-toast-message'
 import { Touch } from '@/components/controls/Touch'
 import { Icon } from '@/components/icons/Icon'
 import { Txt } from '@/components/text/Txt'
-import { colors, radii, space, tones } from '@/constants/tokens'
+import { colors, MOST_LEAD_SCALE, radii, space, tones } from '@/constants/tokens'
 import { useTranslate } from '@/hooks/useLanguage'
 import { dismissToast, type ToastMessage } from '@/store/toasts'
 
@@ -25,7 +25,7 @@ function Message({ toast }: { toast: ToastMessage }): ReactElement {
       {undo && (
         // The library takes a thumb that moves by two points for a swipe, which must not cancel this tap.
         <Touch cancelable={false} style={styles.undo} onPress={() => dismissToast(key) && undo()}>
-          <Txt variant="amount" ink="lime">
+          <Txt variant="amount" ink="lime" maxFontSizeMultiplier={MOST_LEAD_SCALE}>
             {t('common.undo')}
           </Txt>
         </Touch>

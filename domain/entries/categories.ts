@@ -17,6 +17,7 @@ import { speciesLink } from '@/domain/entries/links'
 import { paise, priceOf, type Paise } from '@/domain/money'
 import type { Entry, Link } from '@/domain/schema/entries'
 import type { EntryCategory } from '@/domain/schema/entryCategories'
+import { PERSON } from '@/domain/work/labour'
 
 /** In the order in which a form offers them until some have been used. */
 const SEEDED_LISTS: Record<CategoryScope, Record<EntryKind, readonly SeededCategory[]>> = {
@@ -152,7 +153,12 @@ const LIKELY_UNITS = new Map<Category | null, string>([
   ['feed', 'bag'],
   ['diesel', 'litre'],
   ['machinery', 'hour'],
+  ['labour', 'count'],
 ])
+
+/** The unit to word an entry's quantity in. A count of outside labour is people, and never pieces. */
+export const spokenUnit = <Unit extends string | null>(category: string | null, unit: Unit): Unit | typeof PERSON =>
+  category === 'labour' && unit === 'count' ? PERSON : unit
 
 /** The unit that is offered first. */
 export const likelyUnit = (category: Category | null): string | undefined => LIKELY_UNITS.get(category)

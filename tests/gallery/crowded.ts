@@ -6,8 +6,11 @@ import { TODAY } from '@/tests/support/browser/app'
 import type { Backup } from '@/tests/support/generateBook'
 import { aFarm, anAnimal, anAttendance, aWork, aWorker } from '@/tests/support/records'
 
+import { changeBook as withEverydayNames } from './lists'
+
 /** 200 kinds of work, 2,000 animals, 1,000 workers who all came yesterday, and 30 farms. */
-export function changeBook(small: Backup): Backup {
+export function changeBook(book: Backup): Backup {
+  const small = withEverydayNames(book)
   const work = range(200).map((at) => aWork({ name: `Work ${at + 1}` }))
   const workers = range(1000).map((at) => aWorker({ name: `Worker ${at + 1}` }))
   const added = {

@@ -1,6 +1,8 @@
 import type { Walk } from '@/scripts/screenshots/walk'
 import type { Backup } from '@/tests/support/generateBook'
 
+const DRAFT_WRITTEN_MS = 600
+
 /** The counts are for everyday names. One of forty letters wraps and takes a second row's room, rather than be cut. */
 export function changeBook(small: Backup): Backup {
   const workers = small.workers.map((one) => ({ ...one, name: one.name.split(' ').slice(-2).join(' ') }))
@@ -12,8 +14,13 @@ export default async function lists({ app, book, shot }: Walk): Promise<void> {
   if (!book) return
   const { t, page } = app
   const dues = app.byId('home-dues').or(app.byId('home-livestock')).or(app.byId('home-credit'))
+  await app.tap(t('kinds.expense'))
+  await app.type(t('common.amount'), '250')
+  await page.waitForTimeout(DRAFT_WRITTEN_MS)
+  await app.reload()
+  await app.see(t('form.draftTitle'))
   // Large text puts the quick-adds first, and the dues a scroll away.
-  await shot('home', { rows: dues, least: 3, leastIfLarge: 0 })
+  await shot('home-with-notice', { rows: dues, least: 3, leastIfLarge: 0 })
 
   await app.tap(app.byId('home-credit'))
   await shot('parties', { rows: app.byId('party-row'), least: 5 })

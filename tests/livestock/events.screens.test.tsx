@@ -158,6 +158,7 @@ test('a herd of 2,000 draws only its first rows, and is searched by tag', async 
   await see('Cow · 2,000')
   expect(screen.getAllByTestId('animal-row').length).toBeLessThan(40)
 
+  await tap('Search')
   await type('Search', 'mh-1987')
   await seeIn('animal-row', 'MH-1987')
 })
