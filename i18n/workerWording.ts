@@ -49,7 +49,7 @@ function workerLineWords(t: Translate, directory: Directory, worker: Worker, lin
         ),
         detail: joined(
           hasOwnWage ? t('ledger.lines.ownWage', { rate }) : isHalf && rateLabel(t, 'daily', line.ratePaise),
-          placeLabel(t, directory, attendance),
+          placeLabel(t, directory, attendance, line.date),
         ),
       }
     }
@@ -86,7 +86,7 @@ function workerLineWords(t: Translate, directory: Directory, worker: Worker, lin
             t('attendance.gang.oneRate', { amount: formatMoneyShort(ratePaise) }),
           !heading.startsWith(WORK_HEADING) && workLabelOf(t, directory, adjustment.categoryId),
           adjustment.note,
-          placeLabel(t, directory, adjustment),
+          placeLabel(t, directory, adjustment, line.date),
         ),
       }
     }

@@ -46,6 +46,20 @@ export function MonthSheetScreen({ navigation }: RouteProps<'MonthSheet'>): Reac
   const sheet = useQuery(readMonthSheet, { from: month.from, to: earlierDay(month.to, today) })
   const search = useNameSearch(sheet?.rows.length ?? 0)
 
+  const arrows = [
+    {
+      label: t('periods.previous'),
+      icon: 'previous',
+      disabled: month.from <= FIRST_DAY,
+      onPress: () => setChosen(addDays(month.from, -1)),
+    },
+    {
+      label: t('periods.next'),
+      icon: 'next',
+      disabled: month.to >= today,
+      onPress: () => setChosen(addDays(month.to, 1)),
+    },
+  ] as const
   const frame = {
     title: monthLabel(t, month.from),
     // Beside a third button, a long month's name takes both lines.
@@ -54,23 +68,7 @@ export function MonthSheetScreen({ navigation }: RouteProps<'MonthSheet'>): Reac
     dense: true,
     accent: 'teal',
     // The search box needs the arrows' room.
-    actions: search.box
-      ? search.actions
-      : [
-          {
-            label: t('periods.previous'),
-            icon: 'previous',
-            disabled: month.from <= FIRST_DAY,
-            onPress: () => setChosen(addDays(month.from, -1)),
-          },
-          {
-            label: t('periods.next'),
-            icon: 'next',
-            disabled: month.to >= today,
-            onPress: () => setChosen(addDays(month.to, 1)),
-          },
-          ...search.actions,
-        ],
+    actions: [...(search.box ? [] : arrows), ...search.actions],
   } as const
   if (!sheet) return <Screen {...frame} />
   if (sheet.rows.length === 0) {
