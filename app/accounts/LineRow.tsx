@@ -88,7 +88,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
-    padding: space.xxs,
+    padding: sizes.hairline,
     paddingRight: space.sm + space.xxs,
     borderRadius: radii.row,
     backgroundColor: colors.card,

@@ -84,6 +84,6 @@ export const ledger: typeof english = {
     job: 'काम',
     daysOff: 'नागा',
     salary: 'तनख़्वाह',
-    ownWage: 'इस दिन की दर {{rate}} रोज़',
+    ownWage: 'इस दिन {{rate}} रोज़',
   },
 }
