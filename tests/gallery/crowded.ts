@@ -37,6 +37,7 @@ export default async function crowded({ app, book, shot }: Walk): Promise<void> 
   }
 
   await app.tap(t('tabs.Farms'))
+  await app.byId('farms-ready').waitFor()
   await shot('farms')
   await find('Plot 29', 'farm-found')
   await app.tap(t('tabs.Livestock'))
