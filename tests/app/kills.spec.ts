@@ -3,7 +3,7 @@ import { writeFileSync } from 'node:fs'
 import fc from 'fast-check'
 
 import { openMemoryDriver } from '@/db/engine/memoryDriver'
-import { TABLES } from '@/domain/schema/tables'
+import { SCHEMA, TABLES } from '@/domain/schema/tables'
 import { TODAY } from '@/tests/support/browser/app'
 import { firstCategory } from '@/tests/support/browser/categories'
 import { killAfterWrites, storedFiles } from '@/tests/support/browser/disk'
@@ -15,10 +15,10 @@ const KILLS = 10
 
 test.slow()
 
-/** One moment in each tenth of the writes. The last tenth reaches past the end, where the app has confirmed. */
+/** One moment in each ninth of the writes, and one after the app has confirmed, however many writes that takes. */
 function moments(writes: number): number[] {
-  const shares = fc.sample(fc.noBias(fc.nat(999)), { seed: 20250710, numRuns: KILLS })
-  return shares.map((share, index) => Math.floor(((index + share / 1000) / (KILLS - 1)) * writes))
+  const shares = fc.sample(fc.noBias(fc.nat(999)), { seed: 20250710, numRuns: KILLS - 1 })
+  return [...shares.map((share, index) => Math.floor(((index + share / 1000) / (KILLS - 1)) * writes)), NEVER]
 }
 
 /** Starts the app again, and reads the file that it then has with another SQLite. */
@@ -29,7 +29,9 @@ async function recover(app) {
   const db = await openMemoryDriver(bytes)
   expect(await db.all('PRAGMA integrity_check')).toEqual([{ integrity_check: 'ok' }])
   expect(await db.all('PRAGMA foreign_key_check')).toEqual([])
-  const rows = await Promise.all(TABLES.map((table) => db.all(`SELECT * FROM ${table} ORDER BY id`)))
+  const rows = await Promise.all(
+    TABLES.map((table) => db.all(`SELECT ${SCHEMA[table].fields.join()} FROM ${table} ORDER BY id`)),
+  )
   await db.close()
   return Object.fromEntries(TABLES.map((table, index) => [table, rows[index]]))
 }
