@@ -4,6 +4,7 @@ import { draftOf, type DraftScope } from '@/domain/drafts'
 import type { Bill } from '@/domain/entries/bills'
 import {
   categoryScope,
+  likelyUnit,
   offeredCategories,
   producerOf,
   usualMeasure,
@@ -105,11 +106,19 @@ function refit(old: EntryValues, next: EntryValues, facts: CategoryFacts): Entry
   return fits ? next : { ...next, category: null }
 }
 
+/** Once a form first has both a quantity and a category, it shows that category's likely unit as chosen. */
+function offerUnit(old: EntryValues, next: EntryValues): EntryValues {
+  const hasBoth = ({ quantity, category }: EntryValues): boolean => quantity !== '' && category !== null
+  return next.unit === null && hasBoth(next) && !hasBoth(old)
+    ? { ...next, unit: likelyUnit(next.category) ?? null }
+    : next
+}
+
 /** The form's values after the farmer has made `change`. */
 export function withChange(old: EntryValues, change: Partial<EntryValues>, facts: CategoryFacts): EntryValues {
   const typed = { ...old, ...change }
   const next = typed.category === old.category ? typed : { ...typed, ...producerOf(facts, typed) }
-  return reprice(old, recall(old, refit(old, next, facts), facts))
+  return reprice(old, offerUnit(old, recall(old, refit(old, next, facts), facts)))
 }
 
 export function billValues(bill: Bill, land: Land): EntryValues {

@@ -152,6 +152,14 @@ test('what a backup holds and no form would take stays as it is', () => {
 describe('quantity × rate', () => {
   const after = (facts, ...changes) => changes.reduce((values, change) => withChange(values, change, facts), blank)
 
+  test('a crop sale is in quintals unless another unit, or none, is chosen', () => {
+    const [sale, weight] = [{ kind: 'income', category: 'cropSale' }, { quantity: '9.28' }]
+    expect(after(NO_FACTS, sale, weight).unit).toBe('quintal')
+    expect(after(NO_FACTS, { category: null }, weight, sale).unit).toBe('quintal')
+    expect(after(NO_FACTS, sale, { unit: 'kg' }, weight).unit).toBe('kg')
+    expect(after(NO_FACTS, sale, weight, { unit: null }, { quantity: '9' }).unit).toBeNull()
+  })
+
   test('fills in the amount, which a typed amount then overrules', () => {
     const priced = [{ quantity: '6.5' }, { ratePaise: '42.35' }]
     expect(after(NO_FACTS, ...priced).amountPaise).toBe('275.28')
