@@ -1,5 +1,6 @@
 import type { Reader } from '@/db/engine/reader'
 import { IN_LIST } from '@/db/engine/repository'
+import { LAST_DAY } from '@/domain/days'
 import type { Job, Offerable } from '@/domain/entries/firstLink'
 import { linkOf, placeLink } from '@/domain/entries/links'
 import type { Attendance } from '@/domain/schema/attendance'
@@ -17,9 +18,10 @@ async function selectLastEntry(db: Reader, kinds: readonly Job[], offer: Offerab
 }
 
 async function selectLastWorked(db: Reader, { crops }: Offerable): Promise<Attendance | undefined> {
-  // The plus makes SQLite walk back from the latest date, rather than sort every day of these crops.
-  const clause = `WHERE EXISTS (SELECT 1 FROM attendance WHERE cropCycleId ${IN_LIST})
-    AND +cropCycleId ${IN_LIST} AND status <> 'absent' ORDER BY date DESC LIMIT 1`
+  // `coalesce` makes SQLite walk back from the latest date, rather than sort every day of these crops. When they
+  // have no day at all, the first test is of a null, and it does not start.
+  const clause = `WHERE date <= (SELECT '${LAST_DAY}' FROM attendance WHERE cropCycleId ${IN_LIST} LIMIT 1)
+    AND coalesce(cropCycleId, '') ${IN_LIST} AND status <> 'absent' ORDER BY date DESC LIMIT 1`
   return (await db.select('attendance', clause, [ids(crops), ids(crops)]))[0]
 }
 
