@@ -1,3 +1,5 @@
+import chunk from 'lodash/chunk'
+
 import type { Driver, SqlValue } from '@/db/engine/driver'
 
 /** For each field of a row, the SQL for its value, in terms of the query's columns. */
@@ -16,7 +18,7 @@ interface Asked {
 /** SQLite joins at most 500 queries into one. */
 const MOST_TOGETHER = 50
 
-/** For each connection that is answering, the queries that wait to be sent next. */
+/** For each connection, the queries that are about to be sent. */
 const waitingFor = new WeakMap<Driver['all'], Asked[]>()
 
 async function sendTogether(all: Driver['all'], queries: readonly Asked[]): Promise<void> {
@@ -30,12 +32,18 @@ async function sendTogether(all: Driver['all'], queries: readonly Asked[]): Prom
   queries.forEach(({ resolve }, place) => resolve(rows.find((row) => row.place === place)?.json ?? '[]'))
 }
 
-async function sendWaiting(all: Driver['all'], waiting: Asked[]): Promise<void> {
-  while (waiting.length > 0) {
-    const queries = waiting.splice(0, MOST_TOGETHER)
-    await sendTogether(all, queries).catch((error: unknown) => queries.forEach(({ reject }) => reject(error)))
-  }
-  waitingFor.delete(all)
+/** Sends the query once the running code has paused, together with any others that it asked meanwhile. */
+function ask(all: Driver['all'], query: Asked): void {
+  const waiting = waitingFor.get(all)
+  if (waiting) return void waiting.push(query)
+  const asked = [query]
+  waitingFor.set(all, asked)
+  void Promise.resolve().then(() => {
+    waitingFor.delete(all)
+    for (const queries of chunk(asked, MOST_TOGETHER)) {
+      sendTogether(all, queries).catch((error: unknown) => queries.forEach(({ reject }) => reject(error)))
+    }
+  })
 }
 
 /**
@@ -52,12 +60,5 @@ export async function selectAsJson<Row>(
   const members = packing.map(([field, value]) => `'${field}', ${value}`).join(', ')
   // expo-sqlite needs one call to say that there is no row, and three to bring one.
   const sql = `json_group_array(json_object(${members})) AS json FROM (${query}) HAVING count(*) > 0`
-  const json = await new Promise<string>((resolve, reject) => {
-    const waiting = waitingFor.get(all) ?? []
-    waiting.push({ sql, values, resolve, reject })
-    if (waitingFor.has(all)) return
-    waitingFor.set(all, waiting)
-    void Promise.resolve().then(() => sendWaiting(all, waiting))
-  })
-  return JSON.parse(json)
+  return JSON.parse(await new Promise<string>((resolve, reject) => ask(all, { sql, values, resolve, reject })))
 }
