@@ -92,7 +92,7 @@ export function useQueryOnce<Args extends unknown[], Result>(
   return answer?.isCurrent ? answer.result : undefined
 }
 
-/** As `useQuery`, for work that is too long for one turn in the book's queue, and so reads in several. */
+/** As `useQuery`, for work that no save waits for. It may read in several turns of the book's queue. */
 export function useLongQuery<Args extends unknown[], Result>(
   query: (read: Book['read'], ...args: Args) => Promise<Result>,
   ...args: Args

@@ -1,3 +1,4 @@
+import type { Book } from '@/db/engine/book'
 import type { Reader } from '@/db/engine/reader'
 import { selectLatestDay } from '@/db/queries/entries/entries'
 import { totalDues, type Dues } from '@/domain/accounts/accounts'
@@ -34,8 +35,7 @@ export interface HomeFigures {
   livestockNetPaise: Paise
   /** Null until there is a party. */
   credit: Credit | null
-  recent: readonly DayBookLine[]
-  directory: DayBookNames
+  hasFarm: boolean
   /** No form takes a day after today, so one in the book means that the phone's date has gone back. */
   futureDay: Day | null
 }
@@ -53,14 +53,13 @@ async function addUpHome(db: Reader, chosen: NamedPeriod | null, today: Day): Pr
   const { leading, others, latest: latestSeason } = await readSeasons(db, today)
   const season = chosen ?? leading
   const beside = [leading, ...others].filter(({ from }) => from !== season.from)
-  const [totals, second, accounts, livestock, parties, recent, directory, latestDay] = await Promise.all([
+  const [totals, second, accounts, livestock, parties, farms, latestDay] = await Promise.all([
     readTotals(db, { period: season, today }),
     readSecond(db, beside, today),
     readAccounts(db, today),
     readLivestockTotals(db, monthAround(today)),
     readPartyAccounts(db),
-    readDayBookPage(db, {}, RECENT_RECORDS),
-    readDayBookNames(db),
+    db.list('farms'),
     selectLatestDay(db),
   ])
   const latest = accounts.reduce((day, { worker }) => laterDay(day, worker.startDate), latestDay ?? today)
@@ -73,8 +72,7 @@ async function addUpHome(db: Reader, chosen: NamedPeriod | null, today: Day): Pr
     dues: totalDues(accounts),
     livestockNetPaise: livestock.all.netPaise,
     credit: parties.length > 0 ? totalCredit(parties) : null,
-    recent: recent.lines.slice(0, RECENT_LINES),
-    directory,
+    hasFarm: farms.length > 0,
     futureDay: latest > today ? latest : null,
   }
 }
@@ -83,4 +81,12 @@ async function addUpHome(db: Reader, chosen: NamedPeriod | null, today: Day): Pr
 export function readHome(db: Reader, chosen: NamedPeriod | null, today: Day): Promise<HomeFigures> {
   const memo = { name: 'home', variant: `${chosen?.from} ${today}`, from: TABLES }
   return db.remember(memo, () => addUpHome(db, chosen, today))
+}
+
+/** The top of the day book, with the names that its lines need. */
+export function readRecentLines(read: Book['read']): Promise<{ lines: DayBookLine[]; names: DayBookNames }> {
+  return read(async (db) => {
+    const [{ lines }, names] = await Promise.all([readDayBookPage(db, {}, RECENT_RECORDS), readDayBookNames(db)])
+    return { lines: lines.slice(0, RECENT_LINES), names }
+  })
 }

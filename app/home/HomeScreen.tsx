@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
-import { useDeferredValue, useState, type ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
 
 import { CreditLine } from '@/app/home/CreditLine'
 import { DraftNotices } from '@/app/home/DraftNotices'
@@ -28,8 +28,6 @@ export function HomeScreen(): ReactElement {
   // Null follows the leading season, also into a new one at midnight.
   const [chosen, setChosen] = useState<NamedPeriod | null>(null)
   const home = useQuery(readHome, chosen, today)
-  // The latest entries start at the foot of the screen, so they are drawn after the figures.
-  const later = useDeferredValue(home ?? null, null)
   useLikelyScreens()
 
   function step(by: -1 | 1): void {
@@ -45,7 +43,7 @@ export function HomeScreen(): ReactElement {
       subtitle={`${weekdayLabel(t, today)}, ${dayLabel(t, today)}`}
       actions={[{ label: t('common.settings'), icon: 'settings', onPress: () => navigation.navigate('Settings') }]}
     >
-      {home?.directory.farms.length === 0 && (
+      {home?.hasFarm === false && (
         <Row icon="sprout" title={t('home.firstFarm')} onPress={() => navigation.navigate('FarmForm')} />
       )}
       {home?.futureDay && (
@@ -65,7 +63,7 @@ export function HomeScreen(): ReactElement {
           {home.credit && <CreditLine {...home.credit} />}
           <DraftNotices />
           <BackupReminder />
-          {later && <RecentLines lines={later.recent} names={later.directory} />}
+          <RecentLines />
         </>
       )}
     </Screen>

@@ -64,3 +64,12 @@ for (const made of [1, 2]) {
     remove(app.problems, (problem) => problem.includes('cannot create file'))
   })
 }
+
+test('soon after it is up, the app opens a sheet with no network', async ({ app, context }) => {
+  const fetched = context.waitForEvent('requestfinished', (request) => request.url().includes('PickerSheet'))
+  await app.open()
+  await fetched
+  await context.setOffline(true)
+  await app.tap(app.t('home.payWorker'))
+  await app.see(app.t('workers.whoToPay'))
+})

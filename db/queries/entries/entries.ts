@@ -1,4 +1,5 @@
 import type { Reader } from '@/db/engine/reader'
+import { asNamed, selectAsJson } from '@/db/engine/selectAsJson'
 import { rowFilterSql, type RowFilter } from '@/db/queries/rowFilterSql'
 import type { Day } from '@/domain/days'
 import type { Entry } from '@/domain/schema/entries'
@@ -16,6 +17,10 @@ export function selectOldestEntries(db: Reader, rowFilter: RowFilter, skip: numb
 /** The last day on which any money or work is recorded. */
 export async function selectLatestDay(db: Reader): Promise<Day | null> {
   const latest = DATED_TABLES.map((table) => `SELECT max(date) AS date FROM ${table}`)
-  const [row] = await db.all<{ date: Day | null }>(`SELECT max(date) AS date FROM (${latest.join(' UNION ALL ')})`)
+  const [row] = await selectAsJson<{ date: Day | null }>(
+    db,
+    asNamed(['date']),
+    `SELECT max(date) AS date FROM (${latest.join(' UNION ALL ')})`,
+  )
   return row?.date ?? null
 }
