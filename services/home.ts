@@ -49,13 +49,19 @@ async function readSecond(db: Reader, seasons: readonly NamedPeriod[], today: Da
   return null
 }
 
-async function addUpHome(db: Reader, chosen: NamedPeriod | null, today: Day): Promise<HomeFigures> {
+type SeasonFigures = Pick<HomeFigures, 'season' | 'totals' | 'leading' | 'latestSeason' | 'second'>
+
+async function addUpSeason(db: Reader, chosen: NamedPeriod | null, today: Day): Promise<SeasonFigures> {
   const { leading, others, latest: latestSeason } = await readSeasons(db, today)
   const season = chosen ?? leading
   const beside = [leading, ...others].filter(({ from }) => from !== season.from)
-  const [totals, second, accounts, livestock, parties, farms, latestDay] = await Promise.all([
-    readTotals(db, { period: season, today }),
-    readSecond(db, beside, today),
+  const [totals, second] = await Promise.all([readTotals(db, { period: season, today }), readSecond(db, beside, today)])
+  return { season, totals, leading, latestSeason, second }
+}
+
+async function addUpHome(db: Reader, chosen: NamedPeriod | null, today: Day): Promise<HomeFigures> {
+  const [seasonFigures, accounts, livestock, parties, farms, latestDay] = await Promise.all([
+    addUpSeason(db, chosen, today),
     readAccounts(db, today),
     readLivestockTotals(db, monthAround(today)),
     readPartyAccounts(db),
@@ -64,11 +70,7 @@ async function addUpHome(db: Reader, chosen: NamedPeriod | null, today: Day): Pr
   ])
   const latest = accounts.reduce((day, { worker }) => laterDay(day, worker.startDate), latestDay ?? today)
   return {
-    season,
-    totals,
-    leading,
-    latestSeason,
-    second,
+    ...seasonFigures,
     dues: totalDues(accounts),
     livestockNetPaise: livestock.all.netPaise,
     credit: parties.length > 0 ? totalCredit(parties) : null,

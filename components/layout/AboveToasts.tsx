@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native'
-import { useCallback, useId, useState, type ReactElement, type ReactNode } from 'react'
+import { useCallback, useDeferredValue, useId, useState, type ReactElement, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { BottomPadding } from '@/components/layout/ContentScrollView'
@@ -25,7 +25,8 @@ export function AboveToasts({ floor, children }: AboveToastsProps): ReactElement
   const isInView = useToastStrip((strip) => strip === id)
   const toasts = useShownToasts(isInView && !isCovered)
   const [height, setHeight] = useState(0)
-  const isUp = toasts.length > 0
+  // The screen is drawn first. The toast slides in over it, and leaves at once.
+  const isUp = useDeferredValue(toasts.length > 0, false) && toasts.length > 0
   // The room of a strip that has gone stays as padding. Without it, a list scrolled to its end would drop by as much.
   const padding = space.lg + (isUp ? 0 : floor + height)
   return (
