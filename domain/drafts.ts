@@ -2,7 +2,7 @@ import { namedBy, type RecordKey } from '@/domain/schema/references'
 import type { Table } from '@/domain/schema/tables'
 
 /** The rows of a table whose fields have the values in `where`: one record, say, or one date's attendance. */
-export interface RowMatch {
+interface RowMatch {
   table: Table
   where: Readonly<Record<string, unknown>>
 }

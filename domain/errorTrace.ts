@@ -1,5 +1,5 @@
 /** What can be told of an error without telling anything of the farmer's book. */
-export interface ErrorTrace {
+interface ErrorTrace {
   /** The error's class, its code, and the known phrase in its message. */
   kind: string
   /** The innermost calls, each as a function's name and its place in the bundle. */

@@ -11,7 +11,7 @@ export interface Asking {
   revision: number
 }
 
-export type Answer<Result> = Asking & ({ result: Result } | { error: unknown })
+type Answer<Result> = Asking & ({ result: Result } | { error: unknown })
 
 export const askingOf = (book: Book, query: object, argsKey: string): Asking => ({
   query,

@@ -89,7 +89,7 @@ export function ownFarmHint(t: Translate, { note, area, areaUnit }: Farm): strin
 }
 
 /** What tells a farm from others of its name; empty when there are none. */
-export function farmHint(t: Translate, farm: Farm, farms: readonly Farm[]): string {
+function farmHint(t: Translate, farm: Farm, farms: readonly Farm[]): string {
   const namesakes = farmsNamed(farms, farm)
   if (namesakes.length < 2) return ''
   const hint = ownFarmHint(t, farm)

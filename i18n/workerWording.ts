@@ -31,7 +31,7 @@ function pieceWorkLabel(t: Translate, piece: Pick<WorkerAdjustment, 'quantity' |
 }
 
 /** For a contract worker an extra is another job, and an opening advance is what was already paid. */
-export function adjustmentLabel(t: Translate, worker: Worker, kind: AdjustmentKind): string {
+function adjustmentLabel(t: Translate, worker: Worker, kind: AdjustmentKind): string {
   if (isAlreadyPaid(worker, kind)) return t('ledger.lines.alreadyPaid')
   return t(kind === 'extra' && worker.kind === 'contract' ? 'ledger.lines.job' : `adjustmentKinds.${kind}`)
 }

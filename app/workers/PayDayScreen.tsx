@@ -10,6 +10,7 @@ import { isWrong, usePayDay, type PayDayLine } from '@/app/workers/usePayDay'
 import { modeOptions } from '@/components/accounts/ModeChips'
 import { ListSelector } from '@/components/controls/ListSelector'
 import { SearchBox } from '@/components/controls/SearchBox'
+import { searchButton } from '@/components/controls/useNameSearch'
 import { DayField } from '@/components/forms/DayField'
 import { DraftNotice, FormScreen } from '@/components/forms/FormScreen'
 import { EmptyState } from '@/components/layout/EmptyState'
@@ -102,11 +103,7 @@ function PayDaySheet({ first }: { first: PayDay }): ReactElement {
     icon: 'checkAll',
     onPress: () => change({ ticked: !allTicked }, idsOf(shown)),
   } as const
-  const searchButton = {
-    label: t(search === null ? 'common.search' : 'common.close'),
-    icon: search === null ? 'search' : 'close',
-    onPress: () => setSearch(search === null ? '' : null),
-  } as const
+  const searchToggle = searchButton(t, search !== null, setSearch)
 
   return (
     <FormScreen
@@ -119,7 +116,7 @@ function PayDaySheet({ first }: { first: PayDay }): ReactElement {
         ticked: reads.filter(({ line }) => line.ticked).length,
         all: lines.length,
       })}
-      actions={lines.length > MOST_WITHOUT_SEARCH || search !== null ? [searchButton, tickAll] : [tickAll]}
+      actions={lines.length > MOST_WITHOUT_SEARCH || search !== null ? [searchToggle, tickAll] : [tickAll]}
       besideSave={payments.length > 0 && <ModeTotals payments={payments} />}
       saveLabel={
         payments.length === 0

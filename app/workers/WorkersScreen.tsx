@@ -5,6 +5,7 @@ import { WorkersSummary } from '@/app/workers/WorkersSummary'
 import { Button } from '@/components/controls/Button'
 import { Chips } from '@/components/controls/Chips'
 import { SearchBox } from '@/components/controls/SearchBox'
+import { searchButton } from '@/components/controls/useNameSearch'
 import { EmptyState } from '@/components/layout/EmptyState'
 import { List } from '@/components/layout/List'
 import { Screen, type ScreenProps } from '@/components/layout/Screen'
@@ -89,11 +90,7 @@ export function WorkersScreen(): ReactElement {
       navigation.navigate('WorkerForm')
     },
   }
-  const search = {
-    label: t(searching ? 'common.close' : 'common.search'),
-    icon: searching ? 'close' : 'search',
-    onPress: () => useWorkerList.setState({ search: searching ? null : '' }),
-  } as const
+  const search = searchButton(t, searching, (text) => useWorkerList.setState({ search: text }))
   const screen: ScreenProps = { tab: true, accent: 'teal', title: t('tabs.Workers') }
 
   if (!roster) return <Screen {...screen} />

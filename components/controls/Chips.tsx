@@ -58,7 +58,7 @@ export const Chip = withSteadyPress(function Chip({
   )
 })
 
-export interface ChoiceProps<Value> {
+interface ChoiceProps<Value> {
   /** Names the group for screen readers. */
   label: string
   options: readonly Option<Value>[]

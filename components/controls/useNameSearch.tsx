@@ -6,6 +6,7 @@ import type { ScreenProps } from '@/components/layout/Screen'
 import { SEARCH_FROM } from '@/constants/limits'
 import { nameMatches } from '@/domain/names'
 import { useTranslate } from '@/hooks/useLanguage'
+import type { Translate } from '@/i18n/translator'
 
 export interface NameSearch {
   /** Null while the search is closed or empty. */
@@ -17,16 +18,27 @@ export interface NameSearch {
   close: () => void
 }
 
+/** The header's button that opens or closes a search, whose text is null while it is closed. */
+export function searchButton(
+  t: Translate,
+  isOpen: boolean,
+  setText: (text: string | null) => void,
+): NameSearch['actions'][number] {
+  return isOpen
+    ? { label: t('common.close'), icon: 'close', onPress: () => setText(null) }
+    : { label: t('common.search'), icon: 'search', onPress: () => setText('') }
+}
+
 /** A search that takes no room from the rows until its button in the header is tapped. */
 export function useNameSearch(count: number): NameSearch {
   const t = useTranslate()
   const [typed, setTyped] = useState<string | null>(null)
   const matches = useMemo(() => (typed ? memoize((name: string) => nameMatches(name, typed)) : null), [typed])
-  const close = (): void => setTyped(null)
-  if (typed !== null) {
-    const box = <SearchBox autoFocus value={typed} onChange={setTyped} />
-    return { matches, box, close, actions: [{ label: t('common.close'), icon: 'close', onPress: close }] }
+  const isOpen = typed !== null
+  return {
+    matches,
+    box: isOpen ? <SearchBox autoFocus value={typed} onChange={setTyped} /> : null,
+    actions: isOpen || count >= SEARCH_FROM ? [searchButton(t, isOpen, setTyped)] : [],
+    close: () => setTyped(null),
   }
-  const open = { label: t('common.search'), icon: 'search', onPress: () => setTyped('') } as const
-  return { matches, box: null, close, actions: count >= SEARCH_FROM ? [open] : [] }
 }

@@ -22,7 +22,7 @@ interface PayQuestion {
   category?: WorkCategory
 }
 
-export interface PayAnswer {
+interface PayAnswer {
   pay: Pay
   isUsual: boolean
 }

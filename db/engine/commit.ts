@@ -10,7 +10,7 @@ import { refuse, type Refusal, type Refused } from '@/domain/refusals'
 export type Plan<Asks = never> =
   readonly Change[] | ((db: Reader) => Promise<readonly Change[] | Refused<Refusal | Asks>>)
 
-export interface Saved {
+interface Saved {
   saved: true
   receipt: Receipt
 }

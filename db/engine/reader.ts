@@ -9,7 +9,7 @@ type SmallTable = { [Name in Table]: 'date' extends keyof Records[Name] ? never 
 const isSmall = (table: Table): table is SmallTable => !('date' in SCHEMA[table].rules)
 
 /** What a remembered result can be made from. */
-export type MemoSource = Table | 'preferences'
+type MemoSource = Table | 'preferences'
 
 /** What a query may do. Results can be shared between screens, so nobody changes them. */
 export interface Reader {

@@ -33,7 +33,7 @@ export function orderColumn(table: Table): string {
 }
 
 /** A record as the database holds it. `position` is its place in the order of adding, where its table keeps one. */
-export type StoredRecord<Name extends Table> = Records[Name] & { position?: number }
+type StoredRecord<Name extends Table> = Records[Name] & { position?: number }
 
 const positionColumn = (table: Table): string[] => (SCHEMA[table].storedByUnique ? [] : ['position'])
 

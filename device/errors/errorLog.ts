@@ -24,7 +24,7 @@ type Doing =
   | 'screen'
   | 'share'
 
-export interface LoggedError {
+interface LoggedError {
   lastAt: string
   times: number
   text: string

@@ -1,7 +1,7 @@
 import type { Day } from '@/domain/days'
 
 /** A daily backup that was written and read back. */
-export interface DailyFile {
+interface DailyFile {
   address: string
   /** With the address, this tells the app's own file from one that has taken its place. */
   size: number

@@ -8,7 +8,7 @@ const TELLING_TABLES = 3
 /** A first table that runs on for this many characters is judged by its rows instead. */
 const LONG_TABLE = 200_000
 
-export interface VersionFinder {
+interface VersionFinder {
   /** The version, once enough has been read to take the text for a backup. Throws as a `JsonSplitter` does. */
   add(text: string): number | null
   /** Call it when the text has run out with no version found. */

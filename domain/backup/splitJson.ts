@@ -1,8 +1,8 @@
 /** A member of the object, or some more items of one that is an array. An array first comes as an empty `value`. */
-export type JsonPart = { name: string; value: unknown } | { name: string; items: unknown[] }
+type JsonPart = { name: string; value: unknown } | { name: string; items: unknown[] }
 
 /** Both calls throw a SyntaxError for text that is not one JSON object. */
-export interface JsonSplitter {
+interface JsonSplitter {
   add(text: string): JsonPart[]
   end(): void
 }

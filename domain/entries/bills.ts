@@ -45,7 +45,7 @@ export const plainBill = (entry: Entry, spot: SpotPayment | null = null): Bill =
   spot,
 })
 
-export const spotDirection = (kind: EntryKind): PaymentDirection => (kind === 'expense' ? 'paid' : 'received')
+const spotDirection = (kind: EntryKind): PaymentDirection => (kind === 'expense' ? 'paid' : 'received')
 
 /** What the bill comes to after its cuts. */
 export function netOfBill({ entry, cuts }: Bill): Paise {

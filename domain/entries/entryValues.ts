@@ -24,7 +24,7 @@ import { namedBy } from '@/domain/schema/references'
 /** The parts of the form that open with a tap. What is typed in a closed one is neither checked nor saved. */
 export type FormPart = 'quantity' | 'cuts' | 'shares'
 
-export type ShareValues = Place & { amountPaise: string }
+type ShareValues = Place & { amountPaise: string }
 export interface CutValues {
   category: Category
   amountPaise: string

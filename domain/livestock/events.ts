@@ -17,7 +17,7 @@ import type { Animal } from '@/domain/schema/livestock'
 import type { Problems } from '@/domain/schema/parser'
 
 /** What an event's entry needs that the animal does not know. */
-export type Trade = Pick<Entry, 'id' | 'amountPaise' | 'date' | 'partyId' | 'createdAt'>
+type Trade = Pick<Entry, 'id' | 'amountPaise' | 'date' | 'partyId' | 'createdAt'>
 
 /** An entry counts the heads of a group. One that measures something else, such as weight, is left to do so. */
 export function withHeads(entry: Entry, count: number, isGroup: boolean): Entry {

@@ -62,7 +62,7 @@ export function recountedPurchase(history: AnimalHistory, typed: Animal): number
 /** What the expense for the profile's price needs besides. A purchase that is saved already takes only its credit. */
 export type ProfilePurchase = CreditTerms & Pick<Entry, 'id' | 'date' | 'createdAt'>
 
-export interface ProfileEdit {
+interface ProfileEdit {
   typed: Animal
   purchase: ProfilePurchase | null
   /** A changed count corrects the purchase. Otherwise it stands for births or a fresh count. */

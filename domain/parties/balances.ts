@@ -9,7 +9,7 @@ import { sortByName } from '@/domain/names'
 import type { Party } from '@/domain/schema/parties'
 
 /** An entry's kind or a payment's direction: the four ways in which a party's balance moves. */
-export type Dealing = EntryKind | PaymentDirection
+type Dealing = EntryKind | PaymentDirection
 
 /** Goods or money that the farmer takes add to what is owed, as wages earned do. What the farmer gives pays it off. */
 export function dealingMovement(dealing: Dealing, amountPaise: Paise): Movement {

@@ -8,7 +8,7 @@ export const PARTY_FILTERS = ['all', 'due', 'advance', 'archived'] as const
 export type PartyFilter = (typeof PARTY_FILTERS)[number]
 
 /** An archived party comes back into the lists if a correction unsettles its account. */
-export const isPartyListed = ({ party, balancePaise }: PartyAccount): boolean => !party.archived || balancePaise !== 0
+const isPartyListed = ({ party, balancePaise }: PartyAccount): boolean => !party.archived || balancePaise !== 0
 
 /** Unsettled accounts first, each group by name. A search also finds archived ones, since they are asked for by name. */
 export function listParties(

@@ -8,7 +8,7 @@ import type { PartyPayment } from '@/domain/schema/parties'
 
 type Moved = Pick<PartyPayment, 'direction' | 'amountPaise'>
 
-export const paymentMovement = ({ direction, amountPaise }: Moved): Movement => dealingMovement(direction, amountPaise)
+const paymentMovement = ({ direction, amountPaise }: Moved): Movement => dealingMovement(direction, amountPaise)
 
 /** The way in which money must go to settle a balance. */
 export const settlingDirection = (balance: Paise): PaymentDirection => (balance < 0 ? 'received' : 'paid')

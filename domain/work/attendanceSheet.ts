@@ -19,7 +19,7 @@ import {
 import type { SavedSheet, SheetRow } from '@/domain/work/savedSheet'
 import { rateOn } from '@/domain/workers/wages'
 
-export type MarkChange = readonly [workerId: string, mark: Mark]
+type MarkChange = readonly [workerId: string, mark: Mark]
 
 /** What the farmer has done on the sheet. It holds only differences, so it cannot overwrite a row that was let be. */
 export interface Sheet {

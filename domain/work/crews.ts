@@ -14,7 +14,7 @@ export interface Crew extends Work {
 
 export type Pay = Pick<Crew, 'ratePaise' | 'unit'>
 
-export const OWN_RATE: Pay = { ratePaise: null, unit: null }
+const OWN_RATE: Pay = { ratePaise: null, unit: null }
 export const NO_CREW: Crew = { ...NO_WORK, unit: null }
 
 export function usualPay(category: Pay | undefined): Pay {

@@ -34,7 +34,7 @@ export interface MarkValues extends WorkValues, Pick<Mark, 'status' | 'pieces'> 
 
 export const workValues = (work: Work): WorkValues => ({ ...workOf(work), ratePaise: amountText(work.ratePaise) })
 
-export function markValues(mark: Mark): MarkValues {
+function markValues(mark: Mark): MarkValues {
   const { status, second, pieces } = mark
   return { ...workValues(mark), status, second: second && workValues(second), pieces }
 }
@@ -42,7 +42,7 @@ export function markValues(mark: Mark): MarkValues {
 const wage = { ratePaise: optional(field.amount) }
 
 /** How a work is paid, in a form. */
-export interface PayValues {
+interface PayValues {
   ratePaise: string
   unit: string | null
 }

@@ -45,7 +45,7 @@ export interface SavedSheet {
   crew: Crew
 }
 
-export interface SheetSources {
+interface SheetSources {
   date: Day
   /** In the order of the sheet. */
   workers: readonly Worker[]

@@ -6,7 +6,7 @@ import { ALL_TIME, untilToday, type Period } from '@/domain/periods'
 import type { Worker } from '@/domain/schema/workers'
 import { fixedPayThrough, tallyPay, type AttendanceTally } from '@/domain/workers/wages'
 
-export type MoneyKind = 'payment' | AdjustmentKind
+type MoneyKind = 'payment' | AdjustmentKind
 
 /** A payment or adjustment, or the sum of several of one kind. */
 export interface WorkerMoney {

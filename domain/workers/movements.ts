@@ -39,7 +39,7 @@ export const FIXED_PAY = 'fixed'
 export const DAYS_OFF = 'daysOff'
 export const UNNAMED_QUANTITY = 'quantity'
 
-export type WorkTally = AttendanceTally & { categoryId: string }
+type WorkTally = AttendanceTally & { categoryId: string }
 export type PaymentSum = Pick<WorkerPayment, 'mode' | 'amountPaise'>
 export type AdjustmentSum = Pick<
   WorkerAdjustment,

@@ -90,7 +90,7 @@ function freshnessAgainst(accounts: readonly WorkerAccount[]): (line: PayLine) =
 }
 
 /** What is offered on the sheet's date, and everyone's account as it stands. */
-export interface PayDayOffer {
+interface PayDayOffer {
   offered: readonly PayLine[]
   accounts: readonly WorkerAccount[]
 }

@@ -10,7 +10,7 @@ function monthStart(startDate: Day, count: number): Day {
   return earlierDay(calendarDay(year, month, dayOfMonth(startDate)), calendarDay(year, month + 1, 0))
 }
 
-export interface SalaryMonth extends Period {
+interface SalaryMonth extends Period {
   /** How many whole months come before it. */
   index: number
 }

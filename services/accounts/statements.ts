@@ -27,7 +27,7 @@ export interface StatementChoice {
 }
 
 /** What a statement will hold, worked out from counts and sums alone. */
-export type StatementOutline<Holder> = {
+type StatementOutline<Holder> = {
   period: NamedPeriod
   everyone: readonly Holder[]
   directory: Directory

@@ -7,7 +7,7 @@ import { fileToRemove, isSameSeries, newSeries, withCheckedFile, type DailySerie
 import { dayAt, type Day } from '@/domain/days'
 import { BookChangedError, writeSnapshot, type Snapshot, type Snapshotting } from '@/services/backup/snapshot'
 
-export interface DailyTools {
+interface DailyTools {
   folders: KeptFolders
   writeFile: WriteExportFile
   discardFile: DiscardExportFile

@@ -59,7 +59,7 @@ interface Restoring {
 }
 
 /** A restore that would drop a copy which holds something unsaved changes nothing until the farmer agrees. */
-export type RestoreOutcome = { restored: true } | { restored: false; wouldDrop: SafetyCopy }
+type RestoreOutcome = { restored: true } | { restored: false; wouldDrop: SafetyCopy }
 
 /** Keeps a safety copy and replaces all records, in one transaction. */
 export function restoreBackup(

@@ -55,7 +55,7 @@ async function findSpotQuestion(
   return grows ? { party: account.party, direction, amountPaise, overPaise: paise(over(after)) } : null
 }
 
-export interface BillSaving {
+interface BillSaving {
   now: Date
   newId: () => string
   /** The farmer has answered the `SpotQuestion`. */

@@ -44,7 +44,7 @@ async function latestStretch(db: Reader, filter: DayBookFilter, size: number): P
   }
 }
 
-export interface DayBookPage extends Pick<Stretch, 'earlier'> {
+interface DayBookPage extends Pick<Stretch, 'earlier'> {
   /** The newest first. */
   lines: DayBookLine[]
 }

@@ -10,7 +10,7 @@ import type { CropCycle, Farm } from '@/domain/schema/farms'
 import { rememberLink } from '@/services/farms/firstLink'
 import { readCropTotals } from '@/services/reports/totals'
 
-export interface CropResult {
+interface CropResult {
   cycle: CropCycle
   totals: Totals
 }

@@ -41,7 +41,7 @@ export async function readEventOf(
   return history && event ? { history, event } : null
 }
 
-export interface TradeInput {
+interface TradeInput {
   bill: Bill
   /** The heads, as typed. With none, a saved event keeps its own. */
   count: string

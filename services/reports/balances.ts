@@ -8,7 +8,7 @@ import { readSeasons } from '@/services/reports/seasons'
 import { readAccounts } from '@/services/workers/accounts'
 
 /** Everyone's balance at the end of a period. */
-export interface ClosingBalances {
+interface ClosingBalances {
   /** The period's last day, or today while it is under way. */
   day: Day
   /** The last date that counts. Today's balances hold every saved record, as Home's do. */

@@ -31,13 +31,13 @@ import { readDayBookNames } from '@/services/entries/dayBook'
 import { readPartyAccounts } from '@/services/parties/accounts'
 import { readAccounts } from '@/services/workers/accounts'
 
-export interface SpreadsheetChoice {
+interface SpreadsheetChoice {
   sheet: Spreadsheet
   /** Taken by its dates. */
   period: NamedPeriod
 }
 
-export interface SpreadsheetJob {
+interface SpreadsheetJob {
   t: Translate
   today: Day
   /** Takes the file's text, a piece at a time. */

@@ -12,8 +12,8 @@ import {
 } from '@/tests/support/records'
 
 // A season on credit, with sums small enough to check by hand.
-export const well = aFarm({ name: 'Plot 2' })
-export const hill = aFarm({ name: 'Plot 20' })
+const well = aFarm({ name: 'Plot 2' })
+const hill = aFarm({ name: 'Plot 20' })
 export const cotton = aCrop({ farmId: well.id, crop: 'Cotton' })
 export const soybean = aCrop({ farmId: hill.id, crop: 'Soybean' })
 export const onCrop = ({ id, farmId }) => placeLink({ farmId, cropCycleId: id })

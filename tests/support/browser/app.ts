@@ -13,7 +13,7 @@ import { firstReachable } from './reach'
 
 export type Name = string | RegExp
 
-export interface OpenOptions {
+interface OpenOptions {
   language?: Language
   /** The day on the phone's clock, or null for the real one. */
   today?: string | null

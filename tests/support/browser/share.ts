@@ -2,7 +2,7 @@ import { parse } from 'csv-parse/sync'
 
 import type { App } from './app'
 
-export interface Shared {
+interface Shared {
   name: string
   /** The page that a phone would print to a PDF. */
   html: string
