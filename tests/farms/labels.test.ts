@@ -1,7 +1,9 @@
 import { cropLink } from '@/domain/entries/links'
 import { farmLabel, placeLabel } from '@/i18n/labels'
-import { i18n } from '@/i18n/translator'
+import { translator } from '@/i18n/translator'
 import { aCrop, aFarm, tablesOf } from '@/tests/support/records'
+
+const t = translator('en')
 
 const farm = aFarm()
 const onion = (fields) => aCrop({ farmId: farm.id, crop: 'Onion', ...fields })
@@ -16,14 +18,14 @@ test.each`
 `('crops read $labels', ({ crops, labels }) => {
   const cropCycles = crops.map(onion)
   const directory = tablesOf({ farms: [farm], cropCycles })
-  expect(cropCycles.map((cycle) => placeLabel(i18n.t, directory, cropLink(cycle)))).toEqual(
+  expect(cropCycles.map((cycle) => placeLabel(t, directory, cropLink(cycle)))).toEqual(
     labels.map((label) => `North plot · ${label}`),
   )
 })
 
 test('farms of one name are told apart by where they are, else by area', () => {
   const farms = [aFarm({ note: 'By the canal' }), aFarm({ area: 3 }), aFarm({ name: 'constructor' })]
-  expect(farms.map((one) => farmLabel(i18n.t, one, farms))).toEqual([
+  expect(farms.map((one) => farmLabel(t, one, farms))).toEqual([
     'North plot · By the canal',
     'North plot · 3 acre',
     'constructor',
