@@ -18,6 +18,7 @@ import { Columns } from '@/components/layout/Layout'
 import { List } from '@/components/layout/List'
 import { Notice } from '@/components/layout/Notice'
 import { Screen } from '@/components/layout/Screen'
+import { useIsLargeText } from '@/components/text/fonts'
 import { advanceSentences, confirmOverpayment, payAsking } from '@/components/workers/confirmOverpayment'
 import { totalPaid } from '@/domain/accounts/payments'
 import { formatMoneyShort } from '@/domain/money'
@@ -37,6 +38,7 @@ const MOST_WITHOUT_SEARCH = 8
 
 function PayDaySheet({ first }: { first: PayDay }): ReactElement {
   const t = useTranslate()
+  const isLargeText = useIsLargeText()
   const list = useRef<FlatList<PayDayLine>>(null)
   const [search, setSearch] = useState<string | null>(null)
   const [stops, setStops] = useState(0)
@@ -85,8 +87,9 @@ function PayDaySheet({ first }: { first: PayDay }): ReactElement {
       {outdated && <Notice icon="warning" title={t('workers.payDay.outdated')} />}
       {search === null ? (
         <Columns>
-          <DayField {...form.field('date')} />
+          <DayField short={isLargeText} {...form.field('date')} />
           <ListSelector
+            short={isLargeText}
             label={t('ledger.payment.mode')}
             options={modeOptions(t)}
             value={usualMode}

@@ -9,13 +9,22 @@ import { useTranslate } from '@/hooks/useLanguage'
 interface ListSelectorProps<Value> {
   label: string
   icon?: IconName
+  /** Shows the choice alone, where height is scarce. */
+  short?: boolean
   options: readonly PickerOption<Value>[]
   value: Value
   onChange: (value: Value) => void
 }
 
 /** A selector that opens a sheet of its options. */
-export function ListSelector<Value>({ label, icon, options, value, onChange }: ListSelectorProps<Value>): ReactElement {
+export function ListSelector<Value>({
+  label,
+  icon,
+  short,
+  options,
+  value,
+  onChange,
+}: ListSelectorProps<Value>): ReactElement {
   const t = useTranslate()
   async function choose(): Promise<void> {
     const picked = await pick({
@@ -25,5 +34,5 @@ export function ListSelector<Value>({ label, icon, options, value, onChange }: L
     if (picked) onChange(picked.value)
   }
   const shown = options.find((option) => option.value === value)?.label ?? t('common.choose')
-  return <Selector label={label} icon={icon} value={shown} onPress={choose} />
+  return <Selector label={label} icon={icon} short={short} value={shown} onPress={choose} />
 }

@@ -18,9 +18,20 @@ interface DayFieldProps extends Omit<FieldProps<Day | null>, 'onChange'> {
   /** The last day that can be picked; today unless given. */
   latest?: Day
   hint?: string
+  /** Shows the day alone, where height is scarce. */
+  short?: boolean
 }
 
-export function DayField({ label, value, onChange, onClear, latest, problem, hint }: DayFieldProps): ReactElement {
+export function DayField({
+  label,
+  value,
+  onChange,
+  onClear,
+  latest,
+  problem,
+  hint,
+  short,
+}: DayFieldProps): ReactElement {
   const t = useTranslate()
   const today = useToday()
   // A day to come is nothing odd in a field that takes one, such as a worker's last day.
@@ -31,7 +42,7 @@ export function DayField({ label, value, onChange, onClear, latest, problem, hin
       <View style={styles.row}>
         <View style={styles.picker}>
           <DayPicker
-            face={{ label, value: shown, icon: 'calendar' }}
+            face={{ label, value: shown, icon: 'calendar', short }}
             day={value ?? today}
             latest={latest ?? today}
             onPick={onChange}

@@ -85,6 +85,7 @@ export default async function ledger(walk: Walk): Promise<void> {
   await app.tap(t('common.save'))
   await shot('overpayment')
   await app.tap(t('ledger.payment.payAnyway', { amount: '₹1,00,00,000.00' }))
+  await app.byId('toast').first().waitFor()
   await shot('largest-advance')
   await app.tap(app.byId('ledger-line').filter({ hasText: '−₹1,00,00,000.00' }))
   await shot('payment-edit')
