@@ -57,6 +57,16 @@ function FarmItem({
   )
 }
 
+/** A screen holds no more than this many names of farms and figures of crops. */
+const BLOCKS_IN_VIEW = 8
+
+/** A card grows with its farm's crops, so one can fill the screen. */
+function cardsDrawnFirst(farms: readonly FarmSummary[]): number {
+  let blocks = 0
+  const last = farms.findIndex(({ crops }) => (blocks += 1 + Math.max(crops.length, 1)) >= BLOCKS_IN_VIEW)
+  return last < 0 ? farms.length : last + 1
+}
+
 export function FarmsScreen(): ReactElement {
   const t = useTranslate()
   const navigation = useNavigation()
@@ -84,7 +94,8 @@ export function FarmsScreen(): ReactElement {
         data={found}
         extraData={withoutCrop}
         keyExtractor={({ farm }) => farm.id}
-        initialNumToRender={4}
+        initialNumToRender={cardsDrawnFirst(farms)}
+        maxToRenderPerBatch={2}
         header={
           !search.box && (
             <Row icon="compare" title={t('farms.compare')} onPress={() => navigation.navigate('Compare')} />
