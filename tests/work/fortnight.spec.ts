@@ -166,7 +166,7 @@ test('after a fortnight, the list, ledgers, month sheet, Home and the PDFs agree
           .getByTestId(/^month-/)
           .getByText(name)
           .locator('..'),
-      ).toHaveText(`${name}${days} days${extra ? ' · 42.5 kg' : ''}${short(wages + extra)}`)
+      ).toHaveText(`${name}${days} days${extra ? '42.5 kg' : ''}${short(wages + extra)}`)
     }
   })
 
