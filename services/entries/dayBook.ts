@@ -17,8 +17,8 @@ import { DATED_TABLES, TABLES } from '@/domain/schema/tables'
 import type { DayBookNames } from '@/i18n/dayBookLines'
 import { readDirectory } from '@/services/directory'
 
-/** The most records that one job reads whole, and the most that it adds up from an index. */
-const STRETCH = { read: 400, added: 5000 }
+/** The most records that one job reads whole. */
+const STRETCH = 400
 
 /** The same object until one of its tables is written, so that lines need not be redrawn. */
 export function readDayBookNames(db: Reader): Promise<DayBookNames> {
@@ -63,7 +63,7 @@ export async function findDayBookLines(read: Book['read'], filter: DayBookFilter
   let earlier: DayBookFilter | null = filter
   for (let size = least; earlier && lines.length < least; size *= 2) {
     const rest: DayBookFilter = earlier
-    const page: DayBookPage = await read((db) => readDayBookPage(db, rest, Math.min(size, STRETCH.read)))
+    const page: DayBookPage = await read((db) => readDayBookPage(db, rest, Math.min(size, STRETCH)))
     lines.push(...page.lines)
     earlier = page.earlier
   }
@@ -72,12 +72,13 @@ export async function findDayBookLines(read: Book['read'], filter: DayBookFilter
 
 /** Of everything that matches, however much of it is loaded. */
 export async function findDayBookTotals(read: Book['read'], filter: DayBookFilter): Promise<DayBookTotals> {
-  const size = filter.search?.length ? STRETCH.read : STRETCH.added
+  // Without a search no note is read, and one pass over the indexes costs less than the calls that stretches take.
+  if (!filter.search?.length) return read((db) => tallyDayBook(db, filter))
   const parts: DayBookTotals[] = []
   for (let earlier: DayBookFilter | null = filter; earlier;) {
     const rest: DayBookFilter = earlier
     earlier = await read(async (db) => {
-      const stretch = await latestStretch(db, rest, size)
+      const stretch = await latestStretch(db, rest, STRETCH)
       parts.push(await tallyDayBook(db, stretch.latest))
       return stretch.earlier
     })
