@@ -1,7 +1,6 @@
 import { ThemeProvider } from '@rneui/themed/dist/config/ThemeProvider'
 import { hide as hideSplash } from 'expo-splash-screen'
 import { StatusBar } from 'expo-status-bar'
-import noop from 'lodash/noop'
 import { useEffect, useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context'
@@ -15,7 +14,6 @@ import { FirstRunScreen } from '@/app/settings/FirstRunScreen'
 import { WatchKeyboard } from '@/components/layout/keyboard'
 import { theme } from '@/components/layout/theme'
 import { ErrorBoundary } from '@/components/layout/Trouble'
-import { loadPickerSheet } from '@/components/overlays/loadPickerSheet'
 import { Overlays } from '@/components/overlays/Overlays'
 import { TextSettings } from '@/components/text/TextSettings'
 import { colors, sizes } from '@/constants/tokens'
@@ -28,19 +26,12 @@ import { useTimesReplaced } from '@/store/bookReplaced'
 import { watchDailyBackup } from '@/store/dailyBackup'
 import { watchToday } from '@/store/today'
 
-const REST_AFTER_MS = 1000
-
 function Screens(): ReactElement {
   const book = useBook()
   const edition = useTimesReplaced()
   const isFirstRun = useLanguageStage() === 'unchosen'
   useEffect(() => void tidyAfterLaunch(book, clearExportFiles), [book])
   useEffect(() => watchDailyBackup(book), [book])
-  useEffect(() => {
-    // So that a browser has all the code, and works offline, soon after it is up. A sheet that opens tries again.
-    const timer = setTimeout(() => loadPickerSheet().catch(noop), REST_AFTER_MS)
-    return () => clearTimeout(timer)
-  }, [])
   return <Overlays>{isFirstRun ? <FirstRunScreen /> : <Navigator key={edition} />}</Overlays>
 }
 

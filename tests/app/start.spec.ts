@@ -65,10 +65,8 @@ for (const made of [1, 2]) {
   })
 }
 
-test('soon after it is up, the app opens a sheet with no network', async ({ app, context }) => {
-  const fetched = context.waitForEvent('requestfinished', (request) => request.url().includes('PickerSheet'))
+test('as soon as it is up, the app opens a sheet with no network', async ({ app, context }) => {
   await app.open()
-  await fetched
   await context.setOffline(true)
   await app.tap(app.t('home.payWorker'))
   await app.see(app.t('workers.whoToPay'))
