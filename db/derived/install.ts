@@ -27,11 +27,14 @@ export async function buildDerived(driver: Driver): Promise<void> {
   for (const { fill } of DERIVED) await driver.exec(fill)
 }
 
-/** Costs one small query when what is installed is what this version defines. */
-export async function refreshDerived(driver: Driver): Promise<void> {
-  const differs = `SELECT 1 WHERE (SELECT group_concat(sql, ';') FROM (${INSTALLED})) IS NOT ?`
-  if ((await driver.all(differs, [[...DEFINITIONS].sort().join(';')])).length === 0) return
-  await inTransaction(driver, async () => {
+/** True in SQL, with its one value, when what is installed is not what this version defines. */
+export const DERIVED_DIFFER = {
+  sql: `(SELECT group_concat(sql, ';') FROM (${INSTALLED})) IS NOT ?`,
+  value: [...DEFINITIONS].sort().join(';'),
+}
+
+export function rebuildDerived(driver: Driver): Promise<void> {
+  return inTransaction(driver, async () => {
     await dropDerived(driver)
     await buildDerived(driver)
   })

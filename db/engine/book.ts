@@ -87,13 +87,13 @@ export function createBook(openDriver: () => Promise<Driver>, now: () => Date): 
         written.saved && (key === draftKey || isEndedBy(draft, written.receipt))
       return [written, await deleteDrafts(driver, drafts, isOver)] as const
     }).catch(failWrite)
-    if (outcome.saved) {
-      drafts = draftsLeft
-      forget(['preferences', ...new Set(outcome.receipt.map(({ table }) => table))])
-      revision += 1
-      announce()
-    }
-    return outcome
+    if (!outcome.saved) return outcome
+    const { receipt, preferences } = outcome
+    drafts = draftsLeft
+    forget({ tables: [...new Set(receipt.map(({ table }) => table))], preferences })
+    revision += 1
+    announce()
+    return { saved: true, receipt }
   }
 
   return {

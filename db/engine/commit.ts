@@ -1,6 +1,7 @@
 import { compare, inverseOf, writePreferences, writeRecords, type Change, type Receipt } from '@/db/engine/changes'
 import type { Driver } from '@/db/engine/driver'
 import type { Reader } from '@/db/engine/reader'
+import type { Preferences } from '@/domain/preferences'
 import { refuse, type Refusal, type Refused } from '@/domain/refusals'
 
 /**
@@ -27,12 +28,17 @@ interface Writing<Asks> {
   now: Date
 }
 
+interface Written extends Saved {
+  /** As they now stand, so that they need not be read back. */
+  preferences: Preferences
+}
+
 /** Writes the plan, with the count of changes that backups go by, or nothing if it is refused. Run it in a transaction. */
 export async function writePlan<Asks>(
   driver: Driver,
   db: Reader,
   { plan, checks, now }: Writing<Asks>,
-): Promise<Outcome<Asks>> {
+): Promise<Written | Refused<Refusal | Asks>> {
   const changes = typeof plan === 'function' ? await plan(db) : plan
   if ('reason' in changes) return changes
   const [receipt, before] = await Promise.all([compare(driver, changes), db.preferences()])
@@ -43,8 +49,9 @@ export async function writePlan<Asks>(
   await writeRecords(driver, receipt)
   const stamp = { changeCount: before.changeCount + 1, firstChangeAt: before.firstChangeAt ?? now.toISOString() }
   const asked = changes.map((change) => ('preferences' in change ? change.preferences : null))
-  await writePreferences(driver, Object.assign(receipt.length > 0 ? stamp : {}, ...asked))
-  return { saved: true, receipt }
+  const changed: Partial<Preferences> = Object.assign(receipt.length > 0 ? stamp : {}, ...asked)
+  await writePreferences(driver, changed)
+  return { saved: true, receipt, preferences: { ...before, ...changed } }
 }
 
 /** The plan that takes a write back, unless one of its records has changed since. */

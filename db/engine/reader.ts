@@ -8,9 +8,6 @@ type SmallTable = { [Name in Table]: 'date' extends keyof Records[Name] ? never 
 
 const isSmall = (table: Table): table is SmallTable => !('date' in SCHEMA[table].rules)
 
-/** What a remembered result can be made from. */
-type MemoSource = Table | 'preferences'
-
 /** What a query may do. Results can be shared between screens, so nobody changes them. */
 export interface Reader {
   all: Driver['all']
@@ -29,11 +26,13 @@ export interface Reader {
 interface MemoKey {
   name: string
   variant?: string
-  from: readonly MemoSource[]
+  from: readonly Table[]
 }
 
-/** Drops what was remembered from these tables, or with no argument from any. */
-export type Forget = (written?: readonly MemoSource[]) => void
+/** Drops what was remembered from the tables that a save wrote, or with no argument everything. */
+export type Forget = (saved?: { tables: readonly Table[]; preferences: Preferences }) => void
+
+const PREFERENCES: MemoKey = { name: 'preferences', from: [] }
 
 async function selectPreferences(driver: Driver): Promise<Preferences> {
   const rows = await driver.all<{ key: string; json: string }>('SELECT key, json FROM preferences')
@@ -65,13 +64,15 @@ export function createReader(driver: Driver): { reader: Reader; forget: Forget }
     select: (table, clause, values) => selectRecords(driver, table, clause, values),
     get: async (table, id) => (await getAll(table, [id]))[0] ?? null,
     list: (table) => remember({ name: table, from: [table] }, () => reader.select(table, 'ORDER BY rowid')),
-    preferences: () => remember({ name: 'preferences', from: ['preferences'] }, () => selectPreferences(driver)),
+    preferences: () => remember(PREFERENCES, () => selectPreferences(driver)),
   }
 
-  const forget: Forget = (written) => {
+  const forget: Forget = (saved) => {
+    if (!saved) return memos.clear()
     for (const { name, from } of memos.values()) {
-      if (!written || from.some((source) => written.includes(source))) memos.delete(name)
+      if (from.some((table) => saved.tables.includes(table))) memos.delete(name)
     }
+    memos.set(PREFERENCES.name, { ...PREFERENCES, result: Promise.resolve(saved.preferences) })
   }
 
   return { reader, forget }

@@ -1,10 +1,11 @@
-import { buildDerived, dropDerived, refreshDerived } from '@/db/derived/install'
+import { buildDerived, DERIVED_DIFFER, dropDerived, rebuildDerived } from '@/db/derived/install'
 import { inTransaction, type Driver } from '@/db/engine/driver'
 import { DAY_COUNTS } from '@/db/migrations/001-dayCounts'
 import { PAYMENT_SUMS } from '@/db/migrations/001-paymentSums'
 import { RECORDS } from '@/db/migrations/001-records'
 import { MIGRATION_2 } from '@/db/migrations/002'
 import { runStep, type Step } from '@/db/migrations/steps'
+
 /**
  * Append only: a database's `user_version` is how many of these it has been through. Each is a function, so that a
  * launch with nothing to migrate loads none of them.
@@ -44,10 +45,14 @@ async function upgrade(driver: Driver, version: number): Promise<void> {
 
 /** Sets up a connection and brings its database up to date. */
 export async function migrate(driver: Driver): Promise<void> {
-  const [row] = await driver.all<{ user_version: number }>('PRAGMA user_version')
-  const version = row?.user_version ?? 0
+  // A usual launch finds no row here, which takes the fewest calls across to SQLite.
+  const [outdated] = await driver.all<{ version: number }>(
+    `SELECT user_version AS version FROM pragma_user_version WHERE version <> ? OR ${DERIVED_DIFFER.sql}`,
+    [MIGRATIONS.length, DERIVED_DIFFER.value],
+  )
+  const version = outdated?.version ?? MIGRATIONS.length
   if (version > MIGRATIONS.length) throw new NewerDatabaseError(`Database version ${version}`)
 
   await driver.exec(CONNECTION)
-  await (version < MIGRATIONS.length ? upgrade(driver, version) : refreshDerived(driver))
+  if (outdated) await (version < MIGRATIONS.length ? upgrade(driver, version) : rebuildDerived(driver))
 }

@@ -62,13 +62,13 @@ interface BillSaving {
   confirmed?: boolean
 }
 
-/** The changes that save a bill, new or corrected, for a plan that has more to save with it. */
+/** The changes that save a bill in the place of `stored`, for a plan that has more to save with it. */
 export async function billChanges(
   db: Reader,
   bill: Bill,
+  stored: BillRecords,
   { now, newId, confirmed }: BillSaving,
 ): Promise<Change[] | Refused<Unconfirmed<SpotQuestion>>> {
-  const stored = await readBillRecords(db, bill.entry.id)
   const createdAt = stored.entries[0]?.createdAt ?? now.toISOString()
   const next = recordsOf({ ...bill, entry: { ...bill.entry, createdAt } }, stored, newId)
   const question = confirmed ? null : await findSpotQuestion(db, bill, stored, next)
@@ -82,9 +82,10 @@ export function saveBill(bill: Bill, saving: BillSaving): Plan<Unconfirmed<SpotQ
     shares: [share],
   } = bill
   return async (db) => {
-    const changes = await billChanges(db, bill, saving)
+    const stored = await readBillRecords(db, entry.id)
+    const changes = await billChanges(db, bill, stored, saving)
     // Correcting an old entry says nothing of what the farmer is busy with now.
-    if ('reason' in changes || (await db.get('transactions', entry.id))) return changes
+    if ('reason' in changes || stored.entries.length > 0) return changes
     return [...changes, ...(await rememberLink(db, entry.kind, share ? placeLink(share) : entry))]
   }
 }

@@ -70,7 +70,8 @@ async function moneyChanges(
   const stored = (own || entry.billId) && (await readEventBill(db, entry))
   if (!stored) return [save('transactions', entry)]
   const bill = { ...stored, ...own, entry }
-  return billChanges(db, bill, { now: new Date(entry.createdAt), newId, confirmed: !own || answers?.paysOver })
+  const saving = { now: new Date(entry.createdAt), newId, confirmed: !own || answers?.paysOver }
+  return billChanges(db, bill, await readBillRecords(db, entry.id), saving)
 }
 
 export async function moneyRemoval(db: Reader, entry: Entry): Promise<Change[]> {

@@ -1,4 +1,5 @@
 import type { Reader } from '@/db/engine/reader'
+import { asNamed, selectAsJson } from '@/db/engine/selectAsJson'
 import { ATTENDANCE_STATUSES } from '@/domain/choices'
 import type { Day } from '@/domain/days'
 import type { Paise } from '@/domain/money'
@@ -16,7 +17,9 @@ export function selectAttendanceOn(db: Reader, date: Day): Promise<Attendance[]>
 
 /** The latest day before `date` on which anyone worked. Work by quantity counts when it names its work. */
 export async function selectLastWorkDay(db: Reader, date: Day): Promise<Day | null> {
-  const [last] = await db.all<{ date: Day | null }>(
+  const [last] = await selectAsJson<{ date: Day | null }>(
+    db,
+    asNamed(['date']),
     `SELECT max(date) AS date FROM (
        SELECT (SELECT date FROM attendance WHERE date < ?1 AND status <> 'absent' ORDER BY date DESC LIMIT 1) AS date
        UNION ALL
@@ -35,7 +38,12 @@ export interface Lately {
 
 /** Who came in `period`, and which works were done. */
 export async function selectLately(db: Reader, { from, to }: Period): Promise<Lately> {
-  const [lately] = await db.all<{ workers: string; works: string }>(
+  const [lately] = await selectAsJson<Lately>(
+    db,
+    [
+      ['workerIds', 'json(workers)'],
+      ['categoryIds', 'json(works)'],
+    ],
     `WITH done AS MATERIALIZED (
        SELECT workerId, categoryId, date FROM attendance WHERE date BETWEEN ?1 AND ?2 AND status <> 'absent'
        UNION ALL
@@ -48,7 +56,7 @@ export async function selectLately(db: Reader, { from, to }: Period): Promise<La
        )) AS works`,
     [from, to],
   )
-  return { workerIds: JSON.parse(lately?.workers ?? '[]'), categoryIds: JSON.parse(lately?.works ?? '[]') }
+  return lately as Lately
 }
 
 export interface LastWage {
@@ -59,7 +67,9 @@ export interface LastWage {
 /** For each category, the wage that most were given on the latest day that had one of its own. */
 export function selectLastWages(db: Reader): Promise<LastWage[]> {
   const ownWages = `FROM attendance WHERE categoryId = work.id AND ratePaise IS NOT NULL AND status <> 'absent'`
-  return db.all(
+  return selectAsJson(
+    db,
+    asNamed(['categoryId', 'ratePaise']),
     `SELECT id AS categoryId, (
        SELECT ratePaise ${ownWages} AND date = (SELECT max(date) ${ownWages})
        GROUP BY ratePaise ORDER BY count(*) DESC, ratePaise LIMIT 1
@@ -74,8 +84,10 @@ export function selectMonthStatuses(
 ): Promise<(MonthStatuses & { workerId: string })[]> {
   const bits = ATTENDANCE_STATUSES.map((status) => `sum((status = '${status}') << (substr(date, 9) - 1)) AS ${status}`)
   // The plus keeps SQLite on the month's stretch of the table, and off the index of every worker's whole history.
-  return db.all(`SELECT workerId, ${bits.join(', ')} FROM attendance WHERE date BETWEEN ? AND ? GROUP BY +workerId`, [
-    from,
-    to,
-  ])
+  return selectAsJson(
+    db,
+    asNamed(['workerId', ...ATTENDANCE_STATUSES]),
+    `SELECT workerId, ${bits.join(', ')} FROM attendance WHERE date BETWEEN ? AND ? GROUP BY +workerId`,
+    [from, to],
+  )
 }
