@@ -22,20 +22,28 @@ export const askingOf = (book: Book, query: object, argsKey: string): Asking => 
 export const isSameAsking = (a: Asking | undefined, b: Asking): boolean =>
   a?.query === b.query && a.argsKey === b.argsKey && a.revision === b.revision
 
-/** Each query's latest answer. All of them go when the book is written. */
-const shelves = new WeakMap<Book, { revision: number; answers: Map<object, Answer<unknown>> }>()
+interface Shelf {
+  revision: number
+  /** Each query's latest answer. */
+  answers: Map<object, Answer<unknown>>
+  /** Each query's latest reading ahead, which a screen joins and does not repeat. */
+  ahead: Map<object, Asking & { done: Promise<unknown> }>
+}
 
-function shelfOf(book: Book): Map<object, Answer<unknown>> {
+/** All that is on a shelf goes when the book is written. */
+const shelves = new WeakMap<Book, Shelf>()
+
+function shelfOf(book: Book): Shelf {
   const revision = book.revision()
-  const shelf = shelves.get(book)
-  if (shelf?.revision === revision) return shelf.answers
-  const answers = new Map<object, Answer<unknown>>()
-  shelves.set(book, { revision, answers })
-  return answers
+  const kept = shelves.get(book)
+  if (kept?.revision === revision) return kept
+  const shelf: Shelf = { revision, answers: new Map(), ahead: new Map() }
+  shelves.set(book, shelf)
+  return shelf
 }
 
 export function keptAnswer<Result>(book: Book, asking: Asking): Answer<Result> | undefined {
-  const kept = shelfOf(book).get(asking.query)
+  const kept = shelfOf(book).answers.get(asking.query)
   return isSameAsking(kept, asking) ? (kept as Answer<Result>) : undefined
 }
 
@@ -45,9 +53,11 @@ export async function answerTo<Result>(
   asking: Asking,
   run: () => Promise<Result>,
 ): Promise<Answer<Result>> {
+  const ahead = shelfOf(book).ahead.get(asking.query)
+  if (isSameAsking(ahead, asking)) await ahead?.done
   try {
     const answer = keptAnswer<Result>(book, asking) ?? { ...asking, result: await run() }
-    shelfOf(book).set(asking.query, answer)
+    shelfOf(book).answers.set(asking.query, answer)
     return answer
   } catch (error) {
     return { ...asking, error }
@@ -56,5 +66,7 @@ export async function answerTo<Result>(
 
 /** Answers a query that a screen is likely to ask soon. If it fails, that screen asks again and shows why. */
 export function readAhead<Args extends unknown[]>(book: Book, query: Query<Args, unknown>, ...args: Args): void {
-  void answerTo(book, askingOf(book, query, JSON.stringify(args)), () => book.read((db) => query(db, ...args)))
+  const asking = askingOf(book, query, JSON.stringify(args))
+  const done = answerTo(book, asking, () => book.read((db) => query(db, ...args)))
+  shelfOf(book).ahead.set(query, { ...asking, done })
 }

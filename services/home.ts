@@ -8,7 +8,6 @@ import type { Paise } from '@/domain/money'
 import { totalCredit, type Credit } from '@/domain/parties/balances'
 import { monthAround, type NamedPeriod } from '@/domain/periods'
 import { hasFigures, type Totals } from '@/domain/reports/totals'
-import { TABLES } from '@/domain/schema/tables'
 import type { DayBookNames } from '@/i18n/dayBookLines'
 import { readDayBookNames, readDayBookPage } from '@/services/entries/dayBook'
 import { readPartyAccounts } from '@/services/parties/accounts'
@@ -59,7 +58,8 @@ async function addUpSeason(db: Reader, chosen: NamedPeriod | null, today: Day): 
   return { season, totals, leading, latestSeason, second }
 }
 
-async function addUpHome(db: Reader, chosen: NamedPeriod | null, today: Day): Promise<HomeFigures> {
+/** For the `chosen` season, or else the leading one. */
+export async function readHome(db: Reader, chosen: NamedPeriod | null, today: Day): Promise<HomeFigures> {
   const [seasonFigures, accounts, livestock, parties, farms, latestDay] = await Promise.all([
     addUpSeason(db, chosen, today),
     readAccounts(db, today),
@@ -77,12 +77,6 @@ async function addUpHome(db: Reader, chosen: NamedPeriod | null, today: Day): Pr
     hasFarm: farms.length > 0,
     futureDay: latest > today ? latest : null,
   }
-}
-
-/** For the `chosen` season, or else the leading one. Remembered, so that a launch can ask before there is a screen. */
-export function readHome(db: Reader, chosen: NamedPeriod | null, today: Day): Promise<HomeFigures> {
-  const memo = { name: 'home', variant: `${chosen?.from} ${today}`, from: TABLES }
-  return db.remember(memo, () => addUpHome(db, chosen, today))
 }
 
 /** The top of the day book, with the names that its lines need. */
