@@ -48,7 +48,7 @@ export function EntryList({ rowFilter, header, empty }: EntryListProps): ReactEl
 
   // All the lines in view are read again together, so they always agree. Doubling keeps the rereading small.
   function showEarlier(): void {
-    if (found?.isCurrent && page?.earlier) setScrolled({ filterKey, least: 2 * page.lines.length })
+    if (found?.isCurrent && page?.hasEarlier) setScrolled({ filterKey, least: 2 * page.lines.length })
   }
 
   const nothing = empty ?? <EmptyState icon="notebook" title={t('common.noEntries')} message={t('money.emptyHint')} />

@@ -1,10 +1,11 @@
+import chunk from 'lodash/chunk'
 import difference from 'lodash/difference'
-// A search reads every note, and the book has one queue. So the day book is read some days at a time, each stretch as
-// a job of its own, and other screens get their turns in between.
+import sumBy from 'lodash/sumBy'
+
 import type { Book } from '@/db/engine/book'
 import type { Reader } from '@/db/engine/reader'
 import { findDayBookDateBehind, selectBillSums, selectDayBookRecords, tallyDayBook } from '@/db/queries/entries/dayBook'
-import { addDays } from '@/domain/days'
+import { addDays, type Day } from '@/domain/days'
 import {
   addDayBookTotals,
   dayBookLines,
@@ -16,9 +17,11 @@ import { ALL_TIME } from '@/domain/periods'
 import { DATED_TABLES, TABLES } from '@/domain/schema/tables'
 import type { DayBookNames } from '@/i18n/dayBookLines'
 import { readDirectory } from '@/services/directory'
+import { findMatchingDays } from '@/services/entries/dayBookSearch'
 
-/** The most records that one job reads whole. */
-const STRETCH = 400
+/** The most that one job of the book's queue reads whole: records, and the days that a search found. */
+const MOST_RECORDS = 400
+const MOST_DAYS = 50
 
 /** The same object until one of its tables is written, so that lines need not be redrawn. */
 export function readDayBookNames(db: Reader): Promise<DayBookNames> {
@@ -28,60 +31,65 @@ export function readDayBookNames(db: Reader): Promise<DayBookNames> {
   })
 }
 
-interface Stretch {
-  latest: DayBookFilter
+async function readLines(db: Reader, filter: DayBookFilter, dates?: readonly Day[]): Promise<DayBookLine[]> {
+  const records = await selectDayBookRecords(db, filter, dates)
+  return dayBookLines(records, await selectBillSums(db, [...records.transactions, ...records.partyPayments]))
+}
+
+interface DayBookPage {
+  /** The newest first. */
+  lines: DayBookLine[]
   /** The same filter for the days before; null when there are none. */
   earlier: DayBookFilter | null
 }
 
-/** Splits off the latest whole days that hold more than `size` records, search aside. */
-async function latestStretch(db: Reader, filter: DayBookFilter, size: number): Promise<Stretch> {
+/** The lines of the latest whole days that hold about `size` records. */
+export async function readDayBookPage(db: Reader, filter: DayBookFilter, size: number): Promise<DayBookPage> {
   const { from, to } = filter.period ?? ALL_TIME
   const date = (await findDayBookDateBehind(db, filter, size)) ?? from
   return {
-    latest: { ...filter, period: { from: date, to } },
+    lines: await readLines(db, { ...filter, period: { from: date, to } }),
     earlier: date > from ? { ...filter, period: { from, to: addDays(date, -1) } } : null,
   }
 }
 
-interface DayBookPage extends Pick<Stretch, 'earlier'> {
-  /** The newest first. */
+interface FoundLines {
   lines: DayBookLine[]
+  /** Asking for more lines may find more. */
+  hasEarlier: boolean
 }
 
-/** The lines of the latest whole days that hold about `size` records. Read `earlier` next, until it is null. */
-export async function readDayBookPage(db: Reader, filter: DayBookFilter, size: number): Promise<DayBookPage> {
-  const { latest, earlier } = await latestStretch(db, filter, size)
-  const records = await selectDayBookRecords(db, latest)
-  const bills = await selectBillSums(db, [...records.transactions, ...records.partyPayments])
-  return { lines: dayBookLines(records, bills), earlier }
-}
-
-/** At least the newest `least` lines that match, or all if there are fewer. */
-export async function findDayBookLines(read: Book['read'], filter: DayBookFilter, least: number): Promise<DayBookPage> {
+async function listLines(read: Book['read'], filter: DayBookFilter, least: number): Promise<FoundLines> {
   const lines: DayBookLine[] = []
   let earlier: DayBookFilter | null = filter
-  for (let size = least; earlier && lines.length < least; size *= 2) {
+  while (earlier && lines.length < least) {
     const rest: DayBookFilter = earlier
-    const page: DayBookPage = await read((db) => readDayBookPage(db, rest, Math.min(size, STRETCH)))
+    const page: DayBookPage = await read((db) => readDayBookPage(db, rest, Math.min(least, MOST_RECORDS)))
     lines.push(...page.lines)
     earlier = page.earlier
   }
-  return { lines, earlier }
+  return { lines, hasEarlier: earlier !== null }
+}
+
+async function searchLines(read: Book['read'], filter: DayBookFilter, least: number): Promise<FoundLines> {
+  const days = await findMatchingDays(read, filter, least)
+  let count = 0
+  const last = days.findIndex((day) => (count += day.count) >= least)
+  const dates = days.slice(0, last < 0 ? undefined : last + 1).map(({ date }) => date)
+  const lines: DayBookLine[] = []
+  for (const some of chunk(dates, MOST_DAYS)) lines.push(...(await read((db) => readLines(db, filter, some))))
+  return { lines, hasEarlier: sumBy(days, 'count') > least }
+}
+
+/** At least the newest `least` lines that match, or all if there are fewer. */
+export function findDayBookLines(read: Book['read'], filter: DayBookFilter, least: number): Promise<FoundLines> {
+  return (filter.search?.length ? searchLines : listLines)(read, filter, least)
 }
 
 /** Of everything that matches, however much of it is loaded. */
 export async function findDayBookTotals(read: Book['read'], filter: DayBookFilter): Promise<DayBookTotals> {
-  // Without a search no note is read, and one pass over the indexes costs less than the calls that stretches take.
-  if (!filter.search?.length) return read((db) => tallyDayBook(db, filter))
-  const parts: DayBookTotals[] = []
-  for (let earlier: DayBookFilter | null = filter; earlier;) {
-    const rest: DayBookFilter = earlier
-    earlier = await read(async (db) => {
-      const stretch = await latestStretch(db, rest, STRETCH)
-      parts.push(await tallyDayBook(db, stretch.latest))
-      return stretch.earlier
-    })
-  }
-  return addDayBookTotals(parts)
+  // Without a search no note is read, so one pass over the indexes will do.
+  return addDayBookTotals(
+    await (filter.search?.length ? findMatchingDays(read, filter) : read((db) => tallyDayBook(db, filter))),
+  )
 }

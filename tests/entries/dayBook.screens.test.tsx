@@ -35,12 +35,14 @@ test('the day book filters by crop', async () => {
 })
 
 test('a form opens while a search runs, and leaving the day book stops the search', async () => {
-  const transactions = Array.from({ length: 6000 }, (_, index) => anEntry({ date: addDays(TODAY, -(index % 1500)) }))
+  const transactions = Array.from({ length: 6000 }, (_, index) =>
+    anEntry({ date: addDays(TODAY, -(index % 1500)), note: 'bags '.repeat(100).trim() }),
+  )
   const { disk } = await openApp({ records: { transactions } })
   await tap('See all')
   await see('6,000 entries')
   let searches = 0
-  disk.slowWhen((sql) => sql.includes('json_group_array(billId)') && ++searches > 0)
+  disk.slowWhen((sql) => sql.includes('GROUP BY date ORDER BY') && ++searches > 0)
   await type('Search', 'urea')
   await see('Searching')
 

@@ -220,18 +220,39 @@ test('however much of the list is read, it is the top of the true list, whatever
   )
 })
 
-test('a long search lets another screen read in between, and misses nothing', async () => {
+test('a long search lets another screen read in between, and goes through the notes once', async () => {
   const transactions = manyEntries(3000, 600).map((entry, index) => ({
     ...entry,
-    note: index % 1000 ? 'urea' : 'rare',
+    note: (index % 1000 ? 'urea ' : 'rare ').repeat(100).trim(),
   }))
-  const { book } = await openTestBook({ transactions })
+  const { book, disk } = await openTestBook({ transactions })
   const filter = { search: searchTerms(translator('en'), await book.read(readDayBookNames), 'rare', TODAY) }
-  let turns = 0
+  let [turns, passes] = [0, 0]
+  disk.failWhen((sql) => void (passes += Number(sql.includes('GROUP BY date ORDER BY'))))
   const counting = (query) => book.read((db) => (turns++, query(db)))
   const searching = Promise.all([findDayBookLines(counting, filter, PAGE_SIZE), findDayBookTotals(counting, filter)])
   const turnsWaited = await book.read(async () => turns)
   const [{ lines }, totals] = await searching
   expect([lines.length, totals.count, turnsWaited]).toEqual([3, 3, 2])
-  expect(turns).toBeGreaterThan(2 * (3000 / 500))
+  // 3,000 notes of 500 letters, about 400 to a stretch.
+  expect(passes).toBe(8)
+})
+
+test('a search gives its newest lines first, and says while there may be more', async () => {
+  const transactions = manyEntries(1500, 300).map((entry, index) => ({
+    ...entry,
+    note: (index % 3 ? 'urea ' : 'seed ').repeat(100).trim(),
+  }))
+  const { book } = await openTestBook({ transactions })
+  const filter = { search: searchTerms(translator('en'), await book.read(readDayBookNames), 'urea', TODAY) }
+  const matches = transactions.filter(({ note }) => note.startsWith('urea'))
+  const truth = orderBy(matches, ['date', 'createdAt', 'id'], ['desc', 'desc', 'desc']).map(({ id }) => id)
+  await fc.assert(
+    fc.asyncProperty(fc.integer({ min: 1, max: 1200 }), async (least) => {
+      const { lines, hasEarlier } = await findDayBookLines(book.read, filter, least)
+      expect(lines.map(idOf)).toEqual(truth.slice(0, Math.max(least, lines.length)))
+      expect(hasEarlier).toBe(least < truth.length)
+    }),
+    { seed: 6, numRuns: 12 },
+  )
 })

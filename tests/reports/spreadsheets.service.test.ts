@@ -40,7 +40,7 @@ test('read back by a CSV library, the three spreadsheets give the book’s total
   forAnyBook(async ({ book, read }, period) => {
     const coverage = { period, today: TODAY }
     const [totals, labour] = [await read(readTotals, coverage), await read(readLabourReport, coverage)]
-    const cash = await read(tallyDayBook, { period })
+    const [cash] = await read(tallyDayBook, { period })
 
     const dayBook = await rowsOf(book, 'dayBook', period)
     expect(['Income', 'Expense', 'Money in', 'Money out'].map((column) => added(dayBook, column))).toEqual([

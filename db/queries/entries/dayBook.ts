@@ -2,6 +2,7 @@ import uniq from 'lodash/uniq'
 
 import type { Reader } from '@/db/engine/reader'
 import { IN_LIST } from '@/db/engine/repository'
+import { asNamed, selectAsJson } from '@/db/engine/selectAsJson'
 import { joinConditions, searchSql, SIGNED_AMOUNT, type Condition } from '@/db/queries/entries/searchSql'
 import { rowFilterSql, type RowFilter } from '@/db/queries/rowFilterSql'
 import type { Day } from '@/domain/days'
@@ -43,38 +44,59 @@ function union(matches: Matches, columns: (table: DayBookTable) => string): Cond
 const hasBills = (table: DayBookTable): boolean => 'billId' in SCHEMA[table].rules
 
 /** A bill is found whole when any of its records is. */
-async function matching(db: Reader, filter: DayBookFilter): Promise<Matches> {
+function matching(filter: DayBookFilter, dates?: readonly Day[]): Matches {
   const { search = [] } = filter
-  const rows = filtered(filter)
-  if (search.length === 0) return rows
+  const onDates: Condition[] = dates ? [[`date ${IN_LIST}`, JSON.stringify(dates)]] : []
+  // Beside a range of dates, SQLite would walk the range and not look the days up.
+  const rows = filtered(dates ? { ...filter, period: undefined } : filter)
   const narrowed = (tables: readonly DayBookTable[], own: (table: DayBookTable) => Condition): Matches =>
     new Map(
       [...rows]
         .filter(([table]) => tables.includes(table))
-        .map(([table, condition]) => [table, joinConditions([condition, own(table)], 'AND')]),
+        .map(([table, condition]) => [table, joinConditions([condition, ...onDates, own(table)], 'AND')]),
     )
+  if (search.length === 0) return narrowed(DAY_BOOK_TABLES, () => ['true'])
   // The plus keeps SQLite on the index of dates.
   const found = (billTest: string, table: DayBookTable): Condition =>
     joinConditions([[`+billId ${billTest}`], searchSql(table, search)], 'AND')
   const inBills = narrowed(DAY_BOOK_TABLES.filter(hasBills), (table) => found('IS NOT NULL', table))
-  const [sql, ...values] = union(inBills, () => 'billId')
-  const [bills] = await db.all<{ ids: string }>(`SELECT json_group_array(billId) AS ids FROM (${sql})`, values)
+  const [bills, ...values] = union(inBills, () => 'billId')
   return narrowed(DAY_BOOK_TABLES, (table) =>
     hasBills(table)
-      ? joinConditions([[`+billId ${IN_LIST}`, bills?.ids ?? '[]'], found('IS NULL', table)], 'OR')
+      ? joinConditions([[`+billId IN (${bills})`, ...values], found('IS NULL', table)], 'OR')
       : searchSql(table, search),
   )
 }
 
-/** The date of the record that has `count` later ones, search aside. Null when there are no more than `count`. */
+/** A search spends as long on a record as on this many bytes of its note. */
+const RECORD_BYTES = 12
+
+/** Cuts the day book into stretches that each take as long to search as `bytes` of notes. The latest start comes first. */
+export async function selectStretchStarts(db: Reader, bytes: number): Promise<Day[]> {
+  const [sql, ...values] = union(filtered({}), () => `date, ${RECORD_BYTES} + coalesce(octet_length(note), 0) AS bytes`)
+  const starts = await db.all<{ date: Day }>(
+    `SELECT min(date) AS date FROM (
+       SELECT date, sum(sum(bytes)) OVER (ORDER BY date DESC) AS upToHere FROM (${sql}) GROUP BY date
+     ) GROUP BY upToHere / CAST(? AS INTEGER) ORDER BY 1 DESC`,
+    [...values, bytes],
+  )
+  return starts.map(({ date }) => date)
+}
+
+/** The date of the record that has `count` later ones. Null when there are no more than `count`. */
 export async function findDayBookDateBehind(db: Reader, filter: DayBookFilter, count: number): Promise<Day | null> {
   const [sql, ...values] = union(filtered(filter), () => 'date')
   const [row] = await db.all<{ date: Day }>(`${sql} ORDER BY date DESC LIMIT 1 OFFSET ?`, [...values, count])
   return row?.date ?? null
 }
 
-export async function selectDayBookRecords(db: Reader, filter: DayBookFilter): Promise<Pick<Tables, DayBookTable>> {
-  const matches = await matching(db, filter)
+/** `dates` take the place of the filter's period. */
+export async function selectDayBookRecords(
+  db: Reader,
+  filter: DayBookFilter,
+  dates?: readonly Day[],
+): Promise<Pick<Tables, DayBookTable>> {
+  const matches = matching(filter, dates)
   const tables = DAY_BOOK_TABLES.map(async (table) => {
     const [where, ...values] = matches.get(table) ?? []
     return [table, where ? await db.select(table, `WHERE ${where}`, values) : []]
@@ -101,18 +123,31 @@ const FLOWS: Record<DayBookTable, string> = {
   workerAdjustments: "'in'",
 }
 
-export async function tallyDayBook(db: Reader, filter: DayBookFilter): Promise<DayBookTotals> {
-  const [sql, ...values] = union(
-    await matching(db, filter),
-    (table) => `${FLOWS[table]} AS flow, amountPaise, ${hasBills(table) ? 'date || billId' : 'NULL'} AS bill`,
-  )
-  const sumOf = (flow: string): string => `coalesce(sum(amountPaise) FILTER (WHERE flow = '${flow}'), 0)`
-  const [totals] = await db.all<DayBookTotals>(
-    `SELECT ${sumOf('in')} AS inPaise, ${sumOf('out')} AS outPaise,
-       ${sumOf('income')} AS incomeOnCreditPaise, ${sumOf('expense')} AS expenseOnCreditPaise,
-       count(*) - count(bill) + count(DISTINCT bill) AS count
-     FROM (${sql})`,
-    values,
-  )
-  return totals as DayBookTotals
+const sumOf = (flow: string): string => `coalesce(sum(amountPaise) FILTER (WHERE flow = '${flow}'), 0)`
+
+const TOTALS: Record<keyof DayBookTotals, string> = {
+  inPaise: sumOf('in'),
+  outPaise: sumOf('out'),
+  incomeOnCreditPaise: sumOf('income'),
+  expenseOnCreditPaise: sumOf('expense'),
+  count: 'count(*) - count(bill) + count(DISTINCT bill)',
 }
+
+function tally<Row>(db: Reader, filter: DayBookFilter, grouping: string): Promise<Row[]> {
+  const [sql, ...values] = union(
+    matching(filter),
+    (table) => `date, ${FLOWS[table]} AS flow, amountPaise, ${hasBills(table) ? 'date || billId' : 'NULL'} AS bill`,
+  )
+  const totals = Object.entries(TOTALS).map(([name, sum]) => `${sum} AS ${name}`)
+  const fields = asNamed(['date', ...Object.keys(TOTALS)])
+  return selectAsJson(db, fields, `SELECT date, ${totals.join(', ')} FROM (${sql}) ${grouping}`, values)
+}
+
+/** The totals of all that matches, as one row. */
+export const tallyDayBook = (db: Reader, filter: DayBookFilter): Promise<DayBookTotals[]> => tally(db, filter, '')
+
+export type DayTotals = DayBookTotals & { date: Day }
+
+/** The days that hold a match, the latest first. */
+export const tallyDayBookByDay = (db: Reader, filter: DayBookFilter): Promise<DayTotals[]> =>
+  tally(db, filter, 'GROUP BY date ORDER BY date DESC')
