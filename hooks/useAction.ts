@@ -5,7 +5,7 @@ import { reportFailure } from '@/hooks/reportFailure'
 import { useBook } from '@/hooks/useBook'
 import { i18n } from '@/i18n/translator'
 import type { Book, Receipt } from '@/services/book'
-import { showToast } from '@/store/toasts'
+import { showToast, type News } from '@/store/toasts'
 
 /** How something that the farmer did ended well. */
 export interface Done {
@@ -21,10 +21,10 @@ function toastFailure(text: string): void {
   showToast({ text, bad: true })
 }
 
-function takeBack(book: Book, receipt: Receipt): void {
-  book.undo(receipt).then(
-    ({ saved }) => showToast({ text: i18n.t(saved ? 'common.undone' : 'refusals.movedOn'), bad: !saved }),
-    (error: unknown) => toastFailure(reportFailure(error)),
+function takeBack(book: Book, receipt: Receipt): Promise<News> {
+  return book.undo(receipt).then(
+    ({ saved }) => ({ text: i18n.t(saved ? 'common.undone' : 'refusals.movedOn'), bad: !saved }),
+    (error: unknown) => ({ text: reportFailure(error), bad: true }),
   )
 }
 

@@ -3,11 +3,15 @@ import { useShallow } from 'zustand/react/shallow'
 
 import { UNDO_MS } from '@/constants/limits'
 
-export interface ToastMessage {
-  key: number
+export interface News {
   text: string
   bad?: boolean
-  undo?: () => void
+}
+
+export interface ToastMessage extends News {
+  key: number
+  /** Says how it went, and never rejects. */
+  undo?: () => Promise<News>
   /** Out of sight behind a form, sheet or question that opened after it. */
   held?: boolean
 }
@@ -33,12 +37,21 @@ export function claimToasts(strip: string): () => void {
 
 let lastKey = 0
 
-/** False when it had already gone, so that a double tap undoes once. */
-export function dismissToast(key: number): boolean {
+export function dismissToast(key: number): void {
   const kept = useToasts.getState().filter((toast) => toast.key !== key)
-  if (kept.length === useToasts.getState().length) return false
-  useToasts.setState(kept, true)
-  return true
+  if (kept.length < useToasts.getState().length) useToasts.setState(kept, true)
+}
+
+/** Each Undo that has been tapped, so that a double tap undoes once. */
+const tapped = new WeakSet<object>()
+
+/** The toast stays until the outcome takes its place, so its strip is not built a second time. */
+export async function undoToast({ key, undo }: ToastMessage): Promise<void> {
+  if (!undo || tapped.has(undo) || !useToasts.getState().some((toast) => toast.key === key)) return
+  tapped.add(undo)
+  const outcome = await undo()
+  dismissToast(key)
+  showToast(outcome)
 }
 
 /** Takes the place of earlier toasts, except those whose Undo is still open. */

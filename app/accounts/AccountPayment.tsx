@@ -6,6 +6,7 @@ import { DayField } from '@/components/forms/DayField'
 import { FormScreen, PendingScreen } from '@/components/forms/FormScreen'
 import { AmountField, TextField } from '@/components/forms/TextField'
 import { Card } from '@/components/layout/Card'
+import { Later } from '@/components/layout/Later'
 import { confirmDelete } from '@/components/overlays/ask'
 import type { Accent } from '@/constants/tokens'
 import { newId } from '@/device/crypto'
@@ -114,9 +115,11 @@ function PaymentForm<Holder extends AccountHolder, Detail, Name extends PaymentT
         <BalanceBefore balance={before} words={wording.balance(before)} correcting={payment !== null} />
         <AmountField large autoFocus={!payment} {...field('amountPaise')} />
         <ModeChips {...field('mode')} {...(words && { label: words.mode })} />
-        {props.ownFields(form, before)}
-        <DayField {...field('date')} />
-        <TextField optional {...field('note')} />
+        <Later>
+          {props.ownFields(form, before)}
+          <DayField {...field('date')} />
+          <TextField optional {...field('note')} />
+        </Later>
       </Card>
     </FormScreen>
   )

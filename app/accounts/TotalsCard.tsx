@@ -5,7 +5,7 @@ import { BalanceFact } from '@/components/accounts/BalanceFact'
 import { Card } from '@/components/layout/Card'
 import { FirstDozen } from '@/components/layout/FirstDozen'
 import { Spread } from '@/components/layout/Layout'
-import { Fact } from '@/components/layout/Row'
+import { MoneyFact } from '@/components/layout/Fact'
 import { Money } from '@/components/text/Money'
 import { Txt } from '@/components/text/Txt'
 import { colors, sizes, space } from '@/constants/tokens'
@@ -25,19 +25,23 @@ function Section<Holder, Detail>({
 }: TotalsProps<Holder, Detail> & { part: 'earned' | 'paid' }): ReactElement {
   return (
     <View style={styles.section}>
-      <View accessible testID={`total-${part}`}>
-        <Spread
-          left={<Txt variant="strong">{worded.wording.parts[part]}</Txt>}
-          right={<Money amount={totals.movement[`${part}Paise`]} />}
-        />
-      </View>
+      <Spread
+        accessible
+        testID={`total-${part}`}
+        left={<Txt variant="strong">{worded.wording.parts[part]}</Txt>}
+        right={<Money amount={totals.movement[`${part}Paise`]} />}
+      />
       <View style={styles.parts}>
         <FirstDozen items={totals.subtotals.filter((subtotal) => subtotal.part === part)}>
           {(shown) =>
             shown.map((subtotal) => (
-              <Fact key={subtotal.heading} label={subtotalLabel(worded, subtotal)} testID={`total-${subtotal.heading}`}>
-                <Money amount={subtotal.amountPaise} variant="body" />
-              </Fact>
+              <MoneyFact
+                key={subtotal.heading}
+                label={subtotalLabel(worded, subtotal)}
+                testID={`total-${subtotal.heading}`}
+                amount={subtotal.amountPaise}
+                variant="body"
+              />
             ))
           }
         </FirstDozen>

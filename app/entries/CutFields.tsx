@@ -9,9 +9,8 @@ import { AmountField } from '@/components/forms/TextField'
 import { categoryLook } from '@/components/icons/looks'
 import { Card } from '@/components/layout/Card'
 import { Stack } from '@/components/layout/Layout'
-import { Fact } from '@/components/layout/Row'
+import { MoneyFact } from '@/components/layout/Fact'
 import { pick } from '@/components/overlays/pick'
-import { Money } from '@/components/text/Money'
 import type { Category } from '@/domain/choices'
 import { cutCategories } from '@/domain/entries/categories'
 import { newCut, type CutValues } from '@/domain/entries/entryValues'
@@ -78,11 +77,7 @@ export function CutFields({ form }: { form: EntryFormState }): ReactElement {
         />
       )}
       <Field problem={problems.cuts === 'cutsAboveSale' ? problems.cuts : undefined}>
-        {net !== null && (
-          <Fact label={t('money.afterCuts')} testID="after-cuts">
-            <Money amount={net} tone="signed" />
-          </Fact>
-        )}
+        {net !== null && <MoneyFact label={t('money.afterCuts')} testID="after-cuts" amount={net} tone="signed" />}
       </Field>
     </Card>
   )

@@ -19,6 +19,7 @@ import { DayField } from '@/components/forms/DayField'
 import { FormScreen } from '@/components/forms/FormScreen'
 import { AmountField, TextField } from '@/components/forms/TextField'
 import { Card } from '@/components/layout/Card'
+import { Later } from '@/components/layout/Later'
 import { Stack } from '@/components/layout/Layout'
 import { Txt } from '@/components/text/Txt'
 import { useChooseWorkerToPay } from '@/components/workers/useChooseWorkerToPay'
@@ -131,12 +132,14 @@ export function EntryForm({ start, bill, alone = false, initial, navigation }: E
         />
         <CategoryField {...form.field('category')} facts={form.facts} scope={values.scope} kind={values.kind} />
       </Stack>
-      <HeadsField form={form} stored={stored} />
-      <BillFields form={form} directory={directory} alone={alone} />
-      <Card>
-        <DayField {...form.field('date')} />
-        <TextField optional multiline {...form.field('note')} />
-      </Card>
+      <Later>
+        <HeadsField form={form} stored={stored} />
+        <BillFields form={form} directory={directory} alone={alone} />
+        <Card>
+          <DayField {...form.field('date')} />
+          <TextField optional multiline {...form.field('note')} />
+        </Card>
+      </Later>
     </FormScreen>
   )
 }

@@ -7,8 +7,7 @@ import { Field } from '@/components/forms/Field'
 import { AmountField, NumberField } from '@/components/forms/TextField'
 import { Card } from '@/components/layout/Card'
 import { Columns } from '@/components/layout/Layout'
-import { Fact } from '@/components/layout/Row'
-import { Money } from '@/components/text/Money'
+import { MoneyFact } from '@/components/layout/Fact'
 import { likelyUnit, spokenUnit } from '@/domain/entries/categories'
 import { useTranslate } from '@/hooks/useLanguage'
 import { unitLabel, unitOptions } from '@/i18n/labels'
@@ -41,9 +40,7 @@ export function QuantityFields({ form, autoFocus }: { form: EntryFormState; auto
         />
       </Field>
       {values.ratePaise !== '' && totalPaise !== null && (
-        <Fact label={t('common.total')} testID="priced">
-          <Money amount={totalPaise} />
-        </Fact>
+        <MoneyFact label={t('common.total')} testID="priced" amount={totalPaise} />
       )}
     </Card>
   )

@@ -13,7 +13,7 @@ import { AmountField } from '@/components/forms/TextField'
 import { Icon } from '@/components/icons/Icon'
 import { Card } from '@/components/layout/Card'
 import { Spread } from '@/components/layout/Layout'
-import { Fact } from '@/components/layout/Row'
+import { MoneyFact } from '@/components/layout/Fact'
 import { pick } from '@/components/overlays/pick'
 import { Money } from '@/components/text/Money'
 import { Txt } from '@/components/text/Txt'
@@ -162,9 +162,12 @@ export function ShareFields({ form, directory }: { form: EntryFormState; directo
         {listed.map(row)}
         {others.length > 0 && <Button look="soft" icon="plus" label={t('money.shares.another')} onPress={addAnother} />}
         {shareBy === 'typed' && left !== null && (
-          <Fact label={t(left < 0 ? 'money.aboveBill' : 'money.shares.left')} testID="shares-left">
-            <Money amount={unsigned(left)} tone={left === 0 ? 'green' : 'red'} />
-          </Fact>
+          <MoneyFact
+            label={t(left < 0 ? 'money.aboveBill' : 'money.shares.left')}
+            testID="shares-left"
+            amount={unsigned(left)}
+            tone={left === 0 ? 'green' : 'red'}
+          />
         )}
       </Field>
     </Card>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react'
 
 import { ChartCard } from '@/components/charts/ChartCard'
 import { Stack } from '@/components/layout/Layout'
-import { Fact } from '@/components/layout/Row'
+import { Fact } from '@/components/layout/Fact'
 import type { EntryKind } from '@/domain/choices'
 import { cropArea } from '@/domain/farms/area'
 import { formatMoney, type Paise } from '@/domain/money'
@@ -54,12 +54,12 @@ function FactsCard({
   testID: string
   lines: readonly Line[]
 }): ReactElement | null {
-  const known = lines.filter(([, , value]) => value !== null)
+  const known = lines.flatMap(([testID, label, value]) => (value === null ? [] : { testID, label, value }))
   if (known.length === 0) return null
   return (
     <ChartCard {...card}>
       <Stack gap="xs">
-        {known.map(([testID, label, value]) => (
+        {known.map(({ testID, label, value }) => (
           <Fact key={testID} label={label} testID={testID}>
             {value}
           </Fact>

@@ -8,6 +8,7 @@ import { EntryList } from '@/components/entries/EntryList'
 import { entryShortcuts } from '@/components/entries/entryShortcuts'
 import { PendingScreen } from '@/components/forms/FormScreen'
 import { LeadCard, LeadFigure, LeadFigures } from '@/components/layout/Card'
+import { Later } from '@/components/layout/Later'
 import { Screen } from '@/components/layout/Screen'
 import { LabourRows } from '@/components/reports/LabourRows'
 import { Heading } from '@/components/text/Heading'
@@ -40,16 +41,18 @@ function CropFigures(page: CropPage): ReactElement {
         <Shortcuts items={entryShortcuts(t, (kind) => navigation.navigate('EntryForm', { kind, link }))} />
       )}
       <CategoryCard {...page} kind="expense" />
-      {labour.lines.length > 0 && (
-        <>
-          <Heading title={t('reports.labour.byWork')} />
-          <LabourRows lines={labour.lines} directory={directory} />
-        </>
-      )}
-      <CategoryCard {...page} kind="income" />
-      <HarvestCard {...page} />
-      <AreaCard {...page} />
-      <Heading title={t('common.entries')} />
+      <Later>
+        {labour.lines.length > 0 && (
+          <>
+            <Heading title={t('reports.labour.byWork')} />
+            <LabourRows lines={labour.lines} directory={directory} />
+          </>
+        )}
+        <CategoryCard {...page} kind="income" />
+        <HarvestCard {...page} />
+        <AreaCard {...page} />
+        <Heading title={t('common.entries')} />
+      </Later>
     </>
   )
 }

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native'
-import type { ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
 
 import { Figures, ResultCard, WithoutCrop } from '@/app/farms/ResultCard'
 import { useNameSearch } from '@/components/controls/useNameSearch'
 import { EmptyState } from '@/components/layout/EmptyState'
+import { Later } from '@/components/layout/Later'
 import { Stack } from '@/components/layout/Layout'
 import { List } from '@/components/layout/List'
 import { Row } from '@/components/layout/Row'
@@ -17,6 +18,11 @@ import { cropLabel, farmCaption } from '@/i18n/labels'
 import { readAllFarms, readFarms, type FarmSummary } from '@/services/farms/farms'
 import { readCardsWithoutCrop } from '@/services/farms/withoutCrop'
 import { useToday } from '@/store/today'
+
+/** A screen holds no more than this many names of farms and figures of crops. */
+const BLOCKS_IN_VIEW = 4
+
+const FIRST_FARMS = 4
 
 function FarmItem({
   farm,
@@ -33,6 +39,9 @@ function FarmItem({
     onPress: () => navigation.navigate('Farm', { id: farm.id }),
   }
   if (farm.archived) return <Row {...item} icon="archive" tone="slate" />
+  const blocks = crops.map(({ cycle, totals }) => (
+    <Figures key={cycle.id} title={cropLabel(t, cycle)} totals={totals} />
+  ))
   return (
     <ResultCard {...item} icon="farm">
       {crops.length === 0 && (
@@ -40,14 +49,8 @@ function FarmItem({
           {t('farms.noCrops')}
         </Txt>
       )}
-      {crops.map(({ cycle, totals }) => (
-        <Stack key={cycle.id} gap="xxs">
-          <Txt variant="label" ink="green">
-            {cropLabel(t, cycle)}
-          </Txt>
-          <Figures totals={totals} />
-        </Stack>
-      ))}
+      {blocks.slice(0, BLOCKS_IN_VIEW)}
+      <Later>{blocks.slice(BLOCKS_IN_VIEW)}</Later>
       {withoutCrop && (
         <Stack gap="xxs">
           <WithoutCrop totals={withoutCrop} />
@@ -56,9 +59,6 @@ function FarmItem({
     </ResultCard>
   )
 }
-
-/** A screen holds no more than this many names of farms and figures of crops. */
-const BLOCKS_IN_VIEW = 8
 
 /** A card grows with its farm's crops, so one can fill the screen. */
 function cardsDrawnFirst(farms: readonly FarmSummary[]): number {
@@ -70,15 +70,16 @@ function cardsDrawnFirst(farms: readonly FarmSummary[]): number {
 export function FarmsScreen(): ReactElement {
   const t = useTranslate()
   const navigation = useNavigation()
-  const farms = useQuery(readFarms)
-  const everyFarm = useQuery(readAllFarms) ?? []
+  const [most, setMost] = useState(FIRST_FARMS)
+  const search = useNameSearch(useQuery(readAllFarms)?.length ?? 0)
+  const farms = useQuery(readFarms, search.text, most)
+  const worked = farms?.found.flatMap(({ farm }) => (farm.archived ? [] : farm.id)) ?? []
   // A query of its own, so that the cards do not wait for it.
-  const withoutCrop = useQuery(readCardsWithoutCrop, useToday())
-  const search = useNameSearch(farms?.length ?? 0)
+  const withoutCrop = useQuery(readCardsWithoutCrop, worked, useToday())
   const add = { label: t('farms.add'), onPress: () => navigation.navigate('FarmForm') }
   const screen = { title: t('tabs.Farms'), tab: true, testID: farms && 'farms-ready' }
 
-  if (!farms?.length) {
+  if (!farms?.everyFarm.length) {
     return (
       <Screen {...screen}>
         {farms && <EmptyState icon="farm" title={t('farms.none')} message={t('farms.noneHelp')} action={add} />}
@@ -86,7 +87,7 @@ export function FarmsScreen(): ReactElement {
     )
   }
 
-  const found = farms.filter(({ farm }) => search.matches?.(farm.name) ?? true)
+  const { found, hasMore, everyFarm } = farms
   const firstArchived = found.find(({ farm }) => farm.archived)
   return (
     <Screen {...screen} titleControl={search.box} actions={search.actions} add={add} scroll={false}>
@@ -94,7 +95,8 @@ export function FarmsScreen(): ReactElement {
         data={found}
         extraData={withoutCrop}
         keyExtractor={({ farm }) => farm.id}
-        initialNumToRender={cardsDrawnFirst(farms)}
+        initialNumToRender={cardsDrawnFirst(found)}
+        onEndReached={() => hasMore && setMost(2 * found.length)}
         maxToRenderPerBatch={2}
         header={
           !search.box && (

@@ -6,8 +6,7 @@ import { Icon, IconSquare } from '@/components/icons/Icon'
 import type { IconName } from '@/components/icons/icons'
 import { Card } from '@/components/layout/Card'
 import { Stack } from '@/components/layout/Layout'
-import { Fact } from '@/components/layout/Row'
-import { Money } from '@/components/text/Money'
+import { Fact, MoneyFact } from '@/components/layout/Fact'
 import { Txt } from '@/components/text/Txt'
 import { colors, space } from '@/constants/tokens'
 import { ENTRY_KINDS } from '@/domain/choices'
@@ -25,28 +24,28 @@ interface ResultCardProps {
   testID: string
 }
 
-export function Figures({ totals }: { totals: Totals }): ReactElement {
+export function Figures({ title, totals }: { title?: string; totals: Totals }): ReactElement {
   const t = useTranslate()
   return (
     <Stack gap="xxs">
-      {totals.incomePaise > 0 && (
-        <Fact label={t('kinds.income')}>
-          <Money amount={totals.incomePaise} variant="strong" />
-        </Fact>
+      {title && (
+        <Txt variant="label" ink="green">
+          {title}
+        </Txt>
       )}
-      <Fact label={t('kinds.expense')} testID="crop-expense">
-        <Money amount={totals.expensePaise} variant="strong" />
-      </Fact>
+      {totals.incomePaise > 0 && <MoneyFact label={t('kinds.income')} amount={totals.incomePaise} variant="strong" />}
+      <MoneyFact label={t('kinds.expense')} testID="crop-expense" amount={totals.expensePaise} variant="strong" />
       {totals.wagesPaise > 0 && (
         <View style={styles.part}>
-          <Fact label={t('farms.labourInExpense')} testID="crop-labour">
-            <Money amount={totals.wagesPaise} variant="body" />
-          </Fact>
+          <MoneyFact
+            label={t('farms.labourInExpense')}
+            testID="crop-labour"
+            amount={totals.wagesPaise}
+            variant="body"
+          />
         </View>
       )}
-      <Fact label={netLabel(t, totals.netPaise)} testID="crop-net">
-        <Money amount={totals.netPaise} tone="signed" />
-      </Fact>
+      <MoneyFact label={netLabel(t, totals.netPaise)} testID="crop-net" amount={totals.netPaise} tone="signed" />
     </Stack>
   )
 }

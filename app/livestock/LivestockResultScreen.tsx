@@ -9,7 +9,8 @@ import { SPECIES_LOOKS } from '@/components/icons/looks'
 import { EmptyState } from '@/components/layout/EmptyState'
 import { Spread } from '@/components/layout/Layout'
 import { List } from '@/components/layout/List'
-import { Fact, Row, RowGroup } from '@/components/layout/Row'
+import { MoneyFact } from '@/components/layout/Fact'
+import { Row, RowGroup } from '@/components/layout/Row'
 import { Screen } from '@/components/layout/Screen'
 import { Money } from '@/components/text/Money'
 import { Txt } from '@/components/text/Txt'
@@ -54,9 +55,7 @@ function KindLines({ kind, total, lines }: Pick<Result, 'lines'> & { kind: Entry
       {lines
         .filter((line) => line.kind === kind)
         .map(({ category, amountPaise }) => (
-          <Fact key={category} label={labelOf(category)}>
-            <Money amount={amountPaise} variant="body" />
-          </Fact>
+          <MoneyFact key={category} label={labelOf(category)} amount={amountPaise} variant="body" />
         ))}
     </View>
   )

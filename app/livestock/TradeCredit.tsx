@@ -2,7 +2,7 @@ import type { ReactElement } from 'react'
 
 import { CreditChip, CreditFields } from '@/components/entries/CreditFields'
 import { Wrap } from '@/components/layout/Layout'
-import { Fact } from '@/components/layout/Row'
+import { Fact } from '@/components/layout/Fact'
 import type { EntryKind } from '@/domain/choices'
 import type { Cut } from '@/domain/entries/bills'
 import type { CreditValues } from '@/domain/entries/credit'

@@ -6,8 +6,8 @@ import { Bars } from '@/components/charts/Bars'
 import { ChartCard } from '@/components/charts/ChartCard'
 import { FigureTable } from '@/components/charts/FigureTable'
 import { Stack } from '@/components/layout/Layout'
-import { Fact } from '@/components/layout/Row'
-import { Money, STANDING_TONES } from '@/components/text/Money'
+import { MoneyFact } from '@/components/layout/Fact'
+import { STANDING_TONES } from '@/components/text/Money'
 import { Txt } from '@/components/text/Txt'
 import { formatMoneyShort } from '@/domain/money'
 import type { NamedPeriod } from '@/domain/periods'
@@ -43,12 +43,8 @@ function WorkerDuesCard({ day, ranked, workers }: DuesCharts): ReactElement {
       )}
       {(ranked.owedPaise > 0 || ranked.advancesPaise > 0) && (
         <Stack gap="sm">
-          <Fact label={t('common.totalDue')} testID="dues-total">
-            <Money amount={ranked.owedPaise} tone="amber" />
-          </Fact>
-          <Fact label={t('standings.advance')} testID="dues-advances">
-            <Money amount={ranked.advancesPaise} tone="blue" />
-          </Fact>
+          <MoneyFact label={t('common.totalDue')} testID="dues-total" amount={ranked.owedPaise} tone="amber" />
+          <MoneyFact label={t('standings.advance')} testID="dues-advances" amount={ranked.advancesPaise} tone="blue" />
         </Stack>
       )}
     </ChartCard>
@@ -82,9 +78,7 @@ function CreditCard({
         describe={({ party }) => ({ id: party.id, name: party.name, caption: partyHint(t, party, parties) })}
         onOpen={(partyId) => navigate('PartyLedger', { partyId })}
       />
-      <Fact label={t('common.total')} testID={`${testID}-total`}>
-        <Money amount={ranked.owedPaise} tone={tone} />
-      </Fact>
+      <MoneyFact label={t('common.total')} testID={`${testID}-total`} amount={ranked.owedPaise} tone={tone} />
     </ChartCard>
   )
 }

@@ -6,7 +6,7 @@ import { NumberBadge } from '@/components/charts/NumberBadge'
 import { MOST_SLICES, Pie, sliceColor } from '@/components/charts/Pie'
 import { useCategoryLabel } from '@/components/entries/useCategoryLabel'
 import { Spread, Stack } from '@/components/layout/Layout'
-import { Fact } from '@/components/layout/Row'
+import { MoneyFact } from '@/components/layout/Fact'
 import { Money } from '@/components/text/Money'
 import { Txt } from '@/components/text/Txt'
 import { chartSizes, space } from '@/constants/tokens'
@@ -76,9 +76,7 @@ export function SharesCard({ totals, shares }: MoneyCharts): ReactElement {
         )}
         {[...(rest?.parts ?? []), ...own.filter(({ share }) => share === null)].map((part) => lineOf(part))}
       </Stack>
-      <Fact label={t('common.total')} testID="shares-total">
-        <Money amount={totals.expensePaise} tone="red" />
-      </Fact>
+      <MoneyFact label={t('common.total')} testID="shares-total" amount={totals.expensePaise} tone="red" />
     </ChartCard>
   )
 }

@@ -3,8 +3,7 @@ import type { ReactElement } from 'react'
 import { ChartCard } from '@/components/charts/ChartCard'
 import { FigureTable, type TableRow } from '@/components/charts/FigureTable'
 import { Lines } from '@/components/charts/Lines'
-import { Fact } from '@/components/layout/Row'
-import { Money } from '@/components/text/Money'
+import { MoneyFact } from '@/components/layout/Fact'
 import { yearOf } from '@/domain/days'
 import { formatMoneyShort } from '@/domain/money'
 import type { Totals } from '@/domain/reports/totals'
@@ -44,9 +43,7 @@ export function TrendCard({ totals, trend: { by, steps } }: MoneyCharts): ReactE
         columns={[t('kinds.income'), t('kinds.expense')]}
         rows={[...rows, { label: t('common.total'), cells: cellsOf(totals, 'total'), strong: true }]}
       />
-      <Fact label={netLabel(t, totals.netPaise)} testID="trend-net">
-        <Money amount={totals.netPaise} tone="signed" />
-      </Fact>
+      <MoneyFact label={netLabel(t, totals.netPaise)} testID="trend-net" amount={totals.netPaise} tone="signed" />
     </ChartCard>
   )
 }

@@ -101,12 +101,7 @@ export const MarkRow = memo(function MarkRow(props: MarkRowProps): ReactElement 
           )}
         </View>
       ) : (
-        <StatusKeys
-          t={t}
-          label={name}
-          value={mark.status}
-          onChange={(status) => actions.setStatus(worker.id, status)}
-        />
+        <StatusKeys workerId={worker.id} label={name} value={mark.status} onChoose={actions.setStatus} />
       )}
       {problem && (
         <Txt variant="label" ink="red" role="alert" style={styles.problem}>

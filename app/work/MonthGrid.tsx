@@ -57,9 +57,8 @@ export function MonthGrid({ rows, columns, workers }: MonthFacts): ReactElement 
               onOpen={openDay}
             />
           )}
-          initialNumToRender={8}
+          initialNumToRender={7}
           maxToRenderPerBatch={4}
-          windowSize={3}
           style={styles.fill}
         />
       </View>

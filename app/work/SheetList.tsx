@@ -81,7 +81,6 @@ export function SheetList({ ref, rows, facts, crew, actions, header }: SheetList
       stickyHeaderIndices={PINNED}
       initialNumToRender={7}
       maxToRenderPerBatch={4}
-      windowSize={3}
       // A row that has never been drawn has no known place, but nearly all rows are of one height.
       onScrollToIndexFailed={({ index }) =>
         list.current?.scrollToOffset({ offset: index * sizes.bigTouch, animated: false })

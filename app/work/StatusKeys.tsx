@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react'
+import { memo, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { Touch } from '@/components/controls/Touch'
@@ -7,43 +7,53 @@ import { STATUS_SIGNS } from '@/components/work/StatusSwitch'
 import { colors, radii, sizes, space, tones } from '@/constants/tokens'
 import { tapFeedback } from '@/device/haptics'
 import { ATTENDANCE_STATUSES, type AttendanceStatus } from '@/domain/choices'
-import type { Translate } from '@/i18n/translator'
+import { useTranslate } from '@/hooks/useLanguage'
 
-interface StatusKeysProps {
-  /** Handed down, so that the rows do not each subscribe to the language twice. */
-  t: Translate
+interface StatusKeyProps {
+  workerId: string
+  status: AttendanceStatus
+  isChosen: boolean
+  onChoose: (workerId: string, status: AttendanceStatus) => void
+}
+
+const StatusKey = memo(function StatusKey({ workerId, status, isChosen, onChoose }: StatusKeyProps): ReactElement {
+  const t = useTranslate()
+  function choose(): void {
+    tapFeedback()
+    onChoose(workerId, status)
+  }
+  return (
+    <Touch
+      role="radio"
+      aria-checked={isChosen}
+      aria-label={t(`statuses.${status}`)}
+      onPress={choose}
+      style={[styles.key, isChosen && styles[status]]}
+    >
+      <Txt
+        variant={isChosen ? 'figure' : 'heading'}
+        ink={!isChosen ? 'secondary' : status === 'absent' ? 'text' : 'onDark'}
+        align="center"
+        maxFontSizeMultiplier={1}
+      >
+        {STATUS_SIGNS[status]}
+      </Txt>
+    </Touch>
+  )
+})
+
+interface StatusKeysProps extends Pick<StatusKeyProps, 'workerId' | 'onChoose'> {
   /** Whose they are, for screen readers. */
   label: string
   value: AttendanceStatus
-  onChange: (status: AttendanceStatus) => void
 }
 
 /** A line's three-way switch. Its words are in the pinned line above, so each key holds only a sign. */
-export function StatusKeys({ t, label, value, onChange }: StatusKeysProps): ReactElement {
-  function change(status: AttendanceStatus): void {
-    tapFeedback()
-    onChange(status)
-  }
+export function StatusKeys({ label, value, ...key }: StatusKeysProps): ReactElement {
   return (
     <View role="radiogroup" aria-label={label} style={styles.keys}>
       {ATTENDANCE_STATUSES.map((status) => (
-        <Touch
-          key={status}
-          role="radio"
-          aria-checked={status === value}
-          aria-label={t(`statuses.${status}`)}
-          onPress={() => change(status)}
-          style={status === value ? CHOSEN[status] : styles.key}
-        >
-          <Txt
-            variant={status === value ? 'figure' : 'heading'}
-            ink={status !== value ? 'secondary' : status === 'absent' ? 'text' : 'onDark'}
-            align="center"
-            maxFontSizeMultiplier={1}
-          >
-            {STATUS_SIGNS[status]}
-          </Txt>
-        </Touch>
+        <StatusKey key={status} {...key} status={status} isChosen={status === value} />
       ))}
     </View>
   )
@@ -66,9 +76,3 @@ const styles = StyleSheet.create({
   // Absent stays pale, so that those who came stand out in glare.
   absent: { backgroundColor: colors.border },
 })
-
-const CHOSEN = {
-  present: [styles.key, styles.present],
-  half: [styles.key, styles.half],
-  absent: [styles.key, styles.absent],
-}

@@ -6,8 +6,7 @@ import { PlaceSelector } from '@/components/farms/PlaceSelector'
 import { Field } from '@/components/forms/Field'
 import { AmountField, NumberField } from '@/components/forms/TextField'
 import { Columns } from '@/components/layout/Layout'
-import { Fact } from '@/components/layout/Row'
-import { Money } from '@/components/text/Money'
+import { MoneyFact } from '@/components/layout/Fact'
 import { WorkChips } from '@/components/work/WorkChips'
 import type { Paise } from '@/domain/money'
 import type { WorkerAdjustment } from '@/domain/schema/workers'
@@ -46,9 +45,7 @@ function ComesTo({ form, amountPaise }: PricedProps): ReactElement {
   const t = useTranslate()
   return (
     <Field problem={form.problems.amountPaise}>
-      <Fact label={t('ledger.extra.comesTo')} testID="piece-work-pay">
-        {amountPaise === null ? '—' : <Money amount={amountPaise} variant="figure" />}
-      </Fact>
+      <MoneyFact label={t('ledger.extra.comesTo')} testID="piece-work-pay" amount={amountPaise} variant="figure" />
     </Field>
   )
 }

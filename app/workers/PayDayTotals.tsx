@@ -2,9 +2,8 @@ import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { MODE_LOOKS } from '@/components/icons/looks'
-import { Fact } from '@/components/layout/Row'
+import { Fact, MoneyFact } from '@/components/layout/Fact'
 import { Question } from '@/components/overlays/Question'
-import { Money } from '@/components/text/Money'
 import { Txt } from '@/components/text/Txt'
 import { paidByMode, totalPaid } from '@/domain/accounts/payments'
 import { formatMoneyShort } from '@/domain/money'
@@ -46,13 +45,9 @@ export function PayDayQuestion({ payments, date, advances, close }: PayDayQuesti
     >
       <Fact label={t('common.date')}>{nearDayLabel(t, date, today)}</Fact>
       {paidByMode(payments).map(({ mode, paidPaise }) => (
-        <Fact key={mode} label={t(`modes.${mode}`)}>
-          <Money amount={paidPaise} />
-        </Fact>
+        <MoneyFact key={mode} label={t(`modes.${mode}`)} amount={paidPaise} />
       ))}
-      <Fact label={t('common.total')} testID="pay-day-total">
-        <Money amount={totalPaid(payments)} variant="figure" />
-      </Fact>
+      <MoneyFact label={t('common.total')} testID="pay-day-total" amount={totalPaid(payments)} variant="figure" />
       {advances ? <Txt ink="blue">{advances}</Txt> : null}
     </Question>
   )

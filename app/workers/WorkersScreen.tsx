@@ -10,12 +10,14 @@ import { EmptyState } from '@/components/layout/EmptyState'
 import { List } from '@/components/layout/List'
 import { Screen, type ScreenProps } from '@/components/layout/Screen'
 import { WorkerRow } from '@/components/workers/WorkerRow'
+import { monthAround } from '@/domain/periods'
 import { filterAccounts, WORKER_FILTERS } from '@/domain/workers/roster'
 import { readAhead } from '@/hooks/keptAnswers'
 import { useBook } from '@/hooks/useBook'
 import { useIdle } from '@/hooks/useIdle'
 import { useTranslate } from '@/hooks/useLanguage'
 import { useQuery } from '@/hooks/useQuery'
+import { readMonthSheet } from '@/services/work/monthSheet'
 import { readPayDay } from '@/services/workers/payDay'
 import { readRoster, type Roster } from '@/services/workers/roster'
 import { currentDay, useToday } from '@/store/today'
@@ -54,7 +56,9 @@ function WorkerList({ accounts, everyone }: Roster): ReactElement {
       header={header}
       data={shown}
       keyExtractor={({ worker }) => worker.id}
-      renderItem={({ item }) => <WorkerRow account={item} everyone={everyone} onOpen={open} />}
+      renderItem={({ item }) => (
+        <WorkerRow worker={item.worker} balancePaise={item.balancePaise} everyone={everyone} onOpen={open} />
+      )}
       ListFooterComponent={
         <Button
           look="plain"
@@ -79,7 +83,11 @@ export function WorkersScreen(): ReactElement {
   const navigation = useNavigation()
   const roster = useQuery(readRoster, useToday())
   const book = useBook()
-  useIdle(() => readAhead(book, readPayDay, currentDay(), currentDay()))
+  useIdle(() => {
+    const today = currentDay()
+    readAhead(book, readPayDay, today, today)
+    readAhead(book, readMonthSheet, { from: monthAround(today).from, to: today })
+  })
   const searching = useWorkerList(({ search }) => search !== null)
 
   const add = {

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react'
 
-import { Fact } from '@/components/layout/Row'
+import { Fact } from '@/components/layout/Fact'
 import { STANDING_TONES } from '@/components/text/Money'
-import { Txt } from '@/components/text/Txt'
 import { standingOf } from '@/domain/accounts/accounts'
 import type { Paise } from '@/domain/money'
 import { useTranslate } from '@/hooks/useLanguage'
@@ -20,10 +19,8 @@ interface BalanceFactProps {
 export function BalanceFact({ label, balance, words, testID }: BalanceFactProps): ReactElement {
   const t = useTranslate()
   return (
-    <Fact label={label} testID={testID}>
-      <Txt variant="amount" ink={STANDING_TONES[standingOf(balance)]} align="right">
-        {words ?? balanceLabel(t, balance)}
-      </Txt>
+    <Fact label={label} variant="amount" ink={STANDING_TONES[standingOf(balance)]} testID={testID}>
+      {words ?? balanceLabel(t, balance)}
     </Fact>
   )
 }

@@ -1,4 +1,4 @@
-import type { CSSProperties, ReactElement } from 'react'
+import { useEffect, useState, type CSSProperties, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import type { DayPickerProps } from '@/components/controls/dayPickerProps'
@@ -7,19 +7,27 @@ import { FIRST_DAY, isDay } from '@/domain/days'
 
 /** The browser's own date input lies unseen over the selector. */
 export function DayPicker({ face, day, latest, onPick }: DayPickerProps): ReactElement {
+  // A phone's picker costs nothing until it is tapped. This one is slow to build, so it waits until the screen is up.
+  const [isIdle, setIsIdle] = useState(false)
+  useEffect(() => {
+    const idle = requestIdleCallback(() => setIsIdle(true), { timeout: 500 })
+    return () => cancelIdleCallback(idle)
+  }, [])
   return (
     <View style={styles.frame}>
       <SelectorFace {...face} />
-      <input
-        type="date"
-        aria-label={face.label}
-        value={day}
-        min={FIRST_DAY}
-        max={latest}
-        onClick={(event) => event.currentTarget.showPicker()}
-        onChange={({ target }) => isDay(target.value) && target.value <= latest && onPick(target.value)}
-        style={cover}
-      />
+      {isIdle && (
+        <input
+          type="date"
+          aria-label={face.label}
+          value={day}
+          min={FIRST_DAY}
+          max={latest}
+          onClick={(event) => event.currentTarget.showPicker()}
+          onChange={({ target }) => isDay(target.value) && target.value <= latest && onPick(target.value)}
+          style={cover}
+        />
+      )}
     </View>
   )
 }

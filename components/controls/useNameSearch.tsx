@@ -9,6 +9,8 @@ import { useTranslate } from '@/hooks/useLanguage'
 import type { Translate } from '@/i18n/translator'
 
 export interface NameSearch {
+  /** Empty while the search is closed. */
+  text: string
   /** Null while the search is closed or empty. */
   matches: ((name: string) => boolean) | null
   /** Stands in the title's place while the search is open. */
@@ -36,6 +38,7 @@ export function useNameSearch(count: number): NameSearch {
   const matches = useMemo(() => (typed ? memoize((name: string) => nameMatches(name, typed)) : null), [typed])
   const isOpen = typed !== null
   return {
+    text: typed ?? '',
     matches,
     box: isOpen ? <SearchBox autoFocus value={typed} onChange={setTyped} /> : null,
     actions: isOpen || count >= SEARCH_FROM ? [searchButton(t, isOpen, setTyped)] : [],

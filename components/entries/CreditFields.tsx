@@ -4,10 +4,9 @@ import { ModeChips } from '@/components/accounts/ModeChips'
 import { Chip } from '@/components/controls/Chips'
 import { AmountField } from '@/components/forms/TextField'
 import { Stack } from '@/components/layout/Layout'
-import { Fact } from '@/components/layout/Row'
+import { MoneyFact } from '@/components/layout/Fact'
 import { PartySelector } from '@/components/parties/PartySelector'
 import { useChooseParty } from '@/components/parties/useChooseParty'
-import { Money } from '@/components/text/Money'
 import type { EntryKind } from '@/domain/choices'
 import type { CreditValues } from '@/domain/entries/credit'
 import { paise, parseAmount, unsigned, type Paise } from '@/domain/money'
@@ -69,9 +68,12 @@ export function CreditFields({ kind, values, totalPaise, problems, onChange }: C
         />
       )}
       {left !== null && (
-        <Fact label={t(left < 0 ? 'money.aboveBill' : `money.left.${kind}`)} testID="credit-left">
-          <Money amount={unsigned(paise(left))} tone={left === 0 ? 'green' : 'amber'} />
-        </Fact>
+        <MoneyFact
+          label={t(left < 0 ? 'money.aboveBill' : `money.left.${kind}`)}
+          testID="credit-left"
+          amount={unsigned(paise(left))}
+          tone={left === 0 ? 'green' : 'amber'}
+        />
       )}
     </Stack>
   )

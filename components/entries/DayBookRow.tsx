@@ -1,14 +1,13 @@
 import { useNavigation } from '@react-navigation/native'
 import { memo, type ReactElement } from 'react'
-import { StyleSheet, View } from 'react-native'
 
+import { withSteadyPress } from '@/components/controls/withSteadyPress'
 import { categoryLook, KIND_TONES, type Look } from '@/components/icons/looks'
 import { Row } from '@/components/layout/Row'
 import { openPartyPayment } from '@/components/parties/openPartyPayment'
 import { Txt } from '@/components/text/Txt'
 import { lineAmount, type DayBookLine } from '@/domain/entries/dayBook'
-import { formatMoney } from '@/domain/money'
-import { sameData } from '@/domain/sameData'
+import { formatMoney, type Paise } from '@/domain/money'
 import { useTranslate } from '@/hooks/useLanguage'
 import { dayBookWords, type DayBookNames } from '@/i18n/dayBookLines'
 import { joined } from '@/i18n/labels'
@@ -27,12 +26,35 @@ function lookOf(line: DayBookLine): Look {
   return line.type === 'partyPayment' ? { icon: 'shop', tone: 'blue' } : { icon: 'workers', tone: 'teal' }
 }
 
-/** Opens the line's record or bill. The sign says which way the amount goes without the colour. */
+interface LineFaceProps extends Look, ReturnType<typeof dayBookWords> {
+  amount: Paise
+  isOnCredit: boolean
+  onPress: () => void
+}
+
+/** The sign says which way the amount goes without the colour. */
+const LineFace = withSteadyPress(function LineFace({ amount, isOnCredit, ...row }: LineFaceProps): ReactElement {
+  const t = useTranslate()
+  const trailing = (
+    <>
+      <Txt variant="amount" ink={KIND_TONES[amount < 0 ? 'expense' : 'income']} align="right">
+        {(amount > 0 ? '+' : '') + formatMoney(amount)}
+      </Txt>
+      {isOnCredit && (
+        <Txt variant="small" ink="amber" align="right">
+          {t('parties.onCredit')}
+        </Txt>
+      )}
+    </>
+  )
+  return <Row {...row} testID="entry" trailing={trailing} />
+})
+
+/** Opens the line's record or bill. After a save it is redrawn only if its words have changed. */
 export const DayBookRow = memo(function DayBookRow({ line, names, day, withLink }: DayBookRowProps): ReactElement {
   const t = useTranslate()
   const navigation = useNavigation()
   const { title, detail } = dayBookWords(t, names, line, withLink)
-  const amount = lineAmount(line)
 
   function open(): void {
     if (line.type === 'entries') return navigation.navigate('EntryForm', { id: line.entries[0].id })
@@ -43,26 +65,13 @@ export const DayBookRow = memo(function DayBookRow({ line, names, day, withLink 
   }
 
   return (
-    <Row
+    <LineFace
       {...lookOf(line)}
-      testID="entry"
       title={title}
       detail={joined(day, detail)}
-      trailing={
-        <View style={styles.amount}>
-          <Txt variant="amount" ink={KIND_TONES[amount < 0 ? 'expense' : 'income']} align="right">
-            {(amount > 0 ? '+' : '') + formatMoney(amount)}
-          </Txt>
-          {line.type === 'entries' && line.entries[0].partyId !== null && (
-            <Txt variant="small" ink="amber" align="right">
-              {t('parties.onCredit')}
-            </Txt>
-          )}
-        </View>
-      }
+      amount={lineAmount(line)}
+      isOnCredit={line.type === 'entries' && line.entries[0].partyId !== null}
       onPress={open}
     />
   )
-}, sameData)
-
-const styles = StyleSheet.create({ amount: { alignItems: 'flex-end' } })
+})

@@ -1,14 +1,15 @@
-import { useFocusEffect } from '@react-navigation/native'
-import { useCallback, useDeferredValue, useId, useState, type ReactElement, type ReactNode } from 'react'
+import { useDeferredValue, useState, type ReactElement, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { BottomPadding } from '@/components/layout/ContentScrollView'
 import { ToastMessages } from '@/components/overlays/ToastMessages'
 import { space } from '@/constants/tokens'
 import { useOverlays } from '@/store/overlays'
-import { claimToasts, useShownToasts, useToastStrip } from '@/store/toasts'
+import { useShownToasts, useToastStrip } from '@/store/toasts'
 
 interface AboveToastsProps {
+  /** What the screen claims the toasts under. */
+  strip: string
   /** How much of the screen's foot the dock and the home bar take. */
   floor: number
   children: ReactNode
@@ -18,11 +19,9 @@ interface AboveToastsProps {
  * A screen's content, which gives up a strip at its foot while a toast is up. Nothing moves for it: the content's top,
  * the footer and the dock stay where they are.
  */
-export function AboveToasts({ floor, children }: AboveToastsProps): ReactElement {
-  const id = useId()
-  useFocusEffect(useCallback(() => claimToasts(id), [id]))
+export function AboveToasts({ strip, floor, children }: AboveToastsProps): ReactElement {
   const isCovered = useOverlays((overlays) => overlays.length > 0)
-  const isInView = useToastStrip((strip) => strip === id)
+  const isInView = useToastStrip((claimed) => claimed === strip)
   const toasts = useShownToasts(isInView && !isCovered)
   const [height, setHeight] = useState(0)
   // The screen is drawn first. The toast slides in over it, and leaves at once.

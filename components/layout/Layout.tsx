@@ -1,5 +1,5 @@
 import { Children, isValidElement, type ReactElement, type ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, View, type ViewProps } from 'react-native'
 
 import { useTextScale } from '@/components/text/fonts'
 import { columnWidths, labelSizes, space } from '@/constants/tokens'
@@ -35,40 +35,50 @@ export function Columns({ least = 'usual', children }: ColumnsProps): ReactEleme
 }
 
 function textsIn(node: ReactNode): string[] {
-  return Children.toArray(node).flatMap((child) => {
-    if (isValidElement<{ children?: ReactNode }>(child)) return textsIn(child.props.children)
-    return typeof child === 'string' ? [child] : []
-  })
+  if (Array.isArray(node)) return node.flatMap(textsIn)
+  if (isValidElement<{ children?: ReactNode }>(node)) return textsIn(node.props.children)
+  return typeof node === 'string' ? [node] : []
 }
 
 /**
  * The least room that these words can do with. Short ones take their own width. Longer ones may wrap, and ask for
  * their longest word, which is reckoned because a phone's layout would sooner break it than measure it.
  */
-function roomFor(words: ReactNode, textScale: number): number | 'auto' {
-  const texts = textsIn(words)
+export function roomForWords(texts: readonly string[], textScale: number): number | 'auto' {
   if (texts.length === 0) return columnWidths.usual * textScale
   if (texts.every((text) => text.length <= labelSizes.shortLetters || !text.includes(' '))) return 'auto'
   const lengths = texts.flatMap((text) => text.split(' ').map(({ length }) => length))
   return Math.max(columnWidths.narrow, Math.max(labelSizes.fewestLetters, ...lengths) * labelSizes.letter * textScale)
 }
 
+interface SpreadProps extends Pick<ViewProps, 'style' | 'accessible' | 'testID'> {
+  left: ReactNode
+  right: ReactNode
+  /** On a line of its own beneath both. */
+  children?: ReactNode
+}
+
 /** Words at the left and a figure at the right. When both do not fit, the figure starts under its words. */
-export function Spread({ left, right }: { left: ReactNode; right: ReactNode }): ReactElement {
+export function Spread({ left, right, style, children, ...view }: SpreadProps): ReactElement {
   const textScale = useTextScale()
+  const flexBasis = right ? roomForWords(textsIn(left), textScale) : '100%'
   return (
-    <View style={styles.spread}>
-      <View style={[styles.left, { flexBasis: right ? roomFor(left, textScale) : '100%' }]}>{left}</View>
-      {right ? <View style={styles.right}>{right}</View> : null}
+    <View {...view} style={[spreadStyles.spread, style]}>
+      <View style={[spreadStyles.left, { flexBasis }]}>{left}</View>
+      {right ? <View style={spreadStyles.right}>{right}</View> : null}
+      {children}
     </View>
   )
 }
+
+export const spreadStyles = StyleSheet.create({
+  spread: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+  left: { flexGrow: 1, maxWidth: '100%' },
+  right: { maxWidth: '100%', alignItems: 'flex-end' },
+})
 
 const styles = StyleSheet.create({
   wrap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   columns: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   column: { flexGrow: 1 },
-  spread: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
-  left: { flexGrow: 1, maxWidth: '100%' },
-  right: { maxWidth: '100%', alignItems: 'flex-end' },
 })

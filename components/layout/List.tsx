@@ -25,7 +25,7 @@ export function List<Item>({ header, dense, flush, ...list }: ListProps<Item>): 
       keyboardShouldPersistTaps="handled"
       initialNumToRender={6}
       maxToRenderPerBatch={6}
-      windowSize={5}
+      windowSize={3}
       // On Android, clipping takes the focus from a text box in a row or in the header.
       removeClippedSubviews={false}
       renderScrollComponent={renderScrollView}

@@ -6,7 +6,6 @@ import { Icon, IconSquare } from '@/components/icons/Icon'
 import type { IconName } from '@/components/icons/icons'
 import { useAccent } from '@/components/layout/accent'
 import { Spread } from '@/components/layout/Layout'
-import { useTextScale } from '@/components/text/fonts'
 import { Txt } from '@/components/text/Txt'
 import { colors, radii, shadows, sizes, space, type Tone } from '@/constants/tokens'
 
@@ -46,18 +45,22 @@ export function Row({
   const content = (
     <>
       {leading ?? (icon && <IconSquare name={icon} tone={tone ?? accent} />)}
-      <View style={styles.words}>
-        <Spread
-          left={
-            <>
-              <Txt variant="strong">{title}</Txt>
-              {caption ? <Txt variant="caption">{caption}</Txt> : null}
-            </>
-          }
-          right={trailing}
-        />
-        {detail ? <Txt variant="caption">{detail}</Txt> : null}
-      </View>
+      <Spread
+        style={styles.words}
+        left={
+          <>
+            <Txt variant="strong">{title}</Txt>
+            {caption ? <Txt variant="caption">{caption}</Txt> : null}
+          </>
+        }
+        right={trailing}
+      >
+        {detail ? (
+          <Txt variant="caption" style={styles.detail}>
+            {detail}
+          </Txt>
+        ) : null}
+      </Spread>
       {onPress && trailing === undefined && <Icon name="next" color={colors.secondary} />}
     </>
   )
@@ -86,41 +89,12 @@ export function RowGroup({ children }: { children: ReactNode }): ReactElement {
   )
 }
 
-/** A line of a summary: a label, and its figure at the right. */
-export function Fact({
-  label,
-  children,
-  testID,
-}: {
-  label: string
-  children: ReactNode
-  testID?: string
-}): ReactElement {
-  return (
-    <View accessible testID={testID} style={useTextScale() > 1 && styles.apart}>
-      <Spread
-        left={<Txt ink="secondary">{label}</Txt>}
-        right={
-          typeof children === 'string' ? (
-            <Txt variant="strong" align="right">
-              {children}
-            </Txt>
-          ) : (
-            children
-          )
-        }
-      />
-    </View>
-  )
-}
-
 const styles = StyleSheet.create({
   row: { minHeight: sizes.bigTouch, flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.md },
   card: { backgroundColor: colors.card, borderRadius: radii.row, boxShadow: shadows.row },
   dense: { gap: space.sm, paddingVertical: space.xs, paddingLeft: space.sm },
   group: { borderRadius: radii.tile },
-  // A figure that drops under its label stays nearer to it than to the next one.
-  apart: { paddingVertical: space.xs },
+  detail: { width: '100%' },
   words: { flex: 1 },
   hairline: { height: sizes.hairline, marginHorizontal: space.md, backgroundColor: colors.border },
 })

@@ -1,5 +1,5 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native'
-import { useCallback, type ReactElement, type ReactNode } from 'react'
+import { useCallback, useEffect, useId, useState, type ReactElement, type ReactNode } from 'react'
 import { ActivityIndicator, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
@@ -14,6 +14,7 @@ import { SCROLLING } from '@/components/layout/scrollProps'
 import { Txt } from '@/components/text/Txt'
 import { colors, opacities, radii, sizes, space, tones, type Accent } from '@/constants/tokens'
 import { useTranslate } from '@/hooks/useLanguage'
+import { claimToasts } from '@/store/toasts'
 
 export interface ScreenProps {
   title: string
@@ -87,10 +88,26 @@ function Body({ scroll = true, children }: ScreenProps): ReactNode {
   )
 }
 
+/** A screen whose figures come sooner than this is drawn once, with them, and never flashes a spinner. */
+const BLANK_MS = 200
+
+function useIsBlank(isLoading: boolean): boolean {
+  const [hasBegun, setHasBegun] = useState(false)
+  useEffect(() => {
+    const timer = isLoading ? setTimeout(() => setHasBegun(true), BLANK_MS) : undefined
+    return () => clearTimeout(timer)
+  }, [isLoading])
+  return isLoading && !hasBegun
+}
+
 export function Screen(props: ScreenProps): ReactElement {
-  const { accent = 'green', tab, footer, dense, testID } = props
+  const { accent = 'green', tab, footer, dense, testID, children } = props
+  const strip = useId()
+  useFocusEffect(useCallback(() => claimToasts(strip), [strip]))
   const insets = useSafeAreaInsets()
   useFocusEffect(useCallback(() => void (shownScreen.accent = accent), [accent]))
+  if (useIsBlank(!children)) return <View style={styles.page} />
+
   const underContent = footer ? 0 : insets.bottom + (tab ? sizes.dock + space.sm : 0)
   const pinned = footer ? (
     <View
@@ -110,7 +127,7 @@ export function Screen(props: ScreenProps): ReactElement {
         <View style={[styles.circle, { backgroundColor: tones[accent].wash }]} />
         <AboveKeyboard inset={footer ? insets.bottom : 0} style={styles.fill} footer={pinned}>
           <Header {...props} />
-          <AboveToasts floor={underContent}>
+          <AboveToasts strip={strip} floor={underContent}>
             <Body {...props} />
           </AboveToasts>
         </AboveKeyboard>

@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react'
+import { memo, useEffect, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import Toast from 'react-native-toast-message'
 
@@ -7,13 +7,13 @@ import { Icon } from '@/components/icons/Icon'
 import { Txt } from '@/components/text/Txt'
 import { colors, MOST_LEAD_SCALE, radii, space, tones } from '@/constants/tokens'
 import { useTranslate } from '@/hooks/useLanguage'
-import { dismissToast, type ToastMessage } from '@/store/toasts'
+import { dismissToast, undoToast, type ToastMessage } from '@/store/toasts'
 
 const SLIDE = { type: 'timing', duration: 180 } as const
 
 function Message({ toast }: { toast: ToastMessage }): ReactElement {
   const t = useTranslate()
-  const { key, text, bad, undo } = toast
+  const { text, bad, undo } = toast
   return (
     <View testID="toast" style={[styles.toast, bad && styles.bad]}>
       <View role="alert" style={styles.words}>
@@ -24,7 +24,7 @@ function Message({ toast }: { toast: ToastMessage }): ReactElement {
       </View>
       {undo && (
         // The library takes a thumb that moves by two points for a swipe, which must not cancel this tap.
-        <Touch cancelable={false} style={styles.undo} onPress={() => dismissToast(key) && undo()}>
+        <Touch cancelable={false} style={styles.undo} onPress={() => undoToast(toast)}>
           <Txt variant="amount" ink="lime" maxFontSizeMultiplier={MOST_LEAD_SCALE}>
             {t('common.undo')}
           </Txt>
@@ -39,7 +39,9 @@ interface MessagesProps {
   onHeight?: (height: number) => void
 }
 
-function Messages({ toasts, onHeight }: MessagesProps): ReactElement {
+/** It has no toasts until the library is told to show them. */
+function Messages({ toasts, onHeight }: Partial<MessagesProps>): ReactElement | null {
+  if (!toasts) return null
   return (
     <View style={styles.messages} onLayout={({ nativeEvent }) => onHeight?.(nativeEvent.layout.height)}>
       {toasts.map((toast) => (
@@ -50,7 +52,7 @@ function Messages({ toasts, onHeight }: MessagesProps): ReactElement {
 }
 
 // The library shows one toast at a time. Ours holds a list, so that two quick deletes can both be undone.
-const LAYOUTS = { messages: ({ props }: { props: MessagesProps }) => <Messages {...props} /> }
+const LAYOUTS = { messages: ({ props }: { props: Partial<MessagesProps> }) => <Messages {...props} /> }
 
 interface ToastMessagesProps extends MessagesProps {
   position: 'top' | 'bottom'
@@ -59,7 +61,8 @@ interface ToastMessagesProps extends MessagesProps {
 }
 
 /** The library slides these toasts in from an edge of the parent, and lets a swipe send them away unless one has Undo. */
-export function ToastMessages({ toasts, onHeight, position, offset = 0 }: ToastMessagesProps): ReactElement {
+export const ToastMessages = memo(function ToastMessages(props: ToastMessagesProps): ReactElement {
+  const { toasts, onHeight, position, offset = 0 } = props
   useEffect(() => {
     Toast.show({
       type: 'messages',
@@ -71,6 +74,7 @@ export function ToastMessages({ toasts, onHeight, position, offset = 0 }: ToastM
   return (
     <Toast
       config={LAYOUTS}
+      type="messages"
       position={position}
       topOffset={offset}
       bottomOffset={offset}
@@ -79,7 +83,7 @@ export function ToastMessages({ toasts, onHeight, position, offset = 0 }: ToastM
       autoHide={false}
     />
   )
-}
+})
 
 const styles = StyleSheet.create({
   messages: { width: '100%', paddingHorizontal: space.sm, paddingVertical: space.xs, gap: space.xs },

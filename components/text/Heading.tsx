@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet } from 'react-native'
 
 import type { Action } from '@/components/controls/Button'
 import { Touch } from '@/components/controls/Touch'
@@ -12,24 +12,23 @@ import { space } from '@/constants/tokens'
 export function Heading({ title, link }: { title: string; link?: Action }): ReactElement {
   const accent = useAccent()
   return (
-    <View style={!link && styles.alone}>
-      <Spread
-        left={
-          <Txt variant="heading" role="heading">
-            {title}
-          </Txt>
-        }
-        right={
-          link && (
-            <Touch onPress={link.onPress} testID={link.testID} style={styles.link}>
-              <Txt variant="label" ink={accent} align="right">
-                {link.label}
-              </Txt>
-            </Touch>
-          )
-        }
-      />
-    </View>
+    <Spread
+      style={!link && styles.alone}
+      left={
+        <Txt variant="heading" role="heading">
+          {title}
+        </Txt>
+      }
+      right={
+        link && (
+          <Touch onPress={link.onPress} testID={link.testID} style={styles.link}>
+            <Txt variant="label" ink={accent} align="right">
+              {link.label}
+            </Txt>
+          </Touch>
+        )
+      }
+    />
   )
 }
 

@@ -8,18 +8,23 @@ import { standingOf, type Standing } from '@/domain/accounts/accounts'
 import { formatMoney, unsigned, type Paise } from '@/domain/money'
 import { useTranslate } from '@/hooks/useLanguage'
 
-interface MoneyProps {
-  amount: Paise
+export interface MoneyLook {
   /** `signed` colours a gain green and a loss red. */
   tone?: Tone | 'signed'
   variant?: TextVariant
+}
+
+export const moneyInk = (amount: Paise, tone: MoneyLook['tone']): Tone | undefined =>
+  tone === 'signed' ? (amount < 0 ? 'red' : 'green') : tone
+
+interface MoneyProps extends MoneyLook {
+  amount: Paise
   testID?: string
 }
 
 export function Money({ amount, tone, variant = 'amount', testID }: MoneyProps): ReactElement {
-  const ink = tone === 'signed' ? (amount < 0 ? 'red' : 'green') : tone
   return (
-    <Txt variant={variant} ink={ink} align="right" testID={testID}>
+    <Txt variant={variant} ink={moneyInk(amount, tone)} align="right" testID={testID}>
       {formatMoney(amount)}
     </Txt>
   )

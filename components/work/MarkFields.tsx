@@ -2,6 +2,7 @@ import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { Button } from '@/components/controls/Button'
+import { Later } from '@/components/layout/Later'
 import { Heading } from '@/components/text/Heading'
 import { Txt } from '@/components/text/Txt'
 import { PieceFields } from '@/components/work/PieceFields'
@@ -73,7 +74,11 @@ export function MarkFields(props: MarkFieldsProps): ReactElement {
           onChange={(change) => onChange(withDayChange(choices, worker, values, change))}
         />
       )}
-      {values.status === 'present' && <SecondWork {...props} />}
+      {values.status === 'present' && (
+        <Later>
+          <SecondWork {...props} />
+        </Later>
+      )}
       {values.pieces.map(
         (piece, index) =>
           !piece.isRemoved && (
@@ -91,23 +96,25 @@ export function MarkFields(props: MarkFieldsProps): ReactElement {
             </View>
           ),
       )}
-      {worker.gang && (
-        <Button
-          label={t('attendance.day.addHeads')}
-          icon="plus"
-          look="plain"
-          onPress={() => add(newGangWork(values, worker, date, values.pieces))}
-        />
-      )}
-      <Button label={t('attendance.day.addQuantity')} icon="plus" look="plain" onPress={addQuantity} />
-      {isDaily && !showsStatus && (
-        <Button
-          label={t('attendance.day.addWage')}
-          icon="plus"
-          look="plain"
-          onPress={() => onChange({ status: 'present' })}
-        />
-      )}
+      <Later>
+        {worker.gang && (
+          <Button
+            label={t('attendance.day.addHeads')}
+            icon="plus"
+            look="plain"
+            onPress={() => add(newGangWork(values, worker, date, values.pieces))}
+          />
+        )}
+        <Button label={t('attendance.day.addQuantity')} icon="plus" look="plain" onPress={addQuantity} />
+        {isDaily && !showsStatus && (
+          <Button
+            label={t('attendance.day.addWage')}
+            icon="plus"
+            look="plain"
+            onPress={() => onChange({ status: 'present' })}
+          />
+        )}
+      </Later>
     </>
   )
 }

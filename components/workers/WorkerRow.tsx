@@ -16,7 +16,7 @@ import { useToday } from '@/store/today'
 /** How a worker looks in any list: avatar, pay, and the balance in words and colour. */
 export function workerRowParts(
   t: Translate,
-  { worker, balancePaise }: WorkerAccount,
+  { worker, balancePaise }: Pick<WorkerAccount, 'worker' | 'balancePaise'>,
   everyone: readonly Worker[],
   today: Day,
 ): Pick<RowProps, 'caption' | 'leading' | 'trailing'> {
@@ -28,14 +28,13 @@ export function workerRowParts(
   }
 }
 
-interface WorkerRowProps {
-  account: WorkerAccount
+interface WorkerRowProps extends Pick<WorkerAccount, 'worker' | 'balancePaise'> {
   /** All workers, to tell namesakes apart. */
   everyone: readonly Worker[]
   onOpen: (workerId: string) => void
 }
 
-export const WorkerRow = memo(function WorkerRow({ account, everyone, onOpen }: WorkerRowProps): ReactElement {
+export const WorkerRow = memo(function WorkerRow({ everyone, onOpen, ...account }: WorkerRowProps): ReactElement {
   const t = useTranslate()
   const today = useToday()
   const { id, name } = account.worker

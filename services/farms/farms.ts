@@ -1,9 +1,11 @@
+import sortBy from 'lodash/sortBy'
+
 import { save } from '@/db/engine/changes'
 import type { Plan } from '@/db/engine/commit'
 import type { Reader } from '@/db/engine/reader'
 import { cropLink } from '@/domain/entries/links'
 import { cardCrops, cropNames, isOpenCrop, latestFirst } from '@/domain/farms/crops'
-import { sortByName } from '@/domain/names'
+import { nameMatches, sortByName } from '@/domain/names'
 import { refuse } from '@/domain/refusals'
 import { totalsOf, type Totals } from '@/domain/reports/totals'
 import type { CropCycle, Farm } from '@/domain/schema/farms'
@@ -29,19 +31,25 @@ export interface FarmSummary {
   crops: CropResult[]
 }
 
-/** By name, with the archived farms last. */
-export async function readFarms(db: Reader): Promise<FarmSummary[]> {
-  const [farms, cycles] = await Promise.all([db.list('farms'), db.list('cropCycles')])
-  const byName = sortByName(farms, ({ name }) => name)
-  const worked = byName.filter(({ archived }) => !archived)
+interface FarmList {
+  /** By name, with the archived farms last. */
+  found: FarmSummary[]
+  hasMore: boolean
+  /** In the order added. */
+  everyFarm: readonly Farm[]
+}
+
+/** The first `most` farms whose names hold `search`. */
+export async function readFarms(db: Reader, search: string, most: number): Promise<FarmList> {
+  const [everyFarm, cycles] = await Promise.all([db.list('farms'), db.list('cropCycles')])
+  const byName = sortByName(everyFarm, ({ name }) => name).filter(({ name }) => !search || nameMatches(name, search))
+  const shown = sortBy(byName, 'archived').slice(0, most)
   const results = await withResults(
     db,
-    worked.flatMap(({ id }) => cardCrops(cycles, id)),
+    shown.flatMap(({ id, archived }) => (archived ? [] : cardCrops(cycles, id))),
   )
-  return [...worked, ...byName.filter(({ archived }) => archived)].map((farm) => ({
-    farm,
-    crops: results.filter(({ cycle }) => cycle.farmId === farm.id),
-  }))
+  const found = shown.map((farm) => ({ farm, crops: results.filter(({ cycle }) => cycle.farmId === farm.id) }))
+  return { found, hasMore: byName.length > most, everyFarm }
 }
 
 export interface FarmPage {

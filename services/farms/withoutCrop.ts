@@ -17,10 +17,13 @@ export async function readWithoutCrop(
 }
 
 /** The same for the farms' cards, each as far back as its card looks. */
-export async function readCardsWithoutCrop(db: Reader, today: Day): Promise<Map<string, Totals>> {
-  const [farms, cycles] = await Promise.all([db.list('farms'), db.list('cropCycles')])
-  const worked = farms.flatMap(({ id, archived }) => (archived ? [] : [id]))
-  const byStart = groupBy(worked, (id) => cardStart(cardCrops(cycles, id), today))
+export async function readCardsWithoutCrop(
+  db: Reader,
+  farmIds: readonly string[],
+  today: Day,
+): Promise<Map<string, Totals>> {
+  const cycles = await db.list('cropCycles')
+  const byStart = groupBy(farmIds, (id) => cardStart(cardCrops(cycles, id), today))
   const found = await Promise.all(Object.entries(byStart).map(([from, ids]) => readWithoutCrop(db, ids, from as Day)))
   return new Map(found.flatMap((some) => [...some]))
 }

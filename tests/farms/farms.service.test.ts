@@ -26,7 +26,8 @@ test('a farm shows its open crop, with days, extras and contracts in its expense
     transactions: [anEntry(placeLink(place)), anEntry(placeLink({ ...place, cropCycleId: earlier.id }))],
   })
 
-  expect(await book.read(readFarms)).toMatchObject([
+  expect(await book.read((db) => readFarms(db, '', 1))).toMatchObject({ found: [{ farm }], hasMore: true })
+  expect((await book.read((db) => readFarms(db, '', 2))).found).toMatchObject([
     { farm, crops: [{ cycle: crop, totals: { wagesPaise: rupees(2500), netPaise: rupees(-3000) } }] },
     { farm: { archived: true }, crops: [] },
   ])
