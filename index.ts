@@ -2,7 +2,7 @@ import { registerRootComponent } from 'expo'
 import { preventAutoHideAsync } from 'expo-splash-screen'
 import { createElement } from 'react'
 
-import { App } from '@/app/App'
+import Root from '@/app/Root'
 import { createBook } from '@/db/engine/book'
 import { openPhoneDriver } from '@/db/engine/phoneDriver'
 import { dayAt } from '@/domain/days'
@@ -15,4 +15,4 @@ const book = createBook(openPhoneDriver, () => new Date())
 readAhead(book, readHome, null, dayAt(new Date()))
 void preventAutoHideAsync()
 
-registerRootComponent(() => createElement(App, { book }))
+registerRootComponent(() => createElement(Root, { book }))
