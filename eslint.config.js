@@ -27,6 +27,12 @@ const WHOLE_PACKAGES = [
   '@rneui/themed',
 ].map((name) => ({ name, message: 'Import the single part that you need.', allowTypeImports: true }))
 
+const STALE_IN_MEMO = {
+  name: 'react',
+  importNames: ['useEffectEvent'],
+  message: 'In React 19.2 it keeps its first closure inside a memo. Use useStableCallback.',
+}
+
 const ALSO_BARRED = {
   app: ['@/db/*'],
   components: ['@/db/*'],
@@ -39,7 +45,7 @@ const layerRules = LAYERS.map((layer, index) => ({
     'no-restricted-imports': [
       'error',
       {
-        paths: WHOLE_PACKAGES,
+        paths: [...WHOLE_PACKAGES, STALE_IN_MEMO],
         patterns: [
           {
             group: [

@@ -1,5 +1,7 @@
-import { useEffect, useEffectEvent } from 'react'
+import { useEffect } from 'react'
 import { BackHandler, Platform } from 'react-native'
+
+import { useStableCallback } from '@/hooks/useStableCallback'
 
 /**
  * Takes Android's Back for something outside the navigator; null leaves it alone.
@@ -7,7 +9,7 @@ import { BackHandler, Platform } from 'react-native'
  */
 export function useBackButton(onBack: (() => void) | null, renewWith?: unknown): void {
   const wanted = onBack !== null && Platform.OS === 'android'
-  const goBack = useEffectEvent(() => onBack?.())
+  const goBack = useStableCallback(() => onBack?.())
   useEffect(() => {
     if (!wanted) return undefined
     const listener = BackHandler.addEventListener('hardwareBackPress', () => {
@@ -15,5 +17,5 @@ export function useBackButton(onBack: (() => void) | null, renewWith?: unknown):
       return true
     })
     return () => listener.remove()
-  }, [wanted, renewWith])
+  }, [wanted, renewWith, goBack])
 }

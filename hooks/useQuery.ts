@@ -1,10 +1,11 @@
 import { NavigationContext } from '@react-navigation/native'
 import noop from 'lodash/noop'
-import { startTransition, useContext, useEffect, useEffectEvent, useState } from 'react'
+import { startTransition, useContext, useEffect, useState } from 'react'
 
 import { forgetCovered, noteCovered, unlessSaving, type Reread } from '@/hooks/handOver'
 import { answerTo, askingOf, isSameAsking, keptAnswer, type Asking, type Query } from '@/hooks/keptAnswers'
 import { useBook } from '@/hooks/useBook'
+import { useStableCallback } from '@/hooks/useStableCallback'
 import type { Book } from '@/services/book'
 
 /** `isCurrent` is false while the result is still that of earlier arguments. */
@@ -25,7 +26,7 @@ function useAnswer<Result>(
   const navigation = useContext(NavigationContext)
   const argsKey = JSON.stringify(args)
   const [answer, setAnswer] = useState(() => keptAnswer<Result>(book, askingOf(book, query, argsKey)))
-  const latest = useEffectEvent(() => ({ answer, run }))
+  const latest = useStableCallback(() => ({ answer, run }))
 
   useEffect(() => {
     const { answer: shown, run: runQuery } = latest()
@@ -65,7 +66,7 @@ function useAnswer<Result>(
       uncover()
       for (const stop of stops) stop?.()
     }
-  }, [book, navigation, query, argsKey, kind])
+  }, [book, navigation, query, argsKey, kind, latest])
 
   // The screen's error boundary shows it, with Retry.
   if (answer && 'error' in answer) throw answer.error

@@ -1,11 +1,12 @@
 import { usePreventRemove } from '@react-navigation/native'
-import { useEffect, useEffectEvent, type ReactElement } from 'react'
+import { useEffect, type ReactElement } from 'react'
 
 import { isWorking, RestoreBody, RestoreButton } from '@/app/backup/RestoreSteps'
 import { useRestore } from '@/app/backup/useRestore'
 import type { RouteProps } from '@/app/routes'
 import { Screen } from '@/components/layout/Screen'
 import { useTranslate } from '@/hooks/useLanguage'
+import { useStableCallback } from '@/hooks/useStableCallback'
 import { showToast } from '@/store/toasts'
 
 export function RestoreScreen({ route }: RouteProps<'Restore'>): ReactElement {
@@ -14,11 +15,11 @@ export function RestoreScreen({ route }: RouteProps<'Restore'>): ReactElement {
   const restore = useRestore(from, () =>
     showToast({ text: t(from === 'file' ? 'backup.restored' : 'backup.safetyCopyBack') }),
   )
-  const check = useEffectEvent(restore.check)
+  const check = useStableCallback(restore.check)
 
   useEffect(() => {
     if (from !== 'file') void check()
-  }, [from])
+  }, [from, check])
   // A form opened meanwhile would hold records that are about to go.
   usePreventRemove(restore.step.at === 'restoring', () => undefined)
 

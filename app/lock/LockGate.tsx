@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react'
+import { useDeferredValue, useEffect, type ReactElement, type ReactNode } from 'react'
 import { Keyboard, StyleSheet, View } from 'react-native'
 
 import { LockScreen } from '@/app/lock/LockScreen'
@@ -10,6 +10,7 @@ import { Toasts } from '@/components/overlays/Toasts'
 import { colors } from '@/constants/tokens'
 import { useBackButton } from '@/hooks/useBackButton'
 import { useTranslate } from '@/hooks/useLanguage'
+import { useStableCallback } from '@/hooks/useStableCallback'
 import { useOverlays } from '@/store/overlays'
 
 function Cover(): ReactElement {
@@ -41,8 +42,8 @@ export function LockGate({ children }: { children: ReactNode }): ReactElement {
   const isDrawn = useDeferredValue(wasOpen, false)
 
   // A check also fails while the database will not open, and this mounts anew once it does.
-  const retry = useEffectEvent(() => stage === 'failed' && check())
-  useEffect(() => void retry(), [])
+  const retry = useStableCallback(() => stage === 'failed' && check())
+  useEffect(() => void retry(), [retry])
 
   return (
     <>
