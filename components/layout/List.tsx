@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode, Ref } from 'react'
 import { FlatList, StyleSheet, View, type FlatListProps, type ScrollViewProps } from 'react-native'
 
 import { ContentScrollView, contentStyle } from '@/components/layout/ContentScrollView'
+import { ListCell } from '@/components/layout/ListCell'
 import { space } from '@/constants/tokens'
 
 interface ListProps<Item> extends FlatListProps<Item> {
@@ -29,6 +30,7 @@ export function List<Item>({ header, dense, flush, ...list }: ListProps<Item>): 
       // On Android, clipping takes the focus from a text box in a row or in the header.
       removeClippedSubviews={false}
       renderScrollComponent={renderScrollView}
+      CellRendererComponent={ListCell}
       ItemSeparatorComponent={flush ? null : ((dense ? DENSE_GAP : GAP) as never)}
       {...list}
       ListHeaderComponent={

@@ -115,3 +115,16 @@ for (const language of LANGUAGES) {
     }
   })
 }
+
+test('a long list whose order a payment changes still draws only the rows near the screen', async ({ app }) => {
+  const workers = Array.from({ length: 200 }, (_, index) => aWorker({ name: `Worker ${index + 1}` }))
+  const attendance = workers.slice(-6).map(({ id }) => anAttendance({ workerId: id }))
+  await app.open({ book: backupOf({ workers, attendance }) })
+  await app.tap('Workers')
+  await app.tap('Pay day')
+  await app.tap('Pay ₹2,400')
+  await app.tap('Save payments')
+  await app.see('₹2,400 paid to 6 workers')
+  await app.page.waitForTimeout(2000)
+  expect(await app.page.getByTestId(/^worker-/).count()).toBeLessThan(30)
+})
