@@ -88,12 +88,11 @@ export function createBook(openDriver: () => Promise<Driver>, now: () => Date): 
       return [written, await deleteDrafts(driver, drafts, isOver)] as const
     }).catch(failWrite)
     if (!outcome.saved) return outcome
-    const { receipt, preferences } = outcome
     drafts = draftsLeft
-    forget({ tables: [...new Set(receipt.map(({ table }) => table))], preferences })
+    forget(outcome)
     revision += 1
     announce()
-    return { saved: true, receipt }
+    return { saved: true, receipt: outcome.receipt }
   }
 
   return {

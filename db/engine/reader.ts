@@ -1,5 +1,7 @@
+import type { Receipt } from '@/db/engine/changes'
 import type { Driver, SqlValue } from '@/db/engine/driver'
 import { IN_LIST, selectRecords } from '@/db/engine/repository'
+import type { Day } from '@/domain/days'
 import { NO_PREFERENCES, type Preferences } from '@/domain/preferences'
 import { SCHEMA, type Records, type Table } from '@/domain/schema/tables'
 
@@ -27,10 +29,18 @@ interface MemoKey {
   name: string
   variant?: string
   from: readonly Table[]
+  /** The result counts only records dated before this day, so a write to later ones leaves it true. */
+  before?: Day
 }
 
-/** Drops what was remembered from the tables that a save wrote, or with no argument everything. */
-export type Forget = (saved?: { tables: readonly Table[]; preferences: Preferences }) => void
+function isOutdated({ from, before: day }: MemoKey, receipt: Receipt): boolean {
+  const counts = (record: Records[Table] | null): boolean =>
+    record !== null && !(day && 'date' in record && record.date >= day)
+  return receipt.some(({ table, before, after }) => from.includes(table) && (counts(before) || counts(after)))
+}
+
+/** Drops what a save has outdated, or with no argument everything. */
+export type Forget = (saved?: { receipt: Receipt; preferences: Preferences }) => void
 
 const PREFERENCES: MemoKey = { name: 'preferences', from: [] }
 
@@ -69,9 +79,7 @@ export function createReader(driver: Driver): { reader: Reader; forget: Forget }
 
   const forget: Forget = (saved) => {
     if (!saved) return memos.clear()
-    for (const { name, from } of memos.values()) {
-      if (from.some((table) => saved.tables.includes(table))) memos.delete(name)
-    }
+    for (const memo of memos.values()) if (isOutdated(memo, saved.receipt)) memos.delete(memo.name)
     memos.set(PREFERENCES.name, { ...PREFERENCES, result: Promise.resolve(saved.preferences) })
   }
 

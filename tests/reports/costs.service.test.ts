@@ -2,8 +2,9 @@
 import fc from 'fast-check'
 import sumBy from 'lodash/sumBy'
 
-import { save } from '@/db/engine/changes'
+import { remove, save } from '@/db/engine/changes'
 import { sumMovements } from '@/domain/accounts/accounts'
+import { addDays } from '@/domain/days'
 import { ALL_TIME, periodAround, stepPeriod } from '@/domain/periods'
 import { seasonOfRecord } from '@/domain/reports/seasons'
 import { totalsOf } from '@/domain/reports/totals'
@@ -187,3 +188,25 @@ test('a worker’s ledger lines add up to the same balance as the tallies, secon
       expect(sumMovements(movements).balancePaise).toBe(balancePaise)
     }
   }))
+
+test('remembered wages stay true when work is saved, moved or deleted on either side of today', () => {
+  const nearToday = fc.integer({ min: -1, max: 1 }).map((days) => addDays(TODAY, days))
+  const step = fc.tuple(fc.constantFrom('attendance', 'workerAdjustments'), fc.option(nearToday))
+  return forAnyBook(
+    async ({ book, read }, steps) => {
+      const worker = aWorker()
+      const builders = { attendance: anAttendance, workerAdjustments: anAdjustment }
+      const totals = () => totalsIn(read, periodAround('season', TODAY))
+      await committed(book, [save('workers', worker)])
+      const { wagesPaise } = await totals()
+      const earned = { attendance: 0, workerAdjustments: 0 }
+      for (const [table, date] of steps) {
+        const record = date && builders[table]({ id: 'moving', workerId: worker.id, date })
+        await committed(book, [record ? save(table, record) : remove(table, 'moving')])
+        earned[table] = record ? rupees(table === 'attendance' ? 400 : 100) : 0
+        expect((await totals()).wagesPaise).toBe(wagesPaise + earned.attendance + earned.workerAdjustments)
+      }
+    },
+    fc.array(step, { minLength: 6 }),
+  )
+})
