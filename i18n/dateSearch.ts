@@ -1,5 +1,5 @@
 // Reads dates and seasons as people type them into a search, in any of the app's languages.
-import { LANGUAGES, SEASONS, type Season } from '@/domain/choices'
+import { LANGUAGES, SEASONS, type Language, type Season } from '@/domain/choices'
 import { addDays, type Day } from '@/domain/days'
 import { datePattern, type DatePattern } from '@/domain/entries/search'
 import { nameKey } from '@/domain/names'
@@ -19,9 +19,11 @@ const undotted = (text: string): string =>
 
 function startsName(word: string, nameIn: (t: Translate) => string): boolean {
   const typed = undotted(word)
-  return LANGUAGES.map((language) => undotted(nameIn(translator(language)))).some(
-    (name) => name === typed || (typed.length >= LEAST_LETTERS && name.startsWith(typed)),
-  )
+  // A language's table is built when it is first asked, and English letters can match no other.
+  const languages: readonly Language[] = /^[ -~]*$/.test(typed) ? ['en'] : LANGUAGES
+  return languages
+    .map((language) => undotted(nameIn(translator(language))))
+    .some((name) => name === typed || (typed.length >= LEAST_LETTERS && name.startsWith(typed)))
 }
 
 const monthNamed = (word: string): number | undefined =>

@@ -2,7 +2,7 @@ import { FIRST_YEAR } from '@/constants/limits'
 import { PAYMENT_MODES, SPECIES, type Season } from '@/domain/choices'
 import { monthOf, yearOf, type Day } from '@/domain/days'
 import { allCategories } from '@/domain/entries/categories'
-import { amountsMeant, datePattern, holdsPhrase, type DatePattern, type SearchTerm } from '@/domain/entries/search'
+import { amountsMeant, datePattern, phraseTest, type DatePattern, type SearchTerm } from '@/domain/entries/search'
 import { parseAmount } from '@/domain/money'
 import { nameKey } from '@/domain/names'
 import { tidyTyped } from '@/domain/numbers'
@@ -32,8 +32,9 @@ function seasonDates(season: Season, year: number | null): DatePattern[] {
 }
 
 function termOf({ t, names, today }: Searching, phrase: string): SearchTerm {
+  const holdsPhrase = phraseTest(phrase)
   const holding = <Value>(values: readonly Value[], labelOf: (value: Value) => string): Value[] =>
-    values.filter((value) => holdsPhrase(labelOf(value), phrase))
+    values.filter((value) => holdsPhrase(labelOf(value)))
   const ids = (records: readonly { id: string }[]): string[] => records.map(({ id }) => id)
   const amount = parseAmount(phrase)
   const meant = seasonMeant(phrase)

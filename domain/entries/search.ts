@@ -1,7 +1,7 @@
 import escapeRegExp from 'lodash/escapeRegExp'
 
 import { paise, type Paise } from '@/domain/money'
-import { nameKey, nameMatches } from '@/domain/names'
+import { nameKey } from '@/domain/names'
 import { tidyTyped } from '@/domain/numbers'
 
 /** A date with `?` for each digit that may be anything: `????-11-20` is 20 November of any year. */
@@ -30,11 +30,11 @@ export function amountsMeant(typed: Paise): NonNullable<SearchTerm['amounts']> {
   return { least: typed, most: typed % 100 === 0 ? paise(typed + 99) : typed }
 }
 
-/** Whether `name` holds `phrase`, whatever the case and spaces. A number counts only whole: Plot 2 is not Plot 20. */
-export function holdsPhrase(name: string, phrase: string): boolean {
+/** Tells whether a name holds `phrase`, whatever the case and spaces. A number counts only whole: Plot 2 is not Plot 20. */
+export function phraseTest(phrase: string): (name: string) => boolean {
   const wanted = nameKey(tidyTyped(phrase))
-  if (!/\d/.test(wanted)) return nameMatches(name, phrase)
-  const held = nameKey(tidyTyped(name).replace(/(\d)\s+(?=\d)/g, '$1,'))
+  if (!/\d/.test(wanted)) return (name) => nameKey(name).includes(wanted)
   const [before, after] = [/^\d/.test(wanted) ? '(^|\\D)' : '', /\d$/.test(wanted) ? '(?!\\d)' : '']
-  return new RegExp(before + escapeRegExp(wanted) + after).test(held)
+  const whole = new RegExp(before + escapeRegExp(wanted) + after)
+  return (name) => whole.test(nameKey(tidyTyped(name).replace(/(\d)\s+(?=\d)/g, '$1,')))
 }

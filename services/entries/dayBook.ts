@@ -8,6 +8,7 @@ import { findDayBookDateBehind, selectBillSums, selectDayBookRecords, tallyDayBo
 import { addDays, type Day } from '@/domain/days'
 import {
   addDayBookTotals,
+  DAY_BOOK_TABLES,
   dayBookLines,
   type DayBookFilter,
   type DayBookLine,
@@ -53,13 +54,13 @@ export async function readDayBookPage(db: Reader, filter: DayBookFilter, size: n
   }
 }
 
-interface FoundLines {
+interface NewestLines {
   lines: DayBookLine[]
   /** Asking for more lines may find more. */
   hasEarlier: boolean
 }
 
-async function listLines(read: Book['read'], filter: DayBookFilter, least: number): Promise<FoundLines> {
+async function listLines(read: Book['read'], filter: DayBookFilter, least: number): Promise<NewestLines> {
   const lines: DayBookLine[] = []
   let earlier: DayBookFilter | null = filter
   while (earlier && lines.length < least) {
@@ -71,7 +72,7 @@ async function listLines(read: Book['read'], filter: DayBookFilter, least: numbe
   return { lines, hasEarlier: earlier !== null }
 }
 
-async function searchLines(read: Book['read'], filter: DayBookFilter, least: number): Promise<FoundLines> {
+async function searchLines(read: Book['read'], filter: DayBookFilter, least: number): Promise<NewestLines> {
   const days = await findMatchingDays(read, filter, least)
   let count = 0
   const last = days.findIndex((day) => (count += day.count) >= least)
@@ -81,15 +82,20 @@ async function searchLines(read: Book['read'], filter: DayBookFilter, least: num
   return { lines, hasEarlier: sumBy(days, 'count') > least }
 }
 
+export interface FoundLines extends NewestLines {
+  names: DayBookNames
+}
+
 /** At least the newest `least` lines that match, or all if there are fewer. */
-export function findDayBookLines(read: Book['read'], filter: DayBookFilter, least: number): Promise<FoundLines> {
-  return (filter.search?.length ? searchLines : listLines)(read, filter, least)
+export async function findDayBookLines(read: Book['read'], filter: DayBookFilter, least: number): Promise<FoundLines> {
+  const newest = await (filter.search?.length ? searchLines : listLines)(read, filter, least)
+  return { ...newest, names: await read(readDayBookNames) }
 }
 
 /** Of everything that matches, however much of it is loaded. */
 export async function findDayBookTotals(read: Book['read'], filter: DayBookFilter): Promise<DayBookTotals> {
-  // Without a search no note is read, so one pass over the indexes will do.
-  return addDayBookTotals(
-    await (filter.search?.length ? findMatchingDays(read, filter) : read((db) => tallyDayBook(db, filter))),
-  )
+  if (filter.search?.length) return addDayBookTotals(await findMatchingDays(read, filter))
+  // Without a search no note is read, so one pass over the indexes will do. It is kept for when a search is cleared.
+  const memo = { name: 'dayBookTotals', variant: JSON.stringify(filter), from: DAY_BOOK_TABLES }
+  return addDayBookTotals(await read((db) => db.remember(memo, () => tallyDayBook(db, filter))))
 }

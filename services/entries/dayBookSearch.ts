@@ -13,7 +13,7 @@ import { ALL_TIME, overlap, type Period } from '@/domain/periods'
 const STRETCH_BYTES = 200_000
 
 /** They cover all time, so a record that is saved during a search falls in one of them. The latest comes first. */
-function readStretches(db: Reader): Promise<Period[]> {
+export function readStretches(db: Reader): Promise<Period[]> {
   return db.remember({ name: 'dayBookStretches', from: DAY_BOOK_TABLES }, async () => {
     const starts = [...(await selectStretchStarts(db, STRETCH_BYTES)).slice(0, -1), FIRST_DAY]
     return starts.map((from, place) => {
