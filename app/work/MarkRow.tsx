@@ -1,5 +1,6 @@
 import { memo, useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
+import { shallow } from 'zustand/vanilla/shallow'
 
 import { CountBox } from '@/app/work/CountBox'
 import { StatusKeys } from '@/app/work/StatusKeys'
@@ -31,7 +32,12 @@ interface MarkRowProps {
   crew: Crew
   actions: SheetActions
   boxes: Boxes
+  /** A new crew changes every line, and those that are out of view follow the rest. */
+  canWait: boolean
 }
+
+const staysAsDrawn = (drawn: MarkRowProps, next: MarkRowProps): boolean =>
+  (next.canWait && next.facts === drawn.facts) || shallow(drawn, next)
 
 /** A name has half of the line, so a long one is set smaller, and none grows as far as other text. */
 const LONG_NAME = 18
@@ -110,7 +116,7 @@ export const MarkRow = memo(function MarkRow(props: MarkRowProps): ReactElement 
       )}
     </View>
   )
-})
+}, staysAsDrawn)
 
 const styles = StyleSheet.create({
   row: {

@@ -38,37 +38,45 @@ function Line(props: LineProps & { start: ReactNode; cell: (column: MonthColumn)
   )
 }
 
-export const DaysLine = memo(function DaysLine(props: LineProps & { onOpen: (date: Day) => void }): ReactElement {
+interface DayHeadProps extends Pick<MonthColumn, 'date' | 'heads'> {
+  width: number
+  onOpen: (date: Day) => void
+}
+
+const DayHead = memo(function DayHead({ date, heads, width, onOpen }: DayHeadProps): ReactElement {
+  const t = useTranslate()
+  const isToday = date === useToday()
+  const ink = isToday ? 'onDark' : 'teal'
+  return (
+    <View style={{ width }}>
+      <Touch
+        aria-label={`${weekdayLabel(t, date)} ${shortDayLabel(t, date)}`}
+        testID="square"
+        onPress={() => onOpen(date)}
+        style={styles.narrow}
+      >
+        <View style={[styles.date, isToday && styles.today]}>
+          <Txt variant="small" ink={ink} align="center">
+            {weekdayLabel(t, date)}
+          </Txt>
+          <Txt variant="amount" ink={ink} align="center">
+            {dayOfMonth(date)}
+          </Txt>
+        </View>
+      </Touch>
+      <Txt variant="small" align="center" testID={`heads-${date}`}>
+        {squareFigure(heads)}
+      </Txt>
+    </View>
+  )
+})
+
+export const DaysLine = memo(function DaysLine(props: LineProps & Pick<DayHeadProps, 'onOpen'>): ReactElement {
   const { onOpen, ...line } = props
   const t = useTranslate()
-  const today = useToday()
-
-  function cell({ date, heads }: MonthColumn): ReactElement {
-    const ink = date === today ? 'onDark' : 'teal'
-    return (
-      <View key={date} style={{ width: line.band.cellWidth }}>
-        <Touch
-          aria-label={`${weekdayLabel(t, date)} ${shortDayLabel(t, date)}`}
-          testID="square"
-          onPress={() => onOpen(date)}
-          style={styles.narrow}
-        >
-          <View style={[styles.date, date === today && styles.today]}>
-            <Txt variant="small" ink={ink} align="center">
-              {weekdayLabel(t, date)}
-            </Txt>
-            <Txt variant="amount" ink={ink} align="center">
-              {dayOfMonth(date)}
-            </Txt>
-          </View>
-        </Touch>
-        <Txt variant="small" align="center" testID={`heads-${date}`}>
-          {squareFigure(heads)}
-        </Txt>
-      </View>
-    )
-  }
-
+  const cell = ({ date, heads }: MonthColumn): ReactElement => (
+    <DayHead key={date} date={date} heads={heads} width={line.band.cellWidth} onOpen={onOpen} />
+  )
   const start = (
     <Txt variant="small" ink="secondary" style={styles.corner}>
       {t('attendance.monthSheet.atWork')}

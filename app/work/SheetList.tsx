@@ -1,5 +1,6 @@
 import {
   useCallback,
+  useDeferredValue,
   useEffect,
   useImperativeHandle,
   useRef,
@@ -31,6 +32,9 @@ const keyOf = (item: Item): string => (item ? `row ${item.worker.id}` : 'columns
 // The list's header counts as 0.
 const PINNED = [1]
 
+/** No more rows than this are in view under the crew's bar, on most phones. */
+const TOP_ROWS = 8
+
 export interface SheetListHandle {
   showTop: () => void
   /** `index` is among the rows given. */
@@ -60,14 +64,22 @@ export function SheetList({ ref, rows, facts, crew, actions, header }: SheetList
   useEffect(() => {
     if (wanted) list.current?.scrollToIndex({ index: wanted.index + 1, viewPosition: 0.5, animated: false })
   }, [wanted])
+  const isCrewNew = useDeferredValue(crew) !== crew
   const renderItem = useCallback(
-    ({ item }: { item: Item }) =>
+    ({ item, index }: { item: Item; index: number }) =>
       item ? (
-        <MarkRow row={item} facts={facts} crew={crew} actions={actions} boxes={boxes} />
+        <MarkRow
+          row={item}
+          facts={facts}
+          crew={crew}
+          actions={actions}
+          boxes={boxes}
+          canWait={isCrewNew && index > TOP_ROWS}
+        />
       ) : (
         <ColumnWords facts={facts} crew={crew} />
       ),
-    [facts, crew, actions, boxes],
+    [facts, crew, actions, boxes, isCrewNew],
   )
   return (
     <List

@@ -1,4 +1,4 @@
-import isEqual from 'lodash/isEqual'
+import isEqual from 'fast-deep-equal'
 
 import { fullPlaceLabel } from '@/components/farms/PlaceSelector'
 import { ask } from '@/components/overlays/ask'

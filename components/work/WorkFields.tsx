@@ -3,6 +3,7 @@ import type { ReactElement } from 'react'
 import { PlaceSelector } from '@/components/farms/PlaceSelector'
 import { Field } from '@/components/forms/Field'
 import { AmountField } from '@/components/forms/TextField'
+import { Later } from '@/components/layout/Later'
 import { lastWageOf, LastWageOffer } from '@/components/work/LastWageOffer'
 import { WorkChips } from '@/components/work/WorkChips'
 import { amountText, formatMoneyShort } from '@/domain/money'
@@ -66,15 +67,17 @@ export function WorkFields({ worker, facts, tried, values, wageLabel, onChange }
         onWork={(categoryId) => onChange(withWork(choices, values, categoryId))}
         onPlace={onChange}
       />
-      <AmountField
-        optional
-        label={wageLabel}
-        hint={t('attendance.sheet.ownWageHint', { amount: formatMoneyShort(rateOn(worker, date)) })}
-        value={values.ratePaise}
-        problem={problems.ratePaise}
-        onChange={(ratePaise) => onChange({ ratePaise })}
-      />
-      {lastWage && <LastWageOffer wage={lastWage} onUse={() => onChange({ ratePaise: amountText(lastWage) })} />}
+      <Later>
+        <AmountField
+          optional
+          label={wageLabel}
+          hint={t('attendance.sheet.ownWageHint', { amount: formatMoneyShort(rateOn(worker, date)) })}
+          value={values.ratePaise}
+          problem={problems.ratePaise}
+          onChange={(ratePaise) => onChange({ ratePaise })}
+        />
+        {lastWage && <LastWageOffer wage={lastWage} onUse={() => onChange({ ratePaise: amountText(lastWage) })} />}
+      </Later>
     </>
   )
 }

@@ -1,4 +1,4 @@
-import isEqual from 'lodash/isEqual'
+import isEqual from 'fast-deep-equal'
 
 import type { AttendanceStatus } from '@/domain/choices'
 import type { Day } from '@/domain/days'

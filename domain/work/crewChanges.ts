@@ -1,5 +1,5 @@
 // What a change to the work, place or pay at the top of the sheet does to the rows.
-import isEqual from 'lodash/isEqual'
+import isEqual from 'fast-deep-equal'
 import uniqBy from 'lodash/uniqBy'
 
 import { crewOf, remark, sheetRows, type Sheet } from '@/domain/work/attendanceSheet'

@@ -1,4 +1,4 @@
-import isEqual from 'lodash/isEqual'
+import isEqual from 'fast-deep-equal'
 import partition from 'lodash/partition'
 import sortBy from 'lodash/sortBy'
 

@@ -1,4 +1,4 @@
-import isEqual from 'lodash/isEqual'
+import isEqual from 'fast-deep-equal'
 
 import { prefer, remove, save, type Change } from '@/db/engine/changes'
 import type { Plan } from '@/db/engine/commit'

@@ -77,3 +77,14 @@ test('the month sheet opens on today, and its names and dates stay put while it 
   await expect(app.control('Worker 9 · 2 Jul · Present')).toBeInViewport()
   await expect(app.byId('month-w9')).toBeInViewport({ ratio: 0.9 })
 })
+
+test('Same as last time also marks the lines that were drawn below the screen', async ({ app }) => {
+  const many = Array.from({ length: 12 }, (_, index) => aWorker({ id: `w${index + 1}`, name: `Worker ${index + 1}` }))
+  const attendance = many.map(({ id }) => anAttendance({ workerId: id, date: '2025-07-09' }))
+  await app.open({ book: backupOf({ workers: many, attendance }) })
+  await app.tap('Attendance')
+  const lastPresent = app.byId('mark-w12').getByRole('radio', { name: 'Present' })
+  await expect(lastPresent).not.toBeChecked()
+  await app.tap('Same as last time')
+  await expect(lastPresent).toBeChecked()
+})
