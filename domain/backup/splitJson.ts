@@ -10,8 +10,12 @@ interface JsonSplitter {
 /** No record comes near this, and text that never ends one must not fill the memory. */
 const LONGEST_PART = 4_000_000
 
-// A whole string, the start of one that goes on in the next piece, or punctuation.
-const TOKEN = /"[^"\\]*(?:\\.[^"\\]*)*"|["[\]{},]/g
+const STRING = /"[^"\\]*(?:\\.[^"\\]*)*"/.source
+const BETWEEN_STRINGS = /[^"[\]{}]*/.source
+/** Nearly every record is one, and is passed over in one step. */
+const FLAT_OBJECT = `\\{${BETWEEN_STRINGS}(?:${STRING}${BETWEEN_STRINGS}){0,64}\\}`
+// A quote alone starts a string that goes on in the next piece.
+const TOKEN = `${FLAT_OBJECT}|${STRING}|["[\\]{},]`
 
 // The text is cut just before a comma. These stand for what came before it, so that the rest is JSON again.
 const EARLIER_MEMBERS = '{"":null'
@@ -55,7 +59,7 @@ export function createJsonSplitter(): JsonSplitter {
 
   function scannedParts(): JsonPart[] {
     const parts: JsonPart[] = []
-    const tokens = new RegExp(TOKEN)
+    const tokens = new RegExp(TOKEN, 'g')
     let [start, depth, lastComma] = [0, 0, 0]
     for (let found; !isClosed && (found = tokens.exec(pending)) && found[0] !== '"';) {
       const [token, at] = [found[0], found.index]

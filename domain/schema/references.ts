@@ -1,5 +1,3 @@
-import get from 'lodash/get'
-
 import type { Reference } from '@/domain/schema/parser'
 import { SCHEMA, TABLES, type Table } from '@/domain/schema/tables'
 
@@ -9,11 +7,13 @@ export interface RecordKey {
   id: string
 }
 
+type Holder = Record<string, unknown>
+
 /** A reference as one row fills it in. */
 export interface Named extends RecordKey {
   reference: Reference
   /** The row, or the nested field of it, that holds the id. */
-  holder: Record<string, unknown>
+  holder: Holder
 }
 
 /** The records that `row` names. The row may be incomplete, as the values of a half-filled form are. */
@@ -22,9 +22,11 @@ export function namedBy(table: Table, row: object): Named[] {
   const named: Named[] = []
   for (const reference of SCHEMA[table].references) {
     const { path, target } = reference
-    const holder = path.length > 1 ? get(row, path.slice(0, -1)) : row
-    const id: unknown = holder?.[path[path.length - 1] as string]
-    if (typeof id === 'string' && !reference.builtIn?.includes(id)) {
+    const last = path.length - 1
+    let holder = row as Holder | undefined
+    for (let depth = 0; depth < last; depth += 1) holder = holder?.[path[depth] as string] as Holder | undefined
+    const id = holder?.[path[last] as string]
+    if (holder && typeof id === 'string' && !reference.builtIn?.includes(id)) {
       named.push({ table: target.name as Table, id, reference, holder })
     }
   }
