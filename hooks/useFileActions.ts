@@ -4,6 +4,7 @@ import { useState } from 'react'
 import { logError } from '@/device/errors/errorLog'
 import { saveToFolder, shareFile } from '@/device/files/exportFiles'
 import type { ExportFile } from '@/device/types'
+import { throttleProgress } from '@/hooks/throttleProgress'
 import { useAction, type Done } from '@/hooks/useAction'
 import { useTranslate } from '@/hooks/useLanguage'
 import type { Book } from '@/services/book'
@@ -40,14 +41,14 @@ export function useFileActions({ make, failure, shareLabel }: FileMaker): FileAc
   const run = useAction()
   const [progress, setProgress] = useState<number | null>(null)
 
-  function onProgress(done: number): void {
-    // The file is read in one job of the book's queue, which the next screen would have to wait for.
-    if (!navigation.isFocused()) throw new Error('The farmer has left')
-    setProgress(done)
-  }
-
   /** Null after a failure, and when the farmer has left, so that no sheet opens over another screen. */
   async function prepare(book: Book): Promise<ExportFile | null> {
+    const showProgress = throttleProgress(setProgress)
+    function onProgress(done: number): void {
+      // The file is read in one job of the book's queue, which the next screen would have to wait for.
+      if (!navigation.isFocused()) throw new Error('The farmer has left')
+      showProgress(done)
+    }
     try {
       onProgress(0)
       const file = await make(book, onProgress)
