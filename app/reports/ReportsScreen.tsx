@@ -42,17 +42,12 @@ const renderCard = ({ item }: { item: ReactElement }): ReactElement => item
 
 function Charts({ period }: { period: NamedPeriod }): ReactElement {
   const money = useQuery(readMoneyCharts, period, useToday())
-  const cards = useMemo(
-    () =>
-      money
-        ? [
-            <TrendCard key="trend" {...money} />,
-            <SharesCard key="shares" {...money} />,
-            <DuesCards key="dues" period={period} />,
-          ]
-        : [],
-    [money, period],
+  // A new period redraws these only when its figures have come.
+  const moneyCards = useMemo(
+    () => money && [<TrendCard key="trend" {...money} />, <SharesCard key="shares" {...money} />],
+    [money],
   )
+  const cards = moneyCards ? [...moneyCards, <DuesCards key="dues" period={period} />] : []
   return (
     <List
       testID="charts"

@@ -8,6 +8,7 @@ import { MainFields, OtherFields } from '@/app/workers/WorkerFields'
 import { BalanceAfter } from '@/components/accounts/BalanceFact'
 import { Button } from '@/components/controls/Button'
 import { FormScreen, PendingScreen } from '@/components/forms/FormScreen'
+import { Later } from '@/components/layout/Later'
 import { Notice } from '@/components/layout/Notice'
 import { Row } from '@/components/layout/Row'
 import type { Day } from '@/domain/days'
@@ -35,7 +36,9 @@ function NewWorker({ startDate, ...facts }: WorkerFormFacts & { startDate: Day }
   return (
     <FormScreen form={form} accent="teal" title={t('workers.add')} summary={summary} onSave={save}>
       <MainFields {...facts} form={form} />
-      <OtherFields {...facts} form={form} />
+      <Later>
+        <OtherFields {...facts} form={form} />
+      </Later>
     </FormScreen>
   )
 }
@@ -60,8 +63,10 @@ function SavedWorker(facts: WorkerFormFacts & { file: WorkerFile }): ReactElemen
       <MainFields {...facts} form={form} />
       {!left && <Row icon="leave" title={t('workers.leaving.mark')} onPress={leave} />}
       <EarlierRates worker={worker} />
-      <OtherFields {...facts} form={form} />
-      <Button look="soft" accent="red" icon="delete" label={t('workers.deleting.label')} onPress={remove} />
+      <Later>
+        <OtherFields {...facts} form={form} />
+        <Button look="soft" accent="red" icon="delete" label={t('workers.deleting.label')} onPress={remove} />
+      </Later>
     </FormScreen>
   )
 }

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 
 import { AccountLedger } from '@/app/accounts/AccountLedger'
@@ -47,11 +48,22 @@ function lookOf(line: WorkerLedgerLine): LineLook {
   return { tone: toneOf(line), changePaise, changeTone: changePaise < 0 ? 'red' : 'green' }
 }
 
+function OtherEntryButton({ worker }: { worker: Worker }): ReactElement {
+  const t = useTranslate()
+  const navigation = useNavigation()
+  const openingId = useQuery(readOpeningId, worker.id) ?? null
+
+  async function choose(): Promise<void> {
+    const params = await chooseAdjustment(t, worker, openingId)
+    if (params) navigation.navigate('AdjustmentForm', params)
+  }
+  return <Button tall look="soft" icon="plus" label={t('ledger.otherEntry')} onPress={choose} />
+}
+
 export function WorkerLedgerScreen({ route, navigation }: RouteProps<'Ledger'>): ReactElement {
   const { workerId } = route.params
   const t = useTranslate()
   const today = useToday()
-  const openingId = useQuery(readOpeningId, workerId) ?? null
   const edit = (): void => navigation.navigate('WorkerForm', { id: workerId })
 
   function open(line: WorkerLedgerLine): void {
@@ -61,11 +73,6 @@ export function WorkerLedgerScreen({ route, navigation }: RouteProps<'Ledger'>):
     else if (line.type === 'payment') navigation.navigate('PaymentForm', { workerId, id: line.payment.id })
     else if (line.type === 'adjustment') navigation.navigate('AdjustmentForm', { workerId, id: line.adjustment.id })
     else edit()
-  }
-
-  async function addAdjustment(worker: Worker): Promise<void> {
-    const params = await chooseAdjustment(t, worker, openingId)
-    if (params) navigation.navigate('AdjustmentForm', params)
   }
 
   return (
@@ -80,7 +87,7 @@ export function WorkerLedgerScreen({ route, navigation }: RouteProps<'Ledger'>):
       onEdit={edit}
       footer={(worker) => (
         <Columns least="narrow">
-          <Button tall look="soft" icon="plus" label={t('ledger.otherEntry')} onPress={() => addAdjustment(worker)} />
+          <OtherEntryButton worker={worker} />
           <Button
             icon="payment"
             label={t('ledger.pay')}

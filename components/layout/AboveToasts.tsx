@@ -24,8 +24,8 @@ export function AboveToasts({ strip, floor, children }: AboveToastsProps): React
   const isInView = useToastStrip((claimed) => claimed === strip)
   const toasts = useShownToasts(isInView && !isCovered)
   const [height, setHeight] = useState(0)
-  // The screen is drawn first. The toast slides in over it, and leaves at once.
-  const isUp = useDeferredValue(toasts.length > 0, false) && toasts.length > 0
+  // A screen that comes into view is drawn first, and the toast slides in over it.
+  const isUp = useDeferredValue(isInView, false) && toasts.length > 0
   // The room of a strip that has gone stays as padding. Without it, a list scrolled to its end would drop by as much.
   const padding = space.lg + (isUp ? 0 : floor + height)
   return (

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { Touch } from '@/components/controls/Touch'
+import { withSteadyPress } from '@/components/controls/withSteadyPress'
 import { Icon } from '@/components/icons/Icon'
 import type { IconName } from '@/components/icons/icons'
 import { Txt } from '@/components/text/Txt'
@@ -20,40 +21,46 @@ const TAB_ICONS = {
 
 export type TabName = keyof typeof TAB_ICONS
 
+interface TabProps {
+  name: TabName
+  chosen: boolean
+  onPress: () => void
+}
+
+const Tab = withSteadyPress(function Tab({ name, chosen, onPress }: TabProps): ReactElement {
+  const t = useTranslate()
+  const icon = <Icon name={TAB_ICONS[name]} color={chosen ? colors.onDark : colors.secondary} />
+  return (
+    <Touch role="tab" aria-selected={chosen} aria-label={t(`tabs.${name}`)} onPress={onPress} style={styles.slot}>
+      {chosen ? (
+        <LinearGradient colors={gradients.green.button} style={styles.disc}>
+          {icon}
+        </LinearGradient>
+      ) : (
+        <View style={styles.disc}>{icon}</View>
+      )}
+      {/* Five words must share one line, so these alone stay close to their size when system text is large. */}
+      <Txt variant="small" ink={chosen ? 'green' : 'secondary'} align="center" maxFontSizeMultiplier={1.1}>
+        {t(`tabs.${name}`)}
+      </Txt>
+    </Touch>
+  )
+})
+
 /** The floating capsule that holds the tabs. */
 export function Dock({ state, navigation, insets }: BottomTabBarProps): ReactElement {
-  const t = useTranslate()
   return (
     <>
       <View style={[styles.ground, { height: insets.bottom + space.sm + sizes.dock / 2 }]} />
       <View role="tablist" style={[styles.dock, { bottom: insets.bottom + space.sm }]}>
-        {state.routes.map((route, index) => {
-          const name = route.name as TabName
-          const chosen = index === state.index
-          const icon = <Icon name={TAB_ICONS[name]} color={chosen ? colors.onDark : colors.secondary} />
-          return (
-            <Touch
-              key={route.key}
-              role="tab"
-              aria-selected={chosen}
-              aria-label={t(`tabs.${name}`)}
-              onPress={() => navigation.navigate(name)}
-              style={styles.slot}
-            >
-              {chosen ? (
-                <LinearGradient colors={gradients.green.button} style={styles.disc}>
-                  {icon}
-                </LinearGradient>
-              ) : (
-                <View style={styles.disc}>{icon}</View>
-              )}
-              {/* Five words must share one line, so these alone stay close to their size when system text is large. */}
-              <Txt variant="small" ink={chosen ? 'green' : 'secondary'} align="center" maxFontSizeMultiplier={1.1}>
-                {t(`tabs.${name}`)}
-              </Txt>
-            </Touch>
-          )
-        })}
+        {state.routes.map(({ key, name }, index) => (
+          <Tab
+            key={key}
+            name={name as TabName}
+            chosen={index === state.index}
+            onPress={() => navigation.navigate(name)}
+          />
+        ))}
       </View>
     </>
   )

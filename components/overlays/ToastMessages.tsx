@@ -1,4 +1,4 @@
-import { memo, useEffect, type ReactElement } from 'react'
+import { memo, useLayoutEffect, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import Toast from 'react-native-toast-message'
 
@@ -63,7 +63,7 @@ interface ToastMessagesProps extends MessagesProps {
 /** The library slides these toasts in from an edge of the parent, and lets a swipe send them away unless one has Undo. */
 export const ToastMessages = memo(function ToastMessages(props: ToastMessagesProps): ReactElement {
   const { toasts, onHeight, position, offset = 0 } = props
-  useEffect(() => {
+  useLayoutEffect(() => {
     Toast.show({
       type: 'messages',
       props: { toasts, onHeight },
