@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native'
 
 import type { Action } from '@/components/controls/Button'
 import { Touch } from '@/components/controls/Touch'
+import { withSteadyPress } from '@/components/controls/withSteadyPress'
 import { Icon, IconSquare } from '@/components/icons/Icon'
 import type { IconName } from '@/components/icons/icons'
 import { Txt } from '@/components/text/Txt'
@@ -21,26 +22,33 @@ interface ShortcutsProps {
   low?: boolean
 }
 
+type TileProps = Shortcut & Omit<ShortcutsProps, 'items'>
+
+const Tile = withSteadyPress(function Tile({ label, icon, tone, pairs, low, ...rest }: TileProps): ReactElement {
+  return (
+    <Touch
+      {...rest}
+      aria-label={label}
+      style={[
+        styles.tile,
+        pairs && styles.half,
+        low && [styles.low, { backgroundColor: tones[tone].wash, borderColor: tones[tone].border }],
+      ]}
+    >
+      {low ? <Icon name={icon} color={tones[tone].ink} /> : <IconSquare name={icon} tone={tone} />}
+      <Txt variant="small" align="center" maxFontSizeMultiplier={low ? MOST_LEAD_SCALE : undefined}>
+        {label}
+      </Txt>
+    </Touch>
+  )
+})
+
 /** A row of white tiles, each a tinted icon above its word. They wrap when text is large. */
-export function Shortcuts({ items, pairs, low }: ShortcutsProps): ReactElement {
+export function Shortcuts({ items, ...look }: ShortcutsProps): ReactElement {
   return (
     <View style={styles.row}>
-      {items.map(({ label, icon, tone, ...rest }) => (
-        <Touch
-          key={label}
-          {...rest}
-          aria-label={label}
-          style={[
-            styles.tile,
-            pairs && styles.half,
-            low && [styles.low, { backgroundColor: tones[tone].wash, borderColor: tones[tone].border }],
-          ]}
-        >
-          {low ? <Icon name={icon} color={tones[tone].ink} /> : <IconSquare name={icon} tone={tone} />}
-          <Txt variant="small" align="center" maxFontSizeMultiplier={low ? MOST_LEAD_SCALE : undefined}>
-            {label}
-          </Txt>
-        </Touch>
+      {items.map((item) => (
+        <Tile key={item.label} {...item} {...look} />
       ))}
     </View>
   )

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react'
+import { memo, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { Txt } from '@/components/text/Txt'
@@ -13,7 +13,7 @@ function initialsOf(name: string): string {
   return letters.join('').toUpperCase()
 }
 
-export function Avatar({ name, faded }: { name: string; faded?: boolean }): ReactElement {
+export const Avatar = memo(function Avatar({ name, faded }: { name: string; faded?: boolean }): ReactElement {
   return (
     <View aria-hidden style={[styles.disc, faded && styles.faded]}>
       <Txt variant="label" ink="onDark" maxFontSizeMultiplier={1.2}>
@@ -21,7 +21,7 @@ export function Avatar({ name, faded }: { name: string; faded?: boolean }): Reac
       </Txt>
     </View>
   )
-}
+})
 
 const styles = StyleSheet.create({
   disc: {

@@ -35,8 +35,8 @@ export const transactions = defineTable(
     together: ({ scope, kind, category, species, animalId, farmId, cropCycleId }, { from }) => {
       if (scope === 'livestock' && species === null && animalId === null) return { species: 'notChosen' }
       if (scope === 'crop' && farmId === null && cropCycleId === null) return { farmId: 'notChosen' }
-      const isOfOtherKind = kind && isOneOf(SEEDED_CATEGORIES, category) && !allCategories([], kind).includes(category)
-      return from === 'form' && isOfOtherKind ? { category: 'notChosen' } : null
+      if (from !== 'form' || !kind || !isOneOf(SEEDED_CATEGORIES, category)) return null
+      return allCategories([], kind).includes(category) ? null : { category: 'notChosen' }
     },
   },
 )
