@@ -1,22 +1,17 @@
-import { useEffect, useState, type CSSProperties, type ReactElement } from 'react'
+import type { CSSProperties, ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import type { DayPickerProps } from '@/components/controls/dayPickerProps'
 import { SelectorFace } from '@/components/controls/Selector'
+import { Later } from '@/components/layout/Later'
 import { FIRST_DAY, isDay } from '@/domain/days'
 
-/** The browser's own date input lies unseen over the selector. */
+/** The browser's own date input lies unseen over the selector. It is slow to build, so the screen comes first. */
 export function DayPicker({ face, day, latest, onPick }: DayPickerProps): ReactElement {
-  // A phone's picker costs nothing until it is tapped. This one is slow to build, so it waits until the screen is up.
-  const [isIdle, setIsIdle] = useState(false)
-  useEffect(() => {
-    const idle = requestIdleCallback(() => setIsIdle(true), { timeout: 500 })
-    return () => cancelIdleCallback(idle)
-  }, [])
   return (
     <View style={styles.frame}>
       <SelectorFace {...face} />
-      {isIdle && (
+      <Later>
         <input
           type="date"
           aria-label={face.label}
@@ -27,7 +22,7 @@ export function DayPicker({ face, day, latest, onPick }: DayPickerProps): ReactE
           onChange={({ target }) => isDay(target.value) && target.value <= latest && onPick(target.value)}
           style={cover}
         />
-      )}
+      </Later>
     </View>
   )
 }

@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test'
+
 import type { Walk } from '@/scripts/screenshots/walk'
 
 export default async function farms({ app, book, shot }: Walk): Promise<void> {
@@ -35,7 +37,13 @@ export default async function farms({ app, book, shot }: Walk): Promise<void> {
     await app.see(t('farms.cannotDelete'))
     await shot('in-use')
     await app.tap(app.page.getByRole('button', { name: t('farms.archive') }))
-    await app.reach(app.text(t('farms.archivedFarms')))
+    const heading = app.text(t('farms.archivedFarms'))
+    await app.page.mouse.move(180, 300)
+    await expect(async () => {
+      await app.page.mouse.wheel(0, 400)
+      await expect(heading).toBeAttached({ timeout: 200 })
+    }).toPass({ intervals: [0], timeout: 15_000 })
+    await app.reach(heading)
     await shot('list-archived')
     await app.tap(app.byId('farm-card').last())
     await app.reach(t('farms.bringBack'))

@@ -118,7 +118,9 @@ export class App {
   }
 
   field(label: Name): Locator {
-    return this.onShow(this.page.getByLabel(label, { exact: true }).and(this.page.locator('input, textarea'))).last()
+    return this.onShow(
+      this.page.getByLabel(label, { exact: true }).and(this.page.locator(':is(input, textarea):not([inert] *)')),
+    ).last()
   }
 
   /** Waits for a control that nothing covers, scrolling to it if need be. */
