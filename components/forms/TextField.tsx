@@ -65,7 +65,7 @@ export function NumberField({ hint, ...field }: TextFieldProps): ReactElement {
 
 /** A long amount or sum takes smaller letters, so that all of it stays in view beside the keys. */
 function largeVariant(signs: number): TextVariant {
-  return signs <= 10 ? 'lead' : signs <= 14 ? 'figure' : 'strong'
+  return signs <= 7 ? 'lead' : signs <= 10 ? 'figure' : 'strong'
 }
 
 /** `large` is a money form's own amount. */
