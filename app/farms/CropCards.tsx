@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react'
 
 import { ChartCard } from '@/components/charts/ChartCard'
-import { Stack } from '@/components/layout/Layout'
 import { Fact } from '@/components/layout/Fact'
+import { Stack } from '@/components/layout/Layout'
 import type { EntryKind } from '@/domain/choices'
 import { cropArea } from '@/domain/farms/area'
 import { formatMoney, type Paise } from '@/domain/money'

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react'
 
 import { CreditChip, CreditFields } from '@/components/entries/CreditFields'
-import { Wrap } from '@/components/layout/Layout'
 import { Fact } from '@/components/layout/Fact'
+import { Wrap } from '@/components/layout/Layout'
 import type { EntryKind } from '@/domain/choices'
 import type { Cut } from '@/domain/entries/bills'
 import type { CreditValues } from '@/domain/entries/credit'
