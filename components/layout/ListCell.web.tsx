@@ -5,20 +5,20 @@ import { useStableCallback } from '@/hooks/useStableCallback'
 
 /**
  * A browser reports a row's layout only when its size changes. A list that has lost track of rows that moved cannot
- * tell where its window ends, and goes on to draw all of them.
+ * tell where its window ends, and goes on to draw all of them. So a row is measured again when it is read anew.
  */
-export function ListCell({ index, onLayout, style, children }: CellRendererProps<unknown>): ReactElement {
+export function ListCell({ item, index, onLayout, style, children }: CellRendererProps<unknown>): ReactElement {
   const cell = useRef<View>(null)
-  const measuredAt = useRef(index)
+  const isNew = useRef(true)
   const measure = useStableCallback(() =>
     cell.current?.measure((x, y, width, height) =>
       onLayout?.({ nativeEvent: { layout: { x, y, width, height } } } as LayoutChangeEvent),
     ),
   )
   useEffect(() => {
-    if (measuredAt.current !== index) measure()
-    measuredAt.current = index
-  }, [index, measure])
+    if (!isNew.current) measure()
+    isNew.current = false
+  }, [item, index, measure])
   return (
     <View ref={cell} style={style} onLayout={onLayout}>
       {children}

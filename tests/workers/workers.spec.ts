@@ -116,15 +116,18 @@ for (const language of LANGUAGES) {
   })
 }
 
-test('a long list whose order a payment changes still draws only the rows near the screen', async ({ app }) => {
-  const workers = Array.from({ length: 200 }, (_, index) => aWorker({ name: `Worker ${index + 1}` }))
-  const attendance = workers.slice(-6).map(({ id }) => anAttendance({ workerId: id }))
+test('a long list whose rows a pay day has moved still draws only those near the screen', async ({ app }) => {
+  // Beside an amount such a name takes two lines, and beside "Settled" one.
+  const workers = Array.from({ length: 200 }, (_, index) => aWorker({ name: `Anand Deshmukh ${index + 10}` }))
+  const owed = workers.filter((_, index) => index % 2 === 0)
+  const attendance = owed.map(({ id }) => anAttendance({ workerId: id, ratePaise: rupees(100_000) }))
   await app.open({ book: backupOf({ workers, attendance }) })
   await app.tap('Workers')
+  await app.page.waitForTimeout(1000)
   await app.tap('Pay day')
-  await app.tap('Pay ₹2,400')
+  await app.tap(app.byId('save'))
   await app.tap('Save payments')
-  await app.see('₹2,400 paid to 6 workers')
+  await app.see('paid to 100 workers')
   await app.page.waitForTimeout(2000)
   expect(await app.page.getByTestId(/^worker-/).count()).toBeLessThan(30)
 })
