@@ -256,8 +256,10 @@ for (const language of ['en', 'hi', 'mr']) {
     await app.screenshot(`sheet-scrolled-${language}`)
 
     await tapAll(app, t('common.save'), t('tabs.Workers'), t('attendance.monthSheet.title'))
+    const grid = app.byId('month-grid')
+    await grid.waitFor()
     await app.byId('toast').waitFor({ state: 'hidden' })
-    expect(await rowsInView(app.byId('month-grid').getByTestId(/^month-/))).toBeGreaterThanOrEqual(7)
+    await expect.poll(() => rowsInView(grid.getByTestId(/^month-/))).toBeGreaterThanOrEqual(7)
     for (const day of ['06', '12']) await expect(app.byId(`heads-2025-11-${day}`)).toBeInViewport({ ratio: 1 })
     await app.screenshot(`month-${language}`)
   })
